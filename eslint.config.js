@@ -1,0 +1,66 @@
+const { builtinModules } = require('node:module');
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier');
+const globals = require('globals');
+
+const tests = ['**/*.test.{ts,tsx}', 'testing/**', 'system/**', 'e2e/**'];
+
+// Each layer may import only from those after it.
+const layers = [
+  ['app'],
+  ['components'],
+  ['hooks'],
+  ['stores', 'services'],
+  ['platform'],
+  ['discovery'],
+  ['sunspec'],
+  ['modbus'],
+];
+const portable = ['discovery', 'sunspec', 'modbus'];
+
+const importRules = layers.flatMap((folders, depth) =>
+  folders.map((folder) => {
+    const above = layers.slice(0, depth).flat();
+    const patterns = [
+      { regex: '^(node:|@tools/|@testing/)', message: 'The app ships no Node or tool code.' },
+      { regex: `^(@/|(\\.\\./)+)(${above.join('|')})/`, message: 'Imports point down the layers.' },
+    ];
+    if (portable.includes(folder)) {
+      patterns.push({
+        regex: '^(react|expo|@expo/|@react-native|zustand|@/(i18n|theme))',
+        message: 'Protocol code runs on the phone, in the browser and on Node.',
+      });
+    }
+    return {
+      files: [`src/${folder}/**`],
+      ignores: tests,
+      rules: { 'no-restricted-imports': ['error', { patterns, paths: builtinModules }] },
+    };
+  })
+);
+
+module.exports = defineConfig([
+  { ignores: ['.expo', '.preview', 'dist', 'android', 'ios', 'coverage', '**/*.generated.ts'] },
+  expo,
+  prettier,
+  { files: ['*.js', 'tools/**', ...tests], languageOptions: { globals: globals.node } },
+  { files: tests, languageOptions: { globals: globals.jest } },
+  {
+    files: ['{src,tools}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: tests,
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', 'Buffer', 'process', 'fetch', 'XMLHttpRequest'],
+    },
+  },
+  ...importRules,
+]);

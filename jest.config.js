@@ -1,0 +1,36 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@tools/(.*)$': '<rootDir>/tools/$1',
+  '^@testing/(.*)$': '<rootDir>/testing/$1',
+};
+const protocolFolders = '<rootDir>/{src/modbus,src/sunspec,src/discovery,tools}';
+
+const onNode = (displayName, testMatch) => ({
+  displayName,
+  testMatch,
+  testEnvironment: 'node',
+  moduleNameMapper,
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
+  transformIgnorePatterns: ['/node_modules/(?!expo/)'],
+});
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    onNode('protocol', [`${protocolFolders}/**/*.test.ts`]),
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/src/(modbus|sunspec|discovery)/'],
+      moduleNameMapper,
+      resolver: 'react-native-reanimated/jest/resolver',
+      transformIgnorePatterns: [
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation))',
+      ],
+    },
+    // These two need Debian packages; see docs/DEVELOPMENT.md.
+    onNode('system', ['<rootDir>/system/**/*.test.ts']),
+    onNode('browser', ['<rootDir>/e2e/**/*.test.ts']),
+  ],
+};

@@ -1,0 +1,30 @@
+export interface Endpoint {
+  /** A dotted quad without leading zeros. */
+  host: string;
+  port: number;
+}
+
+/** Why a connection did not open. `denied` is the phone's own refusal, not the device's. */
+export type ConnectFailure = 'refused' | 'timeout' | 'no-route' | 'denied' | 'other';
+
+/** Never called from inside `OpenSocket` itself, after `close()`, or after a failure or end. */
+export interface SocketEvents {
+  onOpen(): void;
+  onFailure(reason: ConnectFailure): void;
+  onData(bytes: Uint8Array): void;
+  /** The peer closed or reset an open connection. */
+  onEnd(): void;
+}
+
+export interface Socket {
+  /** Never throws: a connection that is gone reports `onEnd`. */
+  write(bytes: Uint8Array): void;
+  /**
+   * Gives up a pending connect, or ends an open connection with FIN, since some devices free a
+   * slot only then. Safe in any state. Resolves within half a second, once the socket is gone.
+   */
+  close(): Promise<void>;
+}
+
+/** The caller keeps the deadline; `timeoutMs` only stops a native connect from outliving it. */
+export type OpenSocket = (endpoint: Endpoint, timeoutMs: number, events: SocketEvents) => Socket;
