@@ -1,0 +1,79 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+// A development build has its own identity, so that it installs beside the released app.
+const isDevelopment = process.env.APP_VARIANT === 'development';
+const identifier = isDevelopment ? 'com.modbusinspector.app.dev' : 'com.modbusinspector.app';
+
+const config: ExpoConfig = {
+  name: isDevelopment ? 'Modbus Inspector Dev' : 'Modbus Inspector',
+  slug: 'modbus-inspector',
+  scheme: isDevelopment ? 'modbus-inspector-dev' : 'modbus-inspector',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: identifier,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Modbus Inspector connects to inverters, meters and other Modbus devices on your network.',
+    },
+  },
+  android: {
+    package: identifier,
+    // Saved devices and the write log stay on the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#1450D5',
+    },
+    permissions: [
+      'android.permission.INTERNET',
+      'android.permission.ACCESS_LOCAL_NETWORK',
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.ACCESS_WIFI_STATE',
+    ],
+    // Expo's template and the libraries ask for these; nothing in the app uses them.
+    blockedPermissions: [
+      'android.permission.CHANGE_NETWORK_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 200,
+        backgroundColor: '#F0F2F5',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#111111' },
+      },
+    ],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // React Native's own rules keep every native module whole, the socket module included.
+          enableMinifyInReleaseBuilds: true,
+          enableShrinkResourcesInReleaseBuilds: true,
+        },
+      },
+    ],
+  ],
+  experiments: { typedRoutes: false },
+  extra: { feedbackRecipient: process.env.FEEDBACK_EMAIL?.trim() || undefined },
+};
+
+export default config;
