@@ -1,0 +1,57 @@
+import type { ConnectFailure } from './socket';
+
+export type BadReply =
+  | 'foreign'
+  | 'echo'
+  | 'wrong-size'
+  | 'wrong-transaction'
+  | 'wrong-function'
+  | 'wrong-acknowledgement'
+  | 'flood';
+
+export type Fault =
+  /** No connection opened, so nothing was sent. */
+  | { kind: 'connect'; reason: ConnectFailure }
+  | { kind: 'timeout' }
+  | { kind: 'dropped' }
+  | { kind: 'bad-reply'; reason: BadReply }
+  | { kind: 'exception'; code: number };
+
+export class ModbusError extends Error {
+  constructor(readonly fault: Fault) {
+    super(fault.kind);
+  }
+}
+
+/** The fault of a failed call. Anything else, a cancellation included, is thrown on. */
+export function faultOf(error: unknown): Fault {
+  if (error instanceof ModbusError) return error.fault;
+  throw error;
+}
+
+// Modbus Application Protocol 1.1b3, section 7.
+export const EXCEPTION = {
+  illegalFunction: 0x01,
+  illegalAddress: 0x02,
+  illegalValue: 0x03,
+  deviceFailure: 0x04,
+  busy: 0x06,
+  gatewayPath: 0x0a,
+  gatewayTarget: 0x0b,
+} as const;
+
+export function isException(fault: Fault, ...codes: number[]): boolean {
+  return fault.kind === 'exception' && codes.includes(fault.code);
+}
+
+export function isGatewayRefusal(fault: Fault): boolean {
+  return isException(fault, EXCEPTION.gatewayPath, EXCEPTION.gatewayTarget);
+}
+
+export function isDenial(fault: Fault): boolean {
+  return fault.kind === 'connect' && fault.reason === 'denied';
+}
+
+export function isWrongSize(fault: Fault): boolean {
+  return fault.kind === 'bad-reply' && fault.reason === 'wrong-size';
+}
