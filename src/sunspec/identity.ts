@@ -1,0 +1,45 @@
+import { builtInDefinition } from './catalog';
+import { COMMON_MODEL_ID, type ModelRef, type ReadWords } from './definition';
+import type { Slot } from './layout';
+import { ModelReader, type ReadLimit } from './model-reader';
+
+export interface Identity {
+  manufacturer: string | null;
+  modelName: string | null;
+  serial: string | null;
+  firmware: string | null;
+}
+
+export const NO_IDENTITY: Identity = {
+  manufacturer: null,
+  modelName: null,
+  serial: null,
+  firmware: null,
+};
+
+/** Such as "SMA STP 5.0"; empty when the device names neither. */
+export function titleOf({ manufacturer, modelName }: Identity): string {
+  if (manufacturer && modelName?.startsWith(manufacturer)) return modelName;
+  return [manufacturer, modelName].filter(Boolean).join(' ');
+}
+
+/** Always by the official definition, so that an import cannot change who a device is. */
+export async function readIdentity(
+  read: ReadWords,
+  common: ModelRef,
+  limit: ReadLimit
+): Promise<Identity> {
+  const isText = ({ point }: Slot): boolean => point.type === 'string';
+  const reader = new ModelReader(common, builtInDefinition(COMMON_MODEL_ID), limit, isText);
+  const readings = await reader.read(read);
+  const text = (path: string): string | null => {
+    const value = readings.find(({ slot }) => slot.path === path)?.value;
+    return value?.kind === 'present' ? value.exact : null;
+  };
+  return {
+    manufacturer: text('Mn'),
+    modelName: text('Md'),
+    serial: text('SN'),
+    firmware: text('Vr'),
+  };
+}

@@ -1,0 +1,135 @@
+import { ADDRESS_SPACE } from '@/modbus/requests';
+import { HEADER_WORDS, plainPoint } from './definition';
+import type { GroupDefinition, ModelDefinition, ModelRef, PointDefinition } from './definition';
+import { POINT_TYPES } from './point-types';
+
+/** Registers from `start` up to, and not including, `end`. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** One instance of a group. */
+export interface Section {
+  /** Such as `Crv[1].MustTrip`. */
+  path: string;
+  group: GroupDefinition;
+  /** Null for a group that does not repeat. */
+  index: number | null;
+  parent: Section | null;
+}
+
+/** One point at its address on one device. */
+export interface Slot extends Span {
+  /** Such as `W` or `Crv[1].MustTrip.Pt[2].V`. */
+  path: string;
+  point: PointDefinition;
+  section: Section | null;
+  /** The address of its scale factor, where that is a point inside the model. */
+  sfAddress: number | null;
+}
+
+export interface Layout {
+  /** Every register of the body, in order. Those that no point describes are `RAW_WORD`s. */
+  slots: Slot[];
+  /** The points whose values say how often groups repeat. */
+  counters: Slot[];
+}
+
+export const RAW_WORD = plainPoint('', 'raw16', 1);
+
+export const sizeOf = ({ start, end }: Span): number => end - start;
+
+/** The model with its header, cut where the address space ends. */
+export function spanOf({ address, length }: ModelRef): Span {
+  return { start: address, end: Math.min(address + HEADER_WORDS + length, ADDRESS_SPACE) };
+}
+
+type Group = Pick<GroupDefinition, 'points' | 'groups'>;
+type Scope = Map<string, Slot>;
+
+function counterNames({ groups }: Group): string[] {
+  return groups.flatMap((group) => [
+    ...(typeof group.count === 'string' ? [group.count] : []),
+    ...counterNames(group),
+  ]);
+}
+
+class Placer {
+  readonly slots: Slot[] = [];
+  readonly topLevel: Scope = new Map();
+  /** Set once the next point's address is beyond the model or cannot be known. */
+  private stopped = false;
+
+  constructor(
+    public next: number,
+    private readonly end: number,
+    private readonly countAt: (address: number) => number | undefined
+  ) {}
+
+  place(group: Group, section: Section | null, outer: Scope[]): void {
+    const scope: Scope = section ? new Map() : this.topLevel;
+    const scopes = [scope, ...outer];
+    const prefix = section ? `${section.path}.` : '';
+    for (const point of group.points) {
+      this.stopped ||= this.next + point.size > this.end;
+      if (this.stopped) break;
+      const [start, end] = [this.next, (this.next += point.size)];
+      const slot = { path: prefix + point.name, start, end, point, section, sfAddress: null };
+      this.slots.push(slot);
+      if (point.type !== 'pad') scope.set(point.name, slot);
+    }
+    // The nearest group that defines the name decides, even where the length cut that point off.
+    for (const slot of scope.values()) {
+      const { sf } = slot.point;
+      if (typeof sf !== 'string') continue;
+      const isCutOff =
+        this.stopped && !scope.has(sf) && group.points.some(({ name }) => name === sf);
+      if (!isCutOff) slot.sfAddress = scopes.find((each) => each.has(sf))?.get(sf)?.start ?? null;
+    }
+    for (const child of group.groups) this.repeat(child, section, scopes);
+  }
+
+  private repeat(group: GroupDefinition, parent: Section | null, scopes: Scope[]): void {
+    const count = this.countOf(group);
+    const name = (parent ? `${parent.path}.` : '') + group.name;
+    for (let index = 0; index < count && !this.stopped; index++) {
+      const [startedAt, slotCount] = [this.next, this.slots.length];
+      const isSingle = group.count === 1;
+      const path = isSingle ? name : `${name}[${index}]`;
+      this.place(group, { path, group, index: isSingle ? null : index, parent }, scopes);
+      // Only whole instances fill a model; what is left over stays raw.
+      if (this.stopped && group.count === 0)
+        [this.next, this.slots.length] = [startedAt, slotCount];
+      if (this.next === startedAt) return;
+    }
+  }
+
+  private countOf({ count }: GroupDefinition): number {
+    if (typeof count === 'number') return count === 0 ? Infinity : count;
+    const counter = this.topLevel.get(count);
+    const word = counter && this.countAt(counter.start);
+    if (counter && word !== undefined && !POINT_TYPES[counter.point.type].isMarker([word]))
+      return word;
+    this.stopped = true;
+    return 0;
+  }
+}
+
+/** Places a definition's points inside the length that the device states. */
+export function layOut(
+  definition: ModelDefinition | null,
+  model: ModelRef,
+  countAt: (address: number) => number | undefined
+): Layout {
+  const { end } = spanOf(model);
+  const placer = new Placer(model.address + HEADER_WORDS, end, countAt);
+  if (definition) placer.place(definition, null, []);
+  const { slots, topLevel } = placer;
+  for (let start = placer.next; start < end; start++) {
+    const path = `@${start}`;
+    slots.push({ path, start, end: start + 1, point: RAW_WORD, section: null, sfAddress: null });
+  }
+  const names = new Set(definition ? counterNames(definition) : []);
+  return { slots, counters: [...names].flatMap((name) => topLevel.get(name) ?? []) };
+}

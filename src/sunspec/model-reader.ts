@@ -1,0 +1,138 @@
+import { faultOf } from '@/modbus/errors';
+import { MAX_READ_REGISTERS } from '@/modbus/requests';
+import { decodeSlots, Snapshot, type PointReading } from './decode';
+import { HEADER_WORDS, type ModelDefinition, type ModelRef, type ReadWords } from './definition';
+import { confirmHeader, ModelMoved, refusalOf } from './header';
+import { layOut, sizeOf, spanOf, type Layout, type Slot, type Span } from './layout';
+import { ObstacleSearch } from './obstacle-search';
+import { planReads } from './read-plan';
+
+const MAX_PASSES = 16;
+const UNSTEADY_TRIES = 3;
+
+/** What has been learnt about one device, shared by the readers of its models. */
+export class ReadLimit {
+  maxCount = MAX_READ_REGISTERS;
+}
+
+/** The model's counts or refusals kept changing, so no pass gave a consistent reading. */
+export class ModelUnsettled extends Error {
+  constructor() {
+    super('model unsettled');
+  }
+}
+
+/** Reads one model of one device, again and again, and remembers which requests work. */
+export class ModelReader {
+  private readonly holes = new Set<number>();
+  private readonly counts = new Map<number, number | undefined>();
+  private layout: Layout;
+  /** Once a plan has worked, silence means a bad link and is not searched for a cause. */
+  private hasWorked = false;
+
+  constructor(
+    private readonly model: ModelRef,
+    private readonly definition: ModelDefinition | null,
+    private readonly limit: ReadLimit,
+    /** Narrows the reading to some points. Their scale factors must be among them. */
+    private readonly wants: (slot: Slot) => boolean = () => true
+  ) {
+    this.layout = this.layOut();
+  }
+
+  async read(read: ReadWords): Promise<PointReading[]> {
+    const { model, holes, limit } = this;
+    const header = { start: model.address, end: model.address + HEADER_WORDS };
+    const learnMaxCount = (maxCount: number): void => void (limit.maxCount = maxCount);
+    const search = new ObstacleSearch(read, model, { holes, learnMaxCount });
+    let unsteadyTries = 0;
+
+    for (let pass = 0; pass < MAX_PASSES; pass++) {
+      const { slots, counters } = this.layout;
+      const isWhole = pass === 0 && holes.size === 0 && sizeOf(spanOf(model)) <= limit.maxCount;
+      const lacksCounts = counters.some(({ start }) => !this.counts.has(start));
+      // Requests are cut at point boundaries, and those depend on the counts.
+      const countsOnly = lacksCounts && !isWhole;
+      const plan = planReads(header, countsOnly ? counters : slots.filter(this.wants), {
+        ...limit,
+        holes,
+      });
+      const snapshot = await this.fetch(plan, read, search, !(lacksCounts && isWhole));
+      if (!snapshot) continue;
+      if (this.adoptCounts(snapshot) && !isWhole) continue;
+
+      const readings = decodeSlots(this.layout.slots.filter(this.wants), snapshot);
+      const isSteady = readings.every(({ value }) => value.kind !== 'unsteady');
+      if (isSteady || ++unsteadyTries === UNSTEADY_TRIES) {
+        this.hasWorked = true;
+        return readings;
+      }
+    }
+    throw new ModelUnsettled();
+  }
+
+  private layOut(): Layout {
+    return layOut(this.definition, this.model, (address) => this.counts.get(address));
+  }
+
+  /** Whether the counts, and with them the layout, have changed. */
+  private adoptCounts(snapshot: Snapshot): boolean {
+    const changed = this.layout.counters.filter(
+      ({ start }) => !this.counts.has(start) || this.counts.get(start) !== snapshot.wordAt(start)
+    );
+    for (const { start } of changed) this.counts.set(start, snapshot.wordAt(start));
+    if (changed.length > 0) this.layout = this.layOut();
+    return changed.length > 0;
+  }
+
+  /** Null when the device refused a request and the plan has to be made anew. */
+  private async fetch(
+    plan: Span[],
+    read: ReadWords,
+    search: ObstacleSearch,
+    mayNarrow: boolean
+  ): Promise<Snapshot | null> {
+    const snapshot = new Snapshot();
+    let isComplete = true;
+    for (const span of plan) {
+      if (!isComplete && this.touchesHole(span)) continue;
+      const words = await this.request(span, read, search);
+      if (words) {
+        snapshot.add({ start: span.start, words });
+        this.checkHeader(snapshot);
+      } else {
+        isComplete = false;
+        if (!mayNarrow || (await search.narrow(span, this.layout.slots))) break;
+      }
+    }
+    return isComplete ? snapshot : null;
+  }
+
+  private async request(
+    span: Span,
+    read: ReadWords,
+    search: ObstacleSearch
+  ): Promise<number[] | null> {
+    try {
+      return await read(span.start, sizeOf(span));
+    } catch (error) {
+      const refusal = refusalOf(faultOf(error));
+      if (!refusal || (refusal === 'mute' && this.hasWorked)) throw error;
+      await confirmHeader(read, this.model);
+      return search.attempt(span);
+    }
+  }
+
+  private touchesHole({ start, end }: Span): boolean {
+    for (let address = start; address < end; address++) if (this.holes.has(address)) return true;
+    return false;
+  }
+
+  private checkHeader(snapshot: Snapshot): void {
+    const { address, id, length } = this.model;
+    const hasMoved =
+      (snapshot.wordAt(address) ?? id) !== id ||
+      (snapshot.wordAt(address + 1) ?? length) !== length;
+    if (hasMoved) throw new ModelMoved();
+  }
+}

@@ -1,0 +1,53 @@
+import { faultOf } from '@/modbus/errors';
+import { ADDRESS_SPACE } from '@/modbus/requests';
+import type { Block } from './decode';
+import { HEADER_WORDS, type ReadWords } from './definition';
+import { endsList, readHeader } from './header';
+import type { ReadLimit } from './model-reader';
+
+/** Reads past each header, so that one request covers several. It stops at its first failure. */
+export class ReadAhead {
+  private block: Block = { start: 0, words: [] };
+  private isOn = true;
+
+  constructor(
+    private readonly source: ReadWords,
+    private readonly limit: ReadLimit
+  ) {}
+
+  /** Takes the words from the last read where it holds them. */
+  readonly read: ReadWords = async (address, count) =>
+    this.cached(address, count) ?? this.source(address, count);
+
+  async header(address: number): Promise<number[]> {
+    const early = this.cached(address, HEADER_WORDS);
+    if (early && !endsList(early[0])) return early;
+    if (early) {
+      // A device may fill whatever lies beyond the model that a read starts in with 0 or FFFF.
+      this.isOn = false;
+      this.block = { start: 0, words: [] };
+    } else if (this.isOn) {
+      await this.fill(address);
+    }
+    return this.cached(address, HEADER_WORDS) ?? readHeader(this.source, address);
+  }
+
+  private cached(address: number, count: number): number[] | null {
+    const { start, words } = this.block;
+    const offset = address - start;
+    return offset >= 0 && offset + count <= words.length
+      ? words.slice(offset, offset + count)
+      : null;
+  }
+
+  private async fill(start: number): Promise<void> {
+    try {
+      const count = Math.min(this.limit.maxCount, ADDRESS_SPACE - start);
+      this.block = { start, words: await this.source(start, count) };
+    } catch (error) {
+      if (faultOf(error).kind === 'connect') throw error;
+      // No size limit is learnt here: such a read usually fails because the map has ended.
+      this.isOn = false;
+    }
+  }
+}

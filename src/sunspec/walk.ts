@@ -1,0 +1,66 @@
+import { faultOf, type Fault } from '@/modbus/errors';
+import { ADDRESS_SPACE } from '@/modbus/requests';
+import { COMMON_MODEL_ID, HEADER_WORDS, type ModelRef, type ReadWords } from './definition';
+import { endsList, ModelMoved } from './header';
+import { NO_IDENTITY, readIdentity, titleOf, type Identity } from './identity';
+import { ModelUnsettled, type ReadLimit } from './model-reader';
+import { ReadAhead } from './read-ahead';
+
+export const MAX_MODELS = 200;
+
+/** Why a model list may lack its end. */
+export type PartialReason =
+  | { kind: 'read-failed'; fault: Fault }
+  | { kind: 'too-many' | 'past-end' | 'unsettled' | 'not-listed' };
+
+export interface ModelList {
+  models: ModelRef[];
+  partial: PartialReason | null;
+  /** From the first Common model. Null when the walk failed before it could tell. */
+  identity: Identity | null;
+}
+
+export interface WalkOptions {
+  limit: ReadLimit;
+  /** Stops after the first Common model. */
+  identityOnly?: boolean;
+}
+
+/** Lists the models that follow the "SunS" marker at `base`. */
+export async function walkModels(
+  read: ReadWords,
+  base: number,
+  { limit, identityOnly }: WalkOptions
+): Promise<ModelList> {
+  const ahead = new ReadAhead(read, limit);
+  const models: ModelRef[] = [];
+  let identity: Identity | null = null;
+  const stop = (partial: PartialReason | null): ModelList => ({
+    models,
+    partial,
+    identity: identity ?? (partial ? null : NO_IDENTITY),
+  });
+
+  try {
+    for (let address = base + HEADER_WORDS; address < ADDRESS_SPACE;) {
+      const [id, length] = await ahead.header(address);
+      if (endsList(id)) return stop(null);
+      if (id === undefined || length === undefined) break;
+      if (models.length === MAX_MODELS) return stop({ kind: 'too-many' });
+      const model: ModelRef = { id, address, length };
+      models.push(model);
+      if (id === COMMON_MODEL_ID) {
+        const named = await readIdentity(ahead.read, model, limit);
+        model.title = titleOf(named);
+        identity ??= named;
+        if (identityOnly) return stop({ kind: 'not-listed' });
+      }
+      address += HEADER_WORDS + length;
+    }
+    return stop({ kind: 'past-end' });
+  } catch (error) {
+    if (error instanceof ModelMoved || error instanceof ModelUnsettled)
+      return stop({ kind: 'unsettled' });
+    return stop({ kind: 'read-failed', fault: faultOf(error) });
+  }
+}
