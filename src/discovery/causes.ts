@@ -1,0 +1,35 @@
+import { isGatewayRefusal, type Fault } from '@/modbus/errors';
+
+export type Cause =
+  | 'refused'
+  | 'filtered'
+  | 'unreachable'
+  | 'no-reply'
+  | 'dropped'
+  | 'not-modbus'
+  | 'no-unit'
+  /** The phone may not use the local network; the device was never reached. */
+  | 'denied';
+
+/** `hostIsThere` is what other ports have shown, which tells `filtered` from `unreachable`. */
+export function causeOf(fault: Fault, hostIsThere = false): Cause {
+  switch (fault.kind) {
+    case 'connect':
+      if (fault.reason === 'refused' || fault.reason === 'denied') return fault.reason;
+      return hostIsThere ? 'filtered' : 'unreachable';
+    case 'timeout':
+      return 'no-reply';
+    case 'dropped':
+      return 'dropped';
+    case 'bad-reply':
+      return 'not-modbus';
+    case 'exception':
+      return 'no-unit';
+  }
+}
+
+/** The spec's kind for a probe that found no device. */
+export function kindOf(fault: Fault): 'none' | 'error' | 'modbus' {
+  if (fault.kind === 'connect') return 'none';
+  return isGatewayRefusal(fault) ? 'modbus' : 'error';
+}

@@ -1,0 +1,58 @@
+import { fail, ok, type Result } from '@/utils/result';
+import { combine, MAX_SCAN_HOSTS, parseAddress, parsePort, parseQuantity } from './input';
+import type { Address, FormProblems, Parsed } from './input';
+import { addressToNumber, numberToAddress, subnetBounds, type Subnet } from './subnet';
+
+export interface ScanSettings {
+  start: string;
+  end: string;
+  port: number;
+  unitId: number;
+  timeoutMs: number;
+  concurrency: number;
+}
+
+export type ScanFields = Record<keyof ScanSettings, string>;
+type Range = Pick<ScanSettings, 'start' | 'end'>;
+
+export function countHosts({ start, end }: Range): number {
+  return addressToNumber(end) - addressToNumber(start) + 1;
+}
+
+export function listHosts(range: Range): string[] {
+  const first = addressToNumber(range.start);
+  return Array.from({ length: countHosts(range) }, (_, index) => numberToAddress(first + index));
+}
+
+function parseEnd(start: Parsed<Address>, end: Parsed<Address>): Parsed<string> {
+  if (!end.ok) return end;
+  const count = start.ok ? countHosts({ start: start.value.host, end: end.value.host }) : 1;
+  if (count < 1) return fail({ kind: 'range-reversed' });
+  return count > MAX_SCAN_HOSTS ? fail({ kind: 'range-too-large' }) : ok(end.value.host);
+}
+
+export function parseScan(
+  fields: ScanFields
+): Result<ScanSettings, FormProblems<keyof ScanSettings>> {
+  const [start, end] = [parseAddress(fields.start), parseAddress(fields.end)];
+  return combine<ScanSettings>({
+    start: start.ok ? ok(start.value.host) : start,
+    end: parseEnd(start, end),
+    port: parsePort(fields.port, start.ok && start.value.port ? start : end),
+    unitId: parseQuantity('unitId', fields.unitId),
+    timeoutMs: parseQuantity('timeoutMs', fields.timeoutMs),
+    concurrency: parseQuantity('concurrency', fields.concurrency),
+  });
+}
+
+/** The subnet's hosts, or the phone's own /24 where the subnet is too large to scan. */
+export function suggestRange(subnet: Subnet): Range & { isNarrowed: boolean } {
+  const [network, broadcast] = subnetBounds(subnet);
+  if (broadcast - network - 1 > MAX_SCAN_HOSTS) {
+    return { ...suggestRange({ ...subnet, netmask: '255.255.255.0' }), isNarrowed: true };
+  }
+  // A /31 or /32 has no network or broadcast address to leave out.
+  const margin = broadcast - network > 1 ? 1 : 0;
+  const [start, end] = [numberToAddress(network + margin), numberToAddress(broadcast - margin)];
+  return { start, end, isNarrowed: false };
+}

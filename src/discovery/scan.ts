@@ -1,0 +1,123 @@
+import type { ModbusClient } from '@/modbus/client';
+import { isGatewayRefusal, type Fault } from '@/modbus/errors';
+import type { ConnectionPool, Target } from '@/modbus/pool';
+import { ignoreCancelled } from '@/utils/async';
+import { asFailure, identify, type Inspection } from './inspect';
+import { askBase, holdingReader, probe, USUAL_BASE } from './probe';
+import type { ScanSettings } from './range';
+import { SUNSPEC_UNITS } from './usual';
+
+/** Wi-Fi needs 80 ms for a connect; the rest covers a timer that fires early. */
+export const QUICK_CONNECT_MS = 85;
+
+/** A host whose port is open. */
+export interface ScanResult {
+  target: Target;
+  /** Of the first reply, or of the connect where none came. */
+  latencyMs: number;
+  inspection: Inspection;
+}
+
+export interface ScanProgress {
+  total: number;
+  /** Hosts that have had their quick look. */
+  glanced: number;
+  /** Hosts with a final verdict. */
+  probed: number;
+}
+
+export interface ScanEvents {
+  /** Called again for the same host whenever more is known. */
+  onResult(result: ScanResult): void;
+  /** The port did not open. */
+  onClosed(target: Target, fault: Fault): void;
+  onProgress(progress: ScanProgress): void;
+}
+
+export function targetsOf(hosts: string[], ports: number[], settings: ScanSettings): Target[] {
+  const { unitId, timeoutMs } = settings;
+  return hosts.flatMap((host) =>
+    ports.map((port) => ({ host, port, unitId, timeoutMs, pauseMs: 0 }))
+  );
+}
+
+async function examine(
+  client: ModbusClient,
+  target: Target,
+  connectMs: number,
+  onResult: ScanEvents['onResult']
+): Promise<void> {
+  let latencyMs: number | undefined;
+  const report = (inspection: Inspection, unitId = target.unitId): void =>
+    onResult({ target: { ...target, unitId }, latencyMs: latencyMs ?? connectMs, inspection });
+
+  const read = holdingReader(client, target.unitId);
+  let askedAt = 0;
+  const timedRead: typeof read = (address, count) => {
+    askedAt = Date.now();
+    return read(address, count);
+  };
+  let verdict = await probe(timedRead, () => {
+    latencyMs = Date.now() - askedAt;
+    report({ kind: 'modbus', isCertain: false });
+  });
+  if (verdict.kind === 'sunspec') latencyMs ??= Date.now() - askedAt;
+
+  let { unitId } = target;
+  const isGateway = verdict.kind === 'failed' && isGatewayRefusal(verdict.fault);
+  if (verdict.kind === 'failed' && isGateway) report(verdict);
+  if (verdict.kind === 'modbus' || isGateway) {
+    for (const other of SUNSPEC_UNITS.filter((each) => each !== target.unitId)) {
+      const answer = await askBase(holdingReader(client, other), USUAL_BASE);
+      if (answer.kind !== 'sunspec') continue;
+      [verdict, unitId] = [answer, other];
+      break;
+    }
+  }
+  if (verdict.kind === 'sunspec') {
+    report({ ...verdict, models: [], partial: { kind: 'not-listed' }, identity: null }, unitId);
+  }
+  report(await identify(holdingReader(client, unitId), verdict), unitId);
+}
+
+/**
+ * Looks at every target twice: quickly, so that devices show at once, and then with the full
+ * timeout if it stayed silent, which also finds a device whose first packet was lost.
+ * Resolves once every socket is closed, on cancellation too.
+ */
+export async function scan(
+  pool: ConnectionPool,
+  targets: readonly Target[],
+  { concurrency, signal, ...events }: ScanEvents & { concurrency: number; signal?: AbortSignal }
+): Promise<void> {
+  const progress: ScanProgress = { total: targets.length, glanced: 0, probed: 0 };
+  const looks = targets.map((target) => ({ target, isQuick: true }));
+  let next = 0;
+
+  const look = async (target: Target, isQuick: boolean): Promise<void> => {
+    const connectTimeoutMs = isQuick ? QUICK_CONNECT_MS : target.timeoutMs;
+    const startedAt = Date.now();
+    const failure = await pool
+      .run(target, { signal, connectTimeoutMs, closeAfter: true }, (client) =>
+        examine(client, target, Date.now() - startedAt, events.onResult)
+      )
+      .catch(asFailure);
+    const isRefused = failure?.fault.kind === 'connect' && failure.fault.reason === 'refused';
+    if (isQuick) progress.glanced++;
+    if (failure && isQuick && !isRefused) {
+      looks.push({ target, isQuick: false });
+    } else {
+      if (failure) events.onClosed(target, failure.fault);
+      progress.probed++;
+    }
+    events.onProgress({ ...progress });
+  };
+
+  const work = async (): Promise<void> => {
+    for (let job = looks[next]; job; job = looks[next]) {
+      next++;
+      await look(job.target, job.isQuick);
+    }
+  };
+  await Promise.all(Array.from({ length: concurrency }, () => work().catch(ignoreCancelled)));
+}

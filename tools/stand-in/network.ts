@@ -1,0 +1,81 @@
+import type { Endpoint, OpenSocket } from '@/modbus/socket';
+import type { Session, StandInDevice } from './device';
+
+/** Hosts held in memory. An unknown address is silent; a known host refuses its other ports. */
+export class StandInNetwork {
+  /** Every connect that was tried, while `keepsAttempts` is on. */
+  readonly attempts: Endpoint[] = [];
+  readonly sockets = { open: 0, mostAtOnce: 0 };
+  keepsAttempts = true;
+  /** The time that a connect or a reply takes. At 0 no timer is used. */
+  latencyMs = 0;
+  /** Fails every connect as a phone does that may not use the local network. */
+  isDenied = false;
+  private readonly hosts = new Map<string, Map<number, StandInDevice>>();
+
+  /** A host with no port open. */
+  addHost(host: string): Map<number, StandInDevice> {
+    const ports = this.hosts.get(host) ?? new Map<number, StandInDevice>();
+    this.hosts.set(host, ports);
+    return ports;
+  }
+
+  add(host: string, port: number, device: StandInDevice): StandInDevice {
+    const ports = this.addHost(host);
+    ports.get(port)?.hangUpAll();
+    ports.set(port, device);
+    return device;
+  }
+
+  /** The host falls silent. */
+  remove(host: string): void {
+    this.hosts.get(host)?.forEach((device) => device.hangUpAll());
+    this.hosts.delete(host);
+  }
+
+  readonly openSocket: OpenSocket = ({ host, port }, _timeoutMs, events) => {
+    if (this.keepsAttempts) this.attempts.push({ host, port });
+    this.sockets.mostAtOnce = Math.max(this.sockets.mostAtOnce, ++this.sockets.open);
+    let session: Session | undefined;
+    let isOver = false;
+
+    const finish = (): void => {
+      if (!isOver) this.sockets.open--;
+      isOver = true;
+    };
+    const later = (action: () => void): void => {
+      const run = (): void => void (isOver || action());
+      if (this.latencyMs > 0) setTimeout(run, this.latencyMs);
+      else void Promise.resolve().then(run);
+    };
+    const hangUp = (): void =>
+      later(() => {
+        finish();
+        events.onEnd();
+      });
+
+    later(() => {
+      const ports = this.hosts.get(host);
+      const device = ports?.get(port);
+      const admission = this.isDenied
+        ? 'refuse'
+        : (device?.admit() ?? (ports ? 'refuse' : 'ignore'));
+      if (admission === 'ignore') return;
+      if (admission === 'refuse') {
+        finish();
+        return events.onFailure(this.isDenied ? 'denied' : 'refused');
+      }
+      if (admission === 'accept-and-drop') hangUp();
+      else session = device?.accept({ send: (bytes) => later(() => events.onData(bytes)), hangUp });
+      events.onOpen();
+    });
+
+    return {
+      write: (bytes) => void (isOver || session?.receive(bytes)),
+      close: async () => {
+        finish();
+        session?.end(true);
+      },
+    };
+  };
+}
