@@ -1,0 +1,55 @@
+import type { ScanResult } from '@/discovery/scan';
+import { isGatewayRefusal, ModbusError } from '@/modbus/errors';
+import type { PointReading } from '@/sunspec/decode';
+import { ModelMoved } from '@/sunspec/header';
+import { titleOf } from '@/sunspec/identity';
+import { RAW_WORD } from '@/sunspec/layout';
+import { ModelUnsettled } from '@/sunspec/model-reader';
+import { hexWord } from '@/sunspec/point-types';
+import { unitOf } from '@/sunspec/units';
+import { symbolsOf } from '@/sunspec/values';
+import { OtherDevice } from '@/types/device.types';
+import { t } from '.';
+
+export function describeWords(words: readonly number[]): string {
+  return words.map((word) => `0x${hexWord(word).toUpperCase()}`).join(' ');
+}
+
+/** A value as it stands on screen, with its unit. */
+export function describeValue({ slot: { point }, value, words }: PointReading): string {
+  if (value.kind === 'not-implemented') return t.common.none;
+  if (value.kind !== 'present') return t.model[value.kind];
+  if (point === RAW_WORD && words) return describeWords(words);
+  const symbols = symbolsOf(point, value.exact);
+  if (!symbols) return `${value.shown} ${unitOf(point)}`.trimEnd();
+  const names = symbols.map((symbol) =>
+    typeof symbol === 'number' ? t.model.bit(symbol) : symbol
+  );
+  return names.join(', ') || t.model.noFlags;
+}
+
+export function describeError(error: unknown): string {
+  if (error instanceof ModbusError) return t.problems.fault(error.fault);
+  if (error instanceof ModelMoved) return t.model.moved;
+  if (error instanceof ModelUnsettled) return t.model.unsettled;
+  if (error instanceof OtherDevice) return t.device.otherDevice;
+  return error instanceof Error ? error.message : String(error);
+}
+
+export function describeScanResult(
+  { target, inspection }: ScanResult,
+  scannedUnit: number
+): { kind: string; detail: string } {
+  if (inspection.kind === 'failed') {
+    const { fault } = inspection;
+    if (isGatewayRefusal(fault))
+      return { kind: t.device.kinds.modbus, detail: t.scan.noUnit(target.unitId) };
+    return { kind: t.explanation.brief(fault), detail: t.problems.fault(fault) };
+  }
+  if (inspection.kind === 'modbus')
+    return { kind: t.device.kinds.modbus, detail: t.device.generic };
+  return {
+    kind: target.unitId === scannedUnit ? t.device.kinds.sunspec : t.scan.sunspecOn(target.unitId),
+    detail: inspection.identity ? titleOf(inspection.identity) : '',
+  };
+}

@@ -1,0 +1,138 @@
+import { causeOf, kindOf } from '@/discovery/causes';
+import { followUp } from '@/discovery/follow-up';
+import { inspect, type Finding, type Inspection } from '@/discovery/inspect';
+import { holdingReader } from '@/discovery/probe';
+import { t } from '@/i18n';
+import { describeError, describeValue } from '@/i18n/describe';
+import type { ConnectionPool, Target } from '@/modbus/pool';
+import { builtInDefinition, builtInLabel } from '@/sunspec/catalog';
+import type { PointReading } from '@/sunspec/decode';
+import type { ModelRef } from '@/sunspec/definition';
+import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
+import { RAW_WORD } from '@/sunspec/layout';
+import { ModelReader, ReadLimit } from '@/sunspec/model-reader';
+import type { Print } from './output';
+
+interface ListedModel extends ModelRef {
+  readings?: PointReading[];
+  error?: string;
+}
+
+/** A point that could not be read is left out of `points`, since null means "not implemented". */
+function modelData({ id, address, length, readings, error }: ListedModel): object {
+  if (!readings) return { id, address, length, error };
+  const points: [string, string | null][] = [];
+  const raw: Record<number, number | null> = {};
+  const unreadable: string[] = [];
+  for (const { slot, value, words } of readings) {
+    if (slot.point === RAW_WORD) raw[slot.start] = words?.[0] ?? null;
+    else if (value.kind === 'present') points.push([slot.path, value.exact]);
+    else if (value.kind === 'not-implemented') points.push([slot.path, null]);
+    else unreadable.push(slot.path);
+  }
+  return {
+    id,
+    address,
+    length,
+    points: builtInLabel(id) ? Object.fromEntries(points) : null,
+    ...(unreadable.length > 0 && { unreadable }),
+    ...(Object.keys(raw).length > 0 && { raw }),
+  };
+}
+
+function modelLines({ id, address, length, readings = [], error }: ListedModel): string[] {
+  return [
+    `${String(id).padStart(6)}  ${builtInLabel(id) ?? t.device.unknownModel} (at ${address}, length ${length})`,
+    ...(error ? [`        ${error}`] : []),
+    ...readings.map(
+      (reading) => `        ${reading.slot.path.padEnd(28)} ${describeValue(reading)}`
+    ),
+  ];
+}
+
+async function printSunSpec(
+  found: Extract<Finding, { kind: 'sunspec' }>,
+  readValues: ((model: ModelRef) => Promise<PointReading[]>) | null,
+  print: Print
+): Promise<void> {
+  const { kind, base, partial } = found;
+  const identity = found.identity ?? NO_IDENTITY;
+  const models: ListedModel[] = [];
+  for (const model of found.models) {
+    try {
+      models.push({ ...model, readings: await readValues?.(model) });
+    } catch (error) {
+      models.push({ ...model, error: describeError(error) });
+    }
+  }
+  const message = partial ? t.problems.partial(partial) : undefined;
+  print(
+    {
+      kind,
+      base,
+      partial: partial !== null,
+      message,
+      ...identity,
+      models: models.map(modelData),
+      suggestions: [],
+    },
+    () => [
+      `${t.device.kinds.sunspec} at ${base}: ${titleOf(identity)}`,
+      `${t.device.serial}: ${identity.serial ?? t.common.none}`,
+      `${t.device.firmware}: ${identity.firmware ?? t.common.none}`,
+      ...models.flatMap(modelLines),
+      ...(message ? [message] : []),
+    ]
+  );
+}
+
+async function printFollowUp(
+  pool: ConnectionPool,
+  target: Target,
+  inspection: Exclude<Inspection, { kind: 'sunspec' }>,
+  print: Print
+): Promise<void> {
+  const { offers, hostIsThere } = await followUp(pool, target, inspection);
+  const suggestions = offers.map(({ target: { port, unitId, timeoutMs, pauseMs } }) => ({
+    port,
+    unitId,
+    timeoutMs,
+    pauseMs,
+  }));
+  const offerLines = offers.map((offer) => t.explanation.offer(offer, target));
+  if (inspection.kind === 'modbus') {
+    const message = inspection.isCertain ? undefined : t.device.undecided;
+    return print({ kind: 'modbus', message, suggestions }, () => [
+      t.device.generic,
+      ...(message ? [message] : []),
+      ...offerLines,
+    ]);
+  }
+  const { fault } = inspection;
+  const cause = causeOf(fault, hostIsThere);
+  const text = t.explanation.causes[cause]({ target, fault, phoneElsewhere: null, hasWifi: true });
+  const lines = [`${text.title}. ${text.seen}`, `${text.headline}. ${text.likely}`];
+  print({ kind: kindOf(fault), cause, message: lines.join(' '), suggestions }, () => [
+    ...lines,
+    ...text.next.map((step) => `- ${step}`),
+    ...offerLines,
+  ]);
+}
+
+export async function connectCommand(
+  pool: ConnectionPool,
+  target: Target,
+  withValues: boolean,
+  print: Print
+): Promise<void> {
+  const limit = new ReadLimit();
+  const inspection = await inspect(pool, target, { limit });
+  if (inspection.kind !== 'sunspec') return printFollowUp(pool, target, inspection, print);
+  const readValues = (model: ModelRef): Promise<PointReading[]> =>
+    pool.run(target, {}, (client) =>
+      new ModelReader(model, builtInDefinition(model.id), limit).read(
+        holdingReader(client, target.unitId)
+      )
+    );
+  return printSunSpec(inspection, withValues ? readValues : null, print);
+}
