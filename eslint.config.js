@@ -44,6 +44,8 @@ module.exports = defineConfig([
   { ignores: ['.expo', '.preview', 'dist', 'android', 'ios', 'coverage', '**/*.generated.ts'] },
   expo,
   prettier,
+  // big.js declares a named export that its module does not have.
+  { rules: { 'import/no-named-as-default': 'off' } },
   { files: ['*.js', 'tools/**', ...tests], languageOptions: { globals: globals.node } },
   { files: tests, languageOptions: { globals: globals.jest } },
   {
