@@ -1,0 +1,32 @@
+// The preview's server imports this file too, so it uses nothing of the browser's.
+import { DEFAULTS } from '@/discovery/input';
+import type { Subnet } from '@/discovery/subnet';
+
+import type { PreviewNotice } from './preview';
+
+export type { PreviewNotice };
+
+export const BRIDGE_PATH = '/bridge';
+
+/** The phone's place on the simulated site. RFC 5737 keeps this range off real networks. */
+export const SITE_SUBNET: Subnet = { address: '192.0.2.100', netmask: '255.255.255.0' };
+export const SITE_ROUTER = '192.0.2.1';
+export const SITE_DEVICES = {
+  inverter: { host: '192.0.2.10', port: 502, label: 'Inverter' },
+  meter: { host: '192.0.2.20', port: 502, label: 'Meter' },
+  battery: { host: '192.0.2.30', port: 502, label: 'Battery' },
+  generic: { host: '192.0.2.40', port: 502, label: 'Generic Modbus' },
+  otherPort: { host: '192.0.2.50', port: 1502, label: 'On port 1502' },
+  otherUnit: { host: '192.0.2.60', port: 502, label: 'SunSpec on unit 126' },
+  slow: { host: '192.0.2.70', port: 502, label: 'Slow (1.5 s)' },
+  switchedOff: { host: '192.0.2.80', port: 502, label: 'Modbus switched off' },
+};
+
+export const previewNotice: PreviewNotice = {
+  title: 'Simulated network',
+  summary: 'The devices in this browser preview are simulated. Try one of them, or run a scan.',
+  hosts: Object.values(SITE_DEVICES).map(({ host, port, label }) => ({
+    address: port === DEFAULTS.port ? host : `${host}:${port}`,
+    label,
+  })),
+};

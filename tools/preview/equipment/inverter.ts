@@ -1,0 +1,105 @@
+import { commonModel, SunSpecImage } from '../../stand-in/sunspec-image';
+import type { ModelSpec, RawValues } from '../../stand-in/sunspec-image';
+import { addEnergy, drift, gridAt, PHASES, rounded, type Equipment } from './simulation';
+
+const EFFICIENCY = 0.975;
+const POWER_FACTOR = 0.998;
+const STATE = { mppt: 4, throttled: 5, standby: 8 };
+const STRINGS = [
+  { share: 0.56, volts: 612 },
+  { share: 0.44, volts: 487 },
+];
+
+// prettier-ignore
+const modelsFor = (watts: number): ModelSpec[] => [
+  { id: 103, values: {
+    A_SF: -2, V_SF: -1, W_SF: 0, Hz_SF: -2, VA_SF: 0, VAr_SF: 0, PF_SF: -1, WH_SF: 0,
+    DCA_SF: -2, DCV_SF: -1, DCW_SF: 0, Tmp_SF: -1, Evt1: 0, Evt2: 0,
+  } },
+  { id: 120, values: {
+    DERTyp: 4, WRtg: watts, WRtg_SF: 0, VARtg: watts, VARtg_SF: 0,
+    VArRtgQ1: watts * 0.6, VArRtgQ4: watts * -0.6, VArRtg_SF: 0,
+    ARtg: Math.round(watts / 69), ARtg_SF: -1, PFRtgQ1: -80, PFRtgQ4: 80, PFRtg_SF: -2,
+  } },
+  { id: 121, values: {
+    WMax: watts, WMax_SF: 0, VRef: 2300, VRef_SF: -1, VRefOfs: 0, VRefOfs_SF: -1,
+    VMax: 2530, VMin: 1955, VMinMax_SF: -1, VAMax: watts, VAMax_SF: 0,
+    WGra: 100, WGra_SF: -1, ClcTotVA: 1, ECPNomHz: 5000, ECPNomHz_SF: -2,
+  } },
+  { id: 123, values: {
+    Conn: 1, Conn_WinTms: 0, Conn_RvrtTms: 0,
+    WMaxLimPct: 1000, WMaxLimPct_SF: -1, WMaxLim_Ena: 0,
+    WMaxLimPct_WinTms: 0, WMaxLimPct_RvrtTms: 0, WMaxLimPct_RmpTms: 0,
+    OutPFSet: 1000, OutPFSet_SF: -3, OutPFSet_Ena: 0,
+    VArMaxPct: 0, VArPct_SF: -1, VArPct_Mod: 2, VArPct_Ena: 0,
+  } },
+  { id: 160, length: 8 + 20 * STRINGS.length, values: {
+    DCA_SF: -2, DCV_SF: -1, DCW_SF: 0, DCWH_SF: 0, Evt: 0, N: STRINGS.length,
+    'module[0].ID': 1, 'module[0].IDStr': 'South roof', 'module[0].DCEvt': 0,
+    'module[1].ID': 2, 'module[1].IDStr': 'West roof', 'module[1].DCEvt': 0,
+  } },
+];
+
+/** A three-phase inverter that obeys its power limit and its Conn point. */
+export function inverter(identity: RawValues, ratedWatts: number): Equipment {
+  const image = new SunSpecImage([commonModel(identity), ...modelsFor(ratedWatts)]);
+  const setting = (model: number, path: string): number =>
+    image.get('holding', image.slot(model, path).start)?.[0] ?? 0;
+  let wattHours = ratedWatts * 2184.7;
+
+  function advance(seconds: number, elapsed: number): void {
+    const available = ratedWatts * (0.68 + 0.12 * drift(seconds, 90));
+    const allowedShare = setting(123, 'WMaxLim_Ena') === 1 ? setting(123, 'WMaxLimPct') / 1000 : 1;
+    const isConnected = setting(123, 'Conn') === 1;
+    const watts = isConnected ? Math.min(available, setting(121, 'WMax') * allowedShare) : 0;
+    const runningState = watts < available ? STATE.throttled : STATE.mppt;
+    const state = isConnected ? runningState : STATE.standby;
+    wattHours = addEnergy(wattHours, watts, elapsed);
+
+    const grid = gridAt(seconds);
+    const voltAmps = watts / POWER_FACTOR;
+    const dcWatts = watts / EFFICIENCY;
+    const ac: Record<string, number> = {};
+    let amps = 0;
+    grid.volts.forEach((volts, phase) => {
+      const [name, next] = [PHASES[phase], PHASES[(phase + 1) % 3]];
+      amps += voltAmps / 3 / volts;
+      ac[`Aph${name}`] = (voltAmps / 3 / volts) * 100;
+      ac[`PhVph${name}`] = volts * 10;
+      ac[`PPVph${name}${next}`] = volts * Math.sqrt(3) * 10;
+    });
+    image.write(
+      103,
+      rounded({
+        ...ac,
+        A: amps * 100,
+        W: watts,
+        Hz: grid.hertz * 100,
+        VA: voltAmps,
+        VAr: Math.sqrt(voltAmps ** 2 - watts ** 2),
+        PF: POWER_FACTOR * 1000,
+        WH: wattHours,
+        DCW: dcWatts,
+        TmpCab: (41 + drift(seconds, 400)) * 10,
+        TmpSnk: (52 + 2 * drift(seconds, 300)) * 10,
+        St: state,
+      })
+    );
+
+    STRINGS.forEach(({ share, volts: usualVolts }, index) => {
+      const volts = usualVolts + 4 * drift(seconds, 70 + 11 * index);
+      image.write(
+        160,
+        rounded({
+          [`module[${index}].DCA`]: ((dcWatts * share) / volts) * 100,
+          [`module[${index}].DCV`]: volts * 10,
+          [`module[${index}].DCW`]: dcWatts * share,
+          [`module[${index}].DCWH`]: (wattHours * share) / EFFICIENCY,
+          [`module[${index}].DCSt`]: state,
+        })
+      );
+    });
+  }
+
+  return { registers: image, advance };
+}

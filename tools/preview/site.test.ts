@@ -1,0 +1,102 @@
+import { inspect } from '@/discovery/inspect';
+import { ConnectionPool } from '@/modbus/pool';
+import { Site } from './site';
+
+let site;
+let pool;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  site = new Site();
+  pool = new ConnectionPool(site.network.openSocket);
+});
+afterEach(() => jest.useRealTimers());
+
+const at = (octet, changes = {}) => ({
+  host: `192.0.2.${octet}`,
+  port: 502,
+  unitId: 1,
+  timeoutMs: 1000,
+  pauseMs: 0,
+  ...changes,
+});
+
+async function settled(promise) {
+  await Promise.all([promise.catch(() => {}), jest.runAllTimersAsync()]);
+  return promise;
+}
+const look = (target) => settled(inspect(pool, target));
+const run = (octet, job) => settled(pool.run(at(octet), {}, job));
+const addressOf = (model, path) => site.devices.inverter.units[1].slot(model, path).start;
+const readInverter = (model, path, count = 1) =>
+  run(10, async (client) => {
+    const words = await client.readHolding(1, addressOf(model, path), count);
+    return words.reduce((value, word) => value * 0x10000 + word);
+  });
+const writeInverter = (model, path, value) =>
+  run(10, (client) => client.writeRegister(1, addressOf(model, path), value));
+
+const INVERTER_MODELS = [1, 103, 120, 121, 123, 160];
+
+test.each([
+  [at(10), INVERTER_MODELS],
+  [at(10, { unitId: 200 }), [1, 203]],
+  [at(20), [1, 203]],
+  [at(30), [1, 802, 124, 64900]],
+  [at(50, { port: 1502 }), INVERTER_MODELS],
+  [at(60, { unitId: 126 }), INVERTER_MODELS],
+  [at(70, { timeoutMs: 2000 }), [1, 203]],
+])('%j lists the models %j', async (target, ids) => {
+  expect((await look(target)).models.map(({ id }) => id)).toEqual(ids);
+});
+
+test.each([
+  [40, { kind: 'modbus' }],
+  [60, { kind: 'modbus' }],
+  [70, { fault: { kind: 'timeout' } }],
+  [1, { fault: { reason: 'refused' } }],
+  [50, { fault: { reason: 'refused' } }],
+  [99, { fault: { reason: 'timeout' } }],
+])('with the default settings, .%i gives %j', async (octet, expected) => {
+  expect(await look(at(octet))).toMatchObject(expected);
+});
+
+test('Modbus can be switched on and off', async () => {
+  const refused = { fault: { reason: 'refused' } };
+  expect(await look(at(80))).toMatchObject(refused);
+  site.switchModbus(true);
+  expect(await look(at(80))).toMatchObject({ kind: 'sunspec' });
+  site.switchModbus(false);
+  expect(await look(at(80))).toMatchObject(refused);
+});
+
+test("the inverter's power moves and its energy grows", async () => {
+  const [watts, energy] = [await readInverter(103, 'W'), await readInverter(103, 'WH', 2)];
+  expect(await readInverter(103, 'W')).not.toBe(watts);
+  expect(await readInverter(103, 'WH', 2)).toBeGreaterThan(energy);
+});
+
+test('the inverter obeys its power limit, and refuses a write to a measurement', async () => {
+  await writeInverter(123, 'WMaxLimPct', 250);
+  await writeInverter(123, 'WMaxLim_Ena', 1);
+  expect(await readInverter(103, 'W')).toBe(2500);
+  await expect(writeInverter(103, 'W', 1)).rejects.toMatchObject({ fault: { code: 2 } });
+});
+
+test('the generic device has all four tables', async () => {
+  const tables = await run(40, async (client) => [
+    await client.readCoils(1, 0, 2000),
+    await client.readDiscrete(1, 0, 2000),
+    await client.readInput(1, 0, 125),
+    await client.readHolding(1, 75, 125),
+    await client.readHolding(1, 40100, 1),
+  ]);
+  expect(tables.map(({ length }) => length)).toEqual([2000, 2000, 125, 125, 1]);
+});
+
+test('still answers after a century, and has kept no history', async () => {
+  jest.advanceTimersByTime(100 * 365 * 24 * 3600 * 1000);
+  for (const octet of [10, 20, 30]) expect((await look(at(octet))).kind).toBe('sunspec');
+  expect(site.network.attempts).toEqual([]);
+  expect(Object.values(site.devices).flatMap(({ requests }) => requests)).toEqual([]);
+});
