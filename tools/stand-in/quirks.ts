@@ -121,6 +121,13 @@ export function lateReply(): Quirk {
   };
 }
 
+export const doubleReply = (): Quirk => ({
+  deliver: (_, reply, next) => {
+    next(reply);
+    next(reply);
+  },
+});
+
 // Frames
 
 /** A negative `at` counts from the end. */
@@ -134,6 +141,18 @@ export const split = (at: number): Quirk => ({
 export const strayBytes = (junk: Uint8Array): Quirk => ({
   deliver: (_, reply, next) => next(Buffer.concat([reply, junk])),
 });
+
+/** The junk comes in a packet of its own, just before the next reply. */
+export function lateStrayBytes(junk: Uint8Array): Quirk {
+  let hasReplied = false;
+  return {
+    deliver: (_, reply, next) => {
+      if (hasReplied) next(Buffer.from(junk));
+      hasReplied = true;
+      next(reply);
+    },
+  };
+}
 
 export const wrongLength = (length: number): Quirk =>
   editReply((reply) => reply.writeUInt16BE(length, 4));
@@ -171,6 +190,17 @@ export const oneModelPerRead = (starts: readonly number[], refusal: Refusal = 2)
     ({ request }) => starts.some((at) => at > request.address && at < endOf(request)),
     refusal
   );
+
+/** Fills whatever lies beyond the model that a read starts in with `word`. */
+export const padsBeyondModel = (starts: readonly number[], word: number): Quirk => ({
+  answer: ({ request, device }, next) => {
+    const { address, count, unitId, functionCode } = request;
+    const nextStart = starts.find((at) => at > address) ?? address + 2;
+    const own = device.units[unitId]?.get('holding', address, Math.min(count, nextStart - address));
+    if (functionCode !== 3 || !own) return next();
+    return dataFrame(request, [...own, ...Array<number>(count - own.length).fill(word)]);
+  },
+});
 
 export const hole = (address: number, refusal: Refusal = 2): Quirk =>
   refuseWhen(({ request }) => request.address <= address && address < endOf(request), refusal);
