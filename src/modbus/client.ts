@@ -9,7 +9,7 @@ import type { Endpoint, OpenSocket } from './socket';
 /** The waits before each repeat of a read that met a closed connection or a busy device. */
 const REPEAT_DELAYS_MS = [50, 200, 500];
 /** Some devices turn away a connect for about a second after a close. */
-const SLOT_WAIT_MS = 1200;
+export const SLOT_WAIT_MS = 1200;
 const SLOT_MEMORY_MS = 2000;
 const REMEMBERED_TRANSACTIONS = 8;
 
@@ -139,20 +139,20 @@ export class ModbusClient {
 
   private async connected(session: Session, timeoutMs = session.timeoutMs): Promise<Connection> {
     if (this.connection?.isOpen) return this.connection;
+    const slotMayBeTaken = this.closedJustNow;
     try {
       return await this.open(session, timeoutMs);
     } catch (error) {
-      const fault = faultOf(error);
-      const refused = fault.kind === 'connect' && fault.reason === 'refused';
-      if (!refused || !this.closedJustNow) throw error;
+      if (!isTurnedAway(faultOf(error)) || !slotMayBeTaken) throw error;
       await this.waitForSlot(session);
       return this.open(session, session.timeoutMs);
     }
   }
 
-  private waitForSlot({ signal }: Session): Promise<void> {
+  /** A cancelled wait is not used up: the next call may meet the same taken slot. */
+  private async waitForSlot({ signal }: Session): Promise<void> {
+    await sleep(SLOT_WAIT_MS, signal);
     this.closedAt = -Infinity;
-    return sleep(SLOT_WAIT_MS, signal);
   }
 
   private async open(
@@ -175,6 +175,10 @@ export class ModbusClient {
     }
     return connection;
   }
+}
+
+function isTurnedAway(fault: Fault): boolean {
+  return fault.kind === 'connect' && (fault.reason === 'refused' || fault.reason === 'timeout');
 }
 
 function isPassing(fault: Fault): boolean {

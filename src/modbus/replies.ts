@@ -44,7 +44,7 @@ export class ReplyDecoder {
     this.pending = joined;
 
     while (this.pending.length >= SHORTEST_REPLY) {
-      if (this.matchesSent(0, 4)) return this.judge();
+      if (this.startsReply()) return this.judge();
       const size = this.otherReplySize();
       if (size === null) this.sawJunk = true;
       else if (size > this.pending.length) break;
@@ -55,6 +55,7 @@ export class ReplyDecoder {
 
   /** What the bytes that came instead of a reply point to, if any came. */
   suspicion(): BadReply | null {
+    if (this.matchesSent(0, this.sent.length)) return 'echo';
     if (this.matchesSent(0, 4)) return 'wrong-size';
     if (this.sawUnknownTransaction) return 'wrong-transaction';
     return this.sawJunk || this.pending.length > 0 ? 'foreign' : null;
@@ -73,6 +74,13 @@ export class ReplyDecoder {
       if (this.pending[offset] !== this.sent[offset]) return false;
     }
     return true;
+  }
+
+  /** Junk can hold the transaction ID by chance, so the rest has to look like a reply too. */
+  private startsReply(): boolean {
+    if (!this.matchesSent(0, 4)) return false;
+    const isOwnFunction = (this.byte(7) & ~EXCEPTION_FLAG) === FUNCTION[this.request.call];
+    return isOwnFunction || replySize(this.byte(7), this.byte(8)) === this.word(4) + 6;
   }
 
   /** Another reply is skipped whole, so that its data is never mistaken for a header. */
@@ -106,6 +114,9 @@ export class ReplyDecoder {
     }
     const data = this.pending.subarray(SHORTEST_REPLY, SHORTEST_REPLY + byteCount);
     if (data.length < byteCount) return null;
+    // In an echo, the high byte of the address can pass for the byte count of a shorter reply.
+    const isShorter = SHORTEST_REPLY + byteCount < this.sent.length;
+    if (isShorter && this.matchesSent(0, this.sent.length)) return bad('echo');
     return ok(readsBits(request) ? unpackBits(data, request.count) : bytesToWords(data));
   }
 }
