@@ -24,15 +24,14 @@ export interface Encoding {
 }
 
 const MAX_NUMBER_CHARACTERS = 80;
+const NUMBER = /^(?:\+|([-−–]))?\s*((?:\d+|\d{1,3}(?:\s\d{3})+)(?:[.,]\d*)?|[.,]\d+)$/;
 
 function parseNumber(text: string): Big | null {
-  const plain = text
-    .replace(/^[−–]/, '-')
-    .replace(/^\+|\s/g, '')
-    .replace(',', '.');
-  if (plain.length > MAX_NUMBER_CHARACTERS || /\d\s+(?!\d{3}\b)\d/.test(text)) return null;
-  if (/^0x[\da-f]+$/i.test(plain)) return new Big(String(BigInt(plain)));
-  return /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? new Big(plain) : null;
+  if (text.length > MAX_NUMBER_CHARACTERS) return null;
+  if (/^0x[\da-f]+$/i.test(text)) return new Big(String(BigInt(text)));
+  const [, minus, digits] = NUMBER.exec(text) ?? [];
+  if (!digits) return null;
+  return new Big((minus ? '-' : '') + digits.replace(/\s/g, '').replace(',', '.'));
 }
 
 function integerRange(type: IntegerType, { point }: Encoding): [bigint, bigint] {
@@ -87,6 +86,14 @@ function encodeText(type: TextType, text: string, { point, allowsMarker }: Encod
   return !allowsMarker && type.isMarker(words) ? fail({ kind: 'marker', nearest: [] }) : ok(words);
 }
 
+/** "5,000" and "5.000" are five to some and five thousand to others. */
+function mayMeanThousands(text: string, type: IntegerType | FloatType, sf: number): boolean {
+  const [, mark] = /^[-−–+]?\s*[1-9]\d{0,2}([.,])\d{3}$/.exec(text) ?? [];
+  // Where the app itself shows three decimals, they are taken as such.
+  const isAsShown = sf <= -3 || (type.family === 'float' && mark === '.');
+  return mark !== undefined && !isAsShown;
+}
+
 /** Turns a value typed in its displayed units into words, and never rounds. */
 export function encodeValue(typed: string, encoding: Encoding): Encoded {
   const { point, sf } = encoding;
@@ -103,8 +110,7 @@ export function encodeValue(typed: string, encoding: Encoding): Encoded {
     type.family === 'float'
       ? encodeFloat(type, value, sf)
       : encodeInteger(type, value, sf, encoding);
-  // "5,000" is five to some and five thousand to others, unless the point counts in thousandths.
-  if (encoded.ok && sf > -3 && /^[-−–]?[1-9]\d{0,2},\d{3}$/.test(text)) {
+  if (encoded.ok && mayMeanThousands(text, type, sf)) {
     const asThousands = value.times(1000).toFixed();
     return fail({ kind: 'ambiguous', asDecimal: value.toFixed(), asThousands });
   }

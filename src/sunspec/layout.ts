@@ -80,11 +80,11 @@ class Placer {
       if (point.type !== 'pad') scope.set(point.name, slot);
     }
     // The nearest group that defines the name decides, even where the length cut that point off.
+    const ownNames = new Set(this.stopped ? group.points.map(({ name }) => name) : []);
     for (const slot of scope.values()) {
       const { sf } = slot.point;
       if (typeof sf !== 'string') continue;
-      const isCutOff =
-        this.stopped && !scope.has(sf) && group.points.some(({ name }) => name === sf);
+      const isCutOff = ownNames.has(sf) && !scope.has(sf);
       if (!isCutOff) slot.sfAddress = scopes.find((each) => each.has(sf))?.get(sf)?.start ?? null;
     }
     for (const child of group.groups) this.repeat(child, section, scopes);

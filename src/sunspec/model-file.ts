@@ -45,9 +45,9 @@ class Rejection extends Error {
   }
 }
 
-function reject(kind: ModelFileProblem['kind'], place = '', value: unknown = ''): never {
+function reject(kind: ModelFileProblem['kind'], place = '', value?: unknown): never {
   const shown = isFields(value) ? '{…}' : Array.isArray(value) ? '[…]' : JSON.stringify(value);
-  throw new Rejection({ kind, place, value: shown.slice(0, 120) });
+  throw new Rejection({ kind, place, value: value === undefined ? '' : shown.slice(0, 120) });
 }
 
 type Fields = Record<string, unknown>;
@@ -145,10 +145,11 @@ class ModelParser {
       }
     });
 
-    for (const [{ sf }, pointPlace] of places) {
+    for (const [{ name, sf }, pointPlace] of places) {
       if (typeof sf !== 'string') continue;
       const type = scopes.findLast((each) => each.has(sf))?.get(sf)?.type;
-      if (type !== 'sunssf' && type !== 'int16') reject('unknown-scale-factor', pointPlace, sf);
+      const canScale = sf !== name && (type === 'sunssf' || type === 'int16');
+      if (!canScale) reject('unknown-scale-factor', pointPlace, sf);
     }
 
     const groups = this.parseSubgroups(fields, place, scopes);

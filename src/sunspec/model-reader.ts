@@ -1,19 +1,21 @@
 import { faultOf } from '@/modbus/errors';
-import { MAX_READ_REGISTERS } from '@/modbus/requests';
 import { decodeSlots, Snapshot, type PointReading } from './decode';
 import { HEADER_WORDS, type ModelDefinition, type ModelRef, type ReadWords } from './definition';
 import { confirmHeader, ModelMoved, refusalOf } from './header';
+import { HoleRetest } from './hole-retest';
 import { layOut, sizeOf, spanOf, type Layout, type Slot, type Span } from './layout';
 import { ObstacleSearch } from './obstacle-search';
-import { planReads } from './read-plan';
+import { ReadLimit } from './read-limit';
+import { planReads, touchesHole } from './read-plan';
 
-const MAX_PASSES = 16;
+export { ReadLimit };
+
+const MAX_PASSES = 24;
 const UNSTEADY_TRIES = 3;
+/** Reads in a row that silence may fail before it is searched for a cause. */
+const SILENCES_BEFORE_SEARCH = 2;
 
-/** What has been learnt about one device, shared by the readers of its models. */
-export class ReadLimit {
-  maxCount = MAX_READ_REGISTERS;
-}
+const keyOf = ({ start, end }: Span): string => `${start}-${end}`;
 
 /** The model's counts or refusals kept changing, so no pass gave a consistent reading. */
 export class ModelUnsettled extends Error {
@@ -25,10 +27,13 @@ export class ModelUnsettled extends Error {
 /** Reads one model of one device, again and again, and remembers which requests work. */
 export class ModelReader {
   private readonly holes = new Set<number>();
+  private readonly joints = new Set<number>();
+  private readonly holeRetest: HoleRetest;
   private readonly counts = new Map<number, number | undefined>();
   private layout: Layout;
-  /** Once a plan has worked, silence means a bad link and is not searched for a cause. */
-  private hasWorked = false;
+  /** Silence after a request of the last good plan is a bad link, unless it goes on. */
+  private provenRequests = new Set<string>();
+  private silences = 0;
 
   constructor(
     private readonly model: ModelRef,
@@ -38,14 +43,16 @@ export class ModelReader {
     private readonly wants: (slot: Slot) => boolean = () => true
   ) {
     this.layout = this.layOut();
+    this.holeRetest = new HoleRetest(this.holes, limit);
   }
 
   async read(read: ReadWords): Promise<PointReading[]> {
-    const { model, holes, limit } = this;
+    const { model, holes, joints, limit } = this;
     const header = { start: model.address, end: model.address + HEADER_WORDS };
-    const learnMaxCount = (maxCount: number): void => void (limit.maxCount = maxCount);
-    const search = new ObstacleSearch(read, model, { holes, learnMaxCount });
+    const search = new ObstacleSearch(read, model, { holes, joints, limit });
     let unsteadyTries = 0;
+    await limit.retest(read);
+    await this.holeRetest.run(read, this.layout.slots);
 
     for (let pass = 0; pass < MAX_PASSES; pass++) {
       const { slots, counters } = this.layout;
@@ -54,8 +61,10 @@ export class ModelReader {
       // Requests are cut at point boundaries, and those depend on the counts.
       const countsOnly = lacksCounts && !isWhole;
       const plan = planReads(header, countsOnly ? counters : slots.filter(this.wants), {
-        ...limit,
+        maxCount: limit.maxCount,
+        maxPointSize: limit.maxPointSize,
         holes,
+        joints,
       });
       const snapshot = await this.fetch(plan, read, search, !(lacksCounts && isWhole));
       if (!snapshot) continue;
@@ -64,7 +73,9 @@ export class ModelReader {
       const readings = decodeSlots(this.layout.slots.filter(this.wants), snapshot);
       const isSteady = readings.every(({ value }) => value.kind !== 'unsteady');
       if (isSteady || ++unsteadyTries === UNSTEADY_TRIES) {
-        this.hasWorked = true;
+        this.provenRequests = new Set(plan.map(keyOf));
+        this.silences = 0;
+        if (search.hasSearched) this.holeRetest.clock.restart();
         return readings;
       }
     }
@@ -95,14 +106,14 @@ export class ModelReader {
     const snapshot = new Snapshot();
     let isComplete = true;
     for (const span of plan) {
-      if (!isComplete && this.touchesHole(span)) continue;
+      if (!isComplete && touchesHole(span, this.holes)) continue;
       const words = await this.request(span, read, search);
       if (words) {
         snapshot.add({ start: span.start, words });
         this.checkHeader(snapshot);
       } else {
         isComplete = false;
-        if (!mayNarrow || (await search.narrow(span, this.layout.slots))) break;
+        if (!mayNarrow || (await search.explain(span, this.layout.slots))) break;
       }
     }
     return isComplete ? snapshot : null;
@@ -117,15 +128,12 @@ export class ModelReader {
       return await read(span.start, sizeOf(span));
     } catch (error) {
       const refusal = refusalOf(faultOf(error));
-      if (!refusal || (refusal === 'mute' && this.hasWorked)) throw error;
+      if (!refusal) throw error;
+      const mayBeTheLink = refusal === 'mute' && this.provenRequests.has(keyOf(span));
+      if (mayBeTheLink && this.silences++ < SILENCES_BEFORE_SEARCH) throw error;
       await confirmHeader(read, this.model);
       return search.attempt(span);
     }
-  }
-
-  private touchesHole({ start, end }: Span): boolean {
-    for (let address = start; address < end; address++) if (this.holes.has(address)) return true;
-    return false;
   }
 
   private checkHeader(snapshot: Snapshot): void {

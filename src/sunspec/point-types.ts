@@ -69,12 +69,19 @@ function integer(
   };
 }
 
-function shortestFloat32(value: number): string {
+function float32Digits(value: number): number {
   for (let digits = 1; digits < 9; digits++) {
     const text = value.toPrecision(digits);
-    if (Math.fround(Number(text)) === value) return text;
+    if (Math.fround(Number(text)) === value) return digits;
   }
-  return value.toPrecision(9);
+  return 9;
+}
+
+/** A tie goes to the even digit, as in other tools; `toPrecision` would round it up. */
+function shortestFloat32(value: number): Big {
+  const digits = float32Digits(value);
+  const even = new Big(value).prec(digits, Big.roundHalfEven);
+  return Math.fround(even.toNumber()) === value ? even : new Big(value.toPrecision(digits));
 }
 
 function float(size: 2 | 4): FloatType {
@@ -89,7 +96,7 @@ function float(size: 2 | 4): FloatType {
     decode: (words) => {
       const value = read(words);
       if (!Number.isFinite(value) || value === 0) return String(value);
-      return new Big(size === 2 ? shortestFloat32(value) : String(value)).toFixed();
+      return (size === 2 ? shortestFloat32(value) : new Big(value)).toFixed();
     },
     encode: (value) => {
       const view = new DataView(new ArrayBuffer(size * 2));
@@ -100,11 +107,13 @@ function float(size: 2 | 4): FloatType {
   };
 }
 
+const SPACE = 0x20;
+
 function decodeString(words: Words): string {
   const bytes = toBytes(words);
   let end = bytes.includes(0) ? bytes.indexOf(0) : bytes.length;
   // Erased flash pads with FF, which no UTF-8 text holds.
-  while (bytes[end - 1] === 0xff) end--;
+  while (bytes[end - 1] === 0xff || bytes[end - 1] === SPACE) end--;
   return new TextDecoder().decode(bytes.subarray(0, end)).trim();
 }
 

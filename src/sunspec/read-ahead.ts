@@ -3,11 +3,13 @@ import { ADDRESS_SPACE } from '@/modbus/requests';
 import type { Block } from './decode';
 import { HEADER_WORDS, type ReadWords } from './definition';
 import { endsList, readHeader } from './header';
-import type { ReadLimit } from './model-reader';
+import type { ReadLimit } from './read-limit';
+
+const NOTHING: Block = { start: 0, words: [] };
 
 /** Reads past each header, so that one request covers several. It stops at its first failure. */
 export class ReadAhead {
-  private block: Block = { start: 0, words: [] };
+  private block = NOTHING;
   private isOn = true;
 
   constructor(
@@ -16,8 +18,15 @@ export class ReadAhead {
   ) {}
 
   /** Takes the words from the last read where it holds them. */
-  readonly read: ReadWords = async (address, count) =>
-    this.cached(address, count) ?? this.source(address, count);
+  readonly read: ReadWords = async (address, count) => {
+    try {
+      return this.cached(address, count) ?? (await this.source(address, count));
+    } catch (error) {
+      // Words from before a failure must not pass for a sign that the device still answers.
+      this.block = NOTHING;
+      throw error;
+    }
+  };
 
   async header(address: number): Promise<number[]> {
     const early = this.cached(address, HEADER_WORDS);
@@ -25,7 +34,7 @@ export class ReadAhead {
     if (early) {
       // A device may fill whatever lies beyond the model that a read starts in with 0 or FFFF.
       this.isOn = false;
-      this.block = { start: 0, words: [] };
+      this.block = NOTHING;
     } else if (this.isOn) {
       await this.fill(address);
     }

@@ -5,6 +5,15 @@ export interface Obstacles {
   maxCount: number;
   /** Registers that make any read which touches them fail. */
   holes: ReadonlySet<number>;
+  /** A point up to this long is tried whole, since `maxCount` may be below the true limit. */
+  maxPointSize?: number;
+  /** Undefined words that the device gives only together with the word before them. */
+  joints?: ReadonlySet<number>;
+}
+
+export function touchesHole({ start, end }: Span, holes: ReadonlySet<number>): boolean {
+  for (let address = start; address < end; address++) if (holes.has(address)) return true;
+  return false;
 }
 
 /** Where a request from `start` has to end at the latest. */
@@ -52,13 +61,18 @@ function cover(spans: Span[], obstacles: Obstacles): Span[] {
  * both fit. Any other scale factor is read both before and after its values.
  */
 export function planReads(header: Span, slots: readonly Slot[], obstacles: Obstacles): Span[] {
-  const { maxCount, holes } = obstacles;
+  const { maxCount, holes, maxPointSize = maxCount, joints } = obstacles;
   const spans = pieces(header, maxCount);
   const farFactors = new Set<number>();
   let factorComesLater = false;
   for (const slot of slots) {
     const { start, end, sfAddress } = slot;
-    if (holes.has(start)) continue;
+    if (touchesHole(slot, holes)) continue;
+    const previous = spans.at(-1);
+    if (joints?.has(start) && previous?.end === start && end - previous.start <= maxPointSize) {
+      spans[spans.length - 1] = { start: previous.start, end };
+      continue;
+    }
     if (sfAddress !== null && !holes.has(sfAddress)) {
       const pair = { start: Math.min(start, sfAddress), end: Math.max(end, sfAddress + 1) };
       if (fits(pair, obstacles)) {
@@ -68,7 +82,7 @@ export function planReads(header: Span, slots: readonly Slot[], obstacles: Obsta
       farFactors.add(sfAddress);
       factorComesLater ||= sfAddress > start;
     }
-    if (sizeOf(slot) <= maxCount) spans.push(slot);
+    if (sizeOf(slot) <= maxPointSize) spans.push(slot);
     else spans.push(...pieces(slot, maxCount));
   }
   const factorReads = cover(

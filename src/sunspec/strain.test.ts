@@ -1,0 +1,196 @@
+import { getEventListeners } from 'node:events';
+import * as fc from 'fast-check';
+import { holdingReader } from '@/discovery/probe';
+import { ModbusError } from '@/modbus/errors';
+import { checkRequest } from '@/modbus/requests';
+import {
+  finish,
+  pass,
+  range,
+  SEEDED,
+  siteWith,
+  TARGET,
+  valuesOf,
+  withFakeTimers,
+} from '@testing/protocol';
+import * as quirks from '@tools/stand-in/quirks';
+import { SunSpecImage } from '@tools/stand-in/sunspec-image';
+import { builtInDefinition } from './catalog';
+import { PACKED_MODELS } from './catalog.generated';
+import { ModelMoved } from './header';
+import { ModelReader, ModelUnsettled, ReadLimit } from './model-reader';
+import { RETEST_AFTER_MS } from './retest';
+import { walkModels } from './walk';
+
+withFakeTimers();
+
+/** The Park-Miller generator: numbers in 0..1 that are the same on every run. */
+function randomFrom(seed: number): () => number {
+  let state = seed;
+  return () => (state = (state * 48271) % 0x7fffffff) / 0x7fffffff;
+}
+
+const isTyped = (error) =>
+  [ModbusError, ModelMoved, ModelUnsettled].some((type) => error instanceof type);
+
+test('no content, length, count or refusal makes the walk or a read throw, hang or overrun', async () => {
+  const id = fc.oneof(
+    fc.constantFrom(...Object.keys(PACKED_MODELS).map(Number)),
+    fc.constantFrom(1, 705, 707, 714),
+    fc.nat(0xffff)
+  );
+  const length = fc.oneof(
+    { arbitrary: fc.nat(300), weight: 30 },
+    { arbitrary: fc.nat(0xffff), weight: 1 }
+  );
+  const scene = fc.record({
+    base: fc.constantFrom(50000, 65000, 65400, 65532, 65533),
+    headers: fc.array(fc.tuple(id, length), { maxLength: 4 }),
+    filling: fc.array(fc.oneof(fc.nat(12), fc.nat(0xffff), fc.constantFrom(0x8000, 0xffff)), {
+      minLength: 1,
+    }),
+    refusalRate: fc.constantFrom(0, 0, 0.1, 0.6),
+    isRestless: fc.boolean(),
+    seed: fc.integer({ min: 1, max: 1e9 }),
+  });
+
+  const property = fc.asyncProperty(
+    scene,
+    async ({ base, headers, filling, refusalRate, isRestless, seed }) => {
+      const random = randomFrom(seed);
+      const fixed = new Map<number, number>();
+      let next = base + 2;
+      for (const [modelId, modelLength] of headers) {
+        fixed.set(next, modelId).set(next + 1, modelLength);
+        next += 2 + modelLength;
+      }
+      fixed.set(next, 0xffff);
+      let requests = 0;
+      const read = async (address, count) => {
+        checkRequest({ call: 'readHolding', unitId: 1, address, count });
+        if (++requests > 20000) throw new Error('It does not end.');
+        if (random() < refusalRate)
+          throw new ModbusError(
+            random() < 0.8 ? { kind: 'exception', code: 2 } : { kind: 'timeout' }
+          );
+        const shift = isRestless ? requests : 0;
+        return range(count, address).map(
+          (at) => fixed.get(at) ?? filling[(at + shift) % filling.length]
+        );
+      };
+
+      const limit = new ReadLimit();
+      const { models } = await walkModels(read, base, { limit });
+      expect(models.length).toBeLessThanOrEqual(headers.length);
+      for (const model of models) {
+        const reader = new ModelReader(model, builtInDefinition(model.id), limit);
+        const readings = await reader
+          .read(read)
+          .catch((error) => (isTyped(error) ? [] : Promise.reject(error)));
+        const end = Math.min(model.address + 2 + model.length, 0x10000);
+        expect(readings.filter(({ slot }) => slot.end > end)).toEqual([]);
+      }
+    }
+  );
+  await fc.assert(property, SEEDED);
+});
+
+/** Misbehaves on one request in five, now and then for a spell of several. */
+function misbehaving(random: () => number) {
+  const junk = Buffer.from(range(300).map(() => random() * 256));
+  const isLong = ({ request }) => request.count > 2;
+  const ways = [
+    quirks.mute(),
+    quirks.slow(1500),
+    quirks.slow(300),
+    quirks.hangUpEvery(1),
+    quirks.busyEvery(1),
+    quirks.refuseWhen(() => true, 4),
+    quirks.refuseWhen(isLong, 2),
+    quirks.refuseWhen(({ request }) => request.count > 30, 3),
+    quirks.lateReply(),
+    quirks.doubleReply(),
+    quirks.split(5),
+    quirks.split(-1),
+    quirks.strayBytes(junk),
+    quirks.lateStrayBytes(junk),
+    quirks.wrongLength(6),
+    quirks.wrongUnit(0),
+    quirks.zeroTransaction(),
+    quirks.wrongCount(1),
+    quirks.wrongCount(-1),
+    quirks.flood(),
+  ];
+  let way = {};
+  let spell = 0;
+  return {
+    answer: (exchange, next) => {
+      if (spell-- <= 0) {
+        way = random() < 0.2 ? ways[Math.floor(random() * ways.length)] : {};
+        spell = random() < 0.05 ? 12 : 0;
+      }
+      return way.answer ? way.answer(exchange, next) : next();
+    },
+    deliver: (exchange, reply, next) =>
+      way.deliver ? way.deliver(exchange, reply, next) : next(reply),
+  };
+}
+
+test.each([
+  [10000, { id: 103 }, 'W', 'W_SF', 1],
+  [1500, { id: 160, length: 8 + 20 * 7 }, 'module[6].DCW', 'DCW_SF', 3],
+])(
+  '%i polls of a misbehaving device give no wrong value and leave no trace',
+  async (polls, spec, path, factor, healthyRequests) => {
+    const random = randomFrom(SEEDED.seed);
+    const transactionStart = jest.spyOn(Math, 'random').mockImplementation(random);
+    const image = new SunSpecImage([spec]);
+    // A factor that changed and changed back between two requests could not be noticed.
+    let movesLeft = 0;
+    let digits = 0;
+    const rescale = () => {
+      digits = (digits + 1) % 4;
+      image.write(spec.id, { [path]: 7 * 10 ** digits, [factor]: 2 - digits });
+    };
+    const moving = quirks.beforeEachRequest(() => random() < 0.4 && movesLeft-- > 0 && rescale());
+    rescale();
+
+    const { pool, network, device, limit, setQuirks } = siteWith(image, [
+      moving,
+      misbehaving(random),
+    ]);
+    const reader = new ModelReader(image.models[0], builtInDefinition(spec.id), limit);
+    const { signal } = new AbortController();
+    const poll = () =>
+      finish(pool.run(TARGET, { signal }, (client) => reader.read(holdingReader(client, 1))));
+
+    const seen = new Map<string | null, number>();
+    let mostTimers = 0;
+    for (let round = 0; round < polls; round++) {
+      movesLeft = 3;
+      const outcome = await poll().then(
+        (readings) => valuesOf(readings.filter(({ slot }) => slot.path === path))[path],
+        (error) => (isTyped(error) ? '(failed)' : Promise.reject(error))
+      );
+      seen.set(outcome, (seen.get(outcome) ?? 0) + 1);
+      mostTimers = Math.max(mostTimers, jest.getTimerCount());
+      jest.advanceTimersByTime(2000);
+    }
+    transactionStart.mockRestore();
+
+    expect(['700', '(failed)', '(unreadable)', '(unsteady)']).toEqual(
+      expect.arrayContaining([...seen.keys()])
+    );
+    expect(seen.get('700') / polls).toBeGreaterThan(0.6);
+    expect(mostTimers).toBeLessThanOrEqual(2);
+    expect([network.sockets.mostAtOnce, getEventListeners(signal, 'abort').length]).toEqual([1, 0]);
+
+    setQuirks();
+    for (let round = 0; round < 2; round++) await pass(RETEST_AFTER_MS).then(poll);
+    device.requests.length = 0;
+    expect(Object.values(valuesOf(await poll()))).not.toContain('(unreadable)');
+    expect(device.requests).toHaveLength(healthyRequests);
+    await pool.releaseAll();
+    expect([network.sockets.open, jest.getTimerCount()]).toEqual([0, 0]);
+  }
+);
