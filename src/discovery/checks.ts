@@ -1,6 +1,6 @@
 import { isGatewayRefusal } from '@/modbus/errors';
 import type { ConnectionPool, Target } from '@/modbus/pool';
-import { ignoreCancelled, withController } from '@/utils/async';
+import { ignoreCancelled, throwIfCancelled, withController } from '@/utils/async';
 import { asFailure, identify, type Finding, type Inspection } from './inspect';
 import { askBase, holdingReader, USUAL_BASE } from './probe';
 
@@ -72,7 +72,9 @@ export class Checker {
     { signal, onReport }: CheckOptions,
     plan: (checker: Checker) => Promise<void>
   ): Promise<CheckReport> {
-    return withController(signal, async (controller) => {
+    // Aborted beforehand, the plan stops at its first check and still gives its report.
+    return withController(signal?.aborted ? undefined : signal, async (controller) => {
+      if (signal?.aborted) controller.abort();
       const checker = new Checker(
         pool,
         { target: first, purpose: 'settings', outcome },
@@ -107,15 +109,22 @@ export class Checker {
     );
   }
 
+  /** The settings with which a gateway on this port first refused a unit, if one has. */
+  gatewayOn(port: number): Target | undefined {
+    return [this.first, ...this.checks].find(
+      ({ target, outcome }) =>
+        target.port === port && outcome?.kind === 'failed' && isGatewayRefusal(outcome.fault)
+    )?.target;
+  }
+
   isGateway(port: number): boolean {
-    return this.outcomesOn(port).some(
-      (each) => each.kind === 'failed' && isGatewayRefusal(each.fault)
-    );
+    return this.gatewayOn(port) !== undefined;
   }
 
   /** One request at the usual base. Null when it finds no device or has been tried already. */
   async ask(target: Target, purpose: Check['purpose'] = 'settings'): Promise<Finding | null> {
     if ([this.first, ...this.checks].some((check) => isSame(check.target, target))) return null;
+    throwIfCancelled(this.controller.signal);
     const index = this.checks.push({ target, purpose, outcome: null }) - 1;
     this.report('running');
     let outcome: CheckOutcome = { kind: 'stopped' };

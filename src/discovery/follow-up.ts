@@ -30,8 +30,14 @@ function* stepsAfter(checker: Checker, target: Target, fault: Fault): Generator<
     const [first] = faultsOn(port);
     return first?.kind !== 'connect' && first?.kind !== 'bad-reply';
   };
+  const isMute = (port: number): boolean =>
+    mayAnswer(port) &&
+    !checker.isGateway(port) &&
+    faultsOn(port).some(({ kind }) => kind === 'timeout');
   function* ifWorthIt(changes: Partial<Target>): Generator<Step> {
-    const next = { ...target, ...changes };
+    // A gateway that took a pause or a longer timeout to answer needs it for every unit.
+    const { timeoutMs, pauseMs } = checker.gatewayOn(changes.port ?? target.port) ?? target;
+    const next = { ...target, timeoutMs, pauseMs, ...changes };
     const isBroadcast = next.unitId === BROADCAST_UNIT && checker.isGateway(next.port);
     if (mayAnswer(next.port) && !isBroadcast) yield [next];
   }
@@ -47,12 +53,8 @@ function* stepsAfter(checker: Checker, target: Target, fault: Fault): Generator<
   }
   for (const port of ports) {
     yield* ifWorthIt({ port });
-    if (
-      mayAnswer(port) &&
-      !checker.isGateway(port) &&
-      faultsOn(port).some(({ kind }) => kind === 'timeout')
-    ) {
-      yield [withLongerTimeout({ ...target, port }), 'longer-timeout'];
+    if (isMute(port)) yield [withLongerTimeout({ ...target, port }), 'longer-timeout'];
+    if (isMute(port)) {
       yield [{ ...target, port, pauseMs: Math.max(target.pauseMs, USUAL_PAUSE_MS) }, 'pause'];
     }
     for (const unitId of USUAL_UNITS) yield* ifWorthIt({ port, unitId });
@@ -91,6 +93,9 @@ export function followUp(
   });
 }
 
+/** Hosts treat the broadcast address and the reserved IDs above 247 in ways of their own. */
+const isOrdinaryUnit = (unitId: number): boolean => unitId !== BROADCAST_UNIT && unitId <= 247;
+
 /** Tries the usual unit IDs beside a known device. One serial number is one device. */
 export function findOtherUnits(
   pool: ConnectionPool,
@@ -100,7 +105,7 @@ export function findOtherUnits(
 ): Promise<CheckReport> {
   return Checker.run(pool, target, { kind: 'port-open' }, options, async (checker) => {
     const serials = new Set([ownSerial]);
-    const generic: Offer[] = [];
+    const nameless: Offer[] = [];
     const units = USUAL_UNITS.filter((unitId) => unitId !== target.unitId);
     for (const unitId of units) {
       if (unitId === BROADCAST_UNIT && checker.isGateway(target.port)) continue;
@@ -108,11 +113,13 @@ export function findOtherUnits(
       if (!finding) continue;
       const offer = { target: { ...target, unitId }, finding };
       const serial = finding.kind === 'sunspec' ? finding.identity?.serial : null;
-      if (finding.kind === 'modbus') generic.push(offer);
-      else if (!serial || !serials.has(serial)) checker.offer(offer);
+      if (!serial) nameless.push(offer);
+      else if (!serials.has(serial)) checker.offer(offer);
       serials.add(serial ?? null);
     }
     // A host that answers alike on every unit ignores the unit ID.
-    if (generic.length < units.length) generic.forEach((offer) => checker.offer(offer));
+    const answered = new Set(nameless.map((offer) => offer.target.unitId));
+    const ignoresUnit = units.every((unitId) => answered.has(unitId) || !isOrdinaryUnit(unitId));
+    if (!ignoresUnit) nameless.forEach((offer) => checker.offer(offer));
   });
 }

@@ -45,6 +45,7 @@ function mayBeTheAddress(fault: Fault): boolean {
 /** Looks for SunSpec at each base. `onModbus` tells of the first proof of Modbus without it. */
 export async function probe(read: ReadWords, onModbus?: () => void): Promise<Verdict> {
   const faults = new Map<number, Fault>();
+  const busyBases: number[] = [];
   let isModbus = false;
   let isCertain = true;
 
@@ -54,7 +55,7 @@ export async function probe(read: ReadWords, onModbus?: () => void): Promise<Ver
     if (verdict.kind === 'modbus') {
       if (!isModbus) onModbus?.();
       isModbus = true;
-      isCertain &&= verdict.isCertain;
+      if (!verdict.isCertain) busyBases.push(base);
       continue;
     }
     if (isDenial(verdict.fault)) return verdict;
@@ -69,10 +70,12 @@ export async function probe(read: ReadWords, onModbus?: () => void): Promise<Ver
     const fault = seen.find(isGatewayRefusal) ?? seen[0];
     if (fault) return { kind: 'failed', fault };
   }
-  // One lost reply must not turn a SunSpec device into a generic one.
-  for (const [base, fault] of faults) {
-    const again = mayBeTheAddress(fault) ? await askBase(read, base) : null;
-    if (again?.kind === 'sunspec') return again;
+  // One lost reply or busy spell must not turn a SunSpec device into a generic one.
+  const muteBases = [...faults].flatMap(([base, fault]) => (mayBeTheAddress(fault) ? [base] : []));
+  for (const base of [...busyBases, ...muteBases]) {
+    const again = await askBase(read, base);
+    if (again.kind === 'sunspec') return again;
+    isCertain &&= again.kind === 'modbus' ? again.isCertain : muteBases.includes(base);
   }
   return { kind: 'modbus', isCertain };
 }

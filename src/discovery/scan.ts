@@ -1,8 +1,9 @@
-import type { ModbusClient } from '@/modbus/client';
-import { isGatewayRefusal, type Fault } from '@/modbus/errors';
+import { SLOT_WAIT_MS, type ModbusClient } from '@/modbus/client';
+import { faultOf, isGatewayRefusal, type Fault } from '@/modbus/errors';
 import type { ConnectionPool, Target } from '@/modbus/pool';
-import { ignoreCancelled } from '@/utils/async';
-import { asFailure, identify, type Inspection } from './inspect';
+import { ignoreCancelled, sleep } from '@/utils/async';
+import { JobQueue } from '@/utils/queue';
+import { identify, type Inspection } from './inspect';
 import { askBase, holdingReader, probe, USUAL_BASE } from './probe';
 import type { ScanSettings } from './range';
 import { SUNSPEC_UNITS } from './usual';
@@ -34,10 +35,20 @@ export interface ScanEvents {
   onProgress(progress: ScanProgress): void;
 }
 
+interface Look {
+  target: Target;
+  /** Null for the quick look itself. */
+  quickLookEndedAt: number | null;
+}
+
+const isRefusal = (fault: Fault | undefined): boolean =>
+  fault?.kind === 'connect' && fault.reason === 'refused';
+
+/** Port by port, so that one host's ports seldom wait for each other. */
 export function targetsOf(hosts: string[], ports: number[], settings: ScanSettings): Target[] {
   const { unitId, timeoutMs } = settings;
-  return hosts.flatMap((host) =>
-    ports.map((port) => ({ host, port, unitId, timeoutMs, pauseMs: 0 }))
+  return ports.flatMap((port) =>
+    hosts.map((host) => ({ host, port, unitId, timeoutMs, pauseMs: 0 }))
   );
 }
 
@@ -91,23 +102,46 @@ export async function scan(
   { concurrency, signal, ...events }: ScanEvents & { concurrency: number; signal?: AbortSignal }
 ): Promise<void> {
   const progress: ScanProgress = { total: targets.length, glanced: 0, probed: 0 };
-  const looks = targets.map((target) => ({ target, isQuick: true }));
+  const looks = targets.map((target): Look => ({ target, quickLookEndedAt: null }));
+  const hostQueues = new Map<string, JobQueue>();
   let next = 0;
 
-  const look = async (target: Target, isQuick: boolean): Promise<void> => {
-    const connectTimeoutMs = isQuick ? QUICK_CONNECT_MS : target.timeoutMs;
-    const startedAt = Date.now();
-    const failure = await pool
-      .run(target, { signal, connectTimeoutMs, closeAfter: true }, (client) =>
-        examine(client, target, Date.now() - startedAt, events.onResult)
-      )
-      .catch(asFailure);
-    const isRefused = failure?.fault.kind === 'connect' && failure.fault.reason === 'refused';
+  /** The fault, if the port did not open. A host gets one socket at a time, whatever the port. */
+  const visit = (target: Target, connectTimeoutMs: number): Promise<Fault | undefined> => {
+    const queue = hostQueues.get(target.host) ?? new JobQueue();
+    hostQueues.set(target.host, queue);
+    return queue.run(() => {
+      const startedAt = Date.now();
+      return pool
+        .run(target, { signal, connectTimeoutMs, closeAfter: true }, (client) =>
+          examine(client, target, Date.now() - startedAt, events.onResult)
+        )
+        .then(() => undefined, faultOf);
+    });
+  };
+
+  const visitAgain = async (
+    target: Target,
+    quickLookEndedAt: number
+  ): Promise<Fault | undefined> => {
+    // The connect that the quick look gave up may have taken the device's only slot.
+    const slotWaitMs = quickLookEndedAt + SLOT_WAIT_MS - Date.now();
+    const fault = await visit(target, target.timeoutMs);
+    if (!isRefusal(fault) || slotWaitMs <= 0) return fault;
+    await sleep(slotWaitMs, signal);
+    return visit(target, target.timeoutMs);
+  };
+
+  const look = async ({ target, quickLookEndedAt }: Look): Promise<void> => {
+    const isQuick = quickLookEndedAt === null;
+    const fault = await (isQuick
+      ? visit(target, QUICK_CONNECT_MS)
+      : visitAgain(target, quickLookEndedAt));
     if (isQuick) progress.glanced++;
-    if (failure && isQuick && !isRefused) {
-      looks.push({ target, isQuick: false });
+    if (fault && isQuick && !isRefusal(fault)) {
+      looks.push({ target, quickLookEndedAt: Date.now() });
     } else {
-      if (failure) events.onClosed(target, failure.fault);
+      if (fault) events.onClosed(target, fault);
       progress.probed++;
     }
     events.onProgress({ ...progress });
@@ -116,7 +150,7 @@ export async function scan(
   const work = async (): Promise<void> => {
     for (let job = looks[next]; job; job = looks[next]) {
       next++;
-      await look(job.target, job.isQuick);
+      await look(job);
     }
   };
   await Promise.all(Array.from({ length: concurrency }, () => work().catch(ignoreCancelled)));

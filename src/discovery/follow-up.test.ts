@@ -1,0 +1,235 @@
+import {
+  clocked,
+  finish,
+  HOST,
+  inverter,
+  pass,
+  plainRegisters,
+  siteWith,
+  TARGET,
+  withFakeTimers,
+} from '@testing/protocol';
+import { StandInDevice } from '@tools/stand-in/device';
+import * as quirks from '@tools/stand-in/quirks';
+import { causeOf } from './causes';
+import { findOtherUnits, followUp } from './follow-up';
+
+withFakeTimers();
+
+const USUAL_UNITS = [1, 126, 71, 3, 2, 247, 100, 200, 240, 255, 0];
+const unitsAsked = ({ requests }) => [...new Set(requests.map(({ unitId }) => unitId))];
+const stepsOf = ({ checks }) =>
+  checks.map(({ target, purpose }) =>
+    purpose === 'settings' ? `${target.port}/${target.unitId}` : `${target.port} ${purpose}`
+  );
+
+/** Connects, then runs the checks, and holds them to the rules that always apply. */
+async function check(site, changes = {}) {
+  const target = { ...TARGET, ...changes };
+  const inspection = await site.inspect(target);
+  site.device.requests.length = 0;
+  const [report, elapsedMs] = await clocked(followUp(site.pool, target, inspection));
+  expect(elapsedMs).toBeLessThanOrEqual(25000);
+  expect(site.network.sockets.mostAtOnce).toBe(1);
+  expect(site.network.attempts.filter(({ host }) => host !== HOST)).toEqual([]);
+  const isStray = ({ functionCode, address }) =>
+    functionCode !== 3 || address < 40000 || address > 40200;
+  expect(site.device.requests.filter(isStray)).toEqual([]);
+  return { ...report, cause: inspection.fault && causeOf(inspection.fault, report.hostIsThere) };
+}
+
+const sunSpecOn = (unitId) => ({ [unitId]: inverter() });
+const SMA = { 1: plainRegisters(), 3: plainRegisters(), ...sunSpecOn(126) };
+const PAUSE = { pauseMs: 2500 };
+const LONGER = { timeoutMs: 5000 };
+
+test.each([
+  ['other-unit: SMA', SMA, [], 502, { unitId: 126 }],
+  [
+    'other-unit: 71',
+    { 1: plainRegisters(), ...sunSpecOn(71) },
+    [quirks.silentUnit()],
+    502,
+    { unitId: 71 },
+  ],
+  ...USUAL_UNITS.slice(1).map((unitId) => [
+    `silent-unit: ${unitId}`,
+    sunSpecOn(unitId),
+    [quirks.silentUnit()],
+    502,
+    { unitId },
+  ]),
+  [
+    'silent-unit with a slow slot',
+    sunSpecOn(3),
+    [quirks.silentUnit(), quirks.slowSlot()],
+    502,
+    { unitId: 3 },
+  ],
+  ['gateway: 0A', sunSpecOn(100), [quirks.gateway(0x0a)], 502, { unitId: 100 }],
+  ['gateway: 0B', sunSpecOn(240), [quirks.gateway(0x0b)], 502, { unitId: 240 }],
+  ['a slow gateway', sunSpecOn(2), [quirks.slow(1500)], 502, { unitId: 2, ...LONGER }],
+  [
+    'a gateway that is deaf at first',
+    sunSpecOn(2),
+    [quirks.deafAtFirst()],
+    502,
+    { unitId: 2, ...PAUSE },
+  ],
+  ['other-port: SolarEdge', sunSpecOn(1), [quirks.oneClient('refuse')], 1502, {}],
+  ['other-port: Kostal', sunSpecOn(71), [quirks.silentUnit()], 1502, { unitId: 71 }],
+  [
+    'other-port: Huawei',
+    { 0: plainRegisters() },
+    [quirks.silentUnit(), quirks.deafAtFirst()],
+    6607,
+    { unitId: 0, ...PAUSE },
+  ],
+  ['other-port: Huawei on unit 1', sunSpecOn(1), [quirks.deafAtFirst()], 6607, PAUSE],
+  ['other-port: an unusual unit', sunSpecOn(247), [quirks.silentUnit()], 1502, { unitId: 247 }],
+  ['other-port and other-unit', SMA, [], 1502, { unitId: 126 }],
+  ['deaf-at-first', { 1: plainRegisters() }, [quirks.deafAtFirst(2000)], 502, PAUSE],
+  ['a slow device', sunSpecOn(1), [quirks.slow(1500)], 502, LONGER],
+  ['a slow SMA', SMA, [quirks.slow(1500)], 502, { unitId: 126, ...LONGER }],
+])('%s gets an offer that connects when it is taken', async (_, units, oddities, port, cure) => {
+  const site = siteWith(units, oddities, port);
+  const { offers, state } = await check(site);
+  expect([offers[0]?.target, state]).toEqual([{ ...TARGET, port, ...cure }, 'done']);
+  for (const { target, finding } of offers) {
+    expect((await site.inspect(target)).kind).toBe(finding.kind);
+    await pass(60000);
+    expect((await site.inspect(target)).kind).toBe(finding.kind);
+  }
+});
+
+test('the checks end at the first cure, which names the maker', async () => {
+  const report = await check(siteWith(sunSpecOn(71), [], 1502));
+  expect(stepsOf(report)).toEqual(['1502/1', '1502/71']);
+  expect(report.offers).toMatchObject([{ finding: { identity: { manufacturer: 'Acme' } } }]);
+});
+
+test('a device on 502 is found from a mistyped port', async () => {
+  expect((await check(siteWith(inverter()), { port: 503 })).offers).toMatchObject([
+    { target: TARGET },
+  ]);
+});
+
+test('a mute port gets the known combinations, a longer timeout, a pause, then the units', async () => {
+  const report = await check(siteWith(inverter(), [quirks.mute()]));
+  expect(stepsOf(report)).toEqual([
+    ...['1502/1', '502/126', '6607/0', '502 longer-timeout', '502 pause'],
+    ...USUAL_UNITS.slice(2).map((unitId) => `502/${unitId}`),
+  ]);
+  expect(report).toMatchObject({ offers: [], state: 'done', cause: 'no-reply' });
+});
+
+test('the checks run out of time after 25 s', async () => {
+  const site = siteWith(inverter(), [quirks.mute()]);
+  site.network.add(HOST, 1502, new StandInDevice({}, [quirks.mute()]));
+  expect((await check(site)).state).toBe('out-of-time');
+  expect(site.network.sockets.open).toBe(0);
+});
+
+test('gateway: the usual units are asked, but never 0', async () => {
+  const site = siteWith(sunSpecOn(0));
+  expect(await check(site)).toMatchObject({ offers: [], cause: 'no-unit' });
+  expect(unitsAsked(site.device)).toEqual(USUAL_UNITS.slice(1, -1));
+});
+
+test('a generic device is asked on units 126 and 71 only', async () => {
+  const site = siteWith({ 1: plainRegisters(), 126: plainRegisters() });
+  expect((await check(site)).offers).toEqual([]);
+  expect(unitsAsked(site.device)).toEqual([126, 71]);
+});
+
+test('not-modbus: no unit ID is tried on another protocol', async () => {
+  const site = siteWith(inverter(), [quirks.echo()]);
+  expect((await check(site)).cause).toBe('not-modbus');
+  expect(site.device.requests).toEqual([]);
+});
+
+test.each([
+  ['unreachable', [502, 1502, 6607, 80, 443], []],
+  ['filtered', [502, 1502, 6607, 80], []],
+  ['filtered', [502, 1502, 6607], [80]],
+])('%s: silence on %j, with %j open', async (cause, silentPorts, openPorts) => {
+  const site = siteWith({}, [], 80);
+  for (const port of silentPorts)
+    site.network.add(HOST, port, new StandInDevice({}, [quirks.switchedOff('ignore')]));
+  expect((await check(site)).cause).toBe(cause);
+  expect([site.device.counts.connections, site.device.requests.length]).toEqual([
+    openPorts.length,
+    0,
+  ]);
+});
+
+test('nothing is checked after a denial', async () => {
+  const site = siteWith(inverter());
+  site.network.isDenied = true;
+  expect((await check(site)).checks).toEqual([]);
+});
+
+describe('stopping', () => {
+  const TIMED_OUT = { kind: 'failed', fault: { kind: 'timeout' } };
+
+  test('Cancel ends the running check at once, and each check was reported as it ran', async () => {
+    const { pool, network } = siteWith(inverter(), [quirks.mute()]);
+    const controller = new AbortController();
+    const lastOutcomes = [];
+    const onReport = ({ checks }) => lastOutcomes.push(checks.at(-1).outcome?.kind ?? 'running');
+    setTimeout(() => controller.abort(), 500);
+    const work = followUp(pool, TARGET, TIMED_OUT, { signal: controller.signal, onReport });
+    expect(await clocked(work)).toMatchObject([{ state: 'stopped' }, 500]);
+    expect(lastOutcomes).toEqual(['running', 'failed', 'running', 'stopped']);
+    expect([network.sockets.open, jest.getTimerCount()]).toEqual([0, 0]);
+  });
+
+  test('a cancel that came first gives a report too', async () => {
+    const { pool, network } = siteWith(inverter());
+    const report = await followUp(pool, TARGET, TIMED_OUT, { signal: AbortSignal.abort() });
+    expect([report.state, report.checks, network.attempts]).toEqual(['stopped', [], []]);
+  });
+
+  test("the user's own read goes first and ends the checks", async () => {
+    const { pool, device } = siteWith(plainRegisters(), [quirks.silentUnit(), quirks.slowSlot()]);
+    const checks = followUp(pool, TARGET, { kind: 'modbus', isCertain: true });
+    await pass(1100);
+    expect(await finish(pool.run(TARGET, {}, (client) => client.readHolding(1, 0, 1)))).toEqual([
+      1000,
+    ]);
+    expect([(await checks).state, unitsAsked(device)]).toEqual(['stopped', [126, 1]]);
+  });
+});
+
+describe('looking for other units', () => {
+  const onEvery = (registers, units = USUAL_UNITS) =>
+    Object.fromEntries(units.map((unitId) => [unitId, registers]));
+  const meter = inverter({ SN: 'M7' });
+
+  test.each([
+    ['other-unit: a meter beside its inverter', { 1: inverter(), 200: meter }, [200]],
+    [
+      'one serial number on two units',
+      { 1: inverter(), 126: inverter(), 200: meter, 240: meter },
+      [200],
+    ],
+    ['a generic device beside it', { 1: inverter(), 3: plainRegisters() }, [3]],
+    ['a device that answers on any unit', onEvery(inverter()), []],
+    ['one that does so with no serial number', onEvery(inverter({ SN: '' })), []],
+    [
+      'a generic one that does so, except on 0',
+      onEvery(plainRegisters(), USUAL_UNITS.slice(0, -1)),
+      [],
+    ],
+  ])('%s', async (_, units, found) => {
+    const { pool } = siteWith(units, [quirks.silentUnit()]);
+    const { offers } = await finish(findOtherUnits(pool, TARGET, 'A1001'));
+    expect(offers.map(({ target }) => target.unitId)).toEqual(found);
+  });
+
+  test('leaves out unit 0 behind a gateway', async () => {
+    const { pool, device } = siteWith(inverter());
+    await finish(findOtherUnits(pool, TARGET, 'A1001'));
+    expect(unitsAsked(device)).toEqual(USUAL_UNITS.slice(1, -1));
+  });
+});

@@ -1,0 +1,96 @@
+import { inverter, plainRegisters, siteWith, TARGET, withFakeTimers } from '@testing/protocol';
+import * as quirks from '@tools/stand-in/quirks';
+import { causeOf, kindOf } from './causes';
+import { inspect } from './inspect';
+
+withFakeTimers();
+
+const firstRequests = (count, refusal) =>
+  quirks.refuseWhen(({ device }) => device.requests.length <= count, refusal);
+
+test('a generic device is asked for two holding registers at each base, in order', async () => {
+  const site = siteWith(plainRegisters());
+  expect(await site.inspect()).toEqual({ kind: 'modbus', isCertain: true });
+  expect(
+    site.device.requests.map(({ functionCode, address, count }) => [functionCode, address, count])
+  ).toEqual([
+    [3, 40000, 2],
+    [3, 0, 2],
+    [3, 50000, 2],
+  ]);
+});
+
+test('the stages come in order', async () => {
+  const stages = [];
+  await inspect(siteWith(inverter()).pool, TARGET, { onStage: (stage) => stages.push(stage) });
+  expect(stages).toEqual(['connecting', 'identifying', 'listing']);
+});
+
+test('a slow device answers only within a long enough timeout', async () => {
+  const site = siteWith(inverter(), [quirks.slow(1500)]);
+  expect(await site.inspect()).toEqual({ kind: 'failed', fault: { kind: 'timeout' } });
+  expect(await site.inspect({ timeoutMs: 2000 })).toMatchObject({ kind: 'sunspec', partial: null });
+});
+
+describe.each([
+  ['alone', []],
+  ['with a slow slot that refuses', [quirks.slowSlot()]],
+  ['with a slow slot that ignores', [quirks.slowSlot('ignore')]],
+  ['with a slow slot that drops', [quirks.slowSlot('accept-and-drop')]],
+])('silent-address %s', (_, more) => {
+  test.each([0, 50000])('moves on to base %i', async (base) => {
+    const site = siteWith(inverter({}, { base }), [quirks.silentAddress(), ...more]);
+    expect(await site.inspect()).toMatchObject({ kind: 'sunspec', base, partial: null });
+  });
+
+  test('leaves a generic device generic', async () => {
+    const site = siteWith(plainRegisters(), [quirks.silentAddress(), ...more]);
+    expect(await site.inspect()).toEqual({ kind: 'modbus', isCertain: true });
+  });
+});
+
+test.each([
+  ['one lost reply', firstRequests(1, 'silence')],
+  ['a busy spell', firstRequests(4, 6)],
+  ['a gateway that misses one answer', firstRequests(1, 0x0b)],
+])('%s does not hide SunSpec', async (_, quirk) => {
+  expect(await siteWith(inverter(), [quirk]).inspect()).toMatchObject({
+    kind: 'sunspec',
+    base: 40000,
+  });
+});
+
+test('busy: a device that stays busy is not written off as generic', async () => {
+  expect(await siteWith(inverter(), [quirks.busyEvery(1)]).inspect()).toEqual({
+    kind: 'modbus',
+    isCertain: false,
+  });
+});
+
+test.each([
+  ['a closed port', quirks.switchedOff(), 'none', 'refused'],
+  ['a silent host', quirks.switchedOff('ignore'), 'none', 'unreachable'],
+  ['a host that hangs up', quirks.switchedOff('accept-and-drop'), 'error', 'dropped'],
+  ['not-modbus: a bridge that ignores the request', quirks.mute(), 'error', 'no-reply'],
+  ['not-modbus: an echo', quirks.echo(), 'error', 'not-modbus'],
+  [
+    'not-modbus: a web server',
+    quirks.otherProtocol('HTTP/1.1 400 Bad Request\r\n\r\n'),
+    'error',
+    'not-modbus',
+  ],
+  ['not-modbus: a short prompt', quirks.otherProtocol('> '), 'error', 'not-modbus'],
+  ['wrong-echo: transaction 0', quirks.zeroTransaction(), 'error', 'not-modbus'],
+  ['wrong-count', quirks.wrongCount(1), 'error', 'not-modbus'],
+  ['gateway: 0A', quirks.refuseWhen(() => true, 0x0a), 'modbus', 'no-unit'],
+  ['gateway: 0B', quirks.refuseWhen(() => true, 0x0b), 'modbus', 'no-unit'],
+])('%s has its kind and cause', async (_, quirk, kind, cause) => {
+  const { fault } = await siteWith(inverter(), [quirk]).inspect();
+  expect([kindOf(fault), causeOf(fault)]).toEqual([kind, cause]);
+});
+
+test('a denied permission is not blamed on the device', async () => {
+  const site = siteWith(inverter());
+  site.network.isDenied = true;
+  expect(causeOf((await site.inspect()).fault, true)).toBe('denied');
+});
