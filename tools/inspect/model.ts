@@ -34,7 +34,8 @@ function load(path: string): ReturnType<typeof parseModelFile> {
 export function modelCommand(file: string, print: Print): void {
   // npm runs scripts in the project's root, wherever the command was typed.
   const parsed = load(resolve(process.env.INIT_CWD ?? '', file));
-  if (!parsed.ok) throw new InvalidInput(t.problems.modelFile(parsed.problem));
+  // A JSON error may quote several lines of the file.
+  if (!parsed.ok) throw new InvalidInput(t.problems.modelFile(parsed.problem).replace(/\s+/g, ' '));
   const model = parsed.value;
   print(model, () => [`${model.id}  ${model.label}`, ...lines(model, '  ')]);
 }

@@ -13,11 +13,18 @@ export function valid<Value>(parsed: Result<Value, FormProblems<string>>): Value
   throw new InvalidInput([...new Set(messages)].join('\n'));
 }
 
+export interface Terminal {
+  log(text: string): void;
+  error(text: string): void;
+}
+
+/** Text from a device or a file must not steer the terminal. */
+export function harmless(lines: string[]): string {
+  return lines.map((line) => line.replace(/\p{Cc}/gu, '\ufffd')).join('\n');
+}
+
 export type Print = (data: object, forPeople: () => string[]) => void;
 
-export function printer(asJson: boolean): Print {
-  // A device's text must not steer the terminal.
-  const harmless = (line: string): string => line.replace(/\p{Cc}/gu, '\ufffd');
-  return (data, forPeople) =>
-    console.log(asJson ? JSON.stringify(data) : forPeople().map(harmless).join('\n'));
+export function printer(terminal: Terminal, asJson: boolean): Print {
+  return (data, forPeople) => terminal.log(asJson ? JSON.stringify(data) : harmless(forPeople()));
 }

@@ -1,0 +1,55 @@
+import { parseArgs } from 'node:util';
+import { DEFAULTS } from '@/discovery/input';
+import { InvalidInput } from './output';
+
+export const USAGE = `Usage: npm run -s inspect -- COMMAND
+  connect HOST [--port N] [--unit N] [--timeout MS] [--pause MS] [--values] [--json]
+  scan START END [--port N] [--unit N] [--timeout MS] [--concurrency N] [--json]
+  model FILE [--json]`;
+
+const OPTIONS = {
+  port: { type: 'string', default: String(DEFAULTS.port) },
+  unit: { type: 'string', default: String(DEFAULTS.unitId) },
+  timeout: { type: 'string', default: String(DEFAULTS.timeoutMs) },
+  pause: { type: 'string', default: '0' },
+  concurrency: { type: 'string', default: String(DEFAULTS.concurrency) },
+  values: { type: 'boolean', default: false },
+  json: { type: 'boolean', default: false },
+  help: { type: 'boolean', short: 'h', default: false },
+} as const;
+
+type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values'];
+
+const COMMANDS = [
+  { name: 'connect', operands: 1, takes: ['port', 'unit', 'timeout', 'pause', 'values', 'json'] },
+  { name: 'scan', operands: 2, takes: ['port', 'unit', 'timeout', 'concurrency', 'json'] },
+  { name: 'model', operands: 1, takes: ['json'] },
+] as const;
+
+export interface CommandLine {
+  command: (typeof COMMANDS)[number]['name'] | 'help';
+  operands: string[];
+  options: Options;
+}
+
+export function parseCommandLine(args: string[]): CommandLine {
+  // Not strict, so that a value such as -1 reaches the app's own validation and message.
+  const parsed = parseArgs({ args, options: OPTIONS, strict: false, tokens: true });
+  const [name, ...operands] = parsed.positionals;
+  const options = parsed.values as Options;
+  if (options.help) return { command: 'help', operands, options };
+
+  const command = COMMANDS.find((each) => each.name === name);
+  if (!command) throw new InvalidInput(USAGE);
+  for (const token of parsed.tokens) {
+    if (token.kind !== 'option') continue;
+    const option = command.takes.find((each) => each === token.name);
+    if (!option) throw new InvalidInput(`${name} has no option ${token.rawName}\n${USAGE}`);
+    const needsValue = OPTIONS[option].type === 'string';
+    if (needsValue !== (token.value !== undefined)) {
+      throw new InvalidInput(`${token.rawName} takes ${needsValue ? 'a' : 'no'} value\n${USAGE}`);
+    }
+  }
+  if (operands.length !== command.operands) throw new InvalidInput(USAGE);
+  return { command: command.name, operands, options };
+}

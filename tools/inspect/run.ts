@@ -1,0 +1,52 @@
+import { parseTarget } from '@/discovery/input';
+import { parseScan } from '@/discovery/range';
+import { ConnectionPool } from '@/modbus/pool';
+import type { OpenSocket } from '@/modbus/socket';
+import { parseCommandLine, USAGE } from './arguments';
+import { connectCommand } from './connect';
+import { modelCommand } from './model';
+import { harmless, InvalidInput, printer, valid, type Terminal } from './output';
+import { scanCommand } from './scan';
+
+const INVALID_INPUT_STATUS = 2;
+
+async function dispatch(args: string[], pool: ConnectionPool, terminal: Terminal): Promise<void> {
+  const { command, operands, options } = parseCommandLine(args);
+  const [first = '', second = ''] = operands;
+  const print = printer(terminal, options.json);
+  const shared = { port: options.port, unitId: options.unit, timeoutMs: options.timeout };
+
+  switch (command) {
+    case 'help':
+      return terminal.log(USAGE);
+    case 'connect': {
+      const target = valid(parseTarget({ ...shared, host: first, pauseMs: options.pause }));
+      return connectCommand(pool, target, options.values, print);
+    }
+    case 'scan': {
+      const fields = { ...shared, start: first, end: second, concurrency: options.concurrency };
+      return scanCommand(pool, valid(parseScan(fields)), print);
+    }
+    case 'model':
+      return modelCommand(first, print);
+  }
+}
+
+/** Runs one command line and gives its exit status, with every socket closed. */
+export async function runInspect(
+  args: string[],
+  openSocket: OpenSocket,
+  terminal: Terminal
+): Promise<number> {
+  const pool = new ConnectionPool(openSocket);
+  try {
+    await dispatch(args, pool, terminal);
+    return 0;
+  } catch (error) {
+    if (!(error instanceof InvalidInput)) throw error;
+    terminal.error(harmless(error.message.split('\n')));
+    return INVALID_INPUT_STATUS;
+  } finally {
+    await pool.releaseAll();
+  }
+}
