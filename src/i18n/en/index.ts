@@ -1,4 +1,5 @@
 export { explanation } from './explanation';
+export { guides } from './guides';
 export { problems } from './problems';
 export {
   common,
@@ -12,6 +13,4 @@ export {
   startUp,
   tabs,
 } from './screens';
-export const models = {
-  unreadable: (reason: string): string => `The file could not be read: ${reason}`,
-};
+export { feedback, models, registers, settings, upgrade, write } from './tools';

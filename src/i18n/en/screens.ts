@@ -70,6 +70,7 @@ export const home = {
       serial ? `${name} (serial ${serial})` : name,
     keepBoth: 'Keep both',
     replace: 'Replace',
+    same: 'It is the same device',
   },
 };
 
@@ -180,9 +181,9 @@ export const model = {
 
 export const polling = {
   poll: 'Poll',
-  interval: 'Poll interval',
   every: (ms: number): string => `Every ${ms / 1000} s`,
-  otherInterval: 'Other interval (ms)',
+  faster: 'Poll more often',
+  slower: 'Poll less often',
   read: (when: string): string => `Read ${when}`,
   old: (when: string): string => `Old values, read ${when}`,
   reading: 'Reading…',

@@ -1,0 +1,127 @@
+import {
+  asFailure,
+  inspect,
+  type Finding,
+  type Inspection,
+  type InspectOptions,
+} from '@/discovery/inspect';
+import { isDenial, type Fault } from '@/modbus/errors';
+import type { Target } from '@/modbus/pool';
+import { findDevice, useDevices } from '@/stores/devices.store';
+import { useEnvironment } from '@/stores/environment.store';
+import type { ModelRef } from '@/sunspec/definition';
+import { ReadLimit } from '@/sunspec/model-reader';
+import type { Device } from '@/types/device.types';
+import { Cancelled } from '@/utils/async';
+import { targetOf, updateDevice } from './devices.service';
+import { identityOf, mayBeSame, type MatchHints } from './matching';
+import { denial, onLocalNetwork, pool, until } from './network.service';
+import { currentEpoch, presenceOf } from './presence';
+import { saveFinding, withFinding } from './saving.service';
+
+/** An inspection, with what is needed to trust and reuse it. */
+export interface Visit {
+  target: Target;
+  inspection: Inspection;
+  epoch: number;
+  limit: ReadLimit;
+}
+
+export type ConnectOutcome =
+  { kind: 'connected'; device: Device } | { kind: 'failed'; target: Target; fault: Fault };
+
+/** A failure that the phone's own state explains is repeated or cancelled, never reported. */
+export async function visit(target: Target, options: InspectOptions): Promise<Visit> {
+  const { signal, limit = new ReadLimit() } = options;
+  let epoch = currentEpoch();
+  const attempt = async (): Promise<Inspection> => {
+    epoch = currentEpoch();
+    const inspection = await inspect(pool, target, { ...options, limit });
+    if (inspection.kind === 'failed' && isDenial(inspection.fault)) throw denial();
+    return inspection;
+  };
+  for (;;) {
+    const inspection = await onLocalNetwork(attempt, signal).catch(asFailure);
+    const isConclusive =
+      inspection.kind !== 'failed' || isDenial(inspection.fault) || epoch === currentEpoch();
+    if (isConclusive) return { target, inspection, epoch, limit };
+    await until(({ isForeground }) => isForeground, signal);
+    if (!useEnvironment.getState().online) throw new Cancelled();
+  }
+}
+
+function remember(deviceId: string, finding: Finding, { epoch, limit }: Visit): void {
+  if (!identityOf(finding)) return;
+  Object.assign(presenceOf(deviceId), {
+    limit,
+    confirmedIn: epoch,
+    displacedIn: null,
+    listedAt: Date.now(),
+  });
+}
+
+export async function conclude(seen: Visit, hints: MatchHints): Promise<ConnectOutcome> {
+  const { target, inspection } = seen;
+  if (inspection.kind === 'failed') return { ...inspection, target };
+  const device = await saveFinding(target, inspection, hints);
+  if (!device) throw new Cancelled();
+  remember(device.id, inspection, seen);
+  return { kind: 'connected', device };
+}
+
+/** A pause that was accepted for this address is used again, since no form asks for it. */
+export function withSavedPause(target: Target): Target {
+  const { host, port, unitId } = target;
+  const saved = useDevices
+    .getState()
+    .devices.find((each) => each.host === host && each.port === port && each.unitId === unitId);
+  return { ...target, pauseMs: target.pauseMs || (saved?.pauseMs ?? 0) };
+}
+
+/** Inspects `target` and saves what answers. */
+export async function connect(
+  target: Target,
+  options: InspectOptions,
+  hints: MatchHints = {}
+): Promise<ConnectOutcome> {
+  return conclude(await visit(withSavedPause(target), options), hints);
+}
+
+export type Refresh =
+  | { kind: 'refreshed' }
+  | { kind: 'failed'; target: Target; fault: Fault }
+  | { kind: 'displaced'; target: Target; finding: Finding };
+
+/**
+ * Inspects a saved device again. What another device answers in its place is not stored.
+ * `moved` is a model whose header no longer matched: the stored list is void from there on.
+ */
+export async function refreshDevice(
+  id: string,
+  signal: AbortSignal,
+  moved?: ModelRef
+): Promise<Refresh> {
+  const device = findDevice(id);
+  if (!device) throw new Cancelled();
+  const seen = await visit(targetOf(device), { signal, limit: presenceOf(id).limit });
+  const { target, inspection: finding } = seen;
+  if (finding.kind !== 'failed' && !mayBeSame(device, finding)) {
+    Object.assign(presenceOf(id), { confirmedIn: null, displacedIn: seen.epoch });
+    return { kind: 'displaced', target, finding };
+  }
+  const withoutVoid = (saved: Device): Device =>
+    moved
+      ? {
+          ...saved,
+          models: saved.models.filter(({ address }) => address < moved.address),
+          partial: { kind: 'unsettled' },
+        }
+      : saved;
+  if (finding.kind === 'failed') {
+    if (moved) await updateDevice(id, withoutVoid);
+    return { ...finding, target };
+  }
+  await updateDevice(id, (saved) => withFinding(withoutVoid(saved), target, finding));
+  remember(id, finding, seen);
+  return { kind: 'refreshed' };
+}

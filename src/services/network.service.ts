@@ -1,0 +1,59 @@
+import { isDenial, ModbusError } from '@/modbus/errors';
+import { ConnectionPool } from '@/modbus/pool';
+import { requestLocalNetwork } from '@/platform/permission';
+import { openSocket } from '@/platform/socket';
+import { useEnvironment, type Environment } from '@/stores/environment.store';
+import { cancellable, sleep, throwIfCancelled } from '@/utils/async';
+
+/** iOS fails the first connect a moment before its prompt covers the app. */
+const PROMPT_DELAY_MS = 700;
+
+export const pool = new ConnectionPool(openSocket);
+
+export async function until(
+  holds: (environment: Environment) => boolean,
+  signal?: AbortSignal
+): Promise<void> {
+  if (holds(useEnvironment.getState())) return;
+  await cancellable<void>(signal, ({ resolve }) =>
+    useEnvironment.subscribe((environment) => holds(environment) && resolve())
+  );
+}
+
+export const denial = (): ModbusError => new ModbusError({ kind: 'connect', reason: 'denied' });
+
+export const wasDenied = (error: unknown): boolean =>
+  error instanceof ModbusError && isDenial(error.fault);
+
+async function onceMoreAfterPrompt<T>(attempt: () => Promise<T>, signal?: AbortSignal): Promise<T> {
+  let sawPrompt = useEnvironment.getState().isCovered;
+  const unsubscribe = useEnvironment.subscribe(({ isCovered }) => (sawPrompt ||= isCovered));
+  try {
+    return await attempt();
+  } catch (error) {
+    if (!wasDenied(error)) throw error;
+    if (!sawPrompt) await sleep(PROMPT_DELAY_MS, signal);
+    if (!sawPrompt) throw error;
+    await until(({ isCovered, isForeground }) => isForeground && !isCovered, signal);
+    return await attempt();
+  } finally {
+    unsubscribe();
+  }
+}
+
+/** Asks for Android's permission first, and repeats an attempt that failed under iOS's prompt. */
+export async function onLocalNetwork<T>(
+  attempt: () => Promise<T>,
+  signal?: AbortSignal
+): Promise<T> {
+  try {
+    if (!(await requestLocalNetwork())) throw denial();
+    throwIfCancelled(signal);
+    const result = await onceMoreAfterPrompt(attempt, signal);
+    if (useEnvironment.getState().isDenied) useEnvironment.setState({ isDenied: false });
+    return result;
+  } catch (error) {
+    if (wasDenied(error)) useEnvironment.setState({ isDenied: true });
+    throw error;
+  }
+}

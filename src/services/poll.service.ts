@@ -1,0 +1,122 @@
+import { createStore } from 'zustand';
+import { findDevice, useDevices } from '@/stores/devices.store';
+import { Cancelled } from '@/utils/async';
+
+export const MAX_FAILURES = 3;
+
+export type Reader<Value> = (signal: AbortSignal, isManual: boolean) => Promise<Value>;
+
+export interface PollState<Value> {
+  state: 'stopped' | 'running' | 'paused' | 'error';
+  intervalMs: number;
+  isReading: boolean;
+  lastValue: Value | null;
+  readAt: number | null;
+  /** From the latest read; while it is set, `lastValue` is old. */
+  lastError: unknown;
+}
+
+/** Reads one thing from one device, once or at an interval, with never two reads at a time. */
+export class PollSession<Value> {
+  readonly store = createStore<PollState<Value>>(() => ({
+    state: 'stopped',
+    intervalMs: 0,
+    isReading: false,
+    lastValue: null,
+    readAt: null,
+    lastError: null,
+  }));
+  private reader?: Reader<Value>;
+  private reading?: AbortController;
+  private timer?: ReturnType<typeof setInterval>;
+  private failures = 0;
+  private isActive = false;
+
+  constructor(
+    private readonly deviceId: string,
+    intervalMs: number
+  ) {
+    this.store.setState({ intervalMs });
+  }
+
+  /** What was read before belongs to something else, so it is dropped. */
+  setReader(reader: Reader<Value>): void {
+    this.abort();
+    this.reader = reader;
+    this.failures = 0;
+    this.store.setState({ lastValue: null, readAt: null, lastError: null });
+    void this.read();
+  }
+
+  /** Reads at once and lets polling run. Returns the way to pause it, which the device's deletion also does. */
+  activate(): () => void {
+    const deactivate = (): void => {
+      unsubscribe();
+      this.isActive = false;
+      this.abort();
+      this.schedule(this.isPolling && findDevice(this.deviceId) !== undefined);
+    };
+    const unsubscribe = useDevices.subscribe(() => findDevice(this.deviceId) ?? deactivate());
+    this.isActive = true;
+    if (this.isPolling) this.schedule(true);
+    void this.read();
+    return deactivate;
+  }
+
+  setPolling(isOn: boolean): void {
+    this.failures = 0;
+    this.schedule(isOn);
+    if (isOn) void this.read(false);
+  }
+
+  setIntervalMs(intervalMs: number): void {
+    this.store.setState({ intervalMs });
+    if (this.isPolling) this.schedule(true);
+  }
+
+  /** Does nothing while a read is running, which is how a tick is skipped. */
+  async read(isManual = true): Promise<void> {
+    if (!this.reader || this.reading || !this.isActive) return;
+    const reading = (this.reading = new AbortController());
+    this.store.setState({ isReading: true });
+    let outcome: Partial<PollState<Value>> = {};
+    try {
+      outcome = {
+        lastValue: await this.reader(reading.signal, isManual),
+        readAt: Date.now(),
+        lastError: null,
+      };
+    } catch (error) {
+      if (!(error instanceof Cancelled)) outcome = { lastError: error };
+    }
+    if (reading.signal.aborted) return;
+    this.reading = undefined;
+    this.failures = outcome.lastError ? this.failures + 1 : 0;
+    if (this.isPolling && this.failures >= MAX_FAILURES) {
+      clearInterval(this.timer);
+      outcome.state = 'error';
+    } else if (this.failures === 0 && this.store.getState().state === 'error') {
+      outcome.state = 'stopped';
+    }
+    this.store.setState({ ...outcome, isReading: false });
+  }
+
+  private get isPolling(): boolean {
+    const { state } = this.store.getState();
+    return state === 'running' || state === 'paused';
+  }
+
+  private schedule(isOn: boolean): void {
+    clearInterval(this.timer);
+    const { intervalMs, state } = this.store.getState();
+    if (isOn && this.isActive) this.timer = setInterval(() => void this.read(false), intervalMs);
+    if (isOn) this.store.setState({ state: this.isActive ? 'running' : 'paused' });
+    else if (state !== 'error') this.store.setState({ state: 'stopped' });
+  }
+
+  private abort(): void {
+    this.reading?.abort();
+    this.reading = undefined;
+    this.store.setState({ isReading: false });
+  }
+}

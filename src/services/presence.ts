@@ -1,0 +1,27 @@
+import { useEnvironment } from '@/stores/environment.store';
+import { ReadLimit } from '@/sunspec/model-reader';
+
+/** What this run of the app has learnt of a saved device. */
+export interface Presence {
+  limit: ReadLimit;
+  /** The epoch in which its serial number was last seen. */
+  confirmedIn: number | null;
+  /** The epoch in which another device answered in its place. */
+  displacedIn: number | null;
+  listedAt: number;
+}
+
+const presences = new Map<string, Presence>();
+
+export const currentEpoch = (): number => useEnvironment.getState().epoch;
+
+export function presenceOf(deviceId: string): Presence {
+  const presence = presences.get(deviceId) ?? {
+    limit: new ReadLimit(),
+    confirmedIn: null,
+    displacedIn: null,
+    listedAt: -Infinity,
+  };
+  presences.set(deviceId, presence);
+  return presence;
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from 'expo-crypto';
+import type { Finding } from '@/discovery/inspect';
+import { t } from '@/i18n';
+import type { Target } from '@/modbus/pool';
+import { useDevices } from '@/stores/devices.store';
+import { ask, type Question } from '@/stores/overlays.store';
+import { useSettings } from '@/stores/settings.store';
+import type { Device } from '@/types/device.types';
+import { addDevice, deleteDevice, nameOf, updateDevice } from './devices.service';
+import { factsFrom, matchDevice, type MatchHints } from './matching';
+
+function seenAt(target: Target, saved?: Device): Pick<Device, keyof Target | 'lastSeen'> {
+  // Only a timeout above the default is something that the device needs.
+  const isNeeded = target.timeoutMs > useSettings.getState().timeoutMs;
+  return {
+    host: target.host,
+    port: target.port,
+    unitId: target.unitId,
+    timeoutMs: isNeeded ? target.timeoutMs : (saved?.timeoutMs ?? null),
+    pauseMs: target.pauseMs || (saved?.pauseMs ?? 0),
+    lastSeen: Date.now(),
+  };
+}
+
+export function withFinding(saved: Device, target: Target, finding: Finding): Device {
+  return { ...saved, ...factsFrom(finding, saved), ...seenAt(target, saved) };
+}
+
+type Choice = 'keep-both' | 'replace' | 'same';
+
+function askAbout(rival: Device, newcomer: Device): Promise<Choice | null> {
+  const words = t.home.conflict;
+  const describe = (device: Device): string => words.withSerial(nameOf(device), device.serial);
+  const answers: Question<Choice>['answers'] = [
+    { value: 'keep-both', label: words.keepBoth },
+    { value: 'replace', label: words.replace, isDestructive: true },
+  ];
+  // Without two serial numbers to compare, it may be one device whose SunSpec was switched on or off.
+  if (!rival.serial || !newcomer.serial) answers.push({ value: 'same', label: words.same });
+  return ask({
+    title: words.title,
+    body: words.body(rival.host, describe(rival), describe(newcomer)),
+    answers,
+  });
+}
+
+/**
+ * Saves what answered at `target`, as a new device or into the saved one that it is. Where another
+ * device is saved at that address it asks first, and gives undefined if the user backs out.
+ */
+export async function saveFinding(
+  target: Target,
+  finding: Finding,
+  hints: MatchHints & { rival?: Device } = {}
+): Promise<Device | undefined> {
+  const match = matchDevice(useDevices.getState().devices, target, finding, hints);
+  const saveInto = ({ id }: Device): Promise<Device | undefined> =>
+    updateDevice(id, (saved) => withFinding(saved, target, finding));
+  if (match.same) return saveInto(match.same);
+
+  const newcomer = {
+    id: randomUUID(),
+    name: null,
+    createdAt: Date.now(),
+    ...factsFrom(finding),
+    ...seenAt(target),
+  };
+  const rival = hints.rival ?? match.rival;
+  if (!rival) return addDevice(newcomer);
+
+  const choice = await askAbout(rival, newcomer);
+  if (!choice) return undefined;
+  if (choice === 'same') return saveInto(rival);
+  await addDevice(newcomer);
+  if (choice === 'replace') await deleteDevice(rival.id);
+  return newcomer;
+}

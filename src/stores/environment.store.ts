@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+import type { Subnet } from '@/discovery/subnet';
+
+export interface Environment {
+  online: boolean;
+  wifi: Subnet | null;
+  /** False until the phone has first said what network it is on. */
+  isNetworkKnown: boolean;
+  isForeground: boolean;
+  /** Whether the system covers the app, as its permission prompt does. */
+  isCovered: boolean;
+  isDenied: boolean;
+  /** Counts network changes and spells in the background: after either, any device may be another. */
+  epoch: number;
+}
+
+export const useEnvironment = create<Environment>(() => ({
+  online: true,
+  wifi: null,
+  isNetworkKnown: false,
+  isForeground: true,
+  isCovered: false,
+  isDenied: false,
+  epoch: 0,
+}));
+
+export const canReachOut = ({ online, isForeground }: Environment): boolean =>
+  online && isForeground;

@@ -1,0 +1,55 @@
+import { create } from 'zustand';
+
+export interface Question<Answer extends string = string> {
+  title: string;
+  body: string;
+  /** Cancel is always offered as well. */
+  answers: { value: Answer; label: string; isDestructive?: boolean }[];
+}
+
+export interface Toast {
+  id: number;
+  tone: 'success' | 'error';
+  text: string;
+}
+
+interface Overlays {
+  dialog: (Question & { settle(answer: string | null): void }) | null;
+  toasts: Toast[];
+}
+
+export const useOverlays = create<Overlays>(() => ({ dialog: null, toasts: [] }));
+
+export function answerDialog(answer: string | null): void {
+  const { dialog } = useOverlays.getState();
+  useOverlays.setState({ dialog: null });
+  dialog?.settle(answer);
+}
+
+/** Resolves once: with the answer, or with null when the dialog is dismissed or replaced. */
+export function ask<const Answer extends string>(
+  question: Question<Answer>
+): Promise<Answer | null> {
+  answerDialog(null);
+  return new Promise((resolve) => {
+    const settle = (answer: string | null): void => resolve(answer as Answer | null);
+    useOverlays.setState({ dialog: { ...question, settle } });
+  });
+}
+
+export async function confirm(title: string, body: string, label: string): Promise<boolean> {
+  const answers = [{ value: 'yes', label, isDestructive: true }];
+  return (await ask({ title, body, answers })) !== null;
+}
+
+let nextToastId = 0;
+
+export function toast(tone: Toast['tone'], text: string): void {
+  useOverlays.setState(({ toasts }) => ({
+    toasts: [...toasts.filter((each) => each.text !== text), { id: nextToastId++, tone, text }],
+  }));
+}
+
+export function dropToast(id: number): void {
+  useOverlays.setState(({ toasts }) => ({ toasts: toasts.filter((each) => each.id !== id) }));
+}

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+import { DEFAULTS } from '@/discovery/input';
+import type { Entitlement, Settings } from '@/types/settings.types';
+
+export const useSettings = create<Settings>(() => ({ ...DEFAULTS, appearance: 'system' }));
+
+export const useEntitlement = create<Entitlement>(() => ({
+  plus: false,
+  purchaseId: null,
+  unlockToken: null,
+  verifiedAt: null,
+}));
