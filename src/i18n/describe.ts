@@ -9,6 +9,7 @@ import { hexWord } from '@/sunspec/point-types';
 import { unitOf } from '@/sunspec/units';
 import { symbolsOf } from '@/sunspec/values';
 import { OtherDevice } from '@/types/device.types';
+import type { WriteReport } from '@/types/write.types';
 import { t } from '.';
 
 export function describeWords(words: readonly number[]): string {
@@ -52,4 +53,16 @@ export function describeScanResult(
     kind: target.unitId === scannedUnit ? t.device.kinds.sunspec : t.scan.sunspecOn(target.unitId),
     detail: inspection.identity ? titleOf(inspection.identity) : '',
   };
+}
+
+export function describeWrite(report: WriteReport): { isStored: boolean; text: string } {
+  if (report.kind !== 'logged') {
+    const reason =
+      report.kind === 'stopped' ? t.write.stops[report.reason] : describeError(report.error);
+    return { isStored: false, text: t.write.notSent(reason) };
+  }
+  const { entry, fault } = report;
+  const isStored = entry.result === 'ok';
+  const cause = fault && !isStored ? ` ${t.problems.fault(fault)}.` : '';
+  return { isStored, text: t.write.outcomes[entry.outcome] + cause };
 }

@@ -34,9 +34,14 @@ export interface WriteLogEntry {
 /** Why a confirmed write was held back. */
 export type WriteStop = 'other-device' | 'moved' | 'rescaled' | 'interrupted';
 
-export type WriteResult =
-  | { kind: 'needs-plus' | 'cancelled' }
-  | { kind: 'invalid'; problem: ValueProblem }
+/** What became of a confirmed write. */
+export type WriteReport =
   | { kind: 'stopped'; reason: WriteStop }
   | { kind: 'failed'; error: unknown }
   | { kind: 'logged'; entry: WriteLogEntry; fault: Fault | null };
+
+export type WriteResult =
+  | { kind: 'needs-plus' }
+  | { kind: 'cancelled' }
+  | { kind: 'invalid'; problem: ValueProblem }
+  | WriteReport;

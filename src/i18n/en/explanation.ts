@@ -173,7 +173,8 @@ function outcome(seen: Check['outcome']): string {
   ];
 }
 
-const checksState: Record<CheckReport['state'], string> = {
+const checksState: Record<CheckReport['state'] | 'found', string> = {
+  found: 'Found settings that work',
   running: 'Trying other settings…',
   done: 'No other usual setting answered',
   stopped: 'Checks stopped',
@@ -189,14 +190,16 @@ export const explanation = {
   brief,
   outcome,
   checksState,
-  checksFound: 'Found settings that work',
-  checksCount: (count: number): string => (count === 1 ? '1 check' : `${count} checks`),
+  allChecks: (checks: number): string => `Show all ${checks} checks`,
+  cancelChecks: 'Cancel checks',
   lastAnswered: (when: string): string =>
     `This device last answered ${when}. It may be asleep, moved or on another network.`,
   findCause: 'Find the cause',
   howToEnable: 'How to enable it',
   keepTrying: 'Keep trying',
-  keepTryingOn: (where: string): string => `Trying ${where} every few seconds, for up to 5 minutes`,
+  trying: 'Trying…',
+  keepTryingOn: (where: string[]): string =>
+    `Trying ${where.join(' and ')} every few seconds, for up to 5 minutes`,
   keepTryingPaused: 'Paused until the phone is back on a network',
   keepTryingEnded: 'No answer after 5 minutes of trying.',
   copyDetails: 'Copy details',

@@ -14,7 +14,7 @@ export interface Guide {
   steps: string[];
   /** The likeliest first. */
   settings: GuideSettings[];
-  /** What catches people out. */
+  /** What catches people out, the worst first. */
   notes: string[];
 }
 
@@ -202,7 +202,6 @@ function general(unitId: number): Guide[] {
 
 export const guides = {
   all: (unitId: number): Guide[] => [...makes, ...general(unitId)],
-  make: 'Make',
   choose: 'Choose the make to see its steps.',
   change: 'Choose another make',
   caveat: 'Menus move between firmware versions.',

@@ -10,15 +10,14 @@ export const common = {
   none: '—',
   back: 'Back',
   cancel: 'Cancel',
-  close: 'Close',
   save: 'Save',
   delete: 'Delete',
   tryAgain: 'Try again',
   copied: 'Copied',
+  notCopied: 'The phone did not allow copying',
   loading: 'Loading',
   home: 'Go to Home',
   notFound: 'There is nothing here any more.',
-  notSaved: (reason: string): string => `Could not save: ${reason}`,
   address: ({ host, port, unitId }: Pick<Target, 'host' | 'port' | 'unitId'>): string =>
     `${host}:${port} · unit ${unitId}`,
   justNow: 'just now',
@@ -40,6 +39,7 @@ export const startUp = {
   body: 'Nothing has been deleted. Close the app everywhere else, free some storage if the phone is full, and try again.',
   newer: 'It was saved by a newer version of this app. Update the app to open it.',
   crashed: 'Something went wrong',
+  crashedBody: 'Your saved data is not affected.',
 };
 
 export const network = {
@@ -61,6 +61,8 @@ export const home = {
   stages,
   scan: 'Scan network',
   saved: 'Saved devices',
+  showAddresses: 'Addresses to try',
+  hideAddresses: 'Hide addresses',
   empty: 'No devices yet. Connect to an IP or scan your network.',
   conflict: {
     title: 'Another device answers here',
@@ -76,7 +78,6 @@ export const home = {
 
 export const scan = {
   title: 'Scan',
-  range: 'Address range',
   start: 'Start IP',
   end: 'End IP',
   hosts: (hosts: number): string => count(hosts, 'host'),
@@ -88,6 +89,7 @@ export const scan = {
   progress: 'Scan progress',
   states: { running: 'Scanning', done: 'Done', cancelled: 'Stopped' },
   interrupted: {
+    denied: 'Incomplete: the phone blocked the scan.',
     background:
       'Incomplete: the scan stopped when the app left the screen. Start again to cover every host.',
     network:
@@ -98,12 +100,13 @@ export const scan = {
   refused: (hosts: number, port: number): string => `${count(hosts, 'host')} refused port ${port}`,
   refusedBadge: 'Refused',
   tryPorts: (ports: number[]): string => `Try them on ${ports.join(' and ')}`,
-  triedPorts: (ports: number[]): string => `None of them opened ${ports.join(' or ')} either.`,
+  triedPorts: (ports: number[]): string =>
+    `Tried on ${ports.join(' and ')} too. Any that answered are listed above.`,
+  refusedPort: (port: number): string => `Port ${port} is closed`,
   sunspecOn: (unitId: number): string => `SunSpec, unit ${unitId}`,
   noUnit: (unitId: number): string => `Gateway, no device on unit ${unitId}`,
-  identifying: 'Identifying…',
-  saved: 'Saved',
-  latency: (ms: number): string => `${ms} ms`,
+  note: (latencyMs: number, isSaved: boolean): string =>
+    `${latencyMs} ms${isSaved ? ' · Saved' : ''}`,
 };
 
 export const device = {
@@ -119,14 +122,14 @@ export const device = {
   serial: 'Serial number',
   copySerial: 'Copy serial number',
   firmware: 'Firmware',
-  lastSeen: 'Last seen',
   seen: (when: string): string => `Seen ${when}`,
   timeout: 'Timeout',
   pause: 'Pause after connecting',
   milliseconds: (ms: number): string => `${ms} ms`,
   refresh: 'Refresh',
   models: 'SunSpec models',
-  commonSection: (index: number): string => `Device ${index}`,
+  commonSection: (index: number, title?: string): string =>
+    `Device ${index}${title ? ` · ${title}` : ''}`,
   unknownModel: 'Unknown model',
   modelFacts: (length: number, address: number): string => `Length ${length} · at ${address}`,
   modelRow: (id: number, label: string): string => `Model ${id}, ${label}`,
@@ -143,10 +146,11 @@ export const device = {
     running: 'Trying the usual unit IDs…',
     done: 'No other device on the usual unit IDs',
     found: 'Found other units',
+    stopped: 'Search stopped',
+    'out-of-time': 'The search ran out of time',
   },
   rename: 'Rename',
   name: 'Name',
-  nameHint: 'Leave it empty to use the make and model.',
   deleteDevice: 'Delete device',
   deleteTitle: (name: string): string => `Delete ${name}?`,
   deleteBody:
@@ -154,17 +158,19 @@ export const device = {
 };
 
 export const model = {
-  title: (id: number): string => `Model ${id}`,
+  title: (id: number, label: string): string => `${id} · ${label}`,
+  empty: 'This model holds no values.',
   search: 'Search points',
   hide: (points: number): string => `Hide unimplemented (${points})`,
   noMatch: 'No point matches. Change the search, or show unimplemented points.',
-  columns: { point: 'Point', value: 'Value', access: 'Access' },
+  access: { R: 'R', RW: 'RW' },
   unreadable: 'Unreadable',
   unsteady: 'Scale changing',
   noFlags: 'None set',
   bit: (bit: number): string => `bit ${bit}`,
   rawWords: 'Raw words',
-  rawWordsHint: 'No definition describes these registers',
+  group: (name: string, index: number | null): string =>
+    index === null ? name : `${name} ${index + 1}`,
   moved: 'The device has changed its model list, so this model is no longer where it was.',
   unsettled: 'The device kept changing this model while it was being read.',
   edit: (name: string): string => `Write ${name}`,
@@ -186,8 +192,6 @@ export const polling = {
   slower: 'Poll less often',
   read: (when: string): string => `Read ${when}`,
   old: (when: string): string => `Old values, read ${when}`,
-  reading: 'Reading…',
-  unread: 'Not read yet',
   stopped: (failures: number, reason: string): string =>
     `Polling stopped after ${failures} failed reads. ${reason}`,
   restart: 'Restart polling',

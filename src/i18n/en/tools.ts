@@ -15,8 +15,8 @@ export const registers = {
   format: 'Format',
   read: 'Read',
   empty:
-    'Choose a table and an address, then tap Read. Addresses are 0-based: holding register 40001 of a 1-based manual is 40000 or 0 here.',
-  columns: { address: 'Address (0-based)', value: 'Value' },
+    'Choose a table and an address, then tap Read. Addresses are 0-based, so one less than in a manual that counts from 1.',
+  caption: (table: string): string => `${table}s, 0-based`,
   bits: { 0: '0 (off)', 1: '1 (on)' },
 };
 
@@ -24,7 +24,7 @@ const STOPS: Record<WriteStop, string> = {
   'other-device': 'Another device answers at this address now.',
   moved: 'The model is no longer where it was. Go back and read it again.',
   rescaled: 'The scale factor has changed since you saw the value. Go back and read it again.',
-  interrupted: 'The network changed or the app left the screen. Check the value and write again.',
+  interrupted: 'The network changed or the app left the screen. Go back and read the value again.',
 };
 
 const OUTCOMES: Record<WriteOutcome, string> = {
@@ -52,7 +52,9 @@ export const write = {
   address: (address: number): string => `Address ${address}`,
   current: 'Current value',
   newValue: (unit: string): string => (unit ? `New value (${unit})` : 'New value'),
-  flagsHint: 'Enter the number that all set flags add up to, such as 5 or 0x5.',
+  before: 'Value before',
+  hexExample: '0x00FF',
+  flagsHint: (flags: string[]): string => `Enter the sum of the flags to set: ${flags.join(', ')}.`,
   writing: 'Writing and reading back…',
   done: 'Done',
   confirm: {
@@ -70,6 +72,9 @@ export const write = {
   outcomes: OUTCOMES,
   results: RESULTS,
   readBack: (value: string): string => `Read back: ${value}`,
+  change: (from: string, to: string): string => `${from} → ${to}`,
+  logged: (table: string, address: number, point: string | null): string =>
+    `${table} ${address}${point ? ` (${point})` : ''}`,
   log: 'Write log',
   logHint: 'Every write to this device from this phone',
   emptyLog: 'No writes yet. Each write to this device is listed here.',
@@ -136,6 +141,7 @@ export const upgrade = {
   buy: 'Buy',
   restore: 'Restore purchase',
   active: 'Unlocked',
+  proceed: 'Continue with Plus',
   unlocked: 'Plus is unlocked',
   cancelled: 'The purchase was cancelled. Nothing has changed.',
   offline: 'The phone is offline. Nothing has changed.',

@@ -1,0 +1,4 @@
+import { deviceRoute } from '@/components/device/deviceRoute';
+import { WriteLogScreen } from '@/components/write/WriteLogScreen';
+
+export default deviceRoute(WriteLogScreen);

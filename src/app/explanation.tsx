@@ -1,0 +1,1 @@
+export { ExplanationScreen as default } from '@/components/explanation/ExplanationScreen';

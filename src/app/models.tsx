@@ -1,0 +1,1 @@
+export { CustomModelsScreen as default } from '@/components/settings/CustomModelsScreen';

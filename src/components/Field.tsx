@@ -1,0 +1,112 @@
+import { useState, type ReactNode } from 'react';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import type { FieldBinding } from '@/hooks/useForm';
+import { t } from '@/i18n';
+import { CONTROL_HEIGHT, radius, space, themedStyles, typography, usePalette } from '@/theme';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface Props extends Omit<TextInputProps, 'style' | 'onBlur' | 'onFocus'> {
+  label: string;
+  error?: string;
+  /** Shows the label as the placeholder, for a search field. */
+  isBare?: boolean;
+  onBlur?(): void;
+}
+
+export function Field({ label, error, isBare, onBlur, ...rest }: Props): ReactNode {
+  const styles = useStyles();
+  const colors = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <Column gap="xs">
+      {!isBare && (
+        <Text variant="small" tone="muted">
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardAppearance={colors.scheme}
+        placeholder={isBare ? label : undefined}
+        placeholderTextColor={colors.muted}
+        {...rest}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur?.();
+        }}
+        style={[
+          styles.input,
+          rest.multiline && styles.multiline,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
+      />
+      {error !== undefined && (
+        <Text variant="caption" tone="error" role="alert">
+          {error}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** A field for a whole number or, with the decimal keypad, an IP address. */
+export function NumberField({ problem, ...rest }: Omit<Props, 'error'> & FieldBinding): ReactNode {
+  return (
+    <Field
+      keyboardType="number-pad"
+      returnKeyType="done"
+      {...rest}
+      error={problem && t.problems.input(problem)}
+    />
+  );
+}
+
+/** Fields side by side, each at least as wide as `minWidths` says at the usual text size. */
+export function FieldRow({
+  minWidths,
+  children,
+}: {
+  minWidths: number[];
+  children: ReactNode[];
+}): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row wrap top gap="md">
+      {children.map((child, index) => (
+        <View
+          key={index}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: (minWidths[index] ?? 0) * fontScale }}
+        >
+          {child}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    ...typography.body,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.field,
+    color: colors.text,
+  },
+  multiline: { minHeight: 140, paddingVertical: space.md, textAlignVertical: 'top' },
+  focused: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+  },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+}));

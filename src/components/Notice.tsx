@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space, tint, usePalette } from '@/theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+const ICONS = {
+  primary: 'info-outline',
+  success: 'check-circle-outline',
+  warning: 'warning-amber',
+  error: 'error-outline',
+} satisfies Record<string, IconName>;
+
+interface Props {
+  text: string;
+  title?: string;
+  tone?: keyof typeof ICONS;
+  action?: { label: string; onPress(): void };
+  children?: ReactNode;
+}
+
+export function Notice({ text, title, tone = 'warning', action, children }: Props): ReactNode {
+  const color = usePalette()[tone];
+  return (
+    <Row
+      top
+      role="alert"
+      style={[styles.notice, { backgroundColor: tint(color), borderColor: color }]}
+    >
+      <Icon name={ICONS[tone]} tone={tone} size={20} />
+      <Column fill gap="xs">
+        {title && <Text variant="strong">{title}</Text>}
+        <Text variant="small">{text}</Text>
+        {children}
+        {action && <Button kind="plain" {...action} />}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: space.md, borderRadius: radius.control, borderWidth: 1 },
+});

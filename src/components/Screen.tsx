@@ -1,0 +1,164 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/i18n';
+import { MAX_CONTENT_WIDTH, space, TOUCH_SIZE, usePalette } from '@/theme';
+import { IconButton } from './Button';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+/** The floating tab bar, its margin, and some air. */
+const TAB_BAR_CLEARANCE = 116;
+/** Keeps a field's error, and the button below it, above the keyboard. */
+const KEYBOARD_CLEARANCE = 96;
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Backdrop({ children }: { children?: ReactNode }): ReactNode {
+  const { gradient, glow } = usePalette();
+  const backgroundImage = `radial-gradient(ellipse 50% 32% at 71% 41%, ${glow}, ${glow.slice(0, 7)}00)`;
+  return (
+    <LinearGradient
+      colors={gradient}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.fill}
+    >
+      <View style={[styles.fill, { backgroundImage, paddingTop: useSafeAreaInsets().top }]}>
+        <View style={styles.page}>{children}</View>
+      </View>
+    </LinearGradient>
+  );
+}
+
+interface Frame {
+  title: string;
+  /** A tab has a large title that scrolls away, and no way back. */
+  isTab?: boolean;
+  /** Stands at the right end of the top bar. */
+  action?: ReactNode;
+}
+
+function TopBar({ title, action }: Frame): ReactNode {
+  return (
+    <Row style={styles.bar}>
+      <IconButton icon="arrow-back-ios-new" label={t.common.back} onPress={goBack} />
+      <Text
+        variant="headline"
+        role="heading"
+        centered
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={styles.fill}
+      >
+        {title}
+      </Text>
+      <View style={styles.slot}>{action}</View>
+    </Row>
+  );
+}
+
+function Body({ title, isTab, children }: Frame & { children: ReactNode }): ReactNode {
+  return (
+    <Column>
+      {isTab && (
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+function FormScroll(props: KeyboardAwareScrollViewProps): ReactNode {
+  return (
+    <KeyboardAwareScrollView
+      {...props}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+function useContentPadding(isTab?: boolean): ViewStyle {
+  const { bottom } = useSafeAreaInsets();
+  return {
+    paddingHorizontal: space.lg,
+    paddingBottom: bottom + (isTab ? TAB_BAR_CLEARANCE : space.xl),
+  };
+}
+
+export function Screen({ children, ...frame }: Frame & { children: ReactNode }): ReactNode {
+  return (
+    <Backdrop>
+      {!frame.isTab && <TopBar {...frame} />}
+      <FormScroll contentContainerStyle={useContentPadding(frame.isTab)}>
+        <Body {...frame}>{children}</Body>
+      </FormScroll>
+    </Backdrop>
+  );
+}
+
+type ListProps<Item> = Pick<
+  FlashListProps<Item>,
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'onRefresh'
+  | 'refreshing'
+  | 'onEndReached'
+>;
+
+interface ListScreenProps<Item> extends Frame, ListProps<Item> {
+  /** What scrolls above the rows. */
+  children?: ReactNode;
+  footer?: ReactElement | null;
+}
+
+// Rows that arrive above the fold must not move the form out from under the user's thumb.
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+/** A screen whose rows are virtualised, however many there are. */
+export function ListScreen<Item>({
+  title,
+  isTab,
+  action,
+  children,
+  footer,
+  ...list
+}: ListScreenProps<Item>): ReactNode {
+  const frame = { title, isTab, action };
+  return (
+    <Backdrop>
+      {!isTab && <TopBar {...frame} />}
+      <FlashList
+        {...list}
+        renderScrollComponent={FormScroll}
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        contentContainerStyle={useContentPadding(isTab)}
+        ListHeaderComponent={<Body {...frame}>{children}</Body>}
+        ListFooterComponent={footer}
+      />
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  bar: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  slot: { width: TOUCH_SIZE },
+  title: { paddingTop: space.lg, paddingHorizontal: space.xs },
+});

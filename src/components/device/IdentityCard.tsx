@@ -1,0 +1,115 @@
+import { useState, type ReactNode } from 'react';
+import { useNow } from '@/hooks/useNow';
+import { reportError } from '@/hooks/useTask';
+import { t } from '@/i18n';
+import { copyText } from '@/services/clipboard.service';
+import { nameOf, updateDevice } from '@/services/devices.service';
+import type { Device } from '@/types/device.types';
+import { roughTimeAgo } from '@/utils/time';
+import { Badge } from '../Badge';
+import { Button, IconButton } from '../Button';
+import { Card } from '../Card';
+import { Fact } from '../Fact';
+import { Field } from '../Field';
+import { KIND_ICONS, KIND_TONES } from '../HostCard';
+import { IconTile } from '../Icon';
+import { BusyDots } from '../Pulse';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+
+const MAX_NAME_LENGTH = 80;
+
+function RenameForm({ device, onDone }: { device: Device; onDone(): void }): ReactNode {
+  const [name, setName] = useState(device.name ?? '');
+  const save = (): void =>
+    void updateDevice(device.id, () => ({ name: name.trim() || null })).then(onDone, reportError);
+  return (
+    <>
+      <Field
+        autoFocus
+        label={t.device.name}
+        placeholder={nameOf({ ...device, name: null })}
+        autoCapitalize="sentences"
+        maxLength={MAX_NAME_LENGTH}
+        returnKeyType="done"
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={save}
+      />
+      <Row wrap gap="md">
+        <Button grows kind="secondary" label={t.common.cancel} onPress={onDone} />
+        <Button grows label={t.common.save} onPress={save} />
+      </Row>
+    </>
+  );
+}
+
+export function IdentityCard({
+  device,
+  isRefreshing,
+}: {
+  device: Device;
+  isRefreshing: boolean;
+}): ReactNode {
+  const [isRenaming, setRenaming] = useState(false);
+  const now = useNow(30000);
+  const { kind, serial, timeoutMs, pauseMs } = device;
+  return (
+    <Card>
+      {isRenaming ? (
+        <RenameForm device={device} onDone={() => setRenaming(false)} />
+      ) : (
+        <Row gap="md">
+          <IconTile name={KIND_ICONS[kind]} tone={KIND_TONES[kind]} />
+          <Column fill gap="none">
+            <Text variant="lead" role="heading">
+              {nameOf(device)}
+            </Text>
+            <Text variant="small" tone="muted">
+              {t.common.address(device)}
+            </Text>
+          </Column>
+          <IconButton
+            icon="drive-file-rename-outline"
+            label={t.device.rename}
+            onPress={() => setRenaming(true)}
+          />
+        </Row>
+      )}
+      <Row wrap>
+        <Badge
+          text={kind === 'sunspec' ? t.device.kinds.sunspec : t.device.generic}
+          tone={KIND_TONES[kind]}
+        />
+        <Text variant="caption" tone="muted">
+          {t.device.seen(roughTimeAgo(device.lastSeen, now))}
+        </Text>
+        {isRefreshing && <BusyDots />}
+      </Row>
+      {kind === 'sunspec' ? (
+        <Column gap="sm">
+          <Fact label={t.device.manufacturer} value={device.manufacturer} />
+          <Fact label={t.device.modelName} value={device.modelName} />
+          <Fact label={t.device.firmware} value={device.firmware} />
+          <Fact label={t.device.serial} value={serial}>
+            {serial !== null && (
+              <IconButton
+                icon="content-copy"
+                label={t.device.copySerial}
+                onPress={() => void copyText(serial).catch(reportError)}
+              />
+            )}
+          </Fact>
+        </Column>
+      ) : (
+        <Text variant="small" tone="muted">
+          {device.partial ? t.device.undecided : t.device.genericHint}
+        </Text>
+      )}
+      {timeoutMs !== null && (
+        <Fact label={t.device.timeout} value={t.device.milliseconds(timeoutMs)} />
+      )}
+      {pauseMs > 0 && <Fact label={t.device.pause} value={t.device.milliseconds(pauseMs)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useCauseText } from '@/hooks/connect/useCauseText';
+import type { DeviceRefresh } from '@/hooks/device/useDeviceRefresh';
+import { openExplanation } from '@/hooks/routes';
+import { useNow } from '@/hooks/useNow';
+import { t } from '@/i18n';
+import { isDenial } from '@/modbus/errors';
+import type { Trouble } from '@/stores/drafts.store';
+import { useEnvironment } from '@/stores/environment.store';
+import type { Device } from '@/types/device.types';
+import { roughTimeAgo } from '@/utils/time';
+import { Button } from '../Button';
+import { CauseCard } from '../explanation/CauseCard';
+import { NetworkNotice } from '../NetworkNotice';
+import { Notice } from '../Notice';
+
+function Silence({ device, trouble }: { device: Device; trouble: Trouble }): ReactNode {
+  const text = useCauseText(trouble);
+  const lead = t.explanation.lastAnswered(roughTimeAgo(device.lastSeen, useNow(30000)));
+  return (
+    <CauseCard title={text.title} lead={lead} text={text}>
+      <Button label={t.explanation.findCause} onPress={() => openExplanation(trouble)} />
+    </CauseCard>
+  );
+}
+
+/** Why what the screen shows comes from storage and not from the device. */
+export function RefreshProblem({
+  device,
+  refresh: { result, review },
+}: {
+  device: Device;
+  refresh: DeviceRefresh;
+}): ReactNode {
+  const online = useEnvironment((environment) => environment.online);
+  if (!online || (result?.kind === 'failed' && isDenial(result.fault))) return <NetworkNotice />;
+  if (result?.kind === 'failed')
+    return <Silence device={device} trouble={{ ...result, deviceId: device.id }} />;
+  return (
+    result?.kind === 'displaced' && (
+      <Notice text={t.device.otherDevice} action={{ label: t.device.resolve, onPress: review }} />
+    )
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CauseText } from '@/i18n/en/explanation';
+import { Card } from '../Card';
+import { IconTile } from '../Icon';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+
+export function Bullet({ mark = '•', text }: { mark?: string; text: string }): ReactNode {
+  return (
+    <Row top>
+      <Text variant="strong" tone="primary">
+        {mark}
+      </Text>
+      <Text variant="small" style={styles.fill}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+interface Props {
+  text: CauseText;
+  /** Heads the card where the screen's own title does not name the failure. */
+  title?: string;
+  /** What comes before anything else, for a saved device. */
+  lead?: string;
+  children?: ReactNode;
+}
+
+/** What was seen, the likeliest cause, and what to do next. */
+export function CauseCard({ text, title, lead, children }: Props): ReactNode {
+  return (
+    <Card title={title}>
+      {lead !== undefined && <Text variant="strong">{lead}</Text>}
+      <Text variant="small" tone="muted">
+        {text.seen}
+      </Text>
+      <Row gap="md">
+        <IconTile name="lightbulb-outline" tone="warning" />
+        <Text variant="lead" role="heading" style={styles.fill}>
+          {text.headline}
+        </Text>
+      </Row>
+      <Column gap="sm">
+        <Text variant="small">{text.likely}</Text>
+        {text.next.map((step) => (
+          <Bullet key={step} text={step} />
+        ))}
+      </Column>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,122 @@
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { isUnimplemented, pointRows, type PointListRow } from '@/hooks/device/pointRows';
+import { useModelReading, useRoutedModel } from '@/hooks/device/useModelReading';
+import { openWrite } from '@/hooks/routes';
+import { useToggled } from '@/hooks/useToggled';
+import { t } from '@/i18n';
+import { nameOf } from '@/services/devices.service';
+import type { PointReading } from '@/sunspec/decode';
+import type { ModelRef } from '@/sunspec/definition';
+import { space } from '@/theme';
+import type { Device } from '@/types/device.types';
+import { IconButton } from '../Button';
+import { Card, CardSlice, Disclosure, EmptyCard } from '../Card';
+import { Field } from '../Field';
+import { GoneScreen } from '../GoneScreen';
+import { PollControls, ReadProblem, TableCaption, useIsOld } from '../Polling';
+import { SkeletonRows } from '../Pulse';
+import { ListScreen } from '../Screen';
+import { Toggle } from '../Toggle';
+import { PointRow } from './PointRow';
+
+function ModelTable({ device, model }: { device: Device; model: ModelRef }): ReactNode {
+  const { definition, session } = useModelReading(device.id, model);
+  const readings = useStore(session.store, (poll) => poll.lastValue);
+  const isOld = useIsOld(session);
+  const [typed, setTyped] = useState('');
+  const search = useDeferredValue(typed);
+  const [hidesUnimplemented, setHides] = useState(false);
+  const [toggled, toggle] = useToggled();
+
+  const rows = useMemo(
+    () => pointRows(readings ?? [], { search, hidesUnimplemented, toggled }),
+    [readings, search, hidesUnimplemented, toggled]
+  );
+
+  const { id: deviceId, serial } = device;
+  const write = useCallback(
+    (reading: PointReading) =>
+      definition &&
+      openWrite({ deviceId, serial, table: 'holding', reading, model: { ref: model, definition } }),
+    [deviceId, serial, model, definition]
+  );
+
+  const renderRow = ({ item, index }: { item: PointListRow; index: number }): ReactElement => {
+    const edges = { isFirst: index === 0, isLast: index === rows.length - 1 };
+    if (item.type === 'point') {
+      const isWritable = item.reading.slot.point.access === 'RW';
+      return (
+        <PointRow
+          {...edges}
+          reading={item.reading}
+          isOld={isOld}
+          isOpen={toggled.has(item.key)}
+          isWritable={isWritable}
+          onToggle={toggle}
+          onWrite={write}
+        />
+      );
+    }
+    return (
+      <CardSlice {...edges}>
+        <View style={{ paddingLeft: space.md + item.depth * space.md, paddingRight: space.md }}>
+          <Disclosure label={item.title} isOpen={item.isOpen} onPress={() => toggle(item.key)} />
+        </View>
+      </CardSlice>
+    );
+  };
+
+  const refresh = (): void => void session.read();
+  const loading = isOld ? null : (
+    <Card>
+      <SkeletonRows />
+    </Card>
+  );
+  const nothing = <EmptyCard text={readings?.length ? t.model.noMatch : t.model.empty} />;
+
+  return (
+    <ListScreen
+      title={t.model.title(model.id, definition?.label ?? t.device.unknownModel)}
+      action={<IconButton icon="refresh" label={t.device.refresh} onPress={refresh} />}
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderRow}
+      onRefresh={refresh}
+      refreshing={false}
+      footer={rows.length > 0 ? null : readings ? nothing : loading}
+    >
+      <Card isTight>
+        <PollControls session={session} />
+        <Toggle
+          label={t.model.hide(readings?.filter(isUnimplemented).length ?? 0)}
+          isOn={hidesUnimplemented}
+          onChange={setHides}
+        />
+      </Card>
+      <Field
+        isBare
+        label={t.model.search}
+        returnKeyType="search"
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <ReadProblem session={session} />
+      <TableCaption title={nameOf(device)} session={session} />
+    </ListScreen>
+  );
+}
+
+export function ModelScreen({ device }: { device: Device }): ReactNode {
+  const model = useRoutedModel(device);
+  return model ? <ModelTable device={device} model={model} /> : <GoneScreen text={t.model.moved} />;
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import type { ScanForm } from '@/hooks/scan/useScanForm';
+import { t } from '@/i18n';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { FieldRow, NumberField } from '../Field';
+import { Notice } from '../Notice';
+import { Column } from '../Stack';
+import { TargetFields } from '../TargetFields';
+import { Text } from '../Text';
+
+export function RangeCard({
+  form,
+  isScanning,
+}: {
+  form: ScanForm;
+  isScanning: boolean;
+}): ReactNode {
+  const { bind, hostCount, hint } = form;
+  return (
+    <>
+      {hint === 'no-wifi' && <Notice text={t.network.noWifi} />}
+      <Card>
+        <FieldRow minWidths={[150, 150]}>
+          <NumberField label={t.scan.start} keyboardType="decimal-pad" {...bind('start')} />
+          <NumberField label={t.scan.end} keyboardType="decimal-pad" {...bind('end')} />
+        </FieldRow>
+        <TargetFields bind={bind} />
+        {hint === 'narrowed' && <Notice tone="primary" text={t.scan.narrowed} />}
+        <Column gap="sm">
+          {hostCount !== null && <Text variant="strong">{t.scan.hosts(hostCount)}</Text>}
+          <Button
+            icon="radar"
+            label={t.scan.begin}
+            disabled={!form.canStart || isScanning}
+            onPress={form.start}
+          />
+          <Text variant="caption" tone="muted">
+            {t.scan.readOnly}
+          </Text>
+        </Column>
+      </Card>
+    </>
+  );
+}

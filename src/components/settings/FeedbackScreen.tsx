@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { useTask } from '@/hooks/useTask';
+import { t } from '@/i18n';
+import { appInfo } from '@/platform/appInfo';
+import { draftFeedback } from '@/services/feedback.service';
+import { FEEDBACK_CATEGORIES, useDrafts, type Feedback } from '@/stores/drafts.store';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Choices } from '../Choices';
+import { Field } from '../Field';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+import { Toggle } from '../Toggle';
+
+/** The text stays in the draft, since the app cannot tell whether the mail was sent. */
+function change(changes: Partial<Feedback>): void {
+  useDrafts.setState(({ feedback }) => ({ feedback: { ...feedback, ...changes } }));
+}
+
+export function FeedbackScreen(): ReactNode {
+  const feedback = useDrafts((drafts) => drafts.feedback);
+  const { category, message, withDevices, withAddresses } = feedback;
+  const task = useTask();
+  const [outcome, setOutcome] = useState<'empty' | 'no-account' | 'opened'>();
+  const isEmpty = message.trim() === '';
+  const send = (): void =>
+    task.run(async () => setOutcome(isEmpty ? 'empty' : await draftFeedback(feedback)));
+
+  return (
+    <Screen title={t.feedback.title}>
+      <Card>
+        <Choices
+          label={t.feedback.category}
+          options={FEEDBACK_CATEGORIES}
+          labelOf={(each) => t.feedback.categories[each]}
+          chosen={category}
+          onChoose={(chosen) => change({ category: chosen })}
+        />
+        <Field
+          multiline
+          autoCorrect
+          autoCapitalize="sentences"
+          label={t.feedback.message}
+          value={message}
+          onChangeText={(text) => change({ message: text })}
+          error={outcome === 'empty' && isEmpty ? t.feedback.noMessage : undefined}
+        />
+        <Toggle
+          label={t.feedback.withDevices}
+          isOn={withDevices}
+          onChange={(isOn) => change({ withDevices: isOn, withAddresses: false })}
+        />
+        {withDevices && (
+          <Toggle
+            label={t.feedback.withAddresses}
+            isOn={withAddresses}
+            onChange={(isOn) => change({ withAddresses: isOn })}
+          />
+        )}
+      </Card>
+      {outcome === 'no-account' && <Notice text={t.feedback.noAccount} />}
+      <Button icon="send" label={t.feedback.send} onPress={send} />
+      <Text variant="caption" tone="muted" centered>
+        {t.feedback.sendHint} {appInfo.feedbackRecipient === null && t.feedback.noRecipient}
+      </Text>
+    </Screen>
+  );
+}

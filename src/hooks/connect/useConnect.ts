@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import type { Stage } from '@/discovery/inspect';
+import type { Target } from '@/modbus/pool';
+import { connect, type ConnectOutcome } from '@/services/connect.service';
+import type { MatchHints } from '@/services/matching';
+import { useTask } from '../useTask';
+
+export interface Connecting {
+  /** Null while no attempt runs. */
+  stage: Stage | null;
+  start(target: Target, hints?: MatchHints): void;
+  cancel(): void;
+}
+
+export function useConnect(onOutcome: (outcome: ConnectOutcome) => void): Connecting {
+  const task = useTask();
+  const [stage, setStage] = useState<Stage>('connecting');
+  return {
+    stage: task.isRunning ? stage : null,
+    cancel: task.cancel,
+    start: (target, hints) =>
+      task.run(async (signal) => {
+        setStage('connecting');
+        const outcome = await connect(target, { signal, onStage: setStage }, hints);
+        if (!signal.aborted) onOutcome(outcome);
+      }),
+  };
+}

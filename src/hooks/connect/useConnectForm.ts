@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { parseAddress, parseTarget } from '@/discovery/input';
+import type { Target } from '@/modbus/pool';
+import { useEnvironment } from '@/stores/environment.store';
+import { useSettings } from '@/stores/settings.store';
+import { openOutcome } from '../routes';
+import { useForm, type FieldBinding } from '../useForm';
+import { useConnect, type Connecting } from './useConnect';
+
+export interface ConnectForm extends Omit<Connecting, 'start'> {
+  canConnect: boolean;
+  bind(field: keyof Target): FieldBinding;
+  /** Fills in an address as if it had been pasted. */
+  enter(address: string): void;
+  /** Shows the address as it will be used, and moves a pasted port to its own field. */
+  tidy(): void;
+  submit(): void;
+}
+
+export function useConnectForm(): ConnectForm {
+  const { port, unitId, timeoutMs } = useSettings();
+  const canConnect = useEnvironment(({ online }) => online);
+  const form = useForm<keyof Target>({ host: '', port, unitId, timeoutMs, pauseMs: 0 });
+  const [showsProblems, setShowsProblems] = useState(false);
+  const { start, ...connecting } = useConnect(openOutcome);
+  const target = parseTarget(form.fields);
+
+  const tidy = (text = form.fields.host): void => {
+    const address = parseAddress(text);
+    if (!address.ok) return;
+    const { host, port: pasted } = address.value;
+    form.change({ host, ...(pasted !== null && { port: String(pasted) }) });
+  };
+
+  return {
+    ...connecting,
+    canConnect,
+    bind: (field) => form.bind(field, showsProblems && !target.ok ? target.problem : undefined),
+    enter: (address) => {
+      form.reset();
+      tidy(address);
+    },
+    tidy: () => tidy(),
+    submit: () => {
+      setShowsProblems(!target.ok);
+      if (!target.ok || !canConnect) return;
+      tidy();
+      Keyboard.dismiss();
+      start(target.value);
+    },
+  };
+}

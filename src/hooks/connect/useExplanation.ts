@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import type { CheckReport } from '@/discovery/checks';
+import type { GuideSettings } from '@/i18n/en/guides';
+import { isDenial } from '@/modbus/errors';
+import type { Target } from '@/modbus/pool';
+import { checkTrouble } from '@/services/checks.service';
+import type { ConnectOutcome } from '@/services/connect.service';
+import { keepTrying } from '@/services/retry.service';
+import { findDevice } from '@/stores/devices.store';
+import { useDrafts, type Trouble } from '@/stores/drafts.store';
+import { useTask } from '../useTask';
+import { useChecks } from './useChecks';
+import { useConnect, type Connecting } from './useConnect';
+
+export interface Explanation {
+  report: CheckReport | null;
+  stopChecks(): void;
+  connecting: Connecting;
+  /** Connects with settings from an offer or a guide. */
+  connectWith(settings: GuideSettings): void;
+  /** The targets of "Keep trying" while it runs. */
+  retrying: Target[] | null;
+  hasGivenUp: boolean;
+  startRetrying(settings: GuideSettings[]): void;
+  stopRetrying(): void;
+}
+
+export function useExplanation(trouble: Trouble): Explanation {
+  const { target, deviceId } = trouble;
+  const { report, start: startChecks, stop: stopChecks } = useChecks();
+  const retry = useTask();
+  const [retryTargets, setRetryTargets] = useState<Target[]>([]);
+  const [hasGivenUp, setGivenUp] = useState(false);
+
+  useEffect(() => {
+    if (!isDenial(trouble.fault)) startChecks((options) => checkTrouble(trouble, options));
+  }, [trouble, startChecks]);
+
+  const conclude = (outcome: ConnectOutcome): void => {
+    if (outcome.kind === 'failed') {
+      useDrafts.setState({ trouble: { ...outcome, deviceId } });
+    } else if (outcome.device.id === deviceId) {
+      router.back();
+    } else if (deviceId && !findDevice(deviceId)) {
+      // The saved device that this screen was opened from has just been replaced.
+      router.dismiss();
+      router.replace(`/device/${outcome.device.id}`);
+    } else {
+      router.replace(`/device/${outcome.device.id}`);
+    }
+  };
+  const connecting = useConnect(conclude);
+
+  const targetWith = ({
+    port,
+    unitId,
+    timeoutMs = 0,
+    pauseMs = target.pauseMs,
+  }: GuideSettings): Target => ({
+    host: target.host,
+    port,
+    unitId,
+    pauseMs,
+    timeoutMs: Math.max(timeoutMs, target.timeoutMs),
+  });
+
+  return {
+    report,
+    stopChecks,
+    connecting,
+    connectWith: (settings) => {
+      stopChecks();
+      retry.cancel();
+      connecting.start(targetWith(settings), { anyUnit: true });
+    },
+    retrying: retry.isRunning ? retryTargets : null,
+    hasGivenUp,
+    startRetrying: (settings) => {
+      const targets = settings.length > 0 ? settings.map(targetWith) : [target];
+      stopChecks();
+      connecting.cancel();
+      retry.cancel();
+      setGivenUp(false);
+      setRetryTargets(targets);
+      retry.run(async (signal) => {
+        const outcome = await keepTrying(targets, signal);
+        if (signal.aborted) return;
+        if (outcome) conclude(outcome);
+        else setGivenUp(true);
+      });
+    },
+    stopRetrying: retry.cancel,
+  };
+}

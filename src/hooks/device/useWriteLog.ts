@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import { loadWriteLog } from '@/services/write.service';
+import type { WriteLogEntry } from '@/types/write.types';
+import { reportError } from '../useTask';
+
+const PAGE_SIZE = 100;
+
+/** Loads page by page, so that a long log opens as fast as a short one. Null before the first. */
+export function useWriteLog(deviceId: string): {
+  entries: WriteLogEntry[] | null;
+  loadMore(): void;
+} {
+  const [entries, setEntries] = useState<WriteLogEntry[] | null>(null);
+  const [offset, setOffset] = useState(0);
+
+  useEffect(() => {
+    loadWriteLog(deviceId, PAGE_SIZE, offset).then(
+      (page) => setEntries((before) => [...(before ?? []).slice(0, offset), ...page]),
+      reportError
+    );
+  }, [deviceId, offset]);
+
+  return {
+    entries,
+    loadMore: () => entries?.length === offset + PAGE_SIZE && setOffset(entries.length),
+  };
+}

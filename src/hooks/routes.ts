@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ConnectOutcome } from '@/services/connect.service';
+import { useDrafts, type Trouble } from '@/stores/drafts.store';
+import { useEntitlement } from '@/stores/settings.store';
+import type { WriteSubject } from '@/types/write.types';
+
+// `navigate` and not `push`, so that a double tap opens one screen.
+
+export function openDevice(id: string): void {
+  router.navigate(`/device/${id}`);
+}
+
+export function openExplanation(trouble: Trouble): void {
+  useDrafts.setState({ trouble });
+  router.navigate('/explanation');
+}
+
+export function openOutcome(outcome: ConnectOutcome): void {
+  if (outcome.kind === 'connected') openDevice(outcome.device.id);
+  else openExplanation(outcome);
+}
+
+/** The free version gets the Upgrade screen in its place. */
+export function openPlusFeature(path: '/write' | '/models'): void {
+  router.navigate(useEntitlement.getState().plus ? path : '/upgrade');
+}
+
+export function openWrite(write: WriteSubject): void {
+  useDrafts.setState({ write });
+  openPlusFeature('/write');
+}

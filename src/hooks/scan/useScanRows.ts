@@ -1,0 +1,81 @@
+import { useMemo } from 'react';
+import type { ScanResult } from '@/discovery/scan';
+import { isGatewayRefusal } from '@/modbus/errors';
+import type { Target } from '@/modbus/pool';
+import { matchDevice, type MatchHints } from '@/services/matching';
+import { saveFinding } from '@/services/saving.service';
+import { useDevices } from '@/stores/devices.store';
+import { useScanJob } from '@/stores/scan.store';
+import type { Device } from '@/types/device.types';
+import { openDevice, openExplanation } from '../routes';
+
+export type ScanRow = { key: string } & (
+  | { type: 'found' | 'mute' | 'refusals'; count: number }
+  | { type: 'result'; result: ScanResult }
+  | { type: 'refused'; target: Target }
+);
+
+const keyOf = ({ host, port }: Target): string => `${host}:${port}`;
+const speaksModbus = ({ inspection }: ScanResult): boolean =>
+  inspection.kind !== 'failed' || isGatewayRefusal(inspection.fault);
+
+export function useScanRows(showsRefused: boolean): { rows: ScanRow[]; foundCount: number } {
+  const results = useScanJob((job) => job.results);
+  const refused = useScanJob((job) => job.refused);
+  return useMemo(() => {
+    const asRow = (result: ScanResult): ScanRow => ({
+      type: 'result',
+      key: keyOf(result.target),
+      result,
+    });
+    const section = (
+      type: 'found' | 'mute' | 'refusals',
+      count: number,
+      rows: ScanRow[]
+    ): ScanRow[] => (count > 0 ? [{ type, key: type, count }, ...rows] : []);
+    const found = results.filter(speaksModbus).map(asRow);
+    const mute = results.filter((result) => !speaksModbus(result)).map(asRow);
+    const listed = showsRefused ? refused : [];
+    return {
+      foundCount: found.length,
+      rows: [
+        ...section('found', found.length, found),
+        ...section('mute', mute.length, mute),
+        ...section(
+          'refusals',
+          refused.length,
+          listed.map((target) => ({ type: 'refused', key: keyOf(target), target }))
+        ),
+      ],
+    };
+  }, [results, refused, showsRefused]);
+}
+
+/** A device that was saved as generic on the scanned unit is the one that has SunSpec on another. */
+function hintsFor(devices: Device[], { host, port, unitId }: Target): MatchHints {
+  const scannedUnit = useScanJob.getState().settings?.unitId;
+  const isUpgraded = (device: Device): boolean =>
+    device.kind === 'modbus' &&
+    device.host === host &&
+    device.port === port &&
+    device.unitId === scannedUnit;
+  return { anyUnit: true, upgrades: unitId === scannedUnit ? undefined : devices.find(isUpgraded) };
+}
+
+export function useIsSaved({ target, inspection }: ScanResult): boolean {
+  return useDevices(
+    ({ devices }) =>
+      inspection.kind !== 'failed' &&
+      matchDevice(devices, target, inspection, hintsFor(devices, target)).same !== undefined
+  );
+}
+
+export async function openScanResult({ target, inspection }: ScanResult): Promise<void> {
+  if (inspection.kind === 'failed') return openExplanation({ target, fault: inspection.fault });
+  const device = await saveFinding(
+    target,
+    inspection,
+    hintsFor(useDevices.getState().devices, target)
+  );
+  if (device) openDevice(device.id);
+}

@@ -1,0 +1,19 @@
+import dayjs from 'dayjs';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import { t } from '@/i18n';
+
+dayjs.extend(relativeTime);
+
+export function roughTimeAgo(then: number, now: number): string {
+  return now - then < 60000 ? t.common.justNow : dayjs(then).from(now);
+}
+
+/** To the second within the first minute, as the age of a reading needs. */
+export function timeAgo(then: number, now: number): string {
+  const seconds = Math.floor((now - then) / 1000);
+  return seconds >= 2 && seconds < 60 ? t.common.secondsAgo(seconds) : roughTimeAgo(then, now);
+}
+
+export function timestamp(at: number): string {
+  return dayjs(at).format('D MMM YYYY, HH:mm:ss');
+}
