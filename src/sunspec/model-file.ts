@@ -213,7 +213,7 @@ export function parseModelFile(bytes: Uint8Array): Result<ModelDefinition, Model
   } catch (error) {
     if (error instanceof Rejection) return fail(error.problem);
     if (error instanceof SyntaxError)
-      return fail({ kind: 'not-json', place: '', value: error.message });
+      return fail({ kind: 'not-json', place: '', value: error.message.replace(/\s+/g, ' ') });
     // A JSON parser that recurses runs out of stack on extreme nesting.
     if (error instanceof RangeError) return fail({ kind: 'too-deep', place: 'group', value: '' });
     throw error;

@@ -35,7 +35,7 @@ export function modelCommand(file: string, print: Print): void {
   // npm runs scripts in the project's root, wherever the command was typed.
   const parsed = load(resolve(process.env.INIT_CWD ?? '', file));
   // A JSON error may quote several lines of the file.
-  if (!parsed.ok) throw new InvalidInput(t.problems.modelFile(parsed.problem).replace(/\s+/g, ' '));
+  if (!parsed.ok) throw new InvalidInput(t.problems.modelFile(parsed.problem));
   const model = parsed.value;
   print(model, () => [`${model.id}  ${model.label}`, ...lines(model, '  ')]);
 }
