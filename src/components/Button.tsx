@@ -47,7 +47,7 @@ export function Button({
       <Text
         variant={kind === 'plain' ? 'strong' : 'headline'}
         tone={tone}
-        centered
+        centered={kind !== 'plain'}
         style={styles.label}
       >
         {label}

@@ -11,10 +11,20 @@ interface Props extends Omit<TextInputProps, 'style' | 'onBlur' | 'onFocus'> {
   error?: string;
   /** Shows the label as the placeholder, for a search field. */
   isBare?: boolean;
+  /** Leaves the error's words to a row that has more room for them. */
+  isNarrow?: boolean;
   onBlur?(): void;
 }
 
-export function Field({ label, error, isBare, onBlur, ...rest }: Props): ReactNode {
+export function FieldError({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="caption" tone="error" role="alert">
+      {text}
+    </Text>
+  );
+}
+
+export function Field({ label, error, isBare, isNarrow, onBlur, ...rest }: Props): ReactNode {
   const styles = useStyles();
   const colors = usePalette();
   const [isFocused, setFocused] = useState(false);
@@ -46,11 +56,7 @@ export function Field({ label, error, isBare, onBlur, ...rest }: Props): ReactNo
           error !== undefined && styles.invalid,
         ]}
       />
-      {error !== undefined && (
-        <Text variant="caption" tone="error" role="alert">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && !isNarrow && <FieldError text={error} />}
     </Column>
   );
 }

@@ -14,10 +14,20 @@ interface Props {
   leading: IconName | Exclude<ReactNode, string>;
   label?: string;
   tone?: Tone;
+  /** Acts where it stands, so it shows no chevron. */
+  isAction?: boolean;
   onPress(): void;
 }
 
-export function MenuRow({ title, hint, leading, label = title, tone, onPress }: Props): ReactNode {
+export function MenuRow({
+  title,
+  hint,
+  leading,
+  label = title,
+  tone,
+  isAction,
+  onPress,
+}: Props): ReactNode {
   return (
     <Touchable
       aria-label={label}
@@ -38,7 +48,7 @@ export function MenuRow({ title, hint, leading, label = title, tone, onPress }: 
           </Text>
         )}
       </Column>
-      <Icon name="chevron-right" tone="muted" size={20} />
+      {!isAction && <Icon name="chevron-right" tone="muted" size={20} />}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space, tint, usePalette } from '@/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -22,24 +22,28 @@ interface Props {
 }
 
 export function Notice({ text, title, tone = 'warning', action, children }: Props): ReactNode {
-  const color = usePalette()[tone];
+  const { [tone]: color, card } = usePalette();
   return (
-    <Row
-      top
-      role="alert"
-      style={[styles.notice, { backgroundColor: tint(color), borderColor: color }]}
-    >
-      <Icon name={ICONS[tone]} tone={tone} size={20} />
-      <Column fill gap="xs">
-        {title && <Text variant="strong">{title}</Text>}
-        <Text variant="small">{text}</Text>
-        {children}
-        {action && <Button kind="plain" {...action} />}
-      </Column>
-    </Row>
+    // On the bare gradient, the tint would cost the link its contrast.
+    <View style={[styles.ground, { backgroundColor: card }]}>
+      <Row
+        top
+        role="alert"
+        style={[styles.notice, { backgroundColor: tint(color), borderColor: color }]}
+      >
+        <Icon name={ICONS[tone]} tone={tone} size={20} />
+        <Column fill gap="xs">
+          {title && <Text variant="strong">{title}</Text>}
+          <Text variant="small">{text}</Text>
+          {children}
+          {action && <Button kind="plain" {...action} />}
+        </Column>
+      </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  ground: { borderRadius: radius.control },
   notice: { padding: space.md, borderRadius: radius.control, borderWidth: 1 },
 });

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -122,6 +122,7 @@ type ListProps<Item> = Pick<
 >;
 
 interface ListScreenProps<Item> extends Frame, ListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
   /** What scrolls above the rows. */
   children?: ReactNode;
   footer?: ReactElement | null;

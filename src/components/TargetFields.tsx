@@ -1,19 +1,28 @@
 import type { ReactNode } from 'react';
 import type { FieldBinding } from '@/hooks/useForm';
 import { t } from '@/i18n';
-import { FieldRow, NumberField } from './Field';
+import { FieldError, FieldRow, NumberField } from './Field';
+import { Column } from './Stack';
+
+const FIELDS = ['port', 'unitId', 'timeoutMs'] as const;
 
 /** The settings that Connect and Scan share. */
 export function TargetFields({
   bind,
 }: {
-  bind(field: 'port' | 'unitId' | 'timeoutMs'): FieldBinding;
+  bind(field: (typeof FIELDS)[number]): FieldBinding;
 }): ReactNode {
   return (
-    <FieldRow minWidths={[76, 58, 96]}>
-      <NumberField label={t.fields.port} {...bind('port')} />
-      <NumberField label={t.fields.unitId} {...bind('unitId')} />
-      <NumberField label={t.fields.timeoutMs} {...bind('timeoutMs')} />
-    </FieldRow>
+    <Column gap="xs">
+      <FieldRow minWidths={[76, 58, 96]}>
+        {FIELDS.map((field) => (
+          <NumberField key={field} isNarrow label={t.fields[field]} {...bind(field)} />
+        ))}
+      </FieldRow>
+      {FIELDS.map((field) => {
+        const { problem } = bind(field);
+        return problem && <FieldError key={field} text={t.problems.input(problem)} />;
+      })}
+    </Column>
   );
 }

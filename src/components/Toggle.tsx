@@ -35,7 +35,7 @@ export function Toggle({ label, isOn, onChange, disabled }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   track: {
     width: 51,
     height: 31,

@@ -42,6 +42,7 @@ export function DeviceTools({ device, units }: { device: Device; units: UnitSear
             onPress={() => router.navigate(`/device/${device.id}/log`)}
           />
           <MenuRow
+            isAction
             leading="account-tree"
             title={t.device.otherUnits}
             hint={t.device.otherUnitsHint}
@@ -60,6 +61,7 @@ export function DeviceTools({ device, units }: { device: Device; units: UnitSear
         {!units.upgrade && <ConnectProgress {...units.connecting} />}
         <Menu>
           <MenuRow
+            isAction
             leading="delete-outline"
             tone="error"
             title={t.device.deleteDevice}

@@ -57,10 +57,12 @@ export const PointRow = memo(function PointRow({
   const name = point === RAW_WORD || point.name === '' ? String(start) : point.name;
   const value = describeValue(reading);
   const { kind } = reading.value;
+  // A scale factor is already applied to its values, so it stands back.
+  const isFactor = point.type === 'sunssf';
   const tone =
     kind === 'unreadable' || kind === 'unsteady'
       ? 'warning'
-      : isOld || kind !== 'present'
+      : isOld || isFactor || kind !== 'present'
         ? 'muted'
         : 'text';
   return (
@@ -74,14 +76,16 @@ export const PointRow = memo(function PointRow({
           style={styles.row}
         >
           <View style={styles.names}>
-            <Text variant="strong">{name}</Text>
+            <Text variant={isFactor ? 'small' : 'strong'} tone={isFactor ? 'muted' : 'text'}>
+              {name}
+            </Text>
             {point.label !== null && point.label !== name && (
               <Text variant="caption" tone="muted">
                 {point.label}
               </Text>
             )}
           </View>
-          <Text variant="value" tone={tone} style={styles.value}>
+          <Text variant={isFactor ? 'small' : 'value'} tone={tone} style={styles.value}>
             {value}
           </Text>
         </Touchable>

@@ -5,7 +5,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { FieldRow, NumberField } from '../Field';
 import { Notice } from '../Notice';
-import { Column } from '../Stack';
+import { Column, Row } from '../Stack';
 import { TargetFields } from '../TargetFields';
 import { Text } from '../Text';
 
@@ -28,13 +28,16 @@ export function RangeCard({
         <TargetFields bind={bind} />
         {hint === 'narrowed' && <Notice tone="primary" text={t.scan.narrowed} />}
         <Column gap="sm">
-          {hostCount !== null && <Text variant="strong">{t.scan.hosts(hostCount)}</Text>}
-          <Button
-            icon="radar"
-            label={t.scan.begin}
-            disabled={!form.canStart || isScanning}
-            onPress={form.start}
-          />
+          <Row wrap gap="lg">
+            {hostCount !== null && <Text variant="strong">{t.scan.hosts(hostCount)}</Text>}
+            <Button
+              grows
+              icon="radar"
+              label={t.scan.begin}
+              disabled={!form.canStart || isScanning}
+              onPress={form.start}
+            />
+          </Row>
           <Text variant="caption" tone="muted">
             {t.scan.readOnly}
           </Text>

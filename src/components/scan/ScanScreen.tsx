@@ -1,4 +1,6 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { ScanSettings } from '@/discovery/range';
 import type { ScanResult } from '@/discovery/scan';
 import { useGuideChoice } from '@/hooks/connect/useGuideChoice';
@@ -15,6 +17,11 @@ import { ListScreen } from '../Screen';
 import { ProgressCard } from './ProgressCard';
 import { RangeCard } from './RangeCard';
 import { RefusalsCard, RefusedRow, ResultRow } from './ResultRows';
+
+/** How many results it takes before the list can scroll as far as the progress. */
+const SCREENFUL = 4;
+const START_CLEARANCE = 140;
+const LAYOUT_MS = 50;
 
 function NothingFound({
   settings,
@@ -43,7 +50,13 @@ function NothingFound({
 }
 
 /** Holds the form's state, so that typing does not draw the results again. */
-function Controls({ hasFound }: { hasFound: boolean }): ReactNode {
+function Controls({
+  hasFound,
+  onProgressAt,
+}: {
+  hasFound: boolean;
+  onProgressAt(top: number): void;
+}): ReactNode {
   const form = useScanForm();
   const isBusy = useScanJob(isScanning);
   const finished = useScanJob(({ state, settings }) => (state === 'done' ? settings : null));
@@ -51,7 +64,9 @@ function Controls({ hasFound }: { hasFound: boolean }): ReactNode {
     <>
       <NetworkNotice />
       <RangeCard form={form} isScanning={isBusy} />
-      <ProgressCard />
+      <View onLayout={({ nativeEvent }) => onProgressAt(nativeEvent.layout.y)}>
+        <ProgressCard />
+      </View>
       {finished && !hasFound && <NothingFound settings={finished} onScan={form.start} />}
     </>
   );
@@ -61,6 +76,20 @@ export function ScanScreen(): ReactNode {
   const [showsRefused, setShowsRefused] = useState(false);
   const { rows, foundCount } = useScanRows(showsRefused);
   const { run } = useTask();
+  const list = useRef<FlashListRef<ScanRow>>(null);
+  const progressTop = useRef(0);
+  const isRunning = useScanJob(({ state }) => state === 'running');
+  const screenfulCount = Math.min(foundCount, SCREENFUL);
+  // The form fills a small screen, so a scan brings its progress and first results into view.
+  useEffect(() => {
+    if (!isRunning) return;
+    const offset = progressTop.current - START_CLEARANCE;
+    const timer = setTimeout(
+      () => list.current?.scrollToOffset({ offset, animated: true }),
+      LAYOUT_MS
+    );
+    return () => clearTimeout(timer);
+  }, [isRunning, screenfulCount]);
   const open = useCallback((result: ScanResult) => run(() => openScanResult(result)), [run]);
 
   const renderRow = ({ item }: { item: ScanRow }): ReactElement => {
@@ -86,6 +115,7 @@ export function ScanScreen(): ReactNode {
 
   return (
     <ListScreen
+      ref={list}
       isTab
       title={t.scan.title}
       data={rows}
@@ -93,7 +123,7 @@ export function ScanScreen(): ReactNode {
       getItemType={({ type }) => type}
       renderItem={renderRow}
     >
-      <Controls hasFound={foundCount > 0} />
+      <Controls hasFound={foundCount > 0} onProgressAt={(top) => (progressTop.current = top)} />
     </ListScreen>
   );
 }

@@ -75,7 +75,12 @@ export function SettingsScreen(): ReactNode {
             hint={t.models.hint}
             onPress={() => openPlusFeature('/models')}
           />
-          <MenuRow leading="restore" title={t.upgrade.restore} onPress={() => unlock('restore')} />
+          <MenuRow
+            isAction
+            leading="restore"
+            title={t.upgrade.restore}
+            onPress={() => unlock('restore')}
+          />
         </Menu>
       </Group>
       <Group title={t.settings.about}>

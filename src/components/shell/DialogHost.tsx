@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { t } from '@/i18n';
 import { answerDialog, useOverlays } from '@/stores/overlays.store';
@@ -6,9 +6,18 @@ import { CONTROL_HEIGHT, space, themedStyles } from '@/theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+/** A dialog can open under the finger, so the second half of a double tap must not confirm it. */
+export const ARMING_MS = 500;
+
 export function DialogHost(): ReactNode {
   const styles = useStyles();
   const dialog = useOverlays((overlays) => overlays.dialog);
+  const [armed, setArmed] = useState<typeof dialog>(null);
+  useEffect(() => {
+    if (!dialog) return;
+    const timer = setTimeout(() => setArmed(dialog), ARMING_MS);
+    return () => clearTimeout(timer);
+  }, [dialog]);
   if (!dialog) return null;
 
   const cancel = { value: null, label: t.common.cancel, isDestructive: false };
@@ -28,7 +37,7 @@ export function DialogHost(): ReactNode {
             <Text variant="headline" role="heading" centered>
               {dialog.title}
             </Text>
-            <Text variant="small" tone="muted" centered>
+            <Text variant="small" centered>
               {dialog.body}
             </Text>
           </ScrollView>
@@ -37,6 +46,7 @@ export function DialogHost(): ReactNode {
               <Touchable
                 key={label}
                 aria-label={label}
+                disabled={isDestructive && armed !== dialog}
                 onPress={() => answerDialog(value)}
                 style={[
                   styles.answer,

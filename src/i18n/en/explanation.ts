@@ -23,15 +23,14 @@ export interface CauseText {
 const MUST_ENABLE = 'Modbus TCP must be enabled';
 const NO_RESPONSE = 'No response';
 const FACTORY = 'Most inverters leave the factory with it switched off.';
+const GUEST_WIFI = 'If the phone is on guest Wi-Fi, join the main network.';
 const ONE_CLIENT =
   'Another client, such as a logger or energy manager, may hold the only connection.';
 
 function whereIsThePhone({ phoneElsewhere, hasWifi }: CauseContext): string {
   if (phoneElsewhere)
     return `The phone is on another subnet (${phoneElsewhere}). Join the device’s Wi-Fi.`;
-  return hasWifi
-    ? 'Guest Wi-Fi hides devices. Join the main network.'
-    : 'The phone is not on Wi-Fi. Join the site’s network.';
+  return hasWifi ? GUEST_WIFI : 'The phone is not on Wi-Fi. Join the site’s network.';
 }
 
 const causes: Record<Cause, (context: CauseContext) => CauseText> = {
@@ -120,7 +119,7 @@ function emptyScan(range: string, port: number): CauseText {
     likely: FACTORY,
     next: [
       'Switch it on in the device’s settings. Some makes use another port.',
-      'Guest Wi-Fi hides devices. Join the main network.',
+      GUEST_WIFI,
       'An inverter may be asleep at night.',
     ],
   };

@@ -19,7 +19,7 @@ export const common = {
   home: 'Go to Home',
   notFound: 'There is nothing here any more.',
   address: ({ host, port, unitId }: Pick<Target, 'host' | 'port' | 'unitId'>): string =>
-    `${host}:${port} · unit ${unitId}`,
+    `${host}:${port} · unit\u00a0${unitId}`,
   justNow: 'just now',
   secondsAgo: (seconds: number): string => `${seconds} s ago`,
 };
@@ -28,7 +28,7 @@ export const tabs = { index: 'Home', scan: 'Scan', settings: 'Settings' };
 
 export const fields = {
   host: 'IP address',
-  hostExample: '192.168.1.40',
+  hostExample: 'e.g. 192.168.1.40',
   port: 'Port',
   unitId: 'Unit ID',
   timeoutMs: 'Timeout (ms)',

@@ -64,7 +64,7 @@ export const write = {
       { host, unitId }: { host: string; unitId: number }
     ): string =>
       `Write ${count(size, table === 'coil' ? 'coil' : 'register')} to ${host} unit ${unitId}?`,
-    change: (what: string, from: string, to: string): string => `${what}: ${from} → ${to}`,
+    change: (what: string, from: string, to: string): string => `${what}\n${from} → ${to}`,
     broadcast: 'On unit 0, a gateway passes the write to every device behind it.',
   },
   notSent: (reason: string): string => `Nothing was sent. ${reason}`,
