@@ -64,5 +64,19 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', 'Buffer', 'process', 'fetch', 'XMLHttpRequest'],
     },
   },
+  {
+    files: ['src/**', 'tools/inspect/**'],
+    ignores: [...tests, 'src/services/write.service.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['writeCoil', 'writeRegister', 'writeRegisters'].map((property) => ({
+          property,
+          allowObjects: ['FUNCTION'],
+          message: 'Every write goes through writeValue, which confirms and logs it.',
+        })),
+      ],
+    },
+  },
   ...importRules,
 ]);
