@@ -10,6 +10,7 @@ import { openNodeSocket } from '../tools/sockets/node-socket';
 
 /** Long enough for a cold build; give it to the hook that calls `startHarness`. */
 export const START_TIMEOUT_MS = 300_000;
+export const NEEDS_CHROMIUM = 'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.';
 
 const PHONE: ViewportSize = { width: 390, height: 844 };
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -49,26 +50,28 @@ function buildOnce(folder: string): void {
   writeFileSync(stampFile, stamp);
 }
 
-function findChromium(): string {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+export function findChromium(): string | undefined {
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   const candidates = CHROMIUM_NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
-  const path = process.env.CHROMIUM_PATH || candidates.find(existsSync);
-  if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return path;
+  return process.env.CHROMIUM_PATH || candidates.find(existsSync);
 }
 
 /**
  * Builds the app, serves it with a fresh site on a free port, and launches Chromium.
  * `PREVIEW_DIR` sets the build's folder, and `PREVIEW_SKIP_BUILD=1` uses what is there.
+ * With `simulatesEveryHost`, `site.network` also answers for addresses outside its own /24.
  */
-export async function startHarness(): Promise<Harness> {
+export async function startHarness({ simulatesEveryHost = false } = {}): Promise<Harness> {
   const executablePath = findChromium();
+  if (!executablePath) throw new Error(NEEDS_CHROMIUM);
   const folder = resolve(PROJECT, process.env.PREVIEW_DIR || BUILD_FOLDER);
   if (process.env.PREVIEW_SKIP_BUILD !== '1') buildOnce(folder);
   if (!existsSync(join(folder, 'index.html'))) throw new Error(`${folder} holds no web build.`);
 
   const site = new Site({ keepsHistory: true });
-  const openSocket = routeSockets({ site: site.network.openSocket, tcp: openNodeSocket });
+  const openSocket = simulatesEveryHost
+    ? site.network.openSocket
+    : routeSockets({ site: site.network.openSocket, tcp: openNodeSocket });
   const server = await servePreview({ folder, port: 0, openSocket });
   let browser: Browser;
   try {

@@ -1,0 +1,164 @@
+import { t } from '@/i18n';
+import { SITE_DEVICES } from '@/platform/preview.web';
+import { auditLayout, roomAboveTabBar, scrollScreen, twoFrames } from './layout-audit';
+import { previewForEachTest } from './preview';
+import { containing, startingWith } from './user';
+
+const SMALL_PHONE = { width: 320, height: 568 };
+const TOUCH_SIZE = 44;
+const LONG_NAME = 'Inverter-on-the-north-roof-of-the-second-barn-behind-the-old-dairy';
+
+const preview = previewForEachTest();
+let user, faults;
+
+beforeEach(async () => {
+  user = await preview.open({ viewport: SMALL_PHONE });
+  faults = new Set();
+});
+
+/** Looks at the whole screen, top to bottom, since a list draws only the rows that are near. */
+async function sweep(screen, { isTab = false } = {}) {
+  const { page } = user;
+  await page.evaluate(scrollScreen, true);
+  do {
+    await page.evaluate(twoFrames);
+    const audit = await page.evaluate(auditLayout, TOUCH_SIZE);
+    if (audit.controls.length === 0) faults.add(`${screen}: no control was found`);
+    audit.faults.forEach((fault) => faults.add(`${screen}: ${fault}`));
+  } while (await page.evaluate(scrollScreen, false));
+  if (isTab && (await page.evaluate(roomAboveTabBar)) < 0)
+    faults.add(`${screen}: the tab bar covers the last content`);
+  await page.evaluate(scrollScreen, true);
+}
+
+const seeTitle = (title) => user.control(title, 'heading').waitFor();
+
+test('the sweep notices each kind of fault', async () => {
+  await user.see(t.home.empty);
+  await user.page.evaluate(() =>
+    document.body.insertAdjacentHTML(
+      'beforeend',
+      '<button style="position:fixed;left:300px;bottom:0;width:40px;height:44px" role="button">x</button>'
+    )
+  );
+  await sweep('Home', { isTab: true });
+  expect([...faults]).toEqual(
+    expect.arrayContaining([
+      'Home: x: no label',
+      'Home: x: only 40×44',
+      'Home: x: spans 300 to 340 of 320',
+      'Home: the tab bar covers the last content',
+    ])
+  );
+});
+
+test('Home, a device, its models, registers and writes fit a small phone', async () => {
+  await user.see(t.home.empty);
+  await user.tap(t.home.showAddresses);
+  await user.tap(t.home.connect);
+  await sweep('Home, empty', { isTab: true });
+  await user.tap(t.home.hideAddresses);
+
+  await user.connect(SITE_DEVICES.inverter.host);
+  await user.tap(t.device.rename);
+  await user.fill(t.device.name, LONG_NAME);
+  await sweep('Device, renaming');
+  await user.tap(t.common.save);
+  await seeTitle(LONG_NAME);
+  await sweep('Device');
+
+  await user.openModel(123);
+  await user.tap(startingWith('Conn_WinTms:'));
+  await sweep('Model');
+  await user.tap(t.model.edit('Conn_WinTms'));
+  await seeTitle(t.upgrade.title);
+  await sweep('Upgrade');
+  await user.buyPlus();
+  await user.tap(t.model.edit('Conn'));
+  await seeTitle(t.write.title);
+  await sweep('Write, an enum');
+  await user.back();
+  await user.tap(t.model.edit('Conn_WinTms'));
+  await user.askToWrite('30');
+  await sweep('Write, confirming');
+  await user.answer(t.write.write);
+  await user.control(t.write.done).waitFor();
+  await sweep('Write, done');
+  await user.tap(t.write.done);
+  await user.control(t.model.search, 'textbox').waitFor();
+  await user.back();
+
+  await user.tap(t.device.registers);
+  await user.tap(t.registers.read);
+  await user.control(startingWith('40000:')).waitFor();
+  await sweep('Registers');
+  await user.back();
+  await user.tap(t.write.log);
+  await user.see(t.write.results.ok);
+  await sweep('Write log');
+  await user.back();
+  await user.tap(t.device.deleteDevice);
+  await user.page.getByRole('alertdialog').waitFor();
+  await sweep('Device, deleting');
+  await user.answer(t.common.cancel);
+  await user.back();
+  await user.control(containing(LONG_NAME)).waitFor();
+  await sweep('Home, with a device', { isTab: true });
+  expect([...faults]).toEqual([]);
+});
+
+test('Scan and the explanation fit a small phone', async () => {
+  await user.connect(SITE_DEVICES.otherPort.host);
+  await user.control(containing('1502')).waitFor();
+  await user.tap(t.explanation.howToEnable);
+  await sweep('Explanation, choosing a make');
+  await user.tap('SMA', 'radio');
+  await seeTitle('SMA');
+  await sweep('Explanation, with a guide');
+  await user.back();
+
+  await user.tap(t.tabs.scan, 'tab');
+  await user.see(t.scan.hosts(254));
+  await sweep('Scan, idle', { isTab: true });
+  await user.fill(t.scan.end, SITE_DEVICES.meter.host);
+  await user.fill(t.fields.timeoutMs, '3000');
+  await user.tap(t.scan.begin);
+  await user.see(t.scan.states.running);
+  await sweep('Scan, running');
+  await user.see(t.scan.states.done);
+  await sweep('Scan, done', { isTab: true });
+  await user.fill(t.scan.end, '192.0.2.2');
+  await user.tap(t.scan.begin);
+  await user.see('Modbus TCP must be enabled');
+  await sweep('Scan, nothing found', { isTab: true });
+  expect([...faults]).toEqual([]);
+});
+
+test('Settings and the screens behind it fit a small phone', async () => {
+  await user.tap(t.tabs.settings, 'tab');
+  await seeTitle(t.settings.title);
+  await sweep('Settings', { isTab: true });
+  await user.tap(t.feedback.title);
+  await user.tap(t.feedback.withDevices, 'switch');
+  await sweep('Feedback');
+  await user.back();
+
+  await user.tap(t.upgrade.name);
+  await user.buyPlus();
+  await user.tap(t.models.title);
+  const points = [{ name: 'W', type: 'int16' }];
+  await user.importModel({ id: 64900, group: { name: 'long', label: LONG_NAME, points } });
+  await user.see(LONG_NAME);
+  await user.importModel({ group: { name: 'nameless', points } });
+  await user.see(containing('Missing model id'));
+  await sweep('Custom models');
+
+  await user.page.goto('/nowhere');
+  await user.see(t.common.notFound);
+  await sweep('Not found');
+  const first = user;
+  user = await preview.open({ viewport: SMALL_PHONE, context: first.page.context() });
+  await user.see(t.startUp.title);
+  await sweep('Start-up failure');
+  expect([...faults]).toEqual([]);
+});
