@@ -5,7 +5,7 @@ import { addressToNumber } from '@/discovery/subnet';
 import { USUAL_PORTS } from '@/discovery/usual';
 import type { Target } from '@/modbus/pool';
 import { isScanning, useScanJob, type ScanJob } from '@/stores/scan.store';
-import { ignoreCancelled, throwIfCancelled } from '@/utils/async';
+import { ignoreCancelled, sleep, throwIfCancelled } from '@/utils/async';
 import { denial, onLocalNetwork, pool, wasDenied } from './network.service';
 
 const UPDATE_INTERVAL_MS = 100;
@@ -21,7 +21,6 @@ class Run {
   readonly controller = new AbortController();
   /** Settles once every socket of the run is closed. */
   ended: Promise<void> = Promise.resolve();
-  hasBegun = false;
   private readonly results = new Map(
     useScanJob.getState().results.map((each) => [rankOf(each.target), each])
   );
@@ -40,28 +39,39 @@ class Run {
       onResult: (result) => this.note('results', this.results, result.target, result),
       onClosed: (target, fault) => {
         if (causeOf(fault) === 'denied') denied++;
+        sawNoRoute ||= fault.kind === 'connect' && ['no-route', 'other'].includes(fault.reason);
         if (isMain && causeOf(fault) === 'refused')
           this.note('refused', this.refused, target, target);
       },
       onProgress: (progress) => {
         // Hosts that the phone blocked have no verdict yet, and a repeat must not move the bar back.
-        if (isMain && denied === 0 && progress.probed >= this.progress.probed)
-          this.progress = progress;
+        const glanced = Math.max(this.progress.glanced, progress.glanced);
+        const probed = Math.max(this.progress.probed, progress.probed - denied);
+        if (isMain) this.progress = { ...progress, glanced, probed };
         last = progress;
         this.schedule();
       },
     };
     let denied = 0;
+    let sawNoRoute = false;
     let last = this.progress;
     await onLocalNetwork(async () => {
-      this.hasBegun = true;
       denied = 0;
       await scan(pool, targets, { ...events, concurrency, signal });
       throwIfCancelled(signal);
       // A broadcast address is blocked too, so a few blocked hosts say nothing of the permission.
       if (denied > Math.min(8, targets.length / 2)) throw denial();
     }, signal);
-    if (isMain) this.progress = last;
+    if (!isMain) return;
+    if (sawNoRoute && this.results.size === 0) await sleep(LATE_REPORT_MS, signal);
+    this.progress = last;
+  }
+
+  /** The last update keeps the pace of the others. */
+  async conclude(outcome: Partial<ScanJob>): Promise<void> {
+    clearTimeout(this.timer);
+    await sleep(this.dueInMs, this.controller.signal);
+    this.publish(outcome);
   }
 
   publish(change: Partial<ScanJob> = {}): void {
@@ -88,10 +98,13 @@ class Run {
     this.schedule();
   }
 
+  private get dueInMs(): number {
+    return Math.max(0, this.publishedAt + UPDATE_INTERVAL_MS - Date.now());
+  }
+
   private schedule(): void {
     if (this.controller.signal.aborted) return;
-    const dueInMs = this.publishedAt + UPDATE_INTERVAL_MS - Date.now();
-    this.timer ??= setTimeout(() => this.publish(), Math.max(0, dueInMs));
+    this.timer ??= setTimeout(() => this.publish(), this.dueInMs);
   }
 }
 
@@ -104,8 +117,7 @@ function begin(work: (run: Run) => Promise<Partial<ScanJob>>): Promise<void> {
   const finish = async (): Promise<void> => {
     await earlier;
     try {
-      const outcome = await work(run);
-      if (!run.controller.signal.aborted) run.publish(outcome);
+      await run.conclude(await work(run));
     } catch (error) {
       if (current === run) stopScan(wasDenied(error) ? 'denied' : null);
       if (!wasDenied(error)) ignoreCancelled(error);
@@ -164,6 +176,5 @@ export function interruptScan(reason: 'background' | 'network'): void {
   if (job.state === 'done' && reason === 'network' && Date.now() - doneAt < LATE_REPORT_MS) {
     useScanJob.setState({ state: 'cancelled', interruption: reason });
   }
-  // Android's permission prompt sends the app to the background before the scan has begun.
-  if (current?.hasBegun) stopScan(reason);
+  stopScan(reason);
 }
