@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import type { ConnectOutcome } from '@/services/connect.service';
+import { isSavedAt } from '@/services/matching';
+import { useDevices } from '@/stores/devices.store';
 import { useDrafts, type Trouble } from '@/stores/drafts.store';
 import { useEntitlement } from '@/stores/settings.store';
 import type { WriteSubject } from '@/types/write.types';
@@ -11,7 +13,9 @@ export function openDevice(id: string): void {
 }
 
 export function openExplanation(trouble: Trouble): void {
-  useDrafts.setState({ trouble });
+  const saved = useDevices.getState().devices.find((device) => isSavedAt(device, trouble.target));
+  const { deviceId = saved?.id } = trouble;
+  useDrafts.setState({ trouble: { ...trouble, deviceId, isOverDevice: 'deviceId' in trouble } });
   router.navigate('/explanation');
 }
 

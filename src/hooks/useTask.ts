@@ -16,6 +16,12 @@ export function useIsLive(): boolean {
   return useEnvironment(canReachOut) && isFocused;
 }
 
+/** Changes with each spell in which this screen may talk to devices, and is null between them. */
+export function useLiveEpoch(): number | null {
+  const epoch = useEnvironment((environment) => environment.epoch);
+  return useIsLive() ? epoch : null;
+}
+
 export interface Task {
   isRunning: boolean;
   /** Does nothing while the task runs, so a double tap starts it once. */

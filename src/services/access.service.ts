@@ -12,7 +12,7 @@ import { Cancelled } from '@/utils/async';
 import { targetOf, updateDevice } from './devices.service';
 import { identityOf, mayBeSame } from './matching';
 import { onLocalNetwork, pool } from './network.service';
-import { currentEpoch, presenceOf } from './presence';
+import { currentEpoch, noteDisplaced, noteSilence, presenceOf } from './presence';
 
 /** Polling would otherwise write to storage twice a second. */
 const LAST_SEEN_STEP_MS = 30000;
@@ -37,42 +37,55 @@ async function whoAnswers({ device, read }: DeviceLink): Promise<Inspection> {
 }
 
 async function confirmIdentity(link: DeviceLink): Promise<void> {
-  const presence = presenceOf(link.device.id);
+  const { device } = link;
   const epoch = currentEpoch();
   const found = await whoAnswers(link);
   if (found.kind === 'failed') throw new ModbusError(found.fault);
-  if (!identityOf(found)) {
+  const isStillGeneric = device.kind === 'modbus' && found.kind === 'modbus';
+  if (!identityOf(found) && !isStillGeneric) {
     const reason = found.kind === 'sunspec' ? found.partial : null;
     throw reason?.kind === 'read-failed' ? new ModbusError(reason.fault) : new ModelUnsettled();
   }
-  const isSame = mayBeSame(link.device, found);
-  presence.confirmedIn = isSame ? epoch : null;
-  presence.displacedIn = isSame ? null : epoch;
-  if (!isSame) throw new OtherDevice();
+  if (!mayBeSame(device, found)) {
+    noteDisplaced(device.id, epoch);
+    throw new OtherDevice();
+  }
+  Object.assign(presenceOf(device.id), { confirmedIn: epoch, displacedIn: null });
+}
+
+/** Throws `OtherDevice` if another has taken the address since this one was last confirmed. */
+export async function confirmIfDue(link: DeviceLink): Promise<void> {
+  if (presenceOf(link.device.id).confirmedIn !== currentEpoch()) await confirmIdentity(link);
+}
+
+function checkBefore(purpose: 'read' | 'write', link: DeviceLink): Promise<void> | undefined {
+  const { id, kind } = link.device;
+  if (kind === 'sunspec') return purpose === 'write' ? confirmIdentity(link) : confirmIfDue(link);
+  // A generic device takes a whole probe to check, which a read is spared until another is seen.
+  if (purpose === 'write' || presenceOf(id).displacedIn !== null) return confirmIfDue(link);
 }
 
 /**
  * Runs `job` on a saved device, with no other request in between. The serial number is checked
- * first after the background or a network change, and always with `recheck`.
+ * first after the background, a network change or a silence, and always before a write.
  */
 export async function withDevice<T>(
   id: string,
-  { signal, recheck }: { signal?: AbortSignal; recheck?: boolean },
+  { signal, purpose = 'read' }: { signal?: AbortSignal; purpose?: 'read' | 'write' },
   job: (link: DeviceLink) => Promise<T>
 ): Promise<T> {
   const device = findDevice(id);
   if (!device) throw new Cancelled();
-  const presence = presenceOf(id);
   const attempt = (): Promise<T> =>
     pool.run(targetOf(device), { signal }, async (client) => {
       const link = { device, client, read: holdingReader(client, device.unitId) };
-      // A generic device has no serial number, and is checked only once another has been seen.
-      const isCheckable = device.kind === 'sunspec' || presence.displacedIn !== null;
-      if (isCheckable && (recheck || presence.confirmedIn !== currentEpoch()))
-        await confirmIdentity(link);
+      await checkBefore(purpose, link);
       return job(link);
     });
-  const result = await onLocalNetwork(attempt, signal);
+  const result = await onLocalNetwork(attempt, signal).catch((error: unknown) => {
+    if (error instanceof ModbusError && error.fault.kind !== 'exception') noteSilence(id);
+    throw error;
+  });
   if (Date.now() - device.lastSeen > LAST_SEEN_STEP_MS) {
     // A full disk must not turn a good reading, or a sent write, into a failure.
     await updateDevice(id, () => ({ lastSeen: Date.now() })).catch(() => {});

@@ -12,11 +12,11 @@ import { useEnvironment } from '@/stores/environment.store';
 import type { ModelRef } from '@/sunspec/definition';
 import { ReadLimit } from '@/sunspec/model-reader';
 import type { Device } from '@/types/device.types';
-import { Cancelled } from '@/utils/async';
+import { Cancelled, ignoreCancelled, throwIfCancelled } from '@/utils/async';
 import { targetOf, updateDevice } from './devices.service';
-import { identityOf, mayBeSame, type MatchHints } from './matching';
-import { denial, onLocalNetwork, pool, until } from './network.service';
-import { currentEpoch, presenceOf } from './presence';
+import { identityOf, isSavedAt, mayBeSame, type MatchHints } from './matching';
+import { denial, onLocalNetwork, pool, until, withinEpoch } from './network.service';
+import { noteDisplaced, noteSilence, presenceOf } from './presence';
 import { saveFinding, withFinding } from './saving.service';
 
 /** An inspection, with what is needed to trust and reuse it. */
@@ -30,23 +30,23 @@ export interface Visit {
 export type ConnectOutcome =
   { kind: 'connected'; device: Device } | { kind: 'failed'; target: Target; fault: Fault };
 
-/** A failure that the phone's own state explains is repeated or cancelled, never reported. */
+/** An attempt that the background or a network change cuts is repeated; offline it is cancelled. */
 export async function visit(target: Target, options: InspectOptions): Promise<Visit> {
-  const { signal, limit = new ReadLimit() } = options;
-  let epoch = currentEpoch();
-  const attempt = async (): Promise<Inspection> => {
-    epoch = currentEpoch();
-    const inspection = await inspect(pool, target, { ...options, limit });
+  const { limit = new ReadLimit() } = options;
+  const attempt = async (signal: AbortSignal): Promise<Inspection> => {
+    const inspection = await inspect(pool, target, { ...options, signal, limit });
     if (inspection.kind === 'failed' && isDenial(inspection.fault)) throw denial();
     return inspection;
   };
   for (;;) {
-    const inspection = await onLocalNetwork(attempt, signal).catch(asFailure);
-    const isConclusive =
-      inspection.kind !== 'failed' || isDenial(inspection.fault) || epoch === currentEpoch();
-    if (isConclusive) return { target, inspection, epoch, limit };
-    await until(({ isForeground }) => isForeground, signal);
-    if (!useEnvironment.getState().online) throw new Cancelled();
+    await until(({ isForeground }) => isForeground, options.signal);
+    const { online, epoch } = useEnvironment.getState();
+    if (!online) throw new Cancelled();
+    const inspection = await withinEpoch(options.signal, (signal) =>
+      onLocalNetwork(() => attempt(signal), signal).catch(asFailure)
+    ).catch(ignoreCancelled);
+    throwIfCancelled(options.signal);
+    if (inspection) return { target, inspection, epoch, limit };
   }
 }
 
@@ -71,10 +71,7 @@ export async function conclude(seen: Visit, hints: MatchHints): Promise<ConnectO
 
 /** A pause that was accepted for this address is used again, since no form asks for it. */
 export function withSavedPause(target: Target): Target {
-  const { host, port, unitId } = target;
-  const saved = useDevices
-    .getState()
-    .devices.find((each) => each.host === host && each.port === port && each.unitId === unitId);
+  const saved = useDevices.getState().devices.find((device) => isSavedAt(device, target));
   return { ...target, pauseMs: target.pauseMs || (saved?.pauseMs ?? 0) };
 }
 
@@ -106,7 +103,7 @@ export async function refreshDevice(
   const seen = await visit(targetOf(device), { signal, limit: presenceOf(id).limit });
   const { target, inspection: finding } = seen;
   if (finding.kind !== 'failed' && !mayBeSame(device, finding)) {
-    Object.assign(presenceOf(id), { confirmedIn: null, displacedIn: seen.epoch });
+    noteDisplaced(id, seen.epoch);
     return { kind: 'displaced', target, finding };
   }
   const withoutVoid = (saved: Device): Device =>
@@ -118,6 +115,7 @@ export async function refreshDevice(
         }
       : saved;
   if (finding.kind === 'failed') {
+    noteSilence(id);
     if (moved) await updateDevice(id, withoutVoid);
     return { ...finding, target };
   }

@@ -34,6 +34,10 @@ export interface Match {
   rival?: Device;
 }
 
+export function isSavedAt({ host, port, unitId }: Device, target: Target): boolean {
+  return host === target.host && port === target.port && unitId === target.unitId;
+}
+
 export function matchDevice(
   devices: Device[],
   target: Target,
@@ -41,9 +45,7 @@ export function matchDevice(
   hints: MatchHints = {}
 ): Match {
   const onHost = devices.filter(({ host }) => host === target.host);
-  const here = onHost.filter(
-    ({ port, unitId }) => port === target.port && unitId === target.unitId
-  );
+  const here = onHost.filter((device) => isSavedAt(device, target));
   const identity = identityOf(finding);
   const hasSerial = ({ serial }: Device): boolean => serial !== null && serial === identity?.serial;
   // Some gateways give every unit behind them their own serial number.

@@ -3,7 +3,7 @@ import { ConnectionPool } from '@/modbus/pool';
 import { requestLocalNetwork } from '@/platform/permission';
 import { openSocket } from '@/platform/socket';
 import { useEnvironment, type Environment } from '@/stores/environment.store';
-import { cancellable, sleep, throwIfCancelled } from '@/utils/async';
+import { cancellable, sleep, throwIfCancelled, withController } from '@/utils/async';
 
 /** iOS fails the first connect a moment before its prompt covers the app. */
 const PROMPT_DELAY_MS = 700;
@@ -18,6 +18,19 @@ export async function until(
   await cancellable<void>(signal, ({ resolve }) =>
     useEnvironment.subscribe((environment) => holds(environment) && resolve())
   );
+}
+
+/** Cancels `work` when the network changes or the app goes to the background. */
+export function withinEpoch<T>(
+  signal: AbortSignal | undefined,
+  work: (signal: AbortSignal) => Promise<T>
+): Promise<T> {
+  return withController(signal, (controller) => {
+    const unsubscribe = useEnvironment.subscribe((now, before) => {
+      if (now.epoch !== before.epoch) controller.abort();
+    });
+    return work(controller.signal).finally(unsubscribe);
+  });
 }
 
 export const denial = (): ModbusError => new ModbusError({ kind: 'connect', reason: 'denied' });
@@ -41,13 +54,18 @@ async function onceMoreAfterPrompt<T>(attempt: () => Promise<T>, signal?: AbortS
   }
 }
 
+function askPermission(): Promise<boolean> {
+  useEnvironment.setState({ isAsking: true });
+  return requestLocalNetwork().finally(() => useEnvironment.setState({ isAsking: false }));
+}
+
 /** Asks for Android's permission first, and repeats an attempt that failed under iOS's prompt. */
 export async function onLocalNetwork<T>(
   attempt: () => Promise<T>,
   signal?: AbortSignal
 ): Promise<T> {
   try {
-    if (!(await requestLocalNetwork())) throw denial();
+    if (!(await askPermission())) throw denial();
     throwIfCancelled(signal);
     const result = await onceMoreAfterPrompt(attempt, signal);
     if (useEnvironment.getState().isDenied) useEnvironment.setState({ isDenied: false });

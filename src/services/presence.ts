@@ -25,3 +25,12 @@ export function presenceOf(deviceId: string): Presence {
   presences.set(deviceId, presence);
   return presence;
 }
+
+export function noteDisplaced(deviceId: string, epoch = currentEpoch()): void {
+  Object.assign(presenceOf(deviceId), { confirmedIn: null, displacedIn: epoch });
+}
+
+/** Whatever answers next at an address that fell silent may be another device. */
+export function noteSilence(deviceId: string): void {
+  presenceOf(deviceId).confirmedIn = null;
+}

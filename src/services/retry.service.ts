@@ -1,6 +1,6 @@
 import { isDenial } from '@/modbus/errors';
 import type { Target } from '@/modbus/pool';
-import { canReachOut, useEnvironment } from '@/stores/environment.store';
+import { canReachOut } from '@/stores/environment.store';
 import { ignoreCancelled, sleep, throwIfCancelled, withController } from '@/utils/async';
 import {
   conclude,
@@ -9,7 +9,7 @@ import {
   type ConnectOutcome,
   type Visit,
 } from './connect.service';
-import { until } from './network.service';
+import { until, withinEpoch } from './network.service';
 
 const RETRY_INTERVAL_MS = 3000;
 const KEEP_TRYING_MS = 5 * 60 * 1000;
@@ -24,6 +24,19 @@ async function untilAnswered(targets: Target[], signal: AbortSignal): Promise<Vi
   }
 }
 
+function untilAnsweredWithin(
+  ms: number,
+  targets: Target[],
+  signal: AbortSignal
+): Promise<Visit | undefined> {
+  return withController(signal, (controller) => {
+    const deadline = setTimeout(() => controller.abort(), ms);
+    return untilAnswered(targets, controller.signal)
+      .catch(ignoreCancelled)
+      .finally(() => clearTimeout(deadline));
+  });
+}
+
 /** Tries `targets` in turn until one answers. Null after five minutes, not counting pauses. */
 export async function keepTrying(
   targets: Target[],
@@ -31,24 +44,11 @@ export async function keepTrying(
 ): Promise<ConnectOutcome | null> {
   for (let leftMs = KEEP_TRYING_MS; leftMs > 0;) {
     await until(canReachOut, signal);
-    const answered = await withController(signal, async (spell) => {
-      const endsAt = Date.now() + leftMs;
-      const deadline = setTimeout(() => {
-        leftMs = 0;
-        spell.abort();
-      }, leftMs);
-      const unsubscribe = useEnvironment.subscribe((now, before) => {
-        if (now.epoch === before.epoch || spell.signal.aborted) return;
-        leftMs = endsAt - Date.now();
-        spell.abort();
-      });
-      try {
-        return await untilAnswered(targets, spell.signal).catch(ignoreCancelled);
-      } finally {
-        clearTimeout(deadline);
-        unsubscribe();
-      }
-    });
+    const endsAt = Date.now() + leftMs;
+    const answered = await withinEpoch(signal, (spell) =>
+      untilAnsweredWithin(leftMs, targets, spell)
+    );
+    leftMs = endsAt - Date.now();
     throwIfCancelled(signal);
     if (answered) return conclude(answered, { anyUnit: true });
   }

@@ -7,7 +7,8 @@ import { ask, type Question } from '@/stores/overlays.store';
 import { useSettings } from '@/stores/settings.store';
 import type { Device } from '@/types/device.types';
 import { addDevice, deleteDevice, nameOf, updateDevice } from './devices.service';
-import { factsFrom, matchDevice, type MatchHints } from './matching';
+import { factsFrom, isSavedAt, matchDevice, mayBeSame, type MatchHints } from './matching';
+import { noteDisplaced } from './presence';
 
 function seenAt(target: Target, saved?: Device): Pick<Device, keyof Target | 'lastSeen'> {
   // Only a timeout above the default is something that the device needs.
@@ -53,7 +54,11 @@ export async function saveFinding(
   finding: Finding,
   hints: MatchHints & { rival?: Device } = {}
 ): Promise<Device | undefined> {
-  const match = matchDevice(useDevices.getState().devices, target, finding, hints);
+  const { devices } = useDevices.getState();
+  for (const device of devices) {
+    if (isSavedAt(device, target) && !mayBeSame(device, finding)) noteDisplaced(device.id);
+  }
+  const match = matchDevice(devices, target, finding, hints);
   const saveInto = ({ id }: Device): Promise<Device | undefined> =>
     updateDevice(id, (saved) => withFinding(saved, target, finding));
   if (match.same) return saveInto(match.same);

@@ -5,6 +5,7 @@ import { EXCEPTION, faultOf, isException, type Fault } from '@/modbus/errors';
 import { findDevice } from '@/stores/devices.store';
 import { confirm } from '@/stores/overlays.store';
 import { useEntitlement } from '@/stores/settings.store';
+import { useWriteLogRevision } from '@/stores/writeLog.store';
 import type { PointReading } from '@/sunspec/decode';
 import { encodeValue } from '@/sunspec/encode';
 import { ModelMoved } from '@/sunspec/header';
@@ -13,8 +14,8 @@ import { decodeValue } from '@/sunspec/values';
 import { OtherDevice, type Device } from '@/types/device.types';
 import type { WriteLogEntry, WriteOutcome, WriteResult, WriteSubject } from '@/types/write.types';
 import { sleep } from '@/utils/async';
-import { withDevice, type DeviceLink } from './access.service';
-import { nameOf } from './devices.service';
+import { confirmIfDue, withDevice, type DeviceLink } from './access.service';
+import { nameOf, targetOf } from './devices.service';
 import { currentEpoch, presenceOf } from './presence';
 import { plainReading, readRange } from './registers.service';
 import { putRow, storage } from './storage.service';
@@ -64,16 +65,20 @@ async function send(
 const exactOf = (reading?: PointReading): string | null =>
   reading?.value.kind === 'present' ? reading.value.exact : null;
 
-async function readBack(
-  reread: Reread,
-  wanted: PointReading,
-  forMs: number
-): Promise<PointReading | undefined> {
+interface ReadBack {
+  seen?: PointReading;
+  /** Whether the last read gave a value. After an earlier one the device may yet have changed it. */
+  isFinal: boolean;
+}
+
+async function readBack(reread: Reread, wanted: PointReading, forMs: number): Promise<ReadBack> {
   const deadline = Date.now() + forMs;
-  let latest: PointReading | undefined;
+  let seen: PointReading | undefined;
   for (;;) {
-    latest = (await reread().catch(() => undefined)) ?? latest;
-    if (exactOf(latest) === exactOf(wanted) || Date.now() >= deadline) return latest;
+    const latest = await reread().catch(() => undefined);
+    const isFinal = latest?.value.kind === 'present' || latest?.value.kind === 'not-implemented';
+    if (isFinal) seen = latest;
+    if (exactOf(seen) === exactOf(wanted) || Date.now() >= deadline) return { seen, isFinal };
     await sleep(Math.min(READ_BACK_INTERVAL_MS, deadline - Date.now()));
   }
 }
@@ -86,12 +91,23 @@ function isRefusal(fault: Fault | null): boolean {
 
 function outcomeOf(
   fault: Fault | null,
-  seen: PointReading | undefined,
+  { seen, isFinal }: ReadBack,
   wanted: PointReading
 ): WriteOutcome {
   if (isRefusal(fault)) return 'refused';
   if (exactOf(seen) === exactOf(wanted)) return fault ? 'stored-unacknowledged' : 'stored';
-  return !fault && seen?.words ? 'differs' : 'unknown';
+  return !fault && isFinal ? 'differs' : 'unknown';
+}
+
+async function log(entry: WriteLogEntry): Promise<void> {
+  await putRow('writeLog', entry);
+  useWriteLogRevision.setState((revision) => revision + 1);
+}
+
+/** Opening a closed connection takes time, so it must not come between the last check and the send. */
+function reopen({ client, device }: DeviceLink): Promise<void> {
+  const { host, port, timeoutMs, pauseMs } = targetOf(device);
+  return client.connect(host, port, timeoutMs, { pauseMs });
 }
 
 async function carryOut(
@@ -103,7 +119,7 @@ async function carryOut(
   const { reading, model, table, deviceId } = subject;
   if (link.device.serial !== subject.serial) return { kind: 'stopped', reason: 'other-device' };
   const reread = rereader(subject, link);
-  const before = model ? await reread() : reading;
+  const before = await reread();
   if (before?.slot.start !== reading.slot.start) return { kind: 'stopped', reason: 'moved' };
   if (before.sf !== reading.sf) return { kind: 'stopped', reason: 'rescaled' };
 
@@ -128,20 +144,22 @@ async function carryOut(
       readBack: seen ? describeValue(seen) : null,
     };
     // The row is there already; the user must still learn what became of the write.
-    await putRow('writeLog', entry).catch(() => {});
+    await log(entry).catch(() => {});
   };
-  await putRow('writeLog', entry);
+  await log(entry);
 
+  const connectFault = await reopen(link).then(() => null, faultOf);
   if (epoch !== currentEpoch()) {
     await conclude('not-sent');
     return { kind: 'stopped', reason: 'interrupted' };
   }
-  const fault = await send(subject, wanted.words, link).then(() => null, faultOf);
+  const fault = connectFault ?? (await send(subject, wanted.words, link).then(() => null, faultOf));
   if (fault?.kind === 'connect') {
     await conclude('not-sent');
   } else {
-    const seen = await readBack(reread, wanted, isRefusal(fault) ? 0 : READ_BACK_MS);
-    await conclude(outcomeOf(fault, seen, wanted), seen);
+    const rereadSameDevice: Reread = () => confirmIfDue(link).then(reread);
+    const found = await readBack(rereadSameDevice, wanted, isRefusal(fault) ? 0 : READ_BACK_MS);
+    await conclude(outcomeOf(fault, found, wanted), found.seen);
   }
   return { kind: 'logged', entry, fault };
 }
@@ -165,8 +183,6 @@ function askToWrite(device: Device, subject: WriteSubject, wanted: PointReading)
   );
 }
 
-let isWriting = false;
-
 /** Checks the entitlement and the value, asks, checks the device, logs, sends once and reads back. */
 export async function writeValue(
   subject: WriteSubject,
@@ -185,13 +201,12 @@ export async function writeValue(
   const wanted = { ...reading, words, value };
 
   const device = findDevice(subject.deviceId);
-  if (!device || isWriting) return { kind: 'cancelled' };
-  isWriting = true;
+  if (!device || (model && point.access !== 'RW')) return { kind: 'cancelled' };
   try {
     const epoch = currentEpoch();
     if (!(await askToWrite(device, subject, wanted))) return { kind: 'cancelled' };
     onConfirmed?.();
-    return await withDevice(device.id, { recheck: true }, (link) =>
+    return await withDevice(device.id, { purpose: 'write' }, (link) =>
       carryOut(subject, wanted, link, epoch)
     );
   } catch (error) {
@@ -199,8 +214,6 @@ export async function writeValue(
     return error instanceof ModelMoved
       ? { kind: 'stopped', reason: 'moved' }
       : { kind: 'failed', error };
-  } finally {
-    isWriting = false;
   }
 }
 

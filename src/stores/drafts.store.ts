@@ -8,6 +8,8 @@ export interface Trouble {
   fault: Fault;
   /** The saved device that stopped answering. */
   deviceId?: string;
+  /** Whether that device's own screen lies beneath the explanation. */
+  isOverDevice?: boolean;
 }
 
 export const FEEDBACK_CATEGORIES = ['bug', 'feature', 'device'] as const;

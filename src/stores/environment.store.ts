@@ -9,6 +9,8 @@ export interface Environment {
   isForeground: boolean;
   /** Whether the system covers the app, as its permission prompt does. */
   isCovered: boolean;
+  /** Whether the app waits for the answer to a permission request. */
+  isAsking: boolean;
   isDenied: boolean;
   /** Counts network changes and spells in the background: after either, any device may be another. */
   epoch: number;
@@ -20,6 +22,7 @@ export const useEnvironment = create<Environment>(() => ({
   isNetworkKnown: false,
   isForeground: true,
   isCovered: false,
+  isAsking: false,
   isDenied: false,
   epoch: 0,
 }));

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { CheckOptions, CheckReport } from '@/discovery/checks';
-import { useIsLive, useTask } from '../useTask';
+import { useLiveEpoch, useTask } from '../useTask';
 
 export interface Checks {
   report: CheckReport | null;
@@ -9,14 +9,14 @@ export interface Checks {
   stop(): void;
 }
 
-/** Checks stop in the background and offline, where their silence would prove nothing. */
+/** Checks stop in the background and on a network change, where their silence would prove nothing. */
 export function useChecks(): Checks {
   const { run, cancel } = useTask();
-  const isLive = useIsLive();
+  const epoch = useLiveEpoch();
   const latest = useRef<AbortSignal>(null);
   const [report, setReport] = useState<CheckReport | null>(null);
 
-  useEffect(() => (isLive ? cancel : undefined), [isLive, cancel]);
+  useEffect(() => (epoch === null ? undefined : cancel), [epoch, cancel]);
 
   const start = useCallback<Checks['start']>(
     (checks) => {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { CheckReport } from '@/discovery/checks';
 import type { GuideSettings } from '@/i18n/en/guides';
 import { isDenial } from '@/modbus/errors';
@@ -9,7 +9,7 @@ import type { ConnectOutcome } from '@/services/connect.service';
 import { keepTrying } from '@/services/retry.service';
 import { findDevice } from '@/stores/devices.store';
 import { useDrafts, type Trouble } from '@/stores/drafts.store';
-import { useTask } from '../useTask';
+import { useIsLive, useTask } from '../useTask';
 import { useChecks } from './useChecks';
 import { useConnect, type Connecting } from './useConnect';
 
@@ -27,22 +27,26 @@ export interface Explanation {
 }
 
 export function useExplanation(trouble: Trouble): Explanation {
-  const { target, deviceId } = trouble;
+  const { target, deviceId = '', isOverDevice } = trouble;
   const { report, start: startChecks, stop: stopChecks } = useChecks();
   const retry = useTask();
   const [retryTargets, setRetryTargets] = useState<Target[]>([]);
   const [hasGivenUp, setGivenUp] = useState(false);
 
+  const isLive = useIsLive();
+  const checked = useRef<Trouble>(null);
   useEffect(() => {
-    if (!isDenial(trouble.fault)) startChecks((options) => checkTrouble(trouble, options));
-  }, [trouble, startChecks]);
+    if (!isLive || checked.current === trouble || isDenial(trouble.fault)) return;
+    checked.current = trouble;
+    startChecks((options) => checkTrouble(trouble, options));
+  }, [isLive, trouble, startChecks]);
 
   const conclude = (outcome: ConnectOutcome): void => {
     if (outcome.kind === 'failed') {
-      useDrafts.setState({ trouble: { ...outcome, deviceId } });
-    } else if (outcome.device.id === deviceId) {
+      useDrafts.setState({ trouble: { ...trouble, target: outcome.target, fault: outcome.fault } });
+    } else if (isOverDevice && outcome.device.id === deviceId) {
       router.back();
-    } else if (deviceId && !findDevice(deviceId)) {
+    } else if (isOverDevice && !findDevice(deviceId)) {
       // The saved device that this screen was opened from has just been replaced.
       router.dismiss();
       router.replace(`/device/${outcome.device.id}`);
@@ -77,6 +81,8 @@ export function useExplanation(trouble: Trouble): Explanation {
     retrying: retry.isRunning ? retryTargets : null,
     hasGivenUp,
     startRetrying: (settings) => {
+      // Started offline, it must not be joined by the checks on the phone's return.
+      checked.current = trouble;
       const targets = settings.length > 0 ? settings.map(targetWith) : [target];
       stopChecks();
       connecting.cancel();

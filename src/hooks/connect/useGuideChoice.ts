@@ -22,10 +22,21 @@ export function useGuideChoice(
     () => guides.find((each) => each.manufacturer?.test(manufacturer ?? ''))?.make ?? null
   );
   const guide = (isOpen && guides.find((each) => each.make === make)) || null;
-  const choose = (next: string | null): void => {
-    setMake(next);
-    const chosen = guides.find((each) => each.make === next);
-    if (chosen) onChoose?.(chosen);
+  const show = (shownMake: string | null): void => {
+    const shown = guides.find((each) => each.make === shownMake);
+    if (shown) onChoose?.(shown);
   };
-  return { guides, guide, choose, isOpen, setOpen };
+  return {
+    guides,
+    guide,
+    choose: (next) => {
+      setMake(next);
+      show(next);
+    },
+    isOpen,
+    setOpen: (opens) => {
+      setOpen(opens);
+      if (opens) show(make);
+    },
+  };
 }

@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import { PollSession } from '@/services/poll.service';
 import { useSettings } from '@/stores/settings.store';
-import { useIsLive } from '../useTask';
+import { useLiveEpoch } from '../useTask';
 
-/** A session that runs while its screen is live, and ends with it. */
+/** A session that runs while its screen is live, reads anew on another network, and ends with it. */
 export function usePollSession<Value>(deviceId: string): PollSession<Value> {
   const [session] = useState(
     () => new PollSession<Value>(deviceId, useSettings.getState().pollIntervalMs)
   );
-  const isLive = useIsLive();
-  useEffect(() => (isLive ? session.activate() : undefined), [isLive, session]);
+  const epoch = useLiveEpoch();
+  useEffect(() => (epoch === null ? undefined : session.activate()), [epoch, session]);
   return session;
 }

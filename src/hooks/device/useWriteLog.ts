@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { loadWriteLog } from '@/services/write.service';
+import { useWriteLogRevision } from '@/stores/writeLog.store';
 import type { WriteLogEntry } from '@/types/write.types';
 import { reportError } from '../useTask';
 
@@ -12,13 +13,14 @@ export function useWriteLog(deviceId: string): {
 } {
   const [entries, setEntries] = useState<WriteLogEntry[] | null>(null);
   const [offset, setOffset] = useState(0);
+  const revision = useWriteLogRevision();
 
   useEffect(() => {
     loadWriteLog(deviceId, PAGE_SIZE, offset).then(
       (page) => setEntries((before) => [...(before ?? []).slice(0, offset), ...page]),
       reportError
     );
-  }, [deviceId, offset]);
+  }, [deviceId, offset, revision]);
 
   return {
     entries,

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import type { ScanResult } from '@/discovery/scan';
+import { SUNSPEC_UNITS } from '@/discovery/usual';
 import { isGatewayRefusal } from '@/modbus/errors';
 import type { Target } from '@/modbus/pool';
-import { matchDevice, type MatchHints } from '@/services/matching';
+import { isSavedAt, matchDevice, type MatchHints } from '@/services/matching';
 import { saveFinding } from '@/services/saving.service';
 import { useDevices } from '@/stores/devices.store';
 import { useScanJob } from '@/stores/scan.store';
@@ -72,10 +73,16 @@ export function useIsSaved({ target, inspection }: ScanResult): boolean {
 
 export async function openScanResult({ target, inspection }: ScanResult): Promise<void> {
   if (inspection.kind === 'failed') return openExplanation({ target, fault: inspection.fault });
-  const device = await saveFinding(
-    target,
-    inspection,
-    hintsFor(useDevices.getState().devices, target)
-  );
+  const { devices } = useDevices.getState();
+  const hints = hintsFor(devices, target);
+  // Until the scan has asked a host's SunSpec units, its row could pass for a new, generic device.
+  const isUnfinished = inspection.kind === 'modbus' && !inspection.isCertain;
+  const onSunSpecUnit = (saved: Device): boolean =>
+    SUNSPEC_UNITS.some((unitId) => isSavedAt(saved, { ...target, unitId }));
+  const known =
+    isUnfinished && !matchDevice(devices, target, inspection, hints).same
+      ? devices.find(onSunSpecUnit)
+      : undefined;
+  const device = known ?? (await saveFinding(target, inspection, hints));
   if (device) openDevice(device.id);
 }

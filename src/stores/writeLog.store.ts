@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Counts changes to the write log, which is too long to be held in memory. */
+export const useWriteLogRevision = create<number>(() => 0);
