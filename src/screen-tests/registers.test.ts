@@ -1,0 +1,108 @@
+import { choose, controls, pass, shown, tap, toggle } from '@testing/app';
+import { t } from '@/i18n';
+import { launchConnected, range, readRegisters, shownValues } from '@testing/journeys';
+import * as quirks from '@tools/stand-in/quirks';
+import { RegisterMap } from '@tools/stand-in/registers';
+
+const map = () =>
+  new RegisterMap()
+    .set('holding', 10, [0xffff, 0xfffe, 0x42f6, 0xcccd, 0x8000])
+    .set('holding', 20, [0x4869, 0x2100, 0x5858])
+    .set('holding', 65535, [42])
+    .set('input', 10, [77])
+    .set('discrete', 10, [1, 0])
+    .set(
+      'coil',
+      0,
+      range(2000).map((index) => index % 2)
+    );
+
+async function openBrowser() {
+  const device = await launchConnected(map());
+  await tap(t.device.registers);
+  device.requests.length = 0;
+  return device;
+}
+
+test('reads the four tables at 0-based addresses, and offers writing on two', async () => {
+  const device = await openBrowser();
+  expect(t.registers.address).toContain('0-based');
+  const [off, on] = [t.registers.bits[0], t.registers.bits[1]];
+  for (const [table, functionCode, values, isWritable] of [
+    ['coil', 1, { 10: off, 11: on }, true],
+    ['discrete', 2, { 10: on, 11: off }, false],
+    ['holding', 3, { 10: '65535' }, true],
+    ['input', 4, { 10: '77' }, false],
+  ]) {
+    await readRegisters(10, Object.keys(values).length, table);
+    expect(shownValues()).toEqual(values);
+    expect(device.requests.at(-1)).toMatchObject({ functionCode, address: 10 });
+    expect(controls(t.model.edit('10'))).toHaveLength(Number(isWritable));
+  }
+});
+
+test('shows seven formats, high word first, and a word left over stays raw', async () => {
+  await openBrowser();
+  await readRegisters(10, 5);
+  for (const [format, values] of Object.entries({
+    uint16: { 10: '65535', 11: '65534', 12: '17142', 13: '52429', 14: '32768' },
+    int16: { 10: '-1', 11: '-2', 12: '17142', 13: '-13107', 14: '-32768' },
+    uint32: { 10: '4294967294', 12: '1123470541', 14: '0x8000' },
+    int32: { 10: '-2', 12: '1123470541', 14: '0x8000' },
+    float32: { 10: 'NaN', 12: '123.4', 14: '0x8000' },
+    hex: { 10: '0xFFFF', 11: '0xFFFE', 12: '0x42F6', 13: '0xCCCD', 14: '0x8000' },
+  })) {
+    await choose(format);
+    expect(shownValues()).toEqual(values);
+  }
+  await choose('string');
+  await readRegisters(20, 3);
+  expect(shownValues()).toEqual({ 20: 'Hi!' });
+});
+
+test('keeps to the limits, and sends nothing beyond them', async () => {
+  const device = await openBrowser();
+  const outOfRange = (quantity) => ({ kind: 'out-of-range', quantity });
+  for (const [address, count, table, problem] of [
+    [0, 0, 'holding', outOfRange('registerCount')],
+    [0, 126, 'input', outOfRange('registerCount')],
+    [0, 2001, 'coil', outOfRange('bitCount')],
+    [65536, 1, 'holding', outOfRange('address')],
+    [65535, 2, 'holding', { kind: 'past-last-address', maxCount: 1 }],
+  ]) {
+    await readRegisters(address, count, table);
+    expect(shown()).toContain(t.problems.input(problem));
+  }
+  await toggle(t.polling.poll);
+  await pass(5000);
+  expect(device.requests).toEqual([]);
+  await readRegisters(65535, 1);
+  expect(shownValues()).toEqual({ 65535: '42' });
+});
+
+test('2000 coils take one request, and only the rows in view are drawn', async () => {
+  const device = await openBrowser();
+  await readRegisters(0, 2000, 'coil');
+  expect(device.requests).toMatchObject([{ count: 2000 }]);
+  expect(shownValues()[1]).toBe(t.registers.bits[1]);
+  expect(Object.keys(shownValues()).length).toBeLessThan(100);
+});
+
+test('an exception shows as text or by number, with no rows of an earlier range', async () => {
+  const device = await openBrowser();
+  await readRegisters(10, 2);
+  for (const [code, text] of [
+    [0x01, '01 Illegal function'],
+    [0x02, '02 Illegal address'],
+    [0x03, '03 Illegal value'],
+    [0x04, '04 Device failure'],
+    [0x0a, '0A Gateway path unavailable'],
+    [0x0b, '0B Gateway target failed'],
+    [0x08, 'Exception 08'],
+  ]) {
+    device.quirks = [quirks.refuseWhen(() => true, code)];
+    await readRegisters(20, 2);
+    expect(shown()).toContain(text);
+    expect(shownValues()).toEqual({});
+  }
+});

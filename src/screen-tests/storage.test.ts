@@ -1,0 +1,118 @@
+import {
+  control,
+  goBack,
+  holding,
+  launch,
+  openTab,
+  phone,
+  relaunch,
+  shown,
+  tap,
+} from '@testing/app';
+import { readFileSync } from 'node:fs';
+import { t } from '@/i18n';
+import {
+  controllable,
+  goHome,
+  importFile,
+  install,
+  inverter,
+  launchConnected,
+  listedModels,
+  openCustomModels,
+  openModel,
+  openSaved,
+  rename,
+  savedDevices,
+  shownValues,
+  typedIn,
+  unlockPlus,
+} from '@testing/journeys';
+import { SqliteFile } from '@testing/sqlite';
+import * as quirks from '@tools/stand-in/quirks';
+
+async function useDatabase(script: string) {
+  phone.database.close();
+  phone.database = await SqliteFile.create(script);
+}
+
+/** Written by that release through its screens. It never changes; a new schema adds a file. */
+const RELEASE_0_1 = readFileSync('testing/databases/0.1.0.sql', 'utf8');
+
+test('a database written by release 0.1.0 opens whole', async () => {
+  await useDatabase(RELEASE_0_1);
+  const vendorBlock = { id: 64900, words: [215] };
+  const device = install(controllable({}, [vendorBlock]), [quirks.switchedOff()]);
+  await launch();
+  expect(typedIn(t.fields.port, t.fields.unitId, t.fields.timeoutMs)).toEqual(['1502', '3', '800']);
+
+  await openSaved('10.0.0.9:6607');
+  expect(shown()).toMatch(holding('Generic Modbus', t.device.timeout, '2000'));
+  expect(shown()).toMatch(holding(t.device.pause, '2500'));
+  await goBack();
+
+  await openSaved('O\'Brien’s "barn"');
+  expect(shown()).toMatch(holding('\nAcme\n', '\nS5\n', '\n1.2\n', '\nA1001\n'));
+  expect(listedModels()).toEqual([1, 64900, 103, 123]);
+  await tap(t.write.log);
+  expect(shown()).toMatch(
+    holding(
+      t.write.results.mismatch,
+      t.write.change('50.00 % WMax', '25.00 % WMax'),
+      t.write.results.ok,
+      t.write.change('100.00 % WMax', '50.00 % WMax')
+    )
+  );
+
+  device.quirks = [];
+  await goBack();
+  await openModel(64900);
+  expect(shownValues()).toEqual({ Tmp: '21.5 °C' });
+
+  await goHome();
+  await openTab('settings');
+  const { concurrency, pollIntervalMs } = t.settings.fields;
+  expect(typedIn(concurrency, pollIntervalMs)).toEqual(['16', '5000']);
+  expect(control(t.settings.appearances.dark, 'radio')).toBeChecked();
+  expect(shown()).toContain(t.upgrade.active);
+});
+
+test('a database that cannot be opened is reported, kept, and opened on another try', async () => {
+  await useDatabase(RELEASE_0_1);
+  const before = phone.database.dump();
+  phone.database.beforeStatement = () => Promise.reject(new Error('database is locked'));
+  await launch();
+  expect(shown()).toMatch(holding(t.startUp.title, 'database is locked'));
+
+  phone.database.beforeStatement = () => {};
+  await tap(t.common.tryAgain);
+  expect(shown()).toContain('O\'Brien’s "barn"');
+  expect(phone.database.dump()).toBe(before);
+});
+
+test.each([
+  ['is newer', `${RELEASE_0_1} PRAGMA user_version = 999;`, t.startUp.newer],
+  ['has a damaged row', `${RELEASE_0_1} UPDATE devices SET models = '[{';`, t.startUp.body],
+  ['cannot be migrated', 'CREATE TABLE preferences (other);', t.startUp.body],
+])('a database that %s is reported and left as it is', async (_, script, message) => {
+  await useDatabase(script);
+  const before = phone.database.dump();
+  await launch();
+  await tap(t.common.tryAgain);
+  expect(shown()).toContain(message);
+  expect(phone.database.dump()).toBe(before);
+});
+
+test('text with quotes stays text, whether a user, a device or a file gave it', async () => {
+  const text = `'); DROP TABLE devices; --"?`;
+  await launchConnected(inverter({ Mn: text, SN: text }));
+  await rename(text);
+  await goBack();
+  await unlockPlus();
+  await openCustomModels();
+  await importFile({ id: 64900, group: { label: text, points: [{ name: text, type: 'int16' }] } });
+  await relaunch();
+  expect(savedDevices()).toMatchObject([{ name: text, manufacturer: text, serial: text }]);
+  expect(phone.database.rows('customModels')).toMatchObject([{ label: text }]);
+  expect(shown()).toContain(`\n${text}\n`);
+});
