@@ -1,0 +1,87 @@
+import { connect } from '@/services/connect.service';
+import { pool } from '@/services/network.service';
+import { modelReader } from '@/services/readings.service';
+import { rangeReader, rowsOf } from '@/services/registers.service';
+import { saveEntitlement } from '@/services/settings.service';
+import { openStorage } from '@/services/storage.service';
+import { loadWriteLog, writeValue } from '@/services/write.service';
+import { answerDialog, useOverlays } from '@/stores/overlays.store';
+import { builtInDefinition } from '@/sunspec/catalog';
+import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
+import { mbpollRead } from './mbpoll';
+import { startPymodbus } from './pymodbus';
+
+jest.mock('@/platform/socket', () => ({
+  openSocket: jest.requireActual('@tools/sockets/node-socket').openNodeSocket,
+}));
+jest.mock('@/platform/database', () => ({
+  openDatabase: () => jest.requireActual('@testing/sqlite').SqliteFile.create(),
+}));
+jest.mock('@/platform/permission', () => ({ requestLocalNetwork: async () => true }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+const image = new SunSpecImage([
+  commonModel(),
+  { id: 123, values: { WMaxLimPct: 10000, WMaxLimPct_SF: -2 } },
+]);
+const { signal } = new AbortController();
+
+let server;
+let device;
+
+beforeAll(async () => {
+  const sunSpec = image.get('holding', 40000, image.end + 2 - 40000);
+  const holding = { 100: [5, 5, 5, 5], 40000: sunSpec };
+  server = await startPymodbus({ coil: { 10: [0, 0, 0] }, holding }, 7);
+  await openStorage();
+  await saveEntitlement({ plus: true, purchaseId: 'test', unlockToken: 'test', verifiedAt: 0 });
+  const { host, port, unitId } = server;
+  ({ device } = await connect({ host, port, unitId, timeoutMs: 5000, pauseMs: 0 }, {}));
+  useOverlays.subscribe(({ dialog }) => dialog && answerDialog(dialog.answers[0].value));
+});
+afterAll(async () => {
+  await pool.releaseAll();
+  await server.stop();
+});
+
+async function write(table, reading, typed: string, model = null) {
+  const subject = { deviceId: device.id, serial: device.serial, table, reading, model };
+  const { entry } = await writeValue(subject, typed);
+  expect(entry).toMatchObject({ result: 'ok', outcome: 'stored' });
+  expect(await loadWriteLog(device.id, 1, 0)).toEqual([entry]);
+}
+
+async function writeRaw(table, address: number, count: number, format, typed: string) {
+  const block = await rangeReader(device.id, { table, address, count })(signal, true);
+  await write(table, rowsOf(block, format)[0], typed);
+}
+
+describe('the app’s write reaches pymodbus, as mbpoll reads it there', () => {
+  test('a coil', async () => {
+    await writeRaw('coil', 11, 1, 'uint16', '1');
+    expect(await mbpollRead(server, 'coil', 10, 3)).toEqual([0, 1, 0]);
+  });
+
+  test('a register', async () => {
+    await writeRaw('holding', 101, 1, 'uint16', '7');
+    expect(await mbpollRead(server, 'holding', 100, 2)).toEqual([5, 7]);
+  });
+
+  test.each([
+    ['int32', '-123456789', -123456789],
+    ['float32', '-49,75', -49.75],
+  ] as const)('a 32-bit value as %s', async (format, typed, value) => {
+    await writeRaw('holding', 102, 2, format, typed);
+    expect(await mbpollRead(server, format, 102)).toEqual([value]);
+  });
+
+  test('a scaled point', async () => {
+    const model = { ref: device.models[1], definition: builtInDefinition(123) };
+    const readings = await modelReader(device.id, model.ref, model.definition)(signal, true);
+    const reading = readings.find(({ slot }) => slot.path === 'WMaxLimPct');
+    await write('holding', reading, '62,5', model);
+    expect(await mbpollRead(server, 'holding', image.slot(123, 'WMaxLimPct').start)).toEqual([
+      6250,
+    ]);
+  });
+});
