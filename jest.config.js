@@ -16,6 +16,8 @@ const onNode = (displayName, testMatch) => ({
 
 module.exports = {
   testTimeout: 60000,
+  // A worker that has run the whole app needs more than the usual half second on a busy machine.
+  workerGracefulExitTimeout: 5000,
   projects: [
     onNode('protocol', [`${protocolFolders}/**/*.test.ts`]),
     {
