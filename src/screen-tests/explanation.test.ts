@@ -184,6 +184,15 @@ describe('the follow-up checks', () => {
     await takeOffer();
   });
 
+  test('a silence is not blamed on the device once the phone turns out to be offline', async () => {
+    await launch();
+    await connect();
+    await waitToSee(MUST_ENABLE);
+    await setNetwork(OFFLINE);
+    expect(shown()).toContain(t.network.offline);
+    expect(shown()).not.toContain(MUST_ENABLE);
+  });
+
   test('Copy details gives what was tried and seen', async () => {
     install(inverter(), [], { port: 1502 });
     await connectAndCheck();

@@ -208,6 +208,17 @@ describe('tapping a result', () => {
     expect(savedDevices()).toMatchObject([{ name: 'Barn roof' }, { name: null, serial: 'B2002' }]);
   });
 
+  test('opens a generic device that is saved on another unit, and leaves its unit alone', async () => {
+    await launchConnected({ 1: plainRegisters(), 100: plainRegisters() }, [], { unitId: 100 });
+    await goHome();
+    await startScan(HOST, HOST);
+    await untilDone();
+    await tap(holding(`${HOST}, `, 'Saved'));
+    await pass(1000);
+    expect(savedDevices()).toMatchObject([{ host: HOST, unitId: 100 }]);
+    expect(pathname()).toBe(`/device/${savedDevices()[0].id}`);
+  });
+
   test('does not save a twin of a device that is saved on its SunSpec unit', async () => {
     const device = install({ 1: plainRegisters(), 126: inverter() });
     await launch();

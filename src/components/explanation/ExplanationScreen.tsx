@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { causeOf } from '@/discovery/causes';
 import { useCauseText } from '@/hooks/connect/useCauseText';
 import { useExplanation, type Explanation } from '@/hooks/connect/useExplanation';
 import { useGuideChoice } from '@/hooks/connect/useGuideChoice';
@@ -71,16 +72,18 @@ function Explained({ trouble }: { trouble: Trouble }): ReactNode {
     if (explanation.retrying) explanation.startRetrying(guide.settings);
   });
   const isBlocked = isDenial(fault);
+  // The phone can report a lost network seconds after the connect that failed for it.
+  const isExcused = !online && causeOf(fault, report?.hostIsThere) === 'unreachable';
   const lead =
     device && !isBlocked
       ? t.explanation.lastAnswered(roughTimeAgo(device.lastSeen, openedAt))
       : undefined;
 
   return (
-    <Screen title={text.title}>
+    <Screen title={isExcused ? t.network.offlineTitle : text.title}>
       {!online && <Notice text={t.network.offline} />}
-      <CauseCard text={text} lead={lead} />
-      {report && !isBlocked && (
+      {!isExcused && <CauseCard text={text} lead={lead} />}
+      {report && !isBlocked && !isExcused && (
         <ChecksCard
           report={report}
           before={target}

@@ -63,26 +63,38 @@ function hintsFor(devices: Device[], { host, port, unitId }: Target): MatchHints
   return { anyUnit: true, upgrades: unitId === scannedUnit ? undefined : devices.find(isUpgraded) };
 }
 
-export function useIsSaved({ target, inspection }: ScanResult): boolean {
-  return useDevices(
-    ({ devices }) =>
-      inspection.kind !== 'failed' &&
-      matchDevice(devices, target, inspection, hintsFor(devices, target)).same !== undefined
+/**
+ * The saved device that a generic row may be, on another unit of its host and port. That one is
+ * opened as it is: changing its unit would send its writes elsewhere.
+ */
+function savedOnOtherUnit(
+  devices: Device[],
+  { target, inspection }: ScanResult
+): Device | undefined {
+  if (inspection.kind !== 'modbus' || devices.some((saved) => isSavedAt(saved, target))) return;
+  // Until the scan has asked a host's SunSpec units, it may yet turn out to be one of those.
+  const mayBeIt = ({ kind, unitId }: Device): boolean =>
+    kind === 'modbus' || (!inspection.isCertain && SUNSPEC_UNITS.includes(unitId));
+  return devices.find(
+    (saved) => isSavedAt(saved, { ...target, unitId: saved.unitId }) && mayBeIt(saved)
   );
 }
 
-export async function openScanResult({ target, inspection }: ScanResult): Promise<void> {
+export function useIsSaved(result: ScanResult): boolean {
+  const { target, inspection } = result;
+  return useDevices(({ devices }) => {
+    if (inspection.kind === 'failed') return false;
+    const { same } = matchDevice(devices, target, inspection, hintsFor(devices, target));
+    return (same ?? savedOnOtherUnit(devices, result)) !== undefined;
+  });
+}
+
+export async function openScanResult(result: ScanResult): Promise<void> {
+  const { target, inspection } = result;
   if (inspection.kind === 'failed') return openExplanation({ target, fault: inspection.fault });
   const { devices } = useDevices.getState();
-  const hints = hintsFor(devices, target);
-  // Until the scan has asked a host's SunSpec units, its row could pass for a new, generic device.
-  const isUnfinished = inspection.kind === 'modbus' && !inspection.isCertain;
-  const onSunSpecUnit = (saved: Device): boolean =>
-    SUNSPEC_UNITS.some((unitId) => isSavedAt(saved, { ...target, unitId }));
-  const known =
-    isUnfinished && !matchDevice(devices, target, inspection, hints).same
-      ? devices.find(onSunSpecUnit)
-      : undefined;
-  const device = known ?? (await saveFinding(target, inspection, hints));
+  const device =
+    savedOnOtherUnit(devices, result) ??
+    (await saveFinding(target, inspection, hintsFor(devices, target)));
   if (device) openDevice(device.id);
 }

@@ -43,6 +43,7 @@ export const startUp = {
 };
 
 export const network = {
+  offlineTitle: 'Offline',
   offline: 'The phone is offline. Join the site’s Wi-Fi to connect or scan.',
   noWifi: 'No Wi-Fi, so the range cannot be filled in. You can still enter one.',
   denied:
