@@ -49,7 +49,8 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    // Loaded on demand, each screen of the preview would wait 300 ms behind React's Suspense.
+    ['expo-router', { asyncRoutes: false }],
     'expo-sqlite',
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     [

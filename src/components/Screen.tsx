@@ -130,6 +130,8 @@ interface ListScreenProps<Item> extends Frame, ListProps<Item> {
 
 // Rows that arrive above the fold must not move the form out from under the user's thumb.
 const FIXED_SCROLL_POSITION = { disabled: true };
+/** What FlashList draws ahead on a phone; on the web it would draw twice as far. */
+const DRAW_DISTANCE = 250;
 
 /** A screen whose rows are virtualised, however many there are. */
 export function ListScreen<Item>({
@@ -146,6 +148,7 @@ export function ListScreen<Item>({
       {!isTab && <TopBar {...frame} />}
       <FlashList
         {...list}
+        drawDistance={DRAW_DISTANCE}
         renderScrollComponent={FormScroll}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         contentContainerStyle={useContentPadding(isTab)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -12,11 +13,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// A phone shows a press at once. The web build waits on a timer that a quick tap outruns.
+const INSTANT_PRESS = Platform.select({ web: { delayPressIn: 0 } });
+
 /** Everything that can be tapped: large enough for a thumb, and it shows the press. */
 export function Touchable({ style, ...rest }: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
+      {...INSTANT_PRESS}
       {...rest}
       style={({ pressed }) => [
         styles.target,

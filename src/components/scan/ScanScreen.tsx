@@ -1,5 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import type { ScanSettings } from '@/discovery/range';
 import type { ScanResult } from '@/discovery/scan';
@@ -50,7 +58,7 @@ function NothingFound({
 }
 
 /** Holds the form's state, so that typing does not draw the results again. */
-function Controls({
+const Controls = memo(function Controls({
   hasFound,
   onProgressAt,
 }: {
@@ -70,7 +78,7 @@ function Controls({
       {finished && !hasFound && <NothingFound settings={finished} onScan={form.start} />}
     </>
   );
-}
+});
 
 export function ScanScreen(): ReactNode {
   const [showsRefused, setShowsRefused] = useState(false);
@@ -90,6 +98,7 @@ export function ScanScreen(): ReactNode {
     );
     return () => clearTimeout(timer);
   }, [isRunning, screenfulCount]);
+  const noteProgressTop = useCallback((top: number) => (progressTop.current = top), []);
   const open = useCallback((result: ScanResult) => run(() => openScanResult(result)), [run]);
 
   const renderRow = ({ item }: { item: ScanRow }): ReactElement => {
@@ -123,7 +132,7 @@ export function ScanScreen(): ReactNode {
       getItemType={({ type }) => type}
       renderItem={renderRow}
     >
-      <Controls hasFound={foundCount > 0} onProgressAt={(top) => (progressTop.current = top)} />
+      <Controls hasFound={foundCount > 0} onProgressAt={noteProgressTop} />
     </ListScreen>
   );
 }
