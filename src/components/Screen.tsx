@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -99,14 +99,24 @@ function useContentPadding(isTab?: boolean): ViewStyle {
   };
 }
 
-export function Screen({ children, ...frame }: Frame & { children: ReactNode }): ReactNode {
+/** The frame shows first and the content a moment later, so that a tap opens the screen at once. */
+function Page({ children, ...frame }: Frame & { children: ReactNode }): ReactNode {
+  const isFramed = useDeferredValue(true, false);
   return (
     <Backdrop>
       {!frame.isTab && <TopBar {...frame} />}
+      {isFramed && children}
+    </Backdrop>
+  );
+}
+
+export function Screen({ children, ...frame }: Frame & { children: ReactNode }): ReactNode {
+  return (
+    <Page {...frame}>
       <FormScroll contentContainerStyle={useContentPadding(frame.isTab)}>
         <Body {...frame}>{children}</Body>
       </FormScroll>
-    </Backdrop>
+    </Page>
   );
 }
 
@@ -144,8 +154,7 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactNode {
   const frame = { title, isTab, action };
   return (
-    <Backdrop>
-      {!isTab && <TopBar {...frame} />}
+    <Page {...frame}>
       <FlashList
         {...list}
         drawDistance={DRAW_DISTANCE}
@@ -155,7 +164,7 @@ export function ListScreen<Item>({
         ListHeaderComponent={<Body {...frame}>{children}</Body>}
         ListFooterComponent={footer}
       />
-    </Backdrop>
+    </Page>
   );
 }
 
