@@ -9,7 +9,7 @@ import type { ScanSettings } from './range';
 import { SUNSPEC_UNITS } from './usual';
 
 /** Wi-Fi needs 80 ms for a connect; the rest covers a timer that fires early. */
-export const QUICK_CONNECT_MS = 82;
+const QUICK_CONNECT_MS = 82;
 
 /** A host whose port is open. */
 export interface ScanResult {

@@ -7,7 +7,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /** A dialog can open under the finger, so the second half of a double tap must not confirm it. */
-export const ARMING_MS = 500;
+const ARMING_MS = 500;
 
 export function DialogHost(): ReactNode {
   const styles = useStyles();
