@@ -75,6 +75,7 @@ describe('Device Detail', () => {
     await fireEvent.press(controls(/\b203\b/)[1]);
     await pass(100);
     expect(shownValues().W).toBe('22 W');
+    expect(shown()).toContain(t.device.commonSection(3, 'Acme West'));
   });
 });
 

@@ -15,7 +15,7 @@ import { useToggled } from '@/hooks/useToggled';
 import { t } from '@/i18n';
 import { nameOf } from '@/services/devices.service';
 import type { PointReading } from '@/sunspec/decode';
-import type { ModelRef } from '@/sunspec/definition';
+import { COMMON_MODEL_ID, type ModelRef } from '@/sunspec/definition';
 import { space } from '@/theme';
 import type { Device } from '@/types/device.types';
 import { IconButton } from '../Button';
@@ -27,6 +27,16 @@ import { SkeletonRows } from '../Pulse';
 import { ListScreen } from '../Screen';
 import { Toggle } from '../Toggle';
 import { PointRow } from './PointRow';
+
+/** A later Common model starts another device, such as a meter, whose values are not the first one's. */
+function ownerOf(device: Device, model: ModelRef): string {
+  const commons = device.models.filter(
+    ({ id, address }) => id === COMMON_MODEL_ID && address <= model.address
+  );
+  return commons.length > 1
+    ? t.device.commonSection(commons.length, commons.at(-1)?.title)
+    : nameOf(device);
+}
 
 function ModelTable({ device, model }: { device: Device; model: ModelRef }): ReactNode {
   const { definition, session } = useModelReading(device.id, model);
@@ -111,7 +121,7 @@ function ModelTable({ device, model }: { device: Device; model: ModelRef }): Rea
         onChangeText={setTyped}
       />
       <ReadProblem session={session} />
-      <TableCaption title={nameOf(device)} session={session} />
+      <TableCaption title={ownerOf(device, model)} session={session} />
     </ListScreen>
   );
 }
