@@ -1,4 +1,4 @@
-import { isGatewayRefusal } from '@/modbus/errors';
+import { isGatewayRefusal, isPortRefusal } from '@/modbus/errors';
 import type { ConnectionPool, Target } from '@/modbus/pool';
 import { ignoreCancelled, throwIfCancelled, withController } from '@/utils/async';
 import { asFailure, identify, type Finding, type Inspection } from './inspect';
@@ -45,7 +45,7 @@ const isSame = (a: Target, b: Target): boolean =>
 
 function showsHost(outcome: CheckOutcome): boolean {
   if (outcome.kind !== 'failed') return outcome.kind !== 'stopped';
-  return outcome.fault.kind !== 'connect' || outcome.fault.reason === 'refused';
+  return outcome.fault.kind !== 'connect' || isPortRefusal(outcome.fault);
 }
 
 /** Read-only checks of one host, over one connection at a time, that give way to the user's work. */

@@ -3,7 +3,14 @@ import type { ConnectionPool, Target } from '@/modbus/pool';
 import { Checker, type Check, type CheckOptions, type CheckReport, type Offer } from './checks';
 import { LIMITS } from './input';
 import type { Inspection } from './inspect';
-import { BROADCAST_UNIT, SUNSPEC_UNITS, USUAL_PAUSE_MS, USUAL_PORTS, USUAL_UNITS } from './usual';
+import {
+  BROADCAST_UNIT,
+  SUNSPEC_UNITS,
+  USUAL_PAUSE_MS,
+  USUAL_PORTS,
+  USUAL_UNITS,
+  WEB_PORTS,
+} from './usual';
 
 const KNOWN_COMBINATIONS: Partial<Target>[] = [
   { port: 1502, unitId: 1 },
@@ -11,7 +18,6 @@ const KNOWN_COMBINATIONS: Partial<Target>[] = [
   { port: 502, unitId: 126 },
   { port: 6607, unitId: BROADCAST_UNIT, pauseMs: USUAL_PAUSE_MS },
 ];
-const WEB_PORTS = [80, 443];
 const LONGER_TIMEOUT_MS = 5000;
 
 type Step = [target: Target, purpose?: Check['purpose']];

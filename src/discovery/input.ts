@@ -1,6 +1,7 @@
 import type { Target } from '@/modbus/pool';
 import { ADDRESS_SPACE, MAX_READ_BITS, MAX_READ_REGISTERS } from '@/modbus/requests';
 import { fail, ok, type Result } from '@/utils/result';
+import { WEB_PORTS } from './usual';
 
 /** The range of every number that a person can enter. */
 export const LIMITS = {
@@ -59,7 +60,6 @@ export interface Address {
 
 const URL_PARTS = /^([a-z][a-z+-]*):\/\/([^/?#]*)/i;
 const HOST_AND_PORT = /^(\d{1,3}(?: ?[.,] ?\d{1,3}){3})(?: ?: ?(\d+))?\/?$/;
-const WEB_PORTS = [80, 443];
 
 /** Leading zeros are decimal, as on an inverter's display, and never octal. */
 export function parseAddress(text: string): Parsed<Address> {

@@ -1,7 +1,7 @@
 import { faultOf, type Fault } from '@/modbus/errors';
 import type { ConnectionPool, Target } from '@/modbus/pool';
 import type { ReadWords } from '@/sunspec/definition';
-import { ReadLimit } from '@/sunspec/model-reader';
+import { ReadLimit } from '@/sunspec/read-limit';
 import { walkModels, type ModelList } from '@/sunspec/walk';
 import { holdingReader, probe, type Verdict } from './probe';
 

@@ -1,5 +1,5 @@
 import { SLOT_WAIT_MS, type ModbusClient } from '@/modbus/client';
-import { faultOf, isGatewayRefusal, type Fault } from '@/modbus/errors';
+import { faultOf, isGatewayRefusal, isPortRefusal, type Fault } from '@/modbus/errors';
 import type { ConnectionPool, Target } from '@/modbus/pool';
 import { ignoreCancelled, sleep } from '@/utils/async';
 import { JobQueue } from '@/utils/queue';
@@ -40,9 +40,6 @@ interface Look {
   /** Null for the quick look itself. */
   quickLookEndedAt: number | null;
 }
-
-const isRefusal = (fault: Fault | undefined): boolean =>
-  fault?.kind === 'connect' && fault.reason === 'refused';
 
 /** Port by port, so that one host's ports seldom wait for each other. */
 export function targetsOf(hosts: string[], ports: number[], settings: ScanSettings): Target[] {
@@ -127,7 +124,7 @@ export async function scan(
     // The connect that the quick look gave up may have taken the device's only slot.
     const slotWaitMs = quickLookEndedAt + SLOT_WAIT_MS - Date.now();
     const fault = await visit(target, target.timeoutMs);
-    if (!isRefusal(fault) || slotWaitMs <= 0) return fault;
+    if (!isPortRefusal(fault) || slotWaitMs <= 0) return fault;
     await sleep(slotWaitMs, signal);
     return visit(target, target.timeoutMs);
   };
@@ -138,7 +135,7 @@ export async function scan(
       ? visit(target, QUICK_CONNECT_MS)
       : visitAgain(target, quickLookEndedAt));
     if (isQuick) progress.glanced++;
-    if (fault && isQuick && !isRefusal(fault)) {
+    if (fault && isQuick && !isPortRefusal(fault)) {
       looks.push({ target, quickLookEndedAt: Date.now() });
     } else {
       if (fault) events.onClosed(target, fault);

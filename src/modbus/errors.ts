@@ -52,6 +52,10 @@ export function isDenial(fault: Fault): boolean {
   return fault.kind === 'connect' && fault.reason === 'denied';
 }
 
+export function isPortRefusal(fault: Fault | undefined): boolean {
+  return fault?.kind === 'connect' && fault.reason === 'refused';
+}
+
 export function isWrongSize(fault: Fault): boolean {
   return fault.kind === 'bad-reply' && fault.reason === 'wrong-size';
 }

@@ -47,10 +47,10 @@ async function confirmIdentity(link: DeviceLink): Promise<void> {
     throw reason?.kind === 'read-failed' ? new ModbusError(reason.fault) : new ModelUnsettled();
   }
   if (!mayBeSame(device, found)) {
-    noteDisplaced(device.id, epoch);
+    noteDisplaced(device.id);
     throw new OtherDevice();
   }
-  Object.assign(presenceOf(device.id), { confirmedIn: epoch, displacedIn: null });
+  Object.assign(presenceOf(device.id), { confirmedIn: epoch, isDisplaced: false });
 }
 
 /** Throws `OtherDevice` if another has taken the address since this one was last confirmed. */
@@ -62,7 +62,7 @@ function checkBefore(purpose: 'read' | 'write', link: DeviceLink): Promise<void>
   const { id, kind } = link.device;
   if (kind === 'sunspec') return purpose === 'write' ? confirmIdentity(link) : confirmIfDue(link);
   // A generic device takes a whole probe to check, which a read is spared until another is seen.
-  if (purpose === 'write' || presenceOf(id).displacedIn !== null) return confirmIfDue(link);
+  if (purpose === 'write' || presenceOf(id).isDisplaced) return confirmIfDue(link);
 }
 
 /**

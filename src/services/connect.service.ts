@@ -10,7 +10,7 @@ import type { Target } from '@/modbus/pool';
 import { findDevice, useDevices } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
 import type { ModelRef } from '@/sunspec/definition';
-import { ReadLimit } from '@/sunspec/model-reader';
+import { ReadLimit } from '@/sunspec/read-limit';
 import type { Device } from '@/types/device.types';
 import { Cancelled, ignoreCancelled, throwIfCancelled } from '@/utils/async';
 import { targetOf, updateDevice } from './devices.service';
@@ -55,7 +55,7 @@ function remember(deviceId: string, finding: Finding, { epoch, limit }: Visit): 
   Object.assign(presenceOf(deviceId), {
     limit,
     confirmedIn: epoch,
-    displacedIn: null,
+    isDisplaced: false,
     listedAt: Date.now(),
   });
 }
@@ -103,7 +103,7 @@ export async function refreshDevice(
   const seen = await visit(targetOf(device), { signal, limit: presenceOf(id).limit });
   const { target, inspection: finding } = seen;
   if (finding.kind !== 'failed' && !mayBeSame(device, finding)) {
-    noteDisplaced(id, seen.epoch);
+    noteDisplaced(id);
     return { kind: 'displaced', target, finding };
   }
   const withoutVoid = (saved: Device): Device =>

@@ -1,13 +1,13 @@
 import { useEnvironment } from '@/stores/environment.store';
-import { ReadLimit } from '@/sunspec/model-reader';
+import { ReadLimit } from '@/sunspec/read-limit';
 
 /** What this run of the app has learnt of a saved device. */
 export interface Presence {
   limit: ReadLimit;
   /** The epoch in which its serial number was last seen. */
   confirmedIn: number | null;
-  /** The epoch in which another device answered in its place. */
-  displacedIn: number | null;
+  /** Whether another device has answered in its place since then. */
+  isDisplaced: boolean;
   listedAt: number;
 }
 
@@ -19,15 +19,15 @@ export function presenceOf(deviceId: string): Presence {
   const presence = presences.get(deviceId) ?? {
     limit: new ReadLimit(),
     confirmedIn: null,
-    displacedIn: null,
+    isDisplaced: false,
     listedAt: -Infinity,
   };
   presences.set(deviceId, presence);
   return presence;
 }
 
-export function noteDisplaced(deviceId: string, epoch = currentEpoch()): void {
-  Object.assign(presenceOf(deviceId), { confirmedIn: null, displacedIn: epoch });
+export function noteDisplaced(deviceId: string): void {
+  Object.assign(presenceOf(deviceId), { confirmedIn: null, isDisplaced: true });
 }
 
 /** Whatever answers next at an address that fell silent may be another device. */

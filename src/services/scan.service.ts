@@ -1,8 +1,8 @@
-import { causeOf } from '@/discovery/causes';
 import { listHosts, type ScanSettings } from '@/discovery/range';
 import { scan, targetsOf, type ScanEvents, type ScanResult } from '@/discovery/scan';
 import { addressToNumber } from '@/discovery/subnet';
 import { USUAL_PORTS } from '@/discovery/usual';
+import { isDenial, isPortRefusal } from '@/modbus/errors';
 import type { Target } from '@/modbus/pool';
 import { isScanning, useScanJob, type ScanJob } from '@/stores/scan.store';
 import { ignoreCancelled, sleep, throwIfCancelled } from '@/utils/async';
@@ -38,10 +38,9 @@ class Run {
     const events: ScanEvents = {
       onResult: (result) => this.note('results', this.results, result.target, result),
       onClosed: (target, fault) => {
-        if (causeOf(fault) === 'denied') denied++;
+        if (isDenial(fault)) denied++;
         sawNoRoute ||= fault.kind === 'connect' && ['no-route', 'other'].includes(fault.reason);
-        if (isMain && causeOf(fault) === 'refused')
-          this.note('refused', this.refused, target, target);
+        if (isMain && isPortRefusal(fault)) this.note('refused', this.refused, target, target);
       },
       onProgress: (progress) => {
         // Hosts that the phone blocked have no verdict yet, and a repeat must not move the bar back.

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { BROADCAST_UNIT } from '@/discovery/usual';
 import { t } from '@/i18n';
 import { describeValue } from '@/i18n/describe';
 import { EXCEPTION, faultOf, isException, type Fault } from '@/modbus/errors';
@@ -174,7 +175,7 @@ function askToWrite(device: Device, subject: WriteSubject, wanted: PointReading)
       describeValue(subject.reading),
       describeValue(wanted)
     ),
-    ...(device.unitId === 0 ? [words.broadcast] : []),
+    ...(device.unitId === BROADCAST_UNIT ? [words.broadcast] : []),
   ];
   return confirm(
     words.title(slot.point.size, subject.table, device),

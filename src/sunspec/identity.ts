@@ -1,7 +1,8 @@
 import { builtInDefinition } from './catalog';
 import { COMMON_MODEL_ID, type ModelRef, type ReadWords } from './definition';
 import type { Slot } from './layout';
-import { ModelReader, type ReadLimit } from './model-reader';
+import { ModelReader } from './model-reader';
+import type { ReadLimit } from './read-limit';
 
 export interface Identity {
   manufacturer: string | null;

@@ -5,10 +5,8 @@ import { confirmHeader, ModelMoved, refusalOf } from './header';
 import { HoleRetest } from './hole-retest';
 import { layOut, sizeOf, spanOf, type Layout, type Slot, type Span } from './layout';
 import { ObstacleSearch } from './obstacle-search';
-import { ReadLimit } from './read-limit';
+import type { ReadLimit } from './read-limit';
 import { planReads, touchesHole } from './read-plan';
-
-export { ReadLimit };
 
 const MAX_PASSES = 24;
 const UNSTEADY_TRIES = 3;

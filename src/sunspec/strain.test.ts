@@ -19,7 +19,8 @@ import { SunSpecImage } from '@tools/stand-in/sunspec-image';
 import { builtInDefinition } from './catalog';
 import { PACKED_MODELS } from './catalog.generated';
 import { ModelMoved } from './header';
-import { ModelReader, ModelUnsettled, ReadLimit } from './model-reader';
+import { ModelReader, ModelUnsettled } from './model-reader';
+import { ReadLimit } from './read-limit';
 import { RETEST_AFTER_MS } from './retest';
 import { walkModels } from './walk';
 

@@ -3,7 +3,8 @@ import { ADDRESS_SPACE } from '@/modbus/requests';
 import { COMMON_MODEL_ID, HEADER_WORDS, type ModelRef, type ReadWords } from './definition';
 import { endsList, ModelMoved } from './header';
 import { NO_IDENTITY, readIdentity, titleOf, type Identity } from './identity';
-import { ModelUnsettled, type ReadLimit } from './model-reader';
+import { ModelUnsettled } from './model-reader';
+import type { ReadLimit } from './read-limit';
 import { ReadAhead } from './read-ahead';
 
 export const MAX_MODELS = 200;

@@ -10,7 +10,8 @@ import type { PointReading } from '@/sunspec/decode';
 import type { ModelRef } from '@/sunspec/definition';
 import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
 import { RAW_WORD } from '@/sunspec/layout';
-import { ModelReader, ReadLimit } from '@/sunspec/model-reader';
+import { ModelReader } from '@/sunspec/model-reader';
+import { ReadLimit } from '@/sunspec/read-limit';
 import type { Print } from './output';
 
 interface ListedModel extends ModelRef {
