@@ -46,7 +46,8 @@ export class User {
 
   /** Where to touch a control, once it has stopped moving and nothing covers it. */
   async aim(name: Words, role?: Role): Promise<{ x: number; y: number }> {
-    const control = this.control(name, role);
+    const isAsked = await this.dialog.isVisible();
+    const control = isAsked ? this.choice(name) : this.control(name, role);
     await control.tap({ trial: true });
     const box = await control.boundingBox();
     if (!box) throw new Error(`${name} is not on screen`);
@@ -81,11 +82,11 @@ export class User {
   async askToWrite(value: string): Promise<void> {
     await this.fill(startingWith(t.write.newValue('')), value);
     await this.tap(t.write.write);
-    await this.page.getByRole('alertdialog').waitFor();
+    await this.dialog.waitFor();
   }
 
   answer(name: string): Promise<void> {
-    return this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).tap();
+    return this.choice(name).tap();
   }
 
   async openPicker(): Promise<FileChooser> {
@@ -100,6 +101,14 @@ export class User {
     const buffer = Buffer.from(JSON.stringify(model));
     const picker = await this.openPicker();
     await picker.setFiles({ name: 'model.json', mimeType: 'application/json', buffer });
+  }
+
+  private get dialog(): Locator {
+    return this.page.getByRole('alertdialog');
+  }
+
+  private choice(name: Words): Locator {
+    return this.dialog.getByRole('button', { name, exact: true });
   }
 
   /** The screens beneath the top one stay in the page, marked inert. */
