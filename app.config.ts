@@ -73,7 +73,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  experiments: { typedRoutes: false },
+  experiments: { typedRoutes: false, reactCompiler: true },
   extra: { feedbackRecipient: process.env.FEEDBACK_EMAIL?.trim() || undefined },
 };
 

@@ -26,6 +26,20 @@ module.exports = {
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/src/(modbus|sunspec|discovery)/'],
       moduleNameMapper,
+      // The app ships compiled by the React Compiler, so it is tested that way.
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          {
+            caller: {
+              name: 'metro',
+              bundler: 'jest',
+              platform: 'ios',
+              supportsReactCompiler: true,
+            },
+          },
+        ],
+      },
       resolver: 'react-native-reanimated/jest/resolver',
       transformIgnorePatterns: [
         '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation))',

@@ -22,10 +22,11 @@ interface Props {
 }
 
 export function Notice({ text, title, tone = 'warning', action, children }: Props): ReactNode {
-  const { [tone]: color, card } = usePalette();
+  const colors = usePalette();
+  const color = colors[tone];
   return (
     // On the bare gradient, the tint would cost the link its contrast.
-    <View style={[styles.ground, { backgroundColor: card }]}>
+    <View style={[styles.ground, { backgroundColor: colors.card }]}>
       <Row
         top
         role="alert"

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   StyleSheet,
   View,
@@ -6,13 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { t } from '@/i18n';
 import { radius, space, usePalette, type Tone } from '@/theme';
 import { Column, Row } from './Stack';
@@ -25,12 +19,11 @@ interface PulseProps {
 }
 
 function Pulse({ periodMs, delayMs = 0, style, children }: PulseProps): ReactNode {
-  const opacity = useSharedValue(0.35);
-  useEffect(() => {
-    opacity.set(withDelay(delayMs, withRepeat(withTiming(1, { duration: periodMs }), -1, true)));
-  }, [opacity, delayMs, periodMs]);
-  const animated = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View style={[style, animated]}>{children}</Animated.View>;
+  const isStill = useReducedMotion();
+  const timing = { animationDuration: periodMs, animationDelay: delayMs };
+  return (
+    <Animated.View style={[style, !isStill && [motion.pulse, timing]]}>{children}</Animated.View>
+  );
 }
 
 export function BusyDots({ tone = 'primary' }: { tone?: Tone }): ReactNode {
@@ -74,6 +67,15 @@ export function SkeletonRows({ rows = 6 }: { rows?: number }): ReactNode {
     </Pulse>
   );
 }
+
+const motion = css.create({
+  pulse: {
+    animationName: css.keyframes({ from: { opacity: 0.35 }, to: { opacity: 1 } }),
+    animationDirection: 'alternate',
+    animationFillMode: 'backwards',
+    animationIterationCount: 'infinite',
+  },
+});
 
 const styles = StyleSheet.create({
   dot: { width: 6, height: 6, borderRadius: 3 },

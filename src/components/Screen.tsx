@@ -26,18 +26,20 @@ export function goBack(): void {
 
 export function Backdrop({ children }: { children?: ReactNode }): ReactNode {
   const { gradient, glow } = usePalette();
+  const { top } = useSafeAreaInsets();
   const backgroundImage = `radial-gradient(ellipse 50% 32% at 71% 41%, ${glow}, ${glow.slice(0, 7)}00)`;
   return (
-    <LinearGradient
-      colors={gradient}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.fill}
-    >
-      <View style={[styles.fill, { backgroundImage, paddingTop: useSafeAreaInsets().top }]}>
+    <>
+      <LinearGradient
+        colors={gradient}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[styles.fill, { backgroundImage, paddingTop: top }]}>
         <View style={styles.page}>{children}</View>
       </View>
-    </LinearGradient>
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import type { FormProblems, InputProblem } from '@/discovery/input';
 
 export interface FieldBinding {
@@ -23,10 +24,11 @@ export function useForm<Field extends string>(
   const [typed, setTyped] = useState<Form<Field>['typed']>({});
   const asText = Object.entries(defaults).map(([field, value]) => [field, String(value)]);
   const fields = { ...Object.fromEntries(asText), ...typed } as Record<Field, string>;
-  const change = useCallback<Form<Field>['change']>(
-    (changes) => setTyped((before) => ({ ...before, ...changes })),
-    []
-  );
+  const change: Form<Field>['change'] = (changes) =>
+    setTyped((before) => {
+      const after = { ...before, ...changes };
+      return shallow(before, after) ? before : after;
+    });
   return {
     fields,
     typed,

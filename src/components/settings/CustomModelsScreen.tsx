@@ -62,13 +62,11 @@ export function CustomModelsScreen(): ReactNode {
 
   const pick = async (): Promise<void> => {
     setRejection(null);
-    try {
-      const result = await importModel();
-      if (result?.ok) toast('success', t.models.imported(result.value.id));
-      else if (result) setRejection(t.problems.modelFile(result.problem));
-    } catch (error) {
-      setRejection(describeError(error));
-    }
+    const result = await importModel().catch((error: unknown) =>
+      setRejection(describeError(error))
+    );
+    if (result?.ok) toast('success', t.models.imported(result.value.id));
+    else if (result) setRejection(t.problems.modelFile(result.problem));
   };
 
   return (

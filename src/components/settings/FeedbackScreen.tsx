@@ -21,11 +21,11 @@ function change(changes: Partial<Feedback>): void {
 export function FeedbackScreen(): ReactNode {
   const feedback = useDrafts((drafts) => drafts.feedback);
   const { category, message, withDevices, withAddresses } = feedback;
-  const task = useTask();
+  const { run } = useTask();
   const [outcome, setOutcome] = useState<'empty' | 'no-account' | 'opened'>();
   const isEmpty = message.trim() === '';
   const send = (): void =>
-    task.run(async () => setOutcome(isEmpty ? 'empty' : await draftFeedback(feedback)));
+    run(async () => setOutcome(isEmpty ? 'empty' : await draftFeedback(feedback)));
 
   return (
     <Screen title={t.feedback.title}>

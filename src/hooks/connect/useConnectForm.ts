@@ -26,7 +26,7 @@ export function useConnectForm(): ConnectForm {
   const { start, ...connecting } = useConnect(openOutcome);
   const target = parseTarget(form.fields);
 
-  const tidy = (text = form.fields.host): void => {
+  const tidy = (text: string): void => {
     const address = parseAddress(text);
     if (!address.ok) return;
     const { host, port: pasted } = address.value;
@@ -41,11 +41,11 @@ export function useConnectForm(): ConnectForm {
       form.reset();
       tidy(address);
     },
-    tidy: () => tidy(),
+    tidy: () => tidy(form.fields.host),
     submit: () => {
       setShowsProblems(!target.ok);
       if (!target.ok || !canConnect) return;
-      tidy();
+      tidy(form.fields.host);
       Keyboard.dismiss();
       start(target.value);
     },

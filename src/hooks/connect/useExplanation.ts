@@ -56,16 +56,11 @@ export function useExplanation(trouble: Trouble): Explanation {
   };
   const connecting = useConnect(conclude);
 
-  const targetWith = ({
-    port,
-    unitId,
-    timeoutMs = 0,
-    pauseMs = target.pauseMs,
-  }: GuideSettings): Target => ({
+  const targetWith = ({ port, unitId, timeoutMs = 0, pauseMs }: GuideSettings): Target => ({
     host: target.host,
     port,
     unitId,
-    pauseMs,
+    pauseMs: pauseMs ?? target.pauseMs,
     timeoutMs: Math.max(timeoutMs, target.timeoutMs),
   });
 

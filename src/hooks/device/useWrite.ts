@@ -19,14 +19,14 @@ export interface WriteForm {
 }
 
 export function useWrite(subject: WriteSubject): WriteForm {
-  const task = useTask();
+  const { run } = useTask();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const [isSending, setSending] = useState(false);
   const [result, setResult] = useState<WriteForm['result']>(null);
 
   const submit = (): void =>
-    task.run(async (left) => {
+    run(async (left) => {
       Keyboard.dismiss();
       const outcome = await writeValue(subject, typed, () => {
         setResult(null);

@@ -15,7 +15,7 @@ export interface DefaultsForm {
 }
 
 export function useDefaultsForm(): DefaultsForm {
-  const task = useTask();
+  const { run } = useTask();
   const { port, unitId, timeoutMs, concurrency, pollIntervalMs } = useSettings();
   const form = useForm<keyof Defaults>({ port, unitId, timeoutMs, concurrency, pollIntervalMs });
   const parse = (field: keyof Defaults): Parsed<number> => parseQuantity(field, form.fields[field]);
@@ -30,7 +30,7 @@ export function useDefaultsForm(): DefaultsForm {
     bind: (field) => form.bind(field, parsed.ok ? undefined : parsed.problem),
     canSave: parsed.ok && Object.keys(form.typed).length > 0,
     save: () =>
-      task.run(async () => {
+      run(async () => {
         if (!parsed.ok) return;
         Keyboard.dismiss();
         await saveSettings(parsed.value);
