@@ -40,7 +40,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={onPress}
       style={[styles.button, styles[kind], grows && styles.grows]}
     >
       {isBusy ? <BusyDots tone={tone} /> : icon && <Icon name={icon} tone={tone} size={20} />}
@@ -65,12 +65,7 @@ export function IconButton({
 }: Props & { icon: IconName; tone?: Tone }): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress?.()}
-      style={styles.iconOnly}
-    >
+    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.iconOnly}>
       <Icon name={icon} tone={tone} />
     </Touchable>
   );

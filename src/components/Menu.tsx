@@ -29,12 +29,7 @@ export function MenuRow({
   onPress,
 }: Props): ReactNode {
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={hint}
-      onPress={() => onPress()}
-      style={styles.row}
-    >
+    <Touchable aria-label={label} accessibilityHint={hint} onPress={onPress} style={styles.row}>
       {typeof leading === 'string' ? (
         <IconTile name={leading as IconName} tone={tone} size={32} />
       ) : (

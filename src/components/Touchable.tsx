@@ -1,40 +1,59 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
-  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { PRESSED_OPACITY, TOUCH_SIZE } from '@/theme';
+import { PRESSED_OPACITY, radius, themedStyles, TOUCH_SIZE } from '@/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  onPress?(): void;
 }
 
-// A phone shows a press at once. The web build waits on a timer that a quick tap outruns.
-const INSTANT_PRESS = Platform.select({ web: { delayPressIn: 0 } });
+/** A busy phone runs the timer late, so the highlight lasts until the tap's work is done. */
+const HIGHLIGHT_MS = 150;
 
-/** Everything that can be tapped: large enough for a thumb, and it shows the press. */
-export function Touchable({ style, ...rest }: TouchableProps): ReactNode {
+// A phone shows a press from the touch to the tap. The web build starts late and ends early.
+const WHOLE_PRESS = Platform.select({ web: { delayPressIn: 0, delayPressOut: 50 } });
+
+/** Everything that can be tapped: large enough for a thumb, dim while pressed, lit once taken. */
+export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactNode {
+  const styles = useStyles();
+  const [isTaken, setTaken] = useState(false);
+  useEffect(() => {
+    if (!isTaken) return;
+    const timer = setTimeout(() => setTaken(false), HIGHLIGHT_MS);
+    return () => clearTimeout(timer);
+  }, [isTaken]);
   return (
     <Pressable
       role="button"
-      {...INSTANT_PRESS}
+      {...WHOLE_PRESS}
       {...rest}
+      onPress={() => {
+        setTaken(onPress !== undefined);
+        onPress?.();
+      }}
       style={({ pressed }) => [
         styles.target,
+        isTaken ? styles.taken : pressed && styles.pressed,
         style,
-        pressed && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
     />
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ highlight }) => ({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
   pressed: { opacity: PRESSED_OPACITY },
+  // An image lies over whatever colour the control has, and under its label.
+  taken: {
+    backgroundImage: `linear-gradient(${highlight}, ${highlight})`,
+    borderRadius: radius.control,
+  },
   disabled: { opacity: 0.45 },
-});
+}));
