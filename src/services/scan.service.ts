@@ -114,7 +114,8 @@ function begin(work: (run: Run) => Promise<Partial<ScanJob>>): Promise<void> {
   const earlier = current?.ended;
   const run = (current = new Run());
   const finish = async (): Promise<void> => {
-    await earlier;
+    // The screen shows that the scan has begun before the first sockets are opened.
+    await Promise.all([earlier, sleep(0)]);
     try {
       await run.conclude(await work(run));
     } catch (error) {

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useDeferredState } from '@/hooks/useDeferredState';
 import { useNow } from '@/hooks/useNow';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
@@ -51,7 +52,7 @@ export function IdentityCard({
   device: Device;
   isRefreshing: boolean;
 }): ReactNode {
-  const [isRenaming, setRenaming] = useState(false);
+  const [isRenaming, setRenaming] = useDeferredState(false);
   const now = useNow(30000);
   const { kind, serial, timeoutMs, pauseMs } = device;
   return (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useConnectForm } from '@/hooks/connect/useConnectForm';
 import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
@@ -33,7 +33,8 @@ function Actions(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
-  const devices = useDevices((state) => state.devices);
+  // Devices change while another screen covers this one, and that screen goes first.
+  const devices = useDeferredValue(useDevices((state) => state.devices));
   const now = useNow(30000);
   return (
     <ListScreen

@@ -44,7 +44,8 @@ function ModelTable({ device, model }: { device: Device; model: ModelRef }): Rea
   const isOld = useIsOld(session);
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
-  const [hidesUnimplemented, setHides] = useState(false);
+  const [isHideOn, setHideOn] = useState(false);
+  const hidesUnimplemented = useDeferredValue(isHideOn);
   const [toggled, toggle] = useToggled();
 
   const rows = useMemo(
@@ -109,8 +110,8 @@ function ModelTable({ device, model }: { device: Device; model: ModelRef }): Rea
         <PollControls session={session} />
         <Toggle
           label={t.model.hide(readings?.filter(isUnimplemented).length ?? 0)}
-          isOn={hidesUnimplemented}
-          onChange={setHides}
+          isOn={isHideOn}
+          onChange={setHideOn}
         />
       </Card>
       <Field

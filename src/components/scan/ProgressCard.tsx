@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { t } from '@/i18n';
 import { stopScan } from '@/services/scan.service';
@@ -20,7 +20,9 @@ export function ProgressCard(): ReactNode {
   const styles = useStyles();
   const job = useScanJob();
   const { state, interruption } = job;
-  if (state === 'idle') return null;
+  // The tap on Start shows first.
+  const hasBegun = useDeferredValue(state !== 'idle');
+  if (state === 'idle' || !hasBegun) return null;
   const { total, glanced, probed } = job.progress;
   const share = (hosts: number): DimensionValue => `${(100 * hosts) / total}%`;
   return (

@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
-  memo,
-  useCallback,
+  useDeferredValue,
   useEffect,
   useRef,
   useState,
@@ -58,7 +57,7 @@ function NothingFound({
 }
 
 /** Holds the form's state, so that typing does not draw the results again. */
-const Controls = memo(function Controls({
+function Controls({
   hasFound,
   onProgressAt,
 }: {
@@ -78,7 +77,7 @@ const Controls = memo(function Controls({
       {finished && !hasFound && <NothingFound settings={finished} onScan={form.start} />}
     </>
   );
-});
+}
 
 export function ScanScreen(): ReactNode {
   const [showsRefused, setShowsRefused] = useState(false);
@@ -86,7 +85,8 @@ export function ScanScreen(): ReactNode {
   const { run } = useTask();
   const list = useRef<FlashListRef<ScanRow>>(null);
   const progressTop = useRef(0);
-  const isRunning = useScanJob(({ state }) => state === 'running');
+  // Deferred like the progress card, which must be there to be scrolled to.
+  const isRunning = useDeferredValue(useScanJob(({ state }) => state === 'running'));
   const screenfulCount = Math.min(foundCount, SCREENFUL);
   // The form fills a small screen, so a scan brings its progress and first results into view.
   useEffect(() => {
@@ -98,8 +98,10 @@ export function ScanScreen(): ReactNode {
     );
     return () => clearTimeout(timer);
   }, [isRunning, screenfulCount]);
-  const noteProgressTop = useCallback((top: number) => (progressTop.current = top), []);
-  const open = useCallback((result: ScanResult) => run(() => openScanResult(result)), [run]);
+  const noteProgressTop = (top: number): void => {
+    progressTop.current = top;
+  };
+  const open = (result: ScanResult): void => run(() => openScanResult(result));
 
   const renderRow = ({ item }: { item: ScanRow }): ReactElement => {
     switch (item.type) {

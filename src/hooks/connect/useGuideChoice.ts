@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { t } from '@/i18n';
 import type { Guide } from '@/i18n/en/guides';
+import { useDeferredState } from '../useDeferredState';
 
 export interface GuideChoice {
   guides: Guide[];
@@ -17,7 +18,7 @@ export function useGuideChoice(
   onChoose?: (guide: Guide) => void
 ): GuideChoice {
   const guides = t.guides.all(unitId);
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setOpen] = useDeferredState(false);
   const [make, setMake] = useState(
     () => guides.find((each) => each.manufacturer?.test(manufacturer ?? ''))?.make ?? null
   );
