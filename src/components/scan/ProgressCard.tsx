@@ -5,6 +5,7 @@ import { t } from '@/i18n';
 import { stopScan } from '@/services/scan.service';
 import { isScanning, useScanJob } from '@/stores/scan.store';
 import { radius, themedStyles } from '@/theme';
+import { yieldToScreen } from '@/utils/async';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
@@ -13,7 +14,8 @@ import { Text } from '../Text';
 
 function StopButton(): ReactNode {
   useKeepAwake('scan', { suppressDeactivateWarnings: true });
-  return <Button kind="secondary" icon="stop" label={t.scan.stop} onPress={stopScan} />;
+  const stop = (): void => void yieldToScreen().then(() => stopScan());
+  return <Button kind="secondary" icon="stop" label={t.scan.stop} onPress={stop} />;
 }
 
 export function ProgressCard(): ReactNode {
