@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, space, themedStyles } from '@/theme';
+import { HIGHLIGHT_ROOM, radius, space, themedStyles } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -34,7 +34,7 @@ export function Toggle({ label, isOn, onChange, disabled }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { ...HIGHLIGHT_ROOM, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   label: { flexShrink: 1, minWidth: 0 },
   track: {
     width: 51,

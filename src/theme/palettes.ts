@@ -14,7 +14,7 @@ const light = {
   outline: '#6B7A90',
   skeleton: '#00000014',
   /** Lies over a control that has just been tapped. */
-  highlight: '#0F172A29',
+  highlight: '#0B2A7029',
   text: '#0F172A',
   muted: '#505D70',
   primary: '#1450D5',

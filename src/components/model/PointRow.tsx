@@ -126,10 +126,11 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: space.md,
     paddingLeft: space.lg,
+    paddingRight: space.xs,
     paddingVertical: space.sm,
   },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   value: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },
-  access: { width: TOUCH_SIZE + space.xs, alignItems: 'center', justifyContent: 'center' },
+  access: { width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   details: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });

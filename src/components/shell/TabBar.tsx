@@ -52,7 +52,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
       <View role="tablist" style={styles.pill}>
         {state.routes.map(({ key, name }, index) => (
           <Tab
-            key={key}
+            key={name}
             name={name as TabName}
             isActive={index === state.index}
             onPress={() => navigateToTab(key)}
@@ -82,7 +82,14 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.solid,
     boxShadow: `0 10px 16px ${colors.shadow}`,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.md, paddingBottom: space.xs },
+  tab: {
+    flex: 1,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
   tile: { width: 36, height: 36, borderRadius: 11, alignItems: 'center', justifyContent: 'center' },
   underline: { width: 36, height: 4, borderRadius: radius.pill },
   active: { backgroundColor: colors.primaryFill },
