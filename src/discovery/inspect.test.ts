@@ -49,7 +49,23 @@ describe.each([
   });
 });
 
+describe('a device that hangs up on an address outside its map', () => {
+  const knowsOnly = (base) =>
+    quirks.hangUpWhen(({ request }) => request.address < base || request.address > base + 1000);
+
+  test.each([0, 50000])('is found at base %i', async (base) => {
+    const site = siteWith(inverter({}, { base }), [knowsOnly(base)]);
+    expect(await site.inspect()).toMatchObject({ kind: 'sunspec', base, partial: null });
+  });
+
+  test('is Modbus without SunSpec, though not for certain', async () => {
+    const site = siteWith(plainRegisters(), [knowsOnly(0)]);
+    expect(await site.inspect()).toEqual({ kind: 'modbus', isCertain: false });
+  });
+});
+
 test.each([
+  ['a run of hang-ups', quirks.hangUpWhen(({ device }) => device.requests.length <= 4)],
   ['one lost reply', firstRequests(1, 'silence')],
   ['a busy spell', firstRequests(4, 6)],
   ['a gateway that misses one answer', firstRequests(1, 0x0b)],

@@ -45,7 +45,8 @@ function mayBeTheAddress(fault: Fault): boolean {
 /** Looks for SunSpec at each base. `onModbus` tells of the first proof of Modbus without it. */
 export async function probe(read: ReadWords, onModbus?: () => void): Promise<Verdict> {
   const faults = new Map<number, Fault>();
-  const busyBases: number[] = [];
+  /** Bases that stay undecided unless they give a plain answer when asked again. */
+  const doubtfulBases: number[] = [];
   let isModbus = false;
   let isCertain = true;
 
@@ -55,12 +56,17 @@ export async function probe(read: ReadWords, onModbus?: () => void): Promise<Ver
     if (verdict.kind === 'modbus') {
       if (!isModbus) onModbus?.();
       isModbus = true;
-      if (!verdict.isCertain) busyBases.push(base);
+      if (!verdict.isCertain) doubtfulBases.push(base);
       continue;
     }
     if (isDenial(verdict.fault)) return verdict;
     faults.set(base, verdict.fault);
     if (mayBeTheAddress(verdict.fault)) continue;
+    // Some devices hang up on such an address, but so does one that another client has taken.
+    if (verdict.fault.kind === 'dropped') {
+      doubtfulBases.push(base);
+      continue;
+    }
     isCertain = false;
     break;
   }
@@ -72,7 +78,7 @@ export async function probe(read: ReadWords, onModbus?: () => void): Promise<Ver
   }
   // One lost reply or busy spell must not turn a SunSpec device into a generic one.
   const muteBases = [...faults].flatMap(([base, fault]) => (mayBeTheAddress(fault) ? [base] : []));
-  for (const base of [...busyBases, ...muteBases]) {
+  for (const base of [...doubtfulBases, ...muteBases]) {
     const again = await askBase(read, base);
     if (again.kind === 'sunspec') return again;
     isCertain &&= again.kind === 'modbus' ? again.isCertain : muteBases.includes(base);
