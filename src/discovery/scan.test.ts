@@ -24,15 +24,15 @@ const FIVE = [10, 20, 130, 200, 253];
 function subnet() {
   const network = new StandInNetwork();
   const pool = new ConnectionPool(network.openSocket);
-  const add = (last, oddities = [], units = { 1: inverter() }, port = 502) =>
-    network.add(at(last), port, new StandInDevice(units, oddities));
+  const add = (last, oddities = [], units = { 1: inverter() }) =>
+    network.add(at(last), 502, new StandInDevice(units, oddities));
 
-  async function run({ signal, ports = [502], ...changes } = {}) {
+  async function run({ signal, ...changes } = {}) {
     const settings = { ...SETTINGS, ...changes };
     const startedAt = Date.now();
     const [updates, progress, closed] = [[], [], new Map()];
     const [, elapsedMs] = await clocked(
-      scan(pool, targetsOf(listHosts(settings), ports, settings), {
+      scan(pool, targetsOf(settings), {
         concurrency: settings.concurrency,
         signal,
         onResult: (result) => updates.push({ ...result, atMs: Date.now() - startedAt }),
@@ -152,15 +152,6 @@ test.each([
     expect(device.counts.mostAtOnce).toBe(1);
   }
 );
-
-test('a host never has two sockets, also when two ports are tried', async () => {
-  const { network, add, run } = subnet();
-  add(1, [quirks.slow(10)], undefined, 1502);
-  add(1, [quirks.slow(10)], undefined, 6607);
-  const { updates } = await run({ end: at(1), ports: [1502, 6607] });
-  expect([...new Set(updates.map(({ target }) => target.port))]).toEqual([1502, 6607]);
-  expect(network.sockets.mostAtOnce).toBe(1);
-});
 
 test('Stop closes everything at once, and ten scans in a row leave nothing behind', async () => {
   const { add, run } = subnet();

@@ -2,10 +2,9 @@ import { SLOT_WAIT_MS, type ModbusClient } from '@/modbus/client';
 import { faultOf, isGatewayRefusal, isPortRefusal, type Fault } from '@/modbus/errors';
 import type { ConnectionPool, Target } from '@/modbus/pool';
 import { ignoreCancelled, sleep } from '@/utils/async';
-import { JobQueue } from '@/utils/queue';
 import { identify, type Inspection } from './inspect';
 import { askBase, holdingReader, probe, USUAL_BASE } from './probe';
-import type { ScanSettings } from './range';
+import { listHosts, type ScanSettings } from './range';
 import { SUNSPEC_UNITS } from './usual';
 
 /** Wi-Fi needs 80 ms for a connect; the rest covers a timer that fires early. */
@@ -41,12 +40,9 @@ interface Look {
   quickLookEndedAt: number | null;
 }
 
-/** Port by port, so that one host's ports seldom wait for each other. */
-export function targetsOf(hosts: string[], ports: number[], settings: ScanSettings): Target[] {
-  const { unitId, timeoutMs } = settings;
-  return ports.flatMap((port) =>
-    hosts.map((host) => ({ host, port, unitId, timeoutMs, pauseMs: 0 }))
-  );
+export function targetsOf(settings: ScanSettings): Target[] {
+  const { port, unitId, timeoutMs } = settings;
+  return listHosts(settings).map((host) => ({ host, port, unitId, timeoutMs, pauseMs: 0 }));
 }
 
 async function examine(
@@ -100,21 +96,16 @@ export async function scan(
 ): Promise<void> {
   const progress: ScanProgress = { total: targets.length, glanced: 0, probed: 0 };
   const looks = targets.map((target): Look => ({ target, quickLookEndedAt: null }));
-  const hostQueues = new Map<string, JobQueue>();
   let next = 0;
 
-  /** The fault, if the port did not open. A host gets one socket at a time, whatever the port. */
+  /** The fault, if the port did not open. */
   const visit = (target: Target, connectTimeoutMs: number): Promise<Fault | undefined> => {
-    const queue = hostQueues.get(target.host) ?? new JobQueue();
-    hostQueues.set(target.host, queue);
-    return queue.run(() => {
-      const startedAt = Date.now();
-      return pool
-        .run(target, { signal, connectTimeoutMs, closeAfter: true }, (client) =>
-          examine(client, target, Date.now() - startedAt, events.onResult)
-        )
-        .then(() => undefined, faultOf);
-    });
+    const startedAt = Date.now();
+    return pool
+      .run(target, { signal, connectTimeoutMs, closeAfter: true }, (client) =>
+        examine(client, target, Date.now() - startedAt, events.onResult)
+      )
+      .then(() => undefined, faultOf);
   };
 
   const visitAgain = async (

@@ -167,6 +167,17 @@ describe('the results', () => {
     await tap(holding(`${HOST}:1502`));
     expect(savedDevices()).toMatchObject([{ port: 1502, serial: 'A1001' }]);
   });
+
+  test('a host never has two sockets while the other ports are tried', async () => {
+    install(inverter(), [quirks.slow(10)], { port: 1502 });
+    install(inverter(), [quirks.slow(10)], { port: 6607 });
+    await launch();
+    await startScan(HOST, HOST);
+    await untilDone();
+    await tap(t.scan.tryPorts([1502, 6607]));
+    await waitToSee(t.scan.found(2));
+    expect(phone.network.sockets.mostAtOnce).toBe(1);
+  });
 });
 
 describe('tapping a result', () => {

@@ -1,4 +1,4 @@
-import { listHosts, type ScanSettings } from '@/discovery/range';
+import type { ScanSettings } from '@/discovery/range';
 import { scan, targetsOf, type ScanEvents, type ScanResult } from '@/discovery/scan';
 import { addressToNumber } from '@/discovery/subnet';
 import { USUAL_PORTS } from '@/discovery/usual';
@@ -129,7 +129,7 @@ function begin(work: (run: Run) => Promise<Partial<ScanJob>>): Promise<void> {
 
 export async function startScan(settings: ScanSettings): Promise<void> {
   if (isScanning(useScanJob.getState())) return;
-  const targets = targetsOf(listHosts(settings), [settings.port], settings);
+  const targets = targetsOf(settings);
   const progress = { total: targets.length, glanced: 0, probed: 0 };
   useScanJob.setState({ ...useScanJob.getInitialState(), state: 'running', settings, progress });
   await begin(async (run) => {

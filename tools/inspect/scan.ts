@@ -1,5 +1,5 @@
 import { causeOf, kindOf } from '@/discovery/causes';
-import { listHosts, type ScanSettings } from '@/discovery/range';
+import type { ScanSettings } from '@/discovery/range';
 import { scan, targetsOf, type ScanResult } from '@/discovery/scan';
 import { addressToNumber } from '@/discovery/subnet';
 import { t } from '@/i18n';
@@ -28,7 +28,7 @@ export async function scanCommand(
   settings: ScanSettings,
   print: Print
 ): Promise<void> {
-  const targets = targetsOf(listHosts(settings), [settings.port], settings);
+  const targets = targetsOf(settings);
   const startedAt = performance.now();
   const atMs = (): number => Math.round(performance.now() - startedAt);
   const printed = new Map<string, string>();

@@ -6,7 +6,6 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { WebSocket } from 'ws';
 import { inspect } from '@/discovery/inspect';
-import { listHosts } from '@/discovery/range';
 import { scan, targetsOf } from '@/discovery/scan';
 import { ConnectionPool } from '@/modbus/pool';
 import { openNodeSocket } from '../sockets/node-socket';
@@ -144,9 +143,9 @@ describe("the page's sockets", () => {
   test('scan the site 64 wide', async () => {
     site.network.remove('192.0.2.70');
     const pool = new ConnectionPool(loadPageSockets());
-    const hosts = listHosts({ start: '192.0.2.1', end: '192.0.2.80' });
+    const range = { start: '192.0.2.1', end: '192.0.2.80' };
     const found = {};
-    await scan(pool, targetsOf(hosts, [502], SETTINGS), {
+    await scan(pool, targetsOf({ ...SETTINGS, ...range }), {
       concurrency: 64,
       onResult: ({ target, inspection }) => (found[target.host.split('.')[3]] = inspection.kind),
       onClosed: () => {},
