@@ -1,7 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useDeferredValue,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -145,6 +152,19 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 /** What FlashList draws ahead on a phone; on the web it would draw twice as far. */
 const DRAW_DISTANCE = 250;
 
+type Rows<Item> = Pick<ListProps<Item>, 'data' | 'renderItem'>;
+
+/**
+ * FlashList adopts new rows while it renders, and is left out of step if React drops that render,
+ * as it may any deferred one. So it gets them after the commit, in a render that always completes.
+ */
+function useCommittedRows<Item>({ data, renderItem }: Rows<Item>): Rows<Item> {
+  const [rows, setRows] = useState({ data, renderItem });
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- the second render is the point
+  useLayoutEffect(() => setRows({ data, renderItem }), [data, renderItem]);
+  return rows;
+}
+
 /** A screen whose rows are virtualised, however many there are. */
 export function ListScreen<Item>({
   title,
@@ -152,13 +172,17 @@ export function ListScreen<Item>({
   action,
   children,
   footer,
+  data,
+  renderItem,
   ...list
 }: ListScreenProps<Item>): ReactNode {
   const frame = { title, isTab, action };
+  const rows = useCommittedRows({ data, renderItem });
   return (
     <Page {...frame}>
       <FlashList
         {...list}
+        {...rows}
         drawDistance={DRAW_DISTANCE}
         renderScrollComponent={FormScroll}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
