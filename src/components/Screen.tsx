@@ -25,6 +25,8 @@ import { Text } from './Text';
 const TAB_BAR_CLEARANCE = 116;
 /** Keeps a field's error, and the button below it, above the keyboard. */
 const KEYBOARD_CLEARANCE = 96;
+/** The longest built-in model name needs these on a small phone with large text. */
+const MAX_TITLE_LINES = 4;
 
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -66,7 +68,7 @@ function TopBar({ title, action }: Frame): ReactNode {
         variant="headline"
         role="heading"
         centered
-        numberOfLines={2}
+        numberOfLines={MAX_TITLE_LINES}
         maxFontSizeMultiplier={1.4}
         style={styles.fill}
       >

@@ -26,7 +26,7 @@ export function Toggle({ label, isOn, onChange, disabled }: Props): ReactNode {
       <View style={[styles.track, isOn && styles.on]}>
         <View style={styles.thumb} />
       </View>
-      <Text variant="small" style={styles.label}>
+      <Text variant="small" maxFontSizeMultiplier={1.7} style={styles.label}>
         {label}
       </Text>
     </Touchable>

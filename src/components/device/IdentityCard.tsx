@@ -66,7 +66,7 @@ export function IdentityCard({
             <Text variant="lead" role="heading">
               {nameOf(device)}
             </Text>
-            <Text variant="small" tone="muted">
+            <Text variant="small" tone="muted" maxFontSizeMultiplier={1.5}>
               {t.common.address(device)}
             </Text>
           </Column>

@@ -50,7 +50,13 @@ export function ModelRow({
       <CardSlice {...edges}>
         <MenuRow
           leading={
-            <Text variant="strong" tone="primary" centered style={styles.id}>
+            <Text
+              variant="strong"
+              tone="primary"
+              centered
+              maxFontSizeMultiplier={1.3}
+              style={styles.id}
+            >
               {model.id}
             </Text>
           }
