@@ -1,20 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import {
-  useDeferredValue,
-  useLayoutEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCommittedRows } from '@/hooks/useCommittedRows';
 import { t } from '@/i18n';
 import { MAX_CONTENT_WIDTH, space, TOUCH_SIZE, usePalette } from '@/theme';
 import { IconButton } from './Button';
@@ -153,19 +147,6 @@ interface ListScreenProps<Item> extends Frame, ListProps<Item> {
 const FIXED_SCROLL_POSITION = { disabled: true };
 /** What FlashList draws ahead on a phone; on the web it would draw twice as far. */
 const DRAW_DISTANCE = 250;
-
-type Rows<Item> = Pick<ListProps<Item>, 'data' | 'renderItem'>;
-
-/**
- * FlashList adopts new rows while it renders, and is left out of step if React drops that render,
- * as it may any deferred one. So it gets them after the commit, in a render that always completes.
- */
-function useCommittedRows<Item>({ data, renderItem }: Rows<Item>): Rows<Item> {
-  const [rows, setRows] = useState({ data, renderItem });
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- the second render is the point
-  useLayoutEffect(() => setRows({ data, renderItem }), [data, renderItem]);
-  return rows;
-}
 
 /** A screen whose rows are virtualised, however many there are. */
 export function ListScreen<Item>({
