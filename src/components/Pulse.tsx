@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import {
   StyleSheet,
   View,
@@ -19,7 +19,9 @@ interface PulseProps {
 }
 
 function Pulse({ periodMs, delayMs = 0, style, children }: PulseProps): ReactNode {
-  const isStill = useReducedMotion();
+  // The motion is set up after the first frame, which is often the answer to a tap.
+  const isShown = useDeferredValue(true, false);
+  const isStill = useReducedMotion() || !isShown;
   const timing = { animationDuration: periodMs, animationDelay: delayMs };
   return (
     <Animated.View style={[style, !isStill && [motion.pulse, timing]]}>{children}</Animated.View>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { causeOf } from '@/discovery/causes';
 import { useCauseText } from '@/hooks/connect/useCauseText';
 import { useExplanation, type Explanation } from '@/hooks/connect/useExplanation';
@@ -32,7 +32,8 @@ function KeepTrying({
   guide: Guide | null;
 }): ReactNode {
   const online = useEnvironment((environment) => environment.online);
-  const { retrying, hasGivenUp, startRetrying, stopRetrying } = explanation;
+  const retrying = useDeferredValue(explanation.retrying);
+  const { hasGivenUp, startRetrying, stopRetrying } = explanation;
   if (!retrying) {
     return (
       <>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { t } from '@/i18n';
 import type { Guide } from '@/i18n/en/guides';
 import { useDeferredState } from '../useDeferredState';
@@ -19,7 +18,7 @@ export function useGuideChoice(
 ): GuideChoice {
   const guides = t.guides.all(unitId);
   const [isOpen, setOpen] = useDeferredState(false);
-  const [make, setMake] = useState(
+  const [make, setMake] = useDeferredState(
     () => guides.find((each) => each.manufacturer?.test(manufacturer ?? ''))?.make ?? null
   );
   const guide = (isOpen && guides.find((each) => each.make === make)) || null;
