@@ -140,11 +140,12 @@ export async function tap(name: Name, role = 'button'): Promise<void> {
   await pass(20);
 }
 
-/** Both taps land before the screen has been drawn again. */
+/** Both taps land, and act, before the screen has been drawn again. */
 export async function doubleTap(name: Name): Promise<void> {
   const { onClick } = control(name).props;
   const click = { nativeEvent: {}, currentTarget: 1, target: 1 };
-  await act(() => [onClick(click), onClick(click)]);
+  const tapOnce = () => [onClick(click), jest.advanceTimersByTime(0)];
+  await act(() => [tapOnce(), tapOnce()]);
   await pass(20);
 }
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   StyleSheet,
   View,
@@ -19,9 +19,7 @@ interface PulseProps {
 }
 
 function Pulse({ periodMs, delayMs = 0, style, children }: PulseProps): ReactNode {
-  // The motion is set up after the first frame, which is often the answer to a tap.
-  const isShown = useDeferredValue(true, false);
-  const isStill = useReducedMotion() || !isShown;
+  const isStill = useReducedMotion();
   const timing = { animationDuration: periodMs, animationDelay: delayMs };
   return (
     <Animated.View style={[style, !isStill && [motion.pulse, timing]]}>{children}</Animated.View>

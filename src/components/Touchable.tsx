@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useTap } from '@/hooks/useTap';
 import { PRESSED_OPACITY, radius, themedStyles, TOUCH_SIZE } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -13,30 +14,19 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   onPress?(): void;
 }
 
-/** A busy phone runs the timer late, so the highlight lasts until the tap's work is done. */
-const HIGHLIGHT_MS = 150;
-
 // A phone shows a press from the touch to the tap. The web build starts late and ends early.
 const WHOLE_PRESS = Platform.select({ web: { delayPressIn: 0, delayPressOut: 50 } });
 
 /** Everything that can be tapped: large enough for a thumb, dim while pressed, lit once taken. */
 export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactNode {
   const styles = useStyles();
-  const [isTaken, setTaken] = useState(false);
-  useEffect(() => {
-    if (!isTaken) return;
-    const timer = setTimeout(() => setTaken(false), HIGHLIGHT_MS);
-    return () => clearTimeout(timer);
-  }, [isTaken]);
+  const { isTaken, take } = useTap();
   return (
     <Pressable
       role="button"
       {...WHOLE_PRESS}
       {...rest}
-      onPress={() => {
-        setTaken(onPress !== undefined);
-        onPress?.();
-      }}
+      onPress={() => onPress && take(onPress)}
       style={({ pressed }) => [
         styles.target,
         isTaken ? styles.taken : pressed && styles.pressed,

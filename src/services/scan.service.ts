@@ -5,7 +5,7 @@ import { USUAL_PORTS } from '@/discovery/usual';
 import { isDenial, isPortRefusal } from '@/modbus/errors';
 import type { Target } from '@/modbus/pool';
 import { isScanning, useScanJob, type ScanJob } from '@/stores/scan.store';
-import { ignoreCancelled, sleep, throwIfCancelled, yieldToScreen } from '@/utils/async';
+import { ignoreCancelled, sleep, throwIfCancelled } from '@/utils/async';
 import { denial, onLocalNetwork, pool, wasDenied } from './network.service';
 
 const UPDATE_INTERVAL_MS = 100;
@@ -114,7 +114,7 @@ function begin(work: (run: Run) => Promise<Partial<ScanJob>>): Promise<void> {
   const earlier = current?.ended;
   const run = (current = new Run());
   const finish = async (): Promise<void> => {
-    await Promise.all([earlier, yieldToScreen()]);
+    await earlier;
     try {
       await run.conclude(await work(run));
     } catch (error) {

@@ -14,11 +14,13 @@ export interface Toast {
 }
 
 interface Overlays {
-  dialog: (Question & { settle(answer: string | null): void }) | null;
+  dialog: (Question & { id: number; settle(answer: string | null): void }) | null;
   toasts: Toast[];
 }
 
 export const useOverlays = create<Overlays>(() => ({ dialog: null, toasts: [] }));
+
+let nextId = 0;
 
 export function answerDialog(answer: string | null): void {
   const { dialog } = useOverlays.getState();
@@ -33,7 +35,7 @@ export function ask<const Answer extends string>(
   answerDialog(null);
   return new Promise((resolve) => {
     const settle = (answer: string | null): void => resolve(answer as Answer | null);
-    useOverlays.setState({ dialog: { ...question, settle } });
+    useOverlays.setState({ dialog: { ...question, id: nextId++, settle } });
   });
 }
 
@@ -42,11 +44,9 @@ export async function confirm(title: string, body: string, label: string): Promi
   return (await ask({ title, body, answers })) !== null;
 }
 
-let nextToastId = 0;
-
 export function toast(tone: Toast['tone'], text: string): void {
   useOverlays.setState(({ toasts }) => ({
-    toasts: [...toasts.filter((each) => each.text !== text), { id: nextToastId++, tone, text }],
+    toasts: [...toasts.filter((each) => each.text !== text), { id: nextId++, tone, text }],
   }));
 }
 

@@ -48,11 +48,6 @@ export function sleep(ms: number, signal?: AbortSignal): Promise<void> {
   });
 }
 
-/** Lets the screen show a tap before slow work takes the thread. */
-export function yieldToScreen(signal?: AbortSignal): Promise<void> {
-  return sleep(0, signal);
-}
-
 /** Runs `work` with a controller of its own, which `parent` aborts too. */
 export async function withController<T>(
   parent: AbortSignal | undefined,

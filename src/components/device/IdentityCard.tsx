@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useDeferredState } from '@/hooks/useDeferredState';
 import { useNow } from '@/hooks/useNow';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
@@ -52,7 +51,7 @@ export function IdentityCard({
   device: Device;
   isRefreshing: boolean;
 }): ReactNode {
-  const [isRenaming, setRenaming] = useDeferredState(false);
+  const [isRenaming, setRenaming] = useState(false);
   const now = useNow(30000);
   const { kind, serial, timeoutMs, pauseMs } = device;
   return (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { causeOf } from '@/discovery/causes';
 import { useCauseText } from '@/hooks/connect/useCauseText';
 import { useExplanation, type Explanation } from '@/hooks/connect/useExplanation';
@@ -32,8 +32,7 @@ function KeepTrying({
   guide: Guide | null;
 }): ReactNode {
   const online = useEnvironment((environment) => environment.online);
-  const retrying = useDeferredValue(explanation.retrying);
-  const { hasGivenUp, startRetrying, stopRetrying } = explanation;
+  const { retrying, hasGivenUp, startRetrying, stopRetrying } = explanation;
   if (!retrying) {
     return (
       <>

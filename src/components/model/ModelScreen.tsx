@@ -44,8 +44,7 @@ function ModelTable({ device, model }: { device: Device; model: ModelRef }): Rea
   const isOld = useIsOld(session);
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
-  const [isHideOn, setHideOn] = useState(false);
-  const hidesUnimplemented = useDeferredValue(isHideOn);
+  const [hidesUnimplemented, setHides] = useState(false);
   const [toggled, toggle] = useToggled();
 
   const rows = useMemo(
@@ -110,8 +109,8 @@ function ModelTable({ device, model }: { device: Device; model: ModelRef }): Rea
         <PollControls session={session} />
         <Toggle
           label={t.model.hide(readings?.filter(isUnimplemented).length ?? 0)}
-          isOn={isHideOn}
-          onChange={setHideOn}
+          isOn={hidesUnimplemented}
+          onChange={setHides}
         />
       </Card>
       <Field

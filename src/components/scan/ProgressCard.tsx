@@ -1,11 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { t } from '@/i18n';
 import { stopScan } from '@/services/scan.service';
 import { isScanning, useScanJob } from '@/stores/scan.store';
 import { radius, themedStyles } from '@/theme';
-import { yieldToScreen } from '@/utils/async';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
@@ -14,17 +13,14 @@ import { Text } from '../Text';
 
 function StopButton(): ReactNode {
   useKeepAwake('scan', { suppressDeactivateWarnings: true });
-  const stop = (): void => void yieldToScreen().then(() => stopScan());
-  return <Button kind="secondary" icon="stop" label={t.scan.stop} onPress={stop} />;
+  return <Button kind="secondary" icon="stop" label={t.scan.stop} onPress={stopScan} />;
 }
 
 export function ProgressCard(): ReactNode {
   const styles = useStyles();
   const job = useScanJob();
   const { state, interruption } = job;
-  // The tap on Start shows first.
-  const hasBegun = useDeferredValue(state !== 'idle');
-  if (state === 'idle' || !hasBegun) return null;
+  if (state === 'idle') return null;
   const { total, glanced, probed } = job.progress;
   const share = (hosts: number): DimensionValue => `${(100 * hosts) / total}%`;
   return (

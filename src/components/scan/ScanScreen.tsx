@@ -1,12 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ScanSettings } from '@/discovery/range';
 import type { ScanResult } from '@/discovery/scan';
@@ -85,8 +78,7 @@ export function ScanScreen(): ReactNode {
   const { run } = useTask();
   const list = useRef<FlashListRef<ScanRow>>(null);
   const progressTop = useRef(0);
-  // Deferred like the progress card, which must be there to be scrolled to.
-  const isRunning = useDeferredValue(useScanJob(({ state }) => state === 'running'));
+  const isRunning = useScanJob(({ state }) => state === 'running');
   const screenfulCount = Math.min(foundCount, SCREENFUL);
   // The form fills a small screen, so a scan brings its progress and first results into view.
   useEffect(() => {

@@ -41,7 +41,8 @@ export function DialogHost(): ReactNode {
               {dialog.body}
             </Text>
           </ScrollView>
-          <View style={!isStacked && styles.sideBySide}>
+          {/* A tap on one dialog's button must never answer the next dialog. */}
+          <View key={dialog.id} style={!isStacked && styles.sideBySide}>
             {answers.map(({ value, label, isDestructive }, index) => (
               <Touchable
                 key={label}

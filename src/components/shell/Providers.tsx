@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useSettings } from '@/stores/settings.store';
@@ -8,8 +8,7 @@ import { PaletteContext, PALETTES } from '@/theme';
 export function Providers({ children }: { children: ReactNode }): ReactNode {
   const appearance = useSettings((settings) => settings.appearance);
   const system = useColorScheme();
-  // Every screen is drawn again, which must not hold up the tap that chose it.
-  const isDark = useDeferredValue((appearance === 'system' ? system : appearance) === 'dark');
+  const isDark = (appearance === 'system' ? system : appearance) === 'dark';
   return (
     <PaletteContext value={isDark ? PALETTES.dark : PALETTES.light}>
       <KeyboardProvider>

@@ -1,6 +1,5 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { CheckOptions, CheckReport } from '@/discovery/checks';
-import { useDeferredState } from '../useDeferredState';
 import { useLiveEpoch, useTask } from '../useTask';
 
 export interface Checks {
@@ -15,7 +14,7 @@ export function useChecks(): Checks {
   const { run, cancel } = useTask();
   const epoch = useLiveEpoch();
   const latest = useRef<AbortSignal>(null);
-  const [report, setReport] = useDeferredState<CheckReport | null>(null);
+  const [report, setReport] = useState<CheckReport | null>(null);
 
   useEffect(() => (epoch === null ? undefined : cancel), [epoch, cancel]);
 
@@ -27,7 +26,7 @@ export function useChecks(): Checks {
         return checks({ signal, onReport: (next) => latest.current === signal && setReport(next) });
       });
     },
-    [run, cancel, setReport]
+    [run, cancel]
   );
   return { report, start, stop: cancel };
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import type { Stage } from '@/discovery/inspect';
 import type { Target } from '@/modbus/pool';
 import { connect, type ConnectOutcome } from '@/services/connect.service';
@@ -15,10 +15,8 @@ export interface Connecting {
 export function useConnect(onOutcome: (outcome: ConnectOutcome) => void): Connecting {
   const task = useTask();
   const [stage, setStage] = useState<Stage>('connecting');
-  // Drawing the progress holds up neither the tap nor the device's first replies.
-  const shownStage = useDeferredValue(task.isRunning ? stage : null);
   return {
-    stage: shownStage,
+    stage: task.isRunning ? stage : null,
     cancel: task.cancel,
     start: (target, hints) =>
       task.run(async (signal) => {

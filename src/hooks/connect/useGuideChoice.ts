@@ -1,6 +1,6 @@
+import { useState } from 'react';
 import { t } from '@/i18n';
 import type { Guide } from '@/i18n/en/guides';
-import { useDeferredState } from '../useDeferredState';
 
 export interface GuideChoice {
   guides: Guide[];
@@ -17,8 +17,8 @@ export function useGuideChoice(
   onChoose?: (guide: Guide) => void
 ): GuideChoice {
   const guides = t.guides.all(unitId);
-  const [isOpen, setOpen] = useDeferredState(false);
-  const [make, setMake] = useDeferredState(
+  const [isOpen, setOpen] = useState(false);
+  const [make, setMake] = useState(
     () => guides.find((each) => each.manufacturer?.test(manufacturer ?? ''))?.make ?? null
   );
   const guide = (isOpen && guides.find((each) => each.make === make)) || null;

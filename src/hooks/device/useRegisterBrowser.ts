@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import type { PollSession } from '@/services/poll.service';
@@ -33,8 +33,7 @@ export function useRegisterBrowser(device: Device): RegisterBrowser {
   const [requested, setRequested] = useState('');
   const session = usePollSession<RegisterBlock>(device.id);
   const block = useStore(session.store, (poll) => poll.lastValue);
-  const shownFormat = useDeferredValue(format);
-  const rows = useMemo(() => (block ? rowsOf(block, shownFormat) : []), [block, shownFormat]);
+  const rows = useMemo(() => (block ? rowsOf(block, format) : []), [block, format]);
 
   const read = (): boolean => {
     if (!range.ok) return false;

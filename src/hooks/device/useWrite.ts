@@ -6,7 +6,6 @@ import { describeWrite } from '@/i18n/describe';
 import { writeValue } from '@/services/write.service';
 import { toast } from '@/stores/overlays.store';
 import type { WriteReport, WriteSubject } from '@/types/write.types';
-import { yieldToScreen } from '@/utils/async';
 import { useTask } from '../useTask';
 
 export interface WriteForm {
@@ -29,7 +28,6 @@ export function useWrite(subject: WriteSubject): WriteForm {
   const submit = (): void =>
     run(async (left) => {
       Keyboard.dismiss();
-      await yieldToScreen(left);
       const outcome = await writeValue(subject, typed, () => {
         setResult(null);
         setSending(true);
