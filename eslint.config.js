@@ -6,6 +6,7 @@ const globals = require('globals');
 
 const tests = ['**/*.test.{ts,tsx}', 'testing/**', 'system/**', 'e2e/**'];
 
+const portable = ['session', 'overview', 'discovery', 'maps', 'sunspec', 'points', 'modbus'];
 // Each layer may import only from those after it.
 const layers = [
   ['app'],
@@ -13,18 +14,18 @@ const layers = [
   ['hooks'],
   ['stores', 'services'],
   ['platform'],
-  ['discovery'],
-  ['sunspec'],
-  ['modbus'],
+  ...portable.map((folder) => [folder]),
 ];
-const portable = ['discovery', 'sunspec', 'modbus'];
 
 const importRules = layers.flatMap((folders, depth) =>
   folders.map((folder) => {
     const above = layers.slice(0, depth).flat();
+    // From a service, ../app is a sibling folder and not the routes.
+    const byPath = above.filter((name) => folder !== 'services' || name !== 'app');
     const patterns = [
       { regex: '^(node:|@tools/|@testing/)', message: 'The app ships no Node or tool code.' },
-      { regex: `^(@/|(\\.\\./)+)(${above.join('|')})/`, message: 'Imports point down the layers.' },
+      { regex: `^@/(${above.join('|')})/`, message: 'Imports point down the layers.' },
+      { regex: `^(\\.\\./)+(${byPath.join('|')})/`, message: 'Imports point down the layers.' },
     ];
     if (portable.includes(folder)) {
       patterns.push({
@@ -66,7 +67,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**', 'tools/inspect/**'],
-    ignores: [...tests, 'src/services/write.service.ts'],
+    ignores: [...tests, 'src/services/device/write.service.ts'],
     rules: {
       'no-restricted-properties': [
         'error',

@@ -3,7 +3,8 @@ const moduleNameMapper = {
   '^@tools/(.*)$': '<rootDir>/tools/$1',
   '^@testing/(.*)$': '<rootDir>/testing/$1',
 };
-const protocolFolders = '<rootDir>/{src/modbus,src/sunspec,src/discovery,tools}';
+const portable = ['session', 'overview', 'discovery', 'maps', 'sunspec', 'points', 'modbus'];
+const portableFolders = portable.map((folder) => `<rootDir>/src/${folder}/`);
 
 const onNode = (displayName, testMatch) => ({
   displayName,
@@ -19,12 +20,15 @@ module.exports = {
   // A worker that has run the whole app needs more than the usual half second on a busy machine.
   workerGracefulExitTimeout: 5000,
   projects: [
-    onNode('protocol', [`${protocolFolders}/**/*.test.ts`]),
+    onNode(
+      'protocol',
+      [...portableFolders, '<rootDir>/tools/'].map((folder) => `${folder}**/*.test.ts`)
+    ),
     {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['<rootDir>/src/(modbus|sunspec|discovery)/'],
+      testPathIgnorePatterns: portableFolders,
       moduleNameMapper,
       // The app ships compiled by the React Compiler, so it is tested that way.
       transform: {

@@ -1,10 +1,10 @@
-import { holdingReader } from '@/discovery/probe';
+import { unitReader } from '@/discovery/probe';
 import { ModbusClient } from '@/modbus/client';
 import { builtInDefinition } from '@/sunspec/catalog';
-import { plainPoint } from '@/sunspec/definition';
-import { encodeValue } from '@/sunspec/encode';
+import { plainPoint } from '@/points/point';
+import { encodeValue } from '@/points/encode';
 import { ModelReader } from '@/sunspec/model-reader';
-import { ReadLimit } from '@/sunspec/read-limit';
+import { ReadLimit } from '@/points/read-limit';
 import { openNodeSocket } from '@tools/sockets/node-socket';
 import { inspectCommand, jsonLines, runChecked } from '@tools/sockets/process';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
@@ -111,7 +111,7 @@ describe('writes to pymodbus, read back by mbpoll', () => {
   ])('the scaled point %s', async (path, typed, address, word) => {
     const reader = new ModelReader(image.model(123), builtInDefinition(123), new ReadLimit());
     const readPoint = async () =>
-      (await reader.read(holdingReader(client, UNIT))).find(({ slot }) => slot.path === path);
+      (await reader.read(unitReader(client, UNIT))).find(({ slot }) => slot.path === path);
 
     const { slot, sf } = await readPoint();
     const { value: words } = encodeValue(typed, { point: slot.point, sf, allowsMarker: false });

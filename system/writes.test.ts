@@ -1,10 +1,10 @@
-import { connect } from '@/services/connect.service';
-import { pool } from '@/services/network.service';
-import { modelReader } from '@/services/readings.service';
-import { rangeReader, rowsOf } from '@/services/registers.service';
-import { saveEntitlement } from '@/services/settings.service';
-import { openStorage } from '@/services/storage.service';
-import { loadWriteLog, writeValue } from '@/services/write.service';
+import { connect } from '@/services/device/connect.service';
+import { pool } from '@/services/app/network.service';
+import { modelReader } from '@/services/device/readings.service';
+import { rangeReader, rowsOf } from '@/services/device/registers.service';
+import { saveEntitlement } from '@/services/app/settings.service';
+import { openStorage } from '@/services/app/storage.service';
+import { loadWriteLog, writeValue } from '@/services/device/write.service';
 import { answerDialog, useOverlays } from '@/stores/overlays.store';
 import { builtInDefinition } from '@/sunspec/catalog';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
@@ -36,7 +36,10 @@ beforeAll(async () => {
   await openStorage();
   await saveEntitlement({ plus: true, purchaseId: 'test', unlockToken: 'test', verifiedAt: 0 });
   const { host, port, unitId } = server;
-  ({ device } = await connect({ host, port, unitId, timeoutMs: 5000, pauseMs: 0 }, {}));
+  ({ device } = await connect(
+    { host, port, unitId, timeoutMs: 5000, pauseMs: 0, framing: 'tcp' },
+    {}
+  ));
   useOverlays.subscribe(({ dialog }) => dialog && answerDialog(dialog.answers[0].value));
 });
 afterAll(async () => {
@@ -45,7 +48,7 @@ afterAll(async () => {
 });
 
 async function write(table, reading, typed: string, model = null) {
-  const subject = { deviceId: device.id, serial: device.serial, table, reading, model };
+  const subject = { deviceId: device.id, serial: device.identity.serial, table, reading, model };
   const { entry } = await writeValue(subject, typed);
   expect(entry).toMatchObject({ result: 'ok', outcome: 'stored' });
   expect(await loadWriteLog(device.id, 1, 0)).toEqual([entry]);
@@ -76,7 +79,7 @@ describe('the app’s write reaches pymodbus, as mbpoll reads it there', () => {
   });
 
   test('a scaled point', async () => {
-    const model = { ref: device.models[1], definition: builtInDefinition(123) };
+    const model = { ref: device.listing.models[1], definition: builtInDefinition(123) };
     const readings = await modelReader(device.id, model.ref, model.definition)(signal, true);
     const reading = readings.find(({ slot }) => slot.path === 'WMaxLimPct');
     await write('holding', reading, '62,5', model);

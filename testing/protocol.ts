@@ -1,13 +1,14 @@
 import { inspect } from '@/discovery/inspect';
-import { holdingReader } from '@/discovery/probe';
+import { unitReader } from '@/discovery/probe';
 import { ModbusClient } from '@/modbus/client';
 import { faultOf, type Fault } from '@/modbus/errors';
-import { ConnectionPool, type Target } from '@/modbus/pool';
+import { ConnectionPool } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 import { builtInDefinition } from '@/sunspec/catalog';
-import type { PointReading } from '@/sunspec/decode';
+import type { PointReading } from '@/points/decode';
 import type { ModelRef } from '@/sunspec/definition';
 import { ModelReader } from '@/sunspec/model-reader';
-import { ReadLimit } from '@/sunspec/read-limit';
+import { ReadLimit } from '@/points/read-limit';
 import { StandInDevice, type Quirk } from '@tools/stand-in/device';
 import { StandInNetwork } from '@tools/stand-in/network';
 import { RegisterMap } from '@tools/stand-in/registers';
@@ -15,7 +16,14 @@ import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
 import { isExceptionFrame } from '@tools/stand-in/wire';
 
 export const HOST = '10.0.0.5';
-export const TARGET: Target = { host: HOST, port: 502, unitId: 1, timeoutMs: 1000, pauseMs: 0 };
+export const TARGET: Target = {
+  host: HOST,
+  port: 502,
+  unitId: 1,
+  timeoutMs: 1000,
+  pauseMs: 0,
+  framing: 'tcp',
+};
 /** Property tests give the same cases on every run. */
 export const SEEDED = { seed: 502, numRuns: 200 };
 
@@ -99,7 +107,7 @@ export function siteWith(
   /** A function that reads the model once for each call, as a screen that polls it does. */
   const poller = (model: ModelRef, definition = builtInDefinition(model.id)) => {
     const reader = new ModelReader(model, definition, limit);
-    return () => finish(pool.run(TARGET, {}, (client) => reader.read(holdingReader(client, 1))));
+    return () => finish(pool.run(TARGET, {}, (client) => reader.read(unitReader(client, 1))));
   };
   return {
     network,

@@ -9,7 +9,7 @@ import { ToastHost } from '@/components/shell/ToastHost';
 import { useStartUp } from '@/hooks/useStartUp';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
-import { NewerSchema } from '@/services/storage.service';
+import { NewerSchema } from '@/services/app/storage.service';
 import { usePalette } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();

@@ -1,8 +1,9 @@
 import { isGatewayRefusal, isPortRefusal } from '@/modbus/errors';
-import type { ConnectionPool, Target } from '@/modbus/pool';
+import type { ConnectionPool } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 import { ignoreCancelled, throwIfCancelled, withController } from '@/utils/async';
 import { asFailure, identify, type Finding, type Inspection } from './inspect';
-import { askBase, holdingReader, USUAL_BASE } from './probe';
+import { askBase, unitReader, USUAL_BASE } from './probe';
 
 const MIN_BUDGET_MS = 25000;
 const BUDGET_IN_TIMEOUTS = 25;
@@ -155,7 +156,7 @@ export class Checker {
     return this.pool
       .run(target, options, async (client): Promise<CheckOutcome> => {
         if (isBare) return { kind: 'port-open' };
-        const read = holdingReader(client, target.unitId);
+        const read = unitReader(client, target.unitId);
         return identify(read, await askBase(read, USUAL_BASE));
       })
       .catch(asFailure);

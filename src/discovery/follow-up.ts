@@ -1,5 +1,6 @@
 import { isDenial, isGatewayRefusal, type Fault } from '@/modbus/errors';
-import type { ConnectionPool, Target } from '@/modbus/pool';
+import type { ConnectionPool } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 import { Checker, type Check, type CheckOptions, type CheckReport, type Offer } from './checks';
 import { LIMITS } from './input';
 import type { Inspection } from './inspect';

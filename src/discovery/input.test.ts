@@ -68,13 +68,21 @@ test.each([
 });
 
 test('a pasted port wins over the field, and each bad field has its own problem', () => {
-  const fields = { host: '10.0.0.5:1502', port: '', unitId: '1', timeoutMs: '1000', pauseMs: '0' };
+  const fields = {
+    host: '10.0.0.5:1502',
+    port: '',
+    unitId: '1',
+    timeoutMs: '1000',
+    pauseMs: '0',
+    framing: 'tcp',
+  };
   expect(parseTarget(fields).value).toEqual({
     host: '10.0.0.5',
     port: 1502,
     unitId: 1,
     timeoutMs: 1000,
     pauseMs: 0,
+    framing: 'tcp',
   });
   expect(Object.keys(parseTarget({ ...fields, host: 'x', unitId: '256' }).problem)).toEqual([
     'host',

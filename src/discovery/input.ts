@@ -1,4 +1,4 @@
-import type { Target } from '@/modbus/pool';
+import { FRAMINGS, type FramingName, type Target } from '@/modbus/target';
 import { ADDRESS_SPACE, MAX_READ_BITS, MAX_READ_REGISTERS } from '@/modbus/requests';
 import { fail, ok, type Result } from '@/utils/result';
 import { WEB_PORTS } from './usual';
@@ -29,6 +29,7 @@ export const DEFAULTS = {
 
 export type InputProblem =
   | { kind: 'no-address' | 'not-an-address' | 'range-reversed' | 'range-too-large' }
+  | { kind: 'not-a-framing' }
   | { kind: 'octet-too-large'; octet: string }
   | { kind: 'out-of-range'; quantity: Quantity }
   | { kind: 'past-last-address'; maxCount: number };
@@ -97,6 +98,11 @@ export function parsePort(text: string, address: Parsed<Address>): Parsed<number
   return address.ok && address.value.port ? ok(address.value.port) : parseQuantity('port', text);
 }
 
+function parseFraming(text: string): Parsed<FramingName> {
+  const framing = FRAMINGS.find((name) => name === tidy(text).toLowerCase());
+  return framing ? ok(framing) : fail({ kind: 'not-a-framing' });
+}
+
 export type TargetFields = Record<keyof Target, string>;
 
 export function parseTarget(fields: TargetFields): Result<Target, FormProblems<keyof Target>> {
@@ -107,5 +113,6 @@ export function parseTarget(fields: TargetFields): Result<Target, FormProblems<k
     unitId: parseQuantity('unitId', fields.unitId),
     timeoutMs: parseQuantity('timeoutMs', fields.timeoutMs),
     pauseMs: parseQuantity('pauseMs', fields.pauseMs),
+    framing: parseFraming(fields.framing),
   });
 }

@@ -1,9 +1,10 @@
 import { faultOf, type Fault } from '@/modbus/errors';
-import type { ConnectionPool, Target } from '@/modbus/pool';
-import type { ReadWords } from '@/sunspec/definition';
-import { ReadLimit } from '@/sunspec/read-limit';
+import type { ConnectionPool } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
+import type { ReadWords } from '@/modbus/tables';
+import { ReadLimit } from '@/points/read-limit';
 import { walkModels, type ModelList } from '@/sunspec/walk';
-import { holdingReader, probe, type Verdict } from './probe';
+import { unitReader, probe, type Verdict } from './probe';
 
 export type Stage = 'connecting' | 'identifying' | 'listing';
 
@@ -37,7 +38,7 @@ export function inspect(
   onStage?.('connecting');
   return pool
     .run(target, { signal }, async (client): Promise<Inspection> => {
-      const read = holdingReader(client, target.unitId);
+      const read = unitReader(client, target.unitId);
       onStage?.('identifying');
       const verdict = await probe(read);
       if (verdict.kind !== 'sunspec') return verdict;

@@ -6,9 +6,9 @@ import {
   isException,
   isGatewayRefusal,
   isWrongSize,
+  type Fault,
 } from '@/modbus/errors';
-import type { Fault } from '@/modbus/errors';
-import type { ReadWords } from '@/sunspec/definition';
+import type { ReadWords } from '@/modbus/tables';
 
 export const USUAL_BASE = 40000;
 const BASES = [USUAL_BASE, 0, 50000];
@@ -20,8 +20,8 @@ export type Verdict =
   | { kind: 'modbus'; isCertain: boolean }
   | { kind: 'failed'; fault: Fault };
 
-export function holdingReader(client: ModbusClient, unitId: number): ReadWords {
-  return (address, count) => client.readHolding(unitId, address, count);
+export function unitReader(client: ModbusClient, unitId: number): ReadWords {
+  return (address, count, table = 'holding') => client.read(unitId, { table, address, count });
 }
 
 /** One request: any valid reply, or an exception from the device itself, proves Modbus. */

@@ -1,9 +1,10 @@
 import { SLOT_WAIT_MS, type ModbusClient } from '@/modbus/client';
 import { faultOf, isGatewayRefusal, isPortRefusal, type Fault } from '@/modbus/errors';
-import type { ConnectionPool, Target } from '@/modbus/pool';
+import type { ConnectionPool } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 import { ignoreCancelled, sleep } from '@/utils/async';
 import { identify, type Inspection } from './inspect';
-import { askBase, holdingReader, probe, USUAL_BASE } from './probe';
+import { askBase, unitReader, probe, USUAL_BASE } from './probe';
 import { listHosts, type ScanSettings } from './range';
 import { SUNSPEC_UNITS } from './usual';
 
@@ -42,7 +43,14 @@ interface Look {
 
 export function targetsOf(settings: ScanSettings): Target[] {
   const { port, unitId, timeoutMs } = settings;
-  return listHosts(settings).map((host) => ({ host, port, unitId, timeoutMs, pauseMs: 0 }));
+  return listHosts(settings).map((host) => ({
+    host,
+    port,
+    unitId,
+    timeoutMs,
+    pauseMs: 0,
+    framing: 'tcp',
+  }));
 }
 
 async function examine(
@@ -55,7 +63,7 @@ async function examine(
   const report = (inspection: Inspection, unitId = target.unitId): void =>
     onResult({ target: { ...target, unitId }, latencyMs: latencyMs ?? connectMs, inspection });
 
-  const read = holdingReader(client, target.unitId);
+  const read = unitReader(client, target.unitId);
   let askedAt = 0;
   const timedRead: typeof read = (address, count) => {
     askedAt = Date.now();
@@ -72,7 +80,7 @@ async function examine(
   if (verdict.kind === 'failed' && isGateway) report(verdict);
   if (verdict.kind === 'modbus' || isGateway) {
     for (const other of SUNSPEC_UNITS.filter((each) => each !== target.unitId)) {
-      const answer = await askBase(holdingReader(client, other), USUAL_BASE);
+      const answer = await askBase(unitReader(client, other), USUAL_BASE);
       if (answer.kind !== 'sunspec') continue;
       [verdict, unitId] = [answer, other];
       break;
@@ -81,7 +89,7 @@ async function examine(
   if (verdict.kind === 'sunspec') {
     report({ ...verdict, models: [], partial: { kind: 'not-listed' }, identity: null }, unitId);
   }
-  report(await identify(holdingReader(client, unitId), verdict), unitId);
+  report(await identify(unitReader(client, unitId), verdict), unitId);
 }
 
 /**

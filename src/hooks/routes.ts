@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import type { ConnectOutcome } from '@/services/connect.service';
-import { isSavedAt } from '@/services/matching';
+import type { ConnectOutcome } from '@/services/device/connect.service';
+import { isSavedAt } from '@/services/device/matching';
 import { useDevices } from '@/stores/devices.store';
 import { useDrafts, type Trouble } from '@/stores/drafts.store';
 import { useEntitlement } from '@/stores/settings.store';

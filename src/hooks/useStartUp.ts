@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { loadStoredData, watchEnvironment } from '@/services/lifecycle.service';
+import { loadStoredData, watchEnvironment } from '@/services/app/lifecycle.service';
 
 type StartUp = { state: 'loading' | 'ready' } | { state: 'failed'; error: unknown; retry(): void };
 

@@ -1,13 +1,13 @@
 import type { ScanResult } from '@/discovery/scan';
 import { isGatewayRefusal, ModbusError } from '@/modbus/errors';
-import type { PointReading } from '@/sunspec/decode';
+import type { PointReading } from '@/points/decode';
 import { ModelMoved } from '@/sunspec/header';
 import { titleOf } from '@/sunspec/identity';
-import { RAW_WORD } from '@/sunspec/layout';
+import { RAW_WORD } from '@/points/slot';
 import { ModelUnsettled } from '@/sunspec/model-reader';
-import { hexWord } from '@/sunspec/point-types';
-import { unitOf } from '@/sunspec/units';
-import { symbolsOf } from '@/sunspec/values';
+import { hexWord } from '@/points/point-types';
+import { unitOf } from '@/points/units';
+import { symbolsOf } from '@/points/values';
 import { OtherDevice } from '@/types/device.types';
 import type { WriteReport } from '@/types/write.types';
 import { t } from '.';

@@ -5,6 +5,7 @@ import { EXCEPTION, faultOf, isDenial, isException, type Fault } from './errors'
 import { ReplyDecoder } from './replies';
 import { checkRequest, COIL_ON, encodeRequest, isRead, type Request } from './requests';
 import type { Endpoint, OpenSocket } from './socket';
+import type { RegisterRange } from './tables';
 
 /** The waits before each repeat of a read that met a closed connection or a busy device. */
 const REPEAT_DELAYS_MS = [50, 200, 500];
@@ -12,6 +13,12 @@ const REPEAT_DELAYS_MS = [50, 200, 500];
 export const SLOT_WAIT_MS = 1200;
 const SLOT_MEMORY_MS = 2000;
 const REMEMBERED_TRANSACTIONS = 8;
+const READ_CALLS = {
+  holding: 'readHolding',
+  input: 'readInput',
+  coil: 'readCoils',
+  discrete: 'readDiscrete',
+} as const;
 
 export interface ConnectOptions {
   /** The wait between opening a connection and its first request. */
@@ -42,6 +49,11 @@ export class ModbusClient {
     return this.connection?.isOpen ?? false;
   }
 
+  /** Names the latest TCP connection, open or not. No two connections have the same number. */
+  get connectionId(): number {
+    return this.connection?.id ?? 0;
+  }
+
   /** Whether the device may still be freeing the slot of the last connection. */
   get closedJustNow(): boolean {
     return Date.now() - this.closedAt < SLOT_MEMORY_MS;
@@ -62,6 +74,11 @@ export class ModbusClient {
       () => this.connected(session, options.connectTimeoutMs),
       options.signal
     );
+  }
+
+  /** Registers of any table, or its bits as 0 and 1. */
+  read(unitId: number, { table, address, count }: RegisterRange): Promise<number[]> {
+    return this.call({ call: READ_CALLS[table], unitId, address, count });
   }
 
   readHolding(unitId: number, address: number, count: number): Promise<number[]> {
@@ -103,13 +120,13 @@ export class ModbusClient {
     return this.requests.run(
       async () =>
         isRead(request)
-          ? this.read(request, session)
+          ? this.sendAndRepeat(request, session)
           : this.send(await this.connected(session), request, session),
       session.signal
     );
   }
 
-  private async read(request: Request, session: Session): Promise<number[]> {
+  private async sendAndRepeat(request: Request, session: Session): Promise<number[]> {
     let connection = await this.connected(session);
     for (let repeat = 0; ; repeat++) {
       try {

@@ -10,6 +10,8 @@ type Waiter = Partial<SocketEvents>;
 
 /** One socket, from its connect to its close. It carries one request at a time. */
 export class Connection {
+  private static count = 0;
+  readonly id = ++Connection.count;
   /** Whether a valid reply, an exception included, has come on this socket. */
   hasAnswered = false;
   private state: 'connecting' | 'open' | 'closed' = 'connecting';

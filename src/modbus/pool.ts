@@ -2,15 +2,9 @@ import { withController } from '@/utils/async';
 import { JobQueue } from '@/utils/queue';
 import { ModbusClient } from './client';
 import type { Endpoint, OpenSocket } from './socket';
+import type { Target } from './target';
 
 export const IDLE_RELEASE_MS = 5000;
-
-/** Everything that it takes to talk to one device. */
-export interface Target extends Endpoint {
-  unitId: number;
-  timeoutMs: number;
-  pauseMs: number;
-}
 
 export interface JobOptions {
   signal?: AbortSignal;

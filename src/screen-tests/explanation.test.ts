@@ -42,7 +42,7 @@ import * as quirks from '@tools/stand-in/quirks';
 
 const words = t.explanation;
 const OFFER = /answers on .*Connect$/;
-const TARGET = { host: HOST, port: 502, unitId: 1, timeoutMs: 1000, pauseMs: 0 };
+const TARGET = { host: HOST, port: 502, unitId: 1, timeoutMs: 1000, pauseMs: 0, framing: 'tcp' };
 const causeText = (cause: string, fault = { kind: 'timeout' }, context = {}) =>
   words.causes[cause]({ target: TARGET, fault, phoneElsewhere: null, hasWifi: true, ...context });
 const unitsAsked = (device) => [...new Set(device.requests.map(({ unitId }) => unitId))];

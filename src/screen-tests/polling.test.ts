@@ -12,7 +12,7 @@ import {
 } from '@testing/app';
 import { act } from '@testing-library/react-native';
 import { t } from '@/i18n';
-import { deleteDevice } from '@/services/devices.service';
+import { deleteDevice } from '@/services/device/devices.service';
 import {
   inverter,
   launchConnected,

@@ -20,8 +20,8 @@ import {
 } from '@testing/app';
 import { act } from '@testing-library/react-native';
 import { t } from '@/i18n';
-import { deleteDevice } from '@/services/devices.service';
-import { writeValue } from '@/services/write.service';
+import { deleteDevice } from '@/services/device/devices.service';
+import { writeValue } from '@/services/device/write.service';
 import { useDrafts } from '@/stores/drafts.store';
 import {
   confirmWrite,

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Fault } from '@/modbus/errors';
-import type { Target } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 import type { WriteSubject } from '@/types/write.types';
 
 export interface Trouble {

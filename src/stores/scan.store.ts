@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { ScanSettings } from '@/discovery/range';
 import type { ScanProgress, ScanResult } from '@/discovery/scan';
-import type { Target } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 
 export interface ScanJob {
   state: 'idle' | 'running' | 'cancelled' | 'done';

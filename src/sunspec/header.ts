@@ -1,6 +1,7 @@
 import { EXCEPTION, faultOf, isException, isWrongSize, type Fault } from '@/modbus/errors';
 import { ADDRESS_SPACE } from '@/modbus/requests';
-import type { ModelRef, ReadWords } from './definition';
+import type { ModelRef } from './definition';
+import type { ReadWords } from '@/modbus/tables';
 
 /** The stored model list no longer describes the device. */
 export class ModelMoved extends Error {

@@ -1,8 +1,8 @@
-import type { ReadWords } from './definition';
-import type { Slot, Span } from './layout';
-import type { ReadLimit } from './read-limit';
-import { touchesHole } from './read-plan';
-import { RetestClock, worksNow } from './retest';
+import type { ReadWords } from '@/modbus/tables';
+import type { Slot, Span } from '@/points/slot';
+import type { ReadLimit } from '@/points/read-limit';
+import { touchesHole } from '@/points/read-plan';
+import { RetestClock, worksNow } from '@/points/retest';
 
 /** Gives a model's holes another try now and then, at the cost of one refused request at most. */
 export class HoleRetest {

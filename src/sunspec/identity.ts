@@ -1,8 +1,9 @@
 import { builtInDefinition } from './catalog';
-import { COMMON_MODEL_ID, type ModelRef, type ReadWords } from './definition';
-import type { Slot } from './layout';
+import { COMMON_MODEL_ID, type ModelRef } from './definition';
+import type { ReadWords } from '@/modbus/tables';
+import type { Slot } from '@/points/slot';
 import { ModelReader } from './model-reader';
-import type { ReadLimit } from './read-limit';
+import type { ReadLimit } from '@/points/read-limit';
 
 export interface Identity {
   manufacturer: string | null;

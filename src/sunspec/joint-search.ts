@@ -1,6 +1,6 @@
-import type { ReadWords } from './definition';
-import { RAW_WORD, type Slot, type Span } from './layout';
-import { worksNow } from './retest';
+import type { ReadWords } from '@/modbus/tables';
+import { RAW_WORD, type Slot, type Span } from '@/points/slot';
+import { worksNow } from '@/points/retest';
 
 /** The longest undefined point that is looked for, in registers. */
 const LONGEST_POINT = 32;

@@ -1,33 +1,12 @@
 import { ADDRESS_SPACE } from '@/modbus/requests';
-import { HEADER_WORDS, plainPoint } from './definition';
-import type { GroupDefinition, ModelDefinition, ModelRef, PointDefinition } from './definition';
-import { POINT_TYPES } from './point-types';
-
-/** Registers from `start` up to, and not including, `end`. */
-export interface Span {
-  start: number;
-  end: number;
-}
-
-/** One instance of a group. */
-export interface Section {
-  /** Such as `Crv[1].MustTrip`. */
-  path: string;
-  group: GroupDefinition;
-  /** Null for a group that does not repeat. */
-  index: number | null;
-  parent: Section | null;
-}
-
-/** One point at its address on one device. */
-export interface Slot extends Span {
-  /** Such as `W` or `Crv[1].MustTrip.Pt[2].V`. */
-  path: string;
-  point: PointDefinition;
-  section: Section | null;
-  /** The address of its scale factor, where that is a point inside the model. */
-  sfAddress: number | null;
-}
+import {
+  HEADER_WORDS,
+  type GroupDefinition,
+  type ModelDefinition,
+  type ModelRef,
+} from './definition';
+import { RAW_WORD, slotAt, type Section, type Slot, type Span } from '@/points/slot';
+import { POINT_TYPES } from '@/points/point-types';
 
 export interface Layout {
   /** Every register of the body, in order. Those that no point describes are `RAW_WORD`s. */
@@ -35,10 +14,6 @@ export interface Layout {
   /** The points whose values say how often groups repeat. */
   counters: Slot[];
 }
-
-export const RAW_WORD = plainPoint('', 'raw16', 1);
-
-export const sizeOf = ({ start, end }: Span): number => end - start;
 
 /** The model with its header, cut where the address space ends. */
 export function spanOf({ address, length }: ModelRef): Span {
@@ -74,8 +49,9 @@ class Placer {
     for (const point of group.points) {
       this.stopped ||= this.next + point.size > this.end;
       if (this.stopped) break;
-      const [start, end] = [this.next, (this.next += point.size)];
-      const slot = { path: prefix + point.name, start, end, point, section, sfAddress: null };
+      const start = this.next;
+      this.next += point.size;
+      const slot = { ...slotAt('holding', start, point), path: prefix + point.name, section };
       this.slots.push(slot);
       if (point.type !== 'pad') scope.set(point.name, slot);
     }
@@ -127,8 +103,7 @@ export function layOut(
   if (definition) placer.place(definition, null, []);
   const { slots, topLevel } = placer;
   for (let start = placer.next; start < end; start++) {
-    const path = `@${start}`;
-    slots.push({ path, start, end: start + 1, point: RAW_WORD, section: null, sfAddress: null });
+    slots.push({ ...slotAt('holding', start, RAW_WORD), path: `@${start}` });
   }
   const names = new Set(definition ? counterNames(definition) : []);
   return { slots, counters: [...names].flatMap((name) => topLevel.get(name) ?? []) };

@@ -1,7 +1,7 @@
 import { fail, ok, type Result } from '@/utils/result';
-import { MAX_SCALE_FACTOR } from './definition';
-import type { GroupDefinition, ModelDefinition, PointDefinition } from './definition';
-import { isNumeric, isPointTypeName, POINT_TYPES } from './point-types';
+import { MAX_SCALE_FACTOR, type PointDefinition } from '@/points/point';
+import type { GroupDefinition, ModelDefinition } from './definition';
+import { isNumeric, isPointTypeName, POINT_TYPES } from '@/points/point-types';
 
 export const MAX_MODEL_FILE_BYTES = 2 * 1024 * 1024;
 export const MAX_GROUP_DEPTH = 8;

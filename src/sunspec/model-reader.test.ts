@@ -2,7 +2,7 @@ import { inverter, pass, range, siteWith, valuesOf, withFakeTimers } from '@test
 import * as quirks from '@tools/stand-in/quirks';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
 import { ModelMoved } from './header';
-import { RETEST_AFTER_MS } from './retest';
+import { RETEST_AFTER_MS } from '@/points/retest';
 
 withFakeTimers();
 

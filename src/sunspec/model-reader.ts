@@ -1,12 +1,14 @@
 import { faultOf } from '@/modbus/errors';
-import { decodeSlots, Snapshot, type PointReading } from './decode';
-import { HEADER_WORDS, type ModelDefinition, type ModelRef, type ReadWords } from './definition';
+import { decodeSlots, Snapshot, type PointReading } from '@/points/decode';
+import { HEADER_WORDS, type ModelDefinition, type ModelRef } from './definition';
+import type { ReadWords } from '@/modbus/tables';
 import { confirmHeader, ModelMoved, refusalOf } from './header';
 import { HoleRetest } from './hole-retest';
-import { layOut, sizeOf, spanOf, type Layout, type Slot, type Span } from './layout';
+import { layOut, spanOf, type Layout } from './layout';
+import { sizeOf, type Slot, type Span } from '@/points/slot';
 import { ObstacleSearch } from './obstacle-search';
-import type { ReadLimit } from './read-limit';
-import { planReads, touchesHole } from './read-plan';
+import type { ReadLimit } from '@/points/read-limit';
+import { planReads, touchesHole } from '@/points/read-plan';
 
 const MAX_PASSES = 24;
 const UNSTEADY_TRIES = 3;

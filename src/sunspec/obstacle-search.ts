@@ -1,9 +1,11 @@
 import { faultOf } from '@/modbus/errors';
-import type { ModelRef, ReadWords } from './definition';
+import type { ModelRef } from './definition';
+import type { ReadWords } from '@/modbus/tables';
 import { confirmHeader, refusalOf } from './header';
 import { JointSearch } from './joint-search';
-import { sizeOf, spanOf, type Slot, type Span } from './layout';
-import type { ReadLimit } from './read-limit';
+import { sizeOf, type Slot, type Span } from '@/points/slot';
+import { spanOf } from './layout';
+import type { ReadLimit } from '@/points/read-limit';
 
 /** Bounds the search of one read. A mute refusal costs a timeout, so it weighs more. */
 const PATIENCE = 240;

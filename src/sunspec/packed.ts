@@ -1,4 +1,5 @@
-import type { GroupDefinition, ModelDefinition, PointDefinition } from './definition';
+import type { GroupDefinition, ModelDefinition } from './definition';
+import type { PointDefinition } from '@/points/point';
 
 // The built-in definitions are stored as tuples, to keep field names out of the bundle.
 type Point = PointDefinition;

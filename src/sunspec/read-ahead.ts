@@ -1,9 +1,10 @@
 import { faultOf } from '@/modbus/errors';
 import { ADDRESS_SPACE } from '@/modbus/requests';
-import type { Block } from './decode';
-import { HEADER_WORDS, type ReadWords } from './definition';
+import type { Block } from '@/points/decode';
+import { HEADER_WORDS } from './definition';
+import type { ReadWords } from '@/modbus/tables';
 import { endsList, readHeader } from './header';
-import type { ReadLimit } from './read-limit';
+import type { ReadLimit } from '@/points/read-limit';
 
 const NOTHING: Block = { start: 0, words: [] };
 

@@ -1,6 +1,6 @@
 import { getEventListeners } from 'node:events';
 import * as fc from 'fast-check';
-import { holdingReader } from '@/discovery/probe';
+import { unitReader } from '@/discovery/probe';
 import { ModbusError } from '@/modbus/errors';
 import { checkRequest } from '@/modbus/requests';
 import { misbehaving, randomFrom } from '@testing/misbehaviour';
@@ -20,8 +20,8 @@ import { builtInDefinition } from './catalog';
 import { PACKED_MODELS } from './catalog.generated';
 import { ModelMoved } from './header';
 import { ModelReader, ModelUnsettled } from './model-reader';
-import { ReadLimit } from './read-limit';
-import { RETEST_AFTER_MS } from './retest';
+import { ReadLimit } from '@/points/read-limit';
+import { RETEST_AFTER_MS } from '@/points/retest';
 import { walkModels } from './walk';
 
 withFakeTimers();
@@ -117,7 +117,7 @@ test.each([
     const reader = new ModelReader(image.models[0], builtInDefinition(spec.id), limit);
     const { signal } = new AbortController();
     const poll = () =>
-      finish(pool.run(TARGET, { signal }, (client) => reader.read(holdingReader(client, 1))));
+      finish(pool.run(TARGET, { signal }, (client) => reader.read(unitReader(client, 1))));
 
     const seen = new Map<string | null, number>();
     let mostTimers = 0;

@@ -1,10 +1,11 @@
 import { faultOf, type Fault } from '@/modbus/errors';
 import { ADDRESS_SPACE } from '@/modbus/requests';
-import { COMMON_MODEL_ID, HEADER_WORDS, type ModelRef, type ReadWords } from './definition';
+import { COMMON_MODEL_ID, HEADER_WORDS, type ModelRef } from './definition';
+import type { ReadWords } from '@/modbus/tables';
 import { endsList, ModelMoved } from './header';
 import { NO_IDENTITY, readIdentity, titleOf, type Identity } from './identity';
 import { ModelUnsettled } from './model-reader';
-import type { ReadLimit } from './read-limit';
+import type { ReadLimit } from '@/points/read-limit';
 import { ReadAhead } from './read-ahead';
 
 export const MAX_MODELS = 200;

@@ -1,20 +1,25 @@
-import type { Endpoint } from '@/modbus/socket';
+import type { Target } from '@/modbus/target';
 import type { ModelRef } from '@/sunspec/definition';
 import type { Identity } from '@/sunspec/identity';
 import type { PartialReason } from '@/sunspec/walk';
 
-export interface Device extends Endpoint, Identity {
+/** What a device offers to read. */
+export interface Listing {
+  kind: 'modbus' | 'sunspec';
+  /** The address of the "SunS" marker. */
+  base: number | null;
+  models: ModelRef[];
+  partial: PartialReason | null;
+}
+
+export interface Device {
   id: string;
   /** The name that the user gave it; without one it goes by its make and model. */
   name: string | null;
-  unitId: number;
-  /** A timeout that this device needs; null follows the default. */
-  timeoutMs: number | null;
-  pauseMs: number;
-  kind: 'modbus' | 'sunspec';
-  sunspecBase: number | null;
-  models: ModelRef[];
-  partial: PartialReason | null;
+  /** Only the user changes this. */
+  connection: Target;
+  identity: Identity;
+  listing: Listing;
   /** Milliseconds since 1970. */
   lastSeen: number;
   createdAt: number;

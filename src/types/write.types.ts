@@ -1,7 +1,7 @@
 import type { Fault } from '@/modbus/errors';
-import type { PointReading } from '@/sunspec/decode';
+import type { PointReading } from '@/points/decode';
 import type { ModelDefinition, ModelRef } from '@/sunspec/definition';
-import type { ValueProblem } from '@/sunspec/encode';
+import type { ValueProblem } from '@/points/encode';
 
 /** What the user saw when they chose to write. */
 export interface WriteSubject {

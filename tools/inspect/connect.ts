@@ -1,17 +1,18 @@
 import { causeOf, kindOf } from '@/discovery/causes';
 import { followUp } from '@/discovery/follow-up';
 import { inspect, type Finding, type Inspection } from '@/discovery/inspect';
-import { holdingReader } from '@/discovery/probe';
+import { unitReader } from '@/discovery/probe';
 import { t } from '@/i18n';
 import { describeError, describeValue } from '@/i18n/describe';
-import type { ConnectionPool, Target } from '@/modbus/pool';
+import type { ConnectionPool } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 import { builtInDefinition, builtInLabel } from '@/sunspec/catalog';
-import type { PointReading } from '@/sunspec/decode';
+import type { PointReading } from '@/points/decode';
 import type { ModelRef } from '@/sunspec/definition';
 import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
-import { RAW_WORD } from '@/sunspec/layout';
+import { RAW_WORD } from '@/points/slot';
 import { ModelReader } from '@/sunspec/model-reader';
-import { ReadLimit } from '@/sunspec/read-limit';
+import { ReadLimit } from '@/points/read-limit';
 import type { Print } from './output';
 
 interface ListedModel extends ModelRef {
@@ -132,7 +133,7 @@ export async function connectCommand(
   const readValues = (model: ModelRef): Promise<PointReading[]> =>
     pool.run(target, {}, (client) =>
       new ModelReader(model, builtInDefinition(model.id), limit).read(
-        holdingReader(client, target.unitId)
+        unitReader(client, target.unitId)
       )
     );
   return printSunSpec(inspection, withValues ? readValues : null, print);

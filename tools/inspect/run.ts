@@ -20,7 +20,9 @@ async function dispatch(args: string[], pool: ConnectionPool, terminal: Terminal
     case 'help':
       return terminal.log(USAGE);
     case 'connect': {
-      const target = valid(parseTarget({ ...shared, host: first, pauseMs: options.pause }));
+      const target = valid(
+        parseTarget({ ...shared, host: first, pauseMs: options.pause, framing: 'tcp' })
+      );
       return connectCommand(pool, target, options.values, print);
     }
     case 'scan': {

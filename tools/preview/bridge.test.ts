@@ -15,7 +15,7 @@ import { routeSockets } from './routing';
 import { servePreview } from './server';
 import { Site } from './site';
 
-const SETTINGS = { port: 502, unitId: 1, timeoutMs: 1000, pauseMs: 0 };
+const SETTINGS = { port: 502, unitId: 1, timeoutMs: 1000, pauseMs: 0, framing: 'tcp' };
 const OPEN_INVERTER = { id: 1, type: 'open', host: '192.0.2.10', port: 502, timeoutMs: 1000 };
 
 let folder, site, tcp, server;

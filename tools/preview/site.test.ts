@@ -18,6 +18,7 @@ const at = (octet, changes = {}) => ({
   unitId: 1,
   timeoutMs: 1000,
   pauseMs: 0,
+  framing: 'tcp',
   ...changes,
 });
 

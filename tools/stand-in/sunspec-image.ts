@@ -1,7 +1,8 @@
 import { builtInDefinition } from '@/sunspec/catalog';
 import type { ModelDefinition, ModelRef } from '@/sunspec/definition';
-import { layOut, RAW_WORD, type Slot } from '@/sunspec/layout';
-import { POINT_TYPES } from '@/sunspec/point-types';
+import { layOut } from '@/sunspec/layout';
+import { RAW_WORD, type Slot } from '@/points/slot';
+import { POINT_TYPES } from '@/points/point-types';
 import { RegisterMap } from './registers';
 
 /** Raw, unscaled values by path, such as `{ W: 1234, W_SF: -1, 'module[0].DCW': 5 }`. */

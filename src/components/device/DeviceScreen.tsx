@@ -2,7 +2,6 @@ import { useMemo, type ReactNode } from 'react';
 import { useDeviceRefresh } from '@/hooks/device/useDeviceRefresh';
 import { useUnitSearch } from '@/hooks/device/useUnitSearch';
 import { t } from '@/i18n';
-import { targetOf } from '@/services/devices.service';
 import type { Device } from '@/types/device.types';
 import { IconButton } from '../Button';
 import { Card } from '../Card';
@@ -19,8 +18,8 @@ import { RefreshProblem } from './RefreshProblem';
 export function DeviceScreen({ device }: { device: Device }): ReactNode {
   const refresh = useDeviceRefresh(device.id);
   const units = useUnitSearch(device, refresh.result?.kind === 'refreshed');
-  const rows = useMemo(() => modelRows(device.models), [device.models]);
-  const partial = device.kind === 'sunspec' ? device.partial : null;
+  const rows = useMemo(() => modelRows(device.listing.models), [device.listing.models]);
+  const partial = device.listing.kind === 'sunspec' ? device.listing.partial : null;
   const isListing = partial?.kind === 'not-listed' && refresh.isRefreshing;
 
   return (
@@ -37,7 +36,7 @@ export function DeviceScreen({ device }: { device: Device }): ReactNode {
       <IdentityCard device={device} isRefreshing={refresh.isRefreshing} />
       <RefreshProblem device={device} refresh={refresh} />
       {units.upgrade && (
-        <OfferCard offer={units.upgrade} before={targetOf(device)} onTake={units.takeUpgrade} />
+        <OfferCard offer={units.upgrade} before={device.connection} onTake={units.takeUpgrade} />
       )}
       {units.upgrade && <ConnectProgress {...units.connecting} />}
       {partial && !isListing && <Notice text={t.device.partial(t.problems.partial(partial))} />}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { UnitSearch } from '@/hooks/device/useUnitSearch';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
-import { deleteDevice, nameOf, targetOf } from '@/services/devices.service';
+import { deleteDevice, nameOf } from '@/services/device/devices.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { confirm, toast } from '@/stores/overlays.store';
 import type { Device } from '@/types/device.types';
@@ -52,7 +52,7 @@ export function DeviceTools({ device, units }: { device: Device; units: UnitSear
         {report && (
           <ChecksCard
             report={report}
-            before={targetOf(device)}
+            before={device.connection}
             headings={t.device.otherUnitsState}
             onTake={units.takeOther}
             onStop={stop}

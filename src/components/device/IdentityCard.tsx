@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useNow } from '@/hooks/useNow';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
-import { copyText } from '@/services/clipboard.service';
-import { nameOf, updateDevice } from '@/services/devices.service';
+import { copyText } from '@/services/app/clipboard.service';
+import { nameOf, updateDevice } from '@/services/device/devices.service';
+import { useSettings } from '@/stores/settings.store';
 import type { Device } from '@/types/device.types';
 import { roughTimeAgo } from '@/utils/time';
 import { Badge } from '../Badge';
@@ -53,7 +54,10 @@ export function IdentityCard({
 }): ReactNode {
   const [isRenaming, setRenaming] = useState(false);
   const now = useNow(30000);
-  const { kind, serial, timeoutMs, pauseMs } = device;
+  const { kind } = device.listing;
+  const { serial } = device.identity;
+  const { timeoutMs, pauseMs } = device.connection;
+  const defaultTimeoutMs = useSettings((settings) => settings.timeoutMs);
   return (
     <Card>
       {isRenaming ? (
@@ -66,7 +70,7 @@ export function IdentityCard({
               {nameOf(device)}
             </Text>
             <Text variant="small" tone="muted" maxFontSizeMultiplier={1.5}>
-              {t.common.address(device)}
+              {t.common.address(device.connection)}
             </Text>
           </Column>
           <IconButton
@@ -88,9 +92,9 @@ export function IdentityCard({
       </Row>
       {kind === 'sunspec' ? (
         <Column gap="sm">
-          <Fact label={t.device.manufacturer} value={device.manufacturer} />
-          <Fact label={t.device.modelName} value={device.modelName} />
-          <Fact label={t.device.firmware} value={device.firmware} />
+          <Fact label={t.device.manufacturer} value={device.identity.manufacturer} />
+          <Fact label={t.device.modelName} value={device.identity.modelName} />
+          <Fact label={t.device.firmware} value={device.identity.firmware} />
           <Fact label={t.device.serial} value={serial}>
             {serial !== null && (
               <IconButton
@@ -103,10 +107,10 @@ export function IdentityCard({
         </Column>
       ) : (
         <Text variant="small" tone="muted">
-          {device.partial ? t.device.undecided : t.device.genericHint}
+          {device.listing.partial ? t.device.undecided : t.device.genericHint}
         </Text>
       )}
-      {timeoutMs !== null && (
+      {timeoutMs !== defaultTimeoutMs && (
         <Fact label={t.device.timeout} value={t.device.milliseconds(timeoutMs)} />
       )}
       {pauseMs > 0 && <Fact label={t.device.pause} value={t.device.milliseconds(pauseMs)} />}

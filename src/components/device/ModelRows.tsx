@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { t } from '@/i18n';
-import { labelOf } from '@/services/models.service';
+import { labelOf } from '@/services/library/models.service';
 import { useCustomModels } from '@/stores/models.store';
 import { COMMON_MODEL_ID, type ModelRef } from '@/sunspec/definition';
 import { radius, space, themedStyles, tint } from '@/theme';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { CheckReport, Offer } from '@/discovery/checks';
 import { t } from '@/i18n';
-import type { Target } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Fact } from '../Fact';

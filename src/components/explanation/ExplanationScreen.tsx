@@ -7,8 +7,8 @@ import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import type { Guide } from '@/i18n/en/guides';
 import { isDenial } from '@/modbus/errors';
-import { troubleReport } from '@/services/checks.service';
-import { copyText } from '@/services/clipboard.service';
+import { troubleReport } from '@/services/device/checks.service';
+import { copyText } from '@/services/app/clipboard.service';
 import { findDevice } from '@/stores/devices.store';
 import { useDrafts, type Trouble } from '@/stores/drafts.store';
 import { useEnvironment } from '@/stores/environment.store';
@@ -68,7 +68,7 @@ function Explained({ trouble }: { trouble: Trouble }): ReactNode {
   const explanation = useExplanation(trouble);
   const { report, connecting, connectWith } = explanation;
   const text = useCauseText(trouble, report?.hostIsThere);
-  const choice = useGuideChoice(target.unitId, device?.manufacturer, (guide) => {
+  const choice = useGuideChoice(target.unitId, device?.identity.manufacturer, (guide) => {
     if (explanation.retrying) explanation.startRetrying(guide.settings);
   });
   const isBlocked = isDenial(fault);

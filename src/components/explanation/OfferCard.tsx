@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Offer } from '@/discovery/checks';
 import { t } from '@/i18n';
-import type { Target } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 import { radius, space, themedStyles, tint } from '@/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { openDevice } from '@/hooks/routes';
 import { t } from '@/i18n';
-import { nameOf } from '@/services/devices.service';
+import { nameOf } from '@/services/device/devices.service';
 import type { Device } from '@/types/device.types';
 import { roughTimeAgo } from '@/utils/time';
 import { HostCard, KIND_ICONS, KIND_TONES } from '../HostCard';
@@ -15,11 +15,11 @@ export const SavedDeviceCard = memo(function SavedDeviceCard({
 }): ReactNode {
   return (
     <HostCard
-      icon={KIND_ICONS[device.kind]}
-      tone={KIND_TONES[device.kind]}
+      icon={KIND_ICONS[device.listing.kind]}
+      tone={KIND_TONES[device.listing.kind]}
       title={nameOf(device)}
-      subtitle={t.common.address(device)}
-      badge={t.device.kinds[device.kind]}
+      subtitle={t.common.address(device.connection)}
+      badge={t.device.kinds[device.listing.kind]}
       note={t.device.seen(roughTimeAgo(device.lastSeen, now))}
       onPress={() => openDevice(device.id)}
     />

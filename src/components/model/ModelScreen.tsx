@@ -13,8 +13,8 @@ import { useModelReading, useRoutedModel } from '@/hooks/device/useModelReading'
 import { openWrite } from '@/hooks/routes';
 import { useToggled } from '@/hooks/useToggled';
 import { t } from '@/i18n';
-import { nameOf } from '@/services/devices.service';
-import type { PointReading } from '@/sunspec/decode';
+import { nameOf } from '@/services/device/devices.service';
+import type { PointReading } from '@/points/decode';
 import { COMMON_MODEL_ID, type ModelRef } from '@/sunspec/definition';
 import { space } from '@/theme';
 import type { Device } from '@/types/device.types';
@@ -30,7 +30,7 @@ import { PointRow } from './PointRow';
 
 /** A later Common model starts another device, such as a meter, whose values are not the first one's. */
 function ownerOf(device: Device, model: ModelRef): string {
-  const commons = device.models.filter(
+  const commons = device.listing.models.filter(
     ({ id, address }) => id === COMMON_MODEL_ID && address <= model.address
   );
   return commons.length > 1
@@ -52,7 +52,8 @@ function ModelTable({ device, model }: { device: Device; model: ModelRef }): Rea
     [readings, search, hidesUnimplemented, toggled]
   );
 
-  const { id: deviceId, serial } = device;
+  const deviceId = device.id;
+  const { serial } = device.identity;
   const write = useCallback(
     (reading: PointReading) =>
       definition &&

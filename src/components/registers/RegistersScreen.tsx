@@ -4,8 +4,9 @@ import { useRegisterBrowser, type RegisterBrowser } from '@/hooks/device/useRegi
 import { openWrite } from '@/hooks/routes';
 import { useToggled } from '@/hooks/useToggled';
 import { t } from '@/i18n';
-import { FORMATS, holdsBits, TABLES } from '@/services/registers.service';
-import type { PointReading } from '@/sunspec/decode';
+import { FORMATS } from '@/services/device/registers.service';
+import { holdsBits, TABLES } from '@/modbus/tables';
+import type { PointReading } from '@/points/decode';
 import type { Device } from '@/types/device.types';
 import { Button } from '../Button';
 import { Card, EmptyCard } from '../Card';
@@ -58,7 +59,8 @@ export function RegistersScreen({ device }: { device: Device }): ReactNode {
   const [toggled, toggle] = useToggled();
 
   const table = block?.table === 'coil' || block?.table === 'holding' ? block.table : null;
-  const { id: deviceId, serial } = device;
+  const deviceId = device.id;
+  const { serial } = device.identity;
   const write = useCallback(
     (reading: PointReading) =>
       table && openWrite({ deviceId, serial, table, reading, model: null }),

@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { t } from '@/i18n';
-import { stopScan } from '@/services/scan.service';
+import { stopScan } from '@/services/scan/scan.service';
 import { isScanning, useScanJob } from '@/stores/scan.store';
 import { radius, themedStyles } from '@/theme';
 import { Button } from '../Button';

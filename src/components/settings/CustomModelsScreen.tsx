@@ -5,7 +5,7 @@ import { useNow } from '@/hooks/useNow';
 import { reportError, useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
-import { deleteCustomModel, importModel } from '@/services/models.service';
+import { deleteCustomModel, importModel } from '@/services/library/models.service';
 import { useCustomModels, type CustomModel } from '@/stores/models.store';
 import { confirm, toast } from '@/stores/overlays.store';
 import { useEntitlement } from '@/stores/settings.store';

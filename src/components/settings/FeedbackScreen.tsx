@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { appInfo } from '@/platform/appInfo';
-import { draftFeedback } from '@/services/feedback.service';
+import { draftFeedback } from '@/services/app/feedback.service';
 import { FEEDBACK_CATEGORIES, useDrafts, type Feedback } from '@/stores/drafts.store';
 import { Button } from '../Button';
 import { Card } from '../Card';

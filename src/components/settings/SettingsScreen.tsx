@@ -7,7 +7,7 @@ import { usePurchase } from '@/hooks/settings/usePurchase';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { appInfo } from '@/platform/appInfo';
-import { saveSettings } from '@/services/settings.service';
+import { saveSettings } from '@/services/app/settings.service';
 import { useEntitlement, useSettings } from '@/stores/settings.store';
 import { APPEARANCES, type Defaults } from '@/types/settings.types';
 import { Button } from '../Button';

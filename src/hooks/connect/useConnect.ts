@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { Stage } from '@/discovery/inspect';
-import type { Target } from '@/modbus/pool';
-import { connect, type ConnectOutcome } from '@/services/connect.service';
-import type { MatchHints } from '@/services/matching';
+import type { Target } from '@/modbus/target';
+import { connect, type ConnectOutcome } from '@/services/device/connect.service';
+import type { MatchHints } from '@/services/device/matching';
 import { useTask } from '../useTask';
 
 export interface Connecting {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { parseAddress, parseTarget } from '@/discovery/input';
-import type { Target } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 import { useEnvironment } from '@/stores/environment.store';
 import { useSettings } from '@/stores/settings.store';
 import { openOutcome } from '../routes';
@@ -21,7 +21,14 @@ export interface ConnectForm extends Omit<Connecting, 'start'> {
 export function useConnectForm(): ConnectForm {
   const { port, unitId, timeoutMs } = useSettings();
   const canConnect = useEnvironment(({ online }) => online);
-  const form = useForm<keyof Target>({ host: '', port, unitId, timeoutMs, pauseMs: 0 });
+  const form = useForm<keyof Target>({
+    host: '',
+    port,
+    unitId,
+    timeoutMs,
+    pauseMs: 0,
+    framing: 'tcp',
+  });
   const [showsProblems, setShowsProblems] = useState(false);
   const { start, ...connecting } = useConnect(openOutcome);
   const target = parseTarget(form.fields);

@@ -3,10 +3,10 @@ import { useEffect, useRef, useState } from 'react';
 import type { CheckReport } from '@/discovery/checks';
 import type { GuideSettings } from '@/i18n/en/guides';
 import { isDenial } from '@/modbus/errors';
-import type { Target } from '@/modbus/pool';
-import { checkTrouble } from '@/services/checks.service';
-import type { ConnectOutcome } from '@/services/connect.service';
-import { keepTrying } from '@/services/retry.service';
+import type { Target } from '@/modbus/target';
+import { checkTrouble } from '@/services/device/checks.service';
+import type { ConnectOutcome } from '@/services/device/connect.service';
+import { keepTrying } from '@/services/device/retry.service';
 import { findDevice } from '@/stores/devices.store';
 import { useDrafts, type Trouble } from '@/stores/drafts.store';
 import { useIsLive, useTask } from '../useTask';
@@ -57,7 +57,7 @@ export function useExplanation(trouble: Trouble): Explanation {
   const connecting = useConnect(conclude);
 
   const targetWith = ({ port, unitId, timeoutMs = 0, pauseMs }: GuideSettings): Target => ({
-    host: target.host,
+    ...target,
     port,
     unitId,
     pauseMs: pauseMs ?? target.pauseMs,

@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
-import type { PointReading } from '@/sunspec/decode';
-import { RAW_WORD, type Section, type Slot } from '@/sunspec/layout';
+import type { PointReading } from '@/points/decode';
+import { RAW_WORD, type Section, type Slot } from '@/points/slot';
 
 export type PointListRow = { key: string } & (
   | { type: 'group'; title: string; depth: number; isOpen: boolean }

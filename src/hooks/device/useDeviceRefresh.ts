@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { refreshDevice, type Refresh } from '@/services/connect.service';
-import { matchDevice } from '@/services/matching';
-import { presenceOf } from '@/services/presence';
-import { saveFinding } from '@/services/saving.service';
+import { refreshDevice, type Refresh } from '@/services/device/connect.service';
+import { matchDevice } from '@/services/device/matching';
+import { presenceOf } from '@/services/device/presence';
+import { saveFinding } from '@/services/device/saving.service';
 import { findDevice, useDevices } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
 import { useIsLive, useTask } from '../useTask';

@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { definitionOf } from '@/services/models.service';
-import type { PollSession } from '@/services/poll.service';
-import { modelReader } from '@/services/readings.service';
+import { definitionOf } from '@/services/library/models.service';
+import type { PollSession } from '@/services/device/poll.service';
+import { modelReader } from '@/services/device/readings.service';
 import { useCustomModels } from '@/stores/models.store';
-import type { PointReading } from '@/sunspec/decode';
+import type { PointReading } from '@/points/decode';
 import type { ModelDefinition, ModelRef } from '@/sunspec/definition';
 import type { Device } from '@/types/device.types';
 import { usePollSession } from './usePollSession';
 
 /** A model that moves is followed only where its ID leaves no doubt which one it is. */
-export function useRoutedModel({ models }: Device): ModelRef | undefined {
+export function useRoutedModel({ listing: { models } }: Device): ModelRef | undefined {
   const params = useLocalSearchParams<{ model: string; address: string }>();
   const alike = models.filter(({ id }) => id === Number(params.model));
   const [wasAlone] = useState(alike.length === 1);

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { PollSession } from '@/services/poll.service';
+import { PollSession } from '@/services/device/poll.service';
 import { useSettings } from '@/stores/settings.store';
 import { useLiveEpoch } from '../useTask';
 

@@ -1,10 +1,16 @@
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
-import type { PollSession } from '@/services/poll.service';
-import { parseRange, rangeReader, rowsOf } from '@/services/registers.service';
-import type { Format, RegisterBlock, Table } from '@/services/registers.service';
-import type { PointReading } from '@/sunspec/decode';
+import type { PollSession } from '@/services/device/poll.service';
+import {
+  parseRange,
+  rangeReader,
+  rowsOf,
+  type Format,
+  type RegisterBlock,
+} from '@/services/device/registers.service';
+import type { Table } from '@/modbus/tables';
+import type { PointReading } from '@/points/decode';
 import type { Device } from '@/types/device.types';
 import { useForm, type FieldBinding } from '../useForm';
 import { usePollSession } from './usePollSession';
@@ -28,7 +34,7 @@ export interface RegisterBrowser {
 export function useRegisterBrowser(device: Device): RegisterBrowser {
   const [table, setTable] = useState<Table>('holding');
   const [format, setFormat] = useState<Format>('uint16');
-  const form = useForm({ address: device.sunspecBase ?? 0, count: FIRST_COUNT });
+  const form = useForm({ address: device.listing.base ?? 0, count: FIRST_COUNT });
   const range = parseRange(table, form.fields.address, form.fields.count);
   const [requested, setRequested] = useState('');
   const session = usePollSession<RegisterBlock>(device.id);

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Offer } from '@/discovery/checks';
-import { checkForSunSpec, checkOtherUnits } from '@/services/checks.service';
+import { checkForSunSpec, checkOtherUnits } from '@/services/device/checks.service';
 import type { Device } from '@/types/device.types';
 import { useChecks, type Checks } from '../connect/useChecks';
 import { useConnect, type Connecting } from '../connect/useConnect';
@@ -24,7 +24,7 @@ export function useUnitSearch(device: Device, hasAnswered: boolean): UnitSearch 
     if (outcome.kind === 'failed' || outcome.device.id !== device.id) openOutcome(outcome);
   });
 
-  const isGeneric = device.kind === 'modbus';
+  const isGeneric = device.listing.kind === 'modbus';
   const hasLooked = useRef(false);
   const lookForSunSpec = useEffectEvent(() =>
     sunspec.start((options) => checkForSunSpec(device, options))

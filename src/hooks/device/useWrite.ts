@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { t } from '@/i18n';
 import { describeWrite } from '@/i18n/describe';
-import { writeValue } from '@/services/write.service';
+import { writeValue } from '@/services/device/write.service';
 import { toast } from '@/stores/overlays.store';
 import type { WriteReport, WriteSubject } from '@/types/write.types';
 import { useTask } from '../useTask';

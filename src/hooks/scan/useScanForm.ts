@@ -1,6 +1,6 @@
 import { Keyboard } from 'react-native';
 import { countHosts, parseScan, suggestRange, type ScanSettings } from '@/discovery/range';
-import { startScan } from '@/services/scan.service';
+import { startScan } from '@/services/scan/scan.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { useSettings } from '@/stores/settings.store';
 import { useForm, type FieldBinding, type Form } from '../useForm';

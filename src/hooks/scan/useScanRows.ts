@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import type { ScanResult } from '@/discovery/scan';
 import { SUNSPEC_UNITS } from '@/discovery/usual';
 import { isGatewayRefusal } from '@/modbus/errors';
-import type { Target } from '@/modbus/pool';
-import { isSavedAt, matchDevice, type MatchHints } from '@/services/matching';
-import { saveFinding } from '@/services/saving.service';
+import type { Target } from '@/modbus/target';
+import { isSavedAt, matchDevice, type MatchHints } from '@/services/device/matching';
+import { saveFinding } from '@/services/device/saving.service';
 import { useDevices } from '@/stores/devices.store';
 import { useScanJob } from '@/stores/scan.store';
 import type { Device } from '@/types/device.types';
@@ -56,10 +56,10 @@ export function useScanRows(showsRefused: boolean): { rows: ScanRow[]; foundCoun
 function hintsFor(devices: Device[], { host, port, unitId }: Target): MatchHints {
   const scannedUnit = useScanJob.getState().settings?.unitId;
   const isUpgraded = (device: Device): boolean =>
-    device.kind === 'modbus' &&
-    device.host === host &&
-    device.port === port &&
-    device.unitId === scannedUnit;
+    device.listing.kind === 'modbus' &&
+    device.connection.host === host &&
+    device.connection.port === port &&
+    device.connection.unitId === scannedUnit;
   return { anyUnit: true, upgrades: unitId === scannedUnit ? undefined : devices.find(isUpgraded) };
 }
 
@@ -73,10 +73,10 @@ function savedOnOtherUnit(
 ): Device | undefined {
   if (inspection.kind !== 'modbus' || devices.some((saved) => isSavedAt(saved, target))) return;
   // Until the scan has asked a host's SunSpec units, it may yet turn out to be one of those.
-  const mayBeIt = ({ kind, unitId }: Device): boolean =>
+  const mayBeIt = ({ listing: { kind }, connection: { unitId } }: Device): boolean =>
     kind === 'modbus' || (!inspection.isCertain && SUNSPEC_UNITS.includes(unitId));
   return devices.find(
-    (saved) => isSavedAt(saved, { ...target, unitId: saved.unitId }) && mayBeIt(saved)
+    (saved) => isSavedAt(saved, { ...target, unitId: saved.connection.unitId }) && mayBeIt(saved)
   );
 }
 

@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 import { combine, parseQuantity, type Parsed } from '@/discovery/input';
 import { t } from '@/i18n';
-import { saveSettings } from '@/services/settings.service';
+import { saveSettings } from '@/services/app/settings.service';
 import { toast } from '@/stores/overlays.store';
 import { useSettings } from '@/stores/settings.store';
 import type { Defaults } from '@/types/settings.types';

@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
 import type { Billing } from '@/platform/billing';
-import { unlockPlus } from '@/services/billing.service';
+import { unlockPlus } from '@/services/app/billing.service';
 import { toast } from '@/stores/overlays.store';
 import { useTask } from '../useTask';
 

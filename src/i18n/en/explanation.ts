@@ -1,7 +1,7 @@
 import type { Cause } from '@/discovery/causes';
 import type { Check, CheckReport, Offer } from '@/discovery/checks';
 import { isGatewayRefusal, type Fault } from '@/modbus/errors';
-import type { Target } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 import { problems } from './problems';
 
 export interface CauseContext {

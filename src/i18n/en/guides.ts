@@ -1,5 +1,5 @@
 import { USUAL_PAUSE_MS } from '@/discovery/usual';
-import type { Target } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
 
 export type GuideSettings = Pick<Target, 'port' | 'unitId'> &
   Partial<Pick<Target, 'timeoutMs' | 'pauseMs'>> & {

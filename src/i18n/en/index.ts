@@ -1,16 +1,15 @@
+export { common, fields, network, tabs } from './common';
+export { device } from './device';
 export { explanation } from './explanation';
+export { feedback } from './feedback';
 export { guides } from './guides';
+export { home } from './home';
+export { model } from './model';
+export { models } from './models';
+export { polling } from './polling';
 export { problems } from './problems';
-export {
-  common,
-  device,
-  fields,
-  home,
-  model,
-  network,
-  polling,
-  scan,
-  startUp,
-  tabs,
-} from './screens';
-export { feedback, models, registers, settings, upgrade, write } from './tools';
+export { registers } from './registers';
+export { scan } from './scan';
+export { settings, upgrade } from './settings';
+export { startUp } from './start-up';
+export { write } from './write';

@@ -1,7 +1,7 @@
 import { LIMITS, MAX_SCAN_HOSTS, type InputProblem, type Quantity } from '@/discovery/input';
 import type { BadReply, Fault } from '@/modbus/errors';
 import { MAX_WRITE_REGISTERS } from '@/modbus/requests';
-import type { ValueProblem } from '@/sunspec/encode';
+import type { ValueProblem } from '@/points/encode';
 import { MAX_GROUP_DEPTH, MAX_MODEL_FILE_BYTES, type ModelFileProblem } from '@/sunspec/model-file';
 import { MAX_MODELS, type PartialReason } from '@/sunspec/walk';
 
@@ -25,6 +25,8 @@ function input(problem: InputProblem): string {
       return 'An IP address is four numbers with dots, such as 192.168.1.40';
     case 'octet-too-large':
       return `${problem.octet} is too large: each part of an IP address is 0–255`;
+    case 'not-a-framing':
+      return 'The framing must be tcp or rtu';
     case 'range-reversed':
       return 'The end address comes before the start address';
     case 'range-too-large':

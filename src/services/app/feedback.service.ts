@@ -1,0 +1,34 @@
+import { t } from '@/i18n';
+import { appInfo } from '@/platform/appInfo';
+import { composeMail } from '@/platform/mail';
+import { useDevices } from '@/stores/devices.store';
+import type { Feedback } from '@/stores/drafts.store';
+import type { Device } from '@/types/device.types';
+
+/** Numbers only: a name or any text from a device could hold an address. */
+function deviceLine(device: Device, withAddress: boolean): string {
+  const models =
+    device.listing.kind === 'sunspec'
+      ? t.feedback.modelIds(device.listing.models.map(({ id }) => id))
+      : t.device.generic;
+  return `- ${models}${withAddress ? ` (${t.common.address(device.connection)})` : ''}`;
+}
+
+export function draftFeedback({
+  category,
+  message,
+  withDevices,
+  withAddresses,
+}: Feedback): ReturnType<typeof composeMail> {
+  const devices = withDevices ? useDevices.getState().devices : [];
+  const paragraphs = [
+    message.trim(),
+    devices.map((device) => deviceLine(device, withAddresses)).join('\n'),
+    `${t.common.appName} ${appInfo.version}, ${appInfo.platform}`,
+  ];
+  return composeMail({
+    recipient: appInfo.feedbackRecipient,
+    subject: `${t.common.appName}: ${t.feedback.categories[category]}`,
+    body: paragraphs.filter(Boolean).join('\n\n'),
+  });
+}

@@ -1,0 +1,60 @@
+import { AppState, type AppStateStatus } from 'react-native';
+import { watchNetwork } from '@/platform/network';
+import { useEnvironment, type Environment } from '@/stores/environment.store';
+import { answerDialog } from '@/stores/overlays.store';
+import { loadDevices } from '../device/devices.service';
+import { loadCustomModels } from '../library/models.service';
+import { pool } from './network.service';
+import { interruptScan } from '../scan/scan.service';
+import { loadPreferences } from './settings.service';
+import { openStorage } from './storage.service';
+
+export async function loadStoredData(): Promise<void> {
+  await openStorage();
+  await Promise.all([loadDevices(), loadPreferences(), loadCustomModels()]);
+}
+
+function breakOff(reason: 'background' | 'network', change: Partial<Environment>): void {
+  // The user may be back from the system's settings by the time that it matters again.
+  useEnvironment.setState(({ epoch }) => ({ ...change, epoch: epoch + 1, isDenied: false }));
+  interruptScan(reason);
+  void pool.releaseAll();
+}
+
+function followAppState(status: AppStateStatus): void {
+  // Android reports its permission prompt as the background, even one that it closes unseen.
+  // Taken as such, each return would start the work again, and with it the prompt.
+  if (status !== 'background' || useEnvironment.getState().isAsking) {
+    useEnvironment.setState(({ isForeground }) => ({
+      isForeground: isForeground || status !== 'background',
+      isCovered: status === 'inactive' || status === 'background',
+    }));
+    return;
+  }
+  // A question that was left open must not be answered at another site.
+  answerDialog(null);
+  breakOff('background', { isForeground: false, isCovered: false });
+}
+
+/** Follows the phone's network and the app's place on screen. Returns the way to stop. */
+export function watchEnvironment(): () => void {
+  const stopWatching = watchNetwork(({ online, wifi }) => {
+    if (useEnvironment.getState().isNetworkKnown) breakOff('network', { online, wifi });
+    else useEnvironment.setState({ online, wifi, isNetworkKnown: true });
+  });
+  let status: AppStateStatus = 'active';
+  const subscription = AppState.addEventListener('change', (next) => {
+    status = next;
+    followAppState(status);
+  });
+  const unsubscribe = useEnvironment.subscribe((now, before) => {
+    // A prompt's answer comes after the app's return, so an app that is still away has really left.
+    const hasLeft = before.isAsking && !now.isAsking && status === 'background' && now.isForeground;
+    if (hasLeft) followAppState(status);
+  });
+  return () => {
+    stopWatching();
+    subscription.remove();
+    unsubscribe();
+  };
+}

@@ -1,0 +1,107 @@
+import { openDatabase, type Database, type SqlValue } from '@/platform/database';
+
+/** Step n takes the schema from version n to n + 1. A released step never changes. */
+const MIGRATIONS = [
+  `CREATE TABLE devices (
+    id TEXT PRIMARY KEY,
+    name TEXT,
+    host TEXT NOT NULL,
+    port INTEGER NOT NULL,
+    unitId INTEGER NOT NULL,
+    timeoutMs INTEGER,
+    pauseMs INTEGER NOT NULL,
+    kind TEXT NOT NULL,
+    sunspecBase INTEGER,
+    manufacturer TEXT,
+    modelName TEXT,
+    serial TEXT,
+    firmware TEXT,
+    models TEXT NOT NULL,
+    partial TEXT NOT NULL,
+    lastSeen INTEGER NOT NULL,
+    createdAt INTEGER NOT NULL
+  );
+  CREATE TABLE writeLog (
+    id TEXT PRIMARY KEY,
+    deviceId TEXT NOT NULL REFERENCES devices (id) ON DELETE CASCADE,
+    "table" TEXT NOT NULL,
+    address INTEGER NOT NULL,
+    point TEXT,
+    oldValue TEXT NOT NULL,
+    newValue TEXT NOT NULL,
+    result TEXT NOT NULL,
+    outcome TEXT NOT NULL,
+    readBack TEXT,
+    at INTEGER NOT NULL
+  );
+  CREATE INDEX writeLogByDevice ON writeLog (deviceId);
+  CREATE TABLE customModels (
+    id INTEGER PRIMARY KEY,
+    label TEXT NOT NULL,
+    definition TEXT NOT NULL,
+    importedAt INTEGER NOT NULL
+  );
+  CREATE TABLE preferences (
+    id TEXT PRIMARY KEY,
+    value TEXT NOT NULL
+  );`,
+  // In schema 1 a device's timeout was the longer of its own and the default.
+  `ALTER TABLE devices ADD framing TEXT NOT NULL DEFAULT 'tcp';
+  UPDATE devices SET timeoutMs = max(coalesce(timeoutMs, 0), coalesce(
+    (SELECT value ->> 'timeoutMs' FROM preferences WHERE id = 'settings' AND json_valid(value)),
+    1000
+  ));`,
+];
+
+/** The data was saved by a later release, whose schema this one must not touch. */
+export class NewerSchema extends Error {
+  constructor() {
+    super('newer schema');
+  }
+}
+
+let opened: Database | undefined;
+
+export async function openStorage(): Promise<void> {
+  const database = await openDatabase();
+  const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new NewerSchema();
+  if (version < MIGRATIONS.length) {
+    await database.execAsync('BEGIN');
+    try {
+      const steps = MIGRATIONS.slice(version).join('\n');
+      await database.execAsync(`${steps} PRAGMA user_version = ${MIGRATIONS.length}; COMMIT;`);
+    } catch (error) {
+      // After a full disk SQLite has rolled back already, and the first error is the one to show.
+      await database.execAsync('ROLLBACK').catch(() => {});
+      throw error;
+    }
+  }
+  await database.execAsync('PRAGMA foreign_keys = ON');
+  opened = database;
+}
+
+export function storage(): Database {
+  if (!opened) throw new Error('openStorage() comes first');
+  return opened;
+}
+
+type Table = 'devices' | 'writeLog' | 'customModels' | 'preferences';
+
+/** Inserts or updates one row in one statement. Column names come from code, values are bound. */
+export async function putRow<Row extends { [Column in keyof Row]: SqlValue }>(
+  table: Table,
+  row: Row
+): Promise<void> {
+  const columns = Object.keys(row).map((column) => `"${column}"`);
+  await storage().runAsync(
+    `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})
+     ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
+    Object.values(row)
+  );
+}
+
+export async function deleteRow(table: Table, id: string | number): Promise<void> {
+  await storage().runAsync(`DELETE FROM ${table} WHERE id = ?`, [id]);
+}

@@ -1,0 +1,44 @@
+import type { CheckOptions, CheckReport } from '@/discovery/checks';
+import { findOtherUnits, followUp } from '@/discovery/follow-up';
+import { t } from '@/i18n';
+import { appInfo } from '@/platform/appInfo';
+import type { Trouble } from '@/stores/drafts.store';
+import { useEnvironment } from '@/stores/environment.store';
+import type { Device } from '@/types/device.types';
+import { timestamp } from '@/utils/time';
+import { pool } from '../app/network.service';
+
+export function checkTrouble(
+  { target, fault }: Trouble,
+  options: CheckOptions
+): Promise<CheckReport> {
+  return followUp(pool, target, { kind: 'failed', fault }, options);
+}
+
+export function checkForSunSpec(device: Device, options: CheckOptions): Promise<CheckReport> {
+  return followUp(pool, device.connection, { kind: 'modbus', isCertain: true }, options);
+}
+
+export function checkOtherUnits(device: Device, options: CheckOptions): Promise<CheckReport> {
+  return findOtherUnits(pool, device.connection, device.identity.serial, options);
+}
+
+/** What was tried and seen, for a maker's support. */
+export function troubleReport(
+  { target }: Trouble,
+  seen: string,
+  report: CheckReport | null
+): string {
+  const words = t.explanation.report;
+  return [
+    words.heading(appInfo.version),
+    timestamp(Date.now()),
+    words.phone(useEnvironment.getState().wifi?.address ?? null),
+    words.tried(target),
+    words.seen(seen),
+    ...(report?.checks ?? []).map(
+      (check) => `- ${t.explanation.check(check, target)}: ${t.explanation.outcome(check.outcome)}`
+    ),
+    ...(report?.offers ?? []).map((offer) => t.explanation.offer(offer, target)),
+  ].join('\n');
+}

@@ -1,0 +1,55 @@
+import { t } from '@/i18n';
+import { findDevice, useDevices } from '@/stores/devices.store';
+import { titleOf } from '@/sunspec/identity';
+import type { Device } from '@/types/device.types';
+import { JobQueue } from '@/utils/queue';
+import { deleteRow, putRow, storage } from '../app/storage.service';
+import { fromRow, toRow, type DeviceRow } from './device-row';
+
+// One change at a time, so that a late refresh neither undoes a rename nor revives a deleted device.
+const changes = new JobQueue();
+
+function publish(devices: Device[]): void {
+  useDevices.setState({ devices: devices.sort((a, b) => b.lastSeen - a.lastSeen) });
+}
+
+const allBut = (id: string): Device[] =>
+  useDevices.getState().devices.filter((each) => each.id !== id);
+
+async function store(device: Device): Promise<Device> {
+  await putRow('devices', toRow(device));
+  publish([device, ...allBut(device.id)]);
+  return device;
+}
+
+export async function loadDevices(): Promise<void> {
+  const rows = await storage().getAllAsync<DeviceRow>('SELECT * FROM devices', []);
+  publish(rows.map(fromRow));
+}
+
+export function addDevice(device: Device): Promise<Device> {
+  return changes.run(() => store(device));
+}
+
+/** Undefined when the device has been deleted meanwhile. */
+export function updateDevice(
+  id: string,
+  change: (device: Device) => Partial<Device>
+): Promise<Device | undefined> {
+  return changes.run(async () => {
+    const device = findDevice(id);
+    return device && store({ ...device, ...change(device) });
+  });
+}
+
+/** Its write log goes in the same statement, and its polling ends as the store changes. */
+export function deleteDevice(id: string): Promise<void> {
+  return changes.run(async () => {
+    await deleteRow('devices', id);
+    publish(allBut(id));
+  });
+}
+
+export function nameOf(device: Device): string {
+  return device.name ?? (titleOf(device.identity) || t.device.unnamed(device.connection.host));
+}
