@@ -1,5 +1,5 @@
 // Stands in for everything native. Import this before the app, whose adapters it replaces.
-import { AppState, type AppStateStatus } from 'react-native';
+import { AccessibilityInfo, AppState, type AppStateStatus } from 'react-native';
 import type { PickedFile } from '@/platform/files';
 import { StandInNetwork } from '@tools/stand-in/network';
 import { announceNetwork, type NativeNetwork } from './nativeNetInfo';
@@ -23,6 +23,8 @@ const freshPhone = (database: SqliteFile) => ({
   hasMailAccount: true,
   mailDrafts: [],
   awakeLocks: new Set<string>(),
+  /** What a screen reader has been asked to say. */
+  spoken: [] as string[],
   settingsOpened: 0,
 });
 
@@ -44,6 +46,10 @@ AppState.addEventListener = (_, listener) => {
 export function announceAppState(status: AppStateStatus): void {
   [...appStateListeners].forEach((listener) => listener(status));
 }
+
+const speak = (text: string) => void mockPhone.spoken.push(text);
+AccessibilityInfo.announceForAccessibility = speak;
+AccessibilityInfo.announceForAccessibilityWithOptions = speak;
 
 jest.mock('expo-keep-awake/ExpoKeepAwake', () => ({
   activate: async (tag) => mockPhone.awakeLocks.add(tag),

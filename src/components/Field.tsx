@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { FieldBinding } from '@/hooks/useForm';
 import { t } from '@/i18n';
 import { CONTROL_HEIGHT, radius, space, themedStyles, typography, usePalette } from '@/theme';
@@ -17,6 +18,7 @@ interface Props extends Omit<TextInputProps, 'style' | 'onBlur' | 'onFocus'> {
 }
 
 export function FieldError({ text }: { text: string }): ReactNode {
+  useAnnouncement(text);
   return (
     <Text variant="caption" tone="error" role="alert">
       {text}

@@ -1,6 +1,6 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
+import { useKeepAwakeWhile } from '@/hooks/useKeepAwakeWhile';
 import { t } from '@/i18n';
 import { stopScan } from '@/services/scan/scan.service';
 import { isScanning, useScanJob } from '@/stores/scan.store';
@@ -11,14 +11,10 @@ import { Notice } from '../Notice';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
-function StopButton(): ReactNode {
-  useKeepAwake('scan', { suppressDeactivateWarnings: true });
-  return <Button kind="secondary" icon="stop" label={t.scan.stop} onPress={stopScan} />;
-}
-
 export function ProgressCard(): ReactNode {
   const styles = useStyles();
   const job = useScanJob();
+  useKeepAwakeWhile(isScanning(job));
   const { state, interruption } = job;
   if (state === 'idle') return null;
   const { total, glanced, probed } = job.progress;
@@ -44,7 +40,9 @@ export function ProgressCard(): ReactNode {
             <View style={[styles.bar, { width: share(probed) }]} />
           </View>
         </Column>
-        {isScanning(job) && <StopButton />}
+        {isScanning(job) && (
+          <Button kind="secondary" icon="stop" label={t.scan.stop} onPress={stopScan} />
+        )}
       </Row>
       {interruption && <Notice text={t.scan.interrupted[interruption]} />}
     </Card>

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announce } from '@/platform/screenReader';
 import { dropToast, useOverlays } from '@/stores/overlays.store';
 import { MAX_CONTENT_WIDTH, radius, space, themedStyles, usePalette } from '@/theme';
 import { Text } from '../Text';
@@ -16,6 +17,7 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
+    announce(toast.text);
     const timer = setTimeout(() => dropToast(toast.id), SHOWN_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -28,7 +30,7 @@ export function ToastHost(): ReactNode {
         entering={FadeInUp}
         style={[styles.toast, { borderLeftColor: colors[toast.tone] }]}
       >
-        <Text variant="strong" role="alert" aria-live="polite">
+        <Text variant="strong" role="alert">
           {toast.text}
         </Text>
       </Animated.View>
