@@ -1,0 +1,64 @@
+/** What a value means to the overview, whether a SunSpec model or a register map gives it. */
+export type Role =
+  | 'power'
+  | 'energy'
+  | 'energy-exported'
+  | 'frequency'
+  | 'temperature'
+  | 'rating'
+  | 'grid-power'
+  | 'charge'
+  | 'battery-power'
+  | 'battery-volts'
+  | 'battery-health'
+  | `l${number}-${'volts' | 'line-volts' | 'amps' | 'watts'}`
+  | `dc${number}-${'volts' | 'amps' | 'watts'}`;
+
+export type InverterState =
+  'producing' | 'limited' | 'starting' | 'stopping' | 'standby' | 'asleep' | 'off' | 'fault';
+export type BatteryState = 'charging' | 'discharging' | 'full' | 'empty' | 'holding';
+export type State = InverterState | BatteryState;
+
+/** A number in its role's unit. */
+export interface Figure {
+  /** A plain decimal with no trailing zeros. */
+  exact: string;
+  /** The same with the device's resolution, such as `244.0`, where that is known. */
+  shown?: string;
+  /** The SunSpec point that gave it. */
+  origin?: { modelId: number; address: number; path: string };
+}
+
+/** A role that the device does not give is left out. */
+export type Figures = Partial<Record<Role, Figure>>;
+
+/** What one reading of a register map says. */
+export interface RoleReading {
+  /** What `power`, the phases and `energy` belong to. */
+  kind: 'inverter' | 'meter';
+  values: Figures;
+  state: State | null;
+  batteryState: State | null;
+  /** In words, such as "Fault code 17". */
+  alarms: string[];
+  /** What a meter's `power` or an inverter's `grid-power` means above zero, where the map says. */
+  positiveGrid?: 'import' | 'export';
+  positiveBattery?: 'charging' | 'discharging';
+  /** Strings in parallel report their joint current on one input, so 0 A on the other is normal. */
+  hasPairedInputs?: boolean;
+}
+
+const UNIT_BY_LAST_WORD: Record<string, string> = {
+  energy: 'Wh',
+  exported: 'Wh',
+  frequency: 'Hz',
+  temperature: '°C',
+  charge: '%',
+  health: '%',
+  volts: 'V',
+  amps: 'A',
+};
+
+export function unitOfRole(role: Role): string {
+  return UNIT_BY_LAST_WORD[role.slice(role.lastIndexOf('-') + 1)] ?? 'W';
+}
