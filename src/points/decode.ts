@@ -1,5 +1,5 @@
 import type { Slot } from './slot';
-import { decodeValue, scaleFactorOf, type PointValue } from './values';
+import { scaleFactorOf, valueOf, type PointValue } from './values';
 
 /** The registers that one request returned. */
 export interface Block {
@@ -9,9 +9,9 @@ export interface Block {
 
 export interface PointReading {
   slot: Slot;
-  /** Null where the device would not give them. */
+  /** As the device holds them. Null where it would not give them. */
   words: readonly number[] | null;
-  /** The exponent that was applied: 0 for an unscaled point, null where there is none to be had. */
+  /** The scale factor, also of an unreadable point: 0 for an unscaled one, null if there is none. */
   sf: number | null;
   value: PointValue;
 }
@@ -51,6 +51,14 @@ export class Snapshot {
   }
 }
 
+export function readingOf(
+  slot: Slot,
+  words: readonly number[] | null,
+  sf: number | null = 0
+): PointReading {
+  return { slot, words, sf, value: words ? valueOf(slot, words, sf) : { kind: 'unreadable' } };
+}
+
 function decodeSlot(slot: Slot, snapshot: Snapshot): PointReading {
   const { point, start, end, sfAddress } = slot;
   const shared =
@@ -58,23 +66,16 @@ function decodeSlot(slot: Slot, snapshot: Snapshot): PointReading {
       ? undefined
       : snapshot.blockWith(Math.min(start, sfAddress), Math.max(end - 1, sfAddress));
   const words = snapshot.wordsOf(slot, shared);
-  const without = (kind: 'unreadable' | 'unsteady'): PointReading => ({
-    slot,
-    words,
-    sf: null,
-    value: { kind },
-  });
-  if (!words) return without('unreadable');
-
-  let sf = typeof point.sf === 'string' ? null : (point.sf ?? 0);
-  if (sfAddress !== null) {
-    const seen = shared ? [shared.words[sfAddress - shared.start]] : snapshot.historyOf(sfAddress);
-    const [word] = seen;
-    if (word === undefined) return without('unreadable');
-    if (seen.some((other) => other !== word)) return without('unsteady');
-    sf = scaleFactorOf(word);
+  if (sfAddress === null) {
+    return readingOf(slot, words, typeof point.sf === 'string' ? null : (point.sf ?? 0));
   }
-  return { slot, words, sf, value: decodeValue(point, words, sf) };
+  const seen = shared ? [shared.words[sfAddress - shared.start]] : snapshot.historyOf(sfAddress);
+  const [word] = seen;
+  if (word === undefined) return { slot, words, sf: null, value: { kind: 'unreadable' } };
+  if (words && seen.some((other) => other !== word)) {
+    return { slot, words, sf: null, value: { kind: 'unsteady' } };
+  }
+  return readingOf(slot, words, scaleFactorOf(word));
 }
 
 export function decodeSlots(slots: readonly Slot[], snapshot: Snapshot): PointReading[] {

@@ -2,13 +2,27 @@ import * as fc from 'fast-check';
 import { bytesToWords } from '@/modbus/requests';
 import { hex, SEEDED } from '@testing/protocol';
 import { plainPoint } from './point';
-import { encodeValue } from './encode';
+import { readingOf } from './decode';
+import { encodeReading } from './encode';
 import { isNumeric, POINT_TYPES } from './point-types';
-import { decodeValue } from './values';
+import { RAW_WORD, slotAt } from './slot';
+import { valueOf } from './values';
 
 const pointOf = (type) => plainPoint('P', type, POINT_TYPES[type].size ?? 2);
+const slotOf = (point, more = {}) => ({
+  ...slotAt('holding', 0, point),
+  markers: 'sunspec',
+  isWritable: true,
+  ...more,
+});
+const decodeValue = (point, words, sf) => valueOf(slotOf(point), words, sf);
+
+function encodeFor(slot, text, sf = 0) {
+  const wanted = encodeReading(text, readingOf(slot, Array(slot.point.size).fill(1), sf));
+  return wanted.ok ? { ok: true, value: wanted.value.words } : wanted;
+}
 const encode = (type, text, sf = 0, more = {}) =>
-  encodeValue(text, { point: { ...pointOf(type), ...more }, sf, allowsMarker: false });
+  encodeFor(slotOf({ ...pointOf(type), ...more }), text, sf);
 
 test.each([
   ['int16', '123.4', -1, '04d2'],
@@ -89,11 +103,51 @@ test('a point longer than one write is refused', () => {
 });
 
 test('outside a model, a marker is an ordinary value', () => {
-  const encoding = { point: pointOf('uint16'), sf: 0, allowsMarker: true };
-  expect(encodeValue('65535', encoding).value).toEqual([0xffff]);
+  expect(encodeFor(slotOf(pointOf('uint16'), { markers: [] }), '65535').value).toEqual([0xffff]);
 });
 
-const TYPES = Object.keys(POINT_TYPES).filter((type) => type !== 'pad');
+test('a low-first number is sent low word first, and text as it is', () => {
+  const lowFirst = (type) => slotOf(pointOf(type), { wordOrder: 'low-first' });
+  expect(encodeFor(lowFirst('float32'), '7000').value).toEqual([0xc000, 0x45da]);
+  expect(encodeFor(lowFirst('uint64'), '65538').value).toEqual([2, 1, 0, 0]);
+  expect(encodeFor(lowFirst('string'), 'ABCD').value).toEqual([0x4142, 0x4344]);
+});
+
+test.each([
+  ['10', { value: [0x10] }],
+  ['0xff', { value: [0xff] }],
+  ['FFFF', { value: [0xffff] }],
+  ['10000', { problem: { kind: 'out-of-range', min: '0x0000', max: '0xFFFF' } }],
+  ['-1', { problem: { kind: 'not-hex' } }],
+])('in the hex format, "%s" gives %j', (text, result) => {
+  expect(encodeFor(slotOf(RAW_WORD), text)).toMatchObject(result);
+});
+
+test.each([
+  ['0.25', '1.75', { value: [7] }],
+  ['0.25', '1.8', { problem: { kind: 'inexact', nearest: ['1.75', '2'] } }],
+  ['-0.5', '1', { value: [0xfffe] }],
+  ['-0.5', '0.2', { problem: { kind: 'inexact', nearest: ['0', '0.5'] } }],
+  ['-1', '40000', { problem: { kind: 'out-of-range', min: '-32767', max: '32767' } }],
+])('with the multiplier %s, "%s" gives %j', (multiplier, text, result) => {
+  expect(encodeFor(slotOf(pointOf('int16'), { multiplier }), text)).toMatchObject(result);
+});
+
+test('write-only: an unreadable point is written with its scale factor, and not without', () => {
+  const slot = slotOf(pointOf('int16'));
+  expect(encodeReading('0.95', readingOf(slot, null, -2)).value).toMatchObject({
+    words: [95],
+    value: { exact: '0.95' },
+  });
+  expect(encodeReading('1', readingOf(slot, null, null)).problem).toEqual({ kind: 'unreadable' });
+});
+
+test('a read-only point takes no value', () => {
+  const slot = slotOf(pointOf('int16'), { isWritable: false });
+  expect(encodeFor(slot, '1').problem).toEqual({ kind: 'read-only' });
+});
+
+const TYPES = Object.keys(POINT_TYPES).filter((type) => type !== 'pad' && type !== 'text');
 const word = fc.oneof(fc.nat(0xffff), fc.constantFrom(0, 0x8000, 0xffff));
 const factorFor = (type) => (isNumeric(type) ? fc.integer({ min: -10, max: 10 }) : fc.constant(0));
 

@@ -1,13 +1,22 @@
 import Big from 'big.js';
 import { MAX_WRITE_REGISTERS } from '@/modbus/requests';
 import { fail, ok, type Result } from '@/utils/result';
+import { readingOf, type PointReading } from './decode';
 import { MAX_SCALE_FACTOR, type PointDefinition } from './point';
-import { POINT_TYPES, type FloatType, type IntegerType, type TextType } from './point-types';
-import { scale } from './values';
+import {
+  isText,
+  POINT_TYPES,
+  type FloatType,
+  type IntegerType,
+  type TextType,
+} from './point-types';
+import { RAW_WORD, slotAt, type Slot } from './slot';
+import { isMarker, reorder, stepOf } from './values';
 
 export type ValueProblem =
-  | { kind: 'empty' | 'not-a-number' | 'not-a-symbol' | 'not-an-address' }
-  | { kind: 'no-scale-factor' | 'too-wide' | 'too-large' }
+  | { kind: 'empty' | 'not-a-number' | 'not-hex' | 'not-a-symbol' | 'not-an-address' }
+  | { kind: 'read-only' | 'unreadable' | 'unsteady' | 'no-scale-factor' }
+  | { kind: 'too-wide' | 'too-large' }
   | { kind: 'too-long'; maxBytes: number }
   | { kind: 'ambiguous'; asDecimal: string; asThousands: string }
   | { kind: 'out-of-range'; min: string; max: string }
@@ -15,12 +24,9 @@ export type ValueProblem =
 
 type Encoded = Result<number[], ValueProblem>;
 
-/** How typed text becomes register words. */
-export interface Encoding {
-  point: PointDefinition;
-  sf: number | null;
-  /** Outside a SunSpec model, "not implemented" markers are ordinary values. */
-  allowsMarker: boolean;
+/** The reading that a write is meant to bring about. */
+export interface WantedReading extends PointReading {
+  words: number[];
 }
 
 const MAX_NUMBER_CHARACTERS = 80;
@@ -34,32 +40,38 @@ function parseNumber(text: string): Big | null {
   return new Big((minus ? '-' : '') + digits.replace(/\s/g, '').replace(',', '.'));
 }
 
-function integerRange(type: IntegerType, { point }: Encoding): [bigint, bigint] {
-  const limit = BigInt(MAX_SCALE_FACTOR);
-  return point.type === 'sunssf' ? [-limit, limit] : [type.min, type.max];
+/** A word that is shown in hex is typed in hex, with or without its 0x. */
+function encodeHex(text: string): Encoded {
+  const [, digits] = /^(?:0x)?([\da-f]+)$/i.exec(text) ?? [];
+  if (!digits) return fail({ kind: 'not-hex' });
+  const word = parseInt(digits, 16);
+  return word > 0xffff ? fail({ kind: 'out-of-range', min: '0x0000', max: '0xFFFF' }) : ok([word]);
 }
 
-function encodeInteger(type: IntegerType, value: Big, sf: number, encoding: Encoding): Encoded {
-  const [lowest, highest] = integerRange(type, encoding);
-  const isMarker = (raw: bigint): boolean =>
-    !encoding.allowsMarker && type.isMarker(type.encode(raw));
-  const holds = (raw: bigint): boolean => raw >= lowest && raw <= highest && !isMarker(raw);
-  const show = (raw: bigint): string => scale(String(raw), sf).toFixed();
+function encodeInteger(type: IntegerType, value: Big, step: Big, slot: Slot): Encoded {
+  const limit = BigInt(MAX_SCALE_FACTOR);
+  const [lowest, highest] = slot.point.type === 'sunssf' ? [-limit, limit] : [type.min, type.max];
+  const holds = (raw: bigint): boolean =>
+    raw >= lowest && raw <= highest && !isMarker(slot, type.encode(raw));
+  const show = (raws: bigint[]): string[] =>
+    raws
+      .map((raw) => step.times(String(raw)))
+      .sort((a, b) => a.cmp(b))
+      .map((each) => each.toFixed());
 
-  const unscaled = scale(value.toFixed(), -sf);
-  if (unscaled.lt(String(lowest)) || unscaled.gt(String(highest))) {
-    const min = show(holds(lowest) ? lowest : lowest + 1n);
-    return fail({ kind: 'out-of-range', min, max: show(holds(highest) ? highest : highest - 1n) });
+  const remainder = value.mod(step);
+  const raw = BigInt(value.minus(remainder).div(step).toFixed());
+  const around = remainder.eq(0) ? [raw] : [raw, raw + BigInt(value.s * step.s)];
+  if (around.some((each) => each < lowest || each > highest)) {
+    const ends = [holds(lowest) ? lowest : lowest + 1n, holds(highest) ? highest : highest - 1n];
+    const [min = '', max = ''] = show(ends);
+    return fail({ kind: 'out-of-range', min, max });
   }
-  const raw = BigInt(unscaled.round(0, Big.roundDown).toFixed());
-  if (!unscaled.eq(String(raw))) {
-    const around = unscaled.lt(0) ? [raw - 1n, raw] : [raw, raw + 1n];
-    return fail({ kind: 'inexact', nearest: around.filter(holds).map(show) });
+  if (around.length > 1) return fail({ kind: 'inexact', nearest: show(around.filter(holds)) });
+  if (!holds(raw)) {
+    return fail({ kind: 'marker', nearest: show([raw - 1n, raw + 1n].filter(holds)) });
   }
-  if (isMarker(raw)) {
-    return fail({ kind: 'marker', nearest: [raw - 1n, raw + 1n].filter(holds).map(show) });
-  }
-  const { symbols } = encoding.point;
+  const { symbols } = slot.point;
   if (type.family === 'enum' && symbols && symbols[String(raw)] === undefined) {
     return fail({ kind: 'not-a-symbol' });
   }
@@ -67,52 +79,87 @@ function encodeInteger(type: IntegerType, value: Big, sf: number, encoding: Enco
 }
 
 /** A float holds a decimal when it reads back as that same decimal. */
-function encodeFloat(type: FloatType, value: Big, sf: number): Encoded {
-  const words = type.encode(scale(value.toFixed(), -sf).toNumber());
+function encodeFloat(type: FloatType, value: Big, step: Big): Encoded {
+  // Big divides to 20 places only, which would turn a tiny float into zero.
+  const words = type.encode(value.times(new Big(1).div(step)).toNumber());
   const stored = type.decode(words);
   if (stored.endsWith('Infinity')) return fail({ kind: 'too-large' });
-  const nearest = scale(stored, sf);
+  const nearest = step.times(stored);
   return nearest.eq(value) ? ok(words) : fail({ kind: 'inexact', nearest: [nearest.toFixed()] });
 }
 
-function encodeText(type: TextType, text: string, { point, allowsMarker }: Encoding): Encoded {
-  const words = type.encode(text, point.size);
-  if (!words) {
-    const maxBytes = point.size * 2;
-    return fail(
-      type.family === 'address' ? { kind: 'not-an-address' } : { kind: 'too-long', maxBytes }
-    );
-  }
-  return !allowsMarker && type.isMarker(words) ? fail({ kind: 'marker', nearest: [] }) : ok(words);
+function encodeText(type: TextType, text: string, slot: Slot): Encoded {
+  const { size } = slot.point;
+  const words = type.encode(text, size);
+  if (words) return isMarker(slot, words) ? fail({ kind: 'marker', nearest: [] }) : ok(words);
+  return fail(
+    type.family === 'address'
+      ? { kind: 'not-an-address' }
+      : { kind: 'too-long', maxBytes: size * 2 }
+  );
 }
 
 /** "5,000" and "5.000" are five to some and five thousand to others. */
-function mayMeanThousands(text: string, type: IntegerType | FloatType, sf: number): boolean {
+function mayMeanThousands(text: string, type: IntegerType | FloatType, step: Big): boolean {
   const [, mark] = /^[-−–+]?\s*[1-9]\d{0,2}([.,])\d{3}$/.exec(text) ?? [];
   // Where the app itself shows three decimals, they are taken as such.
-  const isAsShown = sf <= -3 || (type.family === 'float' && mark === '.');
+  const isAsShown = !step.round(2).eq(step) || (type.family === 'float' && mark === '.');
   return mark !== undefined && !isAsShown;
 }
 
-/** Turns a value typed in its displayed units into words, and never rounds. */
-export function encodeValue(typed: string, encoding: Encoding): Encoded {
-  const { point, sf } = encoding;
-  const type = POINT_TYPES[point.type];
-  const text = typed.trim();
-  if (point.size > MAX_WRITE_REGISTERS) return fail({ kind: 'too-wide' });
-  if (sf === null) return fail({ kind: 'no-scale-factor' });
+function encodeWords(text: string, slot: Slot, step: Big): Encoded {
+  const type = POINT_TYPES[slot.point.type];
   if (text === '') return fail({ kind: 'empty' });
-  if (!('min' in type) && type.family !== 'float') return encodeText(type, text, encoding);
+  if (slot.point === RAW_WORD) return encodeHex(text);
+  if (isText(type)) return encodeText(type, text, slot);
 
   const value = parseNumber(text);
   if (!value) return fail({ kind: 'not-a-number' });
   const encoded =
     type.family === 'float'
-      ? encodeFloat(type, value, sf)
-      : encodeInteger(type, value, sf, encoding);
-  if (encoded.ok && mayMeanThousands(text, type, sf)) {
+      ? encodeFloat(type, value, step)
+      : encodeInteger(type, value, step, slot);
+  if (encoded.ok && mayMeanThousands(text, type, step)) {
     const asThousands = value.times(1000).toFixed();
     return fail({ kind: 'ambiguous', asDecimal: value.toFixed(), asThousands });
   }
   return encoded;
+}
+
+/** Why no value at all can be written to a point, if that is so. */
+export function writeObstacle({ slot, sf, value }: PointReading): ValueProblem | null {
+  if (!slot.isWritable) return { kind: 'read-only' };
+  if (slot.point.size > MAX_WRITE_REGISTERS) return { kind: 'too-wide' };
+  if (sf !== null) return null;
+  const wasRead = value.kind === 'present' || value.kind === 'not-implemented';
+  return { kind: wasRead ? 'no-scale-factor' : value.kind };
+}
+
+/** Turns a value typed in its displayed units into the device's words, and never rounds. */
+export function encodeReading(
+  typed: string,
+  reading: PointReading
+): Result<WantedReading, ValueProblem> {
+  const { slot, sf } = reading;
+  const obstacle = writeObstacle(reading);
+  if (obstacle) return fail(obstacle);
+  const encoded = encodeWords(typed.trim(), slot, stepOf(slot, sf ?? 0));
+  if (!encoded.ok) return encoded;
+  const words = reorder(slot, encoded.value);
+  return ok({ ...readingOf(slot, words, sf), words });
+}
+
+export function encodeValue(
+  typed: string,
+  { point, sf, allowsMarker }: { point: PointDefinition; sf: number | null; allowsMarker: boolean }
+): Encoded {
+  const markers = allowsMarker ? [] : 'sunspec';
+  const slot: Slot = { ...slotAt('holding', 0, point), markers, isWritable: true };
+  const wanted = encodeReading(typed, {
+    slot,
+    sf,
+    words: null,
+    value: { kind: 'not-implemented' },
+  });
+  return wanted.ok ? ok(wanted.value.words) : wanted;
 }

@@ -32,6 +32,9 @@ export interface TextType extends Common {
 
 export type PointType = IntegerType | FloatType | TextType;
 
+export const isText = (type: PointType): type is TextType =>
+  !('min' in type) && type.family !== 'float';
+
 export const hexWord = (word: number): string => word.toString(16).padStart(4, '0');
 
 const toBytes = (words: Words): Uint8Array => Uint8Array.from(wordsToBytes(words));
@@ -131,6 +134,16 @@ const string: TextType = {
   },
 };
 
+/** Registers read as text: what follows a NUL is kept, with a dot for each control byte. */
+const text: TextType = {
+  ...string,
+  decode: (words) =>
+    new TextDecoder()
+      .decode(toBytes(words))
+      .replace(/\0+$/, '')
+      .replace(/[^ -~\u00a0-\uffff]/g, '·'),
+};
+
 function parseHex(text: string, size: number): number[] | null {
   const digits = text.replace(/[\s:-]/g, '');
   if (digits.length !== size * 4 || /[^\da-f]/i.test(digits)) return null;
@@ -165,7 +178,7 @@ const eui48: TextType = {
 };
 
 /** Every type of the SunSpec model schema. All are big-endian, high register first. */
-export const POINT_TYPES = {
+const SUNSPEC_TYPES = {
   int16: integer(1, 'lowest'),
   int32: integer(2, 'lowest'),
   int64: integer(4, 'lowest'),
@@ -192,10 +205,12 @@ export const POINT_TYPES = {
   pad: { ...string, family: 'pad' },
 } satisfies Record<string, PointType>;
 
+export const POINT_TYPES = { ...SUNSPEC_TYPES, text };
+
 export type PointTypeName = keyof typeof POINT_TYPES;
 
 export function isPointTypeName(name: string): name is PointTypeName {
-  return Object.hasOwn(POINT_TYPES, name);
+  return Object.hasOwn(SUNSPEC_TYPES, name);
 }
 
 export function isNumeric(name: PointTypeName): boolean {

@@ -17,6 +17,9 @@ export interface Section {
   parent: Section | null;
 }
 
+export const WORD_ORDERS = ['high-first', 'low-first'] as const;
+export type WordOrder = (typeof WORD_ORDERS)[number];
+
 /** One point at its address on one device. */
 export interface Slot extends Span {
   /** Such as `W` or `Crv[1].MustTrip.Pt[2].V`. */
@@ -26,14 +29,37 @@ export interface Slot extends Span {
   section: Section | null;
   /** The address of its scale factor, where that is a point of the same source. */
   sfAddress: number | null;
+  /** An exact decimal other than zero, such as `0.25` or `-1`. */
+  multiplier: string;
+  /** Of a number's words. Text always runs from the first word to the last. */
+  wordOrder: WordOrder;
+  /** What means "not available": SunSpec's marker for the type, or these unscaled values. */
+  markers: 'sunspec' | readonly string[];
+  isWritable: boolean;
 }
 
 export const RAW_WORD = plainPoint('', 'raw16', 1);
 
 export const sizeOf = ({ start, end }: Span): number => end - start;
 
-/** An unscaled point outside any group, named by its address. */
+/** A plain, read-only point outside any group, named by its address. */
 export function slotAt(table: Table, start: number, point: PointDefinition): Slot {
-  const end = start + point.size;
-  return { path: String(start), table, start, end, point, section: null, sfAddress: null };
+  return {
+    path: String(start),
+    table,
+    start,
+    end: start + point.size,
+    point,
+    section: null,
+    sfAddress: null,
+    multiplier: '1',
+    wordOrder: 'high-first',
+    markers: [],
+    isWritable: false,
+  };
+}
+
+/** The groups that hold a slot, outermost first. */
+export function sectionsOf({ section }: Pick<Slot, 'section'>): Section[] {
+  return section ? [...sectionsOf({ section: section.parent }), section] : [];
 }

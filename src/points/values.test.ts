@@ -4,11 +4,13 @@ import { builtInDefinition, builtInLabel } from '@/sunspec/catalog';
 import { PACKED_MODELS } from '@/sunspec/catalog.generated';
 import { plainPoint } from './point';
 import { unitOf } from './units';
-import { decodeValue, scaleFactorOf, symbolsOf } from './values';
+import { slotAt } from './slot';
+import { scaleFactorOf, symbolsOf, valueOf } from './values';
 
-function decode(type, text: string, sf: number | null = 0) {
+function decode(type, text: string, sf: number | null = 0, more = {}) {
   const words = bytesToWords(hex(text));
-  return decodeValue(plainPoint('P', type, words.length), words, sf);
+  const slot = slotAt('holding', 0, plainPoint('P', type, words.length));
+  return valueOf({ ...slot, markers: 'sunspec', ...more }, words, sf);
 }
 
 test.each([
@@ -91,6 +93,23 @@ test.each([
   ['float32', '3f8c cccd', -2, '0.011', '0.011'],
 ])('%s %s at scale factor %i is exactly %s, shown as %s', (type, words, sf, exact, shown) => {
   expect(decode(type, words, sf)).toEqual({ kind: 'present', exact, shown });
+});
+
+test.each([
+  ['uint32', '13da 0000', { wordOrder: 'low-first' }, '5082', '5082'],
+  ['uint16', '0006', { multiplier: '0.25' }, '1.5', '1.50'],
+  ['int16', '0000', { multiplier: '-0.1' }, '0', '0.0'],
+  ['int16', 'fff6', { multiplier: '-100' }, '1000', '1000'],
+  ['int16', '8000', { markers: ['32767'] }, '-32768', '-32768'],
+  ['float32', '7fc0 0000', { markers: [], multiplier: '10' }, 'NaN', 'NaN'],
+  ['text', '4142 0000 0a43 0000', { markers: [] }, 'AB···C', 'AB···C'],
+])('%s %s with %j is exactly %s, shown as %s', (type, words, more, exact, shown) => {
+  expect(decode(type, words, 0, more)).toEqual({ kind: 'present', exact, shown });
+});
+
+test("a family's own marker is judged before scaling, in either word order", () => {
+  const more = { markers: ['2147483647'], multiplier: '0.1', wordOrder: 'low-first' };
+  expect(decode('int32', 'ffff 7fff', 0, more)).toEqual({ kind: 'not-implemented' });
 });
 
 test('moving-sf: a factor of 8000, or outside -10..10, gives no value', () => {

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { MAX_SCALE_FACTOR, type PointDefinition } from './point';
-import { POINT_TYPES } from './point-types';
+import { isText, POINT_TYPES } from './point-types';
+import { slotAt, type Slot } from './slot';
 
 export type PointValue =
   /** `exact` has no trailing zeros; `shown` keeps the device's resolution. */
@@ -17,25 +18,45 @@ export function scaleFactorOf(word: number): number | null {
   return Math.abs(exponent) <= MAX_SCALE_FACTOR ? exponent : null;
 }
 
-/** `raw` × 10^`sf` in exact decimal arithmetic. */
-export function scale(raw: string, sf: number): Big {
-  return new Big(`${raw}e${sf}`);
+/** What one raw count is worth: the multiplier × 10^`sf`. */
+export function stepOf({ multiplier }: Slot, sf: number): Big {
+  return new Big(multiplier).times(`1e${sf}`);
+}
+
+/** Turns a slot's words from the device's order to high word first, and back. */
+export function reorder({ point, wordOrder }: Slot, words: readonly number[]): number[] {
+  const isReversed = wordOrder === 'low-first' && !isText(POINT_TYPES[point.type]);
+  return isReversed ? [...words].reverse() : [...words];
+}
+
+/** Whether the words, high word first, mean "not available". */
+export function isMarker({ point, markers }: Slot, words: readonly number[]): boolean {
+  const type = POINT_TYPES[point.type];
+  return markers === 'sunspec' ? type.isMarker(words) : markers.includes(type.decode(words));
 }
 
 /** `sf` is 0 for an unscaled point, and null where its scale factor is not implemented. */
+export function valueOf(slot: Slot, deviceWords: readonly number[], sf: number | null): PointValue {
+  const type = POINT_TYPES[slot.point.type];
+  const words = reorder(slot, deviceWords);
+  if (sf === null || isMarker(slot, words)) return { kind: 'not-implemented' };
+  const raw = type.decode(words);
+  const isUnscaled = (sf === 0 && slot.multiplier === '1') || isText(type) || !/\d/.test(raw);
+  if (isUnscaled) return { kind: 'present', exact: raw, shown: raw };
+  const step = stepOf(slot, sf);
+  const scaled = step.times(raw);
+  const exact = scaled.toFixed();
+  const decimals = step.toFixed().split('.')[1]?.length ?? 0;
+  const shown = type.family === 'float' ? exact : scaled.toFixed(decimals);
+  return { kind: 'present', exact, shown };
+}
+
 export function decodeValue(
   point: PointDefinition,
   words: readonly number[],
   sf: number | null
 ): PointValue {
-  const type = POINT_TYPES[point.type];
-  if (sf === null || type.isMarker(words)) return { kind: 'not-implemented' };
-  const raw = type.decode(words);
-  if (sf === 0 || raw.endsWith('Infinity')) return { kind: 'present', exact: raw, shown: raw };
-  const scaled = scale(raw, sf);
-  const exact = scaled.toFixed();
-  const hasResolution = sf < 0 && type.family !== 'float';
-  return { kind: 'present', exact, shown: hasResolution ? scaled.toFixed(-sf) : exact };
+  return valueOf({ ...slotAt('holding', 0, point), markers: 'sunspec' }, words, sf);
 }
 
 /** An enum's symbol, or a bitfield's set flags with unnamed bits as numbers. Else null. */

@@ -51,7 +51,13 @@ class Placer {
       if (this.stopped) break;
       const start = this.next;
       this.next += point.size;
-      const slot = { ...slotAt('holding', start, point), path: prefix + point.name, section };
+      const slot: Slot = {
+        ...slotAt('holding', start, point),
+        path: prefix + point.name,
+        section,
+        markers: 'sunspec',
+        isWritable: point.access === 'RW',
+      };
       this.slots.push(slot);
       if (point.type !== 'pad') scope.set(point.name, slot);
     }

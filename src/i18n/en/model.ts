@@ -12,6 +12,7 @@ export const model = {
   rawWords: 'Raw words',
   group: (name: string, index: number | null): string =>
     index === null ? name : `${name} ${index + 1}`,
+  address: (address: number): string => `Address ${address}`,
   moved: 'The device has changed its model list, so this model is no longer where it was.',
   unsettled: 'The device kept changing this model while it was being read.',
   edit: (name: string): string => `Write ${name}`,

@@ -107,6 +107,14 @@ function value(problem: ValueProblem): string {
       return 'Enter a value';
     case 'not-a-number':
       return 'Enter a number, such as 7, -2.5 or 0x1F';
+    case 'not-hex':
+      return 'Enter hex digits, such as 1F or 0x00FF';
+    case 'read-only':
+      return 'This value is read-only';
+    case 'unreadable':
+      return 'The device refuses to read this point or its scale factor, so the value to send is unknown';
+    case 'unsteady':
+      return 'The scale factor of this point keeps changing. Read it again';
     case 'not-a-symbol':
       return 'Choose one of the listed values';
     case 'not-an-address':

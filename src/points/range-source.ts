@@ -1,0 +1,61 @@
+import { holdsBits, type RegisterRange } from '@/modbus/tables';
+import { readingOf, type PointReading } from './decode';
+import { plainPoint, type PointDefinition } from './point';
+import { POINT_TYPES } from './point-types';
+import { RAW_WORD, slotAt, type Slot, type WordOrder } from './slot';
+import type { PointSource } from './source';
+
+export const NUMBER_FORMATS = [
+  'uint16',
+  'int16',
+  'uint32',
+  'int32',
+  'float32',
+  'uint64',
+  'int64',
+  'float64',
+] as const;
+export const FORMATS = [...NUMBER_FORMATS, 'string', 'hex'] as const;
+export type Format = (typeof FORMATS)[number];
+
+const BIT: PointDefinition = {
+  ...plainPoint('', 'enum16', 1),
+  symbols: { 0: '0 (off)', 1: '1 (on)' },
+};
+
+function pointFor({ table, count }: RegisterRange, format: Format): PointDefinition {
+  if (holdsBits(table)) return BIT;
+  if (format === 'hex') return RAW_WORD;
+  if (format === 'string') return plainPoint('', 'text', count);
+  return plainPoint('', format, POINT_TYPES[format].size ?? 1);
+}
+
+/** One slot for each value. Last words that do not fill a value stay raw. */
+function slotsOf(range: RegisterRange, format: Format, wordOrder: WordOrder): Slot[] {
+  const { table, address, count } = range;
+  const isWritable = table === 'holding' || table === 'coil';
+  const whole = pointFor(range, format);
+  const slots: Slot[] = [];
+  for (let start = address; start < address + count;) {
+    const point = start + whole.size <= address + count ? whole : RAW_WORD;
+    slots.push({ ...slotAt(table, start, point), wordOrder, isWritable });
+    start += point.size;
+  }
+  return slots;
+}
+
+/** Raw registers or bits. It sends the one request that was asked for, and a refusal is an error. */
+export function rangeSource(
+  range: RegisterRange,
+  format: Format,
+  wordOrder: WordOrder = 'high-first'
+): PointSource {
+  const { table, address, count } = range;
+  const slots = slotsOf(range, format, wordOrder);
+  const decode = (words: number[]): PointReading[] =>
+    slots.map((slot) => readingOf(slot, words.slice(slot.start - address, slot.end - address)));
+  return {
+    key: `range ${table} ${address} ${count} ${format} ${wordOrder}`,
+    open: () => ({ read: async (read) => decode(await read(address, count, table)) }),
+  };
+}
