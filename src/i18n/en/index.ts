@@ -12,4 +12,5 @@ export { registers } from './registers';
 export { scan } from './scan';
 export { settings, upgrade } from './settings';
 export { startUp } from './start-up';
+export { trend } from './trend';
 export { write } from './write';

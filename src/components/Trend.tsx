@@ -1,0 +1,96 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '@/i18n';
+import { chartOf, scaleOf } from '@/overview/trend';
+import { useSettings } from '@/stores/settings.store';
+import { useTrend } from '@/stores/trends.store';
+import { usePalette } from '@/theme';
+import { formatAlike, quantityText } from '@/utils/quantity';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+const HEIGHT = 52;
+/** A value of zero still shows, which tells it from a gap. */
+const MIN_BAR = 2;
+
+interface BarProps {
+  bottom: number;
+  /** Zero for a gap. */
+  height: number;
+  color: string;
+  isLatest: boolean;
+}
+
+const Bar = memo(function Bar({ bottom, height, color, isLatest }: BarProps): ReactNode {
+  const look = { height, marginBottom: bottom, backgroundColor: color };
+  return <View style={[styles.bar, look, !isLatest && styles.earlier]} />;
+});
+
+interface Props {
+  deviceId: string;
+  /** As given to `recordTrends`. */
+  name: string;
+  unit: string;
+  isOld?: boolean;
+  /** The time between polls, where it is not the one in Settings. */
+  intervalMs?: number;
+}
+
+/** A value's last ten minutes as bars, with its lowest and highest. */
+export function Trend({ deviceId, name, unit, isOld, intervalMs }: Props): ReactNode {
+  const colors = usePalette();
+  const usualIntervalMs = useSettings((settings) => settings.pollIntervalMs);
+  const chart = chartOf(useTrend(deviceId, name), intervalMs ?? usualIntervalMs);
+  if (!chart) return null;
+
+  const { bottom, base, top } = scaleOf(chart, unit);
+  const levelOf = (value: number): number =>
+    Math.round(((value - bottom) / (top - bottom)) * HEIGHT);
+  const baseline = levelOf(base);
+  const formatted = formatAlike([chart.lowest, chart.highest], unit);
+  const [lowest = '', highest = ''] = formatted.numbers;
+  const highestText = quantityText({ number: highest, unit: formatted.unit });
+  const range = lowest === highest ? highestText : t.trend.range(lowest, highestText);
+
+  return (
+    // Not a live region: it is spoken when the user moves to it, and not at each poll.
+    <Column gap="xs" accessible role="img" aria-label={t.trend.spoken(chart.minutes, range)}>
+      <View style={styles.chart}>
+        <View
+          style={[
+            styles.baseline,
+            { bottom: Math.min(baseline, HEIGHT - 1), backgroundColor: colors.rule },
+          ]}
+        />
+        {chart.bars.map((value, index) => {
+          const level = value === null ? baseline : levelOf(value);
+          const height = value === null ? 0 : Math.max(MIN_BAR, Math.abs(level - baseline));
+          return (
+            <Bar
+              key={index}
+              bottom={Math.min(level, baseline, HEIGHT - height)}
+              height={height}
+              color={isOld ? colors.muted : colors.primary}
+              isLatest={index === chart.bars.length - 1}
+            />
+          );
+        })}
+      </View>
+      <Row wrap spread>
+        <Text variant="caption" tone="muted">
+          {t.trend.window(chart.minutes)}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {range}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  baseline: { position: 'absolute', left: 0, right: 0, height: 1 },
+  bar: { flex: 1, borderRadius: 1.5 },
+  earlier: { opacity: 0.55 },
+});
