@@ -4,7 +4,7 @@ import type { PointReading } from '@/points/decode';
 import { ModelMoved } from '@/sunspec/header';
 import { titleOf } from '@/sunspec/identity';
 import { RAW_WORD } from '@/points/slot';
-import { ModelUnsettled } from '@/sunspec/model-reader';
+import { ReadUnsettled } from '@/points/fetcher';
 import { hexWord } from '@/points/point-types';
 import { unitOf } from '@/points/units';
 import { symbolsOf } from '@/points/values';
@@ -32,7 +32,7 @@ export function describeValue({ slot: { point }, value, words }: PointReading): 
 export function describeError(error: unknown): string {
   if (error instanceof ModbusError) return t.problems.fault(error.fault);
   if (error instanceof ModelMoved) return t.model.moved;
-  if (error instanceof ModelUnsettled) return t.model.unsettled;
+  if (error instanceof ReadUnsettled) return t.model.unsettled;
   if (error instanceof OtherDevice) return t.device.otherDevice;
   return error instanceof Error ? error.message : String(error);
 }

@@ -16,7 +16,7 @@ export interface PointReading {
   value: PointValue;
 }
 
-/** What the requests of one pass over a model returned. */
+/** What the requests of one pass over a table returned. */
 export class Snapshot {
   private readonly blocksByAddress = new Map<number, Block[]>();
 
@@ -59,7 +59,7 @@ export function readingOf(
   return { slot, words, sf, value: words ? valueOf(slot, words, sf) : { kind: 'unreadable' } };
 }
 
-function decodeSlot(slot: Slot, snapshot: Snapshot): PointReading {
+export function decodeSlot(slot: Slot, snapshot: Snapshot): PointReading {
   const { point, start, end, sfAddress } = slot;
   const shared =
     sfAddress === null
@@ -76,10 +76,4 @@ function decodeSlot(slot: Slot, snapshot: Snapshot): PointReading {
     return { slot, words, sf: null, value: { kind: 'unsteady' } };
   }
   return readingOf(slot, words, scaleFactorOf(word));
-}
-
-export function decodeSlots(slots: readonly Slot[], snapshot: Snapshot): PointReading[] {
-  return slots
-    .filter(({ point }) => point.type !== 'pad')
-    .map((slot) => decodeSlot(slot, snapshot));
 }

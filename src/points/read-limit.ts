@@ -1,31 +1,97 @@
+import { faultOf } from '@/modbus/errors';
 import { MAX_READ_REGISTERS } from '@/modbus/requests';
-import type { ReadWords } from '@/modbus/tables';
-import { sizeOf, type Span } from './slot';
-import { RetestClock, worksNow } from './retest';
+import type { ReadWords, Table } from '@/modbus/tables';
+import type { Obstacles } from './read-plan';
+import { overlaps, sizeOf, type Slot, type Span } from './slot';
 
-/** What has been learnt about one device, shared by the readers of its models. */
+const FIRST_RETEST_MS = 4000;
+/** The longest wait between two retests. */
+export const RETEST_AFTER_MS = 30000;
+
+/** A request that the device refused, and what was concluded from it. */
+type Refusal = { table: Table; request: Span } & (
+  { cause: 'size' } | { cause: 'hole'; hole: Span } | { cause: 'gap'; cut: number }
+);
+
+/** The reads that one device refuses. All its readers share them, so each is searched for once. */
 export class ReadLimit {
+  /** A request size that is known to work. */
   maxCount = MAX_READ_REGISTERS;
-  /** The last request that was refused for its size. */
-  private refused: Span | null = null;
-  private readonly clock = new RetestClock();
+  /** The next to be retested comes first. */
+  private refusals: Refusal[] = [];
+  private waitingSince = 0;
+  private waitMs = 0;
+
+  obstaclesIn(table: Table): Obstacles {
+    const own = this.refusals.filter((refusal) => refusal.table === table);
+    return {
+      maxCount: this.maxCount,
+      maxPointSize: this.maxPointSize,
+      holes: own.flatMap((refusal) => (refusal.cause === 'hole' ? [refusal.hole] : [])),
+      cuts: own.flatMap((refusal) => (refusal.cause === 'gap' ? [refusal.cut] : [])),
+    };
+  }
+
+  learn(refusal: Refusal): void {
+    this.refusals.push(refusal);
+    this.wait(FIRST_RETEST_MS);
+  }
+
+  /** `request` is too long, and reads of `workingCount` registers are not. */
+  learnSize(table: Table, request: Span, workingCount: number): void {
+    if (sizeOf(request) <= this.maxCount) this.maxCount = workingCount;
+    this.refusals = this.refusals.filter(({ cause }) => cause !== 'size');
+    this.learn({ cause: 'size', table, request });
+  }
+
+  /** Makes the next read retest, as when the user refreshes by hand. */
+  retestSoon(): void {
+    this.waitMs = 0;
+  }
+
+  /**
+   * A refusal may be a passing fault or last the night, so it is retested soon, then less often.
+   * Repeats the requests that bear on `slots`, forgets those that work and stops at the first that
+   * does not. That one goes last, so that a lasting hole hides none behind it.
+   */
+  async retest(read: ReadWords, slots: readonly Slot[]): Promise<void> {
+    // A clock that was set back must not put the retest off.
+    if (Math.abs(Date.now() - this.waitingSince) < this.waitMs) return;
+    for (const refusal of this.refusals.filter((each) => bearsOn(each, slots))) {
+      this.wait(Math.min(Math.max(this.waitMs * 2, FIRST_RETEST_MS), RETEST_AFTER_MS));
+      const works = await this.worksNow(read, refusal);
+      this.refusals = this.refusals.filter((each) => each !== refusal);
+      if (!works) return void this.refusals.push(refusal);
+      if (refusal.cause === 'size') this.maxCount = MAX_READ_REGISTERS;
+      this.wait(0);
+    }
+  }
 
   /** The true limit lies between `maxCount` and this. */
-  get maxPointSize(): number {
-    return this.refused ? sizeOf(this.refused) - 1 : this.maxCount;
+  private get maxPointSize(): number {
+    const tooLong = this.refusals.find(({ cause }) => cause === 'size');
+    return tooLong ? sizeOf(tooLong.request) - 1 : this.maxCount;
   }
 
-  learn(refused: Span, workingCount: number): void {
-    if (sizeOf(refused) <= this.maxCount) this.maxCount = workingCount;
-    this.refused = refused;
-    this.clock.restart();
+  private wait(ms: number): void {
+    this.waitingSince = Date.now();
+    this.waitMs = ms;
   }
 
-  /** Now and then repeats the refused request, and forgets the limit if it works. */
-  async retest(read: ReadWords): Promise<void> {
-    if (!this.refused || !this.clock.takeTurn()) return;
-    if (!(await worksNow(read, this.refused))) return;
-    this.maxCount = MAX_READ_REGISTERS;
-    this.refused = null;
+  private async worksNow(read: ReadWords, { cause, table, request }: Refusal): Promise<boolean> {
+    const count = cause === 'hole' ? Math.min(sizeOf(request), this.maxPointSize) : sizeOf(request);
+    try {
+      await read(request.start, count, table);
+      return true;
+    } catch (error) {
+      if (faultOf(error).kind === 'connect') throw error;
+      return false;
+    }
   }
+}
+
+function bearsOn(refusal: Refusal, slots: readonly Slot[]): boolean {
+  if (refusal.cause === 'size') return true;
+  const span = refusal.cause === 'hole' ? refusal.hole : refusal.request;
+  return slots.some((slot) => slot.table === refusal.table && overlaps(slot, span));
 }

@@ -1,28 +1,26 @@
-import { sizeOf, type Slot, type Span } from './slot';
+import { overlaps, sizeOf, type Slot, type Span } from './slot';
 
 export interface Obstacles {
   /** The most registers that the device gives in one request. */
   maxCount: number;
-  /** Registers that make any read which touches them fail. */
-  holes: ReadonlySet<number>;
   /** A point up to this long is tried whole, since `maxCount` may be below the true limit. */
-  maxPointSize?: number;
-  /** Undefined words that the device gives only together with the word before them. */
-  joints?: ReadonlySet<number>;
+  maxPointSize: number;
+  /** Registers that make any read which touches them fail. */
+  holes: readonly Span[];
+  /** Addresses that no request may run into from below, such as the start of a refused gap. */
+  cuts: readonly number[];
 }
 
-export function touchesHole({ start, end }: Span, holes: ReadonlySet<number>): boolean {
-  for (let address = start; address < end; address++) if (holes.has(address)) return true;
-  return false;
+export function touchesHole(span: Span, holes: readonly Span[]): boolean {
+  return holes.some((hole) => overlaps(hole, span));
 }
 
 /** Where a request from `start` has to end at the latest. */
-function reachFrom(start: number, { maxCount, holes }: Obstacles): number {
-  const limit = start + maxCount;
-  if (holes.size === 0) return limit;
-  let address = start;
-  while (address < limit && !holes.has(address)) address++;
-  return address;
+function reachFrom(start: number, { maxCount, holes, cuts }: Obstacles): number {
+  let reach = start + maxCount;
+  for (const hole of holes) if (hole.end > start) reach = Math.min(reach, hole.start);
+  for (const cut of cuts) if (cut > start) reach = Math.min(reach, cut);
+  return reach;
 }
 
 const fits = (span: Span, obstacles: Obstacles): boolean =>
@@ -60,20 +58,15 @@ function cover(spans: Span[], obstacles: Obstacles): Span[] {
  * The requests that read `slots`, in order. A value shares a request with its scale factor where
  * both fit. Any other scale factor is read both before and after its values.
  */
-export function planReads(header: Span, slots: readonly Slot[], obstacles: Obstacles): Span[] {
-  const { maxCount, holes, maxPointSize = maxCount, joints } = obstacles;
-  const spans = pieces(header, maxCount);
+export function planReads(slots: readonly Slot[], obstacles: Obstacles): Span[] {
+  const { maxCount, maxPointSize, holes } = obstacles;
+  const spans: Span[] = [];
   const farFactors = new Set<number>();
   let factorComesLater = false;
   for (const slot of slots) {
     const { start, end, sfAddress } = slot;
     if (touchesHole(slot, holes)) continue;
-    const previous = spans.at(-1);
-    if (joints?.has(start) && previous?.end === start && end - previous.start <= maxPointSize) {
-      spans[spans.length - 1] = { start: previous.start, end };
-      continue;
-    }
-    if (sfAddress !== null && !holes.has(sfAddress)) {
+    if (sfAddress !== null && !touchesHole({ start: sfAddress, end: sfAddress + 1 }, holes)) {
       const pair = { start: Math.min(start, sfAddress), end: Math.max(end, sfAddress + 1) };
       if (fits(pair, obstacles)) {
         spans.push(pair);

@@ -42,6 +42,8 @@ export const RAW_WORD = plainPoint('', 'raw16', 1);
 
 export const sizeOf = ({ start, end }: Span): number => end - start;
 
+export const overlaps = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
+
 /** A plain, read-only point outside any group, named by its address. */
 export function slotAt(table: Table, start: number, point: PointDefinition): Slot {
   return {

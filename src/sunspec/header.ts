@@ -1,21 +1,14 @@
-import { EXCEPTION, faultOf, isException, isWrongSize, type Fault } from '@/modbus/errors';
+import { EXCEPTION, faultOf, isException } from '@/modbus/errors';
 import { ADDRESS_SPACE } from '@/modbus/requests';
-import type { ModelRef } from './definition';
 import type { ReadWords } from '@/modbus/tables';
+import { refusalOf } from '@/points/refusal';
+import type { ModelRef } from './definition';
 
 /** The stored model list no longer describes the device. */
 export class ModelMoved extends Error {
   constructor() {
     super('model moved');
   }
-}
-
-/** How a device turned down one read: with an exception, or in a way that a bad link also would. */
-export function refusalOf(fault: Fault): 'stated' | 'mute' | null {
-  if (isException(fault, EXCEPTION.busy, EXCEPTION.gatewayPath)) return null;
-  if (isException(fault, EXCEPTION.gatewayTarget) || isWrongSize(fault)) return 'mute';
-  if (fault.kind === 'timeout' || fault.kind === 'dropped') return 'mute';
-  return fault.kind === 'exception' ? 'stated' : null;
 }
 
 /** Some devices end the list with 0 in place of FFFF. */

@@ -1,7 +1,6 @@
 import { builtInDefinition } from './catalog';
 import { COMMON_MODEL_ID, type ModelRef } from './definition';
 import type { ReadWords } from '@/modbus/tables';
-import type { Slot } from '@/points/slot';
 import { ModelReader } from './model-reader';
 import type { ReadLimit } from '@/points/read-limit';
 
@@ -31,8 +30,8 @@ export async function readIdentity(
   common: ModelRef,
   limit: ReadLimit
 ): Promise<Identity> {
-  const isText = ({ point }: Slot): boolean => point.type === 'string';
-  const reader = new ModelReader(common, builtInDefinition(COMMON_MODEL_ID), limit, isText);
+  const names = ['Mn', 'Md', 'Vr', 'SN'];
+  const reader = new ModelReader(common, builtInDefinition(COMMON_MODEL_ID), limit, names);
   const readings = await reader.read(read);
   const text = (path: string): string | null => {
     const value = readings.find(({ slot }) => slot.path === path)?.value;

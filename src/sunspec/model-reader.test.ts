@@ -1,8 +1,11 @@
 import { inverter, pass, range, siteWith, valuesOf, withFakeTimers } from '@testing/protocol';
 import * as quirks from '@tools/stand-in/quirks';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
+import { readWith } from '@testing/points';
+import { builtInDefinition } from './catalog';
 import { ModelMoved } from './header';
-import { RETEST_AFTER_MS } from '@/points/retest';
+import { modelSource } from './model-source';
+import { RETEST_AFTER_MS } from '@/points/read-limit';
 
 withFakeTimers();
 
@@ -137,16 +140,19 @@ describe('requests', () => {
   );
 
   test.each([
-    ['32-bit values', 2, 125],
-    ['64-bit values', 4, 125],
-    ['strings', 10, 125],
-    ['32-bit values and short reads', 2, 50],
-  ])('whole-points: a long unknown model of %s is read in full', async (_, size, maxCount) => {
-    const image = imageOf(UNKNOWN);
-    const insides = new Set(range(300, 40004).filter((address) => (address - 40004) % size !== 0));
-    expect(
-      await valuesUnder(image, quirks.wholePoints(insides), quirks.shortReads(maxCount))
-    ).toEqual(await plainValues(image));
+    [DER, ['W', 'Hz', 'TotWhInj', 'Alrm', 'VL3'], { W: '123.4' }],
+    [{ id: 714, values: { NPrt: 2, DCA_SF: 0, 'Prt[1].DCA': 7 } }, ['DCA'], { 'Prt[1].DCA': '7' }],
+    [CURVES, ['Crv[0].Pt[0].V'], { 'Crv[0].Pt[0].V': '92' }],
+  ])('%#: a few points take one for each poll', async (spec, only, expected) => {
+    const image = imageOf(spec);
+    const site = siteWith(image);
+    const reader = modelSource(image.models[0], builtInDefinition(spec.id), only).open(site.limit);
+    expect(valuesOf(await readWith(site, reader))).toMatchObject(expected);
+    site.device.requests.length = 0;
+    const readings = await readWith(site, reader);
+    expect(valuesOf(readings)).toMatchObject(expected);
+    expect(readings.filter(({ slot }) => slot.point.type === 'sunssf')).toEqual([]);
+    expect(site.device.requests).toHaveLength(1);
   });
 
   test('whole-points: a limit learnt on one model does not cut the strings of another', async () => {
@@ -226,14 +232,34 @@ describe('what was learnt', () => {
     expect(device.requests).toHaveLength(1);
   });
 
-  test('is retested at the cost of one request for each kind', async () => {
+  test('is retested at the cost of one refused request', async () => {
     const { poll, at, setQuirks, tally } = polled();
     setQuirks(quirks.hole(at), quirks.shortReads(10));
     await poll();
     await pass(RETEST_AFTER_MS);
     tally.refusals = 0;
     for (let round = 0; round < 5; round++) await poll();
-    expect(tally.refusals).toBe(2);
+    expect(tally.refusals).toBe(1);
+  });
+
+  test('by one reader spares the others, and a write-only point keeps its scale factor', async () => {
+    const image = inverter();
+    const site = siteWith(image, [quirks.hole(image.slot(103, 'W').start, 'silence')]);
+    await site.values(image.model(103));
+    site.tally.refusals = 0;
+    const reader = modelSource(image.model(103), builtInDefinition(103), ['W']).open(site.limit);
+    expect(await readWith(site, reader)).toMatchObject([{ value: { kind: 'unreadable' }, sf: -1 }]);
+    expect(unreadable(await site.values(image.model(103)))).toEqual(['W']);
+    expect(site.tally.refusals).toBe(0);
+  });
+
+  test('is retested at once when the user asks', async () => {
+    const { poll, at, setQuirks, limit } = polled();
+    setQuirks(quirks.hole(at));
+    await poll();
+    setQuirks();
+    limit.retestSoon();
+    expect(valuesOf(await poll()).W).toBe('123.4');
   });
 
   test('about holes that have gone is forgotten beside one that lasts', async () => {

@@ -1,146 +1,118 @@
 import { faultOf } from '@/modbus/errors';
-import { decodeSlots, Snapshot, type PointReading } from '@/points/decode';
-import { HEADER_WORDS, type ModelDefinition, type ModelRef } from './definition';
 import type { ReadWords } from '@/modbus/tables';
-import { confirmHeader, ModelMoved, refusalOf } from './header';
-import { HoleRetest } from './hole-retest';
-import { layOut, spanOf, type Layout } from './layout';
-import { sizeOf, type Slot, type Span } from '@/points/slot';
-import { ObstacleSearch } from './obstacle-search';
+import { decodeSlot, Snapshot, type PointReading } from '@/points/decode';
+import { Fetcher, ReadUnsettled } from '@/points/fetcher';
 import type { ReadLimit } from '@/points/read-limit';
-import { planReads, touchesHole } from '@/points/read-plan';
+import { planReads } from '@/points/read-plan';
+import { refusalOf } from '@/points/refusal';
+import { RAW_WORD, sizeOf, slotAt, type Slot } from '@/points/slot';
+import type { ModelDefinition, ModelRef } from './definition';
+import { confirmHeader, ModelMoved } from './header';
+import { layOut, spanOf, type Layout } from './layout';
 
-const MAX_PASSES = 24;
+export { ReadUnsettled as ModelUnsettled };
+
+const MAX_PASSES = 8;
 const UNSTEADY_TRIES = 3;
-/** Reads in a row that silence may fail before it is searched for a cause. */
-const SILENCES_BEFORE_SEARCH = 2;
 
-const keyOf = ({ start, end }: Span): string => `${start}-${end}`;
-
-/** The model's counts or refusals kept changing, so no pass gave a consistent reading. */
-export class ModelUnsettled extends Error {
-  constructor() {
-    super('model unsettled');
-  }
+interface Selection extends Layout {
+  /** The points to give. */
+  wanted: Slot[];
+  /** Those, and the header, counts and scale factors that they depend on. */
+  needed: Slot[];
 }
 
-/** Reads one model of one device, again and again, and remembers which requests work. */
+/** Reads one model of one device, again and again. Every read checks the model's header. */
 export class ModelReader {
-  private readonly holes = new Set<number>();
-  private readonly joints = new Set<number>();
-  private readonly holeRetest: HoleRetest;
+  private readonly header: Slot[];
+  private readonly fetcher: Fetcher;
   private readonly counts = new Map<number, number | undefined>();
-  private layout: Layout;
-  /** Silence after a request of the last good plan is a bad link, unless it goes on. */
-  private provenRequests = new Set<string>();
-  private silences = 0;
+  private selection: Selection;
 
   constructor(
     private readonly model: ModelRef,
     private readonly definition: ModelDefinition | null,
     private readonly limit: ReadLimit,
-    /** Narrows the reading to some points. Their scale factors must be among them. */
-    private readonly wants: (slot: Slot) => boolean = () => true
+    /** Narrows the reading to the points with these names or paths. */
+    private readonly only?: readonly string[]
   ) {
-    this.layout = this.layOut();
-    this.holeRetest = new HoleRetest(this.holes, limit);
+    this.header = [0, 1].map((offset) => slotAt('holding', model.address + offset, RAW_WORD));
+    this.fetcher = new Fetcher(limit);
+    this.selection = this.select();
   }
 
   async read(read: ReadWords): Promise<PointReading[]> {
-    const { model, holes, joints, limit } = this;
-    const header = { start: model.address, end: model.address + HEADER_WORDS };
-    const search = new ObstacleSearch(read, model, { holes, joints, limit });
+    await this.limit.retest(read, this.selection.needed);
     let unsteadyTries = 0;
-    await limit.retest(read);
-    await this.holeRetest.run(read, this.layout.slots);
-
     for (let pass = 0; pass < MAX_PASSES; pass++) {
-      const { slots, counters } = this.layout;
-      const isWhole = pass === 0 && holes.size === 0 && sizeOf(spanOf(model)) <= limit.maxCount;
-      const lacksCounts = counters.some(({ start }) => !this.counts.has(start));
+      const { counters, needed } = this.selection;
       // Requests are cut at point boundaries, and those depend on the counts.
-      const countsOnly = lacksCounts && !isWhole;
-      const plan = planReads(header, countsOnly ? counters : slots.filter(this.wants), {
-        maxCount: limit.maxCount,
-        maxPointSize: limit.maxPointSize,
-        holes,
-        joints,
-      });
-      const snapshot = await this.fetch(plan, read, search, !(lacksCounts && isWhole));
-      if (!snapshot) continue;
-      if (this.adoptCounts(snapshot) && !isWhole) continue;
+      const lacksCounts = counters.some(({ start }) => !this.counts.has(start));
+      const whole = lacksCounts ? await this.fetchWhole(read) : null;
+      const snapshot =
+        whole ?? (await this.fetch(read, lacksCounts ? [...this.header, ...counters] : needed));
+      await this.checkHeader(read, snapshot);
+      if (this.adoptCounts(snapshot) && !whole) continue;
 
-      const readings = decodeSlots(this.layout.slots.filter(this.wants), snapshot);
+      const readings = this.selection.wanted.map((slot) => decodeSlot(slot, snapshot));
       const isSteady = readings.every(({ value }) => value.kind !== 'unsteady');
-      if (isSteady || ++unsteadyTries === UNSTEADY_TRIES) {
-        this.provenRequests = new Set(plan.map(keyOf));
-        this.silences = 0;
-        if (search.hasSearched) this.holeRetest.clock.restart();
-        return readings;
-      }
+      if (isSteady || ++unsteadyTries === UNSTEADY_TRIES) return readings;
     }
-    throw new ModelUnsettled();
+    throw new ReadUnsettled();
   }
 
-  private layOut(): Layout {
-    return layOut(this.definition, this.model, (address) => this.counts.get(address));
+  private select(): Selection {
+    const { definition, model, only } = this;
+    const layout = layOut(definition, model, (address) => this.counts.get(address));
+    const chosen = layout.slots.filter(
+      ({ path, point }) => !only || only.includes(path) || only.includes(point.name)
+    );
+    const factorAddresses = new Set(chosen.map(({ sfAddress }) => sfAddress));
+    const factors = layout.slots.filter(({ start }) => factorAddresses.has(start));
+    return {
+      ...layout,
+      wanted: chosen.filter(({ point }) => point.type !== 'pad'),
+      needed: [...this.header, ...new Set([...layout.counters, ...chosen, ...factors])],
+    };
   }
 
   /** Whether the counts, and with them the layout, have changed. */
   private adoptCounts(snapshot: Snapshot): boolean {
-    const changed = this.layout.counters.filter(
+    const changed = this.selection.counters.filter(
       ({ start }) => !this.counts.has(start) || this.counts.get(start) !== snapshot.wordAt(start)
     );
     for (const { start } of changed) this.counts.set(start, snapshot.wordAt(start));
-    if (changed.length > 0) this.layout = this.layOut();
+    if (changed.length > 0) this.selection = this.select();
     return changed.length > 0;
   }
 
-  /** Null when the device refused a request and the plan has to be made anew. */
-  private async fetch(
-    plan: Span[],
-    read: ReadWords,
-    search: ObstacleSearch,
-    mayNarrow: boolean
-  ): Promise<Snapshot | null> {
-    const snapshot = new Snapshot();
-    let isComplete = true;
-    for (const span of plan) {
-      if (!isComplete && touchesHole(span, this.holes)) continue;
-      const words = await this.request(span, read, search);
-      if (words) {
-        snapshot.add({ start: span.start, words });
-        this.checkHeader(snapshot);
-      } else {
-        isComplete = false;
-        if (!mayNarrow || (await search.explain(span, this.layout.slots))) break;
-      }
-    }
-    return isComplete ? snapshot : null;
+  private fetch(read: ReadWords, slots: readonly Slot[]): Promise<Snapshot> {
+    return this.fetcher.fetch(read, slots, {
+      table: 'holding',
+      layout: [...this.header, ...this.selection.slots],
+      checkDevice: () => confirmHeader(read, this.model),
+    });
   }
 
-  private async request(
-    span: Span,
-    read: ReadWords,
-    search: ObstacleSearch
-  ): Promise<number[] | null> {
+  /** A model that fits one request needs no counts first. Null where it does not, or is refused. */
+  private async fetchWhole(read: ReadWords): Promise<Snapshot | null> {
+    const span = spanOf(this.model);
+    const slots = [...this.header, ...this.selection.slots];
+    const [first] = planReads(slots, this.limit.obstaclesIn('holding'));
+    if (!first || sizeOf(first) < sizeOf(span)) return null;
     try {
-      return await read(span.start, sizeOf(span));
+      const snapshot = new Snapshot();
+      snapshot.add({ start: span.start, words: await read(span.start, sizeOf(span)) });
+      return snapshot;
     } catch (error) {
-      const refusal = refusalOf(faultOf(error));
-      if (!refusal) throw error;
-      const mayBeTheLink = refusal === 'mute' && this.provenRequests.has(keyOf(span));
-      if (mayBeTheLink && this.silences++ < SILENCES_BEFORE_SEARCH) throw error;
-      await confirmHeader(read, this.model);
-      return search.attempt(span);
+      if (!refusalOf(faultOf(error))) throw error;
+      return null;
     }
   }
 
-  private checkHeader(snapshot: Snapshot): void {
-    const { address, id, length } = this.model;
-    const hasMoved =
-      (snapshot.wordAt(address) ?? id) !== id ||
-      (snapshot.wordAt(address + 1) ?? length) !== length;
-    if (hasMoved) throw new ModelMoved();
+  private async checkHeader(read: ReadWords, snapshot: Snapshot): Promise<void> {
+    const [id, length] = this.header.map(({ start }) => snapshot.wordAt(start));
+    if (id === undefined || length === undefined) await confirmHeader(read, this.model);
+    else if (id !== this.model.id || length !== this.model.length) throw new ModelMoved();
   }
 }

@@ -12,11 +12,19 @@ function numberOf(definition: ModelDefinition): number {
   return number;
 }
 
-/** A model's points. Without a definition they are raw words. */
-export function modelSource(model: ModelRef, definition: ModelDefinition | null): PointSource {
+/**
+ * A model's points, or `only` those with the given names or paths. Without a definition they are
+ * raw words.
+ */
+export function modelSource(
+  model: ModelRef,
+  definition: ModelDefinition | null,
+  only?: readonly string[]
+): PointSource {
   const { id, address, length } = model;
+  const layout = definition ? numberOf(definition) : 'raw';
   return {
-    key: `model ${id} ${address} ${length} ${definition ? numberOf(definition) : 'raw'}`,
-    open: (limit) => new ModelReader(model, definition, limit),
+    key: `model ${id} ${address} ${length} ${layout} ${only?.join() ?? 'all'}`,
+    open: (limit) => new ModelReader(model, definition, limit, only),
   };
 }

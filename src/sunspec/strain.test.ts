@@ -19,15 +19,15 @@ import { SunSpecImage } from '@tools/stand-in/sunspec-image';
 import { builtInDefinition } from './catalog';
 import { PACKED_MODELS } from './catalog.generated';
 import { ModelMoved } from './header';
-import { ModelReader, ModelUnsettled } from './model-reader';
-import { ReadLimit } from '@/points/read-limit';
-import { RETEST_AFTER_MS } from '@/points/retest';
+import { ModelReader } from './model-reader';
+import { ReadUnsettled } from '@/points/fetcher';
+import { ReadLimit, RETEST_AFTER_MS } from '@/points/read-limit';
 import { walkModels } from './walk';
 
 withFakeTimers();
 
 const isTyped = (error) =>
-  [ModbusError, ModelMoved, ModelUnsettled].some((type) => error instanceof type);
+  [ModbusError, ModelMoved, ReadUnsettled].some((type) => error instanceof type);
 
 test('no content, length, count or refusal makes the walk or a read throw, hang or overrun', async () => {
   const id = fc.oneof(

@@ -4,7 +4,7 @@ import { COMMON_MODEL_ID, HEADER_WORDS, type ModelRef } from './definition';
 import type { ReadWords } from '@/modbus/tables';
 import { endsList, ModelMoved } from './header';
 import { NO_IDENTITY, readIdentity, titleOf, type Identity } from './identity';
-import { ModelUnsettled } from './model-reader';
+import { ReadUnsettled } from '@/points/fetcher';
 import type { ReadLimit } from '@/points/read-limit';
 import { ReadAhead } from './read-ahead';
 
@@ -61,7 +61,7 @@ export async function walkModels(
     }
     return stop({ kind: 'past-end' });
   } catch (error) {
-    if (error instanceof ModelMoved || error instanceof ModelUnsettled)
+    if (error instanceof ModelMoved || error instanceof ReadUnsettled)
       return stop({ kind: 'unsettled' });
     return stop({ kind: 'read-failed', fault: faultOf(error) });
   }
