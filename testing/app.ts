@@ -144,8 +144,7 @@ export async function tap(name: Name, role = 'button'): Promise<void> {
 export async function doubleTap(name: Name): Promise<void> {
   const { onClick } = control(name).props;
   const click = { nativeEvent: {}, currentTarget: 1, target: 1 };
-  const tapOnce = () => [onClick(click), jest.advanceTimersByTime(0)];
-  await act(() => [tapOnce(), tapOnce()]);
+  await act(() => [onClick(click), onClick(click)]);
   await pass(20);
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { CONTROL_HEIGHT, HIGHLIGHT_ROOM, radius, space, themedStyles, type Tone } from '@/theme';
+import { CONTROL_HEIGHT, radius, space, themedStyles, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { BusyDots } from './Pulse';
 import { Text } from './Text';
@@ -93,7 +93,7 @@ const useStyles = themedStyles((colors) => {
       borderWidth: 1,
       borderColor: colors.rule,
     },
-    plain: { ...HIGHLIGHT_ROOM, alignSelf: 'flex-start' },
+    plain: { alignSelf: 'flex-start' },
     grows: { flexGrow: 1 },
     label: { flexShrink: 1 },
     iconOnly: { alignItems: 'center', justifyContent: 'center' },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { HIGHLIGHT_ROOM, radius, space, themedStyles, type Palette } from '@/theme';
+import { radius, space, themedStyles, type Palette } from '@/theme';
 import { Icon } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -124,7 +124,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomRightRadius: radius.card,
   },
   rule: { height: 1, marginLeft: space.lg, backgroundColor: colors.rule },
-  disclosure: { ...HIGHLIGHT_ROOM, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  disclosure: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   disclosureLabel: { flex: 1 },
   section: { paddingHorizontal: space.xs, paddingTop: space.lg, paddingBottom: space.sm },
   flush: { paddingTop: space.xs },

@@ -1,5 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, space, tint, usePalette } from '@/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -21,9 +23,12 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A screen reader says it as it appears, unless it only informs. */
 export function Notice({ text, title, tone = 'warning', action, children }: Props): ReactNode {
   const colors = usePalette();
   const color = colors[tone];
+  const isSpoken = useIsFocused() && tone !== 'primary';
+  useAnnouncement(isSpoken ? [title, text].filter(Boolean).join('. ') : null);
   return (
     // On the bare gradient, the tint would cost the link its contrast.
     <View style={[styles.ground, { backgroundColor: colors.card }]}>

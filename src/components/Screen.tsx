@@ -1,14 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCommittedRows } from '@/hooks/useCommittedRows';
+import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 import { MAX_CONTENT_WIDTH, space, TOUCH_SIZE, usePalette } from '@/theme';
 import { IconButton } from './Button';
@@ -55,9 +55,10 @@ interface Frame {
 }
 
 function TopBar({ title, action }: Frame): ReactNode {
+  const close = useGoBack();
   return (
     <Row style={styles.bar}>
-      <IconButton icon="arrow-back-ios-new" label={t.common.back} onPress={goBack} />
+      <IconButton icon="arrow-back-ios-new" label={t.common.back} onPress={close} />
       <Text
         variant="headline"
         role="heading"
@@ -104,13 +105,11 @@ function useContentPadding(isTab?: boolean): ViewStyle {
   };
 }
 
-/** The frame shows first and the content a moment later, so that a tap opens the screen at once. */
 function Page({ children, ...frame }: Frame & { children: ReactNode }): ReactNode {
-  const isFramed = useDeferredValue(true, false);
   return (
     <Backdrop>
       {!frame.isTab && <TopBar {...frame} />}
-      {isFramed && children}
+      {children}
     </Backdrop>
   );
 }
@@ -155,17 +154,13 @@ export function ListScreen<Item>({
   action,
   children,
   footer,
-  data,
-  renderItem,
   ...list
 }: ListScreenProps<Item>): ReactNode {
   const frame = { title, isTab, action };
-  const rows = useCommittedRows({ data, renderItem });
   return (
     <Page {...frame}>
       <FlashList
         {...list}
-        {...rows}
         drawDistance={DRAW_DISTANCE}
         renderScrollComponent={FormScroll}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { HIGHLIGHT_ROOM, radius, space, themedStyles } from '@/theme';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
+import { space, usePalette } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,7 +13,7 @@ interface Props {
 
 /** A switch whose label is part of its touch target. */
 export function Toggle({ label, isOn, onChange, disabled }: Props): ReactNode {
-  const styles = useStyles();
+  const colors = usePalette();
   return (
     <Touchable
       role="switch"
@@ -23,8 +23,14 @@ export function Toggle({ label, isOn, onChange, disabled }: Props): ReactNode {
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <View style={[styles.track, isOn && styles.on]}>
-        <View style={styles.thumb} />
+      <View aria-hidden style={styles.picture}>
+        <Switch
+          value={isOn}
+          trackColor={{ false: colors.outline, true: colors.primaryFill }}
+          thumbColor={colors.onFill}
+          ios_backgroundColor={colors.outline}
+          {...Platform.select({ web: { activeThumbColor: colors.onFill, style: { height: 24 } } })}
+        />
       </View>
       <Text variant="small" maxFontSizeMultiplier={1.7} style={styles.label}>
         {label}
@@ -33,16 +39,9 @@ export function Toggle({ label, isOn, onChange, disabled }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  row: { ...HIGHLIGHT_ROOM, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  // The row takes the tap and speaks for the switch, which alone is too small for a thumb.
+  picture: { pointerEvents: 'none' },
   label: { flexShrink: 1, minWidth: 0 },
-  track: {
-    width: 51,
-    height: 31,
-    padding: 2,
-    borderRadius: radius.pill,
-    backgroundColor: colors.outline,
-  },
-  on: { alignItems: 'flex-end', backgroundColor: colors.primaryFill },
-  thumb: { width: 27, height: 27, borderRadius: radius.pill, backgroundColor: colors.onFill },
-}));
+});

@@ -22,10 +22,12 @@ export const useOverlays = create<Overlays>(() => ({ dialog: null, toasts: [] })
 
 let nextId = 0;
 
-export function answerDialog(answer: string | null): void {
+/** With `id`, a tap that was meant for an earlier dialog does nothing. */
+export function answerDialog(answer: string | null, id?: number): void {
   const { dialog } = useOverlays.getState();
+  if (!dialog || (id !== undefined && id !== dialog.id)) return;
   useOverlays.setState({ dialog: null });
-  dialog?.settle(answer);
+  dialog.settle(answer);
 }
 
 /** Resolves once: with the answer, or with null when the dialog is dismissed or replaced. */

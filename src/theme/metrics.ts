@@ -5,8 +5,6 @@ export const radius = { tile: 8, control: 12, card: 16, pill: 999 } as const;
 export const TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 50;
 export const PRESSED_OPACITY = 0.7;
-/** Gives a control without a fill room for its highlight, and leaves its content in place. */
-export const HIGHLIGHT_ROOM = { paddingHorizontal: space.sm, marginHorizontal: -space.sm };
 export const MAX_CONTENT_WIDTH = 640;
 
 export const typography = {

@@ -13,8 +13,6 @@ const light = {
   rule: '#0F172A1F',
   outline: '#6B7A90',
   skeleton: '#00000014',
-  /** Lies over a control that has just been tapped. */
-  highlight: '#0B2A7029',
   text: '#0F172A',
   muted: '#505D70',
   primary: '#1450D5',
@@ -42,7 +40,6 @@ const dark: Palette = {
   rule: '#FFFFFF1F',
   outline: '#8A8A8E',
   skeleton: '#FFFFFF1A',
-  highlight: '#FFFFFF29',
   text: '#FFFFFF',
   muted: '#B0B0B0',
   primary: '#76A8F9',

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useConnectForm } from '@/hooks/connect/useConnectForm';
 import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
@@ -33,8 +33,7 @@ function Actions(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
-  // Devices change while another screen covers this one, and that screen goes first.
-  const devices = useDeferredValue(useDevices((state) => state.devices));
+  const devices = useDevices((state) => state.devices);
   const now = useNow(30000);
   return (
     <ListScreen

@@ -41,14 +41,13 @@ export function DialogHost(): ReactNode {
               {dialog.body}
             </Text>
           </ScrollView>
-          {/* A tap on one dialog's button must never answer the next dialog. */}
-          <View key={dialog.id} style={!isStacked && styles.sideBySide}>
+          <View style={!isStacked && styles.sideBySide}>
             {answers.map(({ value, label, isDestructive }, index) => (
               <Touchable
                 key={label}
                 aria-label={label}
-                disabled={isDestructive && armed !== dialog}
-                onPress={() => answerDialog(value)}
+                disabled={value !== null && armed !== dialog}
+                onPress={() => answerDialog(value, dialog.id)}
                 style={[
                   styles.answer,
                   !isStacked && styles.half,
@@ -89,7 +88,6 @@ const useStyles = themedStyles((colors) => ({
     padding: space.xs,
     justifyContent: 'center',
     borderTopWidth: 1,
-    borderRadius: 0,
     borderColor: colors.rule,
   },
   half: { flex: 1 },
