@@ -12,6 +12,10 @@ export interface Alarm {
 /** Something measured that deserves a look. It is never an alarm. */
 export type Note = { id: 'phase-opposed'; phase: number } | { id: 'input-idle'; inputs: number[] };
 
+/** `isOld` marks a figure whose source failed in the latest read. */
+export type PartFigure = Figure & { isOld?: boolean };
+export type PartFigures = Partial<Record<Role, PartFigure>>;
+
 /** An inverter, meter or battery in a device, as last read. */
 export interface Part extends Pick<RoleReading, 'positiveGrid' | 'positiveBattery'> {
   /** The same in every reading of one device. */
@@ -22,10 +26,12 @@ export interface Part extends Pick<RoleReading, 'positiveGrid' | 'positiveBatter
   state: State | null;
   alarms: Alarm[];
   notes: Note[];
-  values: Figures;
+  values: PartFigures;
   /** The device's own names for its DC inputs, by number. */
   inputNames: Record<number, string>;
   isSinglePhase: boolean;
+  /** The source of its main figure failed in the latest read. */
+  isOld: boolean;
 }
 
 /** The role of the figure that a part leads with. */
@@ -34,7 +40,13 @@ export function mainRoleOf({ role, values }: Pick<Part, 'role' | 'values'>): Rol
   return values['grid-power'] ? 'grid-power' : 'power';
 }
 
-export const mainFigureOf = (part: Part): Figure | undefined => part.values[mainRoleOf(part)];
+export const mainFigureOf = (part: Part): PartFigure | undefined => part.values[mainRoleOf(part)];
 
 export const numberOf = (figure: Figure | undefined): number | null =>
   figure ? Number(figure.exact) : null;
+
+/** The DC inputs that give a value, each by its place among all of the device's inputs. */
+export function inputNumbersOf(values: Figures): number[] {
+  const numbers = Object.keys(values).flatMap((role) => /^dc(\d+)-/.exec(role)?.[1] ?? []);
+  return [...new Set(numbers)].map(Number).sort((a, b) => a - b);
+}

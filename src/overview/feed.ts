@@ -1,0 +1,45 @@
+import type { PointReading } from '@/points/decode';
+import type { Figure } from '@/points/roles';
+import type { PointSource } from '@/points/source';
+import type { ModelRef } from '@/sunspec/definition';
+import type { Part } from './part';
+
+export interface DcInput {
+  name?: string;
+  volts?: Figure;
+  amps?: Figure;
+  watts?: Figure;
+  alarms?: string[];
+}
+
+/** What one source says about one part. Several sources may describe the same part. */
+export interface PartFacts
+  extends
+    Pick<Part, 'key' | 'role' | 'title'>,
+    Partial<Pick<Part, 'state' | 'values' | 'isSinglePhase' | 'positiveGrid' | 'positiveBattery'>> {
+  /** False for ratings and inputs, and for a storage model that reports no battery. */
+  provesPart: boolean;
+  alarms?: string[];
+  /** Each input by itself. */
+  inputs?: DcInput[];
+  /** All inputs as one, which is shown where none is given by itself. */
+  dcTotal?: DcInput;
+  hasPairedInputs?: boolean;
+}
+
+/** Something that the overview reads, and what its readings mean. */
+export interface Feed {
+  source: PointSource;
+  /** Null for a register map. */
+  model: ModelRef | null;
+  /** Ratings do not change, so they are read once. */
+  isFixed: boolean;
+  describe(readings: readonly PointReading[]): PartFacts[];
+}
+
+export interface FeedReading {
+  feed: Feed;
+  readings: readonly PointReading[];
+  /** The latest read failed, so these come from an earlier one. */
+  isOld?: boolean;
+}

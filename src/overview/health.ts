@@ -1,0 +1,52 @@
+import type { State } from '@/points/roles';
+import { mainFigureOf, numberOf, type Part, type PartRole } from './part';
+
+/** `idle` is neither good nor bad, as an inverter at night. */
+export type Health = 'good' | 'idle' | 'reduced' | 'bad';
+
+const HEALTH_BY_STATE: Record<State, Health> = {
+  producing: 'good',
+  charging: 'good',
+  discharging: 'good',
+  full: 'good',
+  holding: 'good',
+  starting: 'idle',
+  stopping: 'idle',
+  standby: 'idle',
+  asleep: 'idle',
+  off: 'idle',
+  limited: 'reduced',
+  empty: 'reduced',
+  fault: 'bad',
+};
+
+export const healthOfState = (state: State | null): Health =>
+  state ? HEALTH_BY_STATE[state] : 'idle';
+
+/** A device in one line, as Home keeps it: its first part, and the trouble of any part. */
+export interface Summary {
+  role: PartRole;
+  /** In W, or in % for a battery. */
+  figure: number | null;
+  state: State | null;
+  /** Each kind of alarm once. */
+  alarms: string[];
+  readAt: number;
+}
+
+/** Null where there is no part, or no fresh reading of the first one. */
+export function summaryOf(parts: readonly Part[], readAt: number): Summary | null {
+  const [first] = parts;
+  if (!first || first.isOld) return null;
+  const hasFault = parts.some(({ state }) => state === 'fault');
+  return {
+    role: first.role,
+    figure: numberOf(mainFigureOf(first)),
+    state: hasFault ? 'fault' : first.state,
+    alarms: [...new Set(parts.flatMap(({ alarms }) => alarms.map(({ id }) => id)))],
+    readAt,
+  };
+}
+
+export const healthOf = ({ state, alarms }: Pick<Summary | Part, 'state' | 'alarms'>): Health =>
+  alarms.length > 0 ? 'bad' : healthOfState(state);
