@@ -1,0 +1,108 @@
+import {
+  blocksIn,
+  HIGHEST_IS_MARKER,
+  rowsIn,
+  when,
+  textIn,
+  type Family,
+  type StateCode,
+  type ValueOf,
+} from '../family';
+
+const STATES: StateCode[] = [
+  { codes: [0x0000, 0x0003], label: 'Waiting', state: 'standby' },
+  { codes: [0x0100], label: 'Starting', state: 'starting' },
+  { codes: [0x0200], label: 'Producing', state: 'producing' },
+  { codes: [0x0201], label: 'Limited from outside', state: 'limited' },
+  { codes: [0x0202], label: 'Limiting itself', state: 'limited' },
+  { codes: [0x0203], label: 'Producing off grid', state: 'producing' },
+  { codes: [0x0300], label: 'Shut down by a fault', state: 'fault' },
+  { codes: [0x0301], label: 'Shut down by a command', state: 'off' },
+  { codes: [0x0302, 0x030c], label: 'Shut down', state: 'off' },
+  { codes: [0x0401, 0x0405], label: 'On a grid support curve', state: 'producing' },
+  { codes: [0x0600, 0x0800], label: 'Self-test', state: 'starting' },
+  { codes: [0x0a00], label: 'Charging off grid', state: 'charging' },
+  { codes: [0xa000], label: 'Asleep without sun', state: 'asleep' },
+];
+
+const BATTERY_STATES: StateCode[] = [
+  { codes: [0], label: 'Offline' },
+  { codes: [1], label: 'Waiting', state: 'standby' },
+  { codes: [2], label: 'Running' },
+  { codes: [3], label: 'Fault', state: 'fault' },
+  { codes: [4], label: 'Asleep', state: 'asleep' },
+];
+
+// A single-phase model fills Voltage L1 and L2 with numbers that are not the grid's.
+const hasThreePhases = (valueOf: ValueOf): boolean =>
+  ['Voltage L2 to L3', 'Voltage L3 to L1', 'Voltage L3'].some((name) => valueOf(name));
+const hasOnePhase = (valueOf: ValueOf): boolean => !hasThreePhases(valueOf);
+// At night frequency and temperature read 0.
+const hasFrequency = (valueOf: ValueOf): boolean => valueOf('Frequency') !== 0;
+const isAwake = (valueOf: ValueOf): boolean => !!(valueOf('Temperature') || valueOf('Frequency'));
+const hasMeter = (valueOf: ValueOf): boolean => valueOf('Meter link') === 1;
+const hasBattery = (valueOf: ValueOf): boolean => !!valueOf('Battery state');
+
+export const huaweiSun2000: Family = {
+  id: 'huawei-sun2000',
+  title: 'Huawei SUN2000',
+  kind: 'inverter',
+  positiveGrid: 'export',
+  positiveBattery: 'charging',
+  markers: HIGHEST_IS_MARKER,
+  maxCount: 64,
+  restMs: 50,
+  blocks: blocksIn(
+    'holding',
+    [30000, 30024],
+    [30050, 30064],
+    [32008, 32010],
+    [32016, 32019],
+    [32064, 32115],
+    [37100, 37114],
+    [37760, 37766]
+  ),
+
+  async recognise(read) {
+    const words = await read(30000, 25);
+    const modelName = textIn(words, 0, 15);
+    if (!modelName?.startsWith('SUN2000')) return null;
+    return { manufacturer: 'Huawei', modelName, serial: textIn(words, 15, 10), firmware: null };
+  },
+
+  rows: rowsIn('holding', 'high-first', [
+    [32080, 'AC power', 'int32', 1, 'W', 'power'],
+    [32089, 'State', 'uint16', 1, '', 'state', { states: STATES }],
+    [32114, 'Energy today', 'uint32', 0.01, 'kWh'],
+    [32106, 'Energy total', 'uint32', 0.01, 'kWh', 'energy'],
+    [32064, 'Solar power', 'int32', 1, 'W'],
+    [32016, 'String 1 voltage', 'int16', 0.1, 'V', 'dc1-volts'],
+    [32017, 'String 1 current', 'int16', 0.01, 'A', 'dc1-amps'],
+    [32018, 'String 2 voltage', 'int16', 0.1, 'V', 'dc2-volts'],
+    [32019, 'String 2 current', 'int16', 0.01, 'A', 'dc2-amps'],
+    [37113, 'Grid power', 'int32', 1, 'W', when(hasMeter, 'grid-power')],
+    [37100, 'Meter link', 'uint16'],
+    [37760, 'Battery charge', 'uint16', 0.1, '%', when(hasBattery, 'charge')],
+    [37765, 'Battery power', 'int32', 1, 'W', when(hasBattery, 'battery-power')],
+    [37762, 'Battery state', 'uint16', 1, '', 'battery-state', { states: BATTERY_STATES }],
+    [32066, 'Grid voltage', 'uint16', 0.1, 'V', when(hasOnePhase, 'l1-volts')],
+    [32067, 'Voltage L2 to L3', 'uint16', 0.1, 'V'],
+    [32068, 'Voltage L3 to L1', 'uint16', 0.1, 'V'],
+    [32069, 'Voltage L1', 'uint16', 0.1, 'V', when(hasThreePhases, 'l1-volts')],
+    [32070, 'Voltage L2', 'uint16', 0.1, 'V', when(hasThreePhases, 'l2-volts')],
+    [32071, 'Voltage L3', 'uint16', 0.1, 'V', when(hasThreePhases, 'l3-volts')],
+    [32072, 'Current L1', 'int32', 0.001, 'A', 'l1-amps'],
+    [32074, 'Current L2', 'int32', 0.001, 'A', when(hasThreePhases, 'l2-amps')],
+    [32076, 'Current L3', 'int32', 0.001, 'A', when(hasThreePhases, 'l3-amps')],
+    [32085, 'Frequency', 'uint16', 0.01, 'Hz', when(hasFrequency, 'frequency')],
+    [32087, 'Temperature', 'int16', 0.1, '°C', when(isAwake, 'temperature')],
+    [32008, 'Alarm word 1', 'uint16', 1, '', 'alarm'],
+    [32009, 'Alarm word 2', 'uint16', 1, '', 'alarm'],
+    [32010, 'Alarm word 3', 'uint16', 1, '', 'alarm'],
+  ]),
+  nameplate: rowsIn('holding', 'high-first', [
+    [30000, 'Model', 'string:15'],
+    [30015, 'Serial number', 'string:10'],
+    [30050, 'Firmware', 'string:15'],
+  ]),
+};

@@ -1,0 +1,123 @@
+import { faultOf } from '@/modbus/errors';
+import type { ReadWords, RegisterRange, Table } from '@/modbus/tables';
+import type { WordOrder } from '@/points/slot';
+import { POINT_TYPES } from '@/points/point-types';
+import type { RoleReading, State } from '@/points/roles';
+import type { Identity } from '@/sunspec/identity';
+import type { MapRow, NumberType, RowRole, RowType } from './map-row';
+
+/** Another row's number in the same reading, by name; null where the device gave none. */
+export type ValueOf = (name: string) => number | null;
+
+export interface StateCode {
+  /** The first and last code that mean this. */
+  codes: readonly [number, number?];
+  label: string;
+  /** Left out where the code says nothing that the overview has a word for. */
+  state?: State;
+}
+
+export type FamilyRole = RowRole | 'battery-state' | null;
+/** For a row whose meaning depends on others, as a battery's charge does on its being there. */
+export type RoleRule = (valueOf: ValueOf) => FamilyRole;
+
+/** A row of a built-in map, which can say more than a file's. */
+export interface FamilyRow extends Omit<MapRow, 'role'> {
+  role: FamilyRole | RoleRule;
+  /** The raw numbers that mean "not available", where they differ from the family's. */
+  markers?: readonly number[];
+  states?: readonly StateCode[];
+  /** An alarm that is one number, and not a set of bits. */
+  isCode?: boolean;
+  /** A raw number above `above` takes this multiplier. */
+  finer?: { above: number; multiplier: string };
+}
+
+/** A register map: a list of rows, and what is known of the devices that serve it. */
+export interface RegisterMap extends Pick<
+  RoleReading,
+  'positiveGrid' | 'positiveBattery' | 'hasPairedInputs'
+> {
+  rows: readonly FamilyRow[];
+  kind?: RoleReading['kind'];
+  /** The raw numbers that mean "not available". */
+  markers?: Partial<Record<NumberType, readonly number[]>>;
+  /** No request leaves the block that it starts in. */
+  blocks?: readonly RegisterRange[];
+  maxCount?: number;
+  /** The rest that the device needs after each request. */
+  restMs?: number;
+}
+
+/** A built-in map. A new one is a file in `families`, and a line in that folder's index. */
+export interface Family extends RegisterMap {
+  id: string;
+  title: string;
+  /** Rows that never change, which the overview does not poll. */
+  nameplate: readonly FamilyRow[];
+  /** Who the device is, or null unless it is surely of this family. */
+  recognise(read: ReadWords): Promise<Identity | null>;
+  /** The same in one request, for a family whose `recognise` takes several. */
+  recheck?(read: ReadWords, saved: Identity): Promise<Identity | null>;
+}
+
+/** The highest number of each type, which many makers send for "not available". */
+export const HIGHEST_IS_MARKER: RegisterMap['markers'] = {
+  uint16: [0xffff],
+  int16: [0x7fff],
+  uint32: [0xffffffff],
+  int32: [0x7fffffff],
+};
+
+type Extras = Pick<FamilyRow, 'markers' | 'states' | 'isCode' | 'finer'>;
+type Entry = [
+  address: number,
+  name: string,
+  type: RowType,
+  multiplier?: number,
+  unit?: string,
+  role?: FamilyRow['role'],
+  extras?: Extras,
+];
+
+export function rowsIn(table: Table, order: WordOrder, entries: Entry[]): FamilyRow[] {
+  return entries.map(([address, name, type, multiplier = 1, unit = '', role = null, extras]) => ({
+    name,
+    table,
+    address,
+    type,
+    order,
+    multiplier: String(multiplier),
+    unit,
+    role,
+    notes: '',
+    ...extras,
+  }));
+}
+
+export function when(holds: (valueOf: ValueOf) => boolean, role: FamilyRole): RoleRule {
+  return (valueOf) => (holds(valueOf) ? role : null);
+}
+
+export function blocksIn(
+  table: Table,
+  ...bounds: [first: number, last: number][]
+): RegisterRange[] {
+  return bounds.map(([first, last]) => ({ table, address: first, count: last - first + 1 }));
+}
+
+/** The printable text in `size` words from `offset`; null for anything else. */
+export function textIn(words: readonly number[], offset: number, size: number): string | null {
+  const text = POINT_TYPES.string.decode(words.slice(offset, offset + size));
+  return /^[ -~]+$/.test(text) ? text : null;
+}
+
+/** Null where the device turns the request down in any way: an exception, silence or a hang-up. */
+export async function unlessRefused<Value>(work: Promise<Value>): Promise<Value | null> {
+  try {
+    return await work;
+  } catch (error) {
+    if (faultOf(error).kind === 'connect') throw error;
+    return null;
+  }
+}

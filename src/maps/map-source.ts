@@ -1,0 +1,84 @@
+import type { ReadWords } from '@/modbus/tables';
+import { readingOf, type PointReading } from '@/points/decode';
+import { plainPoint, type PointDefinition } from '@/points/point';
+import { slotAt, type Slot } from '@/points/slot';
+import { slotSource } from '@/points/slot-source';
+import type { PointSource } from '@/points/source';
+import { sleep } from '@/utils/async';
+import type { Family, FamilyRow, RegisterMap, StateCode } from './family';
+import { isNumberType, sizeOfType } from './map-row';
+
+function labelsOf(states: readonly StateCode[]): Record<string, string> {
+  const labels: Record<string, string> = {};
+  for (const { codes, label } of states) {
+    const [first, last = first] = codes;
+    for (let code = first; code <= last; code++) labels[code] = label;
+  }
+  return labels;
+}
+
+function pointOf({ name, type, unit, states }: FamilyRow): PointDefinition {
+  const size = sizeOfType(type);
+  if (states) return { ...plainPoint(name, 'enum16', size), symbols: labelsOf(states) };
+  return { ...plainPoint(name, isNumberType(type) ? type : 'string', size), units: unit || null };
+}
+
+export function slotOf(row: FamilyRow, map: RegisterMap): Slot {
+  const markers = isNumberType(row.type)
+    ? [...(row.markers ?? map.markers?.[row.type] ?? []).map(String), 'NaN']
+    : [''];
+  return {
+    ...slotAt(row.table, row.address, pointOf(row)),
+    path: row.name,
+    multiplier: row.multiplier,
+    wordOrder: row.order,
+    markers,
+  };
+}
+
+/** Huawei's and Sungrow's dongles lose a request that follows a reply too closely. */
+export function withRests(read: ReadWords, restMs = 0): ReadWords {
+  if (restMs === 0) return read;
+  return (...request) => read(...request).finally(() => sleep(restMs));
+}
+
+function rescaled(reading: PointReading, finer: FamilyRow['finer']): PointReading {
+  const { slot, words } = reading;
+  if (!finer || (words?.[0] ?? 0) <= finer.above) return reading;
+  return readingOf({ ...slot, multiplier: finer.multiplier }, words);
+}
+
+const sources = new WeakMap<RegisterMap['rows'], PointSource>();
+let sourceCount = 0;
+
+/** A map's rows, read in as few requests as the device allows. Readings come in the rows' order. */
+export function mapSource(map: RegisterMap): PointSource {
+  const { rows, blocks, maxCount, restMs } = map;
+  const known = sources.get(rows);
+  if (known) return known;
+  const slots = rows.map((row) => slotOf(row, map));
+  const plain = slotSource(`map ${++sourceCount}`, slots, { blocks, maxCount });
+  const source: PointSource = {
+    key: plain.key,
+    open(limit) {
+      const reader = plain.open(limit);
+      return {
+        async read(read) {
+          const readings = await reader.read(withRests(read, restMs));
+          return readings.map((reading, index) => rescaled(reading, rows[index]?.finer));
+        },
+      };
+    },
+  };
+  sources.set(rows, source);
+  return source;
+}
+
+const wholeMaps = new Map<Family, RegisterMap>();
+
+/** A built-in map with its nameplate. */
+export function wholeMapOf(family: Family): RegisterMap {
+  const map = wholeMaps.get(family) ?? { ...family, rows: [...family.rows, ...family.nameplate] };
+  wholeMaps.set(family, map);
+  return map;
+}

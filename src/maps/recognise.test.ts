@@ -1,0 +1,101 @@
+import * as fc from 'fast-check';
+import { ModbusError } from '@/modbus/errors';
+import { eastron, goodwe, huawei, sungrowSg, sungrowSh } from '@testing/maps';
+import { finish, range, SEEDED, withFakeTimers } from '@testing/protocol';
+import { RegisterMap } from '@tools/stand-in/registers';
+import { FAMILIES } from './families';
+import { sizeOfType } from './map-row';
+import { readMapIdentity, recognise } from './recognise';
+
+withFakeTimers();
+
+function readerOf(registers, fault = { kind: 'exception', code: 2 }) {
+  return jest.fn(async (address, count, table = 'holding') => {
+    const words = registers.get(table, address, count);
+    if (!words) throw new ModbusError(fault);
+    return words;
+  });
+}
+
+async function identityOf(registers, fault?) {
+  const found = await finish(recognise(readerOf(registers, fault)));
+  return found && [found.family.id, ...Object.values(found.identity)].join(' | ');
+}
+
+const DEVICES = [
+  ['huawei-sun2000 | Huawei | SUN2000-10KTL-M1 | HV2100000001 | V100R001', huawei()],
+  ['sungrow-sh | Sungrow | SH10RT | A2200000001 | PEARL', sungrowSh({ Firmware: 'PEARL' })],
+  ['sungrow-sh | Sungrow | SH6.0RS | A2200000001 | ', sungrowSh({ 'Model code': 0x0d10 })],
+  ['sungrow-sg | Sungrow | SG10RT | A2100000001 | ', sungrowSg()],
+  ['goodwe-et | GoodWe | GW8K-ET | 98000ETU000W0001 | 02041-17-S00', goodwe()],
+  ['goodwe-et | GoodWe | GW8K-ET | 98000ETU000W0001 | 02041-17-S00', goodwe({ Model: '0GW8K-ET' })],
+  [
+    'goodwe-et | GoodWe | ETU 8 kW | 98000ETU000W0001 | 02041-17-S00',
+    goodwe().set('holding', 35011, [0]),
+  ],
+  ['eastron-sdm630 | Eastron | SDM630 | 21000001 | ', eastron()],
+  ['eastron-sdm630 |  | SDM-type meter |  | ', eastron({ 'Model code': 0, 'Serial number': 0 })],
+];
+
+test.each(DEVICES)('%s, whether it refuses other maps or ignores them', async (who, registers) => {
+  expect(await identityOf(registers)).toBe(who);
+  expect(await identityOf(registers, { kind: 'timeout' })).toBe(who);
+});
+
+test.each(DEVICES)('%s is checked again in one request', async (_, registers) => {
+  const { family, identity } = await finish(recognise(readerOf(registers)));
+  const read = readerOf(registers);
+  const { firmware, ...naming } = identity;
+  expect(await finish(readMapIdentity(family, read, identity))).toMatchObject(naming);
+  expect(read).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Huawei’s energy manager', huawei({ Model: 'SmartHEMS' })],
+  ['an unknown Sungrow code', sungrowSh({ 'Model code': 0x0e27 })],
+  ['a Sungrow code with a short serial', sungrowSg({ 'Serial number': 'A21' })],
+  ['a Sungrow code with no such wiring', sungrowSh({ Wiring: 3 })],
+  ['a GoodWe string inverter', goodwe({ 'Serial number': '58000DTU000W0001' })],
+  ['a GoodWe without a rating', goodwe({ 'Rated power': 0 })],
+  ['an SDM120', eastron({ 'Model code': 0x0020 })],
+  ['a meter with no such wiring', eastron().set('holding', 10, [0x4080, 0])],
+  ['a meter with no frequency', eastron({ Frequency: 0 })],
+])('%s stays generic', async (_, registers) => {
+  expect(await identityOf(registers)).toBeNull();
+});
+
+test('zeros, all ones, counters and noise stay generic', async () => {
+  const answering = (wordAt) => ({ get: (_, address, count) => range(count, address).map(wordAt) });
+  for (const wordAt of [() => 0, () => 0xffff, () => 0x4141, (address) => address]) {
+    expect(await identityOf(answering(wordAt))).toBeNull();
+  }
+  const word = fc.oneof(fc.nat(0xffff), fc.constantFrom(0, 1, 0xffff, 0x0e03, 0x4248));
+  await fc.assert(
+    fc.asyncProperty(fc.array(word, { minLength: 37, maxLength: 37 }), async (words) => {
+      const found = await recognise(readerOf(answering((address) => words[address % 37])));
+      expect(found).toBeNull();
+    }),
+    { ...SEEDED, numRuns: 2000 }
+  );
+});
+
+test('a device that no map fits costs one request for each maker', async () => {
+  const read = readerOf(new RegisterMap());
+  expect(await recognise(read)).toBeNull();
+  expect(read).toHaveBeenCalledTimes(4);
+});
+
+test('a device that has gone is not called generic', async () => {
+  const read = readerOf(new RegisterMap(), { kind: 'connect', reason: 'refused' });
+  await expect(recognise(read)).rejects.toThrow(ModbusError);
+});
+
+test.each(FAMILIES)('in $id, names are unique and each row lies in a block', (family) => {
+  const rows = [...family.rows, ...family.nameplate];
+  expect(new Set(rows.map(({ name }) => name)).size).toBe(rows.length);
+  const isIn = ({ table, address, type }, block) =>
+    table === block.table &&
+    address >= block.address &&
+    address + sizeOfType(type) <= block.address + block.count;
+  expect(rows.filter((row) => !family.blocks.some((block) => isIn(row, block)))).toEqual([]);
+});
