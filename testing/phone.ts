@@ -1,6 +1,7 @@
 // Stands in for everything native. Import this before the app, whose adapters it replaces.
-import { AccessibilityInfo, AppState, type AppStateStatus } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, Share, type AppStateStatus } from 'react-native';
 import type { PickedFile } from '@/platform/files';
+import type { OutgoingFile } from '@/platform/outgoingFile';
 import { StandInNetwork } from '@tools/stand-in/network';
 import { announceNetwork, type NativeNetwork } from './nativeNetInfo';
 import { SqliteFile } from './sqlite';
@@ -20,8 +21,15 @@ const freshPhone = (database: SqliteFile) => ({
   clipboard: '',
   /** What the picker returns; null is a user who backs out. */
   file: null as PickedFile | null,
+  /** False is a user who backs out of the folder picker. */
+  picksFolder: true,
+  savedFiles: [] as OutgoingFile[],
+  sharedTexts: [] as string[],
   hasMailAccount: true,
+  /** As the composer got them, but with each attachment as its name and text. */
   mailDrafts: [],
+  takesMailLinks: false,
+  openedLinks: [] as string[],
   awakeLocks: new Set<string>(),
   /** What a screen reader has been asked to say. */
   spoken: [] as string[],
@@ -51,6 +59,15 @@ const speak = (text: string) => void mockPhone.spoken.push(text);
 AccessibilityInfo.announceForAccessibility = speak;
 AccessibilityInfo.announceForAccessibilityWithOptions = speak;
 
+Share.share = async ({ message }) => {
+  mockPhone.sharedTexts.push(message);
+  return { action: Share.sharedAction };
+};
+Linking.openURL = async (link) => {
+  if (!mockPhone.takesMailLinks) throw new Error(`Unable to open URL: ${link}`);
+  mockPhone.openedLinks.push(link);
+};
+
 jest.mock('expo-keep-awake/ExpoKeepAwake', () => ({
   activate: async (tag) => mockPhone.awakeLocks.add(tag),
   deactivate: async (tag) => mockPhone.awakeLocks.delete(tag),
@@ -59,7 +76,14 @@ jest.mock('@/platform/socket', () => ({
   openSocket: (...request) => mockPhone.network.openSocket(...request),
 }));
 jest.mock('@/platform/database', () => ({ openDatabase: async () => mockPhone.database.open() }));
-jest.mock('@/platform/files', () => ({ pickFile: async () => mockPhone.file }));
+jest.mock('@/platform/files', () => ({
+  pickFile: async () => mockPhone.file,
+  saveFile: async (file) => {
+    if (!mockPhone.picksFolder) return 'cancelled';
+    mockPhone.savedFiles.push(file);
+    return 'saved';
+  },
+}));
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-clipboard', () => ({
@@ -67,7 +91,12 @@ jest.mock('expo-clipboard', () => ({
 }));
 jest.mock('expo-mail-composer', () => ({
   isAvailableAsync: async () => mockPhone.hasMailAccount,
-  composeAsync: async (draft) => mockPhone.mailDrafts.push(draft),
+  composeAsync: async (draft) => {
+    const { File } = jest.requireActual('expo-file-system');
+    const files = draft.attachments?.map((uri) => new File(uri));
+    const attachments = files?.map((file) => ({ name: file.name, text: file.textSync() }));
+    mockPhone.mailDrafts.push({ ...draft, attachments });
+  },
 }));
 jest.mock('@/platform/permission', () => ({
   ...jest.requireActual('@/platform/permission'),

@@ -1,4 +1,5 @@
 import type { PickedFile } from './files';
+import { safeFileName, type OutgoingFile } from './outgoingFile';
 
 export type { PickedFile };
 
@@ -27,4 +28,21 @@ function toPickedFile(file: File): PickedFile {
     size: file.size,
     bytes: async () => new Uint8Array(await file.arrayBuffer()),
   };
+}
+
+/** Safari has not begun to read a download's address when the click returns. */
+const DOWNLOAD_START_MS = 60_000;
+
+/** A download, which the browser puts where the user has told it to. */
+export async function saveFile({
+  name,
+  mimeType,
+  text,
+}: OutgoingFile): Promise<'saved' | 'cancelled'> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = safeFileName(name);
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
+  return 'saved';
 }

@@ -1,18 +1,52 @@
+import { File, Paths } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
+import { Linking, Platform } from 'react-native';
 
-/** Opens a draft in the phone's mail app. On a phone it resolves when the user comes back. */
-export async function composeMail(draft: {
+import { safeFileName, type OutgoingFile } from './outgoingFile';
+
+export interface MailDraft {
   recipient: string | null;
   subject: string;
   body: string;
-}): Promise<'opened' | 'no-account'> {
-  if (!(await isAvailableAsync())) return 'no-account';
+  attachments?: OutgoingFile[];
+}
+
+/** After `linked`, some app has taken a `mailto:` link, but it may have had no account to use. */
+export type MailOutcome = 'opened' | 'linked' | 'no-account' | 'cannot-attach';
+
+/** Opens a draft in the phone's mail app. `opened` comes when the user is back. */
+export async function composeMail(draft: MailDraft): Promise<MailOutcome> {
+  const { recipient, subject, body, attachments = [] } = draft;
+  // On iOS the composer knows only Apple Mail, and in a browser it drops attachments unsaid.
+  if (Platform.OS === 'web' || !(await isAvailableAsync())) {
+    if (attachments.length > 0) return 'cannot-attach';
+    return Linking.openURL(mailtoLink(draft)).then(
+      () => 'linked',
+      () => 'no-account'
+    );
+  }
   await composeAsync({
-    recipients: draft.recipient === null ? [] : [draft.recipient],
-    subject: draft.subject,
-    body: draft.body,
+    recipients: recipient === null ? [] : [recipient],
+    subject,
+    body,
     // As HTML, the body would lose its line breaks and anything in angle brackets.
     isHtml: false,
+    ...(attachments.length > 0 && { attachments: await Promise.all(attachments.map(cache)) }),
   });
   return 'opened';
+}
+
+/** RFC 6068. */
+function mailtoLink({ recipient, subject, body }: MailDraft): string {
+  const to = encodeURIComponent(recipient ?? '').replace('%40', '@');
+  const lines = body.replace(/\r?\n/g, '\r\n');
+  return `mailto:${to}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(lines)}`;
+}
+
+/** Android's mail apps read the file after the composer has returned, so the system clears it. */
+async function cache({ name, text }: OutgoingFile): Promise<string> {
+  const file = new File(Paths.cache, safeFileName(name));
+  file.create({ overwrite: true });
+  await file.write(text);
+  return file.uri;
 }

@@ -204,4 +204,21 @@ describe('Feedback', () => {
     await tap(words.title);
     expect(typedIn(words.message)).toEqual(['Power reads too low']);
   });
+
+  test.each([
+    ['another mail app', true, words.noDraft],
+    ['no mail app', false, words.noAccount],
+  ])('on an iPhone with %s, tries a link and offers Copy', async (_, takesLinks, notice) => {
+    Object.assign(phone, { hasMailAccount: false, takesMailLinks: takesLinks });
+    await launch();
+    await openFeedback();
+    await enter(words.message, 'Too low');
+    await send();
+    expect(phone.openedLinks).toEqual(
+      takesLinks ? [expect.stringContaining('body=Too%20low')] : []
+    );
+    expect(shown()).toContain(notice);
+    await tap(words.copy);
+    expect(phone.clipboard).toMatch(holding(words.categories.bug, 'Too low'));
+  });
 });

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { appInfo } from '@/platform/appInfo';
-import { draftFeedback } from '@/services/app/feedback.service';
+import type { MailOutcome } from '@/platform/mail';
+import { copyFeedback, draftFeedback } from '@/services/app/feedback.service';
 import { FEEDBACK_CATEGORIES, useDrafts, type Feedback } from '@/stores/drafts.store';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -22,7 +23,7 @@ export function FeedbackScreen(): ReactNode {
   const feedback = useDrafts((drafts) => drafts.feedback);
   const { category, message, withDevices, withAddresses } = feedback;
   const { run } = useTask();
-  const [outcome, setOutcome] = useState<'empty' | 'no-account' | 'opened'>();
+  const [outcome, setOutcome] = useState<'empty' | MailOutcome>();
   const isEmpty = message.trim() === '';
   const send = (): void =>
     run(async () => setOutcome(isEmpty ? 'empty' : await draftFeedback(feedback)));
@@ -59,7 +60,14 @@ export function FeedbackScreen(): ReactNode {
           />
         )}
       </Card>
-      {outcome === 'no-account' && <Notice text={t.feedback.noAccount} />}
+      {(outcome === 'no-account' || outcome === 'linked') && (
+        <Notice
+          tone={outcome === 'linked' ? 'primary' : 'warning'}
+          title={outcome === 'linked' ? t.feedback.noDraft : t.feedback.noAccount}
+          text={t.feedback.copyHint(appInfo.feedbackRecipient)}
+          action={{ label: t.feedback.copy, onPress: () => run(() => copyFeedback(feedback)) }}
+        />
+      )}
       <Button icon="send" label={t.feedback.send} onPress={send} />
       <Text variant="caption" tone="muted" centered>
         {t.feedback.sendHint} {appInfo.feedbackRecipient === null && t.feedback.noRecipient}

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { usePurchase } from '@/hooks/settings/usePurchase';
+import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 import { useEntitlement } from '@/stores/settings.store';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../Icon';
 import { Notice } from '../Notice';
-import { goBack, Screen } from '../Screen';
+import { Screen } from '../Screen';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
 export function UpgradeScreen(): ReactNode {
+  const goBack = useGoBack();
   const hasPlus = useEntitlement(({ plus }) => plus);
   const { isBusy, unlock } = usePurchase();
   return (

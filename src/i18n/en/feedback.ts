@@ -11,5 +11,9 @@ export const feedback = {
   send: 'Send',
   sendHint: 'Send opens a draft in your mail app.',
   noRecipient: 'This build has no feedback address, so enter the recipient there.',
-  noAccount: 'No mail account is set up on this phone. Add one and try again; your text is kept.',
+  noAccount: 'No mail account is set up on this phone',
+  noDraft: 'Did no draft open?',
+  copyHint: (recipient: string | null): string =>
+    `Copy your message and send it${recipient === null ? '' : ` to ${recipient}`} another way. Your text is kept.`,
+  copy: 'Copy message',
 };

@@ -1,0 +1,17 @@
+export interface OutgoingFile {
+  /** With its extension. It may hold a site's or a device's name as typed. */
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+/** At four bytes a character, this stays within the 255 bytes that file systems allow. */
+const MAX_STEM_LENGTH = 60;
+
+/** A name that every file system takes and that no one reads as a path. Copy 2 gets " (2)". */
+export function safeFileName(name: string, copy = 1): string {
+  const [, stem = '', extension = ''] = /^([^]*?)(\.\w{1,5})?$/.exec(name) ?? [];
+  const plain = stem.replace(/[\u0000-\u001f"#%*/:<>?\\|]/g, '-').replace(/^[\s.]+/, '');
+  const short = [...plain].slice(0, MAX_STEM_LENGTH).join('').trim() || '-';
+  return `${short}${copy > 1 ? ` (${copy})` : ''}${extension}`;
+}
