@@ -1,5 +1,5 @@
 import { Directory, File } from 'expo-file-system';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { saveFile } from './files';
 import { safeFileName } from './outgoingFile';
