@@ -162,10 +162,16 @@ describe('connections', () => {
     await expectReadsToWork(client);
   });
 
-  test('idle-close: a connection that was closed while idle is opened again', async () => {
+  test('idle-close: a write opens no connection, and goes out only after reopen()', async () => {
     const { client, device } = await connected(quirks.idleClose(500));
     await expectReadsToWork(client);
     await pass(600);
+    expect(await faultFrom(client.writeRegister(1, 100, 7))).toEqual({
+      kind: 'connect',
+      reason: 'closed',
+    });
+    expect([device.counts.connections, device.writes.length]).toEqual([1, 0]);
+    await finish(client.reopen());
     await finish(client.writeRegister(1, 100, 7));
     expect([device.counts.connections, device.writes.length]).toEqual([2, 1]);
   });
@@ -217,6 +223,72 @@ describe('connections', () => {
     const [seen, elapsedMs] = await clocked(client.readHolding(1, 0, 1).catch(faultOf));
     expect([seen, device.requests.length]).toEqual([fault, 4]);
     expect(elapsedMs).toBeLessThan(1000);
+  });
+});
+
+describe('device identification', () => {
+  const texts = { vendor: 'Acme', product: 'M-100', revision: 'V2.11' };
+
+  test.each([3, 2, 1])('is collected at %i objects to a reply', async (perReply) => {
+    const { client, device } = await connected(quirks.identifies(texts, perReply));
+    expect(await finish(client.readIdentification(1))).toEqual(texts);
+    expect(device.requests).toHaveLength(Math.ceil(3 / perReply));
+  });
+
+  test('has its padding removed', async () => {
+    const padded = { vendor: ' Acme\0junk', product: 'M-100\xff\xff', revision: 'V2.11  ' };
+    const { client } = await connected(quirks.identifies(padded));
+    expect(await finish(client.readIdentification(1))).toEqual(texts);
+  });
+
+  test('ends although the device always promises more', async () => {
+    const { client, device } = await connected(quirks.identifies(texts, 0));
+    expect(await client.readIdentification(1)).toEqual({ vendor: '', product: '', revision: '' });
+    expect(device.requests).toHaveLength(1);
+  });
+
+  test.each([
+    [{ kind: 'exception', code: 1 }, []],
+    [{ kind: 'dropped' }, [quirks.hangUpEvery(1)]],
+  ])('is asked for once where it ends as %j', async (fault, oddities) => {
+    const { client, device } = await connected(...oddities);
+    expect(await faultFrom(client.readIdentification(1))).toEqual(fault);
+    expect(device.requests).toHaveLength(1);
+  });
+});
+
+test('a device that closes after every reply is read on a connection for each', async () => {
+  const { client, device } = await connected(quirks.closesAfterReply());
+  await expectReadsToWork(client, 10);
+  expect([device.counts.connections, device.requests.length]).toEqual([10, 10]);
+});
+
+describe('stuck-write', () => {
+  test('a write that timed out in an outage never lands after a later one', async () => {
+    const { client, network, device } = await connected();
+    network.outageAtNextWrite(1500);
+    expect(await faultFrom(client.writeRegister(1, 0, 0))).toEqual({ kind: 'timeout' });
+    await pass(1000);
+    await finish(client.reopen());
+    await finish(client.writeRegister(1, 0, 80));
+    await pass(10000);
+    expect([await finish(client.readHolding(1, 0, 1)), device.writes.length]).toEqual([[80], 1]);
+  });
+
+  test('the stand-in does deliver what an orderly close leaves behind', async () => {
+    const { client, network, device } = await connected();
+    network.outage(1500);
+    expect(await faultFrom(client.readHolding(1, 0, 1))).toEqual({ kind: 'timeout' });
+    expect(device.requests).toHaveLength(0);
+    await pass(10000);
+    expect([device.requests.length, device.links.size]).toEqual([1, 0]);
+  });
+
+  test('a write that was answered, even with an exception, closes in good order', async () => {
+    const { client, device } = await connected();
+    await faultFrom(client.writeRegister(1, 999, 1));
+    await client.close();
+    expect([device.links.size, device.counts.resets]).toEqual([0, 0]);
   });
 });
 

@@ -1,18 +1,19 @@
-import { sleep, throwIfCancelled } from '@/utils/async';
+import { sleep } from '@/utils/async';
 import { JobQueue } from '@/utils/queue';
-import { Connection } from './connection';
-import { EXCEPTION, faultOf, isDenial, isException, type Fault } from './errors';
-import { ReplyDecoder } from './replies';
-import { checkRequest, COIL_ON, encodeRequest, isRead, type Request } from './requests';
-import type { Endpoint, OpenSocket } from './socket';
+import { Channel, type ChannelSettings, type RequestOptions } from './channel';
+import { EXCEPTION, faultOf, isDenial, isException, ModbusError, type Fault } from './errors';
+import type { Sent } from './framing';
+import { checkRequest, functionOf, type Reply } from './functions';
+import { collectIdentification, type DeviceIdentification } from './identification';
+import { COIL_ON, type Request } from './requests';
+import type { OpenSocket } from './socket';
 import type { RegisterRange } from './tables';
+import { LATE_REPLY_MS } from './unanswered';
+
+export { SLOT_WAIT_MS } from './channel';
 
 /** The waits before each repeat of a read that met a closed connection or a busy device. */
 const REPEAT_DELAYS_MS = [50, 200, 500];
-/** Some devices turn away a connect for about a second after a close. */
-export const SLOT_WAIT_MS = 1200;
-const SLOT_MEMORY_MS = 2000;
-const REMEMBERED_TRANSACTIONS = 8;
 const READ_CALLS = {
   holding: 'readHolding',
   input: 'readInput',
@@ -20,65 +21,65 @@ const READ_CALLS = {
   discrete: 'readDiscrete',
 } as const;
 
-export interface ConnectOptions {
-  /** The wait between opening a connection and its first request. */
-  pauseMs?: number;
+export interface ConnectOptions extends Omit<ChannelSettings, 'timeoutMs'> {
   /** A deadline of its own for this connect. Replies and reconnects get the full timeout. */
   connectTimeoutMs?: number;
-  /** Cancels this connect and the calls that follow it. */
-  signal?: AbortSignal;
 }
 
-interface Session extends ConnectOptions {
-  endpoint: Endpoint;
-  timeoutMs: number;
+interface Link {
+  channel: Channel;
+  settings: ChannelSettings;
 }
 
-/** A Modbus TCP client with one request in flight. It reopens its connection when it needs to. */
+/** A Modbus client with one request in flight. A read reopens its connection; a write never does. */
 export class ModbusClient {
   private readonly requests = new JobQueue();
-  private session?: Session;
-  private connection?: Connection;
-  private closedAt = -Infinity;
-  // A random start, so that a gateway's late reply to an earlier client does not fit.
-  private transactions = [Math.floor(Math.random() * 0xffff)];
+  private link?: Link;
 
   constructor(private readonly openSocket: OpenSocket) {}
 
   get isOpen(): boolean {
-    return this.connection?.isOpen ?? false;
+    return this.link?.channel.connection?.isOpen ?? false;
   }
 
   /** Names the latest TCP connection, open or not. No two connections have the same number. */
   get connectionId(): number {
-    return this.connection?.id ?? 0;
+    return this.link?.channel.connection?.id ?? 0;
   }
 
-  /** Whether the device may still be freeing the slot of the last connection. */
-  get closedJustNow(): boolean {
-    return Date.now() - this.closedAt < SLOT_MEMORY_MS;
+  /** Whether a slot that is being freed, or a reply that is still due, bears on the next call. */
+  get hasHistory(): boolean {
+    return this.link?.channel.hasHistory ?? false;
   }
 
-  /** Keeps a connection that is already open to the same host and port. */
+  /** Keeps a connection that is already open to the same host and port, in the same framing. */
   async connect(
     host: string,
     port: number,
     timeoutMs: number,
     options: ConnectOptions = {}
   ): Promise<void> {
-    const previous = this.session?.endpoint;
-    if (previous?.host !== host || previous.port !== port) await this.close();
-    const session = { ...options, endpoint: { host, port }, timeoutMs };
-    this.session = session;
-    await this.requests.run(
-      () => this.connected(session, options.connectTimeoutMs),
-      options.signal
-    );
+    let channel = this.link?.channel;
+    if (channel?.endpoint.host !== host || channel.endpoint.port !== port) {
+      await this.close();
+      channel = new Channel(this.openSocket, { host, port });
+    }
+    this.link = { channel, settings: { ...options, timeoutMs } };
+    await this.inTurn((link) => link.channel.open(link.settings, options.connectTimeoutMs));
+  }
+
+  /** Opens a new connection if the last has ended, as some devices end it after every reply. */
+  async reopen(): Promise<void> {
+    await this.inTurn(({ channel, settings }) => channel.open(settings));
   }
 
   /** Registers of any table, or its bits as 0 and 1. */
-  read(unitId: number, { table, address, count }: RegisterRange): Promise<number[]> {
-    return this.call({ call: READ_CALLS[table], unitId, address, count });
+  read(
+    unitId: number,
+    { table, address, count }: RegisterRange,
+    options?: RequestOptions
+  ): Promise<number[]> {
+    return this.call({ call: READ_CALLS[table], unitId, address, count }, options);
   }
 
   readHolding(unitId: number, address: number, count: number): Promise<number[]> {
@@ -109,95 +110,91 @@ export class ModbusClient {
     await this.call({ call: 'writeCoil', unitId, address, words: [on ? COIL_ON : 0] });
   }
 
-  async close(): Promise<void> {
-    await this.connection?.close();
-  }
-
-  private async call(request: Request): Promise<number[]> {
-    const { session } = this;
-    if (!session) throw new Error('connect() comes first');
-    checkRequest(request);
-    return this.requests.run(
-      async () =>
-        isRead(request)
-          ? this.sendAndRepeat(request, session)
-          : this.send(await this.connected(session), request, session),
-      session.signal
+  /** Function 43/14. Some devices hang up on it, so it is not repeated then. */
+  readIdentification(unitId: number): Promise<DeviceIdentification> {
+    return collectIdentification((objectId) =>
+      this.call({ call: 'readIdentification', unitId, objectId })
     );
   }
 
-  private async sendAndRepeat(request: Request, session: Session): Promise<number[]> {
-    let connection = await this.connected(session);
-    for (let repeat = 0; ; repeat++) {
+  /** A request that is in flight fails as if the device had hung up. */
+  async close(): Promise<void> {
+    await this.link?.channel.close();
+  }
+
+  private async inTurn<T>(work: (link: Link) => Promise<T>): Promise<T> {
+    const { link } = this;
+    if (!link) throw new Error('connect() comes first');
+    return this.requests.run(() => work(link), link.settings.signal);
+  }
+
+  private async call(request: Request, options: RequestOptions = {}): Promise<number[]> {
+    checkRequest(request);
+    const send = functionOf(request).kind === 'write' ? sendOnce : sendAndRepeat;
+    return this.inTurn((link) => send(link, request, options));
+  }
+}
+
+function valueOf(reply: Reply): number[] {
+  if (!reply.ok) throw new ModbusError(reply.problem);
+  return reply.value;
+}
+
+/** A new connection may lead to another device than the one that the caller has checked. */
+async function sendOnce(
+  { channel, settings }: Link,
+  request: Request,
+  options: RequestOptions
+): Promise<number[]> {
+  await channel.waitForQuiet(settings, options);
+  const { connection } = channel;
+  if (!connection?.isOpen) throw new ModbusError({ kind: 'connect', reason: 'closed' });
+  return valueOf((await channel.exchange(connection, request, settings, options)).reply);
+}
+
+/**
+ * A reply that may be an abandoned request's is not used, and the request is sent again. Each such
+ * reply accounts for one abandoned request, so the first that is left over is this one's.
+ */
+async function sendAndRepeat(
+  link: Link,
+  request: Request,
+  options: RequestOptions
+): Promise<number[]> {
+  const { channel, settings } = link;
+  const startedAt = Date.now();
+  const doubted: Sent[] = [];
+  let watchMs = LATE_REPLY_MS;
+  let connection = await channel.open(settings);
+  try {
+    for (let repeat = 0; ;) {
       try {
-        return await this.send(connection, request, session);
+        await channel.waitForQuiet(settings, options);
+        const answer = await channel.exchange(connection, request, settings, options);
+        if (!answer.isAmbiguous) {
+          // Replies to the other copies, if any are due, follow at the pace of these.
+          watchMs = 2 * (Date.now() - startedAt);
+          return valueOf(answer.reply);
+        }
+        doubted.push(answer.sent);
+        repeat = 0;
+        connection = await channel.open(settings);
       } catch (error) {
-        const fault = faultOf(error);
-        const delayMs = REPEAT_DELAYS_MS[repeat];
-        if (delayMs === undefined || !isPassing(fault)) throw error;
-        const turnedAway = !connection.hasAnswered && this.closedJustNow;
-        await (turnedAway ? this.waitForSlot(session) : sleep(delayMs, session.signal));
-        connection = await this.connected(session).catch((reconnectError: unknown) => {
+        const delayMs = REPEAT_DELAYS_MS[repeat++];
+        if (delayMs === undefined || !isWorthRepeating(request, faultOf(error))) throw error;
+        const turnedAway = !connection.hasAnswered && channel.closedJustNow;
+        await (turnedAway ? channel.waitForSlot(settings.signal) : sleep(delayMs, settings.signal));
+        connection = await channel.open(settings).catch((reconnectError: unknown) => {
           throw isDenial(faultOf(reconnectError)) ? reconnectError : error;
         });
       }
     }
-  }
-
-  private send(connection: Connection, request: Request, session: Session): Promise<number[]> {
-    const earlier = this.transactions;
-    // Never 0, so that a device which always answers 0 is noticed.
-    const transactionId = ((earlier[0] ?? 0) % 0xffff) + 1;
-    this.transactions = [transactionId, ...earlier.slice(0, REMEMBERED_TRANSACTIONS)];
-    const frame = encodeRequest(transactionId, request);
-    const decoder = new ReplyDecoder(request, frame, earlier.filter(Boolean));
-    return connection.exchange(frame, decoder, session.timeoutMs, session.signal);
-  }
-
-  private async connected(session: Session, timeoutMs = session.timeoutMs): Promise<Connection> {
-    if (this.connection?.isOpen) return this.connection;
-    const slotMayBeTaken = this.closedJustNow;
-    try {
-      return await this.open(session, timeoutMs);
-    } catch (error) {
-      if (!isTurnedAway(faultOf(error)) || !slotMayBeTaken) throw error;
-      await this.waitForSlot(session);
-      return this.open(session, session.timeoutMs);
-    }
-  }
-
-  /** A cancelled wait is not used up: the next call may meet the same taken slot. */
-  private async waitForSlot({ signal }: Session): Promise<void> {
-    await sleep(SLOT_WAIT_MS, signal);
-    this.closedAt = -Infinity;
-  }
-
-  private async open(
-    { endpoint, pauseMs, signal }: Session,
-    timeoutMs: number
-  ): Promise<Connection> {
-    await this.close();
-    throwIfCancelled(signal);
-    const connection = new Connection(this.openSocket, endpoint, timeoutMs, (byPeer) => {
-      // A host that hangs up on every newcomer is not freeing a slot of ours.
-      if (connection.hasAnswered || !byPeer) this.closedAt = Date.now();
-    });
-    this.connection = connection;
-    await connection.opened(signal);
-    if (pauseMs) {
-      await sleep(pauseMs, signal).catch((error: unknown) => {
-        void connection.close();
-        throw error;
-      });
-    }
-    return connection;
+  } finally {
+    doubted.forEach((sent) => channel.watchFor(sent, watchMs));
   }
 }
 
-function isTurnedAway(fault: Fault): boolean {
-  return fault.kind === 'connect' && (fault.reason === 'refused' || fault.reason === 'timeout');
-}
-
-function isPassing(fault: Fault): boolean {
-  return fault.kind === 'dropped' || isException(fault, EXCEPTION.busy);
+function isWorthRepeating(request: Request, fault: Fault): boolean {
+  if (fault.kind === 'dropped') return functionOf(request).kind === 'read';
+  return isException(fault, EXCEPTION.busy);
 }

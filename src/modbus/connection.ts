@@ -1,12 +1,25 @@
 import { cancellable } from '@/utils/async';
 import { ModbusError, type Fault } from './errors';
-import type { ReplyDecoder } from './replies';
-import type { Endpoint, OpenSocket, Socket, SocketEvents } from './socket';
+import type { Sent } from './framing';
+import type { Answer, ReplyDecoder } from './replies';
+import type { CloseMode, Endpoint, OpenSocket, Socket } from './socket';
+import { functionOf } from './functions';
 
 /** Room for a late reply and a kilobyte of junk several times over. */
 const MAX_BYTES_PER_REQUEST = 8192;
 
-type Waiter = Partial<SocketEvents>;
+interface Waiter {
+  onOpen?(): void;
+  onAnswer?(answer: Answer): void;
+  onFault?(fault: Fault): void;
+  onEnd?(): void;
+}
+
+export interface ExchangeOptions {
+  timeoutMs: number;
+  signal?: AbortSignal;
+  keepsConnection?: boolean;
+}
 
 /** One socket, from its connect to its close. It carries one request at a time. */
 export class Connection {
@@ -14,11 +27,13 @@ export class Connection {
   readonly id = ++Connection.count;
   /** Whether a valid reply, an exception included, has come on this socket. */
   hasAnswered = false;
+  wasEndedByPeer = false;
+  lastHeardAt = -Infinity;
   private state: 'connecting' | 'open' | 'closed' = 'connecting';
   private readonly socket: Socket;
   private waiter: Waiter = {};
-  private bytesSinceReply = 0;
-  private spokeUnasked = false;
+  private bytesSinceRequest = 0;
+  private closeMode: CloseMode = 'orderly';
   private closing?: Promise<void>;
 
   /** `onClosed` reports the end of a socket that had opened. */
@@ -26,22 +41,19 @@ export class Connection {
     openSocket: OpenSocket,
     endpoint: Endpoint,
     private readonly connectTimeoutMs: number,
-    private readonly onClosed: (byPeer: boolean) => void
+    private readonly decoder: ReplyDecoder,
+    private readonly onClosed: () => void
   ) {
     this.socket = openSocket(endpoint, connectTimeoutMs, {
       onOpen: () => {
         this.state = 'open';
         this.waiter.onOpen?.();
       },
-      onFailure: (reason) => this.waiter.onFailure?.(reason),
-      onData: (bytes) => {
-        this.bytesSinceReply += bytes.length;
-        if (this.waiter.onData) this.waiter.onData(bytes.subarray(0, MAX_BYTES_PER_REQUEST + 1));
-        else this.onUnaskedBytes();
-      },
+      onFailure: (reason) => this.waiter.onFault?.({ kind: 'connect', reason }),
+      onData: (bytes) => this.receive(bytes),
       onEnd: () => {
-        void this.close(true);
-        this.waiter.onEnd?.();
+        this.wasEndedByPeer = true;
+        void this.close();
       },
     });
   }
@@ -50,67 +62,78 @@ export class Connection {
     return this.state === 'open';
   }
 
-  private get isFlooded(): boolean {
-    return this.bytesSinceReply > MAX_BYTES_PER_REQUEST;
+  async opened(signal?: AbortSignal): Promise<void> {
+    try {
+      await this.waitFor<void>(this.connectTimeoutMs, signal, (resolve, failWith) => ({
+        onOpen: resolve,
+        onEnd: () => failWith({ kind: 'connect', reason: 'closed' }),
+        onDeadline: () => failWith({ kind: 'connect', reason: 'timeout' }),
+      }));
+    } catch (error) {
+      void this.close();
+      throw error;
+    }
   }
 
-  opened(signal?: AbortSignal): Promise<void> {
-    return this.waitFor<void>(this.connectTimeoutMs, signal, (resolve, failWith) => ({
-      onOpen: resolve,
-      onFailure: (reason) => failWith({ kind: 'connect', reason }),
-      onDeadline: () => failWith({ kind: 'connect', reason: 'timeout' }),
-    }));
-  }
-
+  /** Gives a value or an exception. Any other end leaves the stream unknown, and closes the socket. */
   async exchange(
-    frame: Uint8Array,
-    decoder: ReplyDecoder,
-    timeoutMs: number,
-    signal?: AbortSignal
-  ): Promise<number[]> {
-    if (!this.isOpen) throw new ModbusError(this.blame({ kind: 'dropped' }, decoder));
-    const reply = this.waitFor<number[]>(timeoutMs, signal, (resolve, failWith) => ({
-      onData: (bytes) => {
-        const result = decoder.push(bytes);
-        if (!result) {
-          if (this.isFlooded) failWith({ kind: 'bad-reply', reason: 'flood' });
-          return;
-        }
-        if (result.ok || result.problem.kind === 'exception') {
-          this.hasAnswered = true;
-          this.bytesSinceReply = 0;
-        }
-        if (result.ok) resolve(result.value);
-        else failWith(result.problem);
+    sent: Sent,
+    { timeoutMs, signal, keepsConnection }: ExchangeOptions
+  ): Promise<Answer> {
+    if (!this.isOpen) throw new ModbusError(this.blame({ kind: 'dropped' }));
+    const answer = this.waitFor<Answer>(timeoutMs, signal, (resolve, failWith) => ({
+      onAnswer: ({ reply, isAmbiguous }) => {
+        if (!reply.ok && reply.problem.kind !== 'exception') return failWith(reply.problem);
+        this.hasAnswered = true;
+        this.closeMode = 'orderly';
+        resolve({ reply, isAmbiguous });
       },
-      onEnd: () => failWith(this.blame({ kind: 'dropped' }, decoder)),
-      onDeadline: () => failWith(this.blame({ kind: 'timeout' }, decoder)),
+      onEnd: () => failWith(this.blame({ kind: 'dropped' })),
+      onDeadline: () => failWith(this.blame({ kind: 'timeout' })),
     }));
-    if (!signal?.aborted) this.socket.write(frame);
-    return reply;
+    this.decoder.expect(sent);
+    this.bytesSinceRequest = 0;
+    // After an orderly close, a write that is stuck in an outage lands when the link returns.
+    if (functionOf(sent.request).kind === 'write') this.closeMode = 'abortive';
+    this.socket.write(sent.bytes);
+    try {
+      return await answer;
+    } catch (error) {
+      this.decoder.giveUp();
+      const isTimeout = error instanceof ModbusError && error.fault.kind === 'timeout';
+      if (!(keepsConnection && isTimeout)) void this.close();
+      throw error;
+    }
   }
 
-  close(byPeer = false): Promise<void> {
+  /** Whatever waits on the socket fails at once. */
+  close(): Promise<void> {
     const wasOpen = this.isOpen;
     this.state = 'closed';
-    if (wasOpen) this.onClosed(byPeer);
-    return (this.closing ??= this.socket.close());
+    if (wasOpen) this.onClosed();
+    this.closing ??= this.socket.close(this.closeMode);
+    this.waiter.onEnd?.();
+    return this.closing;
   }
 
-  private onUnaskedBytes(): void {
-    this.spokeUnasked = true;
-    if (this.isFlooded) void this.close();
+  private receive(bytes: Uint8Array): void {
+    this.lastHeardAt = Date.now();
+    this.bytesSinceRequest += bytes.length;
+    const answer = this.decoder.push(bytes.subarray(0, MAX_BYTES_PER_REQUEST));
+    if (answer) return this.waiter.onAnswer?.(answer);
+    if (this.bytesSinceRequest <= MAX_BYTES_PER_REQUEST) return;
+    this.waiter.onFault?.({ kind: 'bad-reply', reason: 'flood' });
+    void this.close();
   }
 
   /** Odd bytes are the cause only on a host that has not shown that it speaks Modbus. */
-  private blame(fault: Fault, decoder: ReplyDecoder): Fault {
-    const reason = decoder.suspicion() ?? (this.spokeUnasked ? 'foreign' : null);
+  private blame(fault: Fault): Fault {
+    const reason = this.decoder.suspicion();
     const counts = !this.hasAnswered || (fault.kind === 'timeout' && reason !== 'foreign');
     return reason && counts ? { kind: 'bad-reply', reason } : fault;
   }
 
-  /** Any failure but an exception leaves the stream in an unknown state, so it closes the socket. */
-  private async waitFor<T>(
+  private waitFor<T>(
     deadlineMs: number,
     signal: AbortSignal | undefined,
     listen: (
@@ -118,19 +141,15 @@ export class Connection {
       failWith: (fault: Fault) => void
     ) => Waiter & { onDeadline(): void }
   ): Promise<T> {
-    try {
-      return await cancellable<T>(signal, ({ resolve, reject }) => {
-        const waiter = listen(resolve, (fault) => reject(new ModbusError(fault)));
-        const timer = setTimeout(waiter.onDeadline, deadlineMs);
-        this.waiter = waiter;
-        return () => {
-          clearTimeout(timer);
-          this.waiter = {};
-        };
-      });
-    } catch (error) {
-      if (!(error instanceof ModbusError && error.fault.kind === 'exception')) void this.close();
-      throw error;
-    }
+    return cancellable<T>(signal, ({ resolve, reject }) => {
+      const failWith = (fault: Fault): void => reject(new ModbusError(fault));
+      const waiter = listen(resolve, failWith);
+      const timer = setTimeout(waiter.onDeadline, deadlineMs);
+      this.waiter = { ...waiter, onFault: failWith };
+      return () => {
+        clearTimeout(timer);
+        this.waiter = {};
+      };
+    });
   }
 }

@@ -7,11 +7,12 @@ export type BadReply =
   | 'wrong-transaction'
   | 'wrong-function'
   | 'wrong-acknowledgement'
+  | 'wrong-checksum'
   | 'flood';
 
 export type Fault =
-  /** No connection opened, so nothing was sent. */
-  | { kind: 'connect'; reason: ConnectFailure }
+  /** No connection was open, so nothing was sent. `closed` is a write's, which opens none. */
+  | { kind: 'connect'; reason: ConnectFailure | 'closed' }
   | { kind: 'timeout' }
   | { kind: 'dropped' }
   | { kind: 'bad-reply'; reason: BadReply }

@@ -1,11 +1,25 @@
 import * as fc from 'fast-check';
 import { hex, range, SEEDED } from '@testing/protocol';
+import { toSerial } from '@tools/stand-in/serial';
 import { dataFrame, parseRequest } from '@tools/stand-in/wire';
+import { checkRequest } from './functions';
+import { mbap } from './mbap';
 import { ReplyDecoder } from './replies';
-import { checkRequest, encodeRequest, type Request } from './requests';
+import type { Request } from './requests';
+import { rtu } from './rtu';
+import { Unanswered } from './unanswered';
 
-const decoderFor = (request: Request, earlier: number[] = []) =>
-  new ReplyDecoder(request, encodeRequest(0x1234, request), earlier);
+const encodeRequest = (transactionId: number, request: Request) =>
+  mbap.encode(request, transactionId);
+
+function decoderFor(request: Request, framing = mbap) {
+  const decoder = new ReplyDecoder(framing, new Unanswered());
+  decoder.expect({ request, transactionId: 0x1234, bytes: framing.encode(request, 0x1234) });
+  return {
+    push: (bytes: Uint8Array) => decoder.push(bytes)?.reply ?? null,
+    suspicion: () => decoder.suspicion(),
+  };
+}
 const bad = (reason: string) => ({ ok: false, problem: { kind: 'bad-reply', reason } });
 
 // The PDUs are the examples of Modbus Application Protocol 1.1b3, section 6.
@@ -60,6 +74,13 @@ const EXAMPLES: [string, Request, string, string, number[]][] = [
     '1234 0000 0006 11 | 10 0001 0002', // address, quantity
     [],
   ],
+  [
+    '43/14 read device identification',
+    { call: 'readIdentification', unitId: 17, objectId: 0 },
+    '1234 0000 0005 11 | 2b 0e 01 00', // interface, basic objects, the first one wanted
+    '1234 0000 000f 11 | 2b 0e 01 01 00 00 02 | 00 01 41 | 01 02 4243', // each: ID, length, text
+    [...hex('2b 0e 01 01 00 00 02 | 00 01 41 | 01 02 4243')],
+  ],
 ];
 
 describe.each(EXAMPLES)('function %s', (_, request, sent, reply, values) => {
@@ -70,6 +91,14 @@ describe.each(EXAMPLES)('function %s', (_, request, sent, reply, values) => {
   test('has its reply decoded with the last byte, and no sooner', () => {
     const decoder = decoderFor(request);
     const results = [...hex(reply)].map((byte) => decoder.push(Uint8Array.of(byte)));
+    expect(results.filter(Boolean)).toEqual([{ ok: true, value: values }]);
+    expect(results.at(-1)).not.toBeNull();
+  });
+
+  test('has the same PDU in RTU framing', () => {
+    expect(Buffer.from(rtu.encode(request, 0))).toEqual(toSerial(hex(sent)));
+    const decoder = decoderFor(request, rtu);
+    const results = [...toSerial(hex(reply))].map((byte) => decoder.push(Uint8Array.of(byte)));
     expect(results.filter(Boolean)).toEqual([{ ok: true, value: values }]);
     expect(results.at(-1)).not.toBeNull();
   });
@@ -127,11 +156,53 @@ describe('a reply that does not fit its request', () => {
 
 test('a header inside the data of an old reply is not taken for the reply', () => {
   const old = '1233 0000 0011 01 | 03 0e 1234 0000 0007 01 03 04 dead beef 00';
-  expect(decoderFor(READ, [0x1233]).push(hex(old + REPLY))).toEqual(SUNS);
+  expect(decoderFor(READ).push(hex(old + REPLY))).toEqual(SUNS);
 });
 
 test('junk that holds the transaction ID by chance does not end the request', () => {
   expect(decoderFor(READ).push(hex(`ffff 1234 0000 0000 0000 ffff ${REPLY}`))).toEqual(SUNS);
+});
+
+describe('RTU framing', () => {
+  const GOOD = toSerial(hex(REPLY));
+
+  test('ends a request with its CRC, low byte first', () => {
+    const request = { call: 'readHolding', unitId: 17, address: 107, count: 3 };
+    expect(Buffer.from(rtu.encode(request, 0))).toEqual(hex('11 | 03 006b 0003 | 7687'));
+  });
+
+  test.each([
+    ['another function', toSerial(hex('1234 0000 0007 01 | 04 04 5375 6e53')), 'wrong-function'],
+    ['another size', toSerial(hex('1234 0000 0005 01 | 03 02 5375')), 'wrong-size'],
+    ['an echo', rtu.encode(READ, 0), 'echo'],
+  ])('refuses %s', (_, reply, reason) => {
+    expect(decoderFor(READ, rtu).push(reply)).toEqual(bad(reason));
+  });
+
+  test.each([2, 0, 255])('skips a reply from unit %i', (unitId) => {
+    const decoder = decoderFor(READ, rtu);
+    const other = toSerial(Buffer.of(0, 0, 0, 0, 0, 7, unitId, 3, 4, 1, 2, 3, 4));
+    expect([decoder.push(other), decoder.suspicion()]).toEqual([null, null]);
+    expect(decoder.push(GOOD)).toEqual(SUNS);
+  });
+
+  test.each(range(GOOD.length * 8))('gives no value when bit %i is flipped', (bit) => {
+    const decoder = decoderFor(READ, rtu);
+    const damaged = GOOD.map((byte, at) => (at === bit >> 3 ? byte ^ (1 << (bit & 7)) : byte));
+    expect(decoder.push(damaged)).toBeNull();
+    if (bit >= 24) expect(decoder.suspicion()).toBe('wrong-checksum');
+  });
+
+  test('finds the reply behind any noise, though it looks like the start of a long frame', () => {
+    const start = fc.constantFrom('', '02 03 fa', '01 03 04', '01 2b 0e');
+    fc.assert(
+      fc.property(start, fc.uint8Array({ maxLength: 40 }), (head, noise) => {
+        const stream = Buffer.concat([hex(head), noise, GOOD]);
+        expect(decoderFor(READ, rtu).push(stream)).toEqual(SUNS);
+      }),
+      SEEDED
+    );
+  });
 });
 
 describe('limits', () => {
@@ -178,7 +249,7 @@ describe('for any input', () => {
         fc.integer({ min: 1, max: 300 }),
         (old, values, junk, size) => {
           const stream = Buffer.concat([replyWith(old, 0x1233), replyWith(values, 0x1234), junk]);
-          const decoder = decoderFor({ ...READ, count: values.length }, [0x1233]);
+          const decoder = decoderFor({ ...READ, count: values.length });
           let result = null;
           for (let at = 0; !result && at < stream.length; at += size) {
             result = decoder.push(stream.subarray(at, at + size));

@@ -12,7 +12,8 @@ import {
 } from '@testing/protocol';
 import { StandInDevice } from '@tools/stand-in/device';
 import * as quirks from '@tools/stand-in/quirks';
-import { Cancelled } from '@/utils/async';
+import { Cancelled, sleep } from '@/utils/async';
+import { faultOf } from './errors';
 import { ConnectionPool, IDLE_RELEASE_MS } from './pool';
 
 withFakeTimers();
@@ -149,6 +150,48 @@ test('work that gives way ends as soon as the user asks for something', async ()
   await pass(10);
   expect(await clocked(pool.run(TARGET, {}, reading()))).toEqual([[1000], 0]);
   expect(await outcome).toBeInstanceOf(Cancelled);
+});
+
+describe('background work', () => {
+  const inBackground = (pool, address) =>
+    pool.run(TARGET, { isBackground: true }, reading(address));
+
+  test("waits for the user's, and is not ended by it", async () => {
+    const { pool, device } = siteWith(plainRegisters(), [quirks.slow(10)]);
+    const jobs = [inBackground(pool, 0), inBackground(pool, 1), pool.run(TARGET, {}, reading(2))];
+    expect((await finish(Promise.all(jobs))).flat()).toEqual(range(3, 1000));
+    expect(device.requests.map(({ address }) => address)).toEqual([0, 2, 1]);
+  });
+
+  test('gets its turn among polls that never pause', async () => {
+    const { pool, device } = siteWith(plainRegisters(), [quirks.slow(10)]);
+    const poll = async () => {
+      for (let tick = 0; tick < 20; tick++) await pool.run(TARGET, {}, reading(0));
+    };
+    await finish(Promise.all([poll(), poll(), inBackground(pool, 1), inBackground(pool, 2)]));
+    const addresses = device.requests.map(({ address }) => address);
+    expect([addresses.indexOf(1), addresses.indexOf(2)]).toEqual([5, 9]);
+  });
+});
+
+describe('closeNow', () => {
+  test('ends the connection of a job that waits on a timer, which can then go on', async () => {
+    const { pool, network } = siteWith(plainRegisters());
+    const job = pool.run(TARGET, {}, (client) => sleep(500).then(() => reading()(client)));
+    await pass(10);
+    await pool.closeNow(TARGET);
+    expect(network.sockets.open).toBe(0);
+    expect(await finish(job)).toEqual([1000]);
+    expect(network.sockets.open).toBe(0);
+  });
+
+  test('resets a connection whose write has no reply yet', async () => {
+    const { pool, device } = siteWith(plainRegisters(), [quirks.mute()]);
+    const job = pool.run(TARGET, {}, (client) => client.writeRegister(1, 0, 7)).catch(faultOf);
+    await pass(10);
+    await pool.closeAllNow();
+    expect([await job, device.counts.resets]).toEqual([{ kind: 'dropped' }, 1]);
+  });
 });
 
 test('a job that throws does not block the next', async () => {

@@ -11,11 +11,13 @@ export interface JobOptions {
   connectTimeoutMs?: number;
   /** Ends the connection before the job returns, in place of keeping it for the next one. */
   closeAfter?: boolean;
-  /** Marks work that the user did not ask for: any other job for the same endpoint aborts this. */
+  /** Work that the user is not waiting for: other jobs pass it while it waits, and never end it. */
+  isBackground?: boolean;
+  /** Any other job for the same endpoint aborts this. */
   givesWay?: AbortController;
 }
 
-interface Line {
+interface Entry {
   client: ModbusClient;
   queue: JobQueue;
   jobs: number;
@@ -28,8 +30,8 @@ const keyOf = ({ host, port }: Endpoint): string => `${host}:${port}`;
 
 /** One connection for each host and port, since many devices allow a single client. */
 export class ConnectionPool {
-  private readonly lines = new Map<string, Line>();
-  /** Released clients, oldest first, kept while their device may still be freeing its slot. */
+  private readonly entries = new Map<string, Entry>();
+  /** Released clients, oldest first, kept while they know something that the next job needs. */
   private readonly cooling = new Map<string, ModbusClient>();
 
   constructor(private readonly openSocket: OpenSocket) {}
@@ -40,51 +42,73 @@ export class ConnectionPool {
     options: JobOptions,
     job: (client: ModbusClient) => Promise<T>
   ): Promise<T> {
-    const { host, port, timeoutMs, pauseMs } = target;
-    const { connectTimeoutMs, closeAfter, givesWay } = options;
+    const { host, port, timeoutMs, pauseMs, framing } = target;
+    const { connectTimeoutMs, closeAfter, isBackground, givesWay } = options;
     const key = keyOf(target);
-    const line = this.lineFor(key);
-    clearTimeout(line.idleTimer);
-    line.jobs++;
-    if (givesWay) line.givingWay.add(givesWay);
-    else line.givingWay.forEach((controller) => controller.abort());
+    const entry = this.entryFor(key);
+    clearTimeout(entry.idleTimer);
+    entry.jobs++;
+    if (givesWay) entry.givingWay.add(givesWay);
+    else entry.givingWay.forEach((controller) => controller.abort());
     try {
       // A signal for each job keeps a scan's many jobs from piling listeners on one.
       return await withController(options.signal, ({ signal }) =>
-        line.queue.run(async () => {
-          await line.client.connect(host, port, timeoutMs, { pauseMs, connectTimeoutMs, signal });
-          return job(line.client);
-        }, signal)
+        entry.queue.run(
+          async () => {
+            await entry.client.connect(host, port, timeoutMs, {
+              pauseMs,
+              framing,
+              connectTimeoutMs,
+              signal,
+            });
+            return job(entry.client);
+          },
+          signal,
+          isBackground
+        )
       );
     } finally {
-      if (givesWay) line.givingWay.delete(givesWay);
-      if (--line.jobs === 0) {
-        const keep = line.client.isOpen && !line.releaseWhenIdle && !closeAfter;
-        if (keep) line.idleTimer = setTimeout(() => void this.retire(key, line), IDLE_RELEASE_MS);
-        else if (closeAfter) await this.retire(key, line);
-        else void this.retire(key, line);
+      if (givesWay) entry.givingWay.delete(givesWay);
+      if (--entry.jobs === 0) {
+        const keep = entry.client.isOpen && !entry.releaseWhenIdle && !closeAfter;
+        if (keep) entry.idleTimer = setTimeout(() => void this.retire(key, entry), IDLE_RELEASE_MS);
+        else if (closeAfter) await this.retire(key, entry);
+        else void this.retire(key, entry);
       }
     }
   }
 
   /** Ends the endpoint's connection now if it is idle, or else after the jobs that are using it. */
   release(endpoint: Endpoint): Promise<void> {
-    return this.releaseLine(keyOf(endpoint));
+    return this.releaseEntry(keyOf(endpoint));
   }
 
   async releaseAll(): Promise<void> {
-    await Promise.all([...this.lines.keys()].map((key) => this.releaseLine(key)));
+    await Promise.all([...this.entries.keys()].map((key) => this.releaseEntry(key)));
   }
 
-  private async releaseLine(key: string): Promise<void> {
-    const line = this.lines.get(key);
-    if (!line) return;
-    line.releaseWhenIdle = true;
-    if (line.jobs === 0) await this.retire(key, line);
+  /**
+   * Ends the endpoint's connection without waiting for its jobs, which may be waiting on a timer
+   * that Android has stopped. To them it looks as if the device had hung up.
+   */
+  async closeNow(endpoint: Endpoint): Promise<void> {
+    await Promise.all([this.entries.get(keyOf(endpoint))?.client.close(), this.release(endpoint)]);
   }
 
-  private lineFor(key: string): Line {
-    const line = this.lines.get(key) ?? {
+  async closeAllNow(): Promise<void> {
+    const closing = [...this.entries.values()].map(({ client }) => client.close());
+    await Promise.all([...closing, this.releaseAll()]);
+  }
+
+  private async releaseEntry(key: string): Promise<void> {
+    const entry = this.entries.get(key);
+    if (!entry) return;
+    entry.releaseWhenIdle = true;
+    if (entry.jobs === 0) await this.retire(key, entry);
+  }
+
+  private entryFor(key: string): Entry {
+    const entry = this.entries.get(key) ?? {
       client: this.cooling.get(key) ?? new ModbusClient(this.openSocket),
       queue: new JobQueue(),
       jobs: 0,
@@ -92,21 +116,21 @@ export class ConnectionPool {
       releaseWhenIdle: false,
     };
     this.cooling.delete(key);
-    this.lines.set(key, line);
-    return line;
+    this.entries.set(key, entry);
+    return entry;
   }
 
-  private async retire(key: string, line: Line): Promise<void> {
-    clearTimeout(line.idleTimer);
-    line.releaseWhenIdle = false;
-    await line.client.close();
-    // A job that arrived meanwhile has taken the line over.
-    if (line.jobs > 0 || line.client.isOpen || this.lines.get(key) !== line) return;
-    this.lines.delete(key);
+  private async retire(key: string, entry: Entry): Promise<void> {
+    clearTimeout(entry.idleTimer);
+    entry.releaseWhenIdle = false;
+    await entry.client.close();
+    // A job that arrived meanwhile has taken the entry over.
+    if (entry.jobs > 0 || entry.client.isOpen || this.entries.get(key) !== entry) return;
+    this.entries.delete(key);
     for (const [coolingKey, client] of this.cooling) {
-      if (client.closedJustNow) break;
+      if (client.hasHistory) break;
       this.cooling.delete(coolingKey);
     }
-    if (line.client.closedJustNow) this.cooling.set(key, line.client);
+    if (entry.client.hasHistory) this.cooling.set(key, entry.client);
   }
 }

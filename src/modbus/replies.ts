@@ -1,122 +1,115 @@
-import { fail, ok, type Result } from '@/utils/result';
-import type { BadReply, Fault } from './errors';
-import { bytesToWords, FUNCTION, HEADER_BYTES, isRead, readsBits } from './requests';
-import type { ReadRequest, Request } from './requests';
+import { fail } from '@/utils/result';
+import { isGatewayRefusal, type BadReply } from './errors';
+import type { Frame, Framing, Sent } from './framing';
+import { decodePdu, fits, functionOf, replySize, type Reply } from './functions';
+import { isEarlierTransaction } from './mbap';
+import type { Unanswered } from './unanswered';
 
-/** Registers, or bits as 0 and 1; empty for a write. */
-export type Reply = Result<number[], Fault>;
-
-const EXCEPTION_FLAG = 0x80;
-const SHORTEST_REPLY = HEADER_BYTES + 2;
-const ACKNOWLEDGEMENT_BYTES = HEADER_BYTES + 5;
-const KNOWN_FUNCTIONS: readonly number[] = Object.values(FUNCTION);
-
-const bad = (reason: BadReply): Reply => fail({ kind: 'bad-reply', reason });
-
-/** Sizes a reply by its function and byte count, since devices get the MBAP length wrong. */
-function replySize(functionCode: number, byteCount: number): number | null {
-  if (!KNOWN_FUNCTIONS.includes(functionCode & ~EXCEPTION_FLAG)) return null;
-  if (functionCode & EXCEPTION_FLAG) return SHORTEST_REPLY;
-  return functionCode <= FUNCTION.readInput ? SHORTEST_REPLY + byteCount : ACKNOWLEDGEMENT_BYTES;
+export interface Answer {
+  reply: Reply;
+  /** It would fit an abandoned request just as well, so it may be the late reply to that one. */
+  isAmbiguous: boolean;
 }
 
-function unpackBits(bytes: Uint8Array, count: number): number[] {
-  return Array.from({ length: count }, (_, bit) => ((bytes[bit >> 3] ?? 0) >> (bit & 7)) & 1);
-}
-
-/** Finds one request's reply in a stream that may also hold old replies and junk. */
+/** Finds each request's reply in a stream that also holds late replies, other clients' and junk. */
 export class ReplyDecoder {
   private pending: Uint8Array = new Uint8Array();
-  private sawJunk = false;
-  private sawUnknownTransaction = false;
+  private latest?: Sent;
+  private awaited?: Sent;
+  private oddities = new Set<BadReply>();
 
   constructor(
-    private readonly request: Request,
-    private readonly sent: Uint8Array,
-    private readonly earlierTransactions: readonly number[]
+    private readonly framing: Framing,
+    private readonly unanswered: Unanswered
   ) {}
 
-  /** The reply, or null while more bytes are needed. */
-  push(bytes: Uint8Array): Reply | null {
+  expect(sent: Sent): void {
+    // A greeting before the first request is kept, as the sign of another protocol.
+    const hasGreeted = !this.latest && this.suspicion() === 'foreign';
+    this.oddities = new Set(hasGreeted ? ['foreign'] : []);
+    this.pending = new Uint8Array();
+    this.latest = this.awaited = sent;
+  }
+
+  giveUp(): void {
+    this.awaited = undefined;
+  }
+
+  /** The awaited request's answer, or null while there is none. */
+  push(bytes: Uint8Array): Answer | null {
     const joined = new Uint8Array(this.pending.length + bytes.length);
     joined.set(this.pending);
     joined.set(bytes, this.pending.length);
     this.pending = joined;
 
-    while (this.pending.length >= SHORTEST_REPLY) {
-      if (this.startsReply()) return this.judge();
-      const size = this.otherReplySize();
-      if (size === null) this.sawJunk = true;
-      else if (size > this.pending.length) break;
-      this.pending = this.pending.subarray(size ?? 1);
+    let answer: Answer | null = null;
+    while (this.pending.length > 0) {
+      if (this.awaited && this.mayBeEcho(this.awaited)) {
+        if (this.pending.length < this.awaited.bytes.length) break;
+        this.giveUp();
+        return { reply: fail({ kind: 'bad-reply', reason: 'echo' }), isAmbiguous: false };
+      }
+      const frame = this.framing.split(this.pending, this.latest);
+      if (frame === null) break;
+      if (typeof frame === 'string') this.oddities.add(frame);
+      else answer = this.assign(frame) ?? answer;
+      this.pending = this.pending.subarray(typeof frame === 'string' ? 1 : frame.size);
     }
-    return null;
+    return answer;
   }
 
   /** What the bytes that came instead of a reply point to, if any came. */
   suspicion(): BadReply | null {
-    if (this.matchesSent(0, this.sent.length)) return 'echo';
-    if (this.matchesSent(0, 4)) return 'wrong-size';
-    if (this.sawUnknownTransaction) return 'wrong-transaction';
-    return this.sawJunk || this.pending.length > 0 ? 'foreign' : null;
+    const { latest, pending, oddities } = this;
+    if (latest?.bytes.every((byte, at) => byte === pending[at])) return 'echo';
+    if (oddities.has('wrong-checksum')) return 'wrong-checksum';
+    if (latest && this.framing.startsReply(pending, latest)) return 'wrong-size';
+    if (oddities.has('wrong-transaction')) return 'wrong-transaction';
+    return oddities.size > 0 || pending.length > 0 ? 'foreign' : null;
   }
 
-  private byte(offset: number): number {
-    return this.pending[offset] ?? 0;
-  }
-
-  private word(offset: number): number {
-    return (this.byte(offset) << 8) | this.byte(offset + 1);
-  }
-
-  private matchesSent(start: number, end: number): boolean {
-    for (let offset = start; offset < end; offset++) {
-      if (this.pending[offset] !== this.sent[offset]) return false;
+  /** Whether the bytes so far are those of the request, and cannot be its reply. */
+  private mayBeEcho({ request, bytes }: Sent): boolean {
+    const { pending } = this;
+    const start = pending.subarray(0, bytes.length);
+    if (functionOf(request).kind === 'write' || start.some((byte, at) => byte !== bytes[at])) {
+      return false;
     }
-    return true;
+    const pdu = pending.subarray(this.framing.headerBytes);
+    if (!fits(request, pdu)) return true;
+    // The high byte of the address can pass for the byte count of a reply that is shorter.
+    const isShorter = this.framing.headerBytes + (replySize(pdu) ?? 0) < bytes.length;
+    return isShorter && start.length === bytes.length;
   }
 
-  /** Junk can hold the transaction ID by chance, so the rest has to look like a reply too. */
-  private startsReply(): boolean {
-    if (!this.matchesSent(0, 4)) return false;
-    const isOwnFunction = (this.byte(7) & ~EXCEPTION_FLAG) === FUNCTION[this.request.call];
-    return isOwnFunction || replySize(this.byte(7), this.byte(8)) === this.word(4) + 6;
-  }
+  /**
+   * A simple bridge passes on whatever its bus brings under the newest transaction ID, and RTU has
+   * no such ID. There, only the unit, the function and the size tell whose reply it is.
+   */
+  private assign({ transactionId, unitId, pdu }: Frame): Answer | null {
+    const { latest, awaited } = this;
+    const isNewest = transactionId === null || transactionId === latest?.transactionId;
+    const mayBeFrom = ({ request }: Sent): boolean =>
+      unitId === request.unitId || this.framing.anonymousUnits.includes(unitId);
+    const late = this.unanswered.take(
+      (each) =>
+        fits(each.request, pdu) &&
+        (transactionId === each.transactionId
+          ? mayBeFrom(each)
+          : (isNewest || !latest) && unitId === each.request.unitId)
+    );
 
-  /** Another reply is skipped whole, so that its data is never mistaken for a header. */
-  private otherReplySize(): number | null {
-    const size = this.word(2) === 0 ? replySize(this.byte(7), this.byte(8)) : null;
-    if (size === null || this.earlierTransactions.includes(this.word(0))) return size;
-    if (this.word(4) !== size - 6) return null;
-    this.sawUnknownTransaction = true;
-    return size;
-  }
-
-  /** The unit ID is not compared: some devices answer as unit 0 or 255. */
-  private judge(): Reply | null {
-    const functionCode = FUNCTION[this.request.call];
-    if (this.byte(7) === (functionCode | EXCEPTION_FLAG)) {
-      return fail({ kind: 'exception', code: this.byte(8) });
+    if (awaited && isNewest && mayBeFrom(awaited) && (!late || fits(awaited.request, pdu))) {
+      this.giveUp();
+      const reply = decodePdu(awaited.request, pdu);
+      // A gateway that refuses on a unit's behalf keeps track of its requests.
+      const isRefusal = !reply.ok && isGatewayRefusal(reply.problem);
+      return { reply, isAmbiguous: late !== undefined && !isRefusal };
     }
-    if (this.byte(7) !== functionCode) return bad('wrong-function');
-    if (isRead(this.request)) return this.judgeRead(this.request);
-    if (this.pending.length < ACKNOWLEDGEMENT_BYTES) return null;
-    return this.matchesSent(8, ACKNOWLEDGEMENT_BYTES) ? ok([]) : bad('wrong-acknowledgement');
-  }
-
-  private judgeRead(request: ReadRequest): Reply | null {
-    const byteCount = readsBits(request) ? Math.ceil(request.count / 8) : request.count * 2;
-    if (this.byte(8) !== byteCount) {
-      if (!this.matchesSent(0, Math.min(this.pending.length, this.sent.length))) {
-        return bad('wrong-size');
-      }
-      return this.pending.length < this.sent.length ? null : bad('echo');
+    if (late) late.onLateReply?.(decodePdu(late.request, pdu));
+    else if (latest && !isNewest && !isEarlierTransaction(transactionId, latest)) {
+      this.oddities.add('wrong-transaction');
     }
-    const data = this.pending.subarray(SHORTEST_REPLY, SHORTEST_REPLY + byteCount);
-    if (data.length < byteCount) return null;
-    // In an echo, the high byte of the address can pass for the byte count of a shorter reply.
-    const isShorter = SHORTEST_REPLY + byteCount < this.sent.length;
-    if (isShorter && this.matchesSent(0, this.sent.length)) return bad('echo');
-    return ok(readsBits(request) ? unpackBits(data, request.count) : bytesToWords(data));
+    return null;
   }
 }

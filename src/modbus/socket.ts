@@ -16,14 +16,20 @@ export interface SocketEvents {
   onEnd(): void;
 }
 
+/**
+ * `orderly` ends with FIN, since some devices free a slot only then. `abortive` ends with a reset
+ * and discards what is unsent, which the system would otherwise go on sending for minutes.
+ */
+export type CloseMode = 'orderly' | 'abortive';
+
 export interface Socket {
   /** Never throws: a connection that is gone reports `onEnd`. */
   write(bytes: Uint8Array): void;
   /**
-   * Gives up a pending connect, or ends an open connection with FIN, since some devices free a
-   * slot only then. Safe in any state. Resolves within half a second, once the socket is gone.
+   * Gives up a pending connect, or ends an open connection, in good order unless told. Safe in any
+   * state. Resolves within half a second, once the socket is gone.
    */
-  close(): Promise<void>;
+  close(mode?: CloseMode): Promise<void>;
 }
 
 /** The caller keeps the deadline; `timeoutMs` only stops a native connect from outliving it. */

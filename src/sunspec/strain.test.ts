@@ -2,7 +2,7 @@ import { getEventListeners } from 'node:events';
 import * as fc from 'fast-check';
 import { unitReader } from '@/discovery/probe';
 import { ModbusError } from '@/modbus/errors';
-import { checkRequest } from '@/modbus/requests';
+import { checkRequest } from '@/modbus/functions';
 import { misbehaving, randomFrom } from '@testing/misbehaviour';
 import {
   finish,

@@ -3,15 +3,17 @@ import { DEFAULTS } from '@/discovery/input';
 import { InvalidInput } from './output';
 
 export const USAGE = `Usage: npm run -s inspect -- COMMAND
-  connect HOST [--port N] [--unit N] [--timeout MS] [--pause MS] [--values] [--json]
+  connect HOST [LINK] [--unit N] [--values] [--json]
   scan START END [--port N] [--unit N] [--timeout MS] [--concurrency N] [--json]
-  model FILE [--json]`;
+  model FILE [--json]
+LINK is any of --port N, --timeout MS, --pause MS and --framing tcp|rtu`;
 
 const OPTIONS = {
   port: { type: 'string', default: String(DEFAULTS.port) },
   unit: { type: 'string', default: String(DEFAULTS.unitId) },
   timeout: { type: 'string', default: String(DEFAULTS.timeoutMs) },
   pause: { type: 'string', default: '0' },
+  framing: { type: 'string', default: 'tcp' },
   concurrency: { type: 'string', default: String(DEFAULTS.concurrency) },
   values: { type: 'boolean', default: false },
   json: { type: 'boolean', default: false },
@@ -20,8 +22,10 @@ const OPTIONS = {
 
 type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values'];
 
+const LINK = ['port', 'timeout', 'pause', 'framing'] as const;
+
 const COMMANDS = [
-  { name: 'connect', operands: 1, takes: ['port', 'unit', 'timeout', 'pause', 'values', 'json'] },
+  { name: 'connect', operands: 1, takes: [...LINK, 'unit', 'values', 'json'] },
   { name: 'scan', operands: 2, takes: ['port', 'unit', 'timeout', 'concurrency', 'json'] },
   { name: 'model', operands: 1, takes: ['json'] },
 ] as const;

@@ -10,7 +10,14 @@ const inverter = (options?) =>
   new SunSpecImage([commonModel(), { id: 103, values: { W: 1234, W_SF: -1 } }], options);
 const plain = () => new RegisterMap().set('holding', 40000, [1, 2]);
 const device = (...behaviour) => new StandInDevice({ 1: inverter() }, behaviour);
-const settings = (changes) => ({ port: 502, unitId: 1, timeoutMs: 1000, pauseMs: 0, ...changes });
+const settings = (changes) => ({
+  port: 502,
+  unitId: 1,
+  timeoutMs: 1000,
+  pauseMs: 0,
+  framing: 'tcp',
+  ...changes,
+});
 
 async function connect(ports, ...options) {
   const lines = await jsonOver(ports, 'connect', HOST, ...options);

@@ -95,11 +95,12 @@ async function printFollowUp(
   print: Print
 ): Promise<void> {
   const { offers, hostIsThere } = await followUp(pool, target, inspection);
-  const suggestions = offers.map(({ target: { port, unitId, timeoutMs, pauseMs } }) => ({
+  const suggestions = offers.map(({ target: { port, unitId, timeoutMs, pauseMs, framing } }) => ({
     port,
     unitId,
     timeoutMs,
     pauseMs,
+    framing,
   }));
   const offerLines = offers.map((offer) => t.explanation.offer(offer, target));
   if (inspection.kind === 'modbus') {

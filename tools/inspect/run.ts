@@ -21,7 +21,7 @@ async function dispatch(args: string[], pool: ConnectionPool, terminal: Terminal
       return terminal.log(USAGE);
     case 'connect': {
       const target = valid(
-        parseTarget({ ...shared, host: first, pauseMs: options.pause, framing: 'tcp' })
+        parseTarget({ ...shared, host: first, pauseMs: options.pause, framing: options.framing })
       );
       return connectCommand(pool, target, options.values, print);
     }

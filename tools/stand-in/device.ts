@@ -1,5 +1,12 @@
 import type { RegisterMap } from './registers';
-import { exceptionFrame, parseRequest, requestSize, textbookReply, type WireRequest } from './wire';
+import {
+  exceptionFrame,
+  isModbusTcp,
+  parseRequest,
+  requestSize,
+  textbookReply,
+  type WireRequest,
+} from './wire';
 
 /** The device's end of one connection, in memory or over TCP. */
 export interface Peer {
@@ -24,10 +31,17 @@ export type Admission = 'accept' | 'refuse' | 'ignore' | 'accept-and-drop';
 /** One way to stray from the textbook. Each hook may pass the work on with `next`. */
 export interface Quirk {
   admit?(device: StandInDevice): Admission;
+  connect?(link: Link, device: StandInDevice): void;
+  /** Turns a packet in another framing into Modbus TCP. */
+  unwrap?(packet: Buffer): Buffer;
+  /** Lets a request wait for its turn. */
+  receive?(exchange: Exchange, next: () => void): void;
   /** Makes the reply; null sends none. */
   answer?(exchange: Exchange, next: () => Buffer | null): Buffer | null;
   /** Puts the reply on the wire. */
   deliver?(exchange: Exchange, reply: Buffer, next: (bytes: Buffer) => void): void;
+  /** Sends what was delivered, in place of the request's own connection. */
+  send?(exchange: Exchange, bytes: Buffer): void;
 }
 
 /** What the transport tells the device about an accepted connection. */
@@ -91,10 +105,12 @@ export class StandInDevice {
     this.links.add(link);
     this.counts.connections++;
     this.counts.mostAtOnce = Math.max(this.counts.mostAtOnce, this.links.size);
+    this.quirks.forEach((quirk) => quirk.connect?.(link, this));
 
     let pending = Buffer.alloc(0);
     const receive = (bytes: Uint8Array): void => {
-      pending = Buffer.concat([pending, bytes]);
+      const packet = Buffer.from(bytes);
+      pending = Buffer.concat([pending, this.quirkWith('unwrap')?.unwrap?.(packet) ?? packet]);
       for (
         let size = requestSize(pending);
         size && this.links.has(link);
@@ -102,7 +118,7 @@ export class StandInDevice {
       ) {
         const request = parseRequest(pending.subarray(0, size));
         pending = pending.subarray(size);
-        this.handle({ request, link, device: this });
+        if (isModbusTcp(request)) this.receive({ request, link, device: this });
       }
     };
     return { receive, end };
@@ -112,10 +128,21 @@ export class StandInDevice {
     [...this.links].forEach((link) => link.hangUp());
   }
 
+  private quirkWith(hook: keyof Quirk): Quirk | undefined {
+    return this.quirks.find((quirk) => hook in quirk);
+  }
+
+  private receive(exchange: Exchange): void {
+    if (this.keepsRequests) this.requests.push(exchange.request);
+    const queue = this.quirkWith('receive');
+    if (queue?.receive) queue.receive(exchange, () => this.handle(exchange));
+    else this.handle(exchange);
+  }
+
   private handle(exchange: Exchange): void {
     const { request, link } = exchange;
     const { quirks } = this;
-    if (this.keepsRequests) this.requests.push(request);
+    const send = this.quirkWith('send')?.send ?? ((_, bytes) => link.send(bytes));
 
     const answer = (index: number): Buffer | null => {
       const quirk = quirks[index];
@@ -127,7 +154,7 @@ export class StandInDevice {
     const deliver = (index: number, bytes: Buffer): void => {
       const quirk = quirks[index];
       const next = (changed: Buffer): void => deliver(index + 1, changed);
-      if (!quirk) link.send(bytes);
+      if (!quirk) send(exchange, bytes);
       else if (quirk.deliver) quirk.deliver(exchange, bytes, next);
       else next(bytes);
     };

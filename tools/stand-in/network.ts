@@ -1,5 +1,9 @@
 import type { Endpoint, OpenSocket } from '@/modbus/socket';
 import type { Session, StandInDevice } from './device';
+import { parseRequest } from './wire';
+
+/** TCP backs off, so it sends stuck bytes again only some seconds after the link is back. */
+export const RESEND_MS = 3000;
 
 /** Hosts held in memory. An unknown address is silent; a known host refuses its other ports. */
 export class StandInNetwork {
@@ -12,6 +16,8 @@ export class StandInNetwork {
   /** Fails every connect as a phone does that may not use the local network. */
   isDenied = false;
   private readonly hosts = new Map<string, Map<number, StandInDevice>>();
+  private downUntil = -Infinity;
+  private outageAtWriteMs = 0;
 
   /** A host with no port open. */
   addHost(host: string): Map<number, StandInDevice> {
@@ -33,11 +39,26 @@ export class StandInNetwork {
     this.hosts.delete(host);
   }
 
+  /** Connects get no answer for `ms`, and what is sent is stuck until an abortive close drops it. */
+  outage(ms: number): void {
+    this.downUntil = Date.now() + ms;
+  }
+
+  /** The outage begins just as the next Modbus TCP write leaves. */
+  outageAtNextWrite(ms: number): void {
+    this.outageAtWriteMs = ms;
+  }
+
+  private get isDown(): boolean {
+    return Date.now() < this.downUntil;
+  }
+
   readonly openSocket: OpenSocket = ({ host, port }, _timeoutMs, events) => {
     if (this.keepsAttempts) this.attempts.push({ host, port });
     this.sockets.mostAtOnce = Math.max(this.sockets.mostAtOnce, ++this.sockets.open);
     let session: Session | undefined;
     let isOver = false;
+    const stuck: Uint8Array[] = [];
 
     const finish = (): void => {
       if (!isOver) this.sockets.open--;
@@ -55,7 +76,7 @@ export class StandInNetwork {
       });
 
     later(() => {
-      const ports = this.hosts.get(host);
+      const ports = this.isDown ? undefined : this.hosts.get(host);
       const device = ports?.get(port);
       const admission = this.isDenied
         ? 'refuse'
@@ -70,11 +91,25 @@ export class StandInNetwork {
       events.onOpen();
     });
 
+    const resend = (): void => {
+      stuck.splice(0).forEach((bytes) => session?.receive(bytes));
+      if (isOver) session?.end(true);
+    };
+
     return {
-      write: (bytes) => void (isOver || session?.receive(bytes)),
-      close: async () => {
+      write: (bytes) => {
+        if (isOver) return;
+        if (this.outageAtWriteMs && parseRequest(Buffer.from(bytes)).values) {
+          this.outage(this.outageAtWriteMs);
+          this.outageAtWriteMs = 0;
+        }
+        if (!this.isDown && stuck.length === 0) return session?.receive(bytes);
+        if (stuck.push(bytes) === 1) setTimeout(resend, this.downUntil - Date.now() + RESEND_MS);
+      },
+      close: async (mode) => {
         finish();
-        session?.end(true);
+        if (mode === 'abortive') stuck.length = 0;
+        if (stuck.length === 0) session?.end(mode !== 'abortive');
       },
     };
   };

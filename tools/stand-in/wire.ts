@@ -48,6 +48,18 @@ export function parseRequest(bytes: Buffer): WireRequest {
   };
 }
 
+/** A serial frame is not: it has its address where the protocol ID belongs, and is too short. */
+export function isModbusTcp({ bytes }: WireRequest): boolean {
+  return bytes.length >= 11 && bytes.readUInt16BE(2) === 0;
+}
+
+export function readRequest(unitId: number, address: number, count: number): WireRequest {
+  const bytes = Buffer.of(0, 0, 0, 0, 0, 6, unitId, 3, 0, 0, 0, 0);
+  bytes.writeUInt16BE(address, 8);
+  bytes.writeUInt16BE(count, 10);
+  return parseRequest(bytes);
+}
+
 function frame({ transactionId, unitId }: WireRequest, pdu: Iterable<number>): Buffer {
   const bytes = Buffer.from([0, 0, 0, 0, 0, 0, unitId, ...pdu]);
   bytes.writeUInt16BE(transactionId, 0);
@@ -71,6 +83,21 @@ export function dataFrame(request: WireRequest, values: readonly number[]): Buff
     else data.writeUInt16BE(value, index * 2);
   });
   return frame(request, [request.functionCode, data.length, ...data]);
+}
+
+/** Up to `perReply` of `texts`, from the object that the request names. */
+export function identificationFrame(
+  request: WireRequest,
+  texts: string[],
+  perReply: number
+): Buffer {
+  const first = request.bytes[10] ?? 0;
+  const objects = texts
+    .map((text, id) => [id, text.length, ...Buffer.from(text, 'latin1')])
+    .slice(first, first + perReply);
+  const next = first + objects.length;
+  const more = next < texts.length ? [0xff, next] : [0, 0];
+  return frame(request, [43, 14, 1, 1, ...more, objects.length, ...objects.flat()]);
 }
 
 export function isExceptionFrame(reply: Buffer): boolean {

@@ -63,6 +63,7 @@ const badReply: Record<BadReply, string> = {
   'wrong-transaction': 'The answer has the wrong transaction ID',
   'wrong-function': 'The answer has the wrong function code',
   'wrong-acknowledgement': 'The answer acknowledges another write',
+  'wrong-checksum': 'The answer has the wrong checksum',
   flood: 'The answer is an endless stream of bytes',
 };
 
@@ -78,6 +79,7 @@ function fault(seen: Fault): string {
       return 'The device closed the connection; another client may be using it';
     case 'connect':
       if (seen.reason === 'denied') return 'This app may not use the local network';
+      if (seen.reason === 'closed') return 'The connection had closed';
       if (seen.reason !== 'refused') return 'No response';
       return 'No response: the connection was refused; another client may be using it';
   }

@@ -1,0 +1,165 @@
+import { sleep, throwIfCancelled } from '@/utils/async';
+import { Connection } from './connection';
+import { faultOf, ModbusError, type Fault } from './errors';
+import type { Framing, Sent } from './framing';
+import type { Reply } from './functions';
+import { mbap, nextTransaction } from './mbap';
+import { ReplyDecoder, type Answer } from './replies';
+import type { Request } from './requests';
+import { rtu } from './rtu';
+import type { Endpoint, OpenSocket } from './socket';
+import type { FramingName } from './target';
+import { LATE_REPLY_MS, Unanswered } from './unanswered';
+
+/** Some devices turn away a connect for about a second after a close. */
+export const SLOT_WAIT_MS = 1200;
+const SLOT_MEMORY_MS = 2000;
+/** A gateway that waits 3 s for each absent unit can hold a reply in its queue for this long. */
+const QUEUED_REPLY_MS = 30000;
+const FRAMING_BY_NAME: Record<FramingName, Framing> = { tcp: mbap, rtu };
+
+export interface ChannelSettings {
+  timeoutMs: number;
+  /** The wait between opening a connection and its first request. */
+  pauseMs?: number;
+  framing?: FramingName;
+  /** Cancels the connect and the calls that follow it. */
+  signal?: AbortSignal;
+}
+
+export interface RequestOptions {
+  /** A deadline of its own for this request. */
+  timeoutMs?: number;
+  /** Silence leaves the connection open, as a search of many units needs. */
+  keepsConnection?: boolean;
+  /** Gets this request's reply if it comes after the deadline, whichever job is running then. */
+  onLateReply?(reply: Reply): void;
+}
+
+/** The connections to one endpoint, one after another, and what each leaves to the next. */
+export class Channel {
+  connection?: Connection;
+  private framing = mbap;
+  private unanswered = new Unanswered();
+  private closedAt = -Infinity;
+  /** When the last request was given up; null once the line has been quiet since. */
+  private gaveUpAt: number | null = null;
+  // A random start, so that a gateway's late reply to an earlier client does not fit.
+  private transactionId = Math.floor(Math.random() * 0xffff);
+
+  constructor(
+    private readonly openSocket: OpenSocket,
+    readonly endpoint: Endpoint
+  ) {}
+
+  /** Whether the device may still be freeing the slot of the last connection. */
+  get closedJustNow(): boolean {
+    return Date.now() - this.closedAt < SLOT_MEMORY_MS;
+  }
+
+  get hasHistory(): boolean {
+    return this.closedJustNow || !this.unanswered.isEmpty;
+  }
+
+  /** The open connection, or else a new one. */
+  async open(settings: ChannelSettings, timeoutMs = settings.timeoutMs): Promise<Connection> {
+    const framing = FRAMING_BY_NAME[settings.framing ?? 'tcp'];
+    if (framing !== this.framing) {
+      this.framing = framing;
+      this.unanswered = new Unanswered();
+    } else if (this.connection?.isOpen) {
+      return this.connection;
+    }
+    await this.close();
+    const slotMayBeTaken = this.closedJustNow;
+    try {
+      return await this.openOnce(settings, timeoutMs);
+    } catch (error) {
+      if (!isTurnedAway(faultOf(error)) || !slotMayBeTaken) throw error;
+      await this.waitForSlot(settings.signal);
+      return this.openOnce(settings, settings.timeoutMs);
+    }
+  }
+
+  async waitForSlot(signal?: AbortSignal): Promise<void> {
+    await sleep(SLOT_WAIT_MS, signal);
+    // Not before the wait: after a cancel, the next call may meet the same taken slot.
+    this.closedAt = -Infinity;
+  }
+
+  /** On RS-485, a request that is sent into a late reply garbles both. */
+  async waitForQuiet(settings: ChannelSettings, options: RequestOptions): Promise<void> {
+    const { gaveUpAt, framing } = this;
+    if (gaveUpAt === null) return;
+    const deadline = Date.now() + settings.timeoutMs;
+    // A search of units does not wait after each silent one, only after bytes.
+    const since = options.keepsConnection ? -Infinity : gaveUpAt;
+    for (;;) {
+      const quietAt = Math.max(since, this.connection?.lastHeardAt ?? since) + framing.quietMs;
+      const waitMs = Math.min(quietAt, deadline) - Date.now();
+      if (waitMs <= 0) break;
+      await sleep(waitMs, settings.signal);
+    }
+    this.gaveUpAt = null;
+  }
+
+  /** Sends a request once. If it fails, its reply is still watched for. */
+  async exchange(
+    connection: Connection,
+    request: Request,
+    { timeoutMs, signal }: ChannelSettings,
+    options: RequestOptions
+  ): Promise<Answer & { sent: Sent }> {
+    throwIfCancelled(signal);
+    const transactionId = (this.transactionId = nextTransaction(this.transactionId));
+    const sent = { request, transactionId, bytes: this.framing.encode(request, transactionId) };
+    const expiresAt = Date.now() + (options.onLateReply ? QUEUED_REPLY_MS : LATE_REPLY_MS);
+    try {
+      const answer = await connection.exchange(sent, {
+        ...options,
+        timeoutMs: options.timeoutMs ?? timeoutMs,
+        signal,
+      });
+      if (!answer.isAmbiguous) this.unanswered.forgetUnit(request.unitId);
+      return { ...answer, sent };
+    } catch (error) {
+      // A device that hangs up has dropped the request too.
+      if (!(error instanceof ModbusError && connection.wasEndedByPeer)) {
+        this.unanswered.add({ ...sent, expiresAt, onLateReply: options.onLateReply });
+        this.gaveUpAt = Date.now();
+      }
+      throw error;
+    }
+  }
+
+  /** Notes a request whose own reply may be behind the one that was taken for it. */
+  watchFor(sent: Sent, forMs: number): void {
+    this.unanswered.add({ ...sent, expiresAt: Date.now() + Math.min(forMs, LATE_REPLY_MS) });
+  }
+
+  async close(): Promise<void> {
+    await this.connection?.close();
+  }
+
+  private async openOnce({ pauseMs, signal }: ChannelSettings, timeoutMs: number) {
+    throwIfCancelled(signal);
+    const decoder = new ReplyDecoder(this.framing, this.unanswered);
+    const connection = new Connection(this.openSocket, this.endpoint, timeoutMs, decoder, () => {
+      // A host that hangs up on every newcomer is not freeing a slot of ours.
+      if (connection.hasAnswered || !connection.wasEndedByPeer) this.closedAt = Date.now();
+    });
+    this.connection = connection;
+    await connection.opened(signal);
+    if (pauseMs) {
+      await sleep(pauseMs, signal).catch((error: unknown) => {
+        void connection.close();
+        throw error;
+      });
+    }
+    return connection;
+  }
+}
+
+function isTurnedAway(fault: Fault): boolean {
+  return fault.kind === 'connect' && (fault.reason === 'refused' || fault.reason === 'timeout');
+}

@@ -1,0 +1,103 @@
+// Gateways and bridges with an RS-485 bus behind them, which carries one request at a time.
+import type { Exchange, Quirk, StandInDevice } from './device';
+import { isAbsentUnit, refuseWhen, type Refusal } from './refusals';
+import { fromSerial, toSerial } from './serial';
+import { readRequest, textbookReply } from './wire';
+
+export interface BusTiming {
+  /** How long a unit takes to answer: all alike, or by unit ID. */
+  replyMs?: number | ((unitId: number) => number);
+  /** How long an absent unit holds the bus. */
+  absentMs?: number;
+}
+
+/** Another client on the same bus, which reads the same holding registers again and again. */
+export interface Logger {
+  unitId: number;
+  address: number;
+  count: number;
+  everyMs: number;
+}
+
+/** A request keeps its turn though its connection has ended. */
+class Bus {
+  deepestQueue = 0;
+  private queued = 0;
+  private freeAt = -Infinity;
+
+  constructor(private readonly timing: BusTiming) {}
+
+  carry(exchange: Exchange, done: () => void): void {
+    const { replyMs = 20, absentMs = 0 } = this.timing;
+    const unitMs = typeof replyMs === 'number' ? replyMs : replyMs(exchange.request.unitId);
+    const now = Date.now();
+    this.freeAt = Math.max(now, this.freeAt) + (isAbsentUnit(exchange) ? absentMs : unitMs);
+    if (this.freeAt === now && this.queued === 0) return done();
+    this.deepestQueue = Math.max(this.deepestQueue, ++this.queued);
+    setTimeout(() => {
+      this.queued--;
+      done();
+    }, this.freeAt - now);
+  }
+}
+
+function sendToNewest(device: StandInDevice, bytes: Buffer): void {
+  [...device.links].at(-1)?.send(bytes);
+}
+
+/** Queues its requests, and answers for an absent unit once that unit's time is up. */
+export function slowGateway({
+  refusal = 0x0b,
+  ...timing
+}: BusTiming & { refusal?: Refusal }): Quirk & { readonly deepestQueue: number } {
+  const bus = new Bus(timing);
+  return {
+    answer: refuseWhen(isAbsentUnit, refusal).answer,
+    receive: (exchange, next) => bus.carry(exchange, next),
+    get deepestQueue() {
+      return bus.deepestQueue;
+    },
+  };
+}
+
+/** Whatever comes off the bus goes to the newest connection, under the newest transaction ID. */
+export function simpleBridge({ logger, ...timing }: BusTiming & { logger?: Logger } = {}): Quirk {
+  const bus = new Bus(timing);
+  let transactionId = 0;
+  const passOn = (device: StandInDevice, reply: Buffer): void => {
+    const stamped = Buffer.from(reply);
+    if (stamped.length >= 2) stamped.writeUInt16BE(transactionId, 0);
+    sendToNewest(device, stamped);
+  };
+  return {
+    ...refuseWhen(isAbsentUnit, 'silence'),
+    connect: (link, device) => {
+      if (!logger) return;
+      const request = readRequest(logger.unitId, logger.address, logger.count);
+      const poll = (): void => {
+        bus.carry({ request, link, device }, () => {
+          const registers = device.units[logger.unitId];
+          if (registers) passOn(device, textbookReply(request, registers));
+        });
+        link.after(logger.everyMs, poll);
+      };
+      link.after(logger.everyMs, poll);
+    },
+    receive: (exchange, next) => {
+      transactionId = exchange.request.transactionId;
+      bus.carry(exchange, next);
+    },
+    send: ({ device }, reply) => passOn(device, reply),
+  };
+}
+
+/** Passes serial frames through unchanged, so its units ignore a Modbus TCP request. */
+export function rtuBridge(timing: BusTiming = {}): Quirk {
+  const bus = new Bus(timing);
+  return {
+    ...refuseWhen(isAbsentUnit, 'silence'),
+    unwrap: fromSerial,
+    receive: (exchange, next) => bus.carry(exchange, next),
+    send: ({ device }, reply) => sendToNewest(device, toSerial(reply)),
+  };
+}
