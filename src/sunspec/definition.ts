@@ -1,11 +1,16 @@
 import type { PointDefinition } from '@/points/point';
 
+export interface ModelPoint extends PointDefinition {
+  /** Set where the point stands several times in a row. It is expanded only on a device. */
+  count?: number;
+}
+
 export interface GroupDefinition {
   name: string;
   label: string | null;
   /** A constant, the name of a top-level point, or 0 for as many as the model's length holds. */
   count: number | string;
-  points: PointDefinition[];
+  points: ModelPoint[];
   groups: GroupDefinition[];
 }
 
@@ -14,7 +19,7 @@ export interface ModelDefinition {
   id: number;
   name: string;
   label: string;
-  points: PointDefinition[];
+  points: ModelPoint[];
   groups: GroupDefinition[];
 }
 

@@ -16,6 +16,8 @@ export function endsList(id: number | undefined): boolean {
   return id === 0xffff || id === 0;
 }
 
+export const isZeros = ([id, length]: readonly number[]): boolean => id === 0 && length === 0;
+
 /** A model's ID and length. An end marker may come alone, with no readable length after it. */
 export async function readHeader(read: ReadWords, address: number): Promise<number[]> {
   if (address === ADDRESS_SPACE - 1) return read(address, 1);

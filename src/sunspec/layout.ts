@@ -3,6 +3,7 @@ import {
   HEADER_WORDS,
   type GroupDefinition,
   type ModelDefinition,
+  type ModelPoint,
   type ModelRef,
 } from './definition';
 import { RAW_WORD, slotAt, type Section, type Slot, type Span } from '@/points/slot';
@@ -30,6 +31,14 @@ function counterNames({ groups }: Group): string[] {
   ]);
 }
 
+function* expand(points: readonly ModelPoint[]): Generator<ModelPoint> {
+  for (const point of points) {
+    const { count = 1, name } = point;
+    if (count === 1) yield point;
+    else for (let index = 0; index < count; index++) yield { ...point, name: `${name}[${index}]` };
+  }
+}
+
 class Placer {
   readonly slots: Slot[] = [];
   readonly topLevel: Scope = new Map();
@@ -46,7 +55,7 @@ class Placer {
     const scope: Scope = section ? new Map() : this.topLevel;
     const scopes = [scope, ...outer];
     const prefix = section ? `${section.path}.` : '';
-    for (const point of group.points) {
+    for (const point of expand(group.points)) {
       this.stopped ||= this.next + point.size > this.end;
       if (this.stopped) break;
       const start = this.next;

@@ -7,6 +7,7 @@ import { planReads } from '@/points/read-plan';
 import { refusalOf } from '@/points/refusal';
 import { RAW_WORD, sizeOf, slotAt, type Slot } from '@/points/slot';
 import type { ModelDefinition, ModelRef } from './definition';
+import { fitting } from './fit';
 import { confirmHeader, ModelMoved } from './header';
 import { layOut, spanOf, type Layout } from './layout';
 
@@ -63,7 +64,7 @@ export class ModelReader {
 
   private select(): Selection {
     const { definition, model, only } = this;
-    const layout = layOut(definition, model, (address) => this.counts.get(address));
+    const layout = layOut(fitting(definition, model), model, (address) => this.counts.get(address));
     const chosen = layout.slots.filter(
       ({ path, point }) => !only || only.includes(path) || only.includes(point.name)
     );

@@ -3,7 +3,7 @@ import { ADDRESS_SPACE } from '@/modbus/requests';
 import type { Block } from '@/points/decode';
 import { HEADER_WORDS } from './definition';
 import type { ReadWords } from '@/modbus/tables';
-import { endsList, readHeader } from './header';
+import { endsList, isZeros, readHeader } from './header';
 import type { ReadLimit } from '@/points/read-limit';
 
 const NOTHING: Block = { start: 0, words: [] };
@@ -29,7 +29,15 @@ export class ReadAhead {
     }
   };
 
+  /** A device that is waking up answers zeros for a moment, so those are asked for twice. */
   async header(address: number): Promise<number[]> {
+    const header = await this.firstAnswer(address);
+    if (!isZeros(header)) return header;
+    this.block = NOTHING;
+    return readHeader(this.source, address);
+  }
+
+  private async firstAnswer(address: number): Promise<number[]> {
     const early = this.cached(address, HEADER_WORDS);
     if (early && !endsList(early[0])) return early;
     if (early) {

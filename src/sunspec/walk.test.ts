@@ -1,6 +1,8 @@
+import { ReadLimit } from '@/points/read-limit';
 import { inverter, placesOf, range, siteWith, withFakeTimers } from '@testing/protocol';
 import * as quirks from '@tools/stand-in/quirks';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
+import { walkModels } from './walk';
 
 withFakeTimers();
 
@@ -175,4 +177,21 @@ test.each([
   const image = new SunSpecImage(range(count).map(() => ({ id: 64999, words: [] })));
   const found = await siteWith(image).inspect();
   expect([found.models.length, found.partial]).toEqual([200, partial]);
+});
+
+test('waking-up: a header of zeros ends the list only when it is read twice, and says so', async () => {
+  const image = inverter();
+  const walk = (zeroReplies: number) => {
+    const read = async (address, count) =>
+      zeroReplies-- > 0 ? Array(count).fill(0) : range(count, address).map(wordAt);
+    return walkModels(read, 40000, { limit: new ReadLimit() });
+  };
+  const wordAt = (address) => image.get('holding', address)?.[0] ?? 0;
+  const whole = await walk(1);
+  expect([whole.models.length, whole.identity.serial, whole.endsInZeros]).toEqual([
+    2,
+    'A1001',
+    undefined,
+  ]);
+  expect(await walk(2)).toMatchObject({ models: [], endsInZeros: true });
 });

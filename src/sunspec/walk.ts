@@ -2,7 +2,7 @@ import { faultOf, type Fault } from '@/modbus/errors';
 import { ADDRESS_SPACE } from '@/modbus/requests';
 import { COMMON_MODEL_ID, HEADER_WORDS, type ModelRef } from './definition';
 import type { ReadWords } from '@/modbus/tables';
-import { endsList, ModelMoved } from './header';
+import { endsList, isZeros, ModelMoved } from './header';
 import { NO_IDENTITY, readIdentity, titleOf, type Identity } from './identity';
 import { ReadUnsettled } from '@/points/fetcher';
 import type { ReadLimit } from '@/points/read-limit';
@@ -18,6 +18,8 @@ export type PartialReason =
 export interface ModelList {
   models: ModelRef[];
   partial: PartialReason | null;
+  /** The list ended in a header of zeros, as it also does while a device wakes up. */
+  endsInZeros?: true;
   /** From the first Common model. Null when the walk failed before it could tell. */
   identity: Identity | null;
 }
@@ -45,7 +47,9 @@ export async function walkModels(
 
   try {
     for (let address = base + HEADER_WORDS; address < ADDRESS_SPACE;) {
-      const [id, length] = await ahead.header(address);
+      const header = await ahead.header(address);
+      const [id, length] = header;
+      if (isZeros(header)) return { ...stop(null), endsInZeros: true };
       if (endsList(id)) return stop(null);
       if (id === undefined || length === undefined) break;
       if (models.length === MAX_MODELS) return stop({ kind: 'too-many' });
