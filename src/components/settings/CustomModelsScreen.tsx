@@ -1,13 +1,13 @@
 import { Redirect } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useModelImport } from '@/hooks/settings/useModelImport';
 import { useNow } from '@/hooks/useNow';
-import { reportError, useTask } from '@/hooks/useTask';
+import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
-import { describeError } from '@/i18n/describe';
-import { deleteCustomModel, importModel } from '@/services/library/models.service';
+import { deleteCustomModel } from '@/services/library/models.service';
 import { useCustomModels, type CustomModel } from '@/stores/models.store';
-import { confirm, toast } from '@/stores/overlays.store';
+import { confirm } from '@/stores/overlays.store';
 import { useEntitlement } from '@/stores/settings.store';
 import { builtInLabel } from '@/sunspec/catalog';
 import { space } from '@/theme';
@@ -56,27 +56,12 @@ export function CustomModelsScreen(): ReactNode {
   const models = useCustomModels((state) => state.models);
   const hasPlus = useEntitlement(({ plus }) => plus);
   const now = useNow(30000);
-  const task = useTask();
-  const [rejection, setRejection] = useState<string | null>(null);
+  const { isRunning, rejection, start } = useModelImport();
   if (!hasPlus) return <Redirect href="/upgrade" />;
-
-  const pick = async (): Promise<void> => {
-    setRejection(null);
-    const result = await importModel().catch((error: unknown) =>
-      setRejection(describeError(error))
-    );
-    if (result?.ok) toast('success', t.models.imported(result.value.id));
-    else if (result) setRejection(t.problems.modelFile(result.problem));
-  };
 
   return (
     <Screen title={t.models.title}>
-      <Button
-        icon="file-upload"
-        label={t.models.import}
-        isBusy={task.isRunning}
-        onPress={() => task.run(pick)}
-      />
+      <Button icon="file-upload" label={t.models.import} isBusy={isRunning} onPress={start} />
       {rejection !== null && <Notice tone="error" title={t.models.rejected} text={rejection} />}
       {models.length === 0 && <EmptyCard text={t.models.empty} />}
       <Menu>
