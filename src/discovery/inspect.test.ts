@@ -32,6 +32,16 @@ test('a slow device answers only within a long enough timeout', async () => {
   expect(await site.inspect({ timeoutMs: 2000 })).toMatchObject({ kind: 'sunspec', partial: null });
 });
 
+test('a lost connect is repeated, and an absent host is given up after three', async () => {
+  const site = siteWith(inverter(), [quirks.lostFirstPacket()]);
+  expect(await site.inspect()).toMatchObject({ kind: 'sunspec', partial: null });
+  expect(await site.inspect({ host: '10.0.0.6' })).toEqual({
+    kind: 'failed',
+    fault: { kind: 'connect', reason: 'timeout' },
+  });
+  expect(site.network.attempts).toHaveLength(2 + 3);
+});
+
 describe.each([
   ['alone', []],
   ['with a slow slot that refuses', [quirks.slowSlot()]],

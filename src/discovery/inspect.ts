@@ -1,10 +1,15 @@
-import { faultOf, type Fault } from '@/modbus/errors';
+import { faultOf, isDenial, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import type { ReadWords } from '@/modbus/tables';
 import { ReadLimit } from '@/points/read-limit';
 import { walkModels, type ModelList } from '@/sunspec/walk';
 import { unitReader, probe, type Verdict } from './probe';
+import { isConnectTimeout, repeatingOnSlowLink } from './repeating-reader';
+
+/** A connect that waits this long has had a lost packet resent by TCP itself. */
+const TCP_RESENDS_WITHIN_MS = 1500;
+const NO_RESPONSE: Inspection = { kind: 'failed', fault: { kind: 'connect', reason: 'timeout' } };
 
 export type Stage = 'connecting' | 'identifying' | 'listing';
 
@@ -29,21 +34,43 @@ export async function identify(read: ReadWords, verdict: Verdict): Promise<Inspe
   return { ...verdict, ...(await walkModels(read, verdict.base, options)) };
 }
 
-/** What Connect does: finds out what answers at `target`, and lists its models. */
-export function inspect(
+function inspectOnce(
   pool: ConnectionPool,
   target: Target,
-  { signal, limit = new ReadLimit(), onStage }: InspectOptions = {}
+  { signal, limit = new ReadLimit(), onStage }: InspectOptions
 ): Promise<Inspection> {
-  onStage?.('connecting');
-  return pool
-    .run(target, { signal }, async (client): Promise<Inspection> => {
-      const read = unitReader(client, target.unitId);
-      onStage?.('identifying');
-      const verdict = await probe(read);
-      if (verdict.kind !== 'sunspec') return verdict;
-      onStage?.('listing');
-      return { ...verdict, ...(await walkModels(read, verdict.base, { limit })) };
-    })
-    .catch(asFailure);
+  const startedAt = Date.now();
+  return pool.run(target, { signal }, async (client): Promise<Inspection> => {
+    const connectMs = Date.now() - startedAt - target.pauseMs;
+    const read = repeatingOnSlowLink(
+      unitReader(client, target.unitId),
+      connectMs,
+      target.timeoutMs
+    );
+    onStage?.('identifying');
+    const verdict = await probe(read);
+    if (verdict.kind !== 'sunspec') return verdict;
+    onStage?.('listing');
+    return { ...verdict, ...(await walkModels(read, verdict.base, { limit })) };
+  });
+}
+
+/** What Connect does: finds out what answers at `target`, and lists its models. */
+export async function inspect(
+  pool: ConnectionPool,
+  target: Target,
+  options: InspectOptions = {}
+): Promise<Inspection> {
+  options.onStage?.('connecting');
+  const attempts = target.timeoutMs < TCP_RESENDS_WITHIN_MS ? 3 : 2;
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await inspectOnce(pool, target, options);
+    } catch (error) {
+      const fault = faultOf(error);
+      // iOS answers "No route to host" in place of an absent host that it has asked a few times.
+      if (attempt > 1 && isDenial(fault)) return NO_RESPONSE;
+      if (attempt === attempts || !isConnectTimeout(fault)) return { kind: 'failed', fault };
+    }
+  }
 }

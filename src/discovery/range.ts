@@ -1,7 +1,9 @@
+import type { Target } from '@/modbus/target';
 import { fail, ok, type Result } from '@/utils/result';
-import { combine, MAX_SCAN_HOSTS, parseAddress, parsePort, parseQuantity } from './input';
+import { combine, DEFAULTS, MAX_SCAN_HOSTS, parseAddress, parsePort, parseQuantity } from './input';
 import type { Address, FormProblems, Parsed } from './input';
 import { addressToNumber, numberToAddress, subnetBounds, type Subnet } from './subnet';
+import { USUAL_PORTS } from './usual';
 
 export interface ScanSettings {
   start: string;
@@ -23,6 +25,19 @@ export function listHosts(range: Range): string[] {
   const first = addressToNumber(range.start);
   return Array.from({ length: countHosts(range) }, (_, index) => numberToAddress(first + index));
 }
+
+export function targetsOf(settings: ScanSettings): Target[] {
+  const { port, unitId, timeoutMs } = settings;
+  const shared = { port, unitId, timeoutMs, pauseMs: 0, framing: 'tcp' } as const;
+  return listHosts(settings).map((host) => ({ host, ...shared }));
+}
+
+export const usualPortsBeside = (port: number): number[] =>
+  USUAL_PORTS.filter((each) => each !== port);
+
+/** What a host that refuses `port` is tried on unasked. Another port was the user's own choice. */
+export const fallbackPortsOf = (port: number): number[] =>
+  port === DEFAULTS.port ? usualPortsBeside(port) : [];
 
 function parseEnd(start: Parsed<Address>, end: Parsed<Address>): Parsed<string> {
   if (!end.ok) return end;

@@ -4,9 +4,8 @@ import { clocked, inverter, plainRegisters, range, withFakeTimers } from '@testi
 import { StandInDevice } from '@tools/stand-in/device';
 import { StandInNetwork } from '@tools/stand-in/network';
 import * as quirks from '@tools/stand-in/quirks';
-import { causeOf } from './causes';
-import { listHosts } from './range';
-import { scan, targetsOf } from './scan';
+import { listHosts, targetsOf } from './range';
+import { scan } from './scan';
 
 withFakeTimers();
 
@@ -21,32 +20,46 @@ const SETTINGS = {
 };
 const FIVE = [10, 20, 130, 200, 253];
 
+/** Leaves a host's first `count` connects unanswered. */
+function losesConnects(count: number) {
+  let attempts = 0;
+  return { admit: () => (attempts++ < count ? 'ignore' : 'accept') };
+}
+
 function subnet() {
   const network = new StandInNetwork();
-  const pool = new ConnectionPool(network.openSocket);
-  const add = (last, oddities = [], units = { 1: inverter() }) =>
-    network.add(at(last), 502, new StandInDevice(units, oddities));
+  /** May give `[reason, afterMs]` to fail a connect as the phone itself would. */
+  const phone = { failureOf: (_host) => null };
+  const pool = new ConnectionPool((endpoint, timeoutMs, events) => {
+    const [reason, afterMs] = phone.failureOf(endpoint.host) ?? [];
+    if (!reason) return network.openSocket(endpoint, timeoutMs, events);
+    const timer = setTimeout(() => events.onFailure(reason), afterMs);
+    return { write() {}, close: async () => clearTimeout(timer) };
+  });
+  const add = (last, oddities = [], units = { 1: inverter() }, port = 502) =>
+    network.add(at(last), port, new StandInDevice(units, oddities));
 
-  async function run({ signal, ...changes } = {}) {
+  async function run({ signal, otherPorts, adjust, ...changes } = {}) {
     const settings = { ...SETTINGS, ...changes };
     const startedAt = Date.now();
-    const [updates, progress, closed] = [[], [], new Map()];
-    const [, elapsedMs] = await clocked(
+    const [updates, progress, refused] = [[], [], []];
+    const [end, elapsedMs] = await clocked(
       scan(pool, targetsOf(settings), {
         concurrency: settings.concurrency,
         signal,
+        otherPorts,
+        adjust,
         onResult: (result) => updates.push({ ...result, atMs: Date.now() - startedAt }),
-        onClosed: ({ host }, fault) =>
-          closed.set(host, { cause: causeOf(fault), atMs: Date.now() - startedAt }),
+        onRefused: ({ host }) => refused.push(host),
         onProgress: (each) => progress.push(each),
       })
     );
     expect(network.sockets.open).toBe(0);
     expect(network.sockets.mostAtOnce).toBeLessThanOrEqual(settings.concurrency);
     const rows = new Map(updates.map((row) => [row.target.host, row]));
-    return { updates, rows, progress, closed, elapsedMs };
+    return { end, updates, rows, progress, probed: progress.at(-1).probed, refused, elapsedMs };
   }
-  return { network, add, run };
+  return { network, phone, add, run };
 }
 
 test('a /24 shows its devices in the quick pass, and ends within 1.2 times the floor', async () => {
@@ -54,7 +67,7 @@ test('a /24 shows its devices in the quick pass, and ends within 1.2 times the f
   const devices = FIVE.map((last) => add(last));
   const refusing = range(10, 50).map(at);
   refusing.forEach((host) => network.addHost(host));
-  const { rows, closed, progress, elapsedMs } = await run();
+  const { rows, refused, progress, elapsedMs } = await run({ otherPorts: [1502, 6607] });
 
   expect([...rows.keys()]).toEqual(FIVE.map(at));
   for (const { inspection, atMs } of rows.values()) {
@@ -64,18 +77,14 @@ test('a /24 shows its devices in the quick pass, and ends within 1.2 times the f
     });
     expect(atMs).toBeLessThan(1000);
   }
-  expect([...closed.keys()].filter((host) => closed.get(host).cause === 'refused')).toEqual(
-    refusing
-  );
-  expect(
-    [...closed.values()].filter(({ cause, atMs }) => cause !== 'refused' && atMs < 1000)
-  ).toEqual([]);
+  expect(refused).toEqual(refusing);
   expect(elapsedMs).toBeLessThanOrEqual(1.2 * Math.ceil(239 / 32) * 1000);
 
   const probed = progress.map((each) => each.probed);
   expect(probed).toEqual([...probed].sort((a, b) => a - b));
-  expect(progress.find(({ glanced }) => glanced === 254).probed).toBe(15);
-  expect(progress.at(-1)).toEqual({ total: 254, glanced: 254, probed: 254 });
+  expect(progress[127].reached).toBeGreaterThan(127);
+  expect(progress[253].probed).toBe(15);
+  expect(progress.at(-1)).toEqual({ total: 254, reached: 254, probed: 254, repeat: null });
   for (const { counts, writes } of devices)
     expect([counts.connections, writes.length]).toEqual([1, 0]);
 });
@@ -86,10 +95,104 @@ test('devices whose first packet is lost are all found', async () => {
   expect([...(await run()).rows.keys()]).toEqual(FIVE.map(at));
 });
 
+test('once a packet was lost, silent hosts get more chances', async () => {
+  const { add, run } = subnet();
+  [0, 1, 3].forEach((lost, index) => add(10 + index, [losesConnects(lost)]));
+  const { rows, progress } = await run({ end: at(40) });
+  expect(rows.size).toBe(3);
+  expect(progress.find(({ repeat }) => repeat).repeat).toEqual({ reason: 'poor-link', left: 38 });
+});
+
+test('a scan that found nothing tries again, with the full timeout', async () => {
+  const { network, add, run } = subnet();
+  [1, 2].map(at).forEach((host) => network.addHost(host));
+  add(9, [losesConnects(2)]);
+  const { rows, progress } = await run({ end: at(40) });
+  expect([...rows.keys()]).toEqual([at(9)]);
+  expect(progress.find(({ repeat }) => repeat).repeat.reason).toBe('nothing-found');
+});
+
+test('a host that refuses is tried on the other ports, one socket at a time', async () => {
+  const { network, add, run } = subnet();
+  add(1, [quirks.slow(10), losesConnects(1)], undefined, 1502);
+  add(1, [quirks.slow(10)], undefined, 6607);
+  const { updates, refused, probed } = await run({ end: at(1), otherPorts: [1502, 6607] });
+  const identified = updates.filter(({ inspection }) => inspection.identity);
+  expect(identified.map(({ target }) => target.port).sort()).toEqual([1502, 6607]);
+  expect([refused, probed, network.sockets.mostAtOnce]).toEqual([[at(1)], 1, 1]);
+});
+
+test('an address is asked with the timeout and pause that it is known to need', async () => {
+  const { add, run } = subnet();
+  add(1, [quirks.deafAtFirst(), quirks.slow(1500)]);
+  const adjust = (target) => ({ ...target, timeoutMs: 2000, pauseMs: 2500 });
+  expect((await run({ end: at(1), adjust })).rows.get(at(1))).toMatchObject({
+    target: { timeoutMs: 2000, pauseMs: 2500 },
+    inspection: { identity: { manufacturer: 'Acme' } },
+  });
+});
+
+describe('"no route"', () => {
+  const AT_ONCE = ['no-route', 1];
+  const between = (fromMs, untilMs) => {
+    const startedAt = Date.now();
+    return () =>
+      Date.now() >= startedAt + fromMs && Date.now() < startedAt + untilMs ? AT_ONCE : null;
+  };
+
+  test.each([
+    ['from the start', 0, 0, 0],
+    ['half-way through the short connects', 300, 2, 2],
+    ['during the long connects', 2000, 5, 69],
+  ])('for good, %s, leaves the scan incomplete', async (_, lostAtMs, found, probed) => {
+    const { phone, add, run } = subnet();
+    [10, 20, 200, 220, 253].forEach((last) => add(last));
+    phone.failureOf = between(lostAtMs, Infinity);
+    const result = await run();
+    expect([result.end, result.rows.size, result.probed]).toEqual(['no-route', found, probed]);
+  });
+
+  test('for a moment misses no device', async () => {
+    const { phone, add, run } = subnet();
+    FIVE.forEach((last) => add(last));
+    phone.failureOf = between(300, 340);
+    const { end, rows, probed } = await run();
+    expect([end, rows.size, probed]).toEqual(['done', 5, 254]);
+  });
+
+  test('is not hidden by the phone’s own address, which answers without a network', async () => {
+    const { network, phone, add, run } = subnet();
+    network.addHost(at(2));
+    add(10);
+    const outage = between(300, Infinity);
+    phone.failureOf = (host) => (host === at(2) ? null : outage());
+    expect((await run()).end).toBe('no-route');
+  });
+
+  test.each([
+    ['after ARP has failed', 3000, [10]],
+    ['after ARP has failed, with no host there', 3000, []],
+    ['at once, as on iOS', 1, [10]],
+  ])('from absent hosts %s is an ordinary scan', async (_, afterMs, present) => {
+    const { phone, add, run } = subnet();
+    present.forEach((last) => add(last));
+    phone.failureOf = (host) => (present.map(at).includes(host) ? null : ['no-route', afterMs]);
+    const { end, rows, probed } = await run({ end: at(40), timeoutMs: 5000 });
+    expect([end, rows.size, probed]).toEqual(['done', present.length, 40]);
+  });
+
+  test('is no denial where iOS says it of hosts that it has already asked', async () => {
+    const { network, phone, run } = subnet();
+    const wasAsked = (host) => network.attempts.filter((each) => each.host === host).length >= 3;
+    phone.failureOf = (host) => (wasAsked(host) ? ['denied', 1] : null);
+    expect(await run({ end: at(40) })).toMatchObject({ end: 'done', probed: 40 });
+  });
+});
+
 test.each([
   [80, 1],
   [900, 2],
-])('a host %i ms away is found at look %i', async (latencyMs, looks) => {
+])('a host %i ms away is found at connect %i', async (latencyMs, connects) => {
   const { network, add, run } = subnet();
   network.latencyMs = latencyMs;
   add(1);
@@ -97,10 +200,10 @@ test.each([
     latencyMs,
     inspection: { kind: 'sunspec' },
   });
-  expect(network.attempts).toHaveLength(looks);
+  expect(network.attempts).toHaveLength(connects);
 });
 
-test('slow-slot: a device whose slot the quick look took is still found', async () => {
+test('slow-slot: a device whose slot an abandoned connect took is still found', async () => {
   const { add, run } = subnet();
   const freeAt = Date.now() + 1100;
   add(1, [quirks.lostFirstPacket(), { admit: () => (Date.now() < freeAt ? 'refuse' : 'accept') }]);
@@ -170,11 +273,10 @@ test('Stop closes everything at once, and ten scans in a row leave nothing behin
   }
 });
 
-test('a denied permission is reported as such for every host', async () => {
+test('a denied permission is reported as such, with no host probed', async () => {
   const { network, run } = subnet();
   network.isDenied = true;
-  const { closed } = await run({ end: at(3) });
-  expect([...closed.values()].map(({ cause }) => cause)).toEqual(['denied', 'denied', 'denied']);
+  expect(await run({ end: at(3) })).toMatchObject({ end: 'denied', probed: 0 });
 });
 
 test.each([1, 64])(

@@ -1,153 +1,245 @@
-import { SLOT_WAIT_MS, type ModbusClient } from '@/modbus/client';
-import { faultOf, isGatewayRefusal, isPortRefusal, type Fault } from '@/modbus/errors';
+import { SLOT_WAIT_MS } from '@/modbus/channel';
+import type { ModbusClient } from '@/modbus/client';
+import { faultOf } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
+import type { ConnectFailure } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
-import { ignoreCancelled, sleep } from '@/utils/async';
-import { identify, type Inspection } from './inspect';
-import { askBase, unitReader, probe, USUAL_BASE } from './probe';
-import { listHosts, type ScanSettings } from './range';
-import { SUNSPEC_UNITS } from './usual';
+import { ignoreCancelled, sleep, throwIfCancelled } from '@/utils/async';
+import { LinkEstimate } from './link-estimate';
+import { examine, speaksModbus, type ScanResult } from './scan-result';
+import { ScannedPort } from './scanned-port';
 
-/** Wi-Fi needs 80 ms for a connect; the rest covers a timer that fires early. */
-const QUICK_CONNECT_MS = 82;
+export type { ScanResult };
 
-/** A host whose port is open. */
-export interface ScanResult {
-  target: Target;
-  /** Of the first reply, or of the connect where none came. */
-  latencyMs: number;
-  inspection: Inspection;
-}
+/** The phone also blocks a broadcast address, so this many blocked hosts prove nothing. */
+const FEW_HOSTS = 8;
+/** Two, since one of them may be the phone's own address, which answers without a network. */
+const ROUTE_WITNESSES = 2;
+const WITNESS_ATTEMPTS = 3;
 
 export interface ScanProgress {
   total: number;
-  /** Hosts that have had their quick look. */
-  glanced: number;
-  /** Hosts with a final verdict. */
+  /** How many hosts into the range the present pass has come. */
+  reached: number;
+  /** Hosts that answered, or stayed silent for the full timeout. */
   probed: number;
+  /** While silent hosts are tried again: why, and how many are left in this round. */
+  repeat: { reason: 'poor-link' | 'nothing-found'; left: number } | null;
 }
 
-export interface ScanEvents {
-  /** Called again for the same host whenever more is known. */
+export interface ScanOptions {
+  concurrency: number;
+  /** Tried on each host that refuses its target's port. */
+  otherPorts?: readonly number[];
+  /** Gives a target the timeout, pause and framing that its address is known to need. */
+  adjust?(target: Target): Target;
+  signal?: AbortSignal;
+  /** Called again for the same host and port whenever more is known. */
   onResult(result: ScanResult): void;
-  /** The port did not open. */
-  onClosed(target: Target, fault: Fault): void;
+  /** The host refused its target's port. */
+  onRefused(target: Target): void;
   onProgress(progress: ScanProgress): void;
 }
 
-interface Look {
+/** `no-route` and `denied`: the network was lost, or the phone blocked it, and hosts were missed. */
+export type ScanEnd = 'done' | 'cancelled' | 'no-route' | 'denied';
+
+interface Host {
   target: Target;
-  /** Null for the quick look itself. */
-  quickLookEndedAt: number | null;
+  /** Its place in the range, from 1. */
+  position: number;
+  /** The target's own port comes first. */
+  ports: ScannedPort[];
+  isProbed: boolean;
 }
 
-export function targetsOf(settings: ScanSettings): Target[] {
-  const { port, unitId, timeoutMs } = settings;
-  return listHosts(settings).map((host) => ({
-    host,
-    port,
-    unitId,
-    timeoutMs,
-    pauseMs: 0,
-    framing: 'tcp',
-  }));
-}
+class Scanner {
+  private readonly link = new LinkEstimate();
+  private readonly hosts: Host[];
+  private readonly progress: ScanProgress;
+  private hasFoundDevice = false;
 
-async function examine(
-  client: ModbusClient,
-  target: Target,
-  connectMs: number,
-  onResult: ScanEvents['onResult']
-): Promise<void> {
-  let latencyMs: number | undefined;
-  const report = (inspection: Inspection, unitId = target.unitId): void =>
-    onResult({ target: { ...target, unitId }, latencyMs: latencyMs ?? connectMs, inspection });
+  constructor(
+    private readonly pool: ConnectionPool,
+    targets: readonly Target[],
+    private readonly options: ScanOptions
+  ) {
+    this.hosts = targets.map((target, index) => ({
+      target,
+      position: index + 1,
+      ports: [this.portOf(target)],
+      isProbed: false,
+    }));
+    this.progress = { total: targets.length, reached: 0, probed: 0, repeat: null };
+  }
 
-  const read = unitReader(client, target.unitId);
-  let askedAt = 0;
-  const timedRead: typeof read = (address, count) => {
-    askedAt = Date.now();
-    return read(address, count);
-  };
-  let verdict = await probe(timedRead, () => {
-    latencyMs = Date.now() - askedAt;
-    report({ kind: 'modbus', isCertain: false });
-  });
-  if (verdict.kind === 'sunspec') latencyMs ??= Date.now() - askedAt;
+  async run(): Promise<ScanEnd> {
+    await this.cover();
+    // The network may have been away for a moment only.
+    for (const port of this.ports) if (port.state === 'blocked') port.state = 'unanswered';
+    await this.cover();
 
-  let { unitId } = target;
-  const isGateway = verdict.kind === 'failed' && isGatewayRefusal(verdict.fault);
-  if (verdict.kind === 'failed' && isGateway) report(verdict);
-  if (verdict.kind === 'modbus' || isGateway) {
-    for (const other of SUNSPEC_UNITS.filter((each) => each !== target.unitId)) {
-      const answer = await askBase(unitReader(client, other), USUAL_BASE);
-      if (answer.kind !== 'sunspec') continue;
-      [verdict, unitId] = [answer, other];
-      break;
+    const end = await this.conclusion();
+    const missed = end === 'done' ? 0 : this.countHosts((port) => port.isInDoubt);
+    const probed = this.hosts.length - missed;
+    this.report({ probed, reached: probed, repeat: null });
+    return end;
+  }
+
+  private get ports(): ScannedPort[] {
+    return this.hosts.flatMap(({ ports }) => ports);
+  }
+
+  private countHosts(matches: (port: ScannedPort) => boolean): number {
+    return this.hosts.filter(({ ports }) => ports.some(matches)).length;
+  }
+
+  private portOf(target: Target): ScannedPort {
+    return new ScannedPort(this.options.adjust?.(target) ?? target);
+  }
+
+  /** Brings every host to a verdict, and then tries the silent ones again as often as is due. */
+  private async cover(): Promise<void> {
+    const othersWait = this.hosts.length > this.options.concurrency;
+    const nextWait = (port: ScannedPort): number | null => port.nextWait(this.link, othersWait);
+    const waitOf = (port: ScannedPort): number | null =>
+      nextWait(port) ?? port.repeatWait(this.link, this.hasFoundDevice);
+
+    const queue = this.hosts.filter(({ ports }) => ports.some(nextWait));
+    await this.inParallel(queue, async (host) => {
+      await this.tryHost(host, nextWait);
+      if (host.ports.some(nextWait)) queue.push(host);
+      this.report();
+    });
+
+    for (;;) {
+      const silent = this.hosts.filter(({ ports }) => ports.some(waitOf));
+      if (silent.length === 0) return;
+      const reason = this.hasFoundDevice ? 'poor-link' : 'nothing-found';
+      let left = silent.length;
+      this.report({ repeat: { reason, left } });
+      await this.inParallel(silent, async (host) => {
+        await this.tryHost(host, waitOf);
+        this.report({ repeat: { reason, left: --left } });
+      });
     }
   }
-  if (verdict.kind === 'sunspec') {
-    report({ ...verdict, models: [], partial: { kind: 'not-listed' }, identity: null }, unitId);
+
+  /** `queue` may grow meanwhile. Settles once every socket is closed, on cancellation too. */
+  private async inParallel(queue: Host[], job: (host: Host) => Promise<void>): Promise<void> {
+    let next = 0;
+    const work = async (): Promise<void> => {
+      for (let host = queue[next]; host; host = queue[next]) {
+        next++;
+        await job(host);
+      }
+    };
+    const { concurrency, signal } = this.options;
+    await Promise.all(Array.from({ length: concurrency }, () => work().catch(ignoreCancelled)));
+    throwIfCancelled(signal);
   }
-  report(await identify(unitReader(client, unitId), verdict), unitId);
+
+  /** Port by port, so that no host has two sockets. */
+  private async tryHost(host: Host, waitOf: (port: ScannedPort) => number | null): Promise<void> {
+    const { target, ports } = host;
+    const { otherPorts = [], onRefused } = this.options;
+    this.progress.reached = host.position;
+    for (const port of ports) {
+      const waitMs = waitOf(port);
+      if (waitMs === null) continue;
+      await this.tryPort(port, waitMs);
+      if (port !== ports[0] || port.state !== 'refused') continue;
+      onRefused(target);
+      ports.push(...otherPorts.map((other) => this.portOf({ ...target, port: other })));
+    }
+    if (host.isProbed || !ports.every(({ isProbed }) => isProbed)) return;
+    host.isProbed = true;
+    this.progress.probed++;
+  }
+
+  private async tryPort(port: ScannedPort, waitMs: number): Promise<void> {
+    const { target } = port;
+    const startedAt = Date.now();
+    const failure = await this.connect(target, waitMs, (client) => {
+      const connectMs = Date.now() - startedAt - target.pauseMs;
+      port.state = 'open';
+      this.link.note(connectMs, true, port.waits);
+      return examine(client, target, connectMs, (result) => {
+        this.hasFoundDevice ||= speaksModbus(result);
+        this.options.onResult(result);
+      });
+    });
+    if (!failure) return;
+    if (failure !== 'refused') return port.noteUnanswered(failure, waitMs, Date.now() - startedAt);
+
+    this.link.note(Date.now() - startedAt, false, port.waits);
+    // The connect that was given up may have taken the device's only slot.
+    const slotWaitMs = port.abandonedAt + SLOT_WAIT_MS - startedAt;
+    if (slotWaitMs <= 0) {
+      port.state = 'refused';
+      return;
+    }
+    port.abandonedAt = -Infinity;
+    await sleep(slotWaitMs, this.options.signal);
+    return this.tryPort(port, target.timeoutMs);
+  }
+
+  /** Why the port did not open, if it did not. */
+  private async connect(
+    target: Target,
+    connectTimeoutMs: number,
+    job: (client: ModbusClient) => Promise<void>
+  ): Promise<ConnectFailure | null> {
+    const { signal } = this.options;
+    try {
+      await this.pool.run(target, { signal, connectTimeoutMs, closeAfter: true }, job);
+      return null;
+    } catch (error) {
+      const fault = faultOf(error);
+      return fault.kind === 'connect' && fault.reason !== 'closed' ? fault.reason : 'other';
+    }
+  }
+
+  /** "No route" means an absent host as long as the hosts that answered still do. */
+  private async conclusion(): Promise<ScanEnd> {
+    const { ports } = this;
+    if (!ports.some(({ hasNoRoute }) => hasNoRoute)) return 'done';
+    const few = Math.min(FEW_HOSTS, this.hosts.length / 2);
+    const denied = this.countHosts(({ failure, waits }) => failure === 'denied' && !waits.length);
+    if (denied > few) return 'denied';
+
+    // Hosts that refused come first, since a connect does not disturb them.
+    const witnesses = (['refused', 'open'] as const)
+      .flatMap((state) =>
+        this.hosts.flatMap(({ ports: [own] }) => (own?.state === state ? own : []))
+      )
+      .slice(0, ROUTE_WITNESSES);
+    if (witnesses.length === 0) {
+      const unasked = this.countHosts((port) => port.state === 'blocked' && !port.isProbed);
+      return unasked > few ? 'no-route' : 'done';
+    }
+    for (const { target } of witnesses) if (!(await this.stillAnswers(target))) return 'no-route';
+    return 'done';
+  }
+
+  private async stillAnswers(target: Target): Promise<boolean> {
+    for (let attempt = 0; attempt < WITNESS_ATTEMPTS; attempt++) {
+      const failure = await this.connect(target, target.timeoutMs, async () => {});
+      if (failure !== 'timeout') return failure === null || failure === 'refused';
+    }
+    return false;
+  }
+
+  private report(change: Partial<ScanProgress> = {}): void {
+    this.options.onProgress({ ...Object.assign(this.progress, change) });
+  }
 }
 
-/**
- * Looks at every target twice: quickly, so that devices show at once, and then with the full
- * timeout if it stayed silent, which also finds a device whose first packet was lost.
- * Resolves once every socket is closed, on cancellation too.
- */
+/** Finds the targets whose port is open. Resolves once every socket is closed. */
 export async function scan(
   pool: ConnectionPool,
   targets: readonly Target[],
-  { concurrency, signal, ...events }: ScanEvents & { concurrency: number; signal?: AbortSignal }
-): Promise<void> {
-  const progress: ScanProgress = { total: targets.length, glanced: 0, probed: 0 };
-  const looks = targets.map((target): Look => ({ target, quickLookEndedAt: null }));
-  let next = 0;
-
-  /** The fault, if the port did not open. */
-  const visit = (target: Target, connectTimeoutMs: number): Promise<Fault | undefined> => {
-    const startedAt = Date.now();
-    return pool
-      .run(target, { signal, connectTimeoutMs, closeAfter: true }, (client) =>
-        examine(client, target, Date.now() - startedAt, events.onResult)
-      )
-      .then(() => undefined, faultOf);
-  };
-
-  const visitAgain = async (
-    target: Target,
-    quickLookEndedAt: number
-  ): Promise<Fault | undefined> => {
-    // The connect that the quick look gave up may have taken the device's only slot.
-    const slotWaitMs = quickLookEndedAt + SLOT_WAIT_MS - Date.now();
-    const fault = await visit(target, target.timeoutMs);
-    if (!isPortRefusal(fault) || slotWaitMs <= 0) return fault;
-    await sleep(slotWaitMs, signal);
-    return visit(target, target.timeoutMs);
-  };
-
-  const look = async ({ target, quickLookEndedAt }: Look): Promise<void> => {
-    const isQuick = quickLookEndedAt === null;
-    const fault = await (isQuick
-      ? visit(target, QUICK_CONNECT_MS)
-      : visitAgain(target, quickLookEndedAt));
-    if (isQuick) progress.glanced++;
-    if (fault && isQuick && !isPortRefusal(fault)) {
-      looks.push({ target, quickLookEndedAt: Date.now() });
-    } else {
-      if (fault) events.onClosed(target, fault);
-      progress.probed++;
-    }
-    events.onProgress({ ...progress });
-  };
-
-  const work = async (): Promise<void> => {
-    for (let job = looks[next]; job; job = looks[next]) {
-      next++;
-      await look(job);
-    }
-  };
-  await Promise.all(Array.from({ length: concurrency }, () => work().catch(ignoreCancelled)));
+  options: ScanOptions
+): Promise<ScanEnd> {
+  return (await new Scanner(pool, targets, options).run().catch(ignoreCancelled)) ?? 'cancelled';
 }

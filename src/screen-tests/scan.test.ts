@@ -147,36 +147,30 @@ describe('the results', () => {
     expect(savedDevices()).toEqual([]);
   });
 
-  test('hosts that refused are counted, listed, explained and tried on 1502 and 6607', async () => {
+  test('hosts that refuse 502 are tried on 1502 and 6607 unasked, and the rest are explained', async () => {
     install(inverter(), [], { port: 1502 });
     install(plainRegisters(), [], { host: at(6), port: 6607 });
     phone.network.addHost(at(7));
     await launch();
     await startScan(at(1), at(9));
     await untilDone();
+    expect([probed(), listedHosts()]).toEqual([9, [`${at(5)}:1502`, `${at(6)}:6607`]]);
     await tap(t.scan.refused(3, 502));
-    expect(listedHosts()).toEqual([at(5), at(6), at(7)]);
     await tap(holding(at(7), t.scan.refusedBadge));
     expect([pathname(), shown()]).toEqual(['/explanation', expect.stringContaining(MUST_ENABLE)]);
     await goBack();
-
-    await tap(t.scan.tryPorts([1502, 6607]));
-    await waitToSee(t.scan.found(2));
-    expect(listedHosts().slice(0, 2)).toEqual([`${at(5)}:1502`, `${at(6)}:6607`]);
-    expect(probed()).toBe(9);
     await tap(holding(`${HOST}:1502`));
     expect(savedDevices()).toMatchObject([{ port: 1502, serial: 'A1001' }]);
   });
 
-  test('a host never has two sockets while the other ports are tried', async () => {
-    install(inverter(), [quirks.slow(10)], { port: 1502 });
-    install(inverter(), [quirks.slow(10)], { port: 6607 });
+  test('a port of the user’s own choice is scanned alone, until they ask for the usual ones', async () => {
+    install(inverter());
     await launch();
-    await startScan(HOST, HOST);
+    await startScan(HOST, HOST, { port: 1502 });
     await untilDone();
-    await tap(t.scan.tryPorts([1502, 6607]));
-    await waitToSee(t.scan.found(2));
-    expect(phone.network.sockets.mostAtOnce).toBe(1);
+    expect(listedHosts()).toEqual([]);
+    await tap(t.scan.tryPorts([502, 6607]));
+    await waitToSee(`${HOST}:502`);
   });
 });
 
@@ -289,20 +283,27 @@ describe('a running scan', () => {
     expect(shown()).not.toContain(MUST_ENABLE);
   });
 
-  test('a lost network that the phone reports late is never shown as nothing found', async () => {
-    const unreachable = (_endpoint, _timeoutMs, events) => {
+  test('that loses its route is incomplete, though the phone reports nothing', async () => {
+    const { openSocket } = phone.network;
+    const withoutRouteLater = (endpoint, timeoutMs, events) => {
+      if (phone.network.attempts.length < 64) return openSocket(endpoint, timeoutMs, events);
       void Promise.resolve().then(() => events.onFailure('no-route'));
       return { write() {}, close: async () => {} };
     };
+    Object.assign(phone.network, { openSocket: withoutRouteLater });
+    await start();
+    expect(shown()).toMatch(holding('1/254', t.scan.interrupted['no-route'], HOST));
+    expect(shown()).not.toContain(MUST_ENABLE);
+  });
+
+  test('stays complete when the phone goes offline just after it', async () => {
+    install(inverter());
     await launch();
-    Object.assign(phone.network, { openSocket: unreachable });
-    await startScan();
-    await pass(2000);
-    expect(shown()).not.toContain(MUST_ENABLE);
+    await startScan(HOST, HOST);
+    await untilDone();
     await setNetwork(OFFLINE);
-    await pass(10000);
-    expect(shown()).toContain(t.scan.interrupted.network);
-    expect(shown()).not.toContain(MUST_ENABLE);
+    expect(shown()).toContain(t.scan.states.done);
+    expect(shown()).not.toContain('Incomplete');
   });
 
   test('its progress keeps moving forward, also past an address that the phone blocks', async () => {
@@ -313,6 +314,7 @@ describe('a running scan', () => {
       return { write() {}, close: async () => {} };
     };
     Object.assign(phone.network, { openSocket: blockingNetworkAddress });
+    install(inverter());
     await launch();
     await startScan(at(0), at(254));
     const steps = [];

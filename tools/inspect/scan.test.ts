@@ -25,6 +25,7 @@ describe('a mixed range', () => {
   it('lists a device at once, and again with its maker', () => {
     const row = {
       host: '127.0.8.7',
+      port: 502,
       kind: 'sunspec',
       unitId: 1,
       latencyMs: expect.any(Number),
@@ -70,6 +71,15 @@ it('takes --port and --unit', async () => {
   const ports = { '127.0.8.1:1502': new StandInDevice({ 3: inverter() }) };
   const lines = await jsonOver(ports, 'scan', '127.0.8.1', '127.0.8.1', '--port=1502', '--unit=3');
   expect(lines.at(-2)).toMatchObject({ kind: 'sunspec', unitId: 3 });
+});
+
+it('tries a host that refuses 502 on 1502 and 6607, and none that refuses another port', async () => {
+  const ports = { '127.0.8.1:1502': new StandInDevice({ 1: inverter() }) };
+  expect((await jsonOver(ports, 'scan', '127.0.8.1', '127.0.8.1')).slice(-2)).toMatchObject([
+    { host: '127.0.8.1', port: 1502, manufacturer: 'Acme' },
+    { state: 'done', probed: 1, total: 1, refused: ['127.0.8.1'] },
+  ]);
+  expect(await jsonOver(ports, 'scan', '127.0.8.1', '127.0.8.1', '--port=503')).toHaveLength(1);
 });
 
 it('finishes one host before the next with --concurrency 1', async () => {

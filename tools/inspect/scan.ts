@@ -1,17 +1,19 @@
 import { causeOf, kindOf } from '@/discovery/causes';
-import type { ScanSettings } from '@/discovery/range';
-import { scan, targetsOf, type ScanResult } from '@/discovery/scan';
+import { fallbackPortsOf, targetsOf, type ScanSettings } from '@/discovery/range';
+import { scan } from '@/discovery/scan';
+import type { ScanResult } from '@/discovery/scan-result';
 import { addressToNumber } from '@/discovery/subnet';
 import { t } from '@/i18n';
 import { describeScanResult } from '@/i18n/describe';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Print } from './output';
 
-function rowOf({ target: { host, unitId }, latencyMs, inspection }: ScanResult): object {
+function rowOf({ target: { host, port, unitId }, latencyMs, inspection }: ScanResult): object {
   if (inspection.kind === 'failed') {
     const { fault } = inspection;
     return {
       host,
+      port,
       kind: kindOf(fault),
       unitId,
       cause: causeOf(fault),
@@ -20,7 +22,7 @@ function rowOf({ target: { host, unitId }, latencyMs, inspection }: ScanResult):
     };
   }
   const identity = inspection.kind === 'sunspec' ? inspection.identity : null;
-  return { host, kind: inspection.kind, unitId, ...identity, latencyMs };
+  return { host, port, kind: inspection.kind, unitId, ...identity, latencyMs };
 }
 
 export async function scanCommand(
@@ -35,26 +37,30 @@ export async function scanCommand(
   const refused: string[] = [];
   let probed = 0;
 
-  await scan(pool, targets, {
+  const end = await scan(pool, targets, {
     concurrency: settings.concurrency,
+    otherPorts: fallbackPortsOf(settings.port),
     onResult: (result) => {
-      const { host } = result.target;
+      const address = t.scan.address(result.target, settings.port);
       const row = rowOf(result);
-      if (printed.get(host) === JSON.stringify(row)) return;
-      printed.set(host, JSON.stringify(row));
+      if (printed.get(address) === JSON.stringify(row)) return;
+      printed.set(address, JSON.stringify(row));
       const { kind, detail } = describeScanResult(result, settings.unitId);
       print({ ...row, atMs: atMs() }, () => [
-        [host.padEnd(15), `${result.latencyMs} ms`.padStart(7), kind, detail].join('  '),
+        [address.padEnd(20), `${result.latencyMs} ms`.padStart(7), kind, detail].join('  '),
       ]);
     },
-    onClosed: ({ host }, fault) => void (causeOf(fault) === 'refused' && refused.push(host)),
+    onRefused: ({ host }) => void refused.push(host),
     onProgress: (progress) => void (probed = progress.probed),
   });
 
   refused.sort((a, b) => addressToNumber(a) - addressToNumber(b));
   const total = targets.length;
-  print({ state: 'done', probed, total, refused, atMs: atMs() }, () => [
-    `${t.scan.states.done}: ${probed}/${total} in ${atMs()} ms`,
+  const state = end === 'done' ? end : 'cancelled';
+  const cause = end === 'no-route' || end === 'denied' ? end : undefined;
+  print({ state, cause, probed, total, refused, atMs: atMs() }, () => [
+    `${t.scan.states[state]}: ${probed}/${total} in ${atMs()} ms`,
+    ...(cause ? [t.scan.interrupted[cause]] : []),
     ...(refused.length > 0 ? [t.scan.refused(refused.length, settings.port)] : []),
   ]);
 }

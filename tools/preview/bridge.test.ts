@@ -6,7 +6,8 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { WebSocket } from 'ws';
 import { inspect } from '@/discovery/inspect';
-import { scan, targetsOf } from '@/discovery/scan';
+import { targetsOf } from '@/discovery/range';
+import { scan } from '@/discovery/scan';
 import { ConnectionPool } from '@/modbus/pool';
 import { openNodeSocket } from '../sockets/node-socket';
 import { serveOverTcp } from '../stand-in/tcp';
@@ -148,7 +149,7 @@ describe("the page's sockets", () => {
     await scan(pool, targetsOf({ ...SETTINGS, ...range }), {
       concurrency: 64,
       onResult: ({ target, inspection }) => (found[target.host.split('.')[3]] = inspection.kind),
-      onClosed: () => {},
+      onRefused: () => {},
       onProgress: () => {},
     });
     const sunspec = { 10: 'sunspec', 20: 'sunspec', 30: 'sunspec', 60: 'sunspec' };

@@ -1,13 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ScanResult } from '@/discovery/scan';
+import { usualPortsBeside } from '@/discovery/range';
+import type { ScanResult } from '@/discovery/scan-result';
 import { openExplanation } from '@/hooks/routes';
 import { useIsSaved } from '@/hooks/scan/useScanRows';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { describeScanResult } from '@/i18n/describe';
 import type { Target } from '@/modbus/target';
-import { otherPortsOf, scanOtherPorts } from '@/services/scan/scan.service';
+import { startScan } from '@/services/scan/scan.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { isScanning, useScanJob } from '@/stores/scan.store';
 import { space } from '@/theme';
@@ -31,7 +32,7 @@ export const ResultRow = memo(function ResultRow({ result, onOpen }: ResultProps
     <HostCard
       icon={inspection.kind === 'failed' ? 'help-outline' : KIND_ICONS[inspection.kind]}
       tone={inspection.kind === 'failed' ? 'warning' : KIND_TONES[inspection.kind]}
-      title={target.port === settings.port ? target.host : `${target.host}:${target.port}`}
+      title={t.scan.address(target, settings.port)}
       subtitle={detail || t.device.kinds.sunspec}
       badge={kind}
       note={t.scan.note(latencyMs, isSaved)}
@@ -66,7 +67,7 @@ export function RefusalsCard({ count, isOpen, onToggle }: RefusalsProps): ReactN
   const isBusy = useScanJob(isScanning);
   const online = useEnvironment((environment) => environment.online);
   if (!settings) return null;
-  const ports = otherPortsOf(settings);
+  const ports = usualPortsBeside(settings.port);
   return (
     <Column style={styles.refusals}>
       <Card isTight>
@@ -75,7 +76,7 @@ export function RefusalsCard({ count, isOpen, onToggle }: RefusalsProps): ReactN
           isOpen={isOpen}
           onPress={onToggle}
         />
-        {otherPorts === 'tried' ? (
+        {otherPorts.length > 0 ? (
           <Text variant="small" tone="muted" style={styles.tried}>
             {t.scan.triedPorts(ports)}
           </Text>
@@ -83,9 +84,8 @@ export function RefusalsCard({ count, isOpen, onToggle }: RefusalsProps): ReactN
           <Button
             kind="plain"
             label={t.scan.tryPorts(ports)}
-            isBusy={otherPorts === 'running'}
             disabled={isBusy || !online}
-            onPress={() => void scanOtherPorts().catch(reportError)}
+            onPress={() => void startScan(settings, ports).catch(reportError)}
           />
         )}
       </Card>

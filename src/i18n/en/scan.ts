@@ -1,4 +1,5 @@
 import { MAX_SCAN_HOSTS } from '@/discovery/input';
+import type { Endpoint } from '@/modbus/socket';
 import { count } from './plural';
 
 export const scan = {
@@ -13,7 +14,15 @@ export const scan = {
     'A scan only reads, but a device that allows a single client may briefly drop its other one.',
   progress: 'Scan progress',
   states: { running: 'Scanning', done: 'Done', cancelled: 'Stopped' },
+  repeating: {
+    'poor-link': (left: number): string =>
+      `The Wi-Fi is slow or loses packets, so silent hosts are tried again: ${left} left.`,
+    'nothing-found': (left: number): string =>
+      `Nothing has answered yet, so silent hosts are tried again: ${left} left.`,
+  },
   interrupted: {
+    'no-route':
+      'Incomplete: there was no route to some hosts. Check the Wi-Fi, then start again to cover every host.',
     denied: 'Incomplete: the phone blocked the scan.',
     background:
       'Incomplete: the scan stopped when the app left the screen. Start again to cover every host.',
@@ -21,12 +30,14 @@ export const scan = {
       'Incomplete: the scan stopped when the network changed. Start again to cover every host.',
   },
   found: (devices: number): string => `Found ${count(devices, 'device')}`,
-  mute: 'Port open, no Modbus answer',
+  mute: 'No Modbus answer',
+  address: ({ host, port }: Endpoint, scannedPort: number): string =>
+    port === scannedPort ? host : `${host}:${port}`,
   refused: (hosts: number, port: number): string => `${count(hosts, 'host')} refused port ${port}`,
   refusedBadge: 'Refused',
-  tryPorts: (ports: number[]): string => `Try them on ${ports.join(' and ')}`,
-  triedPorts: (ports: number[]): string =>
-    `Tried on ${ports.join(' and ')} too. Any that answered are listed above.`,
+  tryPorts: (ports: readonly number[]): string => `Scan again, with ${ports.join(' and ')} too`,
+  triedPorts: (ports: readonly number[]): string =>
+    `Also tried on ${ports.join(' and ')}, which some makers use.`,
   refusedPort: (port: number): string => `Port ${port} is closed`,
   sunspecOn: (unitId: number): string => `SunSpec, unit ${unitId}`,
   noUnit: (unitId: number): string => `Gateway, no device on unit ${unitId}`,

@@ -5,7 +5,7 @@ import { answerDialog } from '@/stores/overlays.store';
 import { loadDevices } from '../device/devices.service';
 import { loadCustomModels } from '../library/models.service';
 import { pool } from './network.service';
-import { interruptScan } from '../scan/scan.service';
+import { stopScan } from '../scan/scan.service';
 import { loadPreferences } from './settings.service';
 import { openStorage } from './storage.service';
 
@@ -17,7 +17,7 @@ export async function loadStoredData(): Promise<void> {
 function breakOff(reason: 'background' | 'network', change: Partial<Environment>): void {
   // The user may be back from the system's settings by the time that it matters again.
   useEnvironment.setState(({ epoch }) => ({ ...change, epoch: epoch + 1, isDenied: false }));
-  interruptScan(reason);
+  stopScan(reason);
   void pool.releaseAll();
 }
 

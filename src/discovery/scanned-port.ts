@@ -1,0 +1,87 @@
+import type { ConnectFailure } from '@/modbus/socket';
+import type { Target } from '@/modbus/target';
+import type { LinkEstimate } from './link-estimate';
+
+/** The second wait where the first one heard nothing at all. It is enough for poor Wi-Fi. */
+const UNKNOWN_LINK_WAIT_MS = 400;
+/** Wi-Fi that loses 5% of packets loses one connect in ten, and so four in a row almost never. */
+const CHANCES = { afterLoss: 4, onSlowLink: 3 };
+/** A "no route" that comes sooner than this sent nothing. An absent host's takes seconds. */
+const AT_ONCE_MS = 250;
+
+/** One port of one host, and the connects that a scan has tried on it. */
+export class ScannedPort {
+  /** `blocked`: the last connect failed on the phone, so that nothing was asked. */
+  state: 'unanswered' | 'blocked' | 'refused' | 'open' = 'unanswered';
+  /** How long each unanswered connect was given. */
+  readonly waits: number[] = [];
+  /** Why the last connect failed. */
+  failure: ConnectFailure | null = null;
+  /** When a connect was last given up. */
+  abandonedAt = -Infinity;
+  private wasSilentToTheEnd = false;
+
+  constructor(readonly target: Target) {}
+
+  get hasAnswered(): boolean {
+    return this.state === 'open' || this.state === 'refused';
+  }
+
+  get isProbed(): boolean {
+    return this.hasAnswered || this.fullWaits > 0;
+  }
+
+  /** An absent host on the phone's own subnet looks like this, and so does a lost network. */
+  get hasNoRoute(): boolean {
+    return !this.hasAnswered && this.failure !== null && this.failure !== 'timeout';
+  }
+
+  /** Whether only the network's word says that no host is here. */
+  get isInDoubt(): boolean {
+    return this.hasNoRoute && !this.wasSilentToTheEnd;
+  }
+
+  private get fullWaits(): number {
+    return this.waits.filter((waitMs) => waitMs === this.target.timeoutMs).length;
+  }
+
+  noteUnanswered(failure: ConnectFailure, waitMs: number, elapsedMs: number): void {
+    this.failure = failure;
+    if (failure !== 'timeout' && elapsedMs < AT_ONCE_MS) {
+      this.state = 'blocked';
+      return;
+    }
+    this.waits.push(waitMs);
+    this.abandonedAt = Date.now();
+    this.wasSilentToTheEnd ||= failure === 'timeout' && waitMs === this.target.timeoutMs;
+  }
+
+  /**
+   * The wait for the next connect on the way to a verdict, or null if there is none: first a short
+   * one that suits the link, so that devices show at once, and then the full timeout.
+   * `othersWait` is false where no other host needs this one's turn, so that haste gains nothing.
+   */
+  nextWait(link: LinkEstimate, othersWait: boolean): number | null {
+    const { timeoutMs } = this.target;
+    if (this.state !== 'unanswered' || this.isProbed) return null;
+    if (this.waits.length === 0) return Math.min(link.usualWaitMs, timeoutMs);
+    if (!othersWait) return timeoutMs;
+    if (!link.isKnown && this.waits.length === 1) return Math.min(UNKNOWN_LINK_WAIT_MS, timeoutMs);
+    return this.chancesOn(link) === 0 ? Math.min(link.usualWaitMs, timeoutMs) : timeoutMs;
+  }
+
+  /** The wait for one more connect to a silent host, or null if it has had enough of them. */
+  repeatWait(link: LinkEstimate, hasFoundDevice: boolean): number | null {
+    const { timeoutMs } = this.target;
+    if (this.state !== 'unanswered') return null;
+    // The only device may be the one at the edge of the Wi-Fi, however fast the router answers.
+    if (!hasFoundDevice && this.fullWaits < 2) return timeoutMs;
+    const wanted = link.sawLoss ? CHANCES.afterLoss : link.isSlow ? CHANCES.onSlowLink : 0;
+    return this.chancesOn(link) < wanted ? Math.min(link.safeWaitMs, timeoutMs) : null;
+  }
+
+  private chancesOn(link: LinkEstimate): number {
+    const { timeoutMs } = this.target;
+    return this.waits.filter((waitMs) => waitMs === timeoutMs || link.isLongEnough(waitMs)).length;
+  }
+}
