@@ -16,11 +16,12 @@ function quirkOf([name, ...args]: QuirkCall): Quirk {
 function standInFor({
   host,
   unitId = 1,
+  modelIds = [103],
   plainUnitIds = [],
   quirks = [],
 }: SiteDevice): StandInDevice {
   const plain = plainUnitIds.map((id) => [id, new RegisterMap().set('holding', 40000, [1, 2])]);
-  const inverter = new SunSpecImage([commonModel({ SN: host }), { id: 103 }]);
+  const inverter = new SunSpecImage([commonModel({ SN: host }), ...modelIds.map((id) => ({ id }))]);
   return new StandInDevice(
     { ...Object.fromEntries(plain), [unitId]: inverter },
     quirks.map(quirkOf)

@@ -1,9 +1,11 @@
-// A simulated site in a network namespace. It has only a loopback interface, so no packet leaves.
+// A simulated site in a network namespace. It has no way out, so no packet leaves.
 import { spawnSync } from 'node:child_process';
 import type { Endpoint } from '@/modbus/socket';
+import type { PoorLink } from '../stand-in/poor-link';
 import type * as quirks from '../stand-in/quirks';
+import { acrossLink, inNamespaceOf } from './delayed-link';
 import { jsonLines, runChecked, scriptCommand, startServer } from './process';
-import type { Command, Finished } from './process';
+import type { Command, Finished, Server } from './process';
 
 type Quirks = typeof quirks;
 /** A quirk by name and arguments, since the devices run in another process. */
@@ -14,18 +16,22 @@ export type QuirkCall = {
 /** A SunSpec inverter whose serial number is its address. */
 export interface SiteDevice extends Endpoint {
   unitId?: number;
+  /** The models after its Common model. */
+  modelIds?: number[];
   /** Further units, which speak Modbus without SunSpec. */
   plainUnitIds?: number[];
   quirks?: QuirkCall[];
 }
 
-/** Addresses lie in 127.0.0.0/8. A port that is not named here is refused. */
+/** Addresses lie in 127.0.0.0/8, or with a `link` in `FAR_SUBNET`. A port that is not named here is refused. */
 export interface SitePlan {
   devices: SiteDevice[];
   /** Hosts that drop every packet, except on their devices' ports. */
   silentHosts?: string[];
   silentPorts?: Endpoint[];
   losesFirstPacket?: string[];
+  /** What lies between the site and the commands that are run. */
+  link?: PoorLink;
 }
 
 export interface Site {
@@ -73,19 +79,24 @@ export async function withSite<T>(plan: SitePlan, work: (site: Site) => Promise<
     '--net',
     ...scriptCommand('tools/sockets/site-server.ts'),
   ]);
-  const run: Site['run'] = (command) =>
-    runChecked(['nsenter', '--target', String(server.pid), '--net', ...command]);
+  const run: Site['run'] = (command) => runChecked(inNamespaceOf(server, command));
   const countLostPackets = async (): Promise<number> => {
     const [listing] = jsonLines<NftListing>(await run(['nft', '--json', 'list counters']));
     return listing?.nftables.find(({ counter }) => counter)?.counter?.packets ?? 0;
+  };
+  const workFrom = async (namespace: Server): Promise<T> => {
+    await server.ask(plan.devices);
+    return work({
+      run: (command) => runChecked(inNamespaceOf(namespace, command)),
+      countLostPackets,
+    });
   };
   try {
     // Until the process has answered, it may not have left this machine's own network.
     await server.ask([]);
     await run(['ip', 'link', 'set', 'lo', 'up']);
     await run(['nft', firewall(plan)]);
-    await server.ask(plan.devices);
-    return await work({ run, countLostPackets });
+    return await (plan.link ? acrossLink(server, plan.link, workFrom) : workFrom(server));
   } finally {
     await server.stop();
   }
