@@ -59,7 +59,7 @@ describe.each(['ios', 'android'] as const)('the network on %s', (os) => {
     const changes: NativeNetwork[] = [
       { route: 'wifi', wifi: { ...site, ipAddress: '192.0.2.8' } },
       { route: 'wifi', wifi: { ...site, bssid: '00:00:5e:00:53:01' } },
-      { route: 'cellular', wifi: site },
+      { route: 'vpn', wifi: site },
       { route: 'cellular' },
       { route: 'none' },
     ];
@@ -74,6 +74,15 @@ describe.each(['ios', 'android'] as const)('the network on %s', (os) => {
     const states = await watch({ route: 'wifi', wifi: { ...site, strength: 90 } });
     announceNetwork({ route: 'wifi', hasInternet: true, wifi: { ...site, strength: 20 } });
     await advance(10_000);
+    expect(states).toHaveLength(1);
+  });
+
+  it('stays quiet when mobile data comes and goes beside one Wi-Fi', async () => {
+    const states = await watch({ route: 'cellular', hasInternet: true, wifi: site });
+    for (const route of ['none', 'cellular', 'unknown', 'wifi'] as const) {
+      announceNetwork({ route, wifi: site });
+      await advance(5000);
+    }
     expect(states).toHaveLength(1);
   });
 

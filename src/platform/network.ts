@@ -9,6 +9,8 @@ import type { NetworkState } from './network.types';
 // mobile data is on, or moving from one Wi-Fi network to another, can pass without an event.
 const REFRESH_INTERVAL_MS = 3000;
 
+const OVERRIDES_WIFI = ['vpn', 'ethernet'];
+
 NetInfo.configure({
   // Left on, netinfo requests a Google address every minute.
   reachabilityShouldRun: () => false,
@@ -66,7 +68,10 @@ function toNetworkState(defaultRoute: NetInfoState, wifiInterface: NetInfoState)
   const hasRoute = defaultRoute.type === 'unknown' || defaultRoute.isConnected !== false;
   const online = hasRoute || wifi !== null;
   const accessPoint = wifi && [details?.ssid, details?.bssid];
-  const fingerprint = JSON.stringify([defaultRoute.type, online, wifi, accessPoint]);
+  // Beside a Wi-Fi without internet, Android's default route comes and goes with mobile data, and
+  // the same devices stay in reach. A VPN or a cable can put others at the same addresses.
+  const route = wifi && !OVERRIDES_WIFI.includes(defaultRoute.type) ? 'wifi' : defaultRoute.type;
+  const fingerprint = JSON.stringify([route, online, wifi, accessPoint]);
   return { online, wifi, fingerprint };
 }
 

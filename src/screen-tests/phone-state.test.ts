@@ -57,6 +57,16 @@ describe('the network', () => {
     expect(listedModels()).toEqual([1, 103]);
   });
 
+  test('mobile data coming and going beside one Wi-Fi stops no scan', async () => {
+    install(inverter());
+    await launch();
+    await startScan('10.0.0.1', '10.0.0.9');
+    await setNetwork({ ...SITE_WIFI, route: 'cellular' });
+    await setNetwork({ ...SITE_WIFI, route: 'none' });
+    await waitToSee(t.scan.states.done);
+    expect(shown()).toContain(t.scan.found(1));
+  });
+
   test('going offline during Connect is not blamed on the device', async () => {
     await launch();
     await connect();
