@@ -41,6 +41,14 @@ const importRules = layers.flatMap((folders, depth) =>
   })
 );
 
+// Node and the browser have these, so no test would notice that the phone's Hermes does not.
+const NOT_IN_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|fromAsync|getOrInsert|getOrInsertComputed)$/]',
+  'MemberExpression[property.name=/^(to|from|setFrom)(Base64|Hex)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'Identifier[name=/^(Atomics|SharedArrayBuffer|Temporal|WebAssembly)$/]',
+].map((selector) => ({ selector, message: 'Hermes lacks this.' }));
+
 module.exports = defineConfig([
   { ignores: ['.expo', '.preview', 'dist', 'android', 'ios', 'coverage', '**/*.generated.ts'] },
   expo,
@@ -62,6 +70,7 @@ module.exports = defineConfig([
     ignores: tests,
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': ['error', ...NOT_IN_HERMES],
       'no-restricted-globals': ['error', 'Buffer', 'process', 'fetch', 'XMLHttpRequest'],
     },
   },
