@@ -6,6 +6,13 @@ import { version } from './package.json';
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const identifier = isDevelopment ? 'com.modbusinspector.app.dev' : 'com.modbusinspector.app';
 
+/** The stores want a whole number that rises with each release: 1.2.3 gives 1002003. */
+function buildNumberOf(release: string): number {
+  const parts = /^(\d{1,3})\.(\d{1,3})\.(\d{1,3})$/.exec(release);
+  if (!parts) throw new Error(`The version ${release} is not three numbers below 1000.`);
+  return parts.slice(1).reduce((sum, part) => sum * 1000 + Number(part), 0);
+}
+
 const config: ExpoConfig = {
   name: isDevelopment ? 'Modbus Inspector Dev' : 'Modbus Inspector',
   slug: 'modbus-inspector',
@@ -17,6 +24,7 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: identifier,
+    buildNumber: String(buildNumberOf(version)),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSLocalNetworkUsageDescription:
@@ -25,6 +33,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: identifier,
+    versionCode: buildNumberOf(version),
     // Saved devices and the write log stay on the phone.
     allowBackup: false,
     adaptiveIcon: {
@@ -52,6 +61,8 @@ const config: ExpoConfig = {
     // Loaded on demand, each screen of the preview would wait 300 ms behind React's Suspense.
     ['expo-router', { asyncRoutes: false }],
     'expo-sqlite',
+    // With the system's own scrim, the bar would not take the style that the app gives it.
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     [
       'expo-splash-screen',

@@ -7,10 +7,14 @@ Promise.withResolvers ??= () => {
   return resolvers;
 };
 
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 // SQLite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
+// The web build has the app's config inlined into expo-constants. Metro caches that file by its own
+// text, and would go on showing an earlier version.
+config.cacheVersion = JSON.stringify(getConfig(__dirname, { isPublicConfig: true }).exp);
 
 module.exports = config;
