@@ -1,11 +1,12 @@
 import { connect } from '@/services/device/connect.service';
 import { pool } from '@/services/app/network.service';
-import { modelReader } from '@/services/device/readings.service';
-import { rangeReader, rowsOf } from '@/services/device/registers.service';
+import { rangeSource } from '@/points/range-source';
+import { readPoints } from '@/services/device/session.service';
+import { modelSource } from '@/sunspec/model-source';
 import { saveEntitlement } from '@/services/app/settings.service';
 import { openStorage } from '@/services/app/storage.service';
-import { loadWriteLog, writeValue } from '@/services/device/write.service';
-import { answerDialog, useOverlays } from '@/stores/overlays.store';
+import { loadWriteLog } from '@/services/device/write-log.service';
+import { writeValue } from '@/services/device/write.service';
 import { builtInDefinition } from '@/sunspec/catalog';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
 import { mbpollRead } from './mbpoll';
@@ -24,7 +25,6 @@ const image = new SunSpecImage([
   commonModel(),
   { id: 123, values: { WMaxLimPct: 10000, WMaxLimPct_SF: -2 } },
 ]);
-const { signal } = new AbortController();
 
 let server;
 let device;
@@ -40,24 +40,23 @@ beforeAll(async () => {
     { host, port, unitId, timeoutMs: 5000, pauseMs: 0, framing: 'tcp' },
     {}
   ));
-  useOverlays.subscribe(({ dialog }) => dialog && answerDialog(dialog.answers[0].value));
 });
 afterAll(async () => {
   await pool.releaseAll();
   await server.stop();
 });
 
-async function write(table, reading, typed: string, model = null) {
-  const subject = { deviceId: device.id, serial: device.identity.serial, table, reading, model };
-  const { entry } = await writeValue(subject, typed);
+async function write(source, typed: string, path?: string, model = null) {
+  const readings = await readPoints(device.id, source);
+  const reading = readings.find(({ slot }) => slot.path === path) ?? readings[0];
+  const subject = { deviceId: device.id, source, reading, model };
+  const { entry } = await writeValue(subject, typed, { confirm: async () => true });
   expect(entry).toMatchObject({ result: 'ok', outcome: 'stored' });
   expect(await loadWriteLog(device.id, 1, 0)).toEqual([entry]);
 }
 
-async function writeRaw(table, address: number, count: number, format, typed: string) {
-  const block = await rangeReader(device.id, { table, address, count })(signal, true);
-  await write(table, rowsOf(block, format)[0], typed);
-}
+const writeRaw = (table, address: number, count: number, format, typed: string) =>
+  write(rangeSource({ table, address, count }, format), typed);
 
 describe('the app’s write reaches pymodbus, as mbpoll reads it there', () => {
   test('a coil', async () => {
@@ -79,10 +78,8 @@ describe('the app’s write reaches pymodbus, as mbpoll reads it there', () => {
   });
 
   test('a scaled point', async () => {
-    const model = { ref: device.listing.models[1], definition: builtInDefinition(123) };
-    const readings = await modelReader(device.id, model.ref, model.definition)(signal, true);
-    const reading = readings.find(({ slot }) => slot.path === 'WMaxLimPct');
-    await write('holding', reading, '62,5', model);
+    const model = device.listing.models[1];
+    await write(modelSource(model, builtInDefinition(123)), '62,5', 'WMaxLimPct', model);
     expect(await mbpollRead(server, 'holding', image.slot(123, 'WMaxLimPct').start)).toEqual([
       6250,
     ]);

@@ -126,7 +126,11 @@ export async function proposeWrite(row: string | number, value: string | number)
   await tap(t.write.write);
 }
 
-export const confirmWrite = () => answer(t.write.write);
+/** Confirms, and waits out the second for which a written value has to hold. */
+export async function confirmWrite(): Promise<void> {
+  await answer(t.write.write);
+  await pass(1000);
+}
 
 export async function importFile(content: object | string): Promise<void> {
   const bytes = Buffer.from(typeof content === 'string' ? content : JSON.stringify(content));

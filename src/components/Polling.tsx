@@ -6,13 +6,15 @@ import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
 import { wasDenied } from '@/services/app/network.service';
-import { MAX_FAILURES, type PollSession } from '@/services/device/poll.service';
+import { MAX_FAILURES, type Poll } from '@/services/device/poll';
+import { OtherDevice } from '@/session/errors';
 import { useEnvironment } from '@/stores/environment.store';
 import { space } from '@/theme';
 import { timeAgo } from '@/utils/time';
 import { IconButton } from './Button';
 import { NetworkNotice } from './NetworkNotice';
 import { Notice } from './Notice';
+import { OtherDeviceNotice } from './OtherDeviceNotice';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Toggle } from './Toggle';
@@ -21,23 +23,23 @@ const { min, max } = LIMITS.pollIntervalMs;
 const INTERVALS_MS = [min, 1000, 2000, 5000, 10000, 30000, max];
 
 interface Props<Value> {
-  session: PollSession<Value>;
+  poll: Poll<Value>;
   onToggle?(isOn: boolean): void;
 }
 
-export function PollControls<Value>({ session, onToggle }: Props<Value>): ReactNode {
-  const isOn = useStore(session.store, ({ state }) => state === 'running' || state === 'paused');
-  const intervalMs = useStore(session.store, (poll) => poll.intervalMs);
+export function PollControls<Value>({ poll, onToggle }: Props<Value>): ReactNode {
+  const isOn = useStore(poll.store, ({ state }) => state === 'running' || state === 'paused');
+  const intervalMs = useStore(poll.store, (now) => now.intervalMs);
   const stepTo = (next?: number): { disabled: boolean; onPress(): void } => ({
     disabled: next === undefined,
-    onPress: () => session.setIntervalMs(next ?? intervalMs),
+    onPress: () => poll.setIntervalMs(next ?? intervalMs),
   });
   return (
     <Row wrap spread gap="none">
       <Toggle
         label={t.polling.poll}
         isOn={isOn}
-        onChange={onToggle ?? ((on) => session.setPolling(on))}
+        onChange={onToggle ?? ((on) => poll.setPolling(on))}
       />
       <Row gap="none">
         <IconButton
@@ -57,18 +59,15 @@ export function PollControls<Value>({ session, onToggle }: Props<Value>): ReactN
 }
 
 /** Whether the values on screen may no longer be the device's. */
-export function useIsOld<Value>(session: PollSession<Value>): boolean {
+export function useIsOld<Value>(poll: Poll<Value>): boolean {
   const online = useEnvironment((environment) => environment.online);
-  return useStore(session.store, ({ lastError }) => lastError !== null) || !online;
+  return useStore(poll.store, ({ isCurrent }) => !isCurrent) || !online;
 }
 
 /** Heads a table of values with where they are from and how old they are. */
-export function TableCaption<Value>({
-  title,
-  session,
-}: Props<Value> & { title: string }): ReactNode {
-  const readAt = useStore(session.store, (poll) => poll.readAt);
-  const isOld = useIsOld(session);
+export function TableCaption<Value>({ title, poll }: Props<Value> & { title: string }): ReactNode {
+  const readAt = useStore(poll.store, (now) => now.readAt);
+  const isOld = useIsOld(poll);
   const now = useNow(1000);
   return (
     <Row wrap spread style={styles.caption}>
@@ -84,20 +83,24 @@ export function TableCaption<Value>({
   );
 }
 
-export function ReadProblem<Value>({ session }: Props<Value>): ReactNode {
-  const error = useStore(session.store, (poll) => poll.lastError);
-  const state = useStore(session.store, (poll) => poll.state);
+export function ReadProblem<Value>({ poll }: Props<Value>): ReactNode {
+  const error = useStore(poll.store, (now) => now.lastError);
+  const state = useStore(poll.store, (now) => now.state);
   const isPhoneAtFault = useEnvironment(
     ({ online, isDenied }) => !online || (isDenied && wasDenied(error))
   );
   if (isPhoneAtFault) return <NetworkNotice />;
   if (error === null) return null;
+  if (error instanceof OtherDevice) {
+    const resume = (): void => (state === 'error' ? poll.setPolling(true) : void poll.read());
+    return <OtherDeviceNotice deviceId={poll.deviceId} onStay={resume} />;
+  }
   const reason = describeError(error);
   if (state === 'error') {
-    const restart = { label: t.polling.restart, onPress: () => session.setPolling(true) };
+    const restart = { label: t.polling.restart, onPress: () => poll.setPolling(true) };
     return <Notice tone="error" text={t.polling.stopped(MAX_FAILURES, reason)} action={restart} />;
   }
-  const retry = { label: t.common.tryAgain, onPress: () => void session.read() };
+  const retry = { label: t.common.tryAgain, onPress: () => void poll.read() };
   return <Notice tone="error" text={reason} action={state === 'stopped' ? retry : undefined} />;
 }
 

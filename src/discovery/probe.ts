@@ -11,12 +11,12 @@ import {
 import type { ReadWords } from '@/modbus/tables';
 
 export const USUAL_BASE = 40000;
-const BASES = [USUAL_BASE, 0, 50000];
+export const BASES = [USUAL_BASE, 0, 50000];
 const SUNS = [0x5375, 0x6e53];
 
 export type Verdict =
   | { kind: 'sunspec'; base: number }
-  /** `isCertain` is false while a base may yet turn out to be SunSpec, as on a busy device. */
+  /** `isCertain` is false while a base may yet turn out to be SunSpec, as on a busy or waking device. */
   | { kind: 'modbus'; isCertain: boolean }
   | { kind: 'failed'; fault: Fault };
 
@@ -33,55 +33,60 @@ export async function askBase(read: ReadWords, base: number): Promise<Verdict> {
   } catch (error) {
     const fault = faultOf(error);
     if (fault.kind !== 'exception' || isGatewayRefusal(fault)) return { kind: 'failed', fault };
-    return { kind: 'modbus', isCertain: !isException(fault, EXCEPTION.busy) };
+    return {
+      kind: 'modbus',
+      isCertain: !isException(fault, EXCEPTION.busy, EXCEPTION.deviceFailure),
+    };
   }
 }
 
 /** Ways in which devices, and gateways on their behalf, turn down an address outside their map. */
-function mayBeTheAddress(fault: Fault): boolean {
+export function mayBeTheAddress(fault: Fault): boolean {
   return fault.kind === 'timeout' || isGatewayRefusal(fault) || isWrongSize(fault);
 }
 
+/** How many times in all a base is asked. Silence costs a timeout, so it gets fewer. */
+function triesFor(verdict: Verdict): number {
+  if (verdict.kind !== 'failed') return verdict.kind === 'modbus' && !verdict.isCertain ? 3 : 1;
+  return isGatewayRefusal(verdict.fault) ? 3 : 2;
+}
+
+const isSettled = (verdict: Verdict): boolean =>
+  verdict.kind === 'failed' ? mayBeTheAddress(verdict.fault) : triesFor(verdict) === 1;
+
 /** Looks for SunSpec at each base. `onModbus` tells of the first proof of Modbus without it. */
 export async function probe(read: ReadWords, onModbus?: () => void): Promise<Verdict> {
-  const faults = new Map<number, Fault>();
-  /** Bases that stay undecided unless they give a plain answer when asked again. */
-  const doubtfulBases: number[] = [];
+  const answers = new Map<number, Verdict>();
   let isModbus = false;
-  let isCertain = true;
-
   for (const base of BASES) {
     const verdict = await askBase(read, base);
     if (verdict.kind === 'sunspec') return verdict;
+    answers.set(base, verdict);
     if (verdict.kind === 'modbus') {
       if (!isModbus) onModbus?.();
       isModbus = true;
-      if (!verdict.isCertain) doubtfulBases.push(base);
-      continue;
+    } else if (isDenial(verdict.fault)) {
+      return verdict;
+    } else if (!mayBeTheAddress(verdict.fault) && verdict.fault.kind !== 'dropped') {
+      // A hang-up goes on to the next base, since some devices turn down an address that way.
+      break;
     }
-    if (isDenial(verdict.fault)) return verdict;
-    faults.set(base, verdict.fault);
-    if (mayBeTheAddress(verdict.fault)) continue;
-    // Some devices hang up on such an address, but so does one that another client has taken.
-    if (verdict.fault.kind === 'dropped') {
-      doubtfulBases.push(base);
-      continue;
-    }
-    isCertain = false;
-    break;
   }
 
-  if (!isModbus) {
-    const seen = [...faults.values()];
-    const fault = seen.find(isGatewayRefusal) ?? seen[0];
-    if (fault) return { kind: 'failed', fault };
-  }
-  // One lost reply or busy spell must not turn a SunSpec device into a generic one.
-  const muteBases = [...faults].flatMap(([base, fault]) => (mayBeTheAddress(fault) ? [base] : []));
-  for (const base of [...doubtfulBases, ...muteBases]) {
-    const again = await askBase(read, base);
-    if (again.kind === 'sunspec') return again;
-    isCertain &&= again.kind === 'modbus' ? again.isCertain : muteBases.includes(base);
+  const faults = [...answers.values()].flatMap((each) =>
+    each.kind === 'failed' ? each.fault : []
+  );
+  const fault = faults.find(isGatewayRefusal) ?? faults[0];
+  if (!isModbus && fault) return { kind: 'failed', fault };
+
+  // A lost reply, a busy spell or an inverter that is waking up must not make a device generic.
+  let isCertain = answers.size === BASES.length;
+  for (let [base, verdict] of answers) {
+    for (let tries = 1; tries < triesFor(verdict); tries++) {
+      verdict = await askBase(read, base);
+      if (verdict.kind === 'sunspec') return verdict;
+    }
+    isCertain &&= isSettled(verdict);
   }
   return { kind: 'modbus', isCertain };
 }

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import type { ConnectOutcome } from '@/services/device/connect.service';
 import { isSavedAt } from '@/services/device/matching';
 import { useDevices } from '@/stores/devices.store';
 import { useDrafts, type Trouble } from '@/stores/drafts.store';
 import { useEntitlement } from '@/stores/settings.store';
 import type { WriteSubject } from '@/types/write.types';
+import type { SettledOutcome } from './connect/askAboutConflict';
 
 // `navigate` and not `push`, so that a double tap opens one screen.
 
@@ -19,7 +19,7 @@ export function openExplanation(trouble: Trouble): void {
   router.navigate('/explanation');
 }
 
-export function openOutcome(outcome: ConnectOutcome): void {
+export function openOutcome(outcome: SettledOutcome): void {
   if (outcome.kind === 'connected') openDevice(outcome.device.id);
   else openExplanation(outcome);
 }

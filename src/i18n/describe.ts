@@ -8,8 +8,7 @@ import { ReadUnsettled } from '@/points/fetcher';
 import { hexWord } from '@/points/point-types';
 import { unitOf } from '@/points/units';
 import { symbolsOf } from '@/points/values';
-import { OtherDevice } from '@/types/device.types';
-import type { WriteReport } from '@/types/write.types';
+import { NotReady, OtherDevice } from '@/session/errors';
 import { t } from '.';
 
 export function describeWords(words: readonly number[]): string {
@@ -34,6 +33,7 @@ export function describeError(error: unknown): string {
   if (error instanceof ModelMoved) return t.model.moved;
   if (error instanceof ReadUnsettled) return t.model.unsettled;
   if (error instanceof OtherDevice) return t.device.otherDevice;
+  if (error instanceof NotReady) return t.device.notReady;
   return error instanceof Error ? error.message : String(error);
 }
 
@@ -53,16 +53,4 @@ export function describeScanResult(
     kind: target.unitId === scannedUnit ? t.device.kinds.sunspec : t.scan.sunspecOn(target.unitId),
     detail: inspection.identity ? titleOf(inspection.identity) : '',
   };
-}
-
-export function describeWrite(report: WriteReport): { isStored: boolean; text: string } {
-  if (report.kind !== 'logged') {
-    const reason =
-      report.kind === 'stopped' ? t.write.stops[report.reason] : describeError(report.error);
-    return { isStored: false, text: t.write.notSent(reason) };
-  }
-  const { entry, fault } = report;
-  const isStored = entry.result === 'ok';
-  const cause = fault && !isStored ? ` ${t.problems.fault(fault)}.` : '';
-  return { isStored, text: t.write.outcomes[entry.outcome] + cause };
 }

@@ -156,7 +156,7 @@ describe('saving', () => {
 });
 
 describe('another serial number at a saved address', () => {
-  const words = t.home.conflict;
+  const words = t.conflict;
   let old;
 
   beforeEach(async () => {
@@ -232,7 +232,8 @@ describe('another serial number at a saved address', () => {
   test('a generic device is not taken for the saved SunSpec one', async () => {
     install(plainRegisters());
     await connect();
-    await answer(words.keepBoth);
+    expect(controls(words.replace)).toEqual([]);
+    await answer(words.unknown.saveBeside);
     expect(savedDevices()).toMatchObject([old, { kind: 'modbus', name: null, models: '[]' }]);
   });
 });

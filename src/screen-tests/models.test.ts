@@ -171,6 +171,10 @@ describe('Model View', () => {
     const { device } = await open();
     await pass(10500);
     expect(shown()).toMatch(holding(t.polling.read(t.common.secondsAgo(10))));
+    // The idle connection has been released, so the first refresh also checks who answers.
+    device.requests.length = 0;
+    await tap(t.device.refresh);
+    expect(device.requests).toHaveLength(2);
     device.requests.length = 0;
     await tap(t.device.refresh);
     expect(device.requests).toHaveLength(1);

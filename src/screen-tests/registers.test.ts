@@ -20,6 +20,8 @@ const map = () =>
 async function openBrowser() {
   const device = await launchConnected(map());
   await tap(t.device.registers);
+  // The first read on a connection is preceded by a check of who answers.
+  await readRegisters(10, 1);
   device.requests.length = 0;
   return device;
 }
@@ -57,7 +59,7 @@ test('shows seven formats, high word first, and a word left over stays raw', asy
   }
   await choose('string');
   await readRegisters(20, 3);
-  expect(shownValues()).toEqual({ 20: 'Hi!' });
+  expect(shownValues()).toEqual({ 20: 'Hi!·XX' });
 });
 
 test('keeps to the limits, and sends nothing beyond them', async () => {

@@ -75,7 +75,7 @@ describe.each(Object.entries(absences))('after %s', (_, absence) => {
   test('Device Detail checks the serial number again', async () => {
     await launchConnected(inverter());
     await absence(() => install(otherInverter()));
-    await waitToSee(t.home.conflict.title);
+    await waitToSee(t.conflict.title);
     expect(savedDevices()).toMatchObject([{ serial: 'A1001' }]);
   });
 

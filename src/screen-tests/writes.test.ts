@@ -132,7 +132,8 @@ describe('a point', () => {
     await proposeWrite('WMaxLimPct', 50);
     change(image);
     await confirmWrite();
-    expect(shown()).toContain(t.write.notSent(stops[reason]));
+    expect(shown()).toContain(reason === 'other-device' ? t.device.otherDevice : stops[reason]);
+    expect(writeLog()).toMatchObject([{ outcome: 'not-sent', stop: reason }]);
     expect(device.writes).toEqual([]);
   });
 
@@ -160,7 +161,8 @@ describe('the write function itself refuses', () => {
   const attempt = async (change = (subject) => subject) => {
     let result;
     await act(() => {
-      void writeValue(change(useDrafts.getState().write), '50').then((each) => (result = each));
+      const subject = change(useDrafts.getState().write);
+      void writeValue(subject, '50', { confirm: async () => true }).then((each) => (result = each));
     });
     await pass(100);
     return result;
@@ -178,9 +180,12 @@ describe('the write function itself refuses', () => {
     await tap(t.model.edit('WMaxLimPct'));
     const readOnly = ({ reading: { slot, ...reading }, ...subject }) => ({
       ...subject,
-      reading: { ...reading, slot: { ...slot, point: { ...slot.point, access: 'R' } } },
+      reading: { ...reading, slot: { ...slot, isWritable: false } },
     });
-    expect([await attempt(readOnly), device.writes]).toEqual([{ kind: 'cancelled' }, []]);
+    expect([await attempt(readOnly), device.writes]).toEqual([
+      { kind: 'invalid', problem: { kind: 'read-only' } },
+      [],
+    ]);
   });
 });
 
@@ -229,10 +234,8 @@ describe('a raw value', () => {
     await setNetwork(OTHER_SITE_WIFI);
     await enter(NEW_VALUE, 7);
     await tap(t.write.write);
-    await confirmWrite();
-    await outcome();
+    await waitToSee(t.device.otherDevice);
     expect(other.writes).toEqual([]);
-    expect(shown()).toContain(stops['other-device']);
   });
 });
 
@@ -264,8 +267,7 @@ describe('the confirmation', () => {
     await proposeWrite(0, 7);
     await setNetwork(OTHER_SITE_WIFI);
     await confirmWrite();
-    await outcome();
-    expect(shown()).toContain(stops.interrupted);
+    await waitToSee(stops.interrupted);
     expect(device.writes).toEqual([]);
   });
 
@@ -275,6 +277,7 @@ describe('the confirmation', () => {
     await tap(t.model.edit('0'));
     await enter(NEW_VALUE, 7);
     await doubleTap(t.write.write);
+    await waitToSee('unit 1?');
     await pass(1000);
     await doubleTap(t.write.write);
     await tap(t.write.writing);
@@ -295,7 +298,13 @@ describe('a write is sent once, and its outcome is what was seen', () => {
   test.each([
     ['late-write, shown after 4.5 s', [quirks.lateWrite(4500)], 'ok', 'stored', '7'],
     ['late-write, never shown', [quirks.lateWrite(Infinity)], 'mismatch', 'differs', '1000'],
-    ['late-write, then silence', [thenMute(), quirks.lateWrite(2000)], 'error', 'unknown', '1000'],
+    [
+      'late-write, then silence',
+      [thenMute(), quirks.lateWrite(2000)],
+      'error',
+      'unchecked',
+      '1000',
+    ],
     ['silent-write, stored', [quirks.silentWrite(true)], 'ok', 'stored-unacknowledged', '7'],
     ['silent-write, not stored', [quirks.silentWrite(false)], 'error', 'unknown', '1000'],
     ['a hang-up', [quirks.hangUpWhen(isWrite)], 'error', 'unknown', '1000'],
@@ -307,7 +316,8 @@ describe('a write is sent once, and its outcome is what was seen', () => {
     await proposeWrite(0, 7);
     await confirmWrite();
     await outcome();
-    expect(shown()).toMatch(holding(results[result], outcomes[seen], t.write.readBack(readBack)));
+    const text = seen === 'unchecked' ? t.write.notReadBack : outcomes[seen];
+    expect(shown()).toMatch(holding(results[result], text, t.write.readBack(readBack)));
     await pass(20000);
     expect(device.writes).toHaveLength(1);
     expect(writeLog()).toMatchObject([{ result, readBack }]);
@@ -410,7 +420,7 @@ test('a write can follow one that is still being read back', async () => {
   await confirmWrite();
   await goBack();
   await proposeWrite(1, 8);
-  expect(shown()).toContain('unit 1?');
+  await waitToSee('unit 1?');
   await confirmWrite();
   await outcome();
   expect(writeLog()).toMatchObject([
@@ -423,7 +433,8 @@ test('a long log opens at its newest write, and scrolls on to its oldest', async
   await launchConnected(plainRegisters());
   for (const value of range(130)) {
     phone.database.query(
-      "INSERT INTO writeLog VALUES (?, ?, 'holding', 0, NULL, 'was', ?, 'ok', 'stored', NULL, 0)",
+      `INSERT INTO writeLog (id, deviceId, "table", address, oldValue, newValue, result, outcome, at)
+       VALUES (?, ?, 'holding', 0, 'was', ?, 'ok', 'stored', 0)`,
       [`row ${value}`, savedDevices()[0].id, `#${value}.`]
     );
   }

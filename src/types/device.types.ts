@@ -12,22 +12,22 @@ export interface Listing {
   partial: PartialReason | null;
 }
 
-export interface Device {
-  id: string;
-  /** The name that the user gave it; without one it goes by its make and model. */
-  name: string | null;
+export interface KnownDevice {
   /** Only the user changes this. */
   connection: Target;
   identity: Identity;
   listing: Listing;
+}
+
+export interface Device extends KnownDevice {
+  id: string;
+  /** The name that the user gave it; without one it goes by its make and model. */
+  name: string | null;
+  /** The function that writes a single register. Some devices take only 16. */
+  writeFunction: WriteFunction;
   /** Milliseconds since 1970. */
   lastSeen: number;
   createdAt: number;
 }
 
-/** Another serial number answers at a saved device's address. */
-export class OtherDevice extends Error {
-  constructor() {
-    super('other device');
-  }
-}
+export type WriteFunction = 6 | 16;

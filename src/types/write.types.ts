@@ -1,47 +1,68 @@
 import type { Fault } from '@/modbus/errors';
 import type { PointReading } from '@/points/decode';
-import type { ModelDefinition, ModelRef } from '@/sunspec/definition';
-import type { ValueProblem } from '@/points/encode';
+import type { ValueProblem, WantedReading } from '@/points/encode';
+import type { PointSource } from '@/points/source';
+import type { ModelRef } from '@/sunspec/definition';
+import type { Device, WriteFunction } from './device.types';
 
 /** What the user saw when they chose to write. */
 export interface WriteSubject {
   deviceId: string;
-  serial: string | null;
-  table: 'coil' | 'holding';
+  source: PointSource;
   reading: PointReading;
-  /** Null in the Register Browser. */
-  model: { ref: ModelRef; definition: ModelDefinition } | null;
+  /** The model that the point is part of, if any. */
+  model: ModelRef | null;
+}
+
+/** What the user is asked to confirm. */
+export interface WriteProposal {
+  device: Device;
+  /** Read just now. */
+  current: PointReading;
+  wanted: WantedReading;
+  functionCode: WriteFunction | 5;
+  /** It has no serial number, and the phone may be on another network than when it was connected. */
+  mayBeAnotherDevice: boolean;
 }
 
 export type WriteOutcome =
-  'stored' | 'stored-unacknowledged' | 'differs' | 'refused' | 'unknown' | 'not-sent';
+  | 'stored'
+  | 'stored-unacknowledged'
+  | 'write-only'
+  | 'differs'
+  | 'refused'
+  | 'unknown'
+  | 'not-sent';
+
+/** Why a confirmed write was held back, other than by a fault on the wire. */
+export type WriteStop = 'other-device' | 'not-ready' | 'moved' | 'rescaled' | 'interrupted';
 
 export interface WriteLogEntry {
   id: string;
   deviceId: string;
-  table: WriteSubject['table'];
+  table: 'coil' | 'holding';
   address: number;
-  /** The point's path, for a write from Model View. */
+  /** The model and the point, for a write from Model View. */
   point: string | null;
   oldValue: string;
   newValue: string;
+  /** In hex. This and the next two are null in rows from release 0.1. */
+  words: string | null;
+  functionCode: number | null;
+  /** 0 or 1; null too where the app ended before it knew. */
+  isAcknowledged: number | null;
+  fault: Fault | null;
+  stop: WriteStop | null;
   result: 'ok' | 'mismatch' | 'error';
   outcome: WriteOutcome;
   readBack: string | null;
   at: number;
 }
 
-/** Why a confirmed write was held back. */
-export type WriteStop = 'other-device' | 'moved' | 'rescaled' | 'interrupted';
-
-/** What became of a confirmed write. */
-export type WriteReport =
-  | { kind: 'stopped'; reason: WriteStop }
-  | { kind: 'failed'; error: unknown }
-  | { kind: 'logged'; entry: WriteLogEntry; fault: Fault | null };
-
 export type WriteResult =
   | { kind: 'needs-plus' }
   | { kind: 'cancelled' }
   | { kind: 'invalid'; problem: ValueProblem }
-  | WriteReport;
+  /** It did not get as far as the confirmation, or its log row could not be stored. */
+  | { kind: 'failed'; error: unknown }
+  | { kind: 'logged'; entry: WriteLogEntry; proposal: WriteProposal };

@@ -13,6 +13,7 @@ import { Button } from '../Button';
 import { CauseCard } from '../explanation/CauseCard';
 import { NetworkNotice } from '../NetworkNotice';
 import { Notice } from '../Notice';
+import { OtherDeviceNotice } from '../OtherDeviceNotice';
 
 function Silence({ device, trouble }: { device: Device; trouble: Trouble }): ReactNode {
   const text = useCauseText(trouble);
@@ -27,7 +28,7 @@ function Silence({ device, trouble }: { device: Device; trouble: Trouble }): Rea
 /** Why what the screen shows comes from storage and not from the device. */
 export function RefreshProblem({
   device,
-  refresh: { result, review },
+  refresh: { result, refresh },
 }: {
   device: Device;
   refresh: DeviceRefresh;
@@ -36,9 +37,8 @@ export function RefreshProblem({
   if (!online || (result?.kind === 'failed' && isDenial(result.fault))) return <NetworkNotice />;
   if (result?.kind === 'failed')
     return <Silence device={device} trouble={{ ...result, deviceId: device.id }} />;
-  return (
-    result?.kind === 'displaced' && (
-      <Notice text={t.device.otherDevice} action={{ label: t.device.resolve, onPress: review }} />
-    )
-  );
+  if (result?.kind === 'other-device')
+    return <OtherDeviceNotice asksAtOnce deviceId={device.id} onStay={refresh} />;
+  const retry = { label: t.common.tryAgain, onPress: refresh };
+  return result?.kind === 'not-ready' && <Notice text={t.device.notReady} action={retry} />;
 }

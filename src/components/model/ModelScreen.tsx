@@ -1,11 +1,4 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { isUnimplemented, pointRows, type PointListRow } from '@/hooks/device/pointRows';
@@ -39,11 +32,14 @@ function ownerOf(device: Device, model: ModelRef): string {
 }
 
 function ModelTable({ device, model }: { device: Device; model: ModelRef }): ReactNode {
-  const { definition, session } = useModelReading(device.id, model);
-  const readings = useStore(session.store, (poll) => poll.lastValue);
-  const isOld = useIsOld(session);
-  const [typed, setTyped] = useState('');
-  const search = useDeferredValue(typed);
+  const { definition, source, poll } = useModelReading(device.id, model);
+  const readings = useStore(poll.store, (now) => now.lastValue);
+  const isOld = useIsOld(poll);
+  const hasFailed = useStore(
+    poll.store,
+    ({ lastError, isReading }) => lastError !== null || !isReading
+  );
+  const [search, setSearch] = useState('');
   const [hidesUnimplemented, setHides] = useState(false);
   const [toggled, toggle] = useToggled();
 
@@ -53,12 +49,9 @@ function ModelTable({ device, model }: { device: Device; model: ModelRef }): Rea
   );
 
   const deviceId = device.id;
-  const { serial } = device.identity;
   const write = useCallback(
-    (reading: PointReading) =>
-      definition &&
-      openWrite({ deviceId, serial, table: 'holding', reading, model: { ref: model, definition } }),
-    [deviceId, serial, model, definition]
+    (reading: PointReading) => openWrite({ deviceId, source, reading, model }),
+    [deviceId, source, model]
   );
 
   const renderRow = ({ item, index }: { item: PointListRow; index: number }): ReactElement => {
@@ -86,8 +79,8 @@ function ModelTable({ device, model }: { device: Device; model: ModelRef }): Rea
     );
   };
 
-  const refresh = (): void => void session.read();
-  const loading = isOld ? null : (
+  const refresh = (): void => void poll.read();
+  const loading = hasFailed ? null : (
     <Card>
       <SkeletonRows />
     </Card>
@@ -107,7 +100,7 @@ function ModelTable({ device, model }: { device: Device; model: ModelRef }): Rea
       footer={rows.length > 0 ? null : readings ? nothing : loading}
     >
       <Card isTight>
-        <PollControls session={session} />
+        <PollControls poll={poll} />
         <Toggle
           label={t.model.hide(readings?.filter(isUnimplemented).length ?? 0)}
           isOn={hidesUnimplemented}
@@ -118,11 +111,11 @@ function ModelTable({ device, model }: { device: Device; model: ModelRef }): Rea
         isBare
         label={t.model.search}
         returnKeyType="search"
-        value={typed}
-        onChangeText={setTyped}
+        value={search}
+        onChangeText={setSearch}
       />
-      <ReadProblem session={session} />
-      <TableCaption title={ownerOf(device, model)} session={session} />
+      <ReadProblem poll={poll} />
+      <TableCaption title={ownerOf(device, model)} poll={poll} />
     </ListScreen>
   );
 }

@@ -1,10 +1,10 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useRegisterBrowser, type RegisterBrowser } from '@/hooks/device/useRegisterBrowser';
 import { openWrite } from '@/hooks/routes';
 import { useToggled } from '@/hooks/useToggled';
 import { t } from '@/i18n';
-import { FORMATS } from '@/services/device/registers.service';
+import { FORMATS } from '@/points/range-source';
 import { holdsBits, TABLES } from '@/modbus/tables';
 import type { PointReading } from '@/points/decode';
 import type { Device } from '@/types/device.types';
@@ -18,11 +18,8 @@ import { ListScreen } from '../Screen';
 import { Column } from '../Stack';
 
 function RequestCard({ browser }: { browser: RegisterBrowser }): ReactNode {
-  const { table, format, bind, read, session } = browser;
-  const isBusy = useStore(
-    session.store,
-    ({ isReading, state }) => isReading && state !== 'running'
-  );
+  const { table, format, bind, read, poll } = browser;
+  const isBusy = useStore(poll.store, ({ isReading, state }) => isReading && state !== 'running');
   return (
     <Card>
       <Choices
@@ -46,7 +43,7 @@ function RequestCard({ browser }: { browser: RegisterBrowser }): ReactNode {
       )}
       <Column gap="xs">
         <Button label={t.registers.read} isBusy={isBusy} onPress={read} />
-        <PollControls session={session} onToggle={(isOn) => session.setPolling(isOn && read())} />
+        <PollControls poll={poll} onToggle={(isOn) => poll.setPolling(isOn && read())} />
       </Column>
     </Card>
   );
@@ -54,18 +51,14 @@ function RequestCard({ browser }: { browser: RegisterBrowser }): ReactNode {
 
 export function RegistersScreen({ device }: { device: Device }): ReactNode {
   const browser = useRegisterBrowser(device);
-  const { session, block, rows } = browser;
-  const isOld = useIsOld(session);
+  const { poll, requested, source } = browser;
+  const rows = useStore(poll.store, (now) => now.lastValue) ?? [];
+  const isOld = useIsOld(poll);
   const [toggled, toggle] = useToggled();
 
-  const table = block?.table === 'coil' || block?.table === 'holding' ? block.table : null;
-  const deviceId = device.id;
-  const { serial } = device.identity;
-  const write = useCallback(
-    (reading: PointReading) =>
-      table && openWrite({ deviceId, serial, table, reading, model: null }),
-    [deviceId, serial, table]
-  );
+  const write = (reading: PointReading): void => {
+    if (source) openWrite({ deviceId: device.id, source, reading, model: null });
+  };
 
   const renderRow = ({ item, index }: { item: PointReading; index: number }): ReactElement => (
     <PointRow
@@ -74,7 +67,7 @@ export function RegistersScreen({ device }: { device: Device }): ReactNode {
       isLast={index === rows.length - 1}
       isOld={isOld}
       isOpen={toggled.has(item.slot.path)}
-      isWritable={table !== null}
+      isWritable={item.slot.isWritable}
       onToggle={toggle}
       onWrite={write}
     />
@@ -88,14 +81,14 @@ export function RegistersScreen({ device }: { device: Device }): ReactNode {
       renderItem={renderRow}
     >
       <RequestCard browser={browser} />
-      <ReadProblem session={session} />
-      {block && (
+      <ReadProblem poll={poll} />
+      {requested && (
         <TableCaption
-          title={t.registers.caption(t.registers.tables[block.table])}
-          session={session}
+          title={t.registers.caption(t.registers.tables[requested.table])}
+          poll={poll}
         />
       )}
-      {!block && !isOld && <EmptyCard text={t.registers.empty} />}
+      {!requested && <EmptyCard text={t.registers.empty} />}
     </ListScreen>
   );
 }

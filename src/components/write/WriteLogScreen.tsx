@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWriteLog } from '@/hooks/device/useWriteLog';
 import { t } from '@/i18n';
+import { describeWrite, describeWriteResult } from '@/i18n/describe-writes';
 import { space, type Tone } from '@/theme';
 import type { Device } from '@/types/device.types';
 import type { WriteLogEntry } from '@/types/write.types';
@@ -20,19 +21,25 @@ const TONES: Record<WriteLogEntry['result'], Tone> = {
 
 function Entry({ entry }: { entry: WriteLogEntry }): ReactNode {
   const { table, address, point, oldValue, newValue, result, outcome, readBack, at } = entry;
+  const { words, functionCode } = entry;
   return (
     <Column gap="xs" style={styles.entry}>
       <Row wrap spread>
         <Text variant="caption" tone="muted">
           {timestamp(at)}
         </Text>
-        <Badge text={t.write.results[result]} tone={TONES[result]} />
+        <Badge text={describeWriteResult(entry)} tone={TONES[result]} />
       </Row>
       <Text variant="small">{t.write.logged(t.write.target[table], address, point)}</Text>
       <Text variant="value">{t.write.change(oldValue, newValue)}</Text>
       {outcome !== 'stored' && (
         <Text variant="caption" tone="muted">
-          {t.write.outcomes[outcome]} {readBack !== null && t.write.readBack(readBack)}
+          {describeWrite(entry)} {readBack !== null && t.write.readBack(readBack)}
+        </Text>
+      )}
+      {words !== null && functionCode !== null && (
+        <Text variant="caption" tone="muted">
+          {t.write.sent(words, functionCode)}
         </Text>
       )}
     </Column>

@@ -1,118 +1,53 @@
 import type { ReactNode } from 'react';
-import { Platform, type KeyboardTypeOptions } from 'react-native';
-import { useWrite, type WriteForm } from '@/hooks/device/useWrite';
+import { useWrite } from '@/hooks/device/useWrite';
 import { t } from '@/i18n';
-import { describeValue, describeWrite } from '@/i18n/describe';
+import { describeValue } from '@/i18n/describe';
+import { describeSlot } from '@/i18n/describe-points';
 import { nameOf } from '@/services/device/devices.service';
 import { findDevice, useDevices } from '@/stores/devices.store';
 import { useDrafts } from '@/stores/drafts.store';
 import { useEnvironment } from '@/stores/environment.store';
-import type { PointDefinition } from '@/points/point';
-import { isNumeric, POINT_TYPES } from '@/points/point-types';
-import { unitOf } from '@/points/units';
 import type { Device } from '@/types/device.types';
-import type { WriteReport, WriteSubject } from '@/types/write.types';
+import type { WriteSubject } from '@/types/write.types';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Choices } from '../Choices';
 import { Fact } from '../Fact';
-import { Field } from '../Field';
 import { GoneScreen } from '../GoneScreen';
 import { NetworkNotice } from '../NetworkNotice';
-import { Notice } from '../Notice';
 import { goBack, Screen } from '../Screen';
-import { Text } from '../Text';
-
-// The decimal keypad has no minus sign on iOS.
-const SIGNED_KEYPAD: KeyboardTypeOptions =
-  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-
-function ValueInput({ point, form }: { point: PointDefinition; form: WriteForm }): ReactNode {
-  const { family } = POINT_TYPES[point.type];
-  const { symbols } = point;
-  const label = t.write.newValue(unitOf(point));
-  if (family === 'enum' && symbols) {
-    return (
-      <>
-        <Choices
-          label={label}
-          options={Object.keys(symbols)}
-          labelOf={(value) => symbols[value] ?? value}
-          chosen={form.typed}
-          onChoose={form.setTyped}
-        />
-        {form.error !== undefined && <Notice tone="error" text={form.error} />}
-      </>
-    );
-  }
-  const isHex = point.type === 'raw16';
-  const flags = family === 'bitfield' ? Object.entries(symbols ?? {}) : [];
-  return (
-    <>
-      <Field
-        label={label}
-        keyboardType={isNumeric(point.type) && !isHex ? SIGNED_KEYPAD : 'default'}
-        placeholder={isHex ? t.write.hexExample : undefined}
-        editable={!form.isSending}
-        value={form.typed}
-        onChangeText={form.setTyped}
-        onSubmitEditing={form.submit}
-        error={form.error}
-      />
-      {flags.length > 0 && (
-        <Text variant="caption" tone="muted">
-          {t.write.flagsHint(flags.map(([bit, name]) => `${name} = ${2 ** Number(bit)}`))}
-        </Text>
-      )}
-    </>
-  );
-}
-
-function Outcome({ report }: { report: WriteReport }): ReactNode {
-  const { isStored, text } = describeWrite(report);
-  const entry = report.kind === 'logged' ? report.entry : null;
-  return (
-    <Notice
-      tone={isStored ? 'success' : 'error'}
-      title={entry ? t.write.results[entry.result] : undefined}
-      text={text}
-    >
-      {entry?.readBack != null && (
-        <Text variant="headline">{t.write.readBack(entry.readBack)}</Text>
-      )}
-    </Notice>
-  );
-}
+import { ValueInput } from './ValueInput';
+import { WriteOutcome } from './WriteOutcome';
 
 function WriteDialog({ subject, device }: { subject: WriteSubject; device: Device }): ReactNode {
-  const form = useWrite(subject);
+  const form = useWrite(device, subject);
   const online = useEnvironment((environment) => environment.online);
-  const { slot } = subject.reading;
-  const { result } = form;
-  // Once a write has gone out, or the device has changed, the value above is no longer current.
-  const isOver = result !== null && result.kind !== 'failed';
+  const { current, report, stage, submit } = form;
+  const { slot } = current;
+  // Once a write has gone out, the value above is no longer current.
+  const isOver = report?.kind === 'logged' && report.entry.outcome !== 'not-sent';
+  const isBusy = stage === 'checking' || stage === 'writing';
+  const rawTitle = t.write.target[slot.table === 'coil' ? 'coil' : 'holding'];
   return (
     <Screen title={t.write.title}>
       <NetworkNotice />
-      <Card title={subject.model ? (slot.point.label ?? slot.path) : t.write.target[subject.table]}>
+      <Card title={slot.point.label ?? (slot.point.name || rawTitle)}>
         <Fact variant="strong" label={t.write.device} value={nameOf(device)} />
-        {subject.model && <Fact variant="strong" label={t.write.point} value={slot.path} />}
+        {subject.model && (
+          <Fact variant="strong" label={t.write.point} value={describeSlot(slot)} />
+        )}
         <Fact variant="strong" label={t.model.details.address} value={String(slot.start)} />
-        <Fact
-          label={isOver ? t.write.before : t.write.current}
-          value={describeValue(subject.reading)}
-        />
+        <Fact label={isOver ? t.write.before : t.write.current} value={describeValue(current)} />
         {!isOver && <ValueInput point={slot.point} form={form} />}
       </Card>
-      {result && <Outcome report={result} />}
-      {isOver ? (
+      {report && <WriteOutcome subject={subject} report={report} submit={submit} />}
+      {isOver && !isBusy ? (
         <Button label={t.write.done} onPress={goBack} />
       ) : (
         <Button
-          label={form.isSending ? t.write.writing : t.write.write}
-          isBusy={form.isSending}
+          label={t.write[isBusy ? stage : 'write']}
+          isBusy={isBusy}
           disabled={!online}
-          onPress={form.submit}
+          onPress={() => submit()}
         />
       )}
     </Screen>

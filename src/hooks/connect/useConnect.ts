@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import type { Stage } from '@/discovery/inspect';
 import type { Target } from '@/modbus/target';
-import { connect, type ConnectOutcome } from '@/services/device/connect.service';
+import { connect } from '@/services/device/connect.service';
 import type { MatchHints } from '@/services/device/matching';
 import { useTask } from '../useTask';
+import { settled, type SettledOutcome } from './askAboutConflict';
 
 export interface Connecting {
   /** Null while no attempt runs. */
@@ -12,7 +13,7 @@ export interface Connecting {
   cancel(): void;
 }
 
-export function useConnect(onOutcome: (outcome: ConnectOutcome) => void): Connecting {
+export function useConnect(onOutcome: (outcome: SettledOutcome) => void): Connecting {
   const task = useTask();
   const [stage, setStage] = useState<Stage>('connecting');
   return {
@@ -22,7 +23,7 @@ export function useConnect(onOutcome: (outcome: ConnectOutcome) => void): Connec
       task.run(async (signal) => {
         setStage('connecting');
         const outcome = await connect(target, { signal, onStage: setStage }, hints);
-        if (!signal.aborted) onOutcome(outcome);
+        if (!signal.aborted) onOutcome(await settled(outcome));
       }),
   };
 }

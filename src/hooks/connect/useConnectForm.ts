@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { parseAddress, parseTarget } from '@/discovery/input';
 import type { Target } from '@/modbus/target';
+import { withSavedSettings } from '@/services/device/connect.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { useSettings } from '@/stores/settings.store';
 import { openOutcome } from '../routes';
@@ -54,7 +55,7 @@ export function useConnectForm(): ConnectForm {
       if (!target.ok || !canConnect) return;
       tidy(form.fields.host);
       Keyboard.dismiss();
-      start(target.value);
+      start(withSavedSettings(target.value));
     },
   };
 }

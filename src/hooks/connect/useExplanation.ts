@@ -5,11 +5,11 @@ import type { GuideSettings } from '@/i18n/en/guides';
 import { isDenial } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import { checkTrouble } from '@/services/device/checks.service';
-import type { ConnectOutcome } from '@/services/device/connect.service';
 import { keepTrying } from '@/services/device/retry.service';
 import { findDevice } from '@/stores/devices.store';
 import { useDrafts, type Trouble } from '@/stores/drafts.store';
 import { useIsLive, useTask } from '../useTask';
+import { settled, type SettledOutcome } from './askAboutConflict';
 import { useChecks } from './useChecks';
 import { useConnect, type Connecting } from './useConnect';
 
@@ -41,7 +41,7 @@ export function useExplanation(trouble: Trouble): Explanation {
     startChecks((options) => checkTrouble(trouble, options));
   }, [isLive, trouble, startChecks]);
 
-  const conclude = (outcome: ConnectOutcome): void => {
+  const conclude = (outcome: SettledOutcome): void => {
     if (outcome.kind === 'failed') {
       useDrafts.setState({ trouble: { ...trouble, target: outcome.target, fault: outcome.fault } });
     } else if (isOverDevice && outcome.device.id === deviceId) {
@@ -87,7 +87,7 @@ export function useExplanation(trouble: Trouble): Explanation {
       retry.run(async (signal) => {
         const outcome = await keepTrying(targets, signal);
         if (signal.aborted) return;
-        if (outcome) conclude(outcome);
+        if (outcome) conclude(await settled(outcome));
         else setGivenUp(true);
       });
     },

@@ -1,13 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
+import type { PointSource } from '@/points/source';
+import type { Poll } from '@/services/device/poll';
 import { definitionOf } from '@/services/library/models.service';
-import type { PollSession } from '@/services/device/poll.service';
-import { modelReader } from '@/services/device/readings.service';
 import { useCustomModels } from '@/stores/models.store';
 import type { PointReading } from '@/points/decode';
 import type { ModelDefinition, ModelRef } from '@/sunspec/definition';
+import { modelSource } from '@/sunspec/model-source';
 import type { Device } from '@/types/device.types';
-import { usePollSession } from './usePollSession';
+import { usePointsPoll } from './usePoll';
 
 /** A model that moves is followed only where its ID leaves no doubt which one it is. */
 export function useRoutedModel({ listing: { models } }: Device): ModelRef | undefined {
@@ -22,15 +23,16 @@ export function useRoutedModel({ listing: { models } }: Device): ModelRef | unde
 
 export interface ModelReading {
   definition: ModelDefinition | null;
-  session: PollSession<PointReading[]>;
+  source: PointSource;
+  poll: Poll<PointReading[]>;
 }
 
 export function useModelReading(deviceId: string, { id, address, length }: ModelRef): ModelReading {
   const custom = useCustomModels(({ models }) => models.find((model) => model.id === id));
   const definition = useMemo(() => definitionOf(id, custom), [id, custom]);
-  const session = usePollSession<PointReading[]>(deviceId);
-  useEffect(() => {
-    session.setReader(modelReader(deviceId, { id, address, length }, definition));
-  }, [session, deviceId, id, address, length, definition]);
-  return { definition, session };
+  const source = useMemo(
+    () => modelSource({ id, address, length }, definition),
+    [id, address, length, definition]
+  );
+  return { definition, source, poll: usePointsPoll(deviceId, source) };
 }

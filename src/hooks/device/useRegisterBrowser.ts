@@ -1,19 +1,14 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useStore } from 'zustand';
-import type { PollSession } from '@/services/device/poll.service';
-import {
-  parseRange,
-  rangeReader,
-  rowsOf,
-  type Format,
-  type RegisterBlock,
-} from '@/services/device/registers.service';
-import type { Table } from '@/modbus/tables';
+import type { RegisterRange, Table } from '@/modbus/tables';
+import { rangeSource, type Format } from '@/points/range-source';
+import type { PointSource } from '@/points/source';
+import type { Poll } from '@/services/device/poll';
+import { parseRange } from '@/services/device/registers.service';
 import type { PointReading } from '@/points/decode';
 import type { Device } from '@/types/device.types';
 import { useForm, type FieldBinding } from '../useForm';
-import { usePollSession } from './usePollSession';
+import { usePointsPoll } from './usePoll';
 
 const FIRST_COUNT = 10;
 
@@ -25,10 +20,10 @@ export interface RegisterBrowser {
   bind(field: 'address' | 'count'): FieldBinding;
   /** Reads what the form says. False when the form has a problem. */
   read(): boolean;
-  session: PollSession<RegisterBlock>;
-  /** What the rows were read from, which the form may have left since. */
-  block: RegisterBlock | null;
-  rows: PointReading[];
+  poll: Poll<PointReading[]>;
+  /** What was last asked for, which the form may have left since. */
+  requested: RegisterRange | null;
+  source: PointSource | null;
 }
 
 export function useRegisterBrowser(device: Device): RegisterBrowser {
@@ -36,22 +31,19 @@ export function useRegisterBrowser(device: Device): RegisterBrowser {
   const [format, setFormat] = useState<Format>('uint16');
   const form = useForm({ address: device.listing.base ?? 0, count: FIRST_COUNT });
   const range = parseRange(table, form.fields.address, form.fields.count);
-  const [requested, setRequested] = useState('');
-  const session = usePollSession<RegisterBlock>(device.id);
-  const block = useStore(session.store, (poll) => poll.lastValue);
-  const rows = useMemo(() => (block ? rowsOf(block, format) : []), [block, format]);
+  const [requested, setRequested] = useState<RegisterRange | null>(null);
+  const source = requested && rangeSource(requested, format);
+  const poll = usePointsPoll(device.id, source);
 
   const read = (): boolean => {
     if (!range.ok) return false;
     Keyboard.dismiss();
-    const request = JSON.stringify(range.value);
-    setRequested(request);
-    if (request === requested) void session.read();
-    else session.setReader(rangeReader(device.id, range.value));
+    if (JSON.stringify(range.value) === JSON.stringify(requested)) void poll.read();
+    else setRequested(range.value);
     return true;
   };
 
   const bind: RegisterBrowser['bind'] = (field) =>
     form.bind(field, range.ok ? undefined : range.problem);
-  return { table, setTable, format, setFormat, bind, read, session, block, rows };
+  return { table, setTable, format, setFormat, bind, read, poll, requested, source };
 }

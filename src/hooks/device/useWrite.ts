@@ -2,55 +2,97 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { t } from '@/i18n';
-import { describeWrite } from '@/i18n/describe';
+import { describeError } from '@/i18n/describe';
+import { describeSlot } from '@/i18n/describe-points';
+import { describeProposal, describeWrite } from '@/i18n/describe-writes';
+import type { PointReading } from '@/points/decode';
+import { nameOf } from '@/services/device/devices.service';
 import { writeValue } from '@/services/device/write.service';
-import { toast } from '@/stores/overlays.store';
-import type { WriteReport, WriteSubject } from '@/types/write.types';
+import { confirm, toast } from '@/stores/overlays.store';
+import type { Device, WriteFunction } from '@/types/device.types';
+import type { WriteProposal, WriteResult, WriteSubject } from '@/types/write.types';
 import { useTask } from '../useTask';
 
+export type WriteReport = Extract<WriteResult, { kind: 'failed' | 'logged' }>;
+
 export interface WriteForm {
+  /** The latest reading of the point from before the write. */
+  current: PointReading;
   typed: string;
   setTyped(text: string): void;
   /** What is wrong with the typed value. */
   error: string | undefined;
-  isSending: boolean;
-  result: WriteReport | null;
-  submit(): void;
+  /** Null while the form can be changed. */
+  stage: 'checking' | 'confirming' | 'writing' | null;
+  report: WriteReport | null;
+  submit(writeFunction?: WriteFunction): void;
 }
 
-export function useWrite(subject: WriteSubject): WriteForm {
+function askToWrite(proposal: WriteProposal): Promise<boolean> {
+  const { device, wanted, functionCode } = proposal;
+  const table = functionCode === 5 ? 'coil' : 'holding';
+  const name = t.device.withSerial(nameOf(device), device.identity.serial);
+  return confirm(
+    t.write.confirm.title(wanted.words.length, table, device.connection),
+    [name, ...describeProposal(proposal)].join('\n\n'),
+    t.write.write
+  );
+}
+
+function tellLate(device: Device, { reading }: WriteSubject, report: WriteReport): void {
+  const isLogged = report.kind === 'logged';
+  const text = isLogged
+    ? describeWrite(report.entry)
+    : t.write.notSent(describeError(report.error));
+  toast(
+    isLogged && report.entry.result === 'ok' ? 'success' : 'error',
+    t.write.late(nameOf(device), describeSlot(reading.slot), text)
+  );
+}
+
+export function useWrite(device: Device, subject: WriteSubject): WriteForm {
   const { run } = useTask();
+  const [current, setCurrent] = useState(subject.reading);
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
-  const [isSending, setSending] = useState(false);
-  const [result, setResult] = useState<WriteForm['result']>(null);
+  const [stage, setStage] = useState<WriteForm['stage']>(null);
+  const [report, setReport] = useState<WriteReport | null>(null);
 
-  const submit = (): void =>
-    run(async (left) => {
+  const confirmProposal = async (proposal: WriteProposal): Promise<boolean> => {
+    setCurrent(proposal.current);
+    setStage('confirming');
+    if (!(await askToWrite(proposal))) return false;
+    setReport(null);
+    setStage('writing');
+    return true;
+  };
+
+  const submit: WriteForm['submit'] = (writeFunction) =>
+    run(async (signal) => {
       Keyboard.dismiss();
-      const outcome = await writeValue(subject, typed, () => {
-        setResult(null);
-        setSending(true);
-      });
-      setSending(false);
-      if (outcome.kind === 'cancelled') return;
-      if (outcome.kind === 'needs-plus') return router.replace('/upgrade');
-      if (outcome.kind === 'invalid') return setError(t.problems.value(outcome.problem));
-      setResult(outcome);
+      setStage('checking');
+      const options = { signal, confirm: confirmProposal, writeFunction };
+      const result = await writeValue({ ...subject, reading: current }, typed, options);
+      setStage(null);
+      if (result.kind === 'cancelled') return;
+      if (result.kind === 'needs-plus') return router.replace('/upgrade');
+      if (result.kind === 'invalid') return setError(t.problems.value(result.problem));
+      setReport(result);
       // A confirmed write goes on without its screen, and its result must not be lost.
-      const { isStored, text } = describeWrite(outcome);
-      if (left.aborted) toast(isStored ? 'success' : 'error', text);
+      if (signal.aborted) tellLate(device, subject, result);
     });
 
   return {
+    current,
     typed,
     setTyped: (text) => {
+      if (stage) return;
       setTyped(text);
       setError(undefined);
     },
     error,
-    isSending,
-    result,
+    stage,
+    report,
     submit,
   };
 }

@@ -8,7 +8,8 @@ import { saveFinding } from '@/services/device/saving.service';
 import { useDevices } from '@/stores/devices.store';
 import { useScanJob } from '@/stores/scan.store';
 import type { Device } from '@/types/device.types';
-import { openDevice, openExplanation } from '../routes';
+import { settled } from '../connect/askAboutConflict';
+import { openDevice, openExplanation, openOutcome } from '../routes';
 
 export type ScanRow = { key: string } & (
   | { type: 'found' | 'mute' | 'refusals'; count: number }
@@ -84,8 +85,8 @@ export function useIsSaved(result: ScanResult): boolean {
   const { target, inspection } = result;
   return useDevices(({ devices }) => {
     if (inspection.kind === 'failed') return false;
-    const { same } = matchDevice(devices, target, inspection, hintsFor(devices, target));
-    return (same ?? savedOnOtherUnit(devices, result)) !== undefined;
+    const match = matchDevice(devices, target, inspection, hintsFor(devices, target));
+    return match.kind === 'same' || savedOnOtherUnit(devices, result) !== undefined;
   });
 }
 
@@ -93,8 +94,7 @@ export async function openScanResult(result: ScanResult): Promise<void> {
   const { target, inspection } = result;
   if (inspection.kind === 'failed') return openExplanation({ target, fault: inspection.fault });
   const { devices } = useDevices.getState();
-  const device =
-    savedOnOtherUnit(devices, result) ??
-    (await saveFinding(target, inspection, hintsFor(devices, target)));
-  if (device) openDevice(device.id);
+  const saved = savedOnOtherUnit(devices, result);
+  if (saved) return openDevice(saved.id);
+  openOutcome(await settled(await saveFinding(target, inspection, hintsFor(devices, target))));
 }

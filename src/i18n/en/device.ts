@@ -25,7 +25,11 @@ export const device = {
   partial: (reason: string): string => `This list may be incomplete. ${reason}`,
   otherDevice:
     'Another device answers at this address now, so nothing was read from it or written to it.',
+  notReady:
+    'The device answers, but not as it did before. An inverter does that while it starts or stops.',
   resolve: 'Review',
+  withSerial: (name: string, serial: string | null): string =>
+    serial ? `${name} (serial ${serial})` : name,
   tools: 'Tools',
   registers: 'Raw registers',
   registersHint: 'Coils, inputs and registers by address',

@@ -1,4 +1,5 @@
 export { common, fields, network, tabs } from './common';
+export { conflict } from './conflict';
 export { device } from './device';
 export { explanation } from './explanation';
 export { feedback } from './feedback';

@@ -47,6 +47,12 @@ const MIGRATIONS = [
   );`,
   // In schema 1 a device's timeout was the longer of its own and the default.
   `ALTER TABLE devices ADD framing TEXT NOT NULL DEFAULT 'tcp';
+  ALTER TABLE devices ADD writeFunction INTEGER NOT NULL DEFAULT 6;
+  ALTER TABLE writeLog ADD words TEXT;
+  ALTER TABLE writeLog ADD functionCode INTEGER;
+  ALTER TABLE writeLog ADD isAcknowledged INTEGER;
+  ALTER TABLE writeLog ADD fault TEXT;
+  ALTER TABLE writeLog ADD stop TEXT;
   UPDATE devices SET timeoutMs = max(coalesce(timeoutMs, 0), coalesce(
     (SELECT value ->> 'timeoutMs' FROM preferences WHERE id = 'settings' AND json_valid(value)),
     1000

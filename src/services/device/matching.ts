@@ -1,26 +1,16 @@
 import type { Finding } from '@/discovery/inspect';
 import type { Target } from '@/modbus/target';
-import { NO_IDENTITY, titleOf, type Identity } from '@/sunspec/identity';
+import { compareIdentities, type Likeness } from '@/session/compare';
+import { NO_IDENTITY } from '@/sunspec/identity';
 import type { Device, Listing } from '@/types/device.types';
 
-/** Null while a finding does not tell who answered. */
-export function identityOf(finding: Finding): Identity | null {
-  if (finding.kind === 'sunspec') return finding.identity;
-  return finding.isCertain ? NO_IDENTITY : null;
-}
-
-/** Whether nothing in a finding says that it comes from another device than `saved`. */
-export function mayBeSame(saved: Device, finding: Finding): boolean {
-  const identity = identityOf(finding);
-  if (!identity) return true;
-  if (saved.identity.serial) return saved.identity.serial === identity.serial;
-  const wasNeverIdentified = saved.listing.partial !== null && titleOf(saved.identity) === '';
-  return (
-    wasNeverIdentified ||
-    (saved.listing.kind === finding.kind &&
-      !identity.serial &&
-      titleOf(saved.identity) === titleOf(identity))
-  );
+/** Whether what answered at a saved device's address is that device. */
+export function likenessOf({ identity, listing }: Device, finding: Finding): Likeness {
+  // An inverter that is waking up answers zeros or an exception for its "SunS" marker.
+  if (finding.kind === 'modbus') return listing.kind === 'modbus' ? 'same' : 'unknown';
+  // A device that was too busy to answer when it was saved has not been called generic.
+  if (listing.kind === 'modbus') return listing.partial ? 'same' : 'other';
+  return compareIdentities(identity, finding.identity ?? NO_IDENTITY);
 }
 
 export interface MatchHints {
@@ -30,11 +20,13 @@ export interface MatchHints {
   upgrades?: Device;
 }
 
-export interface Match {
-  same?: Device;
-  /** The device that is saved at this address, when another one answers there. */
-  rival?: Device;
-}
+export type Match =
+  | { kind: 'new' }
+  | { kind: 'same'; saved: Device }
+  /** `saved` is at this address, and another identity or none answered. */
+  | { kind: 'other' | 'unknown'; saved: Device }
+  /** `saved` has this identity, on another host. */
+  | { kind: 'moved'; saved: Device };
 
 export function isSavedAt({ connection }: Device, target: Target): boolean {
   const { host, port, unitId } = connection;
@@ -47,46 +39,57 @@ export function matchDevice(
   finding: Finding,
   hints: MatchHints = {}
 ): Match {
-  const onHost = devices.filter(({ connection }) => connection.host === target.host);
-  const here = onHost.filter((device) => isSavedAt(device, target));
-  const identity = identityOf(finding);
-  const hasSerial = ({ identity: { serial } }: Device): boolean =>
-    serial !== null && serial === identity?.serial;
-  // Some gateways give every unit behind them their own serial number.
-  const isThisOne = (device: Device): boolean =>
-    hasSerial(device) && device.identity.modelName === identity?.modelName;
+  const here = devices.filter((device) => isSavedAt(device, target));
+  const namesakes = devices.filter(
+    (device) =>
+      finding.kind === 'sunspec' &&
+      device.identity.serial !== null &&
+      likenessOf(device, finding) === 'same'
+  );
+  const isOnHost = ({ connection }: Device): boolean => connection.host === target.host;
   const same =
-    here.find(hasSerial) ??
-    (hints.anyUnit ? onHost.find(isThisOne) : undefined) ??
-    here.find((device) => mayBeSame(device, finding)) ??
+    here.find((device) => namesakes.includes(device)) ??
+    // Only on request, since some gateways give every unit behind them their own serial number.
+    (hints.anyUnit ? namesakes.find(isOnHost) : undefined) ??
+    here.find((device) => likenessOf(device, finding) === 'same') ??
     hints.upgrades;
-  return same ? { same } : { rival: here[0] };
+  if (same) return { kind: 'same', saved: same };
+
+  const moved = namesakes.find((device) => !isOnHost(device));
+  if (moved) return { kind: 'moved', saved: moved };
+  const unknown = here.find((device) => likenessOf(device, finding) === 'unknown');
+  if (unknown) return { kind: 'unknown', saved: unknown };
+  return here[0] ? { kind: 'other', saved: here[0] } : { kind: 'new' };
 }
 
-/** A partial list gives way to a fuller stored one, unless it shows that one to be out of date. */
-function betterListing(stored: Listing, found: Listing): Listing {
+type SunSpecFinding = Extract<Finding, { kind: 'sunspec' }>;
+
+/** A list that may have been cut short gives way to a fuller stored one that begins the same. */
+function keepsStoredList(stored: Listing, found: SunSpecFinding): boolean {
   const agrees = found.models.every(({ id, address, length }, index) => {
     const model = stored.models[index];
     return model?.id === id && model.address === address && model.length === length;
   });
-  const isFuller = stored.partial === null || stored.models.length > found.models.length;
-  const saysMore = found.partial?.kind === 'not-listed' && stored.models.length > 0;
-  return found.partial && agrees && (isFuller || saysMore) ? stored : found;
+  if (stored.base !== found.base || !agrees) return false;
+  const isLonger = stored.models.length > found.models.length;
+  if (!found.partial) return isLonger && found.endsInZeros === true;
+  return isLonger || stored.partial === null || found.partial.kind === 'not-listed';
 }
 
+type Facts = Pick<Device, 'identity' | 'listing'>;
+
 /** What a finding says of a device, beside what was stored of the same device. */
-export function factsFrom(finding: Finding, saved?: Device): Pick<Device, 'identity' | 'listing'> {
-  const identity = identityOf(finding);
-  if (saved && !identity && (saved.listing.kind === 'sunspec' || finding.kind === 'modbus'))
-    return saved;
+export function factsFrom(finding: Finding, saved?: Facts): Facts {
   if (finding.kind === 'modbus') {
-    const partial = identity ? null : ({ kind: 'not-listed' } as const);
+    const isSettled = saved?.listing.kind === 'modbus' && saved.listing.partial === null;
+    if (isSettled) return { identity: saved.identity, listing: saved.listing };
+    const partial = finding.isCertain ? null : ({ kind: 'not-listed' } as const);
     return { identity: NO_IDENTITY, listing: { kind: 'modbus', base: null, models: [], partial } };
   }
   const { kind, base, models, partial } = finding;
-  const found = { kind, base, models, partial };
+  const keepsList = saved !== undefined && keepsStoredList(saved.listing, finding);
   return {
-    identity: identity ?? NO_IDENTITY,
-    listing: saved?.listing.base === base ? betterListing(saved.listing, found) : found,
+    identity: finding.identity ?? saved?.identity ?? NO_IDENTITY,
+    listing: keepsList ? saved.listing : { kind, base, models, partial },
   };
 }

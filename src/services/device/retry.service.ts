@@ -2,23 +2,17 @@ import { isDenial } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import { canReachOut } from '@/stores/environment.store';
 import { ignoreCancelled, sleep, throwIfCancelled, withController } from '@/utils/async';
-import {
-  conclude,
-  visit,
-  withSavedPause,
-  type ConnectOutcome,
-  type Visit,
-} from './connect.service';
+import { connect, withSavedSettings, type ConnectOutcome } from './connect.service';
 import { until, withinEpoch } from '../app/network.service';
 
 const RETRY_INTERVAL_MS = 3000;
 const KEEP_TRYING_MS = 5 * 60 * 1000;
 
-async function untilAnswered(targets: Target[], signal: AbortSignal): Promise<Visit> {
+async function untilAnswered(targets: Target[], signal: AbortSignal): Promise<ConnectOutcome> {
   for (;;) {
     for (const target of targets) {
-      const seen = await visit(withSavedPause(target), { signal });
-      if (seen.inspection.kind !== 'failed' || isDenial(seen.inspection.fault)) return seen;
+      const outcome = await connect(withSavedSettings(target), { signal }, { anyUnit: true });
+      if (outcome.kind !== 'failed' || isDenial(outcome.fault)) return outcome;
     }
     await sleep(RETRY_INTERVAL_MS, signal);
   }
@@ -28,7 +22,7 @@ function untilAnsweredWithin(
   ms: number,
   targets: Target[],
   signal: AbortSignal
-): Promise<Visit | undefined> {
+): Promise<ConnectOutcome | undefined> {
   return withController(signal, (controller) => {
     const deadline = setTimeout(() => controller.abort(), ms);
     return untilAnswered(targets, controller.signal)
@@ -50,7 +44,7 @@ export async function keepTrying(
     );
     leftMs = endsAt - Date.now();
     throwIfCancelled(signal);
-    if (answered) return conclude(answered, { anyUnit: true });
+    if (answered) return answered;
   }
   return null;
 }

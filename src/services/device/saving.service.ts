@@ -1,80 +1,81 @@
 import { randomUUID } from 'expo-crypto';
 import type { Finding } from '@/discovery/inspect';
-import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
 import { useDevices } from '@/stores/devices.store';
-import { ask, type Question } from '@/stores/overlays.store';
 import { useSettings } from '@/stores/settings.store';
 import type { Device } from '@/types/device.types';
-import { addDevice, deleteDevice, nameOf, updateDevice } from './devices.service';
-import { factsFrom, isSavedAt, matchDevice, mayBeSame, type MatchHints } from './matching';
-import { noteDisplaced } from './presence';
+import { Cancelled } from '@/utils/async';
+import { addDevice, deleteDevice, updateDevice } from './devices.service';
+import { factsFrom, isSavedAt, matchDevice, type Match, type MatchHints } from './matching';
+import { sessionOf } from './session.service';
 
-function seenAt(target: Target, saved?: Device): Pick<Device, 'connection' | 'lastSeen'> {
-  const timeoutMs = Math.max(
-    target.timeoutMs,
-    saved?.connection.timeoutMs ?? useSettings.getState().timeoutMs
-  );
-  const pauseMs = target.pauseMs || (saved?.connection.pauseMs ?? 0);
-  return { connection: { ...target, timeoutMs, pauseMs }, lastSeen: Date.now() };
+/** What answered cannot be saved without a word from the user. */
+export interface Conflict {
+  kind: Exclude<Match['kind'], 'new' | 'same'>;
+  saved: Device;
+  target: Target;
+  finding: Finding;
 }
 
-export function withFinding(saved: Device, target: Target, finding: Finding): Device {
-  return { ...saved, ...factsFrom(finding, saved), ...seenAt(target, saved) };
-}
+/** `same` also moves the saved device to where it answered. */
+export type ConflictAnswer = 'keep-both' | 'replace' | 'same';
 
-type Choice = 'keep-both' | 'replace' | 'same';
+export type Saving =
+  { kind: 'connected'; device: Device } | { kind: 'conflict'; conflict: Conflict };
 
-function askAbout(rival: Device, newcomer: Device): Promise<Choice | null> {
-  const words = t.home.conflict;
-  const describe = (device: Device): string =>
-    words.withSerial(nameOf(device), device.identity.serial);
-  const answers: Question<Choice>['answers'] = [
-    { value: 'keep-both', label: words.keepBoth },
-    { value: 'replace', label: words.replace, isDestructive: true },
-  ];
-  // Without two serial numbers to compare, it may be one device whose SunSpec was switched on or off.
-  if (!rival.identity.serial || !newcomer.identity.serial)
-    answers.push({ value: 'same', label: words.same });
-  return ask({
-    title: words.title,
-    body: words.body(rival.connection.host, describe(rival), describe(newcomer)),
-    answers,
+function saveAsNew(target: Target, finding: Finding): Promise<Device> {
+  // A scan's short timeout was chosen for absent hosts, not for this device.
+  const timeoutMs = Math.max(target.timeoutMs, useSettings.getState().timeoutMs);
+  return addDevice({
+    id: randomUUID(),
+    name: null,
+    connection: { ...target, timeoutMs },
+    ...factsFrom(finding),
+    writeFunction: 6,
+    lastSeen: Date.now(),
+    createdAt: Date.now(),
   });
 }
 
-/**
- * Saves what answered at `target`, as a new device or into the saved one that it is. Where another
- * device is saved at that address it asks first, and gives undefined if the user backs out.
- */
+async function saveInto({ id }: Device, target: Target, finding: Finding): Promise<Device> {
+  const device = await updateDevice(id, (saved) => ({
+    ...factsFrom(finding, saved),
+    connection: {
+      ...target,
+      timeoutMs: Math.max(target.timeoutMs, saved.connection.timeoutMs),
+      pauseMs: Math.max(target.pauseMs, saved.connection.pauseMs),
+    },
+    lastSeen: Date.now(),
+  }));
+  if (!device) throw new Cancelled();
+  return device;
+}
+
+/** Saves what answered at `target`, as a new device or into the saved one that it is. */
 export async function saveFinding(
   target: Target,
   finding: Finding,
-  hints: MatchHints & { rival?: Device } = {}
-): Promise<Device | undefined> {
+  hints?: MatchHints
+): Promise<Saving> {
   const { devices } = useDevices.getState();
-  for (const device of devices) {
-    if (isSavedAt(device, target) && !mayBeSame(device, finding)) noteDisplaced(device.id);
-  }
+  // Behind a gateway the newcomer answers on the very connection that the saved device trusts.
+  for (const device of devices) if (isSavedAt(device, target)) sessionOf(device.id).distrust();
   const match = matchDevice(devices, target, finding, hints);
-  const saveInto = ({ id }: Device): Promise<Device | undefined> =>
-    updateDevice(id, (saved) => withFinding(saved, target, finding));
-  if (match.same) return saveInto(match.same);
+  if (match.kind === 'new') return { kind: 'connected', device: await saveAsNew(target, finding) };
+  // Its identity could not be read, so there is nothing to ask about, and nothing to store.
+  if (match.kind === 'unknown' && finding.kind === 'sunspec' && !finding.identity) {
+    return { kind: 'connected', device: match.saved };
+  }
+  if (match.kind !== 'same') return { kind: 'conflict', conflict: { ...match, target, finding } };
+  return { kind: 'connected', device: await saveInto(match.saved, target, finding) };
+}
 
-  const newcomer = {
-    id: randomUUID(),
-    name: null,
-    createdAt: Date.now(),
-    ...factsFrom(finding),
-    ...seenAt(target),
-  };
-  const rival = hints.rival ?? match.rival;
-  if (!rival) return addDevice(newcomer);
-
-  const choice = await askAbout(rival, newcomer);
-  if (!choice) return undefined;
-  if (choice === 'same') return saveInto(rival);
-  await addDevice(newcomer);
-  if (choice === 'replace') await deleteDevice(rival.id);
-  return newcomer;
+export async function resolveConflict(
+  { saved, target, finding }: Conflict,
+  answer: ConflictAnswer
+): Promise<Device> {
+  if (answer === 'same') return saveInto(saved, target, finding);
+  const device = await saveAsNew(target, finding);
+  if (answer === 'replace') await deleteDevice(saved.id);
+  return device;
 }

@@ -7,7 +7,7 @@ import { useEnvironment } from '@/stores/environment.store';
 import { builtInDefinition } from '@/sunspec/catalog';
 import type { PointReading } from '@/points/decode';
 import { ModelMoved } from '@/sunspec/header';
-import { ModelUnsettled } from '@/sunspec/model-reader';
+import { ReadUnsettled } from '@/points/fetcher';
 import { misbehaving, randomFrom } from '@testing/misbehaviour';
 import {
   finish,
@@ -23,8 +23,10 @@ import { beforeEachRequest } from '@tools/stand-in/quirks';
 import { connect } from './connect.service';
 import { loadStoredData } from '../app/lifecycle.service';
 import { pool } from '../app/network.service';
-import { PollSession } from './poll.service';
-import { modelReader } from './readings.service';
+import { Poll } from './poll';
+import { readPoints } from './session.service';
+import { modelSource } from '@/sunspec/model-source';
+import { NotReady } from '@/session/errors';
 
 const POLLS = 10000;
 const WARM_UP = 2000;
@@ -72,12 +74,12 @@ test('10,000 polls of a misbehaving device give no wrong value, and nothing grow
   const tally = { listeners: 0, polls: 0, right: 0, timers: 0, mostListeners: 0 };
   [useDevices, useEnvironment].forEach((store) => countListeners(store, tally));
   const wrong = [];
-  const session = new PollSession<PointReading[]>(saved.id, 500);
-  session.store.subscribe((now, before) => {
+  const poll = new Poll<PointReading[]>(saved.id, 500);
+  poll.store.subscribe((now, before) => {
     if (now.isReading || !before.isReading) return;
     tally.polls++;
     if (now.lastError) {
-      const known = [ModbusError, ModelMoved, ModelUnsettled];
+      const known = [ModbusError, ModelMoved, ReadUnsettled, NotReady];
       if (!known.some((type) => now.lastError instanceof type)) wrong.push(String(now.lastError));
     } else {
       const { W } = valuesOf(now.lastValue.filter(({ slot }) => slot.path === 'W'));
@@ -89,15 +91,16 @@ test('10,000 polls of a misbehaving device give no wrong value, and nothing grow
 
   async function pollUntil(polls: number) {
     while (tally.polls < polls) {
-      if (session.store.getState().state !== 'running') session.setPolling(true);
+      if (poll.store.getState().state !== 'running') poll.setPolling(true);
       await finish(new Promise((resolve) => setTimeout(resolve, 500)));
       tally.timers = Math.max(tally.timers, jest.getTimerCount());
       tally.mostListeners = Math.max(tally.mostListeners, tally.listeners);
     }
   }
 
-  session.setReader(modelReader(saved.id, saved.listing.models[1], builtInDefinition(103)));
-  const deactivate = session.activate();
+  const source = modelSource(saved.listing.models[1], builtInDefinition(103));
+  poll.setReader((signal) => readPoints(saved.id, source, signal));
+  const deactivate = poll.activate();
   await pollUntil(WARM_UP);
   const heapWhenWarm = heapUsed();
   await pollUntil(POLLS);

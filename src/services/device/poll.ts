@@ -12,12 +12,14 @@ export interface PollState<Value> {
   isReading: boolean;
   lastValue: Value | null;
   readAt: number | null;
-  /** From the latest read; while it is set, `lastValue` is old. */
+  /** From the latest read. */
   lastError: unknown;
+  /** False while `lastValue` is from before a failure, a pause or this screen's opening. */
+  isCurrent: boolean;
 }
 
 /** Reads one thing from one device, once or at an interval, with never two reads at a time. */
-export class PollSession<Value> {
+export class Poll<Value> {
   readonly store = createStore<PollState<Value>>(() => ({
     state: 'stopped',
     intervalMs: 0,
@@ -25,6 +27,7 @@ export class PollSession<Value> {
     lastValue: null,
     readAt: null,
     lastError: null,
+    isCurrent: false,
   }));
   private reader?: Reader<Value>;
   private reading?: AbortController;
@@ -33,19 +36,25 @@ export class PollSession<Value> {
   private isActive = false;
 
   constructor(
-    private readonly deviceId: string,
+    readonly deviceId: string,
     intervalMs: number
   ) {
     this.store.setState({ intervalMs });
   }
 
-  /** What was read before belongs to something else, so it is dropped. */
-  setReader(reader: Reader<Value>): void {
+  /** What the last reader gave is dropped. `earlier` shows, as old, until this one has read. */
+  setReader(reader: Reader<Value>, earlier?: { value: Value; readAt: number }): void {
     this.abort();
     this.reader = reader;
     this.failures = 0;
-    this.store.setState({ lastValue: null, readAt: null, lastError: null });
-    void this.read();
+    this.store.setState(({ state }) => ({
+      state: state === 'error' ? 'stopped' : state,
+      lastValue: earlier?.value ?? null,
+      readAt: earlier?.readAt ?? null,
+      lastError: null,
+      isCurrent: false,
+    }));
+    void this.read(false);
   }
 
   /** Reads at once and lets polling run. Returns the way to pause it, which the device's deletion also does. */
@@ -54,12 +63,13 @@ export class PollSession<Value> {
       unsubscribe();
       this.isActive = false;
       this.abort();
+      this.store.setState({ isCurrent: false });
       this.schedule(this.isPolling && findDevice(this.deviceId) !== undefined);
     };
     const unsubscribe = useDevices.subscribe(() => findDevice(this.deviceId) ?? deactivate());
     this.isActive = true;
     if (this.isPolling) this.schedule(true);
-    void this.read();
+    void this.read(false);
     return deactivate;
   }
 
@@ -85,9 +95,10 @@ export class PollSession<Value> {
         lastValue: await this.reader(reading.signal, isManual),
         readAt: Date.now(),
         lastError: null,
+        isCurrent: true,
       };
     } catch (error) {
-      if (!(error instanceof Cancelled)) outcome = { lastError: error };
+      if (!(error instanceof Cancelled)) outcome = { lastError: error, isCurrent: false };
     }
     if (reading.signal.aborted) return;
     this.reading = undefined;
@@ -95,7 +106,8 @@ export class PollSession<Value> {
     if (this.isPolling && this.failures >= MAX_FAILURES) {
       clearInterval(this.timer);
       outcome.state = 'error';
-    } else if (this.failures === 0 && this.store.getState().state === 'error') {
+    } else if (this.store.getState().state === 'error') {
+      // This read was asked for by hand, so its result replaces "Polling stopped".
       outcome.state = 'stopped';
     }
     this.store.setState({ ...outcome, isReading: false });

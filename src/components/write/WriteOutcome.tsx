@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import type { WriteForm, WriteReport } from '@/hooks/device/useWrite';
+import { useTask } from '@/hooks/useTask';
+import { t } from '@/i18n';
+import { describeError } from '@/i18n/describe';
+import { describeWrite, describeWriteResult } from '@/i18n/describe-writes';
+import { moveToUnit, newUnitAfter, otherFunctionAfter } from '@/services/device/write-offers';
+import { OtherDevice } from '@/session/errors';
+import { toast } from '@/stores/overlays.store';
+import type { WriteSubject } from '@/types/write.types';
+import { Notice } from '../Notice';
+import { OtherDeviceNotice } from '../OtherDeviceNotice';
+import { goBack } from '../Screen';
+import { Text } from '../Text';
+
+function NewUnitOffer({ deviceId, unitId }: { deviceId: string; unitId: number }): ReactNode {
+  const { run } = useTask();
+  const words = t.write.newUnit;
+  const take = (): void =>
+    run(async (signal) => {
+      if (!(await moveToUnit(deviceId, unitId, signal)))
+        return toast('error', words.notThere(unitId));
+      toast('success', words.taken(unitId));
+      goBack();
+    });
+  return (
+    <Notice
+      tone="primary"
+      text={words.hint(unitId)}
+      action={{ label: words.action(unitId), onPress: take }}
+    />
+  );
+}
+
+interface Props {
+  subject: WriteSubject;
+  report: WriteReport;
+  submit: WriteForm['submit'];
+}
+
+/** What became of a write, and what can be done next. */
+export function WriteOutcome({ subject, report, submit }: Props): ReactNode {
+  const otherDevice = <OtherDeviceNotice deviceId={subject.deviceId} onStay={() => submit()} />;
+  if (report.kind === 'failed') {
+    if (report.error instanceof OtherDevice) return otherDevice;
+    return <Notice tone="error" text={t.write.notSent(describeError(report.error))} />;
+  }
+  const { entry } = report;
+  if (entry.stop === 'other-device') return otherDevice;
+  const otherFunction = otherFunctionAfter(report);
+  const newUnit = newUnitAfter(subject, report);
+  return (
+    <>
+      <Notice
+        tone={entry.result === 'ok' ? 'success' : 'error'}
+        title={describeWriteResult(entry)}
+        text={describeWrite(entry)}
+      >
+        {entry.readBack !== null && (
+          <Text variant="headline">{t.write.readBack(entry.readBack)}</Text>
+        )}
+      </Notice>
+      {otherFunction && (
+        <Notice
+          tone="primary"
+          text={t.write.otherFunction.hint(otherFunction)}
+          action={{
+            label: t.write.otherFunction.action(otherFunction),
+            onPress: () => submit(otherFunction),
+          }}
+        />
+      )}
+      {newUnit !== null && <NewUnitOffer deviceId={subject.deviceId} unitId={newUnit} />}
+    </>
+  );
+}

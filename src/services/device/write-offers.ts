@@ -1,0 +1,45 @@
+import { LIMITS } from '@/discovery/input';
+import { EXCEPTION, isException } from '@/modbus/errors';
+import { COMMON_MODEL_ID } from '@/sunspec/definition';
+import type { WriteFunction } from '@/types/device.types';
+import type { WriteResult, WriteSubject } from '@/types/write.types';
+import { inspectFromPhone } from './connect.service';
+import { updateDevice } from './devices.service';
+import { likenessOf } from './matching';
+import { requireDevice } from './session.service';
+
+type Logged = Extract<WriteResult, { kind: 'logged' }>;
+
+/** EPC Power answers function 6 with exception 01, and APsystems does not answer it at all. */
+export function otherFunctionAfter({ entry, proposal }: Logged): WriteFunction | null {
+  const { fault, result, outcome } = entry;
+  const { functionCode, wanted } = proposal;
+  if (!fault || result === 'ok' || outcome === 'not-sent') return null;
+  if (functionCode === 5 || wanted.words.length > 1) return null;
+  if (isException(fault, EXCEPTION.illegalFunction)) return functionCode === 6 ? 16 : 6;
+  return fault.kind === 'timeout' && functionCode === 6 ? 16 : null;
+}
+
+/** The unit ID that a write to the device's own `DA` has set. */
+export function newUnitAfter({ model }: WriteSubject, { entry, proposal }: Logged): number | null {
+  const { device, wanted } = proposal;
+  const common = device.listing.models.find(({ id }) => id === COMMON_MODEL_ID);
+  if (!model || model.address !== common?.address || wanted.slot.path !== 'DA') return null;
+  const [unitId = 0] = wanted.words;
+  const mayHaveChanged = entry.outcome !== 'not-sent' && entry.outcome !== 'refused';
+  const isAnother = unitId !== device.connection.unitId && unitId <= LIMITS.unitId.max;
+  return mayHaveChanged && isAnother ? unitId : null;
+}
+
+/** False, with nothing changed, unless the same device answers on that unit. */
+export async function moveToUnit(
+  id: string,
+  unitId: number,
+  signal: AbortSignal
+): Promise<boolean> {
+  const connection = { ...requireDevice(id).connection, unitId };
+  const found = await inspectFromPhone(connection, { signal });
+  if (found.kind === 'failed' || likenessOf(requireDevice(id), found) !== 'same') return false;
+  await updateDevice(id, () => ({ connection }));
+  return true;
+}

@@ -1,0 +1,152 @@
+import { unitReader } from '@/discovery/probe';
+import type { ConnectionPool } from '@/modbus/pool';
+import type { ReadWords } from '@/modbus/tables';
+import type { PointReading } from '@/points/decode';
+import { ReadLimit } from '@/points/read-limit';
+import type { PointReader, PointSource } from '@/points/source';
+import type { KnownDevice } from '@/types/device.types';
+import { CheckedLink, CheckFailed, type Trust } from './checked-link';
+import { NotReady, OtherDevice } from './errors';
+import { checkIdentity, type CheckContext } from './identity-check';
+
+/** More than any screen polls. The Register Browser makes a new source for each request. */
+const MAX_SOURCES = 64;
+
+export interface RunOptions {
+  signal?: AbortSignal;
+  /** Work that the user did not ask for, which waits for theirs. */
+  isBackground?: boolean;
+  isForWrite?: boolean;
+}
+
+export type DeviceLink = CheckedLink & {
+  readPoints(source: PointSource): Promise<PointReading[]>;
+};
+
+export interface LatestReadings {
+  readings: PointReading[];
+  readAt: number;
+}
+
+function isUnchanged(before: PointReading, now: PointReading): boolean {
+  return (
+    before.slot === now.slot &&
+    before.sf === now.sf &&
+    before.value.kind === now.value.kind &&
+    String(before.words) === String(now.words)
+  );
+}
+
+/** Changes when what was learnt may no longer be of the same device. */
+function keyOf({ connection: { host, port, unitId }, identity, listing }: KnownDevice): string {
+  const { manufacturer, modelName, serial } = identity;
+  return JSON.stringify([host, port, unitId, listing.kind, manufacturer, modelName, serial]);
+}
+
+/** The one owner of a device: it checks who answers, and keeps what the device has shown. */
+export class DeviceSession {
+  private readonly trust: Trust = { connectionId: null, closesAfterReply: false };
+  private readonly silentBases = new Set<number>();
+  private readonly readers = new Map<string, PointReader>();
+  /** The source that was read longest ago comes first. */
+  private readonly readings = new Map<string, LatestReadings>();
+  private key: string;
+  /** When the user last connected to it, and in which spell on one network. */
+  connected: { at: number; epoch: number } | null = null;
+
+  /** `describe` gives the device as it stands, since the user can edit it. */
+  constructor(
+    private readonly pool: ConnectionPool,
+    private readonly describe: () => KnownDevice,
+    public limit = new ReadLimit()
+  ) {
+    this.key = keyOf(describe());
+  }
+
+  /** Runs `job` with no other request in between. Rejects with `OtherDevice` after a swap. */
+  async run<T>(
+    { isForWrite = false, ...options }: RunOptions,
+    job: (link: DeviceLink) => Promise<T>
+  ): Promise<T> {
+    const device = this.describe();
+    const { unitId } = device.connection;
+    try {
+      return await this.pool.run(device.connection, options, (client) => {
+        if (this.key !== keyOf(device)) this.forget();
+        this.key = keyOf(device);
+        const link = new CheckedLink(client, unitId, this.trust, (followsReply) =>
+          this.check(device, unitReader(client, unitId), { followsReply, isForWrite })
+        );
+        const readPoints: DeviceLink['readPoints'] = (source) => this.readPoints(source, link.read);
+        return job(Object.assign(link, { readPoints }));
+      });
+    } catch (error) {
+      throw error instanceof CheckFailed ? error.reason : error;
+    }
+  }
+
+  read(source: PointSource, options: RunOptions = {}): Promise<PointReading[]> {
+    return this.run(options, (link) => link.readPoints(source));
+  }
+
+  latest(source: PointSource): LatestReadings | undefined {
+    return this.readings.get(source.key);
+  }
+
+  /** Takes over the limits that Connect's walk has learnt. */
+  noteConnected(limit: ReadLimit, epoch: number): void {
+    this.forget();
+    this.key = keyOf(this.describe());
+    this.limit = limit;
+    this.connected = { at: Date.now(), epoch };
+  }
+
+  /** The next read checks who answers, even on the connection that is open. */
+  distrust(): void {
+    this.trust.connectionId = null;
+  }
+
+  /** Drops the trust, and the limits and holes that were learnt. */
+  forget(): void {
+    this.distrust();
+    this.limit = new ReadLimit();
+    this.silentBases.clear();
+    this.readers.clear();
+  }
+
+  private async check(
+    device: KnownDevice,
+    read: ReadWords,
+    moment: Pick<CheckContext, 'followsReply' | 'isForWrite'>
+  ): Promise<boolean> {
+    const { limit, silentBases } = this;
+    try {
+      return await checkIdentity(device, read, { ...moment, limit, silentBases });
+    } catch (error) {
+      // Refusals by another device, or by one that is waking up, say nothing of this one's map.
+      if (error instanceof OtherDevice || error instanceof NotReady) this.forget();
+      throw error;
+    }
+  }
+
+  private async readPoints(source: PointSource, read: ReadWords): Promise<PointReading[]> {
+    const { key } = source;
+    const reader = this.readers.get(key) ?? source.open(this.limit);
+    const fresh = await reader.read(read);
+    // A reading that has not changed stays the same object, so that its row is not drawn again.
+    const earlier = this.readings.get(key)?.readings ?? [];
+    const readings = fresh.map((now, index) => {
+      const before = earlier[index];
+      return before && isUnchanged(before, now) ? before : now;
+    });
+    this.readers.set(key, reader);
+    this.readings.delete(key);
+    this.readings.set(key, { readings, readAt: Date.now() });
+    const [oldest] = this.readings.keys();
+    if (oldest !== undefined && this.readings.size > MAX_SOURCES) {
+      this.readings.delete(oldest);
+      this.readers.delete(oldest);
+    }
+    return readings;
+  }
+}
