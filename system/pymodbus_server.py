@@ -5,9 +5,12 @@ import json
 import sys
 
 from pymodbus.datastore import ModbusServerContext, ModbusSlaveContext, ModbusSparseDataBlock
+from pymodbus.device import ModbusDeviceIdentification
 from pymodbus.server.async_io import ModbusTcpServer
+from pymodbus.transaction import ModbusRtuFramer, ModbusSocketFramer
 
 STORES = {"coil": "co", "discrete": "di", "input": "ir", "holding": "hr"}
+FRAMERS = {"tcp": ModbusSocketFramer, "rtu": ModbusRtuFramer}
 
 
 async def serve():
@@ -18,7 +21,13 @@ async def serve():
     }
     unit = ModbusSlaveContext(zero_mode=True, **blocks)
     context = ModbusServerContext(slaves={setup["unitId"]: unit}, single=False)
-    server = ModbusTcpServer(context, address=("127.0.0.1", 0))
+    texts = [setup["identification"][name] for name in ("vendor", "product", "revision")]
+    server = ModbusTcpServer(
+        context,
+        framer=FRAMERS[setup["framing"]],
+        identity=ModbusDeviceIdentification(info=dict(enumerate(texts))),
+        address=("127.0.0.1", 0),
+    )
     serving = asyncio.create_task(server.serve_forever())
     await server.serving
     print(server.server.sockets[0].getsockname()[1], flush=True)

@@ -8,6 +8,7 @@ const EVENT_NAMES = ['connect', 'data', 'end', 'error', 'close', 'written'];
 export class NativeConnection {
   readonly written: number[][] = [];
   noDelay = false;
+  discardsOnClose = false;
   state: 'connecting' | 'open' | 'failed' | 'unstarted' | 'closed' = 'connecting';
   /** Whether the app closed it while it was open, which is what sends FIN. */
   closedWhileOpen = false;
@@ -76,6 +77,9 @@ NativeModules.TcpSockets = {
   },
   setNoDelay(id: number, noDelay: boolean) {
     callOn(id, 'setNoDelay', (connection) => (connection.noDelay = noDelay));
+  },
+  discardOnClose(id: number) {
+    callOn(id, 'discardOnClose', (connection) => (connection.discardsOnClose = true));
   },
   write(id: number, base64: string, msgId: number) {
     callOn(id, 'write', (connection) => {

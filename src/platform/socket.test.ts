@@ -97,6 +97,16 @@ describe.each(['ios', 'android'] as const)('a socket on %s', (os) => {
     expect(heard).toEqual([]);
   });
 
+  it.each([
+    ['orderly', false],
+    ['abortive', true],
+  ])('tells the native half, before an %s close, whether to discard', async (mode, discards) => {
+    const { socket, native } = await connected();
+    void socket.close(mode);
+    await advance();
+    expect(native).toMatchObject({ discardsOnClose: discards, state: 'closed', lateCalls: [] });
+  });
+
   it('closes a connection that opens just as it is given up', async () => {
     const { socket, heard, native } = connect();
     native.accept();

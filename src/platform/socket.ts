@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import TcpSockets from 'react-native-tcp-socket';
 
 import { isOnSubnet } from '@/discovery/subnet';
@@ -31,8 +31,8 @@ export const openSocket: OpenSocket = ({ host, port }, timeoutMs, events) => {
     stage = 'over';
     if (released || closeTimer !== undefined) return;
     closeTimer = setTimeout(release, CLOSE_WITHIN_MS);
-    // Unlike `end`, this also stops a pending connect. Both close the descriptor without
-    // lingering, so a connection that is open, or opened a moment ago, ends with FIN.
+    // Unlike `end`, this also stops a pending connect. Either ends a connection that is open, or
+    // opened a moment ago, with FIN.
     socket.destroy();
   }
 
@@ -75,7 +75,10 @@ export const openSocket: OpenSocket = ({ host, port }, timeoutMs, events) => {
     write(bytes) {
       if (stage === 'open') socket.write(bytes);
     },
-    close() {
+    close(mode) {
+      // A method of our patch, which the package's JavaScript does not know.
+      if (mode === 'abortive' && stage === 'open')
+        NativeModules.TcpSockets.discardOnClose(socket._id);
       shutDown();
       return whenReleased;
     },

@@ -1,12 +1,12 @@
 // A browser has no TCP, so the preview's server opens each socket on the page's behalf.
-import type { ConnectFailure, OpenSocket, SocketEvents } from '@/modbus/socket';
+import type { CloseMode, ConnectFailure, OpenSocket, SocketEvents } from '@/modbus/socket';
 
 import { BRIDGE_PATH } from './preview.web';
 
 export type BridgeCommand = { id: number } & (
   | { type: 'open'; host: string; port: number; timeoutMs: number }
   | { type: 'write'; bytes: number[] }
-  | { type: 'close' }
+  | { type: 'close'; mode?: CloseMode }
 );
 
 /** `failure`, `end` and `closed` are each a socket's last report. */
@@ -67,11 +67,11 @@ class Bridge {
       write: (bytes) => {
         if (channel.events && channel.isOpen) this.send({ id, type: 'write', bytes: [...bytes] });
       },
-      close: () => {
+      close: (mode) => {
         if (channel.events) {
           channel.events = null;
           closeTimer = setTimeout(channel.release, CLOSE_WITHIN_MS);
-          this.send({ id, type: 'close' });
+          this.send({ id, type: 'close', mode });
         }
         return whenReleased;
       },

@@ -1,5 +1,5 @@
 import type { WebSocket } from 'ws';
-import type { OpenSocket, Socket } from '@/modbus/socket';
+import type { CloseMode, OpenSocket, Socket } from '@/modbus/socket';
 import type { BridgeCommand, BridgeReport } from '@/platform/socket.web';
 import { parseCommand } from './commands';
 
@@ -29,11 +29,11 @@ export function bridgePage(page: WebSocket, openSocket: OpenSocket): void {
     sockets.set(id, socket);
   }
 
-  async function close(lastReport: BridgeReport): Promise<void> {
+  async function close(lastReport: BridgeReport, mode?: CloseMode): Promise<void> {
     const socket = sockets.get(lastReport.id);
     if (!socket) return;
     sockets.delete(lastReport.id);
-    await socket.close();
+    await socket.close(mode);
     report(lastReport);
   }
 
@@ -41,7 +41,7 @@ export function bridgePage(page: WebSocket, openSocket: OpenSocket): void {
     const command = parseCommand(String(message));
     if (command?.type === 'open') open(command);
     if (command?.type === 'write') sockets.get(command.id)?.write(Uint8Array.from(command.bytes));
-    if (command?.type === 'close') void close({ id: command.id, type: 'closed' });
+    if (command?.type === 'close') void close({ id: command.id, type: 'closed' }, command.mode);
   });
   page.on('error', () => page.terminate());
   page.on('close', () => sockets.forEach((socket) => void socket.close()));

@@ -16,9 +16,9 @@ function fieldsOf(message: string): Record<string, unknown> {
 
 /** Null for anything but a well-formed command. */
 export function parseCommand(message: string): BridgeCommand | null {
-  const { id, type, host, port, timeoutMs, bytes } = fieldsOf(message);
+  const { id, type, host, port, timeoutMs, bytes, mode } = fieldsOf(message);
   if (!isIntegerIn(id, {})) return null;
-  if (type === 'close') return { id, type };
+  if (type === 'close') return { id, type, mode: mode === 'abortive' ? mode : 'orderly' };
   if (type === 'write' && Array.isArray(bytes)) {
     return bytes.every((byte) => isIntegerIn(byte, { max: 255 })) ? { id, type, bytes } : null;
   }

@@ -37,6 +37,20 @@ it('ends with FIN when a reply times out', async () => {
   expect(await ending).toBe('FIN');
 });
 
+it('ends with a reset when a write times out', async () => {
+  const { port, ending } = await listen();
+  await client.connect(HOST, port, 200);
+  await expect(client.writeRegister(1, 0, 1)).rejects.toMatchObject({ fault: { kind: 'timeout' } });
+  expect(await ending).toBe('ECONNRESET');
+});
+
+it('finishes closing when the device hangs up on a write', async () => {
+  const { port } = await listen((socket) => socket.end());
+  await client.connect(HOST, port, 1000);
+  await expect(client.writeRegister(1, 0, 1)).rejects.toMatchObject({ fault: { kind: 'dropped' } });
+  await expect(client.close()).resolves.toBeUndefined();
+});
+
 it('ends with FIN when a request is cancelled', async () => {
   const controller = new AbortController();
   const { port, ending } = await listen(() => controller.abort());

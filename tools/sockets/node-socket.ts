@@ -40,10 +40,11 @@ export const openNodeSocket: OpenSocket = ({ host, port }, _timeoutMs, events) =
 
   return {
     write: (bytes) => void socket.write(bytes),
-    close: async () => {
+    close: async (mode) => {
       silenced = true;
+      if (mode === 'abortive' && opened && socket.writable) socket.resetAndDestroy();
       // Closing with unread bytes would send a reset, so an open socket drains first.
-      if (opened) socket.end();
+      else if (opened) socket.end();
       else socket.destroy();
       const linger = setTimeout(() => socket.destroy(), LINGER_MS);
       await closed;
