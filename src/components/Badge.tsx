@@ -1,13 +1,28 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tint, usePalette, type Tone } from '@/theme';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export function Badge({ text, tone = 'primary' }: { text: string; tone?: Tone }): ReactNode {
+interface Props {
+  text: string;
+  tone?: Tone;
+  /** Makes it a large badge, for a state that leads a screen. */
+  icon?: IconName;
+}
+
+export function Badge({ text, tone = 'primary', icon }: Props): ReactNode {
   const color = usePalette()[tone];
   return (
-    <View style={[styles.badge, { borderColor: color, backgroundColor: tint(color) }]}>
-      <Text variant="tag" tone={tone}>
+    <View
+      style={[
+        styles.badge,
+        icon && styles.large,
+        { borderColor: color, backgroundColor: tint(color) },
+      ]}
+    >
+      {icon && <Icon name={icon} tone={tone} size={18} />}
+      <Text variant={icon ? 'strong' : 'tag'} tone={tone} style={styles.text}>
         {text}
       </Text>
     </View>
@@ -21,5 +36,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: 2,
     maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
   },
+  large: { paddingLeft: 10, paddingRight: space.md, paddingVertical: space.xs },
+  text: { flexShrink: 1 },
 });

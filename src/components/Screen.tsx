@@ -48,27 +48,35 @@ export function Backdrop({ children }: { children?: ReactNode }): ReactNode {
 
 interface Frame {
   title: string;
+  /** A second line in the top bar, such as a device's address. */
+  subtitle?: string;
   /** A tab has a large title that scrolls away, and no way back. */
   isTab?: boolean;
   /** Stands at the right end of the top bar. */
   action?: ReactNode;
 }
 
-function TopBar({ title, action }: Frame): ReactNode {
+function TopBar({ title, subtitle, action }: Frame): ReactNode {
   const close = useGoBack();
   return (
     <Row style={styles.bar}>
       <IconButton icon="arrow-back-ios-new" label={t.common.back} onPress={close} />
-      <Text
-        variant="headline"
-        role="heading"
-        centered
-        numberOfLines={MAX_TITLE_LINES}
-        maxFontSizeMultiplier={1.4}
-        style={styles.fill}
-      >
-        {title}
-      </Text>
+      <Column fill gap="none">
+        <Text
+          variant="headline"
+          role="heading"
+          centered
+          numberOfLines={MAX_TITLE_LINES}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" tone="muted" centered maxFontSizeMultiplier={1.2}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
       <View style={styles.slot}>{action}</View>
     </Row>
   );
@@ -150,13 +158,14 @@ const DRAW_DISTANCE = 250;
 /** A screen whose rows are virtualised, however many there are. */
 export function ListScreen<Item>({
   title,
+  subtitle,
   isTab,
   action,
   children,
   footer,
   ...list
 }: ListScreenProps<Item>): ReactNode {
-  const frame = { title, isTab, action };
+  const frame = { title, subtitle, isTab, action };
   return (
     <Page {...frame}>
       <FlashList

@@ -9,14 +9,22 @@ const FIELDS = ['port', 'unitId', 'timeoutMs'] as const;
 /** The settings that Connect and Scan share. */
 export function TargetFields({
   bind,
+  isInset,
 }: {
   bind(field: (typeof FIELDS)[number]): FieldBinding;
+  isInset?: boolean;
 }): ReactNode {
   return (
     <Column gap="xs">
-      <FieldRow minWidths={[76, 58, 96]}>
+      <FieldRow minWidths={[74, 62, 104]} gap={isInset ? 'sm' : 'md'}>
         {FIELDS.map((field) => (
-          <NumberField key={field} isNarrow label={t.fields[field]} {...bind(field)} />
+          <NumberField
+            key={field}
+            isNarrow
+            isInset={isInset}
+            label={t.fields[field]}
+            {...bind(field)}
+          />
         ))}
       </FieldRow>
       {FIELDS.map((field) => {
