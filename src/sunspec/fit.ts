@@ -76,7 +76,7 @@ export function fitting(
 function readOnly<Group extends Pick<GroupDefinition, 'points' | 'groups'>>(group: Group): Group {
   return {
     ...group,
-    points: group.points.map((point) => ({ ...point, access: 'R' })),
+    points: group.points.map((point) => (point.access === 'R' ? point : { ...point, access: 'R' })),
     groups: group.groups.map(readOnly),
   };
 }

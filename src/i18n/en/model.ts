@@ -1,4 +1,9 @@
+import { commonModels } from './point-names';
+import { symbolName } from './symbol-names';
+
 export const model = {
+  common: commonModels,
+  symbol: symbolName,
   title: (id: number, label: string): string => `${id} · ${label}`,
   empty: 'This model holds no values.',
   search: 'Search points',
