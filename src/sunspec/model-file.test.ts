@@ -89,10 +89,46 @@ test.each([
 test.each([
   ['not-json', '{"id": 7,}'],
   ['not-json', ''],
+  ['xml', '\n<sunSpecModels v="1"><model id="64900"/></sunSpecModels>'],
   ['too-large', ' '.repeat(2 * 1024 * 1024 + 1)],
   ['too-deep', fileOf([W], nested(9))],
 ])('a file can be %s', (kind, file) => {
   expect(parse(file).problem.kind).toBe(kind);
+});
+
+test('keys count in any letter case, and not twice', () => {
+  const points = [
+    { Name: 'W', TYPE: 'int16', SF: 'W_SF', Units: 'W' },
+    { name: 'W_SF', type: 'sunssf' },
+  ];
+  const file = { ID: 64900, Group: { Points: points, Groups: [{ name: 'g', Count: 0, points }] } };
+  expect(parse(file).value).toMatchObject({
+    points: [{ name: 'W', sf: 'W_SF', units: 'W' }, {}],
+    groups: [{ count: 0 }],
+  });
+  expect(parse(fileOf([{ ...W, sf: -1, SF: -2 }])).problem).toEqual({
+    kind: 'duplicate-key',
+    place: 'group.points[0]',
+    value: '"SF"',
+  });
+});
+
+test.each([
+  ['latin1', ''],
+  ['utf16le', ''],
+  ['utf16le', '\ufeff'],
+])('text in %s is refused, not garbled (case %#)', (encoding, mark) => {
+  const text = mark + JSON.stringify(fileOf([{ ...W, units: encoding === 'latin1' ? '°C' : 'W' }]));
+  expect(parseModelFile(Buffer.from(text, encoding)).problem.kind).toBe('not-utf8');
+});
+
+test('a counted point is stored once, and expanded as far as the model reaches', () => {
+  const symbols = range(200).map((value) => ({ name: `STATE_${value}`, value }));
+  const file = fileOf([{ name: 'St', type: 'enum16', count: 65535, symbols }]);
+  const { value } = parse(file);
+  expect(JSON.stringify(value).length).toBeLessThan(JSON.stringify(file).length);
+  const { slots } = layOut(value, { id: 64900, address: 0, length: 3 }, () => undefined);
+  expect(slots.map(({ path }) => path)).toEqual(['St[0]', 'St[1]', 'St[2]']);
 });
 
 test('any file is rejected with a problem, or lays out every register of a model once', () => {

@@ -1,6 +1,6 @@
 import { fail, ok, type Result } from '@/utils/result';
 import { MAX_SCALE_FACTOR, type PointDefinition } from '@/points/point';
-import type { GroupDefinition, ModelDefinition } from './definition';
+import type { GroupDefinition, ModelDefinition, ModelPoint } from './definition';
 import { isNumeric, isPointTypeName, POINT_TYPES } from '@/points/point-types';
 
 export const MAX_MODEL_FILE_BYTES = 2 * 1024 * 1024;
@@ -14,7 +14,10 @@ export interface ModelFileProblem {
     | 'too-large'
     | 'too-deep'
     | 'too-many-points'
+    | 'not-utf8'
+    | 'xml'
     | 'not-json'
+    | 'duplicate-key'
     | 'missing-id'
     | 'bad-id'
     | 'missing-group'
@@ -65,11 +68,24 @@ const isWhole = (value: unknown, min: number, max: number): value is number =>
 const textOf = (value: unknown): string | null =>
   (typeof value === 'string' && value.trim()) || null;
 
+/** Keys count in any letter case: a dropped "SF" would show 123.4 W as 1234 W. */
+function withLowerCaseKeys(fields: Fields, place: string): Fields {
+  const byKey = new Map<string, unknown>();
+  for (const [key, value] of Object.entries(fields)) {
+    const lowerCase = key.trim().toLowerCase();
+    if (byKey.has(lowerCase)) reject('duplicate-key', place, key);
+    byKey.set(lowerCase, value);
+  }
+  return Object.fromEntries(byKey);
+}
+
 function listOf(value: unknown, place: string): Fields[] {
   if (isMissing(value)) return [];
   if (!Array.isArray(value)) reject('wrong-shape', place, value);
   return value.map((item: unknown, index) =>
-    isFields(item) ? item : reject('wrong-shape', `${place}[${index}]`, item)
+    isFields(item)
+      ? withLowerCaseKeys(item, `${place}[${index}]`)
+      : reject('wrong-shape', `${place}[${index}]`, item)
   );
 }
 
@@ -114,7 +130,7 @@ function parsePoint(fields: Fields, name: string, place: string): PointDefinitio
 }
 
 /** What an enclosing group offers to the groups inside it, outermost first. */
-type Scope = Map<string, PointDefinition>;
+type Scope = Map<string, ModelPoint>;
 
 class ModelParser {
   private pointsLeft = MAX_WORDS;
@@ -127,28 +143,28 @@ class ModelParser {
     if (outer.length > MAX_GROUP_DEPTH) reject('too-deep', place);
     const scope: Scope = new Map();
     const scopes = [...outer, scope];
-    const places = new Map<PointDefinition, string>();
+    const places = new Map<ModelPoint, string>();
 
     listOf(fields.points, `${place}.points`).forEach((pointFields, index) => {
       const name = textOf(pointFields.name) ?? reject('missing-name', `${place}.points[${index}]`);
       const pointPlace = `${place}.points[${index}] (${name})`;
-      const point = parsePoint(pointFields, name, pointPlace);
+      const point: ModelPoint = parsePoint(pointFields, name, pointPlace);
       const count = pointFields.count ?? 1;
       if (!isWhole(count, 1, MAX_WORDS)) reject('bad-count', pointPlace, count);
       if ((this.pointsLeft -= count) < 0) reject('too-many-points', pointPlace);
-      for (let copy = 0; copy < count; copy++) {
-        const each = count === 1 ? point : { ...point, name: `${name}[${copy}]` };
-        const isTaken = scope.has(each.name) && each.type !== 'pad';
-        if (isTaken) reject('duplicate-name', pointPlace, name);
-        if (each.type !== 'pad') scope.set(each.name, each);
-        places.set(each, pointPlace);
+      if (point.type !== 'pad') {
+        if (scope.has(name)) reject('duplicate-name', pointPlace, name);
+        scope.set(name, point);
       }
+      if (count > 1) point.count = count;
+      places.set(point, pointPlace);
     });
 
     for (const [{ name, sf }, pointPlace] of places) {
       if (typeof sf !== 'string') continue;
-      const type = scopes.findLast((each) => each.has(sf))?.get(sf)?.type;
-      const canScale = sf !== name && (type === 'sunssf' || type === 'int16');
+      const factor = scopes.findLast((each) => each.has(sf))?.get(sf);
+      const isExponent = factor?.type === 'sunssf' || factor?.type === 'int16';
+      const canScale = sf !== name && isExponent && !factor.count;
       if (!canScale) reject('unknown-scale-factor', pointPlace, sf);
     }
 
@@ -168,7 +184,7 @@ class ModelParser {
       const count = textOf(group.count) ?? group.count ?? 1;
       if (typeof count === 'string') {
         const counter = scopes[0]?.get(count);
-        const canCount = counter?.size === 1 && isNumeric(counter.type);
+        const canCount = counter?.size === 1 && !counter.count && isNumeric(counter.type);
         if (!canCount) reject('unknown-count', groupPlace, count);
       } else if (!isWhole(count, 0, MAX_WORDS)) {
         reject('bad-count', groupPlace, count);
@@ -189,15 +205,32 @@ function withoutHeader(points: PointDefinition[]): PointDefinition[] {
   return points;
 }
 
-function parseModel(file: unknown): ModelDefinition {
-  if (!isFields(file) || isMissing(file.id)) reject('missing-id');
-  const { id, group } = file;
+function parseModel(json: unknown): ModelDefinition {
+  const file = isFields(json) ? withLowerCaseKeys(json, '') : {};
+  const { id } = file;
+  if (isMissing(id)) reject('missing-id');
   if (!isWhole(id, 1, MAX_MODEL_ID)) reject('bad-id', 'id', id);
-  if (!isFields(group)) reject('missing-group');
+  if (!isFields(file.group)) reject('missing-group');
+  const group = withLowerCaseKeys(file.group, 'group');
   const { points, groups } = new ModelParser().parseGroup(group, 'group', []);
   const name = textOf(group.name) ?? `model_${id}`;
   const label = textOf(group.label) ?? textOf(file.label) ?? name;
   return { id, name, label, points: withoutHeader(points), groups };
+}
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return reject('not-utf8');
+  }
+}
+
+function parseText(text: string): ModelDefinition {
+  // UTF-16 without a byte order mark passes for UTF-8 with a NUL in every letter.
+  if (text.includes('\0')) reject('not-utf8');
+  if (text.trimStart().startsWith('<')) reject('xml');
+  return parseModel(JSON.parse(text));
 }
 
 export function checkModelFileSize(size: number): Result<null, ModelFileProblem> {
@@ -209,7 +242,7 @@ export function parseModelFile(bytes: Uint8Array): Result<ModelDefinition, Model
   const size = checkModelFileSize(bytes.length);
   if (!size.ok) return size;
   try {
-    return ok(parseModel(JSON.parse(new TextDecoder().decode(bytes))));
+    return ok(parseText(decode(bytes)));
   } catch (error) {
     if (error instanceof Rejection) return fail(error.problem);
     if (error instanceof SyntaxError)

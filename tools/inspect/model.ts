@@ -10,8 +10,15 @@ function lines(
   indent: string
 ): string[] {
   return [
-    ...points.map(({ name, type, size, access, sf, units }) =>
-      [indent + name, `${type}[${size}]`, access, sf !== null && `sf ${sf}`, units]
+    ...points.map(({ name, type, size, access, sf, units, count }) =>
+      [
+        indent + name,
+        `${type}[${size}]`,
+        count && `× ${count}`,
+        access,
+        sf !== null && `sf ${sf}`,
+        units,
+      ]
         .filter(Boolean)
         .join('  ')
     ),
@@ -34,7 +41,6 @@ function load(path: string): ReturnType<typeof parseModelFile> {
 export function modelCommand(file: string, print: Print): void {
   // npm runs scripts in the project's root, wherever the command was typed.
   const parsed = load(resolve(process.env.INIT_CWD ?? '', file));
-  // A JSON error may quote several lines of the file.
   if (!parsed.ok) throw new InvalidInput(t.problems.modelFile(parsed.problem));
   const model = parsed.value;
   print(model, () => [`${model.id}  ${model.label}`, ...lines(model, '  ')]);
