@@ -9,6 +9,7 @@ import type { Target } from '@/modbus/target';
 import { builtInDefinition, builtInLabel } from '@/sunspec/catalog';
 import type { PointReading } from '@/points/decode';
 import type { ModelRef } from '@/sunspec/definition';
+import { fitting } from '@/sunspec/fit';
 import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
 import { RAW_WORD } from '@/points/slot';
 import { ModelReader } from '@/sunspec/model-reader';
@@ -36,7 +37,7 @@ function modelData({ id, address, length, readings, error }: ListedModel): objec
     id,
     address,
     length,
-    points: builtInLabel(id) ? Object.fromEntries(points) : null,
+    points: fitting(builtInDefinition(id), { id, address, length }) && Object.fromEntries(points),
     ...(unreadable.length > 0 && { unreadable }),
     ...(Object.keys(raw).length > 0 && { raw }),
   };
