@@ -10,8 +10,8 @@ import { SUNSPEC_UNITS } from './usual';
 /** A host whose port is open. */
 export interface ScanResult {
   target: Target;
-  /** Of the first reply, or of the connect where none came. */
-  latencyMs: number;
+  /** Of the first reply, or of the connect where none came. Null for what was learnt afterwards. */
+  latencyMs: number | null;
   inspection: Inspection;
 }
 

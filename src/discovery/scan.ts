@@ -9,8 +9,6 @@ import { LinkEstimate } from './link-estimate';
 import { examine, speaksModbus, type ScanResult } from './scan-result';
 import { ScannedPort } from './scanned-port';
 
-export type { ScanResult };
-
 /** The phone also blocks a broadcast address, so this many blocked hosts prove nothing. */
 const FEW_HOSTS = 8;
 /** Two, since one of them may be the phone's own address, which answers without a network. */

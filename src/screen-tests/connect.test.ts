@@ -55,7 +55,20 @@ describe('the Connect card', () => {
       expect(shown()).toContain(t.common.address({ host: '192.168.1.40', port, unitId: 1 }));
       await goBack();
     }
-    expect(typedIn(t.fields.host, t.fields.port)).toEqual(['192.168.1.40', '1502']);
+    expect(typedIn(t.fields.host, t.fields.port)).toEqual(['192.168.1.40:1502', '1502']);
+  });
+
+  test('a pasted port goes with its address, and gives way to a typed one', async () => {
+    const fields = () => typedIn(t.fields.host, t.fields.port);
+    install(inverter(), [], { port: 1502 });
+    await launch();
+    await connect(`${HOST}:1502`);
+    await goBack();
+    await enter(t.fields.host, '10.0.0.6');
+    expect(fields()).toEqual(['10.0.0.6', '502']);
+    await enter(t.fields.host, '10.0.0.6:1502');
+    await enter(t.fields.port, '6607');
+    expect(fields()).toEqual(['10.0.0.6', '6607']);
   });
 
   test('says what is wrong with a field, and connects to nothing', async () => {

@@ -1,47 +1,66 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Stage } from '@/discovery/inspect';
 import { usualPortsBeside } from '@/discovery/range';
-import type { ScanResult } from '@/discovery/scan-result';
+import { isGateway } from '@/discovery/scan-result';
 import { openExplanation } from '@/hooks/routes';
-import { useIsSaved } from '@/hooks/scan/useScanRows';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { describeScanResult } from '@/i18n/describe';
 import type { Target } from '@/modbus/target';
+import type { ResultRow } from '@/services/scan/scan-rows';
 import { startScan } from '@/services/scan/scan.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { isScanning, useScanJob } from '@/stores/scan.store';
-import { space } from '@/theme';
+import { space, type Tone } from '@/theme';
 import { Button } from '../Button';
 import { Card, Disclosure } from '../Card';
 import { HostCard, KIND_ICONS, KIND_TONES } from '../HostCard';
+import type { IconName } from '../Icon';
 import { Column } from '../Stack';
 import { Text } from '../Text';
 
 interface ResultProps {
-  result: ScanResult;
-  onOpen(result: ScanResult): void;
+  row: ResultRow;
+  /** Set while the row's device is being asked again. */
+  stage: Stage | null;
+  onOpen(row: ResultRow): void;
 }
 
-export const ResultRow = memo(function ResultRow({ result, onOpen }: ResultProps): ReactNode {
-  const { target, inspection, latencyMs } = result;
-  const settings = useScanJob((job) => job.settings) ?? target;
-  const isSaved = useIsSaved(result);
-  const { kind, detail } = describeScanResult(result, settings.unitId);
+function noteOf(row: ResultRow): string {
+  const { latencyMs, saved, savedBehind } = row;
+  const notes = [
+    isGateway(row) ? t.scan.findUnits : latencyMs !== null && t.scan.latency(latencyMs),
+    saved && t.scan.saved(saved.name),
+    savedBehind > 0 && t.scan.savedBehind(savedBehind),
+  ];
+  return notes.filter(Boolean).join(' · ');
+}
+
+function symbolOf(row: ResultRow): { icon: IconName; tone: Tone } {
+  const { kind } = row.inspection;
+  if (kind !== 'failed') return { icon: KIND_ICONS[kind], tone: KIND_TONES[kind] };
+  return isGateway(row)
+    ? { icon: 'hub', tone: 'primary' }
+    : { icon: 'help-outline', tone: 'warning' };
+}
+
+export function ResultCard({ row, stage, onOpen }: ResultProps): ReactNode {
+  const settings = useScanJob((job) => job.settings) ?? row.target;
+  const { kind, detail } = describeScanResult(row, settings.unitId);
   return (
     <HostCard
-      icon={inspection.kind === 'failed' ? 'help-outline' : KIND_ICONS[inspection.kind]}
-      tone={inspection.kind === 'failed' ? 'warning' : KIND_TONES[inspection.kind]}
-      title={t.scan.address(target, settings.port)}
+      {...symbolOf(row)}
+      title={t.scan.address(row.target, settings.port)}
       subtitle={detail || t.device.kinds.sunspec}
       badge={kind}
-      note={t.scan.note(latencyMs, isSaved)}
-      onPress={() => onOpen(result)}
+      note={stage ? t.home.stages[stage] : noteOf(row)}
+      onPress={() => onOpen(row)}
     />
   );
-});
+}
 
-export function RefusedRow({ target }: { target: Target }): ReactNode {
+export function RefusedCard({ target }: { target: Target }): ReactNode {
   return (
     <HostCard
       icon="block"

@@ -2,11 +2,10 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ScanSettings } from '@/discovery/range';
-import type { ScanResult } from '@/discovery/scan';
 import { useGuideChoice } from '@/hooks/connect/useGuideChoice';
+import { useOpenRow } from '@/hooks/scan/useOpenRow';
 import { useScanForm, type ScanForm } from '@/hooks/scan/useScanForm';
-import { openScanResult, useScanRows, type ScanRow } from '@/hooks/scan/useScanRows';
-import { useTask } from '@/hooks/useTask';
+import { useScanRows, type ScanItem } from '@/hooks/scan/useScanRows';
 import { t } from '@/i18n';
 import { isScanning, useScanJob } from '@/stores/scan.store';
 import { SectionTitle } from '../Card';
@@ -16,11 +15,13 @@ import { NetworkNotice } from '../NetworkNotice';
 import { ListScreen } from '../Screen';
 import { ProgressCard } from './ProgressCard';
 import { RangeCard } from './RangeCard';
-import { RefusalsCard, RefusedRow, ResultRow } from './ResultRows';
+import { RefusalsCard, RefusedCard, ResultCard } from './ResultRows';
 
-/** How many results it takes before the list can scroll as far as the progress. */
-const SCREENFUL = 4;
+/** Keeps Start in view above the progress. */
 const START_CLEARANCE = 140;
+/** What must lie below the progress for a small phone to scroll as far as that. */
+const ROOM_BELOW_PROGRESS = 280;
+const MIN_ITEM_HEIGHT = 40;
 const LAYOUT_MS = 50;
 
 function NothingFound({
@@ -74,28 +75,29 @@ function Controls({
 
 export function ScanScreen(): ReactNode {
   const [showsRefused, setShowsRefused] = useState(false);
-  const { rows, foundCount } = useScanRows(showsRefused);
-  const { run } = useTask();
-  const list = useRef<FlashListRef<ScanRow>>(null);
+  const { items, foundCount } = useScanRows(showsRefused);
+  const { open, stageOf } = useOpenRow();
+  const list = useRef<FlashListRef<ScanItem>>(null);
   const progressTop = useRef(0);
-  const isRunning = useScanJob(({ state }) => state === 'running');
-  const screenfulCount = Math.min(foundCount, SCREENFUL);
-  // The form fills a small screen, so a scan brings its progress and first results into view.
+  const isRunning = useScanJob(isScanning);
+  // The form fills a small screen, so Start brings the progress into view. Results never scroll.
   useEffect(() => {
     if (!isRunning) return;
-    const offset = progressTop.current - START_CLEARANCE;
-    const timer = setTimeout(
-      () => list.current?.scrollToOffset({ offset, animated: true }),
-      LAYOUT_MS
-    );
+    const timer = setTimeout(() => {
+      const offset = progressTop.current - START_CLEARANCE;
+      list.current?.scrollToOffset({ offset, animated: true });
+    }, LAYOUT_MS);
     return () => clearTimeout(timer);
-  }, [isRunning, screenfulCount]);
+  }, [isRunning]);
+  const roomToScroll =
+    isRunning || foundCount > 0
+      ? Math.max(0, ROOM_BELOW_PROGRESS - items.length * MIN_ITEM_HEIGHT)
+      : 0;
   const noteProgressTop = (top: number): void => {
     progressTop.current = top;
   };
-  const open = (result: ScanResult): void => run(() => openScanResult(result));
 
-  const renderRow = ({ item }: { item: ScanRow }): ReactElement => {
+  const renderRow = ({ item }: { item: ScanItem }): ReactElement => {
     switch (item.type) {
       case 'found':
         return <SectionTitle text={t.scan.found(item.count)} />;
@@ -110,9 +112,9 @@ export function ScanScreen(): ReactNode {
           />
         );
       case 'result':
-        return <ResultRow result={item.result} onOpen={open} />;
+        return <ResultCard row={item.row} stage={stageOf(item.key)} onOpen={open} />;
       case 'refused':
-        return <RefusedRow target={item.target} />;
+        return <RefusedCard target={item.target} />;
     }
   };
 
@@ -121,10 +123,11 @@ export function ScanScreen(): ReactNode {
       ref={list}
       isTab
       title={t.scan.title}
-      data={rows}
+      data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderRow}
+      footer={<View style={{ height: roomToScroll }} />}
     >
       <Controls hasFound={foundCount > 0} onProgressAt={noteProgressTop} />
     </ListScreen>

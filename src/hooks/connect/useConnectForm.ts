@@ -5,6 +5,7 @@ import type { Target } from '@/modbus/target';
 import { withSavedSettings } from '@/services/device/connect.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { useSettings } from '@/stores/settings.store';
+import { pastedPortIn, withoutPort } from '../pastedPort';
 import { openOutcome } from '../routes';
 import { useForm, type FieldBinding } from '../useForm';
 import { useConnect, type Connecting } from './useConnect';
@@ -14,7 +15,7 @@ export interface ConnectForm extends Omit<Connecting, 'start'> {
   bind(field: keyof Target): FieldBinding;
   /** Fills in an address as if it had been pasted. */
   enter(address: string): void;
-  /** Shows the address as it will be used, and moves a pasted port to its own field. */
+  /** Shows the address as it will be used. */
   tidy(): void;
   submit(): void;
 }
@@ -38,13 +39,23 @@ export function useConnectForm(): ConnectForm {
     const address = parseAddress(text);
     if (!address.ok) return;
     const { host, port: pasted } = address.value;
-    form.change({ host, ...(pasted !== null && { port: String(pasted) }) });
+    form.change({ host: pasted ? `${host}:${pasted}` : host });
+  };
+
+  const bind: ConnectForm['bind'] = (field) => {
+    const binding = form.bind(field, showsProblems && !target.ok ? target.problem : undefined);
+    if (field !== 'port') return binding;
+    return {
+      ...binding,
+      value: pastedPortIn(form.fields.host) ?? binding.value,
+      onChangeText: (text) => form.change({ host: withoutPort(form.fields.host), port: text }),
+    };
   };
 
   return {
     ...connecting,
     canConnect,
-    bind: (field) => form.bind(field, showsProblems && !target.ok ? target.problem : undefined),
+    bind,
     enter: (address) => {
       form.reset();
       tidy(address);

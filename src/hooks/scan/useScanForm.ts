@@ -3,8 +3,11 @@ import { countHosts, parseScan, suggestRange, type ScanSettings } from '@/discov
 import { startScan } from '@/services/scan/scan.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { useSettings } from '@/stores/settings.store';
+import { pastedPortIn, withoutPort } from '../pastedPort';
 import { useForm, type FieldBinding, type Form } from '../useForm';
 import { reportError } from '../useTask';
+
+type ScanChanges = Form<keyof ScanSettings>['typed'];
 
 export interface ScanForm {
   bind(field: keyof ScanSettings): FieldBinding;
@@ -13,7 +16,7 @@ export interface ScanForm {
   hint: 'no-wifi' | 'narrowed' | null;
   canStart: boolean;
   /** Starts a scan, after making `changes` to the form. */
-  start(changes?: Form<keyof ScanSettings>['typed']): void;
+  start(changes?: ScanChanges): void;
 }
 
 export function useScanForm(): ScanForm {
@@ -25,10 +28,21 @@ export function useScanForm(): ScanForm {
   const form = useForm<keyof ScanSettings>({ start, end, port, unitId, timeoutMs, concurrency });
   const parsed = parseScan(form.fields);
   const isRangeTyped = form.typed.start !== undefined;
+  const pastedPort = pastedPortIn(form.fields.start, form.fields.end);
+
+  /** A port that is chosen now replaces one that was pasted into the range. */
+  const withRange = (changes: ScanChanges): ScanChanges =>
+    changes.port !== undefined && pastedPort
+      ? { start: withoutPort(form.fields.start), end: withoutPort(form.fields.end), ...changes }
+      : changes;
 
   return {
     bind: (field) => {
       const binding = form.bind(field, parsed.ok ? undefined : parsed.problem);
+      if (field === 'port') {
+        const onChangeText = (text: string): void => form.change(withRange({ port: text }));
+        return { ...binding, value: pastedPort ?? binding.value, onChangeText };
+      }
       if (field !== 'start' && field !== 'end') return binding;
       return {
         value: binding.value,
@@ -42,8 +56,8 @@ export function useScanForm(): ScanForm {
     hint: lacksWifi ? 'no-wifi' : isNarrowed && !isRangeTyped ? 'narrowed' : null,
     canStart: parsed.ok && online,
     start: (changes = {}) => {
-      form.change(changes);
-      const settings = parseScan({ ...form.fields, ...changes });
+      form.change(withRange(changes));
+      const settings = parseScan({ ...form.fields, ...withRange(changes) });
       if (!settings.ok || !online) return;
       Keyboard.dismiss();
       startScan(settings.value).catch(reportError);

@@ -41,6 +41,8 @@ export const scan = {
   refusedPort: (port: number): string => `Port ${port} is closed`,
   sunspecOn: (unitId: number): string => `SunSpec, unit ${unitId}`,
   noUnit: (unitId: number): string => `Gateway, no device on unit ${unitId}`,
-  note: (latencyMs: number, isSaved: boolean): string =>
-    `${latencyMs} ms${isSaved ? ' · Saved' : ''}`,
+  findUnits: 'Find all units',
+  latency: (latencyMs: number): string => `${latencyMs} ms`,
+  saved: (name: string | null): string => (name ? `Saved as ${name}` : 'Saved'),
+  savedBehind: (devices: number): string => `${devices} saved`,
 };

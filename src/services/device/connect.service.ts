@@ -6,7 +6,7 @@ import { useDevices } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
 import { Cancelled, ignoreCancelled, throwIfCancelled } from '@/utils/async';
 import { denial, onLocalNetwork, pool, until, withinEpoch } from '../app/network.service';
-import { isSavedAt, likenessOf, type MatchHints } from './matching';
+import { isOnPort, isSavedAt, likenessOf, type MatchHints } from './matching';
 import { saveFinding, type Saving } from './saving.service';
 import { sessionOf } from './session.service';
 
@@ -33,13 +33,18 @@ export async function inspectFromPhone(
   }
 }
 
-/** Adds what the device saved at this address needs, since no form asks for a pause or a framing. */
+/**
+ * Adds what the device saved at this address needs, since no form asks for a pause or a framing.
+ * A unit that is not saved gets what its neighbours behind the same gateway or bridge need.
+ */
 export function withSavedSettings(target: Target): Target {
-  const saved = useDevices.getState().devices.find((device) => isSavedAt(device, target));
+  const onPort = useDevices.getState().devices.filter((device) => isOnPort(device, target));
+  const saved = onPort.find((device) => isSavedAt(device, target)) ?? onPort[0];
   if (!saved) return target;
-  const { timeoutMs, pauseMs } = saved.connection;
+  const { timeoutMs, pauseMs, framing } = saved.connection;
   return {
-    ...saved.connection,
+    ...target,
+    framing,
     timeoutMs: Math.max(target.timeoutMs, timeoutMs),
     pauseMs: Math.max(target.pauseMs, pauseMs),
   };

@@ -1,4 +1,5 @@
 import type { Finding } from '@/discovery/inspect';
+import type { Endpoint } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
 import { compareIdentities, type Likeness } from '@/session/compare';
 import { NO_IDENTITY } from '@/sunspec/identity';
@@ -28,9 +29,12 @@ export type Match =
   /** `saved` has this identity, on another host. */
   | { kind: 'moved'; saved: Device };
 
-export function isSavedAt({ connection }: Device, target: Target): boolean {
-  const { host, port, unitId } = connection;
-  return host === target.host && port === target.port && unitId === target.unitId;
+export function isOnPort({ connection }: Device, { host, port }: Endpoint): boolean {
+  return connection.host === host && connection.port === port;
+}
+
+export function isSavedAt(device: Device, target: Target): boolean {
+  return isOnPort(device, target) && device.connection.unitId === target.unitId;
 }
 
 export function matchDevice(

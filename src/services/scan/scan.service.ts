@@ -4,7 +4,7 @@ import { beginScanJob, isScanning, updateScanJob, useScanJob } from '@/stores/sc
 import type { Interruption, ScanUpdate } from '@/stores/scan.store';
 import { ignoreCancelled, throwIfCancelled } from '@/utils/async';
 import { denial, onLocalNetwork, pool, wasDenied } from '../app/network.service';
-import { withSavedPause } from '../device/connect.service';
+import { withSavedSettings } from '../device/connect.service';
 
 const UPDATE_INTERVAL_MS = 100;
 
@@ -49,7 +49,7 @@ function scanWithPermission(
     const end = await scan(pool, targetsOf(settings), {
       concurrency: settings.concurrency,
       otherPorts,
-      adjust: withSavedPause,
+      adjust: withSavedSettings,
       signal,
       onResult: (result) => add({ results: [{ ...result, at: Date.now() }] }),
       onRefused: (target) => add({ refused: [target] }),

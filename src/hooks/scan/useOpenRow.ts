@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import type { Stage } from '@/discovery/inspect';
+import { connectionFor, noteFailure, type ResultRow } from '@/services/scan/scan-rows';
+import { useConnect } from '../connect/useConnect';
+import { openExplanation, openOutcome } from '../routes';
+
+export interface RowOpener {
+  /** How far the tapped row's attempt has come; null for the others. */
+  stageOf(key: string): Stage | null;
+  open(row: ResultRow): void;
+}
+
+/** A tapped device is asked again, as Connect would: it may have gone since the scan. */
+export function useOpenRow(): RowOpener {
+  const [tappedKey, setTappedKey] = useState<string | null>(null);
+  const { stage, start, cancel } = useConnect((outcome) => {
+    if (outcome.kind === 'failed') noteFailure(outcome);
+    openOutcome(outcome);
+  });
+  return {
+    stageOf: (key) => (key === tappedKey ? stage : null),
+    open: (row) => {
+      const { key, target, inspection } = row;
+      if (inspection.kind === 'failed') return openExplanation({ target, fault: inspection.fault });
+      if (key !== tappedKey && stage) cancel();
+      setTappedKey(key);
+      start(...connectionFor(row));
+    },
+  };
+}
