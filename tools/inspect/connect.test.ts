@@ -1,3 +1,4 @@
+import { t } from '@/i18n';
 import { StandInDevice } from '../stand-in/device';
 import * as quirks from '../stand-in/quirks';
 import { RegisterMap } from '../stand-in/registers';
@@ -186,6 +187,21 @@ describe('causes', () => {
       suggestions: [settings({ unitId: 3 })],
     });
   });
+});
+
+test('--values gives nothing of a device that takes the address after the walk', async () => {
+  const swapped = device(
+    quirks.hangUpWhen(({ request, device: { units } }) => {
+      const isFirstValue = request.address === 40070 && request.count === 52 && !hasSwapped;
+      if (isFirstValue) units[1].write(1, { SN: 'B2002' });
+      hasSwapped ||= isFirstValue;
+      return isFirstValue;
+    })
+  );
+  let hasSwapped = false;
+  const { serial, models } = await connect({ [at(502)]: swapped }, '--values');
+  expect(serial).toBe('A1001');
+  expect(models[1]).toEqual({ id: 103, address: 40070, length: 50, error: t.device.otherDevice });
 });
 
 describe('without --json', () => {

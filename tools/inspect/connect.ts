@@ -1,7 +1,6 @@
 import { causeOf, kindOf } from '@/discovery/causes';
 import { followUp } from '@/discovery/follow-up';
 import { inspect, type Finding, type Inspection } from '@/discovery/inspect';
-import { unitReader } from '@/discovery/probe';
 import { t } from '@/i18n';
 import { describeError, describeValue } from '@/i18n/describe';
 import type { ConnectionPool } from '@/modbus/pool';
@@ -12,7 +11,9 @@ import type { ModelRef } from '@/sunspec/definition';
 import { fitting } from '@/sunspec/fit';
 import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
 import { RAW_WORD } from '@/points/slot';
-import { ModelReader } from '@/sunspec/model-reader';
+import { modelSource } from '@/sunspec/model-source';
+import { factsFrom } from '@/services/device/matching';
+import { DeviceSession } from '@/session/device-session';
 import { ReadLimit } from '@/points/read-limit';
 import type { Print } from './output';
 
@@ -132,11 +133,9 @@ export async function connectCommand(
   const limit = new ReadLimit();
   const inspection = await inspect(pool, target, { limit });
   if (inspection.kind !== 'sunspec') return printFollowUp(pool, target, inspection, print);
+  const device = { connection: target, ...factsFrom(inspection) };
+  const session = new DeviceSession(pool, () => device, limit);
   const readValues = (model: ModelRef): Promise<PointReading[]> =>
-    pool.run(target, {}, (client) =>
-      new ModelReader(model, builtInDefinition(model.id), limit).read(
-        unitReader(client, target.unitId)
-      )
-    );
+    session.read(modelSource(model, builtInDefinition(model.id)));
   return printSunSpec(inspection, withValues ? readValues : null, print);
 }
