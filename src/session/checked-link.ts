@@ -1,5 +1,6 @@
 import type { ModbusClient } from '@/modbus/client';
 import { isGatewayRefusal, ModbusError } from '@/modbus/errors';
+import { IDLE_RELEASE_MS } from '@/modbus/pool';
 import type { ReadWords } from '@/modbus/tables';
 
 const MAX_TRIES_BEFORE_WRITE = 3;
@@ -8,6 +9,7 @@ const MAX_TRIES_BEFORE_WRITE = 3;
 export interface Trust {
   /** The TCP connection on which the device was last identified. */
   connectionId: number | null;
+  repliedAt: number;
   closesAfterReply: boolean;
 }
 
@@ -45,6 +47,7 @@ export class CheckedLink {
     const repliedOn = this.client.connectionId;
     if (repliedOn !== this.trust.connectionId) await this.check(true);
     this.trust.closesAfterReply = repliedOn !== this.client.connectionId;
+    this.trust.repliedAt = Date.now();
     return reply;
   }
 
@@ -72,7 +75,10 @@ export class CheckedLink {
   }
 
   private get isTrusted(): boolean {
-    return this.client.isOpen && this.client.connectionId === this.trust.connectionId;
+    const { connectionId, repliedAt } = this.trust;
+    // Other units can keep a gateway's connection open while this one is swapped unseen.
+    const isRecent = Date.now() - repliedAt <= IDLE_RELEASE_MS;
+    return this.client.isOpen && this.client.connectionId === connectionId && isRecent;
   }
 
   private async check(followsReply: boolean): Promise<void> {
@@ -81,6 +87,7 @@ export class CheckedLink {
       throw new CheckFailed(error);
     });
     if (isIdentified) this.trust.connectionId = this.client.connectionId;
+    this.trust.repliedAt = Date.now();
     this.wasJustChecked = true;
   }
 }
