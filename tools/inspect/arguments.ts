@@ -6,6 +6,7 @@ export const USAGE = `Usage: npm run -s inspect -- COMMAND
   connect HOST [LINK] [--unit N] [--values] [--json]
   scan START END [--port N] [--unit N] [--timeout MS] [--concurrency N] [--json]
   model FILE [--json]
+  map FILE [--json]
 LINK is any of --port N, --timeout MS, --pause MS and --framing tcp|rtu`;
 
 const OPTIONS = {
@@ -28,6 +29,7 @@ const COMMANDS = [
   { name: 'connect', operands: 1, takes: [...LINK, 'unit', 'values', 'json'] },
   { name: 'scan', operands: 2, takes: ['port', 'unit', 'timeout', 'concurrency', 'json'] },
   { name: 'model', operands: 1, takes: ['json'] },
+  { name: 'map', operands: 1, takes: ['json'] },
 ] as const;
 
 export interface CommandLine {

@@ -4,6 +4,7 @@ import { ConnectionPool } from '@/modbus/pool';
 import type { OpenSocket } from '@/modbus/socket';
 import { parseCommandLine, USAGE } from './arguments';
 import { connectCommand } from './connect';
+import { mapCommand } from './map';
 import { modelCommand } from './model';
 import { harmless, InvalidInput, printer, valid, type Terminal } from './output';
 import { scanCommand } from './scan';
@@ -31,6 +32,8 @@ async function dispatch(args: string[], pool: ConnectionPool, terminal: Terminal
     }
     case 'model':
       return modelCommand(first, print);
+    case 'map':
+      return mapCommand(first, print);
   }
 }
 

@@ -13,7 +13,7 @@ const EXPECTED: Partial<Record<RowField, string>> = {
   role: 'empty, or one such as power, energy, grid-power, charge, l1-volts or dc1-amps',
 };
 
-function row(problem: RowProblem): string {
+export function mapRow(problem: RowProblem): string {
   const { field, found } = problem;
   switch (problem.kind) {
     case 'missing':
@@ -67,12 +67,10 @@ function cause(problem: MapFileProblem): string {
     case 'swap-column':
       return `The column “${problem.column}” is not supported. Replace it with “order”, which is high-first or low-first`;
     case 'bad-row':
-      return row(problem.problem);
+      return mapRow(problem.problem);
   }
 }
 
-export const mapFile = {
-  row,
-  problem: (problem: MapFileProblem): string =>
-    'line' in problem ? `Line ${problem.line}: ${cause(problem)}` : cause(problem),
-};
+export function mapFile(problem: MapFileProblem): string {
+  return 'line' in problem ? `Line ${problem.line}: ${cause(problem)}` : cause(problem);
+}

@@ -4,6 +4,7 @@ import { MAX_WRITE_REGISTERS } from '@/modbus/requests';
 import type { ValueProblem } from '@/points/encode';
 import { MAX_GROUP_DEPTH, MAX_MODEL_FILE_BYTES, type ModelFileProblem } from '@/sunspec/model-file';
 import { MAX_MODELS, type PartialReason } from '@/sunspec/walk';
+import { mapFile, mapRow } from './map-file';
 
 const QUANTITIES: Record<Quantity, [name: string, unit?: string]> = {
   port: ['Port'],
@@ -174,4 +175,14 @@ function modelFile({ kind, place, value: found }: ModelFileProblem): string {
   return MODEL_FILE[kind](found) + (place ? ` (at ${place})` : '');
 }
 
-export const problems = { input, exception, badReply, fault, partial, value, modelFile };
+export const problems = {
+  input,
+  exception,
+  badReply,
+  fault,
+  partial,
+  value,
+  modelFile,
+  mapFile,
+  mapRow,
+};
