@@ -16,6 +16,7 @@ import { useCustomModels } from '@/stores/models.store';
 import { answerDialog, useOverlays } from '@/stores/overlays.store';
 import { useScanJob } from '@/stores/scan.store';
 import { useEntitlement, useSettings } from '@/stores/settings.store';
+import { useSites } from '@/stores/sites.store';
 import { announceNetwork, type NativeNetwork } from './nativeNetInfo';
 
 export { screen };
@@ -32,6 +33,7 @@ const STORES = [
   useScanJob,
   useEntitlement,
   useSettings,
+  useSites,
 ];
 
 let app: Awaited<ReturnType<typeof renderRouter>> | undefined;

@@ -12,8 +12,10 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 import { MAX_CONTENT_WIDTH, space, TOUCH_SIZE, usePalette } from '@/theme';
 import { IconButton } from './Button';
+import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** The floating tab bar, its margin, and some air. */
 const TAB_BAR_CLEARANCE = 116;
@@ -52,7 +54,9 @@ interface Frame {
   subtitle?: string;
   /** A tab has a large title that scrolls away, and no way back. */
   isTab?: boolean;
-  /** Stands at the right end of the top bar. */
+  /** Makes a tab's title a button. */
+  titleButton?: { label: string; onPress(): void };
+  /** Stands at the right end of the top bar, or of a tab's title. */
   action?: ReactNode;
 }
 
@@ -82,14 +86,41 @@ function TopBar({ title, subtitle, action }: Frame): ReactNode {
   );
 }
 
-function Body({ title, isTab, children }: Frame & { children: ReactNode }): ReactNode {
+function TabTitle({ title, titleButton, action }: Frame): ReactNode {
+  const heading = (
+    <Text
+      variant="title"
+      role="heading"
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.4}
+      style={styles.shrinks}
+    >
+      {title}
+    </Text>
+  );
+  return (
+    <Row spread style={styles.title}>
+      {titleButton ? (
+        <Touchable
+          aria-label={titleButton.label}
+          onPress={titleButton.onPress}
+          style={styles.titleButton}
+        >
+          {heading}
+          <Icon name="expand-more" size={28} />
+        </Touchable>
+      ) : (
+        heading
+      )}
+      {action}
+    </Row>
+  );
+}
+
+function Body({ children, ...frame }: Frame & { children: ReactNode }): ReactNode {
   return (
     <Column>
-      {isTab && (
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
-          {title}
-        </Text>
-      )}
+      {frame.isTab && <TabTitle {...frame} />}
       {children}
     </Column>
   );
@@ -160,12 +191,13 @@ export function ListScreen<Item>({
   title,
   subtitle,
   isTab,
+  titleButton,
   action,
   children,
   footer,
   ...list
 }: ListScreenProps<Item>): ReactNode {
-  const frame = { title, subtitle, isTab, action };
+  const frame = { title, subtitle, isTab, titleButton, action };
   return (
     <Page {...frame}>
       <FlashList
@@ -186,5 +218,12 @@ const styles = StyleSheet.create({
   page: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   bar: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   slot: { width: TOUCH_SIZE },
-  title: { paddingTop: space.lg, paddingHorizontal: space.xs },
+  title: {
+    minHeight: TOUCH_SIZE,
+    marginTop: space.sm,
+    marginBottom: -space.xs,
+    paddingLeft: space.xs,
+  },
+  titleButton: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shrinks: { flexShrink: 1 },
 });

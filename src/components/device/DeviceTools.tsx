@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 import { deleteDevice, nameOf } from '@/services/device/devices.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { confirm, toast } from '@/stores/overlays.store';
+import { useSites } from '@/stores/sites.store';
 import type { Device } from '@/types/device.types';
 import { SectionTitle } from '../Card';
 import { ConnectProgress } from '../ConnectProgress';
@@ -24,6 +25,7 @@ async function deleteAfterAsking(device: Device): Promise<void> {
 export function DeviceTools({ device, units }: { device: Device; units: UnitSearch }): ReactNode {
   const { report, stop } = units.others;
   const online = useEnvironment((environment) => environment.online);
+  const hasOtherSites = useSites(({ sites }) => sites.length > 1);
   return (
     <>
       <SectionTitle text={t.device.tools} />
@@ -60,6 +62,13 @@ export function DeviceTools({ device, units }: { device: Device; units: UnitSear
         )}
         {!units.upgrade && <ConnectProgress {...units.connecting} />}
         <Menu>
+          {hasOtherSites && (
+            <MenuRow
+              leading="place"
+              title={t.sites.move.title}
+              onPress={() => router.navigate(`/device/${device.id}/move`)}
+            />
+          )}
           <MenuRow
             isAction
             leading="delete-outline"

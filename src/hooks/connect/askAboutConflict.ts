@@ -4,12 +4,14 @@ import { nameOf } from '@/services/device/devices.service';
 import { factsFrom } from '@/services/device/matching';
 import {
   resolveConflict,
+  saveFinding,
   type Conflict,
   type ConflictAnswer,
 } from '@/services/device/saving.service';
 import { ask, type Question } from '@/stores/overlays.store';
 import type { Device } from '@/types/device.types';
 import { Cancelled } from '@/utils/async';
+import { siteAnswerTo } from '../site/siteAnswer';
 
 type Answer = ConflictAnswer | 'open-saved';
 
@@ -56,8 +58,16 @@ function questionFor({ kind, saved, target, finding }: Conflict): Question<Answe
 
 /** The device to go on with. Cancelled if the user backs out. */
 export async function askAboutConflict(conflict: Conflict): Promise<Device> {
-  const answer = await ask(questionFor(conflict));
+  const question = questionFor(conflict);
+  const site = await siteAnswerTo(conflict);
+  const answers = [...(conflict.kind === 'moved' ? [] : [site]), ...question.answers];
+  const answer = await ask({ ...question, answers });
   if (!answer) throw new Cancelled();
+  if (answer === site.value) {
+    await site.take();
+    const saving = await saveFinding(conflict.target, conflict.finding);
+    return saving.kind === 'conflict' ? askAboutConflict(saving.conflict) : saving.device;
+  }
   return answer === 'open-saved' ? conflict.saved : resolveConflict(conflict, answer);
 }
 

@@ -12,6 +12,7 @@ export { problems } from './problems';
 export { registers } from './registers';
 export { scan } from './scan';
 export { settings, upgrade } from './settings';
+export { sites } from './sites';
 export { startUp } from './start-up';
 export { trend } from './trend';
 export { write } from './write';

@@ -2,16 +2,16 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { watchNetwork } from '@/platform/network';
 import { useEnvironment, type Environment } from '@/stores/environment.store';
 import { answerDialog } from '@/stores/overlays.store';
-import { loadDevices } from '../device/devices.service';
 import { loadCustomModels } from '../library/models.service';
 import { pool } from './network.service';
 import { stopScan } from '../scan/scan.service';
+import { loadSite } from '../site/sites.service';
 import { loadPreferences } from './settings.service';
 import { openStorage } from './storage.service';
 
 export async function loadStoredData(): Promise<void> {
   await openStorage();
-  await Promise.all([loadDevices(), loadPreferences(), loadCustomModels()]);
+  await Promise.all([loadSite(), loadPreferences(), loadCustomModels()]);
 }
 
 function breakOff(reason: 'background' | 'network', change: Partial<Environment>): void {

@@ -56,7 +56,15 @@ const MIGRATIONS = [
   UPDATE devices SET timeoutMs = max(coalesce(timeoutMs, 0), coalesce(
     (SELECT value ->> 'timeoutMs' FROM preferences WHERE id = 'settings' AND json_valid(value)),
     1000
-  ));`,
+  ));
+  CREATE TABLE sites (
+    id TEXT PRIMARY KEY,
+    name TEXT,
+    isCurrent INTEGER NOT NULL DEFAULT 0
+  );
+  INSERT INTO sites VALUES ('first', NULL, 1);
+  ALTER TABLE devices ADD siteId TEXT NOT NULL DEFAULT 'first' REFERENCES sites (id) ON DELETE CASCADE;
+  CREATE INDEX devicesBySite ON devices (siteId);`,
 ];
 
 /** The data was saved by a later release, whose schema this one must not touch. */
@@ -93,7 +101,7 @@ export function storage(): Database {
   return opened;
 }
 
-type Table = 'devices' | 'writeLog' | 'customModels' | 'preferences';
+type Table = 'sites' | 'devices' | 'writeLog' | 'customModels' | 'preferences';
 
 /** Inserts or updates one row in one statement. Column names come from code, values are bound. */
 export async function putRow<Row extends { [Column in keyof Row]: SqlValue }>(

@@ -1,5 +1,6 @@
 import { t } from '@/i18n';
 import { findDevice, useDevices } from '@/stores/devices.store';
+import { currentSite } from '@/stores/sites.store';
 import { titleOf } from '@/sunspec/identity';
 import type { Device } from '@/types/device.types';
 import { JobQueue } from '@/utils/queue';
@@ -7,9 +8,9 @@ import { deleteRow, putRow, storage } from '../app/storage.service';
 import { fromRow, toRow, type DeviceRow } from './device-row';
 
 // One change at a time, so that a late refresh neither undoes a rename nor revives a deleted device.
-const changes = new JobQueue();
+export const deviceChanges = new JobQueue();
 
-function publish(devices: Device[]): void {
+export function showDevices(devices: Device[]): void {
   useDevices.setState({ devices: devices.sort((a, b) => b.lastSeen - a.lastSeen) });
 }
 
@@ -17,18 +18,20 @@ const allBut = (id: string): Device[] =>
   useDevices.getState().devices.filter((each) => each.id !== id);
 
 async function store(device: Device): Promise<Device> {
-  await putRow('devices', toRow(device));
-  publish([device, ...allBut(device.id)]);
+  await putRow('devices', { ...toRow(device), siteId: currentSite().id });
+  showDevices([device, ...allBut(device.id)]);
   return device;
 }
 
-export async function loadDevices(): Promise<void> {
-  const rows = await storage().getAllAsync<DeviceRow>('SELECT * FROM devices', []);
-  publish(rows.map(fromRow));
+export async function readDevices(siteId: string): Promise<Device[]> {
+  const rows = await storage().getAllAsync<DeviceRow>('SELECT * FROM devices WHERE siteId = ?', [
+    siteId,
+  ]);
+  return rows.map(fromRow);
 }
 
 export function addDevice(device: Device): Promise<Device> {
-  return changes.run(() => store(device));
+  return deviceChanges.run(() => store(device));
 }
 
 /** Undefined when the device has been deleted meanwhile. */
@@ -36,7 +39,7 @@ export function updateDevice(
   id: string,
   change: (device: Device) => Partial<Device>
 ): Promise<Device | undefined> {
-  return changes.run(async () => {
+  return deviceChanges.run(async () => {
     const device = findDevice(id);
     return device && store({ ...device, ...change(device) });
   });
@@ -44,9 +47,9 @@ export function updateDevice(
 
 /** Its write log goes in the same statement, and its polling ends as the store changes. */
 export function deleteDevice(id: string): Promise<void> {
-  return changes.run(async () => {
+  return deviceChanges.run(async () => {
     await deleteRow('devices', id);
-    publish(allBut(id));
+    showDevices(allBut(id));
   });
 }
 
