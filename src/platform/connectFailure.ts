@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import type { ConnectFailure } from '@/modbus/socket';
 
 // iOS has no call that reads the local network permission. Without it, a connect fails with
-// errno 65 before a packet is sent; an absent host gives the same errno only after seconds.
+// errno 65 before a packet is sent; an absent host mostly gives the same errno after seconds.
 const IOS_NO_ROUTE = /No route to host/i;
 const IOS_DENIAL_WITHIN_MS = 250;
 

@@ -30,6 +30,8 @@ async function causeOf(message: string | null, afterMs = 0) {
   await advance(afterMs);
   native.fail(message);
   await advance();
+  if (newestConnection() !== native) newestConnection().fail(message);
+  await advance();
   expect(heard).toHaveLength(1);
   return heard[0];
 }
@@ -191,6 +193,39 @@ describe('on iOS', () => {
     ['Socket disconnected before connect could be reported', 0, 'other'],
   ])('"%s" after %i ms is %s', async (message, afterMs, cause) => {
     expect(await causeOf(message, afterMs)).toBe(cause);
+  });
+
+  describe('after "No route to host" at once', () => {
+    async function secondAttempt() {
+      const attempt = connect();
+      attempt.native.fail('No route to host');
+      await advance();
+      expect(attempt.heard).toEqual([]);
+      return { ...attempt, native: newestConnection() };
+    }
+
+    it('an absent host is not taken for a denied permission', async () => {
+      const { heard, native } = await secondAttempt();
+      native.fail('Host is down');
+      await advance();
+      expect(heard).toEqual(['no-route']);
+    });
+
+    it('a host that has just come up is used', async () => {
+      const { socket, heard, native } = await secondAttempt();
+      native.accept();
+      await advance();
+      socket.write(new Uint8Array([1]));
+      void socket.close();
+      expect([heard, native.written, native.closedWhileOpen]).toEqual([['open'], [[1]], true]);
+    });
+
+    it('closing gives up the second attempt', async () => {
+      const { socket, heard, native } = await secondAttempt();
+      void socket.close();
+      await advance();
+      expect([heard, native.state]).toEqual([[], 'closed']);
+    });
   });
 
   it('does not destroy a socket that the device has closed', async () => {

@@ -4,12 +4,13 @@ import TcpSockets from 'react-native-tcp-socket';
 import { isOnSubnet } from '@/discovery/subnet';
 import type { ConnectFailure, OpenSocket } from '@/modbus/socket';
 
+import { confirmingDenials } from './confirmDenial';
 import { classifyConnectFailure } from './connectFailure';
 import { currentWifi } from './network';
 
 const CLOSE_WITHIN_MS = 400;
 
-export const openSocket: OpenSocket = ({ host, port }, timeoutMs, events) => {
+const openOnce: OpenSocket = ({ host, port }, timeoutMs, events) => {
   const startedAt = performance.now();
   const socket = new TcpSockets.Socket();
   let stage: 'connecting' | 'open' | 'over' = 'connecting';
@@ -84,6 +85,8 @@ export const openSocket: OpenSocket = ({ host, port }, timeoutMs, events) => {
     },
   };
 };
+
+export const openSocket = confirmingDenials(openOnce);
 
 /** Android routes over mobile data while Wi-Fi has no internet, even to a host on that Wi-Fi. */
 function needsWifiRoute(host: string): boolean {
