@@ -25,6 +25,7 @@ export const OFFLINE: NativeNetwork = { route: 'none' };
 
 const freshPhone = (database: SqliteFile) => ({
   database,
+  databasesAside: [] as SqliteFile[],
   network: new StandInNetwork(),
   clipboard: '',
   /** What the picker returns; null is a user who backs out. */
@@ -87,7 +88,13 @@ jest.mock('expo-keep-awake/ExpoKeepAwake', () => ({
 jest.mock('@/platform/socket', () => ({
   openSocket: (...request) => mockPhone.network.openSocket(...request),
 }));
-jest.mock('@/platform/database', () => ({ openDatabase: async () => mockPhone.database.open() }));
+jest.mock('@/platform/database', () => ({
+  openDatabase: async () => mockPhone.database.open(),
+  setDatabaseAside: async () => {
+    mockPhone.databasesAside.push(mockPhone.database);
+    mockPhone.database = await jest.requireActual('./sqlite').SqliteFile.create();
+  },
+}));
 jest.mock('@/platform/files', () => ({
   pickFile: async () => mockPhone.file,
   saveFile: async (file) => {

@@ -1,6 +1,7 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
 import { Backdrop } from '@/components/Screen';
 import { DialogHost } from '@/components/shell/DialogHost';
 import { FailureScreen } from '@/components/shell/FailureScreen';
@@ -21,7 +22,7 @@ function Routes(): ReactNode {
   const startUp = useStartUp();
   const contentStyle = { backgroundColor: usePalette().base };
   if (startUp.state === 'failed') {
-    const { error, retry } = startUp;
+    const { error, retry, setAside } = startUp;
     const text = error instanceof NewerSchema ? t.startUp.newer : t.startUp.body;
     return (
       <FailureScreen
@@ -29,7 +30,9 @@ function Routes(): ReactNode {
         text={text}
         detail={describeError(error)}
         onRetry={retry}
-      />
+      >
+        {setAside && <Button kind="secondary" label={t.startUp.setAside} onPress={setAside} />}
+      </FailureScreen>
     );
   }
   if (startUp.state === 'loading') return <Backdrop />;
