@@ -1,3 +1,4 @@
+import { recognise, type Recognition } from '@/maps/recognise';
 import { faultOf, isDenial, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
@@ -13,13 +14,19 @@ const NO_RESPONSE: Inspection = { kind: 'failed', fault: { kind: 'connect', reas
 
 export type Stage = 'connecting' | 'identifying' | 'listing';
 
-export type Finding =
-  ({ kind: 'sunspec'; base: number } & ModelList) | Extract<Verdict, { kind: 'modbus' }>;
+export type GenericFinding = Extract<Verdict, { kind: 'modbus' }> & {
+  /** Null when no built-in map fits, and left out when none was tried. */
+  recognised?: Recognition | null;
+};
+export type Finding = ({ kind: 'sunspec'; base: number } & ModelList) | GenericFinding;
 export type Inspection = Finding | { kind: 'failed'; fault: Fault };
 
 export interface InspectOptions {
   signal?: AbortSignal;
+  isBackground?: boolean;
   limit?: ReadLimit;
+  /** The recognised device that should answer. Without one, no time is spent on maps. */
+  expected?: Recognition;
   onStage?(stage: Stage): void;
 }
 
@@ -37,10 +44,10 @@ export async function identify(read: ReadWords, verdict: Verdict): Promise<Inspe
 function inspectOnce(
   pool: ConnectionPool,
   target: Target,
-  { signal, limit = new ReadLimit(), onStage }: InspectOptions
+  { signal, isBackground, limit = new ReadLimit(), expected, onStage }: InspectOptions
 ): Promise<Inspection> {
   const startedAt = Date.now();
-  return pool.run(target, { signal }, async (client): Promise<Inspection> => {
+  return pool.run(target, { signal, isBackground }, async (client): Promise<Inspection> => {
     const connectMs = Date.now() - startedAt - target.pauseMs;
     const read = repeatingOnSlowLink(
       unitReader(client, target.unitId),
@@ -49,6 +56,9 @@ function inspectOnce(
     );
     onStage?.('identifying');
     const verdict = await probe(read);
+    if (verdict.kind === 'modbus' && expected) {
+      return { ...verdict, recognised: await recognise(read, expected) };
+    }
     if (verdict.kind !== 'sunspec') return verdict;
     onStage?.('listing');
     return { ...verdict, ...(await walkModels(read, verdict.base, { limit })) };

@@ -19,7 +19,7 @@ function readerOf(registers, fault = { kind: 'exception', code: 2 }) {
 
 async function identityOf(registers, fault?) {
   const found = await finish(recognise(readerOf(registers, fault)));
-  return found && [found.family.id, ...Object.values(found.identity)].join(' | ');
+  return found && [found.map, ...Object.values(found.identity)].join(' | ');
 }
 
 const DEVICES = [
@@ -43,10 +43,10 @@ test.each(DEVICES)('%s, whether it refuses other maps or ignores them', async (w
 });
 
 test.each(DEVICES)('%s is checked again in one request', async (_, registers) => {
-  const { family, identity } = await finish(recognise(readerOf(registers)));
+  const saved = await finish(recognise(readerOf(registers)));
   const read = readerOf(registers);
-  const { firmware, ...naming } = identity;
-  expect(await finish(readMapIdentity(family, read, identity))).toMatchObject(naming);
+  const { firmware, ...naming } = saved.identity;
+  expect(await finish(readMapIdentity(read, saved))).toMatchObject(naming);
   expect(read).toHaveBeenCalledTimes(1);
 });
 

@@ -1,12 +1,14 @@
 import type { ReadWords } from '@/modbus/tables';
 import type { Identity } from '@/sunspec/identity';
-import { FAMILIES } from './families';
+import { sleep } from '@/utils/async';
+import { FAMILIES, familyOf } from './families';
 import { textIn, unlessRefused, type Family } from './family';
 import { sizeOfType } from './map-row';
 import { withRests } from './map-source';
 
 export interface Recognition {
-  family: Family;
+  /** The family's id. */
+  map: string;
   identity: Identity;
 }
 
@@ -20,31 +22,49 @@ function remembering(read: ReadWords): ReadWords {
   };
 }
 
-async function readFirmware(family: Family, read: ReadWords): Promise<string | null> {
+/** Adds the firmware's version, where that takes a request of its own. */
+async function recognitionOf(
+  family: Family,
+  identity: Identity,
+  read: ReadWords
+): Promise<Recognition> {
   const row = family.nameplate.find(({ name }) => name === 'Firmware');
-  if (!row) return null;
-  const words = await unlessRefused(read(row.address, sizeOfType(row.type), row.table));
-  return words && textIn(words, 0, words.length);
+  if (!row || identity.firmware !== null) return { map: family.id, identity };
+  await sleep(family.restMs ?? 0);
+  const rested = withRests(read, family.restMs);
+  const words = await unlessRefused(rested(row.address, sizeOfType(row.type), row.table));
+  const firmware = words && textIn(words, 0, words.length);
+  return { map: family.id, identity: { ...identity, firmware } };
 }
 
-/** Tries each built-in map. A device that none fits costs one request for each maker. */
-export async function recognise(read: ReadWords): Promise<Recognition | null> {
+/** Who answers now, in one request. Null when the reply is not of the saved family. */
+export async function readMapIdentity(
+  read: ReadWords,
+  saved: Recognition
+): Promise<Identity | null> {
+  const family = familyOf(saved.map);
+  if (!family) return null;
+  const rested = withRests(read, family.restMs);
+  return family.recheck?.(rested, saved.identity) ?? family.recognise(rested);
+}
+
+/**
+ * Tries each built-in map, that of the `expected` device first. A device that none fits costs one
+ * request for each maker.
+ */
+export async function recognise(
+  read: ReadWords,
+  expected?: Recognition
+): Promise<Recognition | null> {
   const readOnce = remembering(read);
+  const usual = familyOf(expected?.map);
+  if (usual && expected) {
+    const found = await unlessRefused(readMapIdentity(readOnce, expected));
+    if (found?.serial === expected.identity.serial) return recognitionOf(usual, found, read);
+  }
   for (const family of FAMILIES) {
     const found = await unlessRefused(family.recognise(readOnce));
-    if (!found) continue;
-    const firmware = found.firmware ?? (await readFirmware(family, withRests(read, family.restMs)));
-    return { family, identity: { ...found, firmware } };
+    if (found) return recognitionOf(family, found, read);
   }
   return null;
-}
-
-/** Who answers now, in one request. Null when the reply is not of this family. */
-export function readMapIdentity(
-  family: Family,
-  read: ReadWords,
-  saved: Identity
-): Promise<Identity | null> {
-  const rested = withRests(read, family.restMs);
-  return family.recheck?.(rested, saved) ?? family.recognise(rested);
 }

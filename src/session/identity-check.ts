@@ -1,6 +1,7 @@
 import { identify } from '@/discovery/inspect';
 import { askBase, BASES, mayBeTheAddress, probe, USUAL_BASE } from '@/discovery/probe';
-import { ModbusError } from '@/modbus/errors';
+import { readMapIdentity, recognise, type Recognition } from '@/maps/recognise';
+import { faultOf, isGatewayRefusal, ModbusError } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 import type { ReadLimit } from '@/points/read-limit';
 import { COMMON_MODEL_ID } from '@/sunspec/definition';
@@ -9,6 +10,7 @@ import { readIdentity, type Identity } from '@/sunspec/identity';
 import type { KnownDevice, Listing } from '@/types/device.types';
 import { compareIdentities } from './compare';
 import { NotReady, OtherDevice } from './errors';
+import { recognitionOf } from './recognition';
 
 export interface CheckContext {
   limit: ReadLimit;
@@ -33,6 +35,24 @@ async function readSunSpecIdentity(
   }
   const found = await identify(read, await probe(read));
   if (found.kind === 'failed') throw new ModbusError(found.fault);
+  return found.kind === 'sunspec' ? found.identity : null;
+}
+
+/** One request while the device is of its family. Null when nothing says who it is. */
+async function readRecognisedIdentity(
+  saved: Recognition,
+  read: ReadWords
+): Promise<Identity | null> {
+  try {
+    const identity = await readMapIdentity(read, saved);
+    if (identity) return identity;
+  } catch (error) {
+    const fault = faultOf(error);
+    if (fault.kind !== 'exception' || isGatewayRefusal(fault)) throw error;
+  }
+  const other = await recognise(read);
+  if (other) return other.identity;
+  const found = await identify(read, await probe(read));
   return found.kind === 'sunspec' ? found.identity : null;
 }
 
@@ -61,8 +81,11 @@ export async function checkIdentity(
   read: ReadWords,
   context: CheckContext
 ): Promise<boolean> {
-  if (device.listing.kind === 'modbus') return checkStillGeneric(read, context);
-  const found = await readSunSpecIdentity(device.listing, read, context.limit);
+  const recognised = recognitionOf(device);
+  if (device.listing.kind === 'modbus' && !recognised) return checkStillGeneric(read, context);
+  const found = recognised
+    ? await readRecognisedIdentity(recognised, read)
+    : await readSunSpecIdentity(device.listing, read, context.limit);
   const likeness = found ? compareIdentities(device.identity, found) : 'unknown';
   if (likeness === 'other') throw new OtherDevice();
   if (likeness === 'unknown') throw new NotReady();

@@ -1,4 +1,5 @@
 import type { Target } from '@/modbus/target';
+import type { WordOrder } from '@/points/slot';
 import type { ModelRef } from '@/sunspec/definition';
 import type { Identity } from '@/sunspec/identity';
 import type { PartialReason } from '@/sunspec/walk';
@@ -10,6 +11,8 @@ export interface Listing {
   base: number | null;
   models: ModelRef[];
   partial: PartialReason | null;
+  /** The built-in map that recognised a device without SunSpec. */
+  map?: string;
 }
 
 export interface KnownDevice {
@@ -25,6 +28,11 @@ export interface Device extends KnownDevice {
   name: string | null;
   /** The function that writes a single register. Some devices take only 16. */
   writeFunction: WriteFunction;
+  /** `asked` once function 43 has been tried; `off` after the user took its map off. */
+  recognition: 'new' | 'asked' | 'off';
+  /** What the Register Browser was last set to. */
+  wordOrder: WordOrder | null;
+  lastRequest: string | null;
   /** Milliseconds since 1970. */
   lastSeen: number;
   createdAt: number;

@@ -33,8 +33,10 @@ function questionFor({ kind, saved, target, finding }: Conflict): Question<Answe
       { value: 'open-saved', label: words.unknown.open },
       { value: 'keep-both', label: words.unknown.saveBeside },
     ];
-    if (finding.kind === 'modbus')
-      answers.push({ value: 'same', label: words.unknown.switchedOff });
+    if (finding.kind === 'modbus') {
+      const label = saved.listing.map ? t.maps.dropMap : words.unknown.switchedOff;
+      answers.push({ value: 'same', label });
+    }
     return {
       title: words.unknown.title,
       body: words.unknown.body(target.host, describe(saved)),

@@ -5,6 +5,7 @@ export { explanation } from './explanation';
 export { feedback } from './feedback';
 export { guides } from './guides';
 export { home } from './home';
+export { maps } from './maps';
 export { model } from './model';
 export { models } from './models';
 export { polling } from './polling';

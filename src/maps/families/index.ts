@@ -14,5 +14,5 @@ export const FAMILIES: readonly Family[] = [
   eastronSdm630,
 ];
 
-export const familyOf = (id: string | null): Family | undefined =>
+export const familyOf = (id: string | undefined): Family | undefined =>
   FAMILIES.find((family) => family.id === id);

@@ -2,6 +2,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { watchNetwork } from '@/platform/network';
 import { useEnvironment, type Environment } from '@/stores/environment.store';
 import { answerDialog } from '@/stores/overlays.store';
+import { loadMaps } from '../library/maps.service';
 import { loadCustomModels } from '../library/models.service';
 import { pool } from './network.service';
 import { stopScan } from '../scan/scan.service';
@@ -11,7 +12,7 @@ import { openStorage } from './storage.service';
 
 export async function loadStoredData(): Promise<void> {
   await openStorage();
-  await Promise.all([loadSite(), loadPreferences(), loadCustomModels()]);
+  await Promise.all([loadSite(), loadPreferences(), loadCustomModels(), loadMaps()]);
 }
 
 function breakOff(reason: 'background' | 'network', change: Partial<Environment>): void {

@@ -64,7 +64,20 @@ const MIGRATIONS = [
   );
   INSERT INTO sites VALUES ('first', NULL, 1);
   ALTER TABLE devices ADD siteId TEXT NOT NULL DEFAULT 'first' REFERENCES sites (id) ON DELETE CASCADE;
-  CREATE INDEX devicesBySite ON devices (siteId);`,
+  CREATE INDEX devicesBySite ON devices (siteId);
+  ALTER TABLE devices ADD wordOrder TEXT;
+  ALTER TABLE devices ADD lastRequest TEXT;
+  ALTER TABLE devices ADD map TEXT;
+  ALTER TABLE devices ADD recognition TEXT NOT NULL DEFAULT 'new';
+  CREATE TABLE namedValues (
+    id TEXT PRIMARY KEY REFERENCES devices (id) ON DELETE CASCADE,
+    "rows" TEXT NOT NULL
+  );
+  CREATE TABLE customMaps (
+    id TEXT PRIMARY KEY,
+    "rows" TEXT NOT NULL,
+    importedAt INTEGER NOT NULL
+  );`,
 ];
 
 /** The data was saved by a later release, whose schema this one must not touch. */
@@ -101,7 +114,8 @@ export function storage(): Database {
   return opened;
 }
 
-type Table = 'sites' | 'devices' | 'writeLog' | 'customModels' | 'preferences';
+type Table =
+  'sites' | 'devices' | 'writeLog' | 'customModels' | 'customMaps' | 'namedValues' | 'preferences';
 
 /** Inserts or updates one row in one statement. Column names come from code, values are bound. */
 export async function putRow<Row extends { [Column in keyof Row]: SqlValue }>(

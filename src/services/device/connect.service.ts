@@ -2,6 +2,7 @@ import { asFailure, inspect, type Inspection, type InspectOptions } from '@/disc
 import { isDenial, type Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import { ReadLimit } from '@/points/read-limit';
+import { recognitionOf } from '@/session/recognition';
 import { useDevices } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
 import { Cancelled, ignoreCancelled, throwIfCancelled } from '@/utils/async';
@@ -17,8 +18,11 @@ export async function inspectFromPhone(
   target: Target,
   options: InspectOptions
 ): Promise<Inspection> {
+  const [expected] = useDevices
+    .getState()
+    .devices.flatMap((device) => (isSavedAt(device, target) && recognitionOf(device)) || []);
   const attempt = async (signal: AbortSignal): Promise<Inspection> => {
-    const inspection = await inspect(pool, target, { ...options, signal });
+    const inspection = await inspect(pool, target, { expected, ...options, signal });
     if (inspection.kind === 'failed' && isDenial(inspection.fault)) throw denial();
     return inspection;
   };

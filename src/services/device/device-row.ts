@@ -8,6 +8,7 @@ export interface DeviceRow
   sunspecBase: number | null;
   models: string;
   partial: string;
+  map: string | null;
 }
 
 export function toRow({ connection, identity, listing, ...own }: Device): DeviceRow {
@@ -19,6 +20,7 @@ export function toRow({ connection, identity, listing, ...own }: Device): Device
     sunspecBase: listing.base,
     models: JSON.stringify(listing.models),
     partial: JSON.stringify(listing.partial),
+    map: listing.map ?? null,
   };
 }
 
@@ -38,6 +40,7 @@ export function fromRow(row: DeviceRow): Device {
     sunspecBase,
     models,
     partial,
+    map,
     ...own
   } = row;
   return {
@@ -49,6 +52,7 @@ export function fromRow(row: DeviceRow): Device {
       base: sunspecBase,
       models: JSON.parse(models) as Listing['models'],
       partial: JSON.parse(partial) as Listing['partial'],
+      map: map ?? undefined,
     },
   };
 }

@@ -1,12 +1,27 @@
-import type { Finding } from '@/discovery/inspect';
+import type { Finding, GenericFinding } from '@/discovery/inspect';
 import type { Endpoint } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
 import { compareIdentities, type Likeness } from '@/session/compare';
-import { NO_IDENTITY } from '@/sunspec/identity';
+import { NO_IDENTITY, type Identity } from '@/sunspec/identity';
 import type { Device, Listing } from '@/types/device.types';
+
+/** Who a finding says that the device is. */
+export function identityIn(finding: Finding): Identity | null {
+  return finding.kind === 'sunspec' ? finding.identity : (finding.recognised?.identity ?? null);
+}
+
+function likenessOfRecognised(saved: Identity, finding: Finding): Likeness {
+  // A probe that finds no SunSpec says nothing against a map. The session checks before any read.
+  if (finding.kind === 'modbus' && finding.recognised === undefined) return 'same';
+  const found = identityIn(finding) ?? NO_IDENTITY;
+  // SunSpec has been switched on, and it spells the make and model in its own way.
+  const keepsSerial = saved.serial !== null && found.serial === saved.serial;
+  return finding.kind === 'sunspec' && keepsSerial ? 'same' : compareIdentities(saved, found);
+}
 
 /** Whether what answered at a saved device's address is that device. */
 export function likenessOf({ identity, listing }: Device, finding: Finding): Likeness {
+  if (listing.map) return likenessOfRecognised(identity, finding);
   // An inverter that is waking up answers zeros or an exception for its "SunS" marker.
   if (finding.kind === 'modbus') return listing.kind === 'modbus' ? 'same' : 'unknown';
   // A device that was too busy to answer when it was saved has not been called generic.
@@ -46,7 +61,7 @@ export function matchDevice(
   const here = devices.filter((device) => isSavedAt(device, target));
   const namesakes = devices.filter(
     (device) =>
-      finding.kind === 'sunspec' &&
+      identityIn(finding) !== null &&
       device.identity.serial !== null &&
       likenessOf(device, finding) === 'same'
   );
@@ -82,14 +97,26 @@ function keepsStoredList(stored: Listing, found: SunSpecFinding): boolean {
 
 type Facts = Pick<Device, 'identity' | 'listing'>;
 
-/** What a finding says of a device, beside what was stored of the same device. */
-export function factsFrom(finding: Finding, saved?: Facts): Facts {
-  if (finding.kind === 'modbus') {
-    const isSettled = saved?.listing.kind === 'modbus' && saved.listing.partial === null;
-    if (isSettled) return { identity: saved.identity, listing: saved.listing };
-    const partial = finding.isCertain ? null : ({ kind: 'not-listed' } as const);
-    return { identity: NO_IDENTITY, listing: { kind: 'modbus', base: null, models: [], partial } };
+type SavedFacts = Facts & Partial<Pick<Device, 'recognition'>>;
+
+function genericFacts({ recognised, isCertain }: GenericFinding, saved?: SavedFacts): Facts {
+  const earlier = saved?.listing.kind === 'modbus' ? saved : undefined;
+  const isSettled = isCertain || earlier?.listing.partial === null;
+  const partial = isSettled ? null : ({ kind: 'not-listed' } as const);
+  const listing: Listing = { kind: 'modbus', base: null, models: [], partial };
+  if (recognised && saved?.recognition !== 'off') {
+    const { map, identity } = recognised;
+    const firmware = identity.firmware ?? earlier?.identity.firmware ?? null;
+    return { identity: { ...identity, firmware }, listing: { ...listing, map } };
   }
+  if (!earlier || (earlier.listing.map && recognised === null))
+    return { identity: NO_IDENTITY, listing };
+  return { identity: earlier.identity, listing: { ...earlier.listing, partial } };
+}
+
+/** What a finding says of a device, beside what was stored of the same device. */
+export function factsFrom(finding: Finding, saved?: SavedFacts): Facts {
+  if (finding.kind === 'modbus') return genericFacts(finding, saved);
   const { kind, base, models, partial } = finding;
   const keepsList = saved !== undefined && keepsStoredList(saved.listing, finding);
   return {

@@ -5,6 +5,7 @@ import { ModelMoved } from '@/sunspec/header';
 import { inspectFromPhone } from './connect.service';
 import { updateDevice } from './devices.service';
 import { factsFrom, likenessOf } from './matching';
+import { recogniseSoon } from './recognition.service';
 import { requireDevice, sessionOf } from './session.service';
 
 export type Refresh =
@@ -15,9 +16,14 @@ export type Refresh =
 export async function refreshDevice(id: string, signal: AbortSignal): Promise<Refresh> {
   const { connection } = requireDevice(id);
   const session = sessionOf(id);
-  const found = await inspectFromPhone(connection, { signal, limit: session.limit });
+  const found = await inspectFromPhone(connection, {
+    signal,
+    isBackground: true,
+    limit: session.limit,
+  });
   if (found.kind !== 'failed' && likenessOf(requireDevice(id), found) === 'same') {
     await updateDevice(id, (saved) => ({ ...factsFrom(found, saved), lastSeen: Date.now() }));
+    recogniseSoon(id);
     return { kind: 'refreshed' };
   }
   session.forget();

@@ -7,6 +7,7 @@ import type { Device } from '@/types/device.types';
 import { Cancelled } from '@/utils/async';
 import { addDevice, deleteDevice, updateDevice } from './devices.service';
 import { factsFrom, isSavedAt, matchDevice, type Match, type MatchHints } from './matching';
+import { recogniseSoon } from './recognition.service';
 import { sessionOf } from './session.service';
 
 /** What answered cannot be saved without a word from the user. */
@@ -23,18 +24,23 @@ export type ConflictAnswer = 'keep-both' | 'replace' | 'same';
 export type Saving =
   { kind: 'connected'; device: Device } | { kind: 'conflict'; conflict: Conflict };
 
-function saveAsNew(target: Target, finding: Finding): Promise<Device> {
+async function saveAsNew(target: Target, finding: Finding): Promise<Device> {
   // A scan's short timeout was chosen for absent hosts, not for this device.
   const timeoutMs = Math.max(target.timeoutMs, useSettings.getState().timeoutMs);
-  return addDevice({
+  const device = await addDevice({
     id: randomUUID(),
     name: null,
     connection: { ...target, timeoutMs },
     ...factsFrom(finding),
     writeFunction: 6,
+    recognition: 'new',
+    wordOrder: null,
+    lastRequest: null,
     lastSeen: Date.now(),
     createdAt: Date.now(),
   });
+  recogniseSoon(device.id);
+  return device;
 }
 
 async function saveInto({ id }: Device, target: Target, finding: Finding): Promise<Device> {
@@ -48,6 +54,7 @@ async function saveInto({ id }: Device, target: Target, finding: Finding): Promi
     lastSeen: Date.now(),
   }));
   if (!device) throw new Cancelled();
+  recogniseSoon(id);
   return device;
 }
 

@@ -1,0 +1,3 @@
+export const maps = {
+  dropMap: 'Use it without its map',
+};

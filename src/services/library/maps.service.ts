@@ -1,0 +1,93 @@
+import {
+  checkMapFileSize,
+  mapNameOf,
+  parseMapFile,
+  writeMapFile,
+  type MapFileProblem,
+} from '@/maps/map-file';
+import { MAX_MAP_ROWS, mergeRows, type MapRow } from '@/maps/map-row';
+import { pickFile, saveFile } from '@/platform/files';
+import { namedValuesOf, useMaps, type CustomMap } from '@/stores/maps.store';
+import { useEntitlement } from '@/stores/settings.store';
+import { JobQueue } from '@/utils/queue';
+import { ok, type Result } from '@/utils/result';
+import { deleteRow, putRow, storage } from '../app/storage.service';
+
+type Stored<Map> = Omit<Map, 'rows'> & { rows: string };
+
+export class TooManyValues extends Error {
+  constructor() {
+    super('too many values');
+  }
+}
+
+// One change at a time, so that two quick saves do not each start from the same list.
+const changes = new JobQueue();
+
+function parseStored<Map extends { rows: string }>(
+  map: Map
+): Omit<Map, 'rows'> & { rows: MapRow[] } {
+  const rows: unknown = JSON.parse(map.rows);
+  if (!Array.isArray(rows)) throw new TypeError('A map is a list of rows');
+  return { ...map, rows: rows as MapRow[] };
+}
+
+export async function loadMaps(): Promise<void> {
+  const [named, custom] = await Promise.all([
+    storage().getAllAsync<{ id: string; rows: string }>('SELECT * FROM namedValues', []),
+    storage().getAllAsync<Stored<CustomMap>>('SELECT * FROM customMaps', []),
+  ]);
+  const byDevice = Object.fromEntries(named.map(parseStored).map(({ id, rows }) => [id, rows]));
+  useMaps.getState().setAll(byDevice, custom.map(parseStored));
+}
+
+function changeValues(id: string, change: (rows: readonly MapRow[]) => MapRow[]): Promise<void> {
+  return changes.run(async () => {
+    const rows = change(namedValuesOf(id));
+    if (rows.length > MAX_MAP_ROWS) throw new TooManyValues();
+    await putRow('namedValues', { id, rows: JSON.stringify(rows) });
+    useMaps.getState().setNamedValues(id, rows);
+  });
+}
+
+/** Each row replaces the device's value of the same name. */
+export function addValues(deviceId: string, added: readonly MapRow[]): Promise<void> {
+  return changeValues(deviceId, (rows) => mergeRows(rows, added));
+}
+
+export function replaceValue(deviceId: string, name: string, row: MapRow): Promise<void> {
+  return changeValues(deviceId, (rows) => rows.map((each) => (each.name === name ? row : each)));
+}
+
+export function removeValue(deviceId: string, name: string): Promise<void> {
+  return changeValues(deviceId, (rows) => rows.filter((each) => each.name !== name));
+}
+
+export function removeAllValues(deviceId: string): Promise<void> {
+  return changeValues(deviceId, () => []);
+}
+
+export function exportMap(name: string, rows: readonly MapRow[]): Promise<'saved' | 'cancelled'> {
+  return saveFile({ name: `${name}.csv`, mimeType: 'text/csv', text: writeMapFile(rows) });
+}
+
+/** Lets the user choose a file, and checks it. Null when they back out. */
+export async function pickMap(): Promise<Result<CustomMap, MapFileProblem> | null> {
+  const file = useEntitlement.getState().plus ? await pickFile() : null;
+  if (!file) return null;
+  const size = checkMapFileSize(file.size);
+  const rows = size.ok ? parseMapFile(await file.bytes()) : size;
+  return rows.ok
+    ? ok({ id: mapNameOf(file.name), rows: rows.value, importedAt: Date.now() })
+    : rows;
+}
+
+export async function saveCustomMap(map: CustomMap): Promise<void> {
+  await putRow('customMaps', { ...map, rows: JSON.stringify(map.rows) });
+  useMaps.getState().putCustomMap(map);
+}
+
+export async function deleteCustomMap(id: string): Promise<void> {
+  await deleteRow('customMaps', id);
+  useMaps.getState().removeCustomMap(id);
+}
