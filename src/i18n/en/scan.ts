@@ -18,7 +18,7 @@ export const scan = {
     'poor-link': (left: number): string =>
       `The Wi-Fi is slow or loses packets, so silent hosts are tried again: ${left} left.`,
     'nothing-found': (left: number): string =>
-      `Nothing has answered yet, so silent hosts are tried again: ${left} left.`,
+      `No device has answered yet, so silent hosts are tried again: ${left} left.`,
   },
   interrupted: {
     'no-route':
