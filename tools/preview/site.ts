@@ -59,7 +59,9 @@ function createDevices(modbusSwitch: Quirk): Record<DeviceName, StandInDevice> {
     }),
     generic: deviceOf({ 1: controller() }),
     otherPort: deviceOf({
-      1: inverter({ Mn: 'Sample Power', Md: 'Roof 8', SN: 'SR8-7E1A44', Vr: '4.18' }, 8000),
+      1: inverter({ Mn: 'Sample Power', Md: 'Roof 8', SN: 'SR8-7E1A44', Vr: '4.18' }, 8000, {
+        isTroubled: true,
+      }),
     }),
     otherUnit: deviceOf({
       1: controller(),

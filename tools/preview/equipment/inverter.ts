@@ -5,6 +5,9 @@ import { addEnergy, drift, gridAt, PHASES, rounded, type Equipment } from './sim
 const EFFICIENCY = 0.975;
 const POWER_FACTOR = 0.998;
 const STATE = { mppt: 4, throttled: 5, standby: 8 };
+const OVER_TEMP = 1 << 7;
+/** Of its rating, while it is too hot. */
+const HOT_SHARE = 0.4;
 const STRINGS = [
   { share: 0.56, volts: 612 },
   { share: 0.44, volts: 487 },
@@ -40,8 +43,15 @@ const modelsFor = (watts: number): ModelSpec[] => [
   } },
 ];
 
-/** A three-phase inverter that obeys its power limit and its Conn point. */
-export function inverter(identity: RawValues, ratedWatts: number): Equipment {
+/**
+ * A three-phase inverter that obeys its power limit and its Conn point. A troubled one is too hot,
+ * holds its power down, and gets no current from its second string.
+ */
+export function inverter(
+  identity: RawValues,
+  ratedWatts: number,
+  { isTroubled = false } = {}
+): Equipment {
   const image = new SunSpecImage([commonModel(identity), ...modelsFor(ratedWatts)]);
   const setting = (model: number, path: string): number =>
     image.get('holding', image.slot(model, path).start)?.[0] ?? 0;
@@ -49,9 +59,10 @@ export function inverter(identity: RawValues, ratedWatts: number): Equipment {
 
   function advance(seconds: number, elapsed: number): void {
     const available = ratedWatts * (0.68 + 0.12 * drift(seconds, 90));
+    const safe = isTroubled ? ratedWatts * (HOT_SHARE + 0.02 * drift(seconds, 40)) : available;
     const allowedShare = setting(123, 'WMaxLim_Ena') === 1 ? setting(123, 'WMaxLimPct') / 1000 : 1;
     const isConnected = setting(123, 'Conn') === 1;
-    const watts = isConnected ? Math.min(available, setting(121, 'WMax') * allowedShare) : 0;
+    const watts = isConnected ? Math.min(safe, setting(121, 'WMax') * allowedShare) : 0;
     const runningState = watts < available ? STATE.throttled : STATE.mppt;
     const state = isConnected ? runningState : STATE.standby;
     wattHours = addEnergy(wattHours, watts, elapsed);
@@ -80,13 +91,15 @@ export function inverter(identity: RawValues, ratedWatts: number): Equipment {
         PF: POWER_FACTOR * 1000,
         WH: wattHours,
         DCW: dcWatts,
-        TmpCab: (41 + drift(seconds, 400)) * 10,
-        TmpSnk: (52 + 2 * drift(seconds, 300)) * 10,
+        TmpCab: ((isTroubled ? 78 : 41) + drift(seconds, 400)) * 10,
+        TmpSnk: ((isTroubled ? 94 : 52) + 2 * drift(seconds, 300)) * 10,
         St: state,
+        Evt1: isTroubled ? OVER_TEMP : 0,
       })
     );
 
-    STRINGS.forEach(({ share, volts: usualVolts }, index) => {
+    STRINGS.forEach(({ share: usualShare, volts: usualVolts }, index) => {
+      const share = isTroubled ? Number(index === 0) : usualShare;
       const volts = usualVolts + 4 * drift(seconds, 70 + 11 * index);
       image.write(
         160,
@@ -94,7 +107,7 @@ export function inverter(identity: RawValues, ratedWatts: number): Equipment {
           [`module[${index}].DCA`]: ((dcWatts * share) / volts) * 100,
           [`module[${index}].DCV`]: volts * 10,
           [`module[${index}].DCW`]: dcWatts * share,
-          [`module[${index}].DCWH`]: (wattHours * share) / EFFICIENCY,
+          [`module[${index}].DCWH`]: (wattHours * usualShare) / EFFICIENCY,
           [`module[${index}].DCSt`]: state,
         })
       );
