@@ -9,15 +9,23 @@ interface Props {
   tone?: Tone;
   /** Makes it a large badge, for a state that leads a screen. */
   icon?: IconName;
+  /** Small and grey, for a fact where colour is kept for health. */
+  isQuiet?: boolean;
 }
 
-export function Badge({ text, tone = 'primary', icon }: Props): ReactNode {
+export function Badge({
+  text,
+  isQuiet,
+  tone = isQuiet ? 'muted' : 'primary',
+  icon,
+}: Props): ReactNode {
   const color = usePalette()[tone];
   return (
     <View
       style={[
         styles.badge,
         icon && styles.large,
+        isQuiet && styles.quiet,
         { borderColor: color, backgroundColor: tint(color) },
       ]}
     >
@@ -41,5 +49,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   large: { paddingLeft: 10, paddingRight: space.md, paddingVertical: space.xs },
+  quiet: { borderWidth: 0, paddingHorizontal: 6, paddingVertical: 1 },
   text: { flexShrink: 1 },
 });

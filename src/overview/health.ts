@@ -1,5 +1,5 @@
 import type { State } from '@/points/roles';
-import { mainFigureOf, numberOf, type Part, type PartRole } from './part';
+import { mainFigureOf, numberOf, PART_ROLES, type Part, type PartRole } from './part';
 
 /** `idle` is neither good nor bad, as an inverter at night. */
 export type Health = 'good' | 'idle' | 'reduced' | 'bad';
@@ -32,6 +32,25 @@ export interface Summary {
   /** Each kind of alarm once. */
   alarms: string[];
   readAt: number;
+}
+
+/** Why the latest read of a device gave no summary. */
+export type ReadFailure = 'no-answer' | 'unreadable' | 'other-device';
+
+/** A stored summary only saves a read, so a damaged one counts as none. */
+export function parseSummary(json: string): Summary | null {
+  try {
+    const { role, figure, state, alarms, readAt } = JSON.parse(json) as Summary;
+    const isWhole =
+      PART_ROLES.includes(role) &&
+      (figure === null || Number.isFinite(figure)) &&
+      (state === null || state in HEALTH_BY_STATE) &&
+      alarms.every((alarm) => typeof alarm === 'string') &&
+      Number.isFinite(readAt);
+    return isWhole ? { role, figure, state, alarms, readAt } : null;
+  } catch {
+    return null;
+  }
 }
 
 /** Null where there is no part, or no fresh reading of the first one. */

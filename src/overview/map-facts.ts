@@ -1,6 +1,6 @@
 import type { Figures, Role, RoleReading } from '@/points/roles';
 import type { PartFacts } from './feed';
-import type { PartRole } from './part';
+import { PART_ROLES, type PartRole } from './part';
 
 function ownerOf(role: Role, kind: RoleReading['kind']): PartRole {
   if (role === 'grid-power') return 'meter';
@@ -11,7 +11,7 @@ function ownerOf(role: Role, kind: RoleReading['kind']): PartRole {
 export function mapFacts(name: string, reading: RoleReading): PartFacts[] {
   const { kind, state, batteryState, alarms, hasPairedInputs } = reading;
   const { positiveGrid, positiveBattery } = reading;
-  return (['inverter', 'meter', 'battery'] as const).map((role) => {
+  return PART_ROLES.map((role) => {
     const values: Figures = Object.fromEntries(
       Object.entries(reading.values).filter(([each]) => ownerOf(each as Role, kind) === role)
     );

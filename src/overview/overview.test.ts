@@ -30,7 +30,8 @@ const inputs = (...each) => ({
 function deviceWith(...models) {
   const image = new SunSpecImage([commonModel(), ...models]);
   const site = siteWith(image);
-  const reader = new OverviewReader().use(feedsOf({ listing: { models: image.models } }));
+  const reader = new OverviewReader();
+  const feeds = feedsOf({ listing: { models: image.models } });
   const pointReaders = new Map();
   const readSource = (source) => {
     if (!pointReaders.has(source.key)) pointReaders.set(source.key, source.open(site.limit));
@@ -42,7 +43,7 @@ function deviceWith(...models) {
   };
   const read = () => {
     site.device.requests.length = 0;
-    return finish(reader.read(readSource));
+    return finish(reader.read(feeds, readSource));
   };
   const within = (id) => {
     const { address, length } = image.model(id);

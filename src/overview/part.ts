@@ -1,6 +1,7 @@
 import type { Figure, Figures, Role, RoleReading, State } from '@/points/roles';
 
-export type PartRole = 'inverter' | 'meter' | 'battery';
+export const PART_ROLES = ['inverter', 'meter', 'battery'] as const;
+export type PartRole = (typeof PART_ROLES)[number];
 
 export interface Alarm {
   /** SunSpec's symbol, `BIT_n` for a flag that has none, or a register map's words. */

@@ -14,18 +14,17 @@ const REST_MS = 30000;
 export interface FeedFailure {
   feed: Feed;
   error: unknown;
+  /** In a row. */
+  count: number;
+  at: number;
 }
 
 export interface Overview {
   parts: Part[];
   /** What could not be read while the rest could. */
   failures: FeedFailure[];
-}
-
-interface FeedState {
-  reading?: FeedReading;
-  readAt: number;
-  failure?: { error: unknown; count: number; at: number };
+  /** When anything was last read. */
+  readAt: number | null;
 }
 
 /** Whether the device's other models may still answer. */
@@ -34,86 +33,76 @@ function concernsOneFeed(error: unknown): boolean {
   return error instanceof ModelMoved || error instanceof ReadUnsettled;
 }
 
+const isSame = (a: Part, b: Part): boolean => JSON.stringify(a) === JSON.stringify(b);
+
 /** Reads a device's overview again and again, and keeps what each feed last gave. */
 export class OverviewReader {
-  private states = new Map<string, FeedState>();
-  private feeds: readonly Feed[] = [];
+  /** Both by source, so that they outlast a walk that finds the same models. */
+  private readonly reads = new Map<string, Omit<FeedReading, 'feed'>>();
+  private readonly failures = new Map<string, FeedFailure>();
+  private readAt: number | null = null;
+  private parts: Part[] = [];
 
-  /** A feed that was there before keeps its readings, as after a walk that found the same models. */
-  use(feeds: readonly Feed[]): this {
-    this.feeds = feeds;
-    this.states = new Map(feeds.map((feed) => [feed.source.key, this.stateOf(feed)]));
-    return this;
+  /** A part that has not changed stays the same object, so that it is not drawn again. */
+  overview(feeds: readonly Feed[]): Overview {
+    const reads = feeds.flatMap((feed) => {
+      const read = this.reads.get(feed.source.key);
+      return read ? { ...read, feed } : [];
+    });
+    this.parts = overviewOf(reads).map(
+      (part) => this.parts.find((before) => before.key === part.key && isSame(before, part)) ?? part
+    );
+    const failures = feeds.flatMap(
+      ({ source, isFixed }) => (!isFixed && this.failures.get(source.key)) || []
+    );
+    return { parts: this.parts, failures, readAt: this.readAt };
   }
 
-  get overview(): Overview {
-    return {
-      parts: overviewOf(
-        this.feeds.flatMap((feed) => {
-          const { reading } = this.stateOf(feed);
-          return reading ? { ...reading, feed } : [];
-        })
-      ),
-      failures: this.feeds.flatMap((feed) => {
-        const { failure } = this.stateOf(feed);
-        return failure && !feed.isFixed ? { feed, error: failure.error } : [];
-      }),
-    };
-  }
-
-  /** Marks as old what was read before `time`, until it is read again. */
-  expire(time: number): void {
-    for (const state of this.states.values()) {
-      const { reading, readAt } = state;
-      if (reading && !reading.feed.isFixed && readAt < time)
-        state.reading = { ...reading, isOld: true };
+  /** Marks what these feeds gave as old, until they are read again. */
+  expire(feeds: readonly Feed[]): void {
+    for (const { source, isFixed } of feeds) {
+      const read = this.reads.get(source.key);
+      if (read && !isFixed) this.reads.set(source.key, { ...read, isOld: true });
     }
   }
 
   /** Reads each feed in turn, and rejects only when none of them answers. */
   async read(
+    feeds: readonly Feed[],
     readSource: (source: PointSource) => Promise<PointReading[]>,
     onFeedRead?: (feed: Feed, readings: PointReading[]) => void
   ): Promise<Overview> {
-    const failures: FeedFailure[] = [];
+    const failed: FeedFailure[] = [];
     let hasAnswered = false;
-    for (const feed of this.feeds) {
-      const state = this.stateOf(feed);
-      if (!this.isDue(feed, state) || (feed.isFixed && !hasAnswered)) continue;
+    for (const feed of feeds) {
+      if (!this.isDue(feed) || (feed.isFixed && !hasAnswered)) continue;
+      const { key } = feed.source;
       try {
         const readings = await readSource(feed.source);
-        Object.assign(state, {
-          reading: { feed, readings },
-          readAt: Date.now(),
-          failure: undefined,
-        });
+        this.reads.set(key, { readings });
+        this.failures.delete(key);
+        this.readAt = Date.now();
         hasAnswered = true;
         onFeedRead?.(feed, readings);
       } catch (error) {
         if (!concernsOneFeed(error)) throw error;
-        failures.push({ feed, error });
-        if (state.reading) state.reading = { ...state.reading, isOld: true };
+        this.expire([feed]);
+        const count = (this.failures.get(key)?.count ?? 0) + 1;
+        failed.push({ feed, error, count, at: Date.now() });
       }
     }
-    const [firstFailure] = failures;
-    if (firstFailure && !hasAnswered) {
-      // It is the device or the link, so no model is blamed or rested.
-      for (const state of this.states.values()) state.failure = undefined;
-      throw firstFailure.error;
+    if (failed[0] && !hasAnswered) {
+      // It is the device or the link, so no model is blamed or left out of the next read.
+      this.failures.clear();
+      throw failed[0].error;
     }
-    for (const { feed, error } of failures) {
-      const state = this.stateOf(feed);
-      state.failure = { error, count: (state.failure?.count ?? 0) + 1, at: Date.now() };
-    }
-    return this.overview;
+    for (const failure of failed) this.failures.set(failure.feed.source.key, failure);
+    return this.overview(feeds);
   }
 
-  private stateOf({ source }: Feed): FeedState {
-    return this.states.get(source.key) ?? { readAt: 0 };
-  }
-
-  private isDue({ isFixed }: Feed, { reading, failure }: FeedState): boolean {
-    if (isFixed && reading) return false;
+  private isDue({ source, isFixed }: Feed): boolean {
+    if (isFixed && this.reads.has(source.key)) return false;
+    const failure = this.failures.get(source.key);
     return !failure || failure.count < FAILURES_BEFORE_REST || Date.now() - failure.at >= REST_MS;
   }
 }

@@ -17,6 +17,7 @@ export const typography = {
   strong: { fontSize: 15, fontWeight: '600' },
   small: { fontSize: 15 },
   caption: { fontSize: 13 },
+  status: { fontSize: 13, fontWeight: '700' },
   tag: { fontSize: 12, fontWeight: '700' },
   section: { fontSize: 12, fontWeight: '700', letterSpacing: 0.5, textTransform: 'uppercase' },
   value: { fontSize: 17, fontWeight: '600', fontVariant: ['tabular-nums'] },

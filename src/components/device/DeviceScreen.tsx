@@ -1,22 +1,28 @@
 import { useMemo, type ReactNode } from 'react';
 import { useDeviceRefresh } from '@/hooks/device/useDeviceRefresh';
+import { useLiveOverview } from '@/hooks/device/useLiveOverview';
 import { useUnitSearch } from '@/hooks/device/useUnitSearch';
 import { t } from '@/i18n';
+import { nameOf } from '@/services/device/devices.service';
+import { useOverview } from '@/stores/overviews.store';
 import type { Device } from '@/types/device.types';
-import { IconButton } from '../Button';
-import { Card } from '../Card';
+import { Card, SectionTitle } from '../Card';
 import { ConnectProgress } from '../ConnectProgress';
 import { OfferCard } from '../explanation/OfferCard';
 import { Notice } from '../Notice';
+import { OverviewCards } from '../overview/OverviewCards';
 import { SkeletonRows } from '../Pulse';
 import { ListScreen } from '../Screen';
+import { Column } from '../Stack';
+import { DeviceProblem } from './DeviceProblem';
 import { DeviceTools } from './DeviceTools';
 import { IdentityCard } from './IdentityCard';
 import { ModelRow, modelRows } from './ModelRows';
-import { RefreshProblem } from './RefreshProblem';
 
 export function DeviceScreen({ device }: { device: Device }): ReactNode {
-  const refresh = useDeviceRefresh(device.id);
+  const live = useLiveOverview(device);
+  const refresh = useDeviceRefresh(device.id, live);
+  const hasParts = useOverview(device.id, ({ parts }) => parts.length > 0);
   const units = useUnitSearch(device, refresh.result?.kind === 'refreshed');
   const rows = useMemo(() => modelRows(device.listing.models), [device.listing.models]);
   const partial = device.listing.kind === 'sunspec' ? device.listing.partial : null;
@@ -24,8 +30,8 @@ export function DeviceScreen({ device }: { device: Device }): ReactNode {
 
   return (
     <ListScreen
-      title={t.device.title}
-      action={<IconButton icon="refresh" label={t.device.refresh} onPress={refresh.refresh} />}
+      title={nameOf(device)}
+      subtitle={t.common.address(device.connection)}
       data={isListing ? [] : rows}
       keyExtractor={({ model }) => String(model.address)}
       renderItem={({ item }) => <ModelRow deviceId={device.id} row={item} />}
@@ -33,8 +39,12 @@ export function DeviceScreen({ device }: { device: Device }): ReactNode {
       refreshing={false}
       footer={<DeviceTools device={device} units={units} />}
     >
-      <IdentityCard device={device} isRefreshing={refresh.isRefreshing} />
-      <RefreshProblem device={device} refresh={refresh} />
+      <DeviceProblem device={device} live={live} refresh={refresh} />
+      <OverviewCards live={live} />
+      <Column gap="none">
+        {hasParts && <SectionTitle isFlush text={t.device.title} />}
+        <IdentityCard device={device} refresh={refresh} />
+      </Column>
       {units.upgrade && (
         <OfferCard offer={units.upgrade} before={device.connection} onTake={units.takeUpgrade} />
       )}

@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { DeviceRefresh } from '@/hooks/device/useDeviceRefresh';
 import { useNow } from '@/hooks/useNow';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { copyText } from '@/services/app/clipboard.service';
 import { nameOf, updateDevice } from '@/services/device/devices.service';
 import { useSettings } from '@/stores/settings.store';
+import { space } from '@/theme';
 import type { Device } from '@/types/device.types';
 import { roughTimeAgo } from '@/utils/time';
 import { Badge } from '../Badge';
@@ -12,8 +15,6 @@ import { Button, IconButton } from '../Button';
 import { Card } from '../Card';
 import { Fact } from '../Fact';
 import { Field } from '../Field';
-import { KIND_ICONS, KIND_TONES } from '../HostCard';
-import { IconTile } from '../Icon';
 import { BusyDots } from '../Pulse';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -47,10 +48,10 @@ function RenameForm({ device, onDone }: { device: Device; onDone(): void }): Rea
 
 export function IdentityCard({
   device,
-  isRefreshing,
+  refresh,
 }: {
   device: Device;
-  isRefreshing: boolean;
+  refresh: DeviceRefresh;
 }): ReactNode {
   const [isRenaming, setRenaming] = useState(false);
   const now = useNow(30000);
@@ -60,36 +61,22 @@ export function IdentityCard({
   const defaultTimeoutMs = useSettings((settings) => settings.timeoutMs);
   return (
     <Card>
-      {isRenaming ? (
-        <RenameForm device={device} onDone={() => setRenaming(false)} />
-      ) : (
-        <Row gap="md">
-          <IconTile name={KIND_ICONS[kind]} tone={KIND_TONES[kind]} />
-          <Column fill gap="none">
-            <Text variant="lead" role="heading">
-              {nameOf(device)}
-            </Text>
-            <Text variant="small" tone="muted" maxFontSizeMultiplier={1.5}>
-              {t.common.address(device.connection)}
-            </Text>
-          </Column>
-          <IconButton
-            icon="drive-file-rename-outline"
-            label={t.device.rename}
-            onPress={() => setRenaming(true)}
-          />
+      <Row gap="none" style={styles.head}>
+        <Row fill wrap>
+          <Badge isQuiet text={kind === 'sunspec' ? t.device.kinds.sunspec : t.device.generic} />
+          <Text variant="caption" tone="muted">
+            {t.device.seen(roughTimeAgo(device.lastSeen, now))}
+          </Text>
+          {refresh.isRefreshing && <BusyDots />}
         </Row>
-      )}
-      <Row wrap>
-        <Badge
-          text={kind === 'sunspec' ? t.device.kinds.sunspec : t.device.generic}
-          tone={KIND_TONES[kind]}
+        <IconButton
+          icon="drive-file-rename-outline"
+          label={t.device.rename}
+          onPress={() => setRenaming(true)}
         />
-        <Text variant="caption" tone="muted">
-          {t.device.seen(roughTimeAgo(device.lastSeen, now))}
-        </Text>
-        {isRefreshing && <BusyDots />}
+        <IconButton icon="refresh" label={t.device.refresh} onPress={refresh.refresh} />
       </Row>
+      {isRenaming && <RenameForm device={device} onDone={() => setRenaming(false)} />}
       {kind === 'sunspec' ? (
         <Column gap="sm">
           <Fact label={t.device.manufacturer} value={device.identity.manufacturer} />
@@ -117,3 +104,8 @@ export function IdentityCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Its buttons bring their own room.
+  head: { marginTop: -space.md, marginBottom: -space.sm },
+});

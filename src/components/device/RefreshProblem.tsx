@@ -15,12 +15,21 @@ import { NetworkNotice } from '../NetworkNotice';
 import { Notice } from '../Notice';
 import { OtherDeviceNotice } from '../OtherDeviceNotice';
 
-function Silence({ device, trouble }: { device: Device; trouble: Trouble }): ReactNode {
+function Silence({
+  device,
+  trouble,
+  retry,
+}: {
+  device: Device;
+  trouble: Trouble;
+  retry(): void;
+}): ReactNode {
   const text = useCauseText(trouble);
   const lead = t.explanation.lastAnswered(roughTimeAgo(device.lastSeen, useNow(30000)));
   return (
     <CauseCard title={text.title} lead={lead} text={text}>
       <Button label={t.explanation.findCause} onPress={() => openExplanation(trouble)} />
+      <Button kind="secondary" label={t.common.tryAgain} onPress={retry} />
     </CauseCard>
   );
 }
@@ -36,7 +45,7 @@ export function RefreshProblem({
   const online = useEnvironment((environment) => environment.online);
   if (!online || (result?.kind === 'failed' && isDenial(result.fault))) return <NetworkNotice />;
   if (result?.kind === 'failed')
-    return <Silence device={device} trouble={{ ...result, deviceId: device.id }} />;
+    return <Silence device={device} trouble={{ ...result, deviceId: device.id }} retry={refresh} />;
   if (result?.kind === 'other-device')
     return <OtherDeviceNotice asksAtOnce deviceId={device.id} onStay={refresh} />;
   const retry = { label: t.common.tryAgain, onPress: refresh };

@@ -1,17 +1,20 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useConnectForm } from '@/hooks/connect/useConnectForm';
+import { useSiteTitle } from '@/hooks/site/useSiteTitle';
 import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
 import { previewNotice } from '@/platform/preview';
+import { inSiteOrder } from '@/services/device/site-order';
 import { useDevices } from '@/stores/devices.store';
 import { Button } from '../Button';
-import { EmptyCard, SectionTitle } from '../Card';
+import { EmptyCard } from '../Card';
 import { NetworkNotice } from '../NetworkNotice';
 import { ListScreen } from '../Screen';
 import { ConnectCard } from './ConnectCard';
-import { SavedDeviceCard } from './SavedDeviceCard';
+import { SavedDeviceRow } from './SavedDeviceRow';
 import { SimulationCard } from './SimulationCard';
+import { SiteHeading } from './SiteHeading';
 
 /** Holds the form's state, so that typing does not draw the list again. */
 function Actions(): ReactNode {
@@ -33,19 +36,27 @@ function Actions(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
-  const devices = useDevices((state) => state.devices);
+  const saved = useDevices((state) => state.devices);
+  const devices = inSiteOrder(saved);
   const now = useNow(30000);
   return (
     <ListScreen
       isTab
-      title={t.common.appName}
+      {...useSiteTitle()}
       data={devices}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <SavedDeviceCard device={item} now={now} />}
+      renderItem={({ item, index }) => (
+        <SavedDeviceRow
+          device={item}
+          now={now}
+          isFirst={index === 0}
+          isLast={index === devices.length - 1}
+        />
+      )}
       footer={devices.length === 0 ? <EmptyCard text={t.home.empty} /> : null}
     >
       <Actions />
-      <SectionTitle text={t.home.saved} isFlush />
+      <SiteHeading />
     </ListScreen>
   );
 }

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useStore } from 'zustand';
 import { refreshDevice, type Refresh } from '@/services/device/refresh.service';
 import { sessionOf } from '@/services/device/session.service';
 import { useLiveEpoch, useTask } from '../useTask';
+import type { LiveOverview } from './useLiveOverview';
 
 /** A device that Connect has only just listed is not listed again. */
 const FRESH_MS = 2000;
@@ -13,8 +15,11 @@ export interface DeviceRefresh {
   refresh(): void;
 }
 
-/** Refreshes a saved device on opening, and again after the background or a network change. */
-export function useDeviceRefresh(id: string): DeviceRefresh {
+/**
+ * Lists a saved device again on opening, and after the background or a network change. It follows
+ * the overview's first read, since a walk takes many requests and the main figure only two.
+ */
+export function useDeviceRefresh(id: string, live: LiveOverview): DeviceRefresh {
   const { isRunning, run, cancel } = useTask();
   const epoch = useLiveEpoch();
   const [justConnectedIn] = useState(() => {
@@ -26,7 +31,7 @@ export function useDeviceRefresh(id: string): DeviceRefresh {
   );
   const refreshedIn = useRef(justConnectedIn);
 
-  const refresh = (): void =>
+  const relist = (): void =>
     run(async (signal) => {
       const next = await refreshDevice(id, signal);
       if (signal.aborted) return;
@@ -34,12 +39,21 @@ export function useDeviceRefresh(id: string): DeviceRefresh {
       setResult(next);
     });
 
-  const refreshIfDue = useEffectEvent(() => refreshedIn.current !== epoch && refresh());
+  const refreshIfDue = useEffectEvent(() => refreshedIn.current !== epoch && relist());
+  useEffect(() => cancel, [epoch, cancel]);
   useEffect(() => {
-    if (epoch === null) return;
-    refreshIfDue();
-    return cancel;
-  }, [epoch, cancel]);
+    if (epoch !== null && live.hasTried) refreshIfDue();
+  }, [epoch, live.hasTried]);
 
+  // A device that did not answer at first is listed as soon as it does.
+  const isAnswering = useStore(live.poll.store, ({ isCurrent }) => isCurrent);
+  useEffect(() => {
+    if (isAnswering) refreshIfDue();
+  }, [isAnswering]);
+
+  const refresh = (): void => {
+    live.retry();
+    relist();
+  };
   return { result, isRefreshing: isRunning, refresh };
 }

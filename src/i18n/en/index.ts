@@ -8,6 +8,7 @@ export { home } from './home';
 export { maps } from './maps';
 export { model } from './model';
 export { models } from './models';
+export { overview } from './overview';
 export { polling } from './polling';
 export { problems } from './problems';
 export { registers } from './registers';

@@ -3,6 +3,7 @@ import { watchNetwork } from '@/platform/network';
 import { useEnvironment, type Environment } from '@/stores/environment.store';
 import { answerDialog } from '@/stores/overlays.store';
 import { loadMaps } from '../library/maps.service';
+import { loadSummaries } from '../device/summaries.service';
 import { loadCustomModels } from '../library/models.service';
 import { pool } from './network.service';
 import { stopScan } from '../scan/scan.service';
@@ -12,7 +13,13 @@ import { openStorage } from './storage.service';
 
 export async function loadStoredData(): Promise<void> {
   await openStorage();
-  await Promise.all([loadSite(), loadPreferences(), loadCustomModels(), loadMaps()]);
+  await Promise.all([
+    loadSite(),
+    loadPreferences(),
+    loadCustomModels(),
+    loadMaps(),
+    loadSummaries(),
+  ]);
 }
 
 function breakOff(reason: 'background' | 'network', change: Partial<Environment>): void {

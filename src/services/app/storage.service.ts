@@ -69,6 +69,11 @@ const MIGRATIONS = [
   ALTER TABLE devices ADD lastRequest TEXT;
   ALTER TABLE devices ADD map TEXT;
   ALTER TABLE devices ADD recognition TEXT NOT NULL DEFAULT 'new';
+  CREATE TABLE summaries (
+    id TEXT PRIMARY KEY REFERENCES devices (id) ON DELETE CASCADE,
+    summary TEXT NOT NULL,
+    isPaused INTEGER NOT NULL
+  );
   CREATE TABLE namedValues (
     id TEXT PRIMARY KEY REFERENCES devices (id) ON DELETE CASCADE,
     "rows" TEXT NOT NULL
@@ -115,7 +120,14 @@ export function storage(): Database {
 }
 
 type Table =
-  'sites' | 'devices' | 'writeLog' | 'customModels' | 'customMaps' | 'namedValues' | 'preferences';
+  | 'sites'
+  | 'devices'
+  | 'writeLog'
+  | 'customModels'
+  | 'customMaps'
+  | 'namedValues'
+  | 'summaries'
+  | 'preferences';
 
 /** Inserts or updates one row in one statement. Column names come from code, values are bound. */
 export async function putRow<Row extends { [Column in keyof Row]: SqlValue }>(

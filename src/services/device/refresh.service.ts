@@ -1,4 +1,4 @@
-import type { Fault } from '@/modbus/errors';
+import { isDenial, type Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import { NotReady, OtherDevice } from '@/session/errors';
 import { ModelMoved } from '@/sunspec/header';
@@ -7,6 +7,7 @@ import { updateDevice } from './devices.service';
 import { factsFrom, likenessOf } from './matching';
 import { recogniseSoon } from './recognition.service';
 import { requireDevice, sessionOf } from './session.service';
+import { noteFailure } from './summaries.service';
 
 export type Refresh =
   | { kind: 'refreshed' | 'other-device' | 'not-ready' }
@@ -27,8 +28,13 @@ export async function refreshDevice(id: string, signal: AbortSignal): Promise<Re
     return { kind: 'refreshed' };
   }
   session.forget();
-  if (found.kind === 'failed') return { ...found, target: connection };
-  return { kind: likenessOf(requireDevice(id), found) === 'other' ? 'other-device' : 'not-ready' };
+  if (found.kind === 'failed') {
+    if (!isDenial(found.fault)) noteFailure(id, 'no-answer');
+    return { ...found, target: connection };
+  }
+  const isOther = likenessOf(requireDevice(id), found) === 'other';
+  noteFailure(id, isOther ? 'other-device' : 'unreadable');
+  return { kind: isOther ? 'other-device' : 'not-ready' };
 }
 
 /** Runs `read`. If it meets a model that is not where the list has it, lists the device again. */

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import type { LiveOverview } from '@/hooks/device/useLiveOverview';
+import { useNow } from '@/hooks/useNow';
+import { t } from '@/i18n';
+import { useOverview } from '@/stores/overviews.store';
+import { space } from '@/theme';
+import { timeAgo } from '@/utils/time';
+import { IconButton } from '../Button';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+
+/** Whether the figures are live and how old they are, with the pause button. */
+export function LiveStatus({ live: { poll, setLive } }: { live: LiveOverview }): ReactNode {
+  const state = useStore(poll.store, (now) => now.state);
+  const hasFailed = useStore(poll.store, ({ lastError }) => lastError !== null);
+  const isOn = state === 'running' || state === 'paused';
+  const now = useNow(1000);
+  // Between two polls the age would only count up and start again.
+  const age = useOverview(poll.deviceId, ({ readAt, parts }) => {
+    const isLive = state === 'running' && !hasFailed && !parts[0]?.isOld;
+    return isLive || readAt === null ? null : timeAgo(readAt, now);
+  });
+  const word = t.overview.status[isOn ? (hasFailed ? 'failing' : age ? 'old' : 'live') : state];
+  const isTroubled = hasFailed || state === 'error';
+  return (
+    <Row gap="none" style={styles.status}>
+      <Text variant="caption" tone={isTroubled ? 'warning' : 'muted'} style={styles.text}>
+        {age ? `${word} · ${age}` : word}
+      </Text>
+      <IconButton
+        icon={isOn ? 'pause' : 'play-arrow'}
+        label={isOn ? t.overview.pause : t.overview.resume}
+        onPress={() => setLive(!isOn)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { marginLeft: 'auto', maxWidth: '100%', left: space.md },
+  text: { flexShrink: 1 },
+});

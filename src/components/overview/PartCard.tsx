@@ -1,0 +1,177 @@
+import { Fragment, memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { LiveOverview } from '@/hooks/device/useLiveOverview';
+import { t } from '@/i18n';
+import {
+  describeFacts,
+  describeMain,
+  describeTables,
+  type FigureText,
+} from '@/i18n/describe-overview';
+import { healthOfState } from '@/overview/health';
+import { mainRoleOf, type Part } from '@/overview/part';
+import { unitOfRole } from '@/points/roles';
+import { space, themedStyles, TOUCH_SIZE } from '@/theme';
+import { Badge } from '../Badge';
+import { cardSurface } from '../Card';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { Trend } from '../Trend';
+import { FigureLink, isSameFigure } from './FigureLink';
+import { FigureTable } from './FigureTable';
+import { HEALTH_TONES, STATE_ICONS } from './health';
+import { LiveStatus } from './LiveStatus';
+
+/** The main figure is large already, and must stay on one line. */
+const MAX_FIGURE_SCALE = 1.2;
+
+interface FigureProps {
+  deviceId: string;
+  text: FigureText;
+}
+
+function MainFigure({
+  deviceId,
+  text,
+  isLeading,
+}: FigureProps & { isLeading: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <FigureLink deviceId={deviceId} text={text} style={styles.main}>
+      <Row gap="xs" wrap style={styles.baseline}>
+        <Text
+          variant={isLeading ? 'hero' : 'figure'}
+          tone={text.figure.isOld ? 'muted' : 'text'}
+          maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+        >
+          {text.number}
+        </Text>
+        <Text
+          variant={isLeading ? 'title' : 'lead'}
+          tone="muted"
+          maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+        >
+          {text.unit}
+        </Text>
+      </Row>
+      <Text variant="small" tone="muted">
+        {text.label}
+      </Text>
+    </FigureLink>
+  );
+}
+
+function NoFigure({ part }: { part: Part }): ReactNode {
+  const mayBeNight = part.role === 'inverter' && (part.state === null || part.state === 'asleep');
+  return (
+    <Column gap="none" accessible>
+      <Text variant="title" tone="muted" maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
+        {t.overview.missing[part.role]}
+      </Text>
+      {mayBeNight && (
+        <Text variant="small" tone="muted">
+          {t.overview.missingAtNight}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const SmallFigure = memo(
+  function SmallFigure({ deviceId, text }: FigureProps): ReactNode {
+    const styles = useStyles();
+    return (
+      <FigureLink deviceId={deviceId} text={text} style={styles.fact}>
+        <Text variant="value" tone={text.figure.isOld ? 'muted' : 'text'}>
+          {text.text}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {text.label}
+        </Text>
+      </FigureLink>
+    );
+  },
+  (before, now) => isSameFigure(before.text, now.text)
+);
+
+interface Props {
+  deviceId: string;
+  part: Part;
+  /** Given to the part that leads the screen. */
+  live?: LiveOverview;
+}
+
+/** One inverter, meter or battery: is it working, and how much? */
+export const PartCard = memo(function PartCard({ deviceId, part, live }: Props): ReactNode {
+  const styles = useStyles();
+  const { state, isOld } = part;
+  const [main, facts, tables] = [describeMain(part), describeFacts(part), describeTables(part)];
+  const isLeading = live !== undefined;
+  const badge = state && (
+    <Badge
+      text={t.overview.states[state]}
+      icon={STATE_ICONS[state]}
+      tone={isOld ? 'muted' : HEALTH_TONES[healthOfState(state)]}
+    />
+  );
+  return (
+    <Column>
+      <Column style={[styles.card, isLeading && styles.leading]}>
+        <View>
+          {isLeading && (
+            <Row wrap spread gap="none">
+              {badge ?? (
+                <Text variant="section" tone="primary">
+                  {t.overview.parts[part.role]}
+                </Text>
+              )}
+              <LiveStatus live={live} />
+            </Row>
+          )}
+          <Row wrap spread top>
+            {main ? (
+              <MainFigure deviceId={deviceId} text={main} isLeading={isLeading} />
+            ) : (
+              <NoFigure part={part} />
+            )}
+            {!isLeading && badge}
+          </Row>
+        </View>
+        <Trend
+          deviceId={deviceId}
+          name={part.key}
+          unit={unitOfRole(mainRoleOf(part))}
+          isOld={isOld}
+        />
+        {facts.length > 0 && (
+          <Row wrap spread style={styles.facts}>
+            {facts.map((text) => (
+              <SmallFigure key={text.role} deviceId={deviceId} text={text} />
+            ))}
+          </Row>
+        )}
+      </Column>
+      {tables.length > 0 && (
+        <View style={[styles.card, styles.tables]}>
+          {tables.map((table, index) => (
+            <Fragment key={table.heading}>
+              {index > 0 && <View style={styles.rule} />}
+              <FigureTable deviceId={deviceId} table={table} />
+            </Fragment>
+          ))}
+        </View>
+      )}
+    </Column>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  card: { ...cardSurface(colors), paddingHorizontal: space.lg, paddingVertical: space.md },
+  leading: { paddingTop: space.sm },
+  tables: { paddingBottom: space.xs },
+  main: { flexShrink: 1 },
+  baseline: { alignItems: 'baseline' },
+  facts: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.rule },
+  fact: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  rule: { height: 1, marginTop: space.xs, marginBottom: space.md, backgroundColor: colors.rule },
+}));

@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+import { feedsOf } from '@/overview/feeds';
+import type { Overview } from '@/overview/reader';
+import { expireOverview, pollOverview } from '@/services/device/overview.service';
+import type { Poll } from '@/services/device/poll';
+import { flushSummary, setPaused } from '@/services/device/summaries.service';
+import { findDevice } from '@/stores/devices.store';
+import { findSummary } from '@/stores/summaries.store';
+import type { Device } from '@/types/device.types';
+import { useKeepAwakeWhile } from '../useKeepAwakeWhile';
+import { reportError } from '../useTask';
+import { usePoll } from './usePoll';
+
+/** Long enough to watch a start-up, and short enough to spare a phone that was put down. */
+const KEEP_AWAKE_MS = 10 * 60000;
+
+export interface LiveOverview {
+  poll: Poll<Overview>;
+  /** False for a device with nothing to show live. */
+  hasFeeds: boolean;
+  /** Whether the first read has ended, or there is none to make. */
+  hasTried: boolean;
+  setLive(isOn: boolean): void;
+  /** Reads once more, and starts polling again if failures had stopped it. */
+  retry(): void;
+}
+
+/** Polls a device's overview while its screen is live, unless the user has paused it. */
+export function useLiveOverview(device: Device): LiveOverview {
+  const { id } = device;
+  const poll = usePoll<Overview>(id);
+  const feedKeys = feedsOf(device)
+    .map(({ source }) => source.key)
+    .join('\n');
+  const hasFeeds = feedKeys !== '';
+
+  const follow = useEffectEvent(() => {
+    if (!hasFeeds) return poll.setPolling(false);
+    poll.setReader((signal) => pollOverview(id, signal));
+    poll.setPolling(!findSummary(id).isPaused);
+  });
+  useEffect(() => follow(), [feedKeys]);
+
+  useEffect(
+    () =>
+      poll.store.subscribe(({ state, isReading, isCurrent }) => {
+        const isLive = isReading || (isCurrent && state === 'running');
+        if (!isLive && findDevice(id)) expireOverview(id);
+      }),
+    [id, poll]
+  );
+
+  const isRunning = useStore(poll.store, ({ state }) => state === 'running');
+  useEffect(() => (isRunning ? () => void flushSummary(id) : undefined), [id, isRunning]);
+
+  const [isEarly, setEarly] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setEarly(false), KEEP_AWAKE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  useKeepAwakeWhile(isRunning && isEarly);
+
+  const hasResult = useStore(poll.store, ({ readAt, lastError }) => readAt !== null || !!lastError);
+  return {
+    poll,
+    hasFeeds,
+    hasTried: hasResult || !hasFeeds,
+    setLive: (isOn) => {
+      poll.setPolling(isOn);
+      setPaused(id, !isOn).catch(reportError);
+    },
+    retry: () => {
+      if (poll.store.getState().state === 'error') poll.setPolling(true);
+      else void poll.read();
+    },
+  };
+}

@@ -1,0 +1,119 @@
+import { ModbusError } from '@/modbus/errors';
+import type { Feed } from '@/overview/feed';
+import { feedsOf } from '@/overview/feeds';
+import { summaryOf } from '@/overview/health';
+import { mainFigureOf, numberOf, type Part } from '@/overview/part';
+import { OverviewReader, type Overview } from '@/overview/reader';
+import type { DeviceSession } from '@/session/device-session';
+import { NotReady, OtherDevice } from '@/session/errors';
+import { showOverview } from '@/stores/overviews.store';
+import { recordTrends } from '@/stores/trends.store';
+import { ModelMoved } from '@/sunspec/header';
+import { Cancelled } from '@/utils/async';
+import { wasDenied } from '../app/network.service';
+import { refreshDevice, relistingIfMoved } from './refresh.service';
+import { readPoints, requireDevice, sessionOf } from './session.service';
+import { flushSummary, noteFailure, noteSummary } from './summaries.service';
+
+const readers = new WeakMap<DeviceSession, { serial: string | null; reader: OverviewReader }>();
+
+/** An inverter that the user takes as a saved one's replacement starts afresh, ratings included. */
+function readerOf(id: string): OverviewReader {
+  const [session, { serial }] = [sessionOf(id), requireDevice(id).identity];
+  const kept = readers.get(session);
+  if (kept?.serial === serial) return kept.reader;
+  const reader = new OverviewReader();
+  readers.set(session, { serial, reader });
+  return reader;
+}
+
+function show(id: string, overview: Overview): Overview {
+  showOverview(id, overview);
+  return overview;
+}
+
+/** Marks all that is shown of a device as old, until it is read again. */
+export function expireOverview(id: string): Overview {
+  const [reader, feeds] = [readerOf(id), feedsOf(requireDevice(id))];
+  reader.expire(feeds);
+  return show(id, reader.overview(feeds));
+}
+
+function recordMainFigures(id: string, parts: readonly Part[]): void {
+  const figureOf = (part: Part): number | null =>
+    part.isOld ? null : numberOf(mainFigureOf(part));
+  recordTrends(
+    id,
+    parts.map((part) => [part.key, figureOf(part)]),
+    Date.now()
+  );
+}
+
+function noteError(id: string, error: unknown): void {
+  // These are the phone's doing, and say nothing of the device.
+  if (error instanceof Cancelled || wasDenied(error)) return;
+  if (error instanceof OtherDevice) noteFailure(id, 'other-device');
+  else noteFailure(id, error instanceof ModbusError ? 'no-answer' : 'unreadable');
+}
+
+/** Home must not show a meter's power in the place of an inverter that could not be read. */
+function lacksFirstPart([first]: readonly Feed[], { parts, failures }: Overview): boolean {
+  if (!failures.some(({ feed }) => feed.source.key === first?.source.key)) return false;
+  return parts[0]?.isOld !== false || parts[0].key !== first?.describe([])[0]?.key;
+}
+
+/** One poll of a saved device's overview, which also feeds its trends and its row on Home. */
+export async function pollOverview(id: string, signal: AbortSignal): Promise<Overview> {
+  const [reader, feeds] = [readerOf(id), feedsOf(requireDevice(id))];
+  try {
+    const overview = await relistingIfMoved(id, signal, () =>
+      reader.read(
+        feeds,
+        (source) => readPoints(id, source, signal),
+        // Each model is shown as it comes, so that the main figure waits for no other.
+        () => showOverview(id, reader.overview(feeds))
+      )
+    );
+    recordMainFigures(id, show(id, overview).parts);
+    if (lacksFirstPart(feeds, overview)) noteFailure(id, 'unreadable');
+    else await noteSummary(id, summaryOf(overview.parts, Date.now()));
+    if (overview.failures.some(({ error, count }) => error instanceof ModelMoved && count === 1)) {
+      await refreshDevice(id, signal);
+    }
+    return overview;
+  } catch (error) {
+    if (error instanceof Cancelled) throw error;
+    recordMainFigures(id, expireOverview(id).parts);
+    noteError(id, error);
+    throw error;
+  }
+}
+
+async function relist(id: string, signal: AbortSignal): Promise<void> {
+  const refresh = await refreshDevice(id, signal);
+  if (refresh.kind === 'failed') throw new ModbusError(refresh.fault);
+  if (refresh.kind === 'other-device') throw new OtherDevice();
+  if (refresh.kind === 'not-ready') throw new NotReady();
+}
+
+/**
+ * Reads a saved device's overview afresh and updates its row on Home. A device without parts is
+ * still asked who it is, and with `relists` any device is. Rejects when it does not answer, or
+ * another does.
+ */
+export async function readOverview(
+  id: string,
+  signal: AbortSignal,
+  { relists = false } = {}
+): Promise<Overview> {
+  const device = requireDevice(id);
+  if (relists || device.listing.partial || feedsOf(device).length === 0) await relist(id, signal);
+  const overview = await pollOverview(id, signal).catch((error: unknown) => {
+    // The device has been listed anew.
+    if (error instanceof ModelMoved) return pollOverview(id, signal);
+    throw error;
+  });
+  expireOverview(id);
+  await flushSummary(id);
+  return overview;
+}
