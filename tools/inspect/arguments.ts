@@ -3,7 +3,7 @@ import { DEFAULTS } from '@/discovery/input';
 import { InvalidInput } from './output';
 
 export const USAGE = `Usage: npm run -s inspect -- COMMAND
-  connect HOST [LINK] [--unit N] [--values] [--json]
+  connect HOST [LINK] [--unit N] [--values] [--overview] [--json]
   scan START END [--port N] [--unit N] [--timeout MS] [--concurrency N] [--json]
   model FILE [--json]
   map FILE [--json]
@@ -17,6 +17,7 @@ const OPTIONS = {
   framing: { type: 'string', default: 'tcp' },
   concurrency: { type: 'string', default: String(DEFAULTS.concurrency) },
   values: { type: 'boolean', default: false },
+  overview: { type: 'boolean', default: false },
   json: { type: 'boolean', default: false },
   help: { type: 'boolean', short: 'h', default: false },
 } as const;
@@ -26,7 +27,7 @@ type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values
 const LINK = ['port', 'timeout', 'pause', 'framing'] as const;
 
 const COMMANDS = [
-  { name: 'connect', operands: 1, takes: [...LINK, 'unit', 'values', 'json'] },
+  { name: 'connect', operands: 1, takes: [...LINK, 'unit', 'values', 'overview', 'json'] },
   { name: 'scan', operands: 2, takes: ['port', 'unit', 'timeout', 'concurrency', 'json'] },
   { name: 'model', operands: 1, takes: ['json'] },
   { name: 'map', operands: 1, takes: ['json'] },

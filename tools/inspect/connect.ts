@@ -15,7 +15,9 @@ import { modelSource } from '@/sunspec/model-source';
 import { factsFrom } from '@/services/device/matching';
 import { DeviceSession } from '@/session/device-session';
 import { ReadLimit } from '@/points/read-limit';
+import { feedsOf } from '@/overview/feeds';
 import type { Print } from './output';
+import { overviewOutput } from './overview';
 
 interface ListedModel extends ModelRef {
   readings?: PointReading[];
@@ -127,15 +129,19 @@ async function printFollowUp(
 export async function connectCommand(
   pool: ConnectionPool,
   target: Target,
-  withValues: boolean,
+  wanted: { values: boolean; overview: boolean },
   print: Print
 ): Promise<void> {
   const limit = new ReadLimit();
   const inspection = await inspect(pool, target, { limit });
-  if (inspection.kind !== 'sunspec') return printFollowUp(pool, target, inspection, print);
+  if (inspection.kind === 'failed') return printFollowUp(pool, target, inspection, print);
   const device = { connection: target, ...factsFrom(inspection) };
   const session = new DeviceSession(pool, () => device, limit);
+  const overview = wanted.overview ? await overviewOutput(session, feedsOf(device)) : null;
+  const printAll: Print = (data, lines) =>
+    print({ ...data, ...overview?.data }, () => [...lines(), ...(overview?.lines ?? [])]);
+  if (inspection.kind === 'modbus') return printFollowUp(pool, target, inspection, printAll);
   const readValues = (model: ModelRef): Promise<PointReading[]> =>
     session.read(modelSource(model, builtInDefinition(model.id)));
-  return printSunSpec(inspection, withValues ? readValues : null, print);
+  return printSunSpec(inspection, wanted.values ? readValues : null, printAll);
 }

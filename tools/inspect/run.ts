@@ -24,7 +24,7 @@ async function dispatch(args: string[], pool: ConnectionPool, terminal: Terminal
       const target = valid(
         parseTarget({ ...shared, host: first, pauseMs: options.pause, framing: options.framing })
       );
-      return connectCommand(pool, target, options.values, print);
+      return connectCommand(pool, target, options, print);
     }
     case 'scan': {
       const fields = { ...shared, start: first, end: second, concurrency: options.concurrency };
