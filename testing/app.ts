@@ -17,6 +17,7 @@ import { answerDialog, useOverlays } from '@/stores/overlays.store';
 import { useScanJob } from '@/stores/scan.store';
 import { useEntitlement, useSettings } from '@/stores/settings.store';
 import { useSites } from '@/stores/sites.store';
+import { useTrafficLog } from '@/stores/traffic.store';
 import { announceNetwork, type NativeNetwork } from './nativeNetInfo';
 
 export { screen };
@@ -34,6 +35,7 @@ const STORES = [
   useEntitlement,
   useSettings,
   useSites,
+  useTrafficLog,
 ];
 
 let app: Awaited<ReturnType<typeof renderRouter>> | undefined;

@@ -9,6 +9,7 @@ import type { Request } from './requests';
 import { rtu } from './rtu';
 import type { Endpoint, OpenSocket } from './socket';
 import type { FramingName } from './target';
+import type { Exchange, TrafficObserver } from './traffic';
 import { LATE_REPLY_MS, Unanswered } from './unanswered';
 
 /** Some devices turn away a connect for about a second after a close. */
@@ -17,6 +18,9 @@ const SLOT_MEMORY_MS = 2000;
 /** A gateway that waits 3 s for each absent unit can hold a reply in its queue for this long. */
 const QUEUED_REPLY_MS = 30000;
 const FRAMING_BY_NAME: Record<FramingName, Framing> = { tcp: mbap, rtu };
+const NO_BYTES = new Uint8Array();
+
+let exchangeCount = 0;
 
 export interface ChannelSettings {
   timeoutMs: number;
@@ -39,7 +43,7 @@ export interface RequestOptions {
 /** The connections to one endpoint, one after another, and what each leaves to the next. */
 export class Channel {
   connection?: Connection;
-  private framing = mbap;
+  private framingName: FramingName = 'tcp';
   private unanswered = new Unanswered();
   private closedAt = -Infinity;
   /** When the last request was given up; null once the line has been quiet since. */
@@ -49,8 +53,13 @@ export class Channel {
 
   constructor(
     private readonly openSocket: OpenSocket,
-    readonly endpoint: Endpoint
+    readonly endpoint: Endpoint,
+    private readonly observe?: TrafficObserver
   ) {}
+
+  private get framing(): Framing {
+    return FRAMING_BY_NAME[this.framingName];
+  }
 
   /** Whether the device may still be freeing the slot of the last connection. */
   get closedJustNow(): boolean {
@@ -63,9 +72,9 @@ export class Channel {
 
   /** The open connection, or else a new one. */
   async open(settings: ChannelSettings, timeoutMs = settings.timeoutMs): Promise<Connection> {
-    const framing = FRAMING_BY_NAME[settings.framing ?? 'tcp'];
-    if (framing !== this.framing) {
-      this.framing = framing;
+    const { framing = 'tcp' } = settings;
+    if (framing !== this.framingName) {
+      this.framingName = framing;
       this.unanswered = new Unanswered();
     } else if (this.connection?.isOpen) {
       return this.connection;
@@ -113,7 +122,17 @@ export class Channel {
     throwIfCancelled(signal);
     const transactionId = (this.transactionId = nextTransaction(this.transactionId));
     const sent = { request, transactionId, bytes: this.framing.encode(request, transactionId) };
-    const expiresAt = Date.now() + (options.onLateReply ? QUEUED_REPLY_MS : LATE_REPLY_MS);
+    const at = Date.now();
+    const expiresAt = at + (options.onLateReply ? QUEUED_REPLY_MS : LATE_REPLY_MS);
+    const report = (outcome: Exchange['outcome']): void =>
+      this.report({
+        at,
+        request,
+        outcome,
+        isHurried: options.keepsConnection === true,
+        sent: sent.bytes,
+        received: Uint8Array.from(connection.received),
+      });
     try {
       const answer = await connection.exchange(sent, {
         ...options,
@@ -121,8 +140,10 @@ export class Channel {
         signal,
       });
       if (!answer.isAmbiguous) this.unanswered.forgetUnit(request.unitId);
+      report(answer.reply.ok ? { kind: 'ok' } : answer.reply.problem);
       return { ...answer, sent };
     } catch (error) {
+      report(outcomeOf(error));
       // A device that hangs up has dropped the request too.
       if (!(error instanceof ModbusError && connection.wasEndedByPeer)) {
         this.unanswered.add({ ...sent, expiresAt, onLateReply: options.onLateReply });
@@ -141,7 +162,19 @@ export class Channel {
     await this.connection?.close();
   }
 
-  private async openOnce({ pauseMs, signal }: ChannelSettings, timeoutMs: number) {
+  private report(facts: Omit<Exchange, keyof Endpoint | 'id' | 'durationMs' | 'framing'>): void {
+    const durationMs = Math.max(0, Date.now() - facts.at);
+    this.observe?.({
+      ...this.endpoint,
+      ...facts,
+      id: ++exchangeCount,
+      durationMs,
+      framing: this.framingName,
+    });
+  }
+
+  private async openOnce(settings: ChannelSettings, timeoutMs: number): Promise<Connection> {
+    const { pauseMs, signal } = settings;
     throwIfCancelled(signal);
     const decoder = new ReplyDecoder(this.framing, this.unanswered);
     const connection = new Connection(this.openSocket, this.endpoint, timeoutMs, decoder, () => {
@@ -149,7 +182,13 @@ export class Channel {
       if (connection.hasAnswered || !connection.wasEndedByPeer) this.closedAt = Date.now();
     });
     this.connection = connection;
-    await connection.opened(signal);
+    const isHurried = timeoutMs < settings.timeoutMs;
+    const facts = { at: Date.now(), request: null, isHurried, sent: NO_BYTES, received: NO_BYTES };
+    await connection.opened(signal).catch((error: unknown) => {
+      this.report({ ...facts, outcome: outcomeOf(error) });
+      throw error;
+    });
+    this.report({ ...facts, outcome: { kind: 'ok' } });
     if (pauseMs) {
       await sleep(pauseMs, signal).catch((error: unknown) => {
         void connection.close();
@@ -158,6 +197,10 @@ export class Channel {
     }
     return connection;
   }
+}
+
+function outcomeOf(error: unknown): Exchange['outcome'] {
+  return error instanceof ModbusError ? error.fault : { kind: 'cancelled' };
 }
 
 function isTurnedAway(fault: Fault): boolean {

@@ -8,9 +8,8 @@ import { collectIdentification, type DeviceIdentification } from './identificati
 import { COIL_ON, type Request } from './requests';
 import type { OpenSocket } from './socket';
 import type { RegisterRange } from './tables';
+import type { TrafficObserver } from './traffic';
 import { LATE_REPLY_MS } from './unanswered';
-
-export { SLOT_WAIT_MS } from './channel';
 
 /** The waits before each repeat of a read that met a closed connection or a busy device. */
 const REPEAT_DELAYS_MS = [50, 200, 500];
@@ -36,7 +35,10 @@ export class ModbusClient {
   private readonly requests = new JobQueue();
   private link?: Link;
 
-  constructor(private readonly openSocket: OpenSocket) {}
+  constructor(
+    private readonly openSocket: OpenSocket,
+    private readonly observe?: TrafficObserver
+  ) {}
 
   get isOpen(): boolean {
     return this.link?.channel.connection?.isOpen ?? false;
@@ -62,7 +64,7 @@ export class ModbusClient {
     let channel = this.link?.channel;
     if (channel?.endpoint.host !== host || channel.endpoint.port !== port) {
       await this.close();
-      channel = new Channel(this.openSocket, { host, port });
+      channel = new Channel(this.openSocket, { host, port }, this.observe);
     }
     this.link = { channel, settings: { ...options, timeoutMs } };
     await this.inTurn((link) => link.channel.open(link.settings, options.connectTimeoutMs));

@@ -1,12 +1,14 @@
 import { cancellable } from '@/utils/async';
 import { ModbusError, type Fault } from './errors';
 import type { Sent } from './framing';
+import { functionOf } from './functions';
 import type { Answer, ReplyDecoder } from './replies';
 import type { CloseMode, Endpoint, OpenSocket, Socket } from './socket';
-import { functionOf } from './functions';
 
 /** Room for a late reply and a kilobyte of junk several times over. */
 const MAX_BYTES_PER_REQUEST = 8192;
+/** A little more than the longest reply. */
+const KEPT_BYTES = 300;
 
 interface Waiter {
   onOpen?(): void;
@@ -29,6 +31,8 @@ export class Connection {
   hasAnswered = false;
   wasEndedByPeer = false;
   lastHeardAt = -Infinity;
+  /** The first bytes that have come since the last request. */
+  received: number[] = [];
   private state: 'connecting' | 'open' | 'closed' = 'connecting';
   private readonly socket: Socket;
   private waiter: Waiter = {};
@@ -80,6 +84,7 @@ export class Connection {
     sent: Sent,
     { timeoutMs, signal, keepsConnection }: ExchangeOptions
   ): Promise<Answer> {
+    this.received = [];
     if (!this.isOpen) throw new ModbusError(this.blame({ kind: 'dropped' }));
     const answer = this.waitFor<Answer>(timeoutMs, signal, (resolve, failWith) => ({
       onAnswer: ({ reply, isAmbiguous }) => {
@@ -119,6 +124,7 @@ export class Connection {
   private receive(bytes: Uint8Array): void {
     this.lastHeardAt = Date.now();
     this.bytesSinceRequest += bytes.length;
+    this.received.push(...bytes.subarray(0, KEPT_BYTES - this.received.length));
     const answer = this.decoder.push(bytes.subarray(0, MAX_BYTES_PER_REQUEST));
     if (answer) return this.waiter.onAnswer?.(answer);
     if (this.bytesSinceRequest <= MAX_BYTES_PER_REQUEST) return;

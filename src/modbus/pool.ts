@@ -3,6 +3,7 @@ import { JobQueue } from '@/utils/queue';
 import { ModbusClient } from './client';
 import type { Endpoint, OpenSocket } from './socket';
 import type { Target } from './target';
+import type { TrafficObserver } from './traffic';
 
 export const IDLE_RELEASE_MS = 5000;
 
@@ -34,7 +35,10 @@ export class ConnectionPool {
   /** Released clients, oldest first, kept while they know something that the next job needs. */
   private readonly cooling = new Map<string, ModbusClient>();
 
-  constructor(private readonly openSocket: OpenSocket) {}
+  constructor(
+    private readonly openSocket: OpenSocket,
+    private readonly observe?: TrafficObserver
+  ) {}
 
   /** Connects and runs `job`. No other job's request comes between its calls. */
   async run<T>(
@@ -109,7 +113,7 @@ export class ConnectionPool {
 
   private entryFor(key: string): Entry {
     const entry = this.entries.get(key) ?? {
-      client: this.cooling.get(key) ?? new ModbusClient(this.openSocket),
+      client: this.cooling.get(key) ?? new ModbusClient(this.openSocket, this.observe),
       queue: new JobQueue(),
       jobs: 0,
       givingWay: new Set(),

@@ -37,3 +37,8 @@ export function bytesToWords(bytes: Uint8Array): number[] {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   return Array.from({ length: bytes.length >> 1 }, (_, index) => view.getUint16(index * 2));
 }
+
+/** Such as `01 03 9C 40`. */
+export function hexBytes(bytes: Uint8Array): string {
+  return Array.from(bytes, (byte) => byte.toString(16).toUpperCase().padStart(2, '0')).join(' ');
+}

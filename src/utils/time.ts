@@ -17,3 +17,7 @@ export function timeAgo(then: number, now: number): string {
 export function timestamp(at: number): string {
   return dayjs(at).format('D MMM YYYY, HH:mm:ss');
 }
+
+export function timeOfDay(at: number): string {
+  return dayjs(at).format('HH:mm:ss');
+}

@@ -14,6 +14,7 @@ import { ChecksCard } from '../explanation/ChecksCard';
 import { Menu, MenuRow } from '../Menu';
 import { goBack } from '../Screen';
 import { Column } from '../Stack';
+import { TrafficRow } from '../traffic/TrafficRow';
 
 async function deleteAfterAsking(device: Device): Promise<void> {
   if (!(await confirm(t.device.deleteTitle(nameOf(device)), t.device.deleteBody, t.common.delete)))
@@ -43,6 +44,7 @@ export function DeviceTools({ device, units }: { device: Device; units: UnitSear
             hint={t.write.logHint}
             onPress={() => router.navigate(`/device/${device.id}/log`)}
           />
+          <TrafficRow target={device.connection} />
           <MenuRow
             isAction
             leading="account-tree"

@@ -16,5 +16,6 @@ export { scan } from './scan';
 export { settings, upgrade } from './settings';
 export { sites } from './sites';
 export { startUp } from './start-up';
+export { traffic } from './traffic';
 export { trend } from './trend';
 export { write } from './write';

@@ -3,12 +3,13 @@ import { ConnectionPool } from '@/modbus/pool';
 import { requestLocalNetwork } from '@/platform/permission';
 import { openSocket } from '@/platform/socket';
 import { useEnvironment, type Environment } from '@/stores/environment.store';
+import { recordExchange } from '@/stores/traffic.store';
 import { cancellable, sleep, throwIfCancelled, withController } from '@/utils/async';
 
 /** iOS fails the first connect a moment before its prompt covers the app. */
 const PROMPT_DELAY_MS = 700;
 
-export const pool = new ConnectionPool(openSocket);
+export const pool = new ConnectionPool(openSocket, recordExchange);
 
 export async function until(
   holds: (environment: Environment) => boolean,

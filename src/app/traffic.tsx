@@ -1,0 +1,1 @@
+export { TrafficRoute as default } from '@/components/traffic/TrafficRoute';

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import type { Target } from '@/modbus/target';
+import { rateExchanges, summarise } from '@/modbus/traffic';
+import type { Exchange, RatedExchange, TrafficSummary } from '@/modbus/traffic';
+import { useExchanges } from '@/stores/traffic.store';
+
+interface TrafficView {
+  /** Newest first. */
+  lines: RatedExchange[];
+  summary: TrafficSummary;
+  openId: number | null;
+  toggle(id: number): void;
+}
+
+/** While a line is open the list stands still, or new lines would push its bytes off the screen. */
+export function useTraffic(target: Target): TrafficView {
+  const live = useExchanges(target.host);
+  const [open, setOpen] = useState<{ id: number; exchanges: readonly Exchange[] } | null>(null);
+  const exchanges = open?.exchanges ?? live;
+  const rated = rateExchanges(exchanges, target);
+  return {
+    lines: [...rated].reverse(),
+    summary: summarise(rated),
+    openId: open?.id ?? null,
+    toggle: (id) => setOpen(open?.id === id ? null : { id, exchanges }),
+  };
+}
