@@ -6,7 +6,16 @@ const globals = require('globals');
 
 const tests = ['**/*.test.{ts,tsx}', 'testing/**', 'system/**', 'e2e/**'];
 
-const portable = ['session', 'overview', 'discovery', 'maps', 'sunspec', 'points', 'modbus'];
+const portable = [
+  'snapshot',
+  'session',
+  'overview',
+  'discovery',
+  'maps',
+  'sunspec',
+  'points',
+  'modbus',
+];
 // Each layer may import only from those after it.
 const layers = [
   ['app'],

@@ -1,0 +1,150 @@
+import type { Family, RegisterMap } from '@/maps/family';
+import { mapSource, wholeMapOf, withRests } from '@/maps/map-source';
+import { faultOf, isDenial, type Fault } from '@/modbus/errors';
+import type { ReadWords } from '@/modbus/tables';
+import type { PointReading } from '@/points/decode';
+import { ReadUnsettled } from '@/points/fetcher';
+import type { PointReader } from '@/points/source';
+import { scaleFactorOf } from '@/points/values';
+import type { DeviceSession } from '@/session/device-session';
+import { NotReady } from '@/session/errors';
+import { HEADER_WORDS, type ModelDefinition, type ModelRef } from '@/sunspec/definition';
+import { ModelMoved } from '@/sunspec/header';
+import { modelSource } from '@/sunspec/model-source';
+import type { Listing } from '@/types/device.types';
+import { ReadAcross } from './read-across';
+import { RegisterImage } from './register-image';
+
+const STEADY_TRIES = 3;
+/** A device that has gone would otherwise cost several timeouts for each of its models. */
+const MAX_FAILURES_IN_A_ROW = 2;
+
+export type PartProblem = Fault | { kind: 'moved' | 'unsettled' | 'not-ready' | 'not-asked' };
+
+/** What was read of one model or one map. */
+export interface Part {
+  readings: PointReading[];
+  problem: PartProblem | null;
+}
+
+export interface ModelPart extends Part {
+  model: ModelRef;
+  definition: ModelDefinition | null;
+}
+
+export interface DeviceReading {
+  /** The words that the readings were decoded from, and those between them. */
+  image: RegisterImage;
+  models: ModelPart[];
+  map: (Part & { id: string }) | null;
+  namedValues: Part | null;
+}
+
+export interface ReadingPlan {
+  listing: Listing;
+  definitionOf(modelId: number): ModelDefinition | null;
+  family?: Family | null;
+  namedValues?: RegisterMap | null;
+  signal?: AbortSignal;
+  onProgress?(done: number, total: number): void;
+}
+
+export function partsOf({ models, map, namedValues }: DeviceReading): Part[] {
+  return [...models, map, namedValues].filter((part) => part !== null);
+}
+
+function problemOf(error: unknown): PartProblem {
+  if (error instanceof ModelMoved) return { kind: 'moved' };
+  if (error instanceof ReadUnsettled) return { kind: 'unsettled' };
+  if (error instanceof NotReady) return { kind: 'not-ready' };
+  const fault = faultOf(error);
+  if (isDenial(fault)) throw error;
+  return fault;
+}
+
+/** Two requests of a long model can each hold one scale factor, but an image has room for one. */
+function isOfOtherMoment({ slot, words, sf, value }: PointReading, image: RegisterImage): boolean {
+  const word = slot.sfAddress === null ? undefined : image.wordAt(slot.table, slot.sfAddress);
+  if (!words || word === undefined || value.kind === 'unreadable') return false;
+  return value.kind === 'unsteady' || scaleFactorOf(word) !== sf;
+}
+
+/** Adds the words to `image`, but for values that would meet another moment's scale factor there. */
+async function readSteadily(
+  reader: PointReader,
+  read: ReadWords,
+  image: RegisterImage
+): Promise<PointReading[]> {
+  for (let tries = 1; ; tries++) {
+    const own = new RegisterImage();
+    const readings = await reader.read(own.recording(read));
+    for (const { slot, words } of readings) if (words) own.set(slot.table, slot.start, words);
+    const unsteady = new Set(readings.filter((reading) => isOfOtherMoment(reading, own)));
+    if (unsteady.size > 0 && tries < STEADY_TRIES) continue;
+    unsteady.forEach(({ slot }) => own.remove(slot));
+    image.addAll(own);
+    return readings.map((reading) =>
+      unsteady.has(reading)
+        ? { slot: reading.slot, words: null, sf: null, value: { kind: 'unsteady' } }
+        : reading
+    );
+  }
+}
+
+/**
+ * Reads every model and map of a device, each as a job of its own so that a poll is not held up.
+ * What fails is marked. Rejects only when it is cancelled or denied, or another device answers.
+ */
+export async function readDevice(
+  session: DeviceSession,
+  { listing, definitionOf, family, namedValues, signal, onProgress }: ReadingPlan
+): Promise<DeviceReading> {
+  const image = new RegisterImage();
+  const total = listing.models.length + [family, namedValues].filter(Boolean).length;
+  let done = 0;
+  let failuresInARow = 0;
+
+  async function readPart(job: (read: ReadWords) => Promise<PointReading[]>): Promise<Part> {
+    let part: Part = { readings: [], problem: { kind: 'not-asked' } };
+    if (failuresInARow < MAX_FAILURES_IN_A_ROW) {
+      part = await session
+        .run({ signal }, (link) => job(link.read))
+        .then(
+          (readings) => ({ readings, problem: null }),
+          (error: unknown) => ({ readings: [], problem: problemOf(error) })
+        );
+      const kind = part.problem?.kind;
+      const isOwnProblem = kind === undefined || kind === 'moved' || kind === 'unsettled';
+      failuresInARow = isOwnProblem ? 0 : failuresInARow + 1;
+    }
+    onProgress?.(++done, total);
+    return part;
+  }
+
+  const readMap = (map: RegisterMap, read: ReadWords): Promise<PointReading[]> =>
+    readSteadily(mapSource(map).open(session.limit), read, image);
+
+  const across = new ReadAcross(listing.models);
+  const models: ModelPart[] = [];
+  for (const model of listing.models) {
+    const definition = definitionOf(model.id);
+    const part = await readPart(async (source) => {
+      const { base } = listing;
+      const read = across.over(source, session.limit);
+      if (base !== null && models.length === 0) await image.recording(read)(base, HEADER_WORDS);
+      return readSteadily(modelSource(model, definition).open(session.limit), read, image);
+    });
+    models.push({ ...part, model, definition });
+  }
+
+  const map = family && {
+    id: family.id,
+    ...(await readPart(async (read) => {
+      // With these words in it, the snapshot is recognised when it is served again.
+      await family.recognise(image.recording(withRests(read, family.restMs)));
+      return readMap(wholeMapOf(family), read);
+    })),
+  };
+  const named = namedValues && (await readPart((read) => readMap(namedValues, read)));
+  return { image, models, map: map ?? null, namedValues: named ?? null };
+}
