@@ -90,13 +90,26 @@ export const listedModels = () =>
     Number(/\d+/.exec(props.accessibilityLabel)[0])
   );
 
-/** The rows of Model View or the Register Browser, as value by name. */
+const ROW = /(?:^|, )([\w[\]]+): (.*)/s;
+
+/** The rows of Model View or the Register Browser, as value by SunSpec name or address. */
 export const shownValues = (): Record<string, string> =>
   Object.fromEntries(
-    controls(/^[\w[\]]+: /).map(({ props }) => props.accessibilityLabel.split(/: (.*)/s, 2))
+    controls(ROW)
+      .filter(({ props }) => props.accessibilityState?.expanded !== undefined)
+      .map(({ props }) => ROW.exec(props.accessibilityLabel).slice(1))
   );
 
-export async function readRegisters(address: number, count: number, table = 'holding') {
+export const openRow = (name: string | number) => tap(new RegExp(`(^|, )${name}: `));
+
+/** Opens the Register Browser's form where a read has folded it. */
+export async function unfoldRequest(): Promise<void> {
+  const summary = holding(t.registers.change(''));
+  if (controls(summary).length > 0) await tap(summary);
+}
+
+export async function readRegisters(address: number | string, count: number, table = 'holding') {
+  await unfoldRequest();
   await choose(t.registers.tables[table]);
   await enter(t.registers.address, address);
   await enter(t.registers.count, count);

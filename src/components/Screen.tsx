@@ -178,6 +178,8 @@ interface ListScreenProps<Item> extends Frame, ListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   /** What scrolls above the rows. */
   children?: ReactNode;
+  /** Stays under the top bar while the rows scroll. */
+  pinned?: ReactNode;
   footer?: ReactElement | null;
 }
 
@@ -194,12 +196,14 @@ export function ListScreen<Item>({
   titleButton,
   action,
   children,
+  pinned,
   footer,
   ...list
 }: ListScreenProps<Item>): ReactNode {
   const frame = { title, subtitle, isTab, titleButton, action };
   return (
     <Page {...frame}>
+      {pinned}
       <FlashList
         {...list}
         drawDistance={DRAW_DISTANCE}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Switch, View } from 'react-native';
-import { space, usePalette } from '@/theme';
+import { radius, space, usePalette } from '@/theme';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -39,9 +40,41 @@ export function Toggle({ label, isOn, onChange, disabled }: Props): ReactNode {
   );
 }
 
+/** A switch as small as a button, for a crowded line. It is filled while it is on. */
+export function IconToggle({
+  label,
+  isOn,
+  onChange,
+  icon,
+  caption,
+}: Props & { icon: IconName; caption: string }): ReactNode {
+  const backgroundColor = usePalette().primaryFill;
+  const tone = isOn ? 'onFill' : 'primary';
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={[styles.tile, isOn && { backgroundColor }]}
+    >
+      <Icon name={icon} tone={tone} size={20} />
+      <Text variant="tag" tone={tone} maxFontSizeMultiplier={1.3}>
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   // The row takes the tap and speaks for the switch, which alone is too small for a thumb.
   picture: { pointerEvents: 'none' },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
   label: { flexShrink: 1, minWidth: 0 },
 });

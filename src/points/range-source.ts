@@ -23,11 +23,16 @@ const BIT: PointDefinition = {
   symbols: { 0: '0 (off)', 1: '1 (on)' },
 };
 
+/** The registers of one number. A string or a hex word can start at any register. */
+export function sizeOfFormat(format: Format): number {
+  return (format === 'hex' ? null : POINT_TYPES[format].size) ?? 1;
+}
+
 function pointFor({ table, count }: RegisterRange, format: Format): PointDefinition {
   if (holdsBits(table)) return BIT;
   if (format === 'hex') return RAW_WORD;
   if (format === 'string') return plainPoint('', 'text', count);
-  return plainPoint('', format, POINT_TYPES[format].size ?? 1);
+  return plainPoint('', format, sizeOfFormat(format));
 }
 
 /** One slot for each value. Last words that do not fill a value stay raw. */
@@ -42,6 +47,17 @@ function slotsOf(range: RegisterRange, format: Format, wordOrder: WordOrder): Sl
     start += point.size;
   }
   return slots;
+}
+
+/** The first of `words` as one number. */
+export function readingAs(
+  words: readonly number[],
+  format: Format,
+  wordOrder: WordOrder
+): PointReading {
+  const count = sizeOfFormat(format);
+  const slot = slotAt('holding', 0, pointFor({ table: 'holding', address: 0, count }, format));
+  return readingOf({ ...slot, wordOrder }, words.slice(0, count));
 }
 
 /** Raw registers or bits. It sends the one request that was asked for, and a refusal is an error. */

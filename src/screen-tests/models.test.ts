@@ -7,12 +7,14 @@ import {
   pass,
   phone,
   pullToRefresh,
+  relaunch,
   shown,
   tap,
   toggle,
   waitToSee,
 } from '@testing/app';
-import { fireEvent } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { t } from '@/i18n';
 import * as wording from '@/i18n/describe';
 import {
@@ -23,20 +25,24 @@ import {
   launchConnected,
   listedModels,
   openModel,
+  openRow,
+  openSaved,
   savedDevices,
   shownValues,
+  typedIn,
 } from '@testing/journeys';
 import * as quirks from '@tools/stand-in/quirks';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
 
 const meter = (W: number) => ({ id: 203, values: { W, W_SF: 0 } });
 const withModel = (model) => new SunSpecImage([commonModel(), model]);
+const HIDE = holding(...t.model.hide('\0').split('\0'));
 const NOTICE_OF_PARTIAL = t.device.partial('').trim();
 
 describe('Device Detail', () => {
   test('lists each model with its ID, name and length, and copies the serial number', async () => {
     await launchConnected(controllable({}, [{ id: 64999, words: [1, 2, 3] }]));
-    expect(shown()).toMatch(holding('\n1\nCommon\n', t.device.modelFacts(66, 40002)));
+    expect(shown()).toMatch(holding('\n1\nIdentity\n', t.device.modelFacts(66, 40002)));
     expect(shown()).toMatch(holding('\n64999\n', t.device.unknownModel, 3, '\n103\nInverter', 50));
     await tap(t.device.copySerial);
     expect(phone.clipboard).toBe('A1001');
@@ -127,15 +133,16 @@ describe('Model View', () => {
       PF: '0.98',
       VAr: '300 var',
       TmpCab: '41.5 °C',
-      St: 'MPPT',
+      St: 'Producing',
       StVnd: '9',
-      Evt1: `GROUND_FAULT, DC_OVER_VOLT, ${t.model.bit(20)}`,
+      Evt1: `Ground fault, DC voltage too high, ${t.model.bit(20)}`,
       // The first has no scale factor, and the others hold their markers.
       A: '—',
       VA: '—',
       WH: '—',
     });
-    expect(shown()).toContain('\nW\nWatts\n-123.4 W\nR\n');
+    expect(shown()).toContain('\nPower\nW\n-123.4 W\nR\nState\nSt\nProducing\nMPPT\n');
+    expect(Object.keys(shownValues()).slice(0, 4)).toEqual(['W', 'St', 'Evt1', 'A']);
     expect(controls(t.model.edit('W'))).toEqual([]);
 
     image.write(103, { St: 77 });
@@ -145,12 +152,16 @@ describe('Model View', () => {
 
   test('searches names and labels, and hides unimplemented points on request', async () => {
     await open();
+    expect(shownValues().W_SF).toBeUndefined();
+    await tap(t.model.scaleFactors);
     const all = shownValues();
     const missing = Object.keys(all).filter((name) => all[name] === '—');
     await enter(t.model.search, 'cabinet');
     expect(Object.keys(shownValues())).toEqual(['TmpCab']);
     await enter(t.model.search, 'hz');
     expect(Object.keys(shownValues())).toEqual(['Hz', 'Hz_SF']);
+    await enter(t.model.search, 'energy');
+    expect(Object.keys(shownValues())).toEqual(['WH']);
     await enter(t.model.search, 'nonesuch');
     expect(shown()).toContain(t.model.noMatch);
 
@@ -162,7 +173,7 @@ describe('Model View', () => {
 
   test('a tap on a row shows its address, type, raw words and scale factor', async () => {
     await open();
-    await tap(/^W: /);
+    await openRow('W');
     const { address, type, words, sf } = t.model.details;
     expect(shown()).toMatch(holding(address, 40084, type, 'int16', words, '0xFB2E', sf, '-1'));
   });
@@ -181,14 +192,75 @@ describe('Model View', () => {
     expect(shown()).toContain(t.polling.read(t.common.justNow));
   });
 
+  test('long numbers are grouped, and extreme floats take an exponent', async () => {
+    await open({ id: 113, values: { WH: 30388530, A: 1.5e-7, W: -3e30 } });
+    expect(shownValues()).toMatchObject({
+      WH: '30\u202f388\u202f530 Wh',
+      A: '1.5e-7 A',
+      W: '-3e30 W',
+    });
+  });
+
+  test('Poll, the search and the switch are remembered, also after a restart', async () => {
+    const { image } = await open();
+    await toggle(t.polling.poll);
+    await toggle(HIDE);
+    await enter(t.model.search, 'power');
+    await relaunch();
+    await openSaved();
+    await openModel(103);
+    expect(typedIn(t.model.search)).toEqual(['power']);
+    expect(control(HIDE, 'switch')).toBeChecked();
+    image.write(103, { W: 50 });
+    await pass(2000);
+    expect(shownValues()).toMatchObject({ W: '5.0 W' });
+    expect(shownValues().Hz).toBeUndefined();
+  });
+
+  test('an opened numeric row shows its trend, from before it was opened', async () => {
+    const { image } = await open();
+    await toggle(t.polling.poll);
+    image.write(103, { W: 500 });
+    await pass(4000);
+    await openRow('W');
+    expect(shown()).toContain(t.trend.range('−123', '50\u00a0W'));
+  });
+
+  test('opens at a given point, past a remembered search and a closed group', async () => {
+    const { image } = await open({ id: 160, length: 168, values: { DCW_SF: 0 } });
+    await enter(t.model.search, 'nonesuch');
+    await goBack();
+    const point = encodeURIComponent('module[1].DCW');
+    await act(() =>
+      router.navigate(
+        `/device/${savedDevices()[0].id}/model?model=160&address=40070&point=${point}`
+      )
+    );
+    await pass(100);
+    const { start } = image.slot(160, 'module[1].DCW');
+    expect(shown()).toMatch(
+      holding('Input 2', 'DC power', t.model.details.address, start, 'Input 3')
+    );
+  });
+
+  test('other-layout: raw words, and on request the definition with no pencil', async () => {
+    await open({ id: 64112, length: 88, values: { Port: 3 } });
+    expect(shown()).toContain(t.model.otherLayout.text(88));
+    expect(shownValues()[40072]).toBe('0x0003');
+    await tap(t.model.otherLayout.action);
+    expect(shown()).toContain(t.model.forced.title);
+    expect(shownValues().Port).toBe('3');
+    expect(controls(holding(t.model.edit('')))).toEqual([]);
+  });
+
   test('groups open and close', async () => {
     const modules = { DCW_SF: 0, 'module[0].DCW': 11, 'module[1].DCW': 22 };
     await open({ id: 160, length: 48, values: modules });
-    const powers = () => controls(/^DCW: /).map(({ props }) => props.accessibilityLabel);
-    expect(powers()).toEqual(['DCW: 11 W', 'DCW: 22 W']);
-    await tap(/^module 1$/i);
-    expect(powers()).toEqual(['DCW: 22 W']);
-    await tap(/^module 1$/i);
+    const powers = () => controls(/, DCW: /).map(({ props }) => props.accessibilityLabel);
+    expect(powers()).toEqual(['DC power, DCW: 11 W', 'DC power, DCW: 22 W']);
+    await tap('Input 1');
+    expect(powers()).toEqual(['DC power, DCW: 22 W']);
+    await tap('Input 1');
     expect(powers()).toHaveLength(2);
   });
 
@@ -202,13 +274,14 @@ describe('Model View', () => {
     image.set('holding', 40122, [0xbeef]);
     await tap(t.device.refresh);
     expect(shownValues()).toMatchObject({ W: '-123.4 W', 40122: '0xBEEF' });
+    expect(shown()).toContain(t.model.lengths.longer(51));
   });
 
   test('a point that cannot be read is neither zero nor unimplemented, nor hidden', async () => {
     const { image, device } = await open();
     device.quirks = [quirks.hole(image.slot(103, 'W_SF').start)];
     await tap(t.device.refresh);
-    await toggle(holding(...t.model.hide('\0').split('\0')));
+    await toggle(HIDE);
     expect(shownValues()).toMatchObject({ W: t.model.unreadable, Hz: '50.00 Hz' });
 
     device.quirks = [];
@@ -235,7 +308,7 @@ describe('Model View', () => {
     await pass(35000);
     image.write(103, { Hz: 4999, W_SF: -2 });
     await pass(2000);
-    expect(drawing.mock.calls.map(([{ slot }]) => slot.path).sort()).toEqual(['Hz', 'W', 'W_SF']);
+    expect(drawing.mock.calls.map(([{ slot }]) => slot.path).sort()).toEqual(['Hz', 'W']);
     expect(shownValues()).toMatchObject({ W: '-12.34 W', Hz: '49.99 Hz' });
   });
 });

@@ -1,8 +1,10 @@
 import {
+  choose,
   goBack,
   holding,
   OFFLINE,
   pass,
+  phone,
   setAppState,
   setNetwork,
   shown,
@@ -53,10 +55,12 @@ describe.each([
     setPower(500);
     expect(await requestsIn(6000)).toBe(3);
     expect(rawPower()).toBe(500);
-    await tap(t.polling.faster);
+    expect(phone.awakeLocks.size).toBe(1);
+    await tap(t.polling.every(2000));
+    await choose(t.polling.seconds(1000));
     expect(await requestsIn(3000)).toBe(3);
     await toggle(t.polling.poll);
-    expect(await requestsIn(10000)).toBe(0);
+    expect([await requestsIn(10000), phone.awakeLocks.size]).toEqual([0, 0]);
   });
 
   test('skips a tick while a read runs', async () => {
@@ -75,7 +79,7 @@ describe.each([
       expect(shown()).not.toContain(STOPPED);
     }
     await pass(2000);
-    expect(shown()).toMatch(holding(STOPPED, '0A Gateway path unavailable'));
+    expect(shown()).toMatch(holding(t.polling.halted, STOPPED, '0A Gateway path unavailable'));
     expect([rawPower(), OLD.test(shown()), await requestsIn(10000)]).toEqual([1234, true, 0]);
 
     device.quirks = [];

@@ -1,6 +1,27 @@
-import { choose, controls, pass, shown, tap, toggle } from '@testing/app';
+import {
+  choose,
+  control,
+  controls,
+  enter,
+  holding,
+  pass,
+  relaunch,
+  shown,
+  tap,
+  toggle,
+} from '@testing/app';
 import { t } from '@/i18n';
-import { launchConnected, range, readRegisters, shownValues } from '@testing/journeys';
+import {
+  launchConnected,
+  openRow,
+  openSaved,
+  range,
+  readRegisters,
+  rename,
+  shownValues,
+  typedIn,
+  unfoldRequest,
+} from '@testing/journeys';
 import * as quirks from '@tools/stand-in/quirks';
 import { RegisterMap } from '@tools/stand-in/registers';
 
@@ -8,6 +29,8 @@ const map = () =>
   new RegisterMap()
     .set('holding', 10, [0xffff, 0xfffe, 0x42f6, 0xcccd, 0x8000])
     .set('holding', 20, [0x4869, 0x2100, 0x5858])
+    .set('holding', 30, [0, 0x13da, 0, 0, 0])
+    .set('input', 0, [9])
     .set('holding', 65535, [42])
     .set('input', 10, [77])
     .set('discrete', 10, [1, 0])
@@ -43,19 +66,23 @@ test('reads the four tables at 0-based addresses, and offers writing on two', as
   }
 });
 
-test('shows seven formats, high word first, and a word left over stays raw', async () => {
+test('shows every format, high word first, and a word left over stays raw', async () => {
   await openBrowser();
   await readRegisters(10, 5);
+  await unfoldRequest();
   for (const [format, values] of Object.entries({
     uint16: { 10: '65535', 11: '65534', 12: '17142', 13: '52429', 14: '32768' },
     int16: { 10: '-1', 11: '-2', 12: '17142', 13: '-13107', 14: '-32768' },
     uint32: { 10: '4294967294', 12: '1123470541', 14: '0x8000' },
     int32: { 10: '-2', 12: '1123470541', 14: '0x8000' },
     float32: { 10: 'NaN', 12: '123.4', 14: '0x8000' },
+    uint64: { 10: '18446744066243087565', 14: '0x8000' },
+    int64: { 10: '-7466464051', 14: '0x8000' },
+    float64: { 10: 'NaN', 14: '0x8000' },
     hex: { 10: '0xFFFF', 11: '0xFFFE', 12: '0x42F6', 13: '0xCCCD', 14: '0x8000' },
   })) {
     await choose(format);
-    expect(shownValues()).toEqual(values);
+    expect(JSON.stringify(shownValues()).replaceAll('\u202f', '')).toBe(JSON.stringify(values));
   }
   await choose('string');
   await readRegisters(20, 3);
@@ -107,4 +134,57 @@ test('an exception shows as text or by number, with no rows of an earlier range'
     expect(shown()).toContain(text);
     expect(shownValues()).toEqual({});
   }
+});
+
+test('an opened row shows every type in both orders, and the pick is kept with the device', async () => {
+  await launchConnected(map());
+  await rename('Barn');
+  await tap(t.device.registers);
+  expect(shown()).toContain('Barn');
+  await readRegisters('0x1E', 5);
+  await openRow(31);
+  const { 'high-first': high, 'low-first': low } = t.registers.orders;
+  expect(controls(`uint32, ${high}: 333\u202f053\u202f952`, 'radio')).toHaveLength(1);
+  expect(controls(/^\w+(, .*)?: /, 'radio')).toHaveLength(14);
+  await choose(`uint32, ${low}: 5082`);
+  await pass(100);
+  expect(shownValues()).toEqual({ 31: '5082', 33: '0' });
+
+  await relaunch();
+  await openSaved('Barn');
+  await tap(t.device.registers);
+  expect(typedIn(t.registers.address, t.registers.count)).toEqual(['31', '4']);
+  expect(shown()).toContain(t.registers.echo(31, '0x001F'));
+  expect(control(low, 'radio')).toBeChecked();
+  await tap(t.registers.read);
+  await pass(100);
+  expect(shownValues()[31]).toBe('5082');
+});
+
+test('the form folds after a read, and a change of range takes the rows and the poll away', async () => {
+  const device = await openBrowser();
+  expect(controls(t.registers.read)).toEqual([]);
+  await toggle(t.polling.poll);
+  await unfoldRequest();
+  await choose(t.registers.tables.input);
+  device.requests.length = 0;
+  await pass(5000);
+  expect([shownValues(), device.requests]).toEqual([{}, []]);
+  expect(control(t.polling.poll, 'switch')).not.toBeChecked();
+});
+
+test("a manual's number is read as typed, and what it may mean is only offered", async () => {
+  const device = await openBrowser();
+  await readRegisters(30001, 1);
+  expect(device.requests).toMatchObject([{ functionCode: 3, address: 30001 }]);
+  expect(shown()).not.toContain(t.polling.halted);
+  await tap(t.registers.readManual('input register 0'));
+  await pass(100);
+  expect(shownValues()).toEqual({ 0: '9' });
+
+  await unfoldRequest();
+  await enter(t.registers.address, 400011);
+  await tap(t.registers.readManual('holding register 10'));
+  await pass(100);
+  expect(shown()).toMatch(holding('Holding register 10', '65535'));
 });

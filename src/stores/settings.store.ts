@@ -1,8 +1,14 @@
 import { create } from 'zustand';
 import { DEFAULTS } from '@/discovery/input';
-import type { Entitlement, Settings } from '@/types/settings.types';
+import type { Entitlement, ModelViewChoices, Settings } from '@/types/settings.types';
 
 export const useSettings = create<Settings>(() => ({ ...DEFAULTS, appearance: 'system' }));
+
+export const useModelViewChoices = create<ModelViewChoices>(() => ({
+  isPolling: false,
+  hidesUnimplemented: false,
+  searches: {},
+}));
 
 export const useEntitlement = create<Entitlement>(() => ({
   plus: false,

@@ -13,6 +13,14 @@ export interface Settings extends Defaults {
   appearance: Appearance;
 }
 
+/** How Model View was left. */
+export interface ModelViewChoices {
+  isPolling: boolean;
+  hidesUnimplemented: boolean;
+  /** By model ID. */
+  searches: Record<number, string>;
+}
+
 export interface Entitlement {
   plus: boolean;
   purchaseId: string | null;

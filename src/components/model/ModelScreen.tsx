@@ -1,25 +1,23 @@
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { isUnimplemented, pointRows, type PointListRow } from '@/hooks/device/pointRows';
+import { isUnimplemented } from '@/hooks/device/pointRows';
 import { useModelReading, useRoutedModel } from '@/hooks/device/useModelReading';
+import { useModelView } from '@/hooks/device/useModelView';
 import { openWrite } from '@/hooks/routes';
-import { useToggled } from '@/hooks/useToggled';
 import { t } from '@/i18n';
-import { nameOf } from '@/services/device/devices.service';
 import type { PointReading } from '@/points/decode';
+import { nameOf } from '@/services/device/devices.service';
+import { labelOf } from '@/services/library/models.service';
+import { useCustomModels } from '@/stores/models.store';
 import { COMMON_MODEL_ID, type ModelRef } from '@/sunspec/definition';
-import { space } from '@/theme';
 import type { Device } from '@/types/device.types';
-import { IconButton } from '../Button';
-import { Card, CardSlice, Disclosure, EmptyCard } from '../Card';
 import { Field } from '../Field';
 import { GoneScreen } from '../GoneScreen';
-import { PollControls, ReadProblem, TableCaption, useIsOld } from '../Polling';
-import { SkeletonRows } from '../Pulse';
-import { ListScreen } from '../Screen';
-import { Toggle } from '../Toggle';
-import { PointRow } from './PointRow';
+import { PointTable } from '../points/PointTable';
+import { PollControls } from '../Polling';
+import { IconToggle } from '../Toggle';
+import { FitNotice } from './FitNotice';
 
 /** A later Common model starts another device, such as a meter, whose values are not the first one's. */
 function ownerOf(device: Device, model: ModelRef): string {
@@ -32,91 +30,50 @@ function ownerOf(device: Device, model: ModelRef): string {
 }
 
 function ModelTable({ device, model }: { device: Device; model: ModelRef }): ReactNode {
-  const { definition, source, poll } = useModelReading(device.id, model);
-  const readings = useStore(poll.store, (now) => now.lastValue);
-  const isOld = useIsOld(poll);
-  const hasFailed = useStore(
-    poll.store,
-    ({ lastError, isReading }) => lastError !== null || !isReading
-  );
-  const [search, setSearch] = useState('');
-  const [hidesUnimplemented, setHides] = useState(false);
-  const [toggled, toggle] = useToggled();
-
-  const rows = useMemo(
-    () => pointRows(readings ?? [], { search, hidesUnimplemented, toggled }),
-    [readings, search, hidesUnimplemented, toggled]
-  );
-
+  const { point: focus } = useLocalSearchParams<{ point?: string }>();
   const deviceId = device.id;
-  const write = useCallback(
-    (reading: PointReading) => openWrite({ deviceId, source, reading, model }),
-    [deviceId, source, model]
-  );
-
-  const renderRow = ({ item, index }: { item: PointListRow; index: number }): ReactElement => {
-    const edges = { isFirst: index === 0, isLast: index === rows.length - 1 };
-    if (item.type === 'point') {
-      const isWritable = item.reading.slot.point.access === 'RW';
-      return (
-        <PointRow
-          {...edges}
-          reading={item.reading}
-          isOld={isOld}
-          isOpen={toggled.has(item.key)}
-          isWritable={isWritable}
-          onToggle={toggle}
-          onWrite={write}
-        />
-      );
-    }
-    return (
-      <CardSlice {...edges}>
-        <View style={{ paddingLeft: space.md + item.depth * space.md, paddingRight: space.md }}>
-          <Disclosure label={item.title} isOpen={item.isOpen} onPress={() => toggle(item.key)} />
-        </View>
-      </CardSlice>
-    );
-  };
-
-  const refresh = (): void => void poll.read();
-  const loading = hasFailed ? null : (
-    <Card>
-      <SkeletonRows />
-    </Card>
-  );
-  const nothing = <EmptyCard text={readings?.length ? t.model.noMatch : t.model.empty} />;
+  const reading = useModelReading(deviceId, model);
+  const { source, poll } = reading;
+  const view = useModelView(model.id, poll, focus !== undefined);
+  const { search, hidesUnimplemented } = view;
+  const label = useCustomModels(({ models }) => labelOf(model.id, models));
+  const missing = useStore(poll.store, (now) => now.lastValue?.filter(isUnimplemented).length ?? 0);
+  const write = (row: PointReading): void => openWrite({ deviceId, source, reading: row, model });
 
   return (
-    <ListScreen
-      title={t.model.title(model.id, definition?.label ?? t.device.unknownModel)}
-      action={<IconButton icon="refresh" label={t.device.refresh} onPress={refresh} />}
-      data={rows}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      renderItem={renderRow}
-      onRefresh={refresh}
-      refreshing={false}
-      footer={rows.length > 0 ? null : readings ? nothing : loading}
+    <PointTable
+      title={t.model.title(model.id, label)}
+      subtitle={ownerOf(device, model)}
+      source={source}
+      poll={poll}
+      filter={{ search, hidesUnimplemented, focus }}
+      onWrite={write}
     >
-      <Card isTight>
-        <PollControls poll={poll} />
-        <Toggle
-          label={t.model.hide(readings?.filter(isUnimplemented).length ?? 0)}
+      <PollControls
+        poll={poll}
+        onToggle={view.setPolling}
+        lead={
+          <Field
+            isBare
+            label={t.model.search}
+            placeholder={t.model.searchBriefly}
+            returnKeyType="search"
+            clearButtonMode="always"
+            value={search}
+            onChangeText={view.setSearch}
+          />
+        }
+      >
+        <IconToggle
+          icon="visibility-off"
+          caption={t.model.hideBriefly}
+          label={t.model.hide(missing)}
           isOn={hidesUnimplemented}
-          onChange={setHides}
+          onChange={view.setHiding}
         />
-      </Card>
-      <Field
-        isBare
-        label={t.model.search}
-        returnKeyType="search"
-        value={search}
-        onChangeText={setSearch}
-      />
-      <ReadProblem poll={poll} />
-      <TableCaption title={ownerOf(device, model)} poll={poll} />
-    </ListScreen>
+      </PollControls>
+      <FitNotice model={model} reading={reading} />
+    </PointTable>
   );
 }
 

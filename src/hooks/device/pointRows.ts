@@ -1,17 +1,17 @@
 import { t } from '@/i18n';
+import { describePoint, describeSection } from '@/i18n/describe-points';
 import type { PointReading } from '@/points/decode';
-import { RAW_WORD, type Section, type Slot } from '@/points/slot';
+import { RAW_WORD, sectionsOf, type Slot } from '@/points/slot';
 
-export type PointListRow = { key: string } & (
-  | { type: 'group'; title: string; depth: number; isOpen: boolean }
-  | { type: 'point'; reading: PointReading }
+export type PointListRow = { key: string; isOpen: boolean } & (
+  { type: 'group'; title: string; depth: number } | { type: 'point'; reading: PointReading }
 );
 
 export interface PointFilter {
-  search: string;
-  hidesUnimplemented: boolean;
-  /** The groups that the user has opened or closed, by key. */
-  toggled: ReadonlySet<string>;
+  search?: string;
+  hidesUnimplemented?: boolean;
+  /** The path of a point that starts opened, whatever would hide it. */
+  focus?: string;
 }
 
 interface Heading {
@@ -22,49 +22,72 @@ interface Heading {
 /** With more rows than this, a model's groups start closed, so that its outline fits a screen. */
 const LONG_MODEL_ROWS = 60;
 const RAW_HEADING: Heading = { key: '@', title: t.model.rawWords };
-
-function headingsAbove(section: Section | null): Heading[] {
-  if (!section) return [];
-  const { path, group, index, parent } = section;
-  return [
-    ...headingsAbove(parent),
-    { key: `${path}.`, title: t.model.group(group.label ?? group.name, index) },
-  ];
-}
-
-const headingsOf = ({ point, section }: Slot): Heading[] =>
-  point === RAW_WORD ? [RAW_HEADING] : headingsAbove(section);
+const FACTOR_HEADING: Heading = { key: '×', title: t.model.scaleFactors };
+const ALARM_POINT = /^(Evt\d?|Alrm|DCEvt|DCAlrm|PrtAlrms)$/;
+/** What a visitor looks for first. SunSpec puts an inverter's alarms in its 38th point. */
+const LEADING_PATHS = ['W', 'SoC', 'ChaState', 'St', 'InvSt', 'ChaSt', 'Evt1', 'Evt', 'Alrm'];
 
 export const isUnimplemented = ({ value }: PointReading): boolean =>
   value.kind === 'not-implemented';
 
-/** The table's rows: points in the device's order, each group under its heading. */
+export const isRaisedAlarm = ({ slot, value }: PointReading): boolean =>
+  ALARM_POINT.test(slot.point.name) && value.kind === 'present' && value.exact !== '0';
+
+const isFactor = ({ point, section }: Slot): boolean => point.type === 'sunssf' && !section;
+
+function headingsOf(slot: Slot): Heading[] {
+  // Only a model marks its raw words, which are those that its definition does not describe.
+  if (slot.point === RAW_WORD && slot.path.startsWith(RAW_HEADING.key)) return [RAW_HEADING];
+  if (isFactor(slot)) return [FACTOR_HEADING];
+  return sectionsOf(slot).map((each) => ({ key: `${each.path}.`, title: describeSection(each) }));
+}
+
+function rankOf({ slot }: PointReading): number {
+  const place = LEADING_PATHS.indexOf(slot.path);
+  return place >= 0 ? place - LEADING_PATHS.length : Number(isFactor(slot));
+}
+
+function searchTextOf(slot: Slot): string {
+  const titles = headingsOf(slot).map(({ title }) => title);
+  return [slot.path, describePoint(slot.point), slot.point.label, ...titles]
+    .join(' ')
+    .toLowerCase();
+}
+
+/**
+ * The table's rows: the main values, the other points in the device's order with each group under
+ * its heading, and the scale factors. `toggled` holds the keys that the user has opened or closed.
+ */
 export function pointRows(
   readings: readonly PointReading[],
-  { search, hidesUnimplemented, toggled }: PointFilter
+  toggled: ReadonlySet<string>,
+  { search = '', hidesUnimplemented, focus }: PointFilter = {}
 ): PointListRow[] {
   const terms = search.toLowerCase().split(/\s+/).filter(Boolean);
-  const matches = ({ path, point }: Slot): boolean => {
-    const text = `${path} ${point.label ?? ''}`.toLowerCase();
-    return terms.every((term) => text.includes(term));
-  };
-  const hasOwnPoints = readings[0] !== undefined && headingsOf(readings[0].slot).length === 0;
-  const startsClosed = terms.length === 0 && hasOwnPoints && readings.length > LONG_MODEL_ROWS;
-  const isOpen = ({ key }: Heading, depth: number): boolean =>
-    terms.length > 0 || (startsClosed && depth === 0) === toggled.has(key);
+  const isListed = (reading: PointReading): boolean =>
+    (reading.slot.path === focus || !hidesUnimplemented || !isUnimplemented(reading)) &&
+    terms.every((term) => searchTextOf(reading.slot).includes(term));
+
+  const ordered = [...readings].sort((a, b) => rankOf(a) - rankOf(b));
+  const focused = readings.find(({ slot }) => slot.path === focus);
+  const aboveFocus = focused ? headingsOf(focused.slot).map(({ key }) => key) : [];
+  const hasOwnPoints = ordered[0] !== undefined && headingsOf(ordered[0].slot).length === 0;
+  const isLong = hasOwnPoints && readings.length > LONG_MODEL_ROWS;
+  const startsOpen = ({ key }: Heading, depth: number): boolean =>
+    aboveFocus.includes(key) || (key !== FACTOR_HEADING.key && !(isLong && depth === 0));
 
   const rows: PointListRow[] = [];
   const listed = new Set<string>();
-  for (const reading of readings) {
-    if (hidesUnimplemented && isUnimplemented(reading)) continue;
-    if (terms.length > 0 && !matches(reading.slot)) continue;
+  for (const reading of ordered.filter(isListed)) {
     const isVisible = headingsOf(reading.slot).every((heading, depth) => {
-      const open = isOpen(heading, depth);
-      if (!listed.has(heading.key)) rows.push({ type: 'group', ...heading, depth, isOpen: open });
+      const isOpen = terms.length > 0 || startsOpen(heading, depth) !== toggled.has(heading.key);
+      if (!listed.has(heading.key)) rows.push({ type: 'group', ...heading, depth, isOpen });
       listed.add(heading.key);
-      return open;
+      return isOpen;
     });
-    if (isVisible) rows.push({ type: 'point', key: reading.slot.path, reading });
+    const key = reading.slot.path;
+    const isOpen = (key === focus) !== toggled.has(key);
+    if (isVisible) rows.push({ type: 'point', key, reading, isOpen });
   }
   return rows;
 }

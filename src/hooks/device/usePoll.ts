@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { PointReading } from '@/points/decode';
 import type { PointSource } from '@/points/source';
 import { Poll } from '@/services/device/poll';
@@ -10,7 +10,9 @@ import { useLiveEpoch } from '../useTask';
 
 /** A poll that runs while its screen is live, reads anew on another network, and ends with it. */
 export function usePoll<Value>(deviceId: string): Poll<Value> {
-  const [poll] = useState(() => new Poll<Value>(deviceId, useSettings.getState().pollIntervalMs));
+  const intervalMs = useSettings((settings) => settings.pollIntervalMs);
+  const [poll] = useState(() => new Poll<Value>(deviceId, intervalMs));
+  useEffect(() => poll.setIntervalMs(intervalMs), [intervalMs, poll]);
   const epoch = useLiveEpoch();
   useEffect(() => (epoch === null ? undefined : poll.activate()), [epoch, poll]);
   return poll;
@@ -20,7 +22,7 @@ export function usePoll<Value>(deviceId: string): Poll<Value> {
 export function usePointsPoll(deviceId: string, source: PointSource | null): Poll<PointReading[]> {
   const poll = usePoll<PointReading[]>(deviceId);
   const follow = useEffectEvent(() => {
-    if (!source || !findDevice(deviceId)) return;
+    if (!source || !findDevice(deviceId)) return poll.setReader(null);
     const latest = sessionOf(deviceId).latest(source);
     poll.setReader(
       (signal, isManual) => {
@@ -31,6 +33,7 @@ export function usePointsPoll(deviceId: string, source: PointSource | null): Pol
       latest && { value: latest.readings, readAt: latest.readAt }
     );
   });
-  useEffect(() => follow(), [deviceId, source?.key]);
+  // Before the screen is painted, so that no row stands under another source's form.
+  useLayoutEffect(() => follow(), [deviceId, source?.key]);
   return poll;
 }

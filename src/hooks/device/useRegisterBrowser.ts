@@ -1,49 +1,108 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import type { RegisterRange, Table } from '@/modbus/tables';
-import { rangeSource, type Format } from '@/points/range-source';
+import { useStore } from 'zustand';
+import { ModbusError } from '@/modbus/errors';
+import type { PointReading } from '@/points/decode';
+import { manualAddressOf } from '@/points/manual-address';
+import { rangeSource, sizeOfFormat, type Format } from '@/points/range-source';
+import { refusalOf } from '@/points/refusal';
+import type { WordOrder } from '@/points/slot';
 import type { PointSource } from '@/points/source';
 import type { Poll } from '@/services/device/poll';
-import { parseRange } from '@/services/device/registers.service';
-import type { PointReading } from '@/points/decode';
+import {
+  lastRequestOf,
+  parseRange,
+  rememberRequest,
+  rememberWordOrder,
+  type RegisterRequest,
+} from '@/services/device/registers.service';
 import type { Device } from '@/types/device.types';
-import { useForm, type FieldBinding } from '../useForm';
+import { reportError } from '../useTask';
 import { usePointsPoll } from './usePoll';
 
-const FIRST_COUNT = 10;
-
 export interface RegisterBrowser {
-  table: Table;
-  setTable(table: Table): void;
-  format: Format;
-  setFormat(format: Format): void;
-  bind(field: 'address' | 'count'): FieldBinding;
-  /** Reads what the form says. False when the form has a problem. */
-  read(): boolean;
-  poll: Poll<PointReading[]>;
-  /** What was last asked for, which the form may have left since. */
-  requested: RegisterRange | null;
+  request: RegisterRequest;
+  range: ReturnType<typeof parseRange>;
+  /** Null until the form's range has been asked for, so that no row outlives its form. */
   source: PointSource | null;
+  poll: Poll<PointReading[]>;
+  isFolded: boolean;
+  /** What a manual would mean by the address, once the form or the device has refused it. */
+  manualAddress: ReturnType<typeof manualAddressOf>;
+  toggleForm(): void;
+  change(changes: Partial<RegisterRequest>): void;
+  /** Reads what the form says, with these changes. False when the form has a problem. */
+  read(changes?: Partial<RegisterRequest>): boolean;
+  /** Shows the range in another type, from `address` on if its values would else start elsewhere. */
+  showAs(address: number, format: Format, wordOrder: WordOrder): void;
 }
 
-export function useRegisterBrowser(device: Device): RegisterBrowser {
-  const [table, setTable] = useState<Table>('holding');
-  const [format, setFormat] = useState<Format>('uint16');
-  const form = useForm({ address: device.listing.base ?? 0, count: FIRST_COUNT });
-  const range = parseRange(table, form.fields.address, form.fields.count);
-  const [requested, setRequested] = useState<RegisterRange | null>(null);
-  const source = requested && rangeSource(requested, format);
-  const poll = usePointsPoll(device.id, source);
+const isRefusal = (error: unknown): boolean =>
+  error instanceof ModbusError && refusalOf(error.fault) !== null;
 
-  const read = (): boolean => {
-    if (!range.ok) return false;
+export function useRegisterBrowser(device: Device): RegisterBrowser {
+  const [request, setRequest] = useState(() => lastRequestOf(device));
+  const [isAsked, setAsked] = useState(false);
+  const [form, setForm] = useState<'open' | 'folding' | 'folded'>('open');
+  const range = parseRange(request);
+  const source =
+    isAsked && range.ok ? rangeSource(range.value, request.format, request.wordOrder) : null;
+  const poll = usePointsPoll(device.id, source);
+  const wasRefused = useStore(poll.store, (now) => !now.lastValue && isRefusal(now.lastError));
+
+  // The form folds once its read has worked. After a failure it is needed again.
+  useEffect(() => {
+    if (form !== 'folding') return;
+    return poll.store.subscribe(({ isCurrent, isReading }) => {
+      if (isCurrent && !isReading) setForm('folded');
+    });
+  }, [form, poll]);
+
+  const apply = (changes: Partial<RegisterRequest>, asks: boolean): void => {
+    const next = { ...request, ...changes };
+    setRequest(next);
+    setAsked(asks);
+    if (asks) void rememberRequest(device.id, next).catch(reportError);
+    else poll.setPolling(false);
+    if (changes.wordOrder) void rememberWordOrder(device.id, changes.wordOrder).catch(reportError);
+  };
+
+  const change: RegisterBrowser['change'] = (changes) => {
+    const { table, address, count } = { ...request, ...changes };
+    const isSameRange =
+      table === request.table && address === request.address && count === request.count;
+    apply(changes, isAsked && isSameRange);
+    setForm('open');
+  };
+
+  const read: RegisterBrowser['read'] = (changes) => {
+    const isValid = parseRange({ ...request, ...changes }).ok;
+    apply(changes ?? {}, isValid);
+    if (!isValid) return false;
     Keyboard.dismiss();
-    if (JSON.stringify(range.value) === JSON.stringify(requested)) void poll.read();
-    else setRequested(range.value);
+    if (form === 'open') setForm('folding');
+    if (isAsked && !changes) void poll.read();
     return true;
   };
 
-  const bind: RegisterBrowser['bind'] = (field) =>
-    form.bind(field, range.ok ? undefined : range.problem);
-  return { table, setTable, format, setFormat, bind, read, poll, requested, source };
+  const showAs: RegisterBrowser['showAs'] = (address, format, wordOrder) => {
+    if (!range.ok) return;
+    const skipped = address - range.value.address;
+    const from = { address: String(address), count: String(range.value.count - skipped) };
+    read({ format, wordOrder, ...(skipped % sizeOfFormat(format) !== 0 && from) });
+  };
+
+  const isAddressRefused = range.ok ? wasRefused : range.problem.address !== undefined;
+  return {
+    request,
+    range,
+    source,
+    poll,
+    isFolded: form === 'folded',
+    manualAddress: isAddressRefused ? manualAddressOf(request.address) : null,
+    toggleForm: () => setForm(form === 'folded' ? 'open' : 'folded'),
+    change,
+    read,
+    showAs,
+  };
 }

@@ -7,6 +7,8 @@ export const model = {
   title: (id: number, label: string): string => `${id} · ${label}`,
   empty: 'This model holds no values.',
   search: 'Search points',
+  searchBriefly: 'Search',
+  hideBriefly: 'Hide —',
   hide: (points: number): string => `Hide unimplemented (${points})`,
   noMatch: 'No point matches. Change the search, or show unimplemented points.',
   access: { R: 'R', RW: 'RW' },
@@ -15,6 +17,28 @@ export const model = {
   noFlags: 'None set',
   bit: (bit: number): string => `bit ${bit}`,
   rawWords: 'Raw words',
+  scaleFactors: 'Scale factors',
+  row: (name: string, sunspecName: string | null, value: string): string =>
+    `${name}${sunspecName ? `, ${sunspecName}` : ''}: ${value}`,
+  noTrend: 'A trend appears here as the value is polled.',
+  lengths: {
+    shorter: (length: number): string =>
+      `With ${length} registers, this model is shorter than its definition. The points beyond its end are left out.`,
+    longer: (length: number): string =>
+      `With ${length} registers, this model is longer than its definition. The extra words are shown raw.`,
+  },
+  otherLayout: {
+    title: 'Shown as raw words',
+    text: (length: number): string =>
+      `This model has ${length} registers, which does not fit its definition, so the device probably lays it out differently. The maker may have a model file to import.`,
+    action: 'Show by the definition anyway',
+  },
+  forced: {
+    title: 'Values may stand under the wrong names',
+    text: (length: number): string =>
+      `The definition does not fit this model’s ${length} registers. Nothing can be written here.`,
+    action: 'Show raw words',
+  },
   group: (name: string, index: number | null): string =>
     index === null ? name : `${name} ${index + 1}`,
   address: (address: number): string => `Address ${address}`,
@@ -26,6 +50,7 @@ export const model = {
     type: 'Type',
     words: 'Raw words',
     number: 'Number',
+    multiplier: 'Multiplier',
     sf: 'Scale factor',
     sfOf: (sf: number | null, name: string | null): string =>
       `${sf ?? 'not available'}${name ? ` (${name})` : ''}`,

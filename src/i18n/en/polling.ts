@@ -1,8 +1,10 @@
 export const polling = {
   poll: 'Poll',
-  every: (ms: number): string => `Every ${ms / 1000} s`,
-  faster: 'Poll more often',
-  slower: 'Poll less often',
+  interval: 'Time between reads',
+  seconds: (ms: number): string => `${ms / 1000} s`,
+  every: (ms: number): string => `Poll every ${ms / 1000} s`,
+  live: (when: string): string => `Live, read ${when}`,
+  halted: 'Polling stopped',
   read: (when: string): string => `Read ${when}`,
   old: (when: string): string => `Old values, read ${when}`,
   stopped: (failures: number, reason: string): string =>

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
-import { useEntitlement, useSettings } from '@/stores/settings.store';
-import type { Entitlement, Settings } from '@/types/settings.types';
+import { useEntitlement, useModelViewChoices, useSettings } from '@/stores/settings.store';
+import type { Entitlement, ModelViewChoices, Settings } from '@/types/settings.types';
 import { JobQueue } from '@/utils/queue';
 import { putRow, storage } from './storage.service';
 
@@ -22,11 +22,19 @@ function save<State>(id: string, store: StoreApi<State>, change: Partial<State>)
 }
 
 export async function loadPreferences(): Promise<void> {
-  await Promise.all([load('settings', useSettings), load('entitlement', useEntitlement)]);
+  await Promise.all([
+    load('settings', useSettings),
+    load('entitlement', useEntitlement),
+    load('modelView', useModelViewChoices),
+  ]);
 }
 
 export function saveSettings(change: Partial<Settings>): Promise<void> {
   return save('settings', useSettings, change);
+}
+
+export function saveModelView(change: Partial<ModelViewChoices>): Promise<void> {
+  return save('modelView', useModelViewChoices, change);
 }
 
 export function saveEntitlement(entitlement: Entitlement): Promise<void> {

@@ -29,7 +29,7 @@ export class Poll<Value> {
     lastError: null,
     isCurrent: false,
   }));
-  private reader?: Reader<Value>;
+  private reader: Reader<Value> | null = null;
   private reading?: AbortController;
   private timer?: ReturnType<typeof setInterval>;
   private failures = 0;
@@ -43,7 +43,7 @@ export class Poll<Value> {
   }
 
   /** What the last reader gave is dropped. `earlier` shows, as old, until this one has read. */
-  setReader(reader: Reader<Value>, earlier?: { value: Value; readAt: number }): void {
+  setReader(reader: Reader<Value> | null, earlier?: { value: Value; readAt: number }): void {
     this.abort();
     this.reader = reader;
     this.failures = 0;

@@ -1,8 +1,9 @@
 import { t } from '@/i18n';
+import { describeModel } from '@/i18n/describe-points';
 import { pickFile } from '@/platform/files';
 import { useCustomModels, type CustomModel } from '@/stores/models.store';
 import { useEntitlement } from '@/stores/settings.store';
-import { builtInDefinition, builtInLabel } from '@/sunspec/catalog';
+import { builtInDefinition } from '@/sunspec/catalog';
 import type { ModelDefinition } from '@/sunspec/definition';
 import { checkModelFileSize, parseModelFile, type ModelFileProblem } from '@/sunspec/model-file';
 import type { Result } from '@/utils/result';
@@ -28,13 +29,13 @@ export function definitionOf(id: number, custom = importOf(id)): ModelDefinition
 }
 
 export function labelOf(id: number, custom: CustomModel[]): string {
-  return custom.find((each) => each.id === id)?.label ?? builtInLabel(id) ?? t.device.unknownModel;
+  return custom.find((each) => each.id === id)?.label ?? describeModel(id) ?? t.device.unknownModel;
 }
 
 /** The definition that an import with this ID would replace. */
 export function conflictOf(id: number): { label: string; isImported: boolean } | null {
   const earlier = importOf(id);
-  const label = earlier?.label ?? builtInLabel(id);
+  const label = earlier?.label ?? describeModel(id);
   return label === null ? null : { label, isImported: earlier !== undefined };
 }
 
