@@ -1,4 +1,6 @@
-import type { Family, RegisterMap } from '@/maps/family';
+import { familyOf } from '@/maps/families';
+import type { RegisterMap } from '@/maps/family';
+import type { MapRow } from '@/maps/map-row';
 import { mapSource, wholeMapOf, withRests } from '@/maps/map-source';
 import { faultOf, isDenial, type Fault } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
@@ -37,14 +39,13 @@ export interface DeviceReading {
   image: RegisterImage;
   models: ModelPart[];
   map: (Part & { id: string }) | null;
-  namedValues: Part | null;
+  namedValues: (Part & { rows: readonly MapRow[] }) | null;
 }
 
 export interface ReadingPlan {
   listing: Listing;
   definitionOf(modelId: number): ModelDefinition | null;
-  family?: Family | null;
-  namedValues?: RegisterMap | null;
+  namedRows?: readonly MapRow[];
   signal?: AbortSignal;
   onProgress?(done: number, total: number): void;
 }
@@ -97,8 +98,10 @@ async function readSteadily(
  */
 export async function readDevice(
   session: DeviceSession,
-  { listing, definitionOf, family, namedValues, signal, onProgress }: ReadingPlan
+  { listing, definitionOf, namedRows = [], signal, onProgress }: ReadingPlan
 ): Promise<DeviceReading> {
+  const family = familyOf(listing.map);
+  const namedValues = namedRows.length > 0 ? { rows: namedRows } : null;
   const image = new RegisterImage();
   const total = listing.models.length + [family, namedValues].filter(Boolean).length;
   let done = 0;
@@ -145,6 +148,10 @@ export async function readDevice(
       return readMap(wholeMapOf(family), read);
     })),
   };
-  const named = namedValues && (await readPart((read) => readMap(namedValues, read)));
-  return { image, models, map: map ?? null, namedValues: named ?? null };
+  const named = namedValues && {
+    ...namedValues,
+    // The user's own rows go to the same device, which needs the same rests.
+    ...(await readPart((read) => readMap(namedValues, withRests(read, family?.restMs)))),
+  };
+  return { image, models, map: map ?? null, namedValues: named };
 }

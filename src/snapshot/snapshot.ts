@@ -55,7 +55,6 @@ export interface DeviceSnapshot extends Identity, Pick<Listing, 'kind' | 'base' 
 
 export interface SnapshotFacts {
   device: KnownDevice & { name?: string | null };
-  namedRows?: readonly MapRow[];
   exchanges: readonly Exchange[];
   takenAt: number;
   isAnonymous: boolean;
@@ -78,7 +77,7 @@ function trafficLine(exchange: RatedExchange, isAnonymous: boolean): TrafficLine
 
 export function snapshotOf(
   reading: DeviceReading,
-  { device, namedRows = [], exchanges, takenAt, isAnonymous }: SnapshotFacts
+  { device, exchanges, takenAt, isAnonymous }: SnapshotFacts
 ): DeviceSnapshot {
   const { host, ...settings } = device.connection;
   const { kind, base, partial } = device.listing;
@@ -107,7 +106,7 @@ export function snapshotOf(
     map: map && { id: map.id, ...dataOf(map) },
     namedValues: namedValues && {
       // A note is the user's own, and may say anything.
-      rows: namedRows.map((row) => ({ ...row, notes: isAnonymous ? undefined : row.notes })),
+      rows: namedValues.rows.map((row) => ({ ...row, notes: isAnonymous ? undefined : row.notes })),
       ...dataOf(namedValues),
     },
     blocks: blocks.flatMap(({ table, ...block }) => (table === 'holding' ? block : [])),

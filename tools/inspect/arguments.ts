@@ -4,6 +4,7 @@ import { InvalidInput } from './output';
 
 export const USAGE = `Usage: npm run -s inspect -- COMMAND
   connect HOST [LINK] [--unit N] [--values] [--overview] [--json]
+  snapshot HOST [LINK] [--unit N] [--anonymous] [--json]
   scan START END [--port N] [--unit N] [--timeout MS] [--concurrency N] [--json]
   model FILE [--json]
   map FILE [--json]
@@ -18,6 +19,7 @@ const OPTIONS = {
   concurrency: { type: 'string', default: String(DEFAULTS.concurrency) },
   values: { type: 'boolean', default: false },
   overview: { type: 'boolean', default: false },
+  anonymous: { type: 'boolean', default: false },
   json: { type: 'boolean', default: false },
   help: { type: 'boolean', short: 'h', default: false },
 } as const;
@@ -28,6 +30,7 @@ const LINK = ['port', 'timeout', 'pause', 'framing'] as const;
 
 const COMMANDS = [
   { name: 'connect', operands: 1, takes: [...LINK, 'unit', 'values', 'overview', 'json'] },
+  { name: 'snapshot', operands: 1, takes: [...LINK, 'unit', 'anonymous', 'json'] },
   { name: 'scan', operands: 2, takes: ['port', 'unit', 'timeout', 'concurrency', 'json'] },
   { name: 'model', operands: 1, takes: ['json'] },
   { name: 'map', operands: 1, takes: ['json'] },

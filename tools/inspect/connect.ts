@@ -10,7 +10,7 @@ import type { PointReading } from '@/points/decode';
 import type { ModelRef } from '@/sunspec/definition';
 import { fitting } from '@/sunspec/fit';
 import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
-import { RAW_WORD } from '@/points/slot';
+import { exactValuesOf } from '@/points/exact-values';
 import { modelSource } from '@/sunspec/model-source';
 import { factsFrom } from '@/services/device/matching';
 import { DeviceSession } from '@/session/device-session';
@@ -24,26 +24,11 @@ interface ListedModel extends ModelRef {
   error?: string;
 }
 
-/** A point that could not be read is left out of `points`, since null means "not implemented". */
 function modelData({ id, address, length, readings, error }: ListedModel): object {
-  if (!readings) return { id, address, length, error };
-  const points: [string, string | null][] = [];
-  const raw: Record<number, number | null> = {};
-  const unreadable: string[] = [];
-  for (const { slot, value, words } of readings) {
-    if (slot.point === RAW_WORD) raw[slot.start] = words?.[0] ?? null;
-    else if (value.kind === 'present') points.push([slot.path, value.exact]);
-    else if (value.kind === 'not-implemented') points.push([slot.path, null]);
-    else unreadable.push(slot.path);
-  }
-  return {
-    id,
-    address,
-    length,
-    points: fitting(builtInDefinition(id), { id, address, length }) && Object.fromEntries(points),
-    ...(unreadable.length > 0 && { unreadable }),
-    ...(Object.keys(raw).length > 0 && { raw }),
-  };
+  const model = { id, address, length };
+  if (!readings) return { ...model, error };
+  const values = exactValuesOf(readings);
+  return { ...model, ...values, points: fitting(builtInDefinition(id), model) && values.points };
 }
 
 function modelLines({ id, address, length, readings = [], error }: ListedModel): string[] {

@@ -2,30 +2,38 @@ import { parseTarget } from '@/discovery/input';
 import { parseScan } from '@/discovery/range';
 import { ConnectionPool } from '@/modbus/pool';
 import type { OpenSocket } from '@/modbus/socket';
+import type { Target } from '@/modbus/target';
+import { withExchange, type Traffic } from '@/modbus/traffic';
 import { parseCommandLine, USAGE } from './arguments';
 import { connectCommand } from './connect';
 import { mapCommand } from './map';
 import { modelCommand } from './model';
 import { harmless, InvalidInput, printer, valid, type Terminal } from './output';
 import { scanCommand } from './scan';
+import { snapshotCommand } from './snapshot';
 
 const INVALID_INPUT_STATUS = 2;
 
-async function dispatch(args: string[], pool: ConnectionPool, terminal: Terminal): Promise<void> {
+async function dispatch(
+  args: string[],
+  pool: ConnectionPool,
+  traffic: () => Traffic,
+  terminal: Terminal
+): Promise<void> {
   const { command, operands, options } = parseCommandLine(args);
   const [first = '', second = ''] = operands;
   const print = printer(terminal, options.json);
   const shared = { port: options.port, unitId: options.unit, timeoutMs: options.timeout };
+  const link = { ...shared, host: first, pauseMs: options.pause, framing: options.framing };
+  const target = (): Target => valid(parseTarget(link));
 
   switch (command) {
     case 'help':
       return terminal.log(USAGE);
-    case 'connect': {
-      const target = valid(
-        parseTarget({ ...shared, host: first, pauseMs: options.pause, framing: options.framing })
-      );
-      return connectCommand(pool, target, options, print);
-    }
+    case 'connect':
+      return connectCommand(pool, target(), options, print);
+    case 'snapshot':
+      return snapshotCommand(pool, target(), { isAnonymous: options.anonymous, traffic }, print);
     case 'scan': {
       const fields = { ...shared, start: first, end: second, concurrency: options.concurrency };
       return scanCommand(pool, valid(parseScan(fields)), print);
@@ -43,9 +51,10 @@ export async function runInspect(
   openSocket: OpenSocket,
   terminal: Terminal
 ): Promise<number> {
-  const pool = new ConnectionPool(openSocket);
+  let traffic: Traffic = new Map();
+  const pool = new ConnectionPool(openSocket, (each) => (traffic = withExchange(traffic, each)));
   try {
-    await dispatch(args, pool, terminal);
+    await dispatch(args, pool, () => traffic, terminal);
     return 0;
   } catch (error) {
     if (!(error instanceof InvalidInput)) throw error;

@@ -1,23 +1,29 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { emitKeypressEvents, type Key } from 'node:readline';
 import { parseArgs } from 'node:util';
 import { parseQuantity } from '@/discovery/input';
 import { previewNotice, SITE_DEVICES } from '@/platform/preview.web';
+import { harmless } from '../inspect/output';
 import { openNodeSocket } from '../sockets/node-socket';
 import { BUILD_FOLDER, buildPreview } from './build';
 import { routeSockets } from './routing';
 import { servePreview } from './server';
 import { METER_UNIT, Site } from './site';
+import { deviceFromSnapshot, SNAPSHOT_ENDPOINT } from './snapshot';
 
 // The browser stores data by origin, so a fixed port keeps it from one run to the next.
 const DEFAULT_PORT = 8502;
 
-const USAGE = `Usage: npm start -- [--port N] [--allow-other-hosts]
+const USAGE = `Usage: npm start -- [--port N] [--allow-other-hosts] [--snapshot FILE]
   --port N             Serve on this port (${DEFAULT_PORT}). Each port has its own stored data.
-  --allow-other-hosts  Let the app reach real devices beyond 127.0.0.0/8.`;
+  --allow-other-hosts  Let the app reach real devices beyond 127.0.0.0/8.
+  --snapshot FILE      Serve a device's snapshot at ${SNAPSHOT_ENDPOINT.host}.`;
 
 const OPTIONS = {
   port: { type: 'string', default: String(DEFAULT_PORT) },
   'allow-other-hosts': { type: 'boolean', default: false },
+  snapshot: { type: 'string' },
   help: { type: 'boolean', short: 'h', default: false },
 } as const;
 
@@ -26,15 +32,43 @@ function quit(message: string, exitCode = 1): never {
   process.exit(exitCode);
 }
 
-function readOptions(): { port: number; allowsOtherHosts: boolean; wantsHelp: boolean } {
+interface Options {
+  port: number;
+  allowsOtherHosts: boolean;
+  snapshotFile?: string;
+  wantsHelp: boolean;
+}
+
+function readOptions(): Options {
   try {
     const { values } = parseArgs({ options: OPTIONS });
     const port = parseQuantity('port', values.port);
     if (!port.ok) throw new Error('--port takes a number from 1 to 65535.');
     const { help, 'allow-other-hosts': allowsOtherHosts } = values;
-    return { port: port.value, allowsOtherHosts, wantsHelp: help };
+    return { port: port.value, allowsOtherHosts, snapshotFile: values.snapshot, wantsHelp: help };
   } catch (error) {
     quit(`${(error as Error).message}\n${USAGE}`, 2);
+  }
+}
+
+/** Adds the file's device to the site, and gives the line that says where it is. */
+function serveSnapshot(site: Site, file: string): string {
+  const { host, port } = SNAPSHOT_ENDPOINT;
+  try {
+    // npm runs scripts in the project's root, wherever the command was typed.
+    const text = readFileSync(resolve(process.env.INIT_CWD ?? '', file), 'utf8');
+    const { device, unitId } = deviceFromSnapshot(text);
+    device.keepsRequests = false;
+    site.network.add(host, port, device);
+    return `The snapshot is at ${host}, on unit ${unitId}.`;
+  } catch (error) {
+    quit(
+      harmless([
+        `${file} cannot be served as a snapshot.`,
+        ...(error as Error).message.split('\n'),
+      ]),
+      2
+    );
   }
 }
 
@@ -64,10 +98,11 @@ function listenForKeys(site: Site): void {
 }
 
 async function run(): Promise<void> {
-  const { port, allowsOtherHosts, wantsHelp } = readOptions();
+  const { port, allowsOtherHosts, snapshotFile, wantsHelp } = readOptions();
   if (wantsHelp) return console.log(USAGE);
 
   const site = new Site();
+  const snapshotLine = snapshotFile === undefined ? null : serveSnapshot(site, snapshotFile);
   const openSocket = routeSockets({
     site: site.network.openSocket,
     tcp: openNodeSocket,
@@ -96,6 +131,7 @@ async function run(): Promise<void> {
   }
 
   printWelcome(url, allowsOtherHosts);
+  if (snapshotLine) console.log(snapshotLine);
   if (process.stdin.isTTY) listenForKeys(site);
 }
 

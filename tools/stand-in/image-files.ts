@@ -31,14 +31,13 @@ export function loadImageFiles(): ImageFile[] {
     .map((path) => JSON.parse(readFileSync(join(folder, path), 'utf8')) as ImageFile);
 }
 
+export const wordsOf = (hex: string): number[] =>
+  hex.split(/\s+/).map((word) => parseInt(word, 16));
+
 export function registersOf({ blocks }: ImageFile): RegisterMap {
   const registers = new RegisterMap();
   for (const { start, words } of blocks) {
-    registers.set(
-      'holding',
-      start,
-      words.split(/\s+/).map((word) => parseInt(word, 16))
-    );
+    registers.set('holding', start, wordsOf(words));
   }
   return registers;
 }

@@ -1,5 +1,6 @@
 import { partsOf, readDevice, type DeviceReading } from '@/snapshot/read-device';
 import { snapshotOf } from '@/snapshot/snapshot';
+import { namedValuesOf } from '@/stores/maps.store';
 import { exchangesWith } from '@/stores/traffic.store';
 import { onLocalNetwork } from '../app/network.service';
 import { definitionOf } from '../library/models.service';
@@ -28,7 +29,7 @@ export async function takeSnapshot(
   const takenAt = Date.now();
   const read = (): Promise<DeviceReading> => {
     const { listing } = requireDevice(id);
-    const plan = { listing, definitionOf, signal, onProgress };
+    const plan = { listing, definitionOf, namedRows: namedValuesOf(id), signal, onProgress };
     return onLocalNetwork(() => readDevice(sessionOf(id), plan), signal);
   };
   let reading = await read();

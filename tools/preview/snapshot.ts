@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { TABLES } from '@/modbus/tables';
+import { SNAPSHOT_VERSION } from '@/snapshot/snapshot';
+import { StandInDevice } from '../stand-in/device';
+import { wordsOf } from '../stand-in/image-files';
+import { refuseWhen } from '../stand-in/quirks';
+import { RegisterMap } from '../stand-in/registers';
+
+export const SNAPSHOT_ENDPOINT = { host: '192.0.2.200', port: 502 };
+
+const END_MARKER = [0xffff, 0];
+
+const word = z.int().min(0).max(0xffff);
+const block = z.object({
+  start: word,
+  words: z.string().regex(/^[\da-f]{1,4}( [\da-f]{1,4})*$/i, 'Expected hex words'),
+});
+const servable = z.object({
+  snapshotVersion: z.literal(SNAPSHOT_VERSION, 'Another release wrote this file').optional(),
+  unitId: z.int().min(0).max(0xff),
+  base: word.nullish(),
+  partial: z.unknown().optional(),
+  models: z.array(z.object({ id: word, address: word, length: word })).default([]),
+  blocks: z.array(block),
+  otherBlocks: z.array(block.extend({ table: z.enum(TABLES) })).default([]),
+});
+
+/** Throws an error that names the first thing that is wrong with the text. */
+function parseSnapshot(text: string): z.infer<typeof servable> {
+  const parsed = servable.safeParse(JSON.parse(text.replace(/^\ufeff/, '')));
+  if (parsed.success) return parsed.data;
+  throw new Error(z.prettifyError({ issues: parsed.error.issues.slice(0, 1) }));
+}
+
+/** A device that holds a snapshot's words, and refuses writes and what the phone could not read. */
+export function deviceFromSnapshot(text: string): { device: StandInDevice; unitId: number } {
+  const { unitId, blocks, otherBlocks, models, base, partial } = parseSnapshot(text);
+  const registers = new RegisterMap();
+  // The frame comes from the list, so that one unread model does not hide those after it.
+  if (typeof base === 'number') registers.set('holding', base, wordsOf('5375 6e53'));
+  for (const { id, address, length } of models) registers.set('holding', address, [id, length]);
+  const last = models.at(-1);
+  if (last && !partial) registers.set('holding', last.address + 2 + last.length, END_MARKER);
+
+  for (const { start, words } of blocks) registers.set('holding', start, wordsOf(words));
+  for (const { table, start, words } of otherBlocks) registers.set(table, start, wordsOf(words));
+  const refusesWrites = refuseWhen(({ request }) => request.values !== null, 1);
+  return { device: new StandInDevice({ [unitId]: registers }, [refusesWrites]), unitId };
+}
