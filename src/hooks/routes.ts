@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { isSavedAt } from '@/services/device/matching';
 import { useDevices } from '@/stores/devices.store';
-import { useDrafts, type Trouble } from '@/stores/drafts.store';
+import { draftWrite, useDrafts, type Trouble } from '@/stores/drafts.store';
 import { useEntitlement } from '@/stores/settings.store';
 import type { WriteSubject } from '@/types/write.types';
 import type { SettledOutcome } from './connect/askAboutConflict';
@@ -30,6 +30,12 @@ export function openPlusFeature(path: '/write' | '/models'): void {
 }
 
 export function openWrite(write: WriteSubject): void {
-  useDrafts.setState({ write });
+  draftWrite(write);
   openPlusFeature('/write');
+}
+
+/** Opens a second form over the first, which keeps what was typed in it. */
+export function openFurtherWrite(write: WriteSubject): void {
+  draftWrite(write);
+  router.push('/write');
 }

@@ -1,9 +1,12 @@
 import { BROADCAST_UNIT } from '@/discovery/usual';
+import type { PointReading } from '@/points/decode';
 import { isNumeric } from '@/points/point-types';
+import type { SetpointState } from '@/sunspec/setpoints';
 import type { WriteLogEntry, WriteProposal } from '@/types/write.types';
+import { formatQuantity, quantityText } from '@/utils/quantity';
 import { t } from '.';
 import { describeValue, describeWords } from './describe';
-import { describeSlot } from './describe-points';
+import { describePoint, describeSlot, describeSymbol } from './describe-points';
 
 /** The word on a write's badge. */
 export function describeWriteResult({ outcome, result }: WriteLogEntry): string {
@@ -35,4 +38,39 @@ export function describeProposal(proposal: WriteProposal): string[] {
     device.connection.unitId === BROADCAST_UNIT && text.broadcast,
     mayBeAnotherDevice && text.mayBeAnotherDevice,
   ].filter((line) => line !== false);
+}
+
+/** A percentage of the rated power, in watts. Null where either is not known. */
+export function describeWatts({ value }: PointReading, ratingWatts: number | null): string | null {
+  if (value.kind !== 'present' || ratingWatts === null) return null;
+  const inWatts = (watts: number): string => quantityText(formatQuantity(watts, 'W'));
+  return t.write.setpoint.watts(
+    inWatts((Number(value.exact) * ratingWatts) / 100),
+    inWatts(ratingWatts)
+  );
+}
+
+/** What follows for a setpoint from the points that it depends on, and whether that calls for a warning. */
+export function describeSetpoint({ needs, timer }: SetpointState): {
+  text: string;
+  isWarning: boolean;
+} {
+  const words = t.write.setpoint;
+  const obstacles = needs.flatMap(({ reading: { slot }, symbol, isMet }) => {
+    if (isMet) return [];
+    const name = describePoint(slot.point);
+    return isMet === null
+      ? words.unknown(name)
+      : words.unmet(name, describeSymbol(slot.point, symbol));
+  });
+  const seconds = timer?.value.kind === 'present' ? Number(timer.value.exact) : null;
+  const sentences = [
+    ...obstacles,
+    needs.length > 0 && obstacles.length === 0 && words.met,
+    seconds !== null && (seconds > 0 ? words.reverts(words.duration(seconds)) : words.stays),
+  ];
+  return {
+    text: sentences.filter(Boolean).join(' '),
+    isWarning: obstacles.length > 0 || Boolean(seconds),
+  };
 }

@@ -1,20 +1,10 @@
 import { builtInDefinition } from '@/sunspec/catalog';
-import { COMMON_MODEL_ID, type ModelRef } from '@/sunspec/definition';
+import type { ModelRef } from '@/sunspec/definition';
+import { setsOf } from '@/sunspec/model-sets';
 import { modelSource } from '@/sunspec/model-source';
 import type { Device } from '@/types/device.types';
 import type { Feed } from './feed';
 import { MODEL_KINDS, modelFacts, pointsOf, type ModelKind } from './model-facts';
-
-/** Each Common model starts a set, as SolarEdge's meters do behind their inverter. */
-function setsOf(models: readonly ModelRef[]): ModelRef[][] {
-  const sets: ModelRef[][] = [];
-  for (const model of models) {
-    const current = model.id === COMMON_MODEL_ID ? undefined : sets.at(-1);
-    if (current) current.push(model);
-    else sets.push([model]);
-  }
-  return sets;
-}
 
 function setFeeds(set: ModelRef[], title: string | null): Feed[] {
   const feedsOfKind = (kind: ModelKind): Feed[] => {

@@ -33,3 +33,7 @@ export const useDrafts = create<Drafts>(() => ({
   write: null,
   feedback: { category: 'bug', message: '', withDevices: false, withAddresses: false },
 }));
+
+export function draftWrite(write: WriteSubject): void {
+  useDrafts.setState({ write });
+}

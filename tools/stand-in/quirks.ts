@@ -4,3 +4,4 @@ export * from './connection-quirks';
 export * from './frame-quirks';
 export * from './refusals';
 export * from './register-quirks';
+export * from './write-quirks';

@@ -1,6 +1,6 @@
 // Ways in which real equipment strays from the textbook as it starts, and as it takes a write.
 import type { Exchange, Quirk } from './device';
-import { refuseWhen, type Refusal } from './quirks';
+import { refuseWhen, type Refusal } from './refusals';
 import { dataFrame, exceptionFrame } from './wire';
 
 const touches = ({ request }: Exchange, start: number, end: number): boolean =>

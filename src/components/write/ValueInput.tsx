@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, type KeyboardTypeOptions } from 'react-native';
 import type { WriteForm } from '@/hooks/device/useWrite';
 import { t } from '@/i18n';
+import { describeSymbol } from '@/i18n/describe-points';
 import type { PointDefinition } from '@/points/point';
 import { isNumeric, POINT_TYPES } from '@/points/point-types';
 import { unitOf } from '@/points/units';
@@ -30,7 +31,7 @@ export function ValueInput({
         <Choices
           label={label}
           options={Object.keys(symbols)}
-          labelOf={(value) => symbols[value] ?? value}
+          labelOf={(value) => describeSymbol(point, symbols[value] ?? value)}
           chosen={form.typed}
           onChoose={form.setTyped}
         />
@@ -54,7 +55,9 @@ export function ValueInput({
       />
       {flags.length > 0 && (
         <Text variant="caption" tone="muted">
-          {t.write.flagsHint(flags.map(([bit, name]) => `${name} = ${2 ** Number(bit)}`))}
+          {t.write.flagsHint(
+            flags.map(([bit, name]) => `${describeSymbol(point, name)} = ${2 ** Number(bit)}`)
+          )}
         </Text>
       )}
     </>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { WriteForm, WriteReport } from '@/hooks/device/useWrite';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
@@ -10,11 +11,11 @@ import { toast } from '@/stores/overlays.store';
 import type { WriteSubject } from '@/types/write.types';
 import { Notice } from '../Notice';
 import { OtherDeviceNotice } from '../OtherDeviceNotice';
-import { goBack } from '../Screen';
 import { Text } from '../Text';
 
 function NewUnitOffer({ deviceId, unitId }: { deviceId: string; unitId: number }): ReactNode {
   const { run } = useTask();
+  const goBack = useGoBack();
   const words = t.write.newUnit;
   const take = (): void =>
     run(async (signal) => {

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWrite } from '@/hooks/device/useWrite';
+import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
-import { describeValue } from '@/i18n/describe';
-import { describeSlot } from '@/i18n/describe-points';
+import { wordingOfValue } from '@/i18n/describe-readings';
+import { describePoint, describeSlot } from '@/i18n/describe-points';
+import { describeWatts } from '@/i18n/describe-writes';
 import { nameOf } from '@/services/device/devices.service';
 import { findDevice, useDevices } from '@/stores/devices.store';
 import { useDrafts } from '@/stores/drafts.store';
@@ -14,14 +16,18 @@ import { Card } from '../Card';
 import { Fact } from '../Fact';
 import { GoneScreen } from '../GoneScreen';
 import { NetworkNotice } from '../NetworkNotice';
-import { goBack, Screen } from '../Screen';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+import { SetpointNeeds } from './SetpointNeeds';
 import { ValueInput } from './ValueInput';
 import { WriteOutcome } from './WriteOutcome';
 
 function WriteDialog({ subject, device }: { subject: WriteSubject; device: Device }): ReactNode {
   const form = useWrite(device, subject);
   const online = useEnvironment((environment) => environment.online);
-  const { current, report, stage, submit } = form;
+  const { current, report, stage, setpoint, submit } = form;
+  const goBack = useGoBack();
+  const watts = describeWatts(current, setpoint?.ratingWatts ?? null);
   const { slot } = current;
   // Once a write has gone out, the value above is no longer current.
   const isOver = report?.kind === 'logged' && report.entry.outcome !== 'not-sent';
@@ -30,16 +36,25 @@ function WriteDialog({ subject, device }: { subject: WriteSubject; device: Devic
   return (
     <Screen title={t.write.title}>
       <NetworkNotice />
-      <Card title={slot.point.label ?? (slot.point.name || rawTitle)}>
+      <Card title={describePoint(slot.point) || rawTitle}>
         <Fact variant="strong" label={t.write.device} value={nameOf(device)} />
         {subject.model && (
           <Fact variant="strong" label={t.write.point} value={describeSlot(slot)} />
         )}
         <Fact variant="strong" label={t.model.details.address} value={String(slot.start)} />
-        <Fact label={isOver ? t.write.before : t.write.current} value={describeValue(current)} />
+        <Fact
+          label={isOver ? t.write.before : t.write.current}
+          value={wordingOfValue(current).plain}
+        />
+        {watts !== null && !isOver && (
+          <Text variant="caption" tone="muted" style={{ textAlign: 'right' }}>
+            {watts}
+          </Text>
+        )}
         {!isOver && <ValueInput point={slot.point} form={form} />}
       </Card>
       {report && <WriteOutcome subject={subject} report={report} submit={submit} />}
+      {setpoint && isOver && <SetpointNeeds subject={subject} setpoint={setpoint} />}
       {isOver && !isBusy ? (
         <Button label={t.write.done} onPress={goBack} />
       ) : (
@@ -50,12 +65,14 @@ function WriteDialog({ subject, device }: { subject: WriteSubject; device: Devic
           onPress={() => submit()}
         />
       )}
+      {setpoint && !isOver && !isBusy && <SetpointNeeds subject={subject} setpoint={setpoint} />}
     </Screen>
   );
 }
 
 export function WriteScreen(): ReactNode {
-  const subject = useDrafts((drafts) => drafts.write);
+  // A form keeps its point when another is opened over it.
+  const [subject] = useState(() => useDrafts.getState().write);
   const device = useDevices((state) => findDevice(subject?.deviceId ?? '', state));
   return subject && device ? <WriteDialog subject={subject} device={device} /> : <GoneScreen />;
 }

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
 import { describeSlot } from '@/i18n/describe-points';
-import { describeProposal, describeWrite } from '@/i18n/describe-writes';
+import { describeProposal, describeWatts, describeWrite } from '@/i18n/describe-writes';
 import type { PointReading } from '@/points/decode';
 import { nameOf } from '@/services/device/devices.service';
 import { writeValue } from '@/services/device/write.service';
@@ -12,6 +12,7 @@ import { confirm, toast } from '@/stores/overlays.store';
 import type { Device, WriteFunction } from '@/types/device.types';
 import type { WriteProposal, WriteResult, WriteSubject } from '@/types/write.types';
 import { useTask } from '../useTask';
+import { useSetpoint, type Setpoint } from './useSetpoint';
 
 export type WriteReport = Extract<WriteResult, { kind: 'failed' | 'logged' }>;
 
@@ -25,16 +26,25 @@ export interface WriteForm {
   /** Null while the form can be changed. */
   stage: 'checking' | 'confirming' | 'writing' | null;
   report: WriteReport | null;
+  setpoint: Setpoint | null;
   submit(writeFunction?: WriteFunction): void;
 }
 
-function askToWrite(proposal: WriteProposal): Promise<boolean> {
+function setpointRemarks({ wanted }: WriteProposal, setpoint: Setpoint | null): string[] {
+  if (!setpoint?.isPowerInPercent) return [];
+  const isAboveRating =
+    wanted.value.kind === 'present' && Math.abs(Number(wanted.value.exact)) > 100;
+  const watts = describeWatts(wanted, setpoint.ratingWatts);
+  return [...(watts ? [watts] : []), ...(isAboveRating ? [t.write.setpoint.aboveRating] : [])];
+}
+
+function askToWrite(proposal: WriteProposal, setpoint: Setpoint | null): Promise<boolean> {
   const { device, wanted, functionCode } = proposal;
   const table = functionCode === 5 ? 'coil' : 'holding';
   const name = t.device.withSerial(nameOf(device), device.identity.serial);
   return confirm(
     t.write.confirm.title(wanted.words.length, table, device.connection),
-    [name, ...describeProposal(proposal)].join('\n\n'),
+    [name, ...describeProposal(proposal), ...setpointRemarks(proposal, setpoint)].join('\n\n'),
     t.write.write
   );
 }
@@ -52,6 +62,7 @@ function tellLate(device: Device, { reading }: WriteSubject, report: WriteReport
 
 export function useWrite(device: Device, subject: WriteSubject): WriteForm {
   const { run } = useTask();
+  const setpoint = useSetpoint(subject);
   const [current, setCurrent] = useState(subject.reading);
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
@@ -61,7 +72,7 @@ export function useWrite(device: Device, subject: WriteSubject): WriteForm {
   const confirmProposal = async (proposal: WriteProposal): Promise<boolean> => {
     setCurrent(proposal.current);
     setStage('confirming');
-    if (!(await askToWrite(proposal))) return false;
+    if (!(await askToWrite(proposal, setpoint))) return false;
     setReport(null);
     setStage('writing');
     return true;
@@ -78,6 +89,7 @@ export function useWrite(device: Device, subject: WriteSubject): WriteForm {
       if (result.kind === 'needs-plus') return router.replace('/upgrade');
       if (result.kind === 'invalid') return setError(t.problems.value(result.problem));
       setReport(result);
+      setpoint?.refresh();
       // A confirmed write goes on without its screen, and its result must not be lost.
       if (signal.aborted) tellLate(device, subject, result);
     });
@@ -93,6 +105,7 @@ export function useWrite(device: Device, subject: WriteSubject): WriteForm {
     error,
     stage,
     report,
+    setpoint,
     submit,
   };
 }

@@ -69,6 +69,21 @@ export const write = {
       `Some devices take a single register only with function ${code}. If this one does, the app keeps to it.`,
     action: (code: WriteFunction): string => `Try function ${code}`,
   },
+  setpoint: {
+    unmet: (point: string, state: string): string =>
+      `This value has no effect until “${point}” is set to “${state}”.`,
+    unknown: (point: string): string =>
+      `The device does not give “${point}”, so this value may have no effect.`,
+    met: 'It is switched on, so the device should follow this value.',
+    reverts: (after: string): string => `The device undoes the setting after ${after}.`,
+    stays: 'No timer is set, so the setting stays.',
+    old: 'These could not be read just now, and may have changed.',
+    row: (point: string, value: string): string => `${point}: ${value}`,
+    watts: (power: string, rating: string): string => `That is ${power} of ${rating}.`,
+    aboveRating: 'This is above 100%. The device may refuse it, or take it as no limit.',
+    duration: (seconds: number): string =>
+      seconds % 60 === 0 ? count(seconds / 60, 'minute') : count(seconds, 'second'),
+  },
   newUnit: {
     hint: (unitId: number): string => `The device may answer on unit ${unitId} from now on.`,
     action: (unitId: number): string => `Use unit ${unitId}`,

@@ -7,7 +7,6 @@ import { finish, SEEDED, TARGET, valuesOf, withFakeTimers } from '@testing/proto
 import { StandInDevice } from '@tools/stand-in/device';
 import * as quirks from '@tools/stand-in/quirks';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
-import { storesButRefuses, wakingUp } from '@tools/stand-in/write-quirks';
 import { loadStoredData } from '../app/lifecycle.service';
 import { pool } from '../app/network.service';
 import { saveEntitlement } from '../app/settings.service';
@@ -112,10 +111,10 @@ test.each(Object.entries(SITES))(
       quirks.lateReply(),
       quirks.doubleReply(),
       quirks.silentWrite(true),
-      storesButRefuses(4),
-      wakingUp('zeros'),
-      wakingUp(4),
-      wakingUp(0x0b),
+      quirks.storesButRefuses(4),
+      quirks.wakingUp('zeros'),
+      quirks.wakingUp(4),
+      quirks.wakingUp(0x0b),
       // The swap falls between two requests of one poll or one write.
       ...(name === 'two hosts' ? [quirks.refuseWhen(() => !swapHosts(), 'silence')] : []),
     ];

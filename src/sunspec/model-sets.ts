@@ -1,0 +1,12 @@
+import { COMMON_MODEL_ID, type ModelRef } from './definition';
+
+/** Each Common model starts a set, as SolarEdge's meters do behind their inverter. */
+export function setsOf(models: readonly ModelRef[]): ModelRef[][] {
+  const sets: ModelRef[][] = [];
+  for (const model of models) {
+    const current = model.id === COMMON_MODEL_ID ? undefined : sets.at(-1);
+    if (current) current.push(model);
+    else sets.push([model]);
+  }
+  return sets;
+}
