@@ -47,6 +47,7 @@ function Routes(): ReactNode {
     >
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="write" options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="device/[id]/value" options={{ animation: 'slide_from_bottom' }} />
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import type { Table } from '@/modbus/tables';
-import type { WordOrder } from '@/points/slot';
+import type { Slot, WordOrder } from '@/points/slot';
 import { POINT_TYPES } from '@/points/point-types';
 import { NUMBER_FORMATS } from '@/points/range-source';
 import { unitOfRole, type Role } from '@/points/roles';
@@ -33,6 +33,23 @@ export const isNumberType = (type: string): type is NumberType =>
 
 export function sizeOfType(type: RowType): number {
   return isNumberType(type) ? (POINT_TYPES[type].size ?? 1) : Number(type.split(':')[1]);
+}
+
+/** A row of the Register Browser as a value that has yet to be named. */
+export function rowAt({ table, start, point, wordOrder }: Slot): MapRow {
+  const isText = POINT_TYPES[point.type].family === 'string';
+  const numberType = isNumberType(point.type) ? point.type : 'uint16';
+  return {
+    name: '',
+    table,
+    address: start,
+    type: isText ? `string:${point.size}` : numberType,
+    order: wordOrder,
+    multiplier: '1',
+    unit: '',
+    role: null,
+    notes: '',
+  };
 }
 
 const PLAIN_ROLES: readonly RowRole[] = [

@@ -18,14 +18,15 @@ function labelsOf(states: readonly StateCode[]): Record<string, string> {
 }
 
 function pointOf({ name, type, unit, states }: FamilyRow): PointDefinition {
-  const size = sizeOfType(type);
-  if (states) return { ...plainPoint(name, 'enum16', size), symbols: labelsOf(states) };
-  return { ...plainPoint(name, isNumberType(type) ? type : 'string', size), units: unit || null };
+  // With no name of its own, a value that the user calls "A" is not taken for SunSpec's current.
+  const point = plainPoint('', isNumberType(type) ? type : 'string', sizeOfType(type));
+  if (states) return { ...point, label: name, type: 'enum16', symbols: labelsOf(states) };
+  return { ...point, label: name, units: unit || null };
 }
 
-export function slotOf(row: FamilyRow, map: RegisterMap): Slot {
+export function slotOf(row: FamilyRow, usualMarkers?: RegisterMap['markers']): Slot {
   const markers = isNumberType(row.type)
-    ? [...(row.markers ?? map.markers?.[row.type] ?? []).map(String), 'NaN']
+    ? [...(row.markers ?? usualMarkers?.[row.type] ?? []).map(String), 'NaN']
     : [''];
   return {
     ...slotAt(row.table, row.address, pointOf(row)),
@@ -56,7 +57,7 @@ export function mapSource(map: RegisterMap): PointSource {
   const { rows, blocks, maxCount, restMs } = map;
   const known = sources.get(rows);
   if (known) return known;
-  const slots = rows.map((row) => slotOf(row, map));
+  const slots = rows.map((row) => slotOf(row, map.markers));
   const plain = slotSource(`map ${++sourceCount}`, slots, { blocks, maxCount });
   const source: PointSource = {
     key: plain.key,

@@ -34,6 +34,8 @@ export interface Feed {
   model: ModelRef | null;
   /** Ratings do not change, so they are read once. */
   isFixed: boolean;
+  /** Each of its values is shown with a trend, not only a part's main figure. */
+  hasTrends?: boolean;
   describe(readings: readonly PointReading[]): PartFacts[];
 }
 

@@ -21,6 +21,8 @@ export interface FeedFailure {
 
 export interface Overview {
   parts: Part[];
+  /** What each feed last gave, by its source's key. */
+  reads: Record<string, FeedReading>;
   /** What could not be read while the rest could. */
   failures: FeedFailure[];
   /** When anything was last read. */
@@ -55,7 +57,8 @@ export class OverviewReader {
     const failures = feeds.flatMap(
       ({ source, isFixed }) => (!isFixed && this.failures.get(source.key)) || []
     );
-    return { parts: this.parts, failures, readAt: this.readAt };
+    const bySource = Object.fromEntries(reads.map((read) => [read.feed.source.key, read]));
+    return { parts: this.parts, reads: bySource, failures, readAt: this.readAt };
   }
 
   /** Marks what these feeds gave as old, until they are read again. */

@@ -8,11 +8,22 @@ export interface CustomMap {
   importedAt: number;
 }
 
+/** What the form for a named value starts from. */
+export interface ValueDraft {
+  deviceId: string;
+  row: MapRow;
+  /** As last read, for the form's preview. */
+  words: readonly number[] | null;
+  isNew: boolean;
+}
+
 interface Maps {
   /** By device id. */
   namedValues: Readonly<Record<string, readonly MapRow[]>>;
   /** In the order of their names. */
   customMaps: CustomMap[];
+  draft: ValueDraft | null;
+  setDraft(draft: ValueDraft): void;
   setAll(namedValues: Maps['namedValues'], customMaps: CustomMap[]): void;
   setNamedValues(deviceId: string, rows: readonly MapRow[]): void;
   putCustomMap(map: CustomMap): void;
@@ -29,6 +40,8 @@ export const useMaps = create<Maps>((set, get) => {
   return {
     namedValues: {},
     customMaps: [],
+    draft: null,
+    setDraft: (draft) => set({ draft }),
     setAll: (namedValues, customMaps) => set({ namedValues, customMaps: byName(customMaps) }),
     setNamedValues: (deviceId, rows) =>
       set({ namedValues: { ...get().namedValues, [deviceId]: rows } }),

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { Overview } from '@/overview/reader';
 
-const NOTHING_READ: Overview = { parts: [], failures: [], readAt: null };
+const NOTHING_READ: Overview = { parts: [], reads: {}, failures: [], readAt: null };
 
 /** What was last read of each device since the app started. */
 const useOverviews = create<Record<string, Overview>>(() => ({}));

@@ -31,7 +31,7 @@ export class MapImage extends RegisterMap {
     for (const [name, value] of Object.entries(values)) {
       const row = [...family.rows, ...family.nameplate].find((each) => each.name === name);
       if (!row) throw new Error(`No row ${name} in ${family.id}`);
-      const slot = slotOf({ ...row, states: undefined, markers: [] }, family);
+      const slot = slotOf({ ...row, states: undefined, markers: [] });
       const encoded = encodeReading(String(value), readingOf({ ...slot, isWritable: true }, null));
       if (!encoded.ok) throw new Error(`${name} cannot be ${value}: ${encoded.problem.kind}`);
       this.set(row.table, row.address, encoded.value.words);

@@ -4,11 +4,14 @@ import { useLiveOverview } from '@/hooks/device/useLiveOverview';
 import { useUnitSearch } from '@/hooks/device/useUnitSearch';
 import { t } from '@/i18n';
 import { nameOf } from '@/services/device/devices.service';
+import { useNamedValues } from '@/stores/maps.store';
 import { useOverview } from '@/stores/overviews.store';
 import type { Device } from '@/types/device.types';
 import { Card, SectionTitle } from '../Card';
 import { ConnectProgress } from '../ConnectProgress';
 import { OfferCard } from '../explanation/OfferCard';
+import { NamedValuesCard } from '../maps/NamedValuesCard';
+import { TwinNotice } from '../maps/TwinNotice';
 import { Notice } from '../Notice';
 import { OverviewCards } from '../overview/OverviewCards';
 import { SkeletonRows } from '../Pulse';
@@ -23,6 +26,7 @@ export function DeviceScreen({ device }: { device: Device }): ReactNode {
   const live = useLiveOverview(device);
   const refresh = useDeviceRefresh(device.id, live);
   const hasParts = useOverview(device.id, ({ parts }) => parts.length > 0);
+  const hasValues = useNamedValues(device.id).length > 0;
   const units = useUnitSearch(device, refresh.result?.kind === 'refreshed');
   const rows = useMemo(() => modelRows(device.listing.models), [device.listing.models]);
   const partial = device.listing.kind === 'sunspec' ? device.listing.partial : null;
@@ -40,9 +44,11 @@ export function DeviceScreen({ device }: { device: Device }): ReactNode {
       footer={<DeviceTools device={device} units={units} />}
     >
       <DeviceProblem device={device} live={live} refresh={refresh} />
+      <TwinNotice device={device} />
       <OverviewCards live={live} />
+      <NamedValuesCard live={live} />
       <Column gap="none">
-        {hasParts && <SectionTitle isFlush text={t.device.title} />}
+        {(hasParts || hasValues) && <SectionTitle isFlush text={t.device.title} />}
         <IdentityCard device={device} refresh={refresh} />
       </Column>
       {units.upgrade && (

@@ -11,6 +11,7 @@ import type { Device } from '@/types/device.types';
 import { SectionTitle } from '../Card';
 import { ConnectProgress } from '../ConnectProgress';
 import { ChecksCard } from '../explanation/ChecksCard';
+import { BuiltInMapRow, MapSwitchRow, NamedValuesRow } from '../maps/MapMenuRows';
 import { Menu, MenuRow } from '../Menu';
 import { goBack } from '../Screen';
 import { Column } from '../Stack';
@@ -32,12 +33,14 @@ export function DeviceTools({ device, units }: { device: Device; units: UnitSear
       <SectionTitle text={t.device.tools} />
       <Column>
         <Menu>
+          {device.listing.map && <BuiltInMapRow device={device} />}
           <MenuRow
             leading="grid-on"
             title={t.device.registers}
             hint={t.device.registersHint}
             onPress={() => router.navigate(`/device/${device.id}/registers`)}
           />
+          <NamedValuesRow device={device} />
           <MenuRow
             leading="history"
             title={t.write.log}
@@ -64,6 +67,7 @@ export function DeviceTools({ device, units }: { device: Device; units: UnitSear
         )}
         {!units.upgrade && <ConnectProgress {...units.connecting} />}
         <Menu>
+          {device.listing.kind === 'modbus' && <MapSwitchRow device={device} />}
           {hasOtherSites && (
             <MenuRow
               leading="place"

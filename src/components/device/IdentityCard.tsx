@@ -55,7 +55,9 @@ export function IdentityCard({
 }): ReactNode {
   const [isRenaming, setRenaming] = useState(false);
   const now = useNow(30000);
-  const { kind } = device.listing;
+  const { kind, map, partial } = device.listing;
+  const isGeneric = kind === 'modbus' && !map;
+  const hasIdentity = !isGeneric || Object.values(device.identity).some(Boolean);
   const { serial } = device.identity;
   const { timeoutMs, pauseMs } = device.connection;
   const defaultTimeoutMs = useSettings((settings) => settings.timeoutMs);
@@ -63,7 +65,7 @@ export function IdentityCard({
     <Card>
       <Row gap="none" style={styles.head}>
         <Row fill wrap>
-          <Badge isQuiet text={kind === 'sunspec' ? t.device.kinds.sunspec : t.device.generic} />
+          <Badge isQuiet text={isGeneric ? t.device.generic : t.device.kinds[kind]} />
           <Text variant="caption" tone="muted">
             {t.device.seen(roughTimeAgo(device.lastSeen, now))}
           </Text>
@@ -77,24 +79,27 @@ export function IdentityCard({
         <IconButton icon="refresh" label={t.device.refresh} onPress={refresh.refresh} />
       </Row>
       {isRenaming && <RenameForm device={device} onDone={() => setRenaming(false)} />}
-      {kind === 'sunspec' ? (
+      {hasIdentity && (
         <Column gap="sm">
           <Fact label={t.device.manufacturer} value={device.identity.manufacturer} />
           <Fact label={t.device.modelName} value={device.identity.modelName} />
           <Fact label={t.device.firmware} value={device.identity.firmware} />
-          <Fact label={t.device.serial} value={serial}>
-            {serial !== null && (
-              <IconButton
-                icon="content-copy"
-                label={t.device.copySerial}
-                onPress={() => void copyText(serial).catch(reportError)}
-              />
-            )}
-          </Fact>
+          {!isGeneric && (
+            <Fact label={t.device.serial} value={serial}>
+              {serial !== null && (
+                <IconButton
+                  icon="content-copy"
+                  label={t.device.copySerial}
+                  onPress={() => void copyText(serial).catch(reportError)}
+                />
+              )}
+            </Fact>
+          )}
         </Column>
-      ) : (
+      )}
+      {isGeneric && (
         <Text variant="small" tone="muted">
-          {device.listing.partial ? t.device.undecided : t.device.genericHint}
+          {partial ? t.device.undecided : t.device.genericHint}
         </Text>
       )}
       {timeoutMs !== defaultTimeoutMs && (

@@ -7,6 +7,7 @@ import { holdsBits } from '@/modbus/tables';
 import type { PointReading } from '@/points/decode';
 import { nameOf } from '@/services/device/devices.service';
 import type { Device } from '@/types/device.types';
+import { SaveAsValue } from '../maps/SaveAsValue';
 import { PointTable } from '../points/PointTable';
 import { PollControls } from '../Polling';
 import { Text } from '../Text';
@@ -47,7 +48,12 @@ export function RegistersScreen({ device }: { device: Device }): ReactNode {
       source={source}
       poll={poll}
       onWrite={write}
-      renderMore={(reading) => <OpenedRow browser={browser} reading={reading} />}
+      renderMore={(reading) => (
+        <>
+          <OpenedRow browser={browser} reading={reading} />
+          <SaveAsValue deviceId={deviceId} reading={reading} />
+        </>
+      )}
     >
       <RequestCard browser={browser} />
       <PollControls poll={poll} onToggle={(isOn) => poll.setPolling(isOn && read())} />

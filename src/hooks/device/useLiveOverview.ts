@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
-import { feedsOf } from '@/overview/feeds';
+import { allFeedsOf } from '@/overview/map-feeds';
 import type { Overview } from '@/overview/reader';
-import { expireOverview, pollOverview } from '@/services/device/overview.service';
+import { clearOverview, expireOverview, pollOverview } from '@/services/device/overview.service';
 import type { Poll } from '@/services/device/poll';
 import { flushSummary, setPaused } from '@/services/device/summaries.service';
 import { findDevice } from '@/stores/devices.store';
+import { useNamedValues } from '@/stores/maps.store';
 import { findSummary } from '@/stores/summaries.store';
 import type { Device } from '@/types/device.types';
 import { useKeepAwakeWhile } from '../useKeepAwakeWhile';
@@ -30,13 +31,16 @@ export interface LiveOverview {
 export function useLiveOverview(device: Device): LiveOverview {
   const { id } = device;
   const poll = usePoll<Overview>(id);
-  const feedKeys = feedsOf(device)
+  const feedKeys = allFeedsOf(device, useNamedValues(id))
     .map(({ source }) => source.key)
     .join('\n');
   const hasFeeds = feedKeys !== '';
 
   const follow = useEffectEvent(() => {
-    if (!hasFeeds) return poll.setPolling(false);
+    if (!hasFeeds) {
+      clearOverview(id).catch(reportError);
+      return poll.setPolling(false);
+    }
     poll.setReader((signal) => pollOverview(id, signal));
     poll.setPolling(!findSummary(id).isPaused);
   });

@@ -18,6 +18,15 @@ const rememberedChoices = useModelViewChoices.getState;
 const remember = (change: Partial<ModelViewChoices>): void =>
   void saveModelView(change).catch(reportError);
 
+/** Starts polling if it was left on in any table. Returns the switch. */
+export function useRememberedPolling(poll: Poll<PointReading[]>): (isOn: boolean) => void {
+  useEffect(() => poll.setPolling(rememberedChoices().isPolling), [poll]);
+  return (isPolling) => {
+    poll.setPolling(isPolling);
+    remember({ isPolling });
+  };
+}
+
 /** Model View's controls, as they were left. A search could hide the point that it is opened at. */
 export function useModelView(
   modelId: number,
@@ -27,7 +36,7 @@ export function useModelView(
   const [left] = useState(rememberedChoices);
   const [search, setSearch] = useState(isAtPoint ? '' : (left.searches[modelId] ?? ''));
   const [hidesUnimplemented, setHiding] = useState(left.hidesUnimplemented);
-  useEffect(() => poll.setPolling(left.isPolling), [poll, left]);
+  const setPolling = useRememberedPolling(poll);
 
   return {
     search,
@@ -40,9 +49,6 @@ export function useModelView(
       setHiding(hides);
       remember({ hidesUnimplemented: hides });
     },
-    setPolling: (isPolling) => {
-      poll.setPolling(isPolling);
-      remember({ isPolling });
-    },
+    setPolling,
   };
 }

@@ -4,7 +4,7 @@ export const device = {
   generic: 'Generic Modbus',
   unnamed: (host: string): string => `Device at ${host}`,
   genericHint:
-    'This unit speaks Modbus without SunSpec. Read it under Raw registers, with the maker’s register list.',
+    'This unit speaks Modbus without SunSpec. Read it under Raw registers, with the maker’s register list, and save the rows that you need as named values.',
   undecided: 'The device was too busy to say whether it speaks SunSpec. Try again in a moment.',
   manufacturer: 'Manufacturer',
   modelName: 'Model',

@@ -1,3 +1,107 @@
+import type { MapRow, RowRole } from '@/maps/map-row';
+import { count } from './plural';
+
+const ROLES: Partial<Record<RowRole, string>> = {
+  power: 'Inverter power',
+  'grid-power': 'Meter power',
+  charge: 'Battery charge',
+  'battery-power': 'Battery power',
+  energy: 'Energy total',
+  temperature: 'Temperature',
+};
+
 export const maps = {
+  // A built-in map
+  builtIn: 'All values',
+  builtInHint: (title: string): string => `By the built-in ${title} map`,
+  builtInTitle: (title: string): string => `${title} map`,
+  isOff: 'This device has no built-in map any more.',
+  takeOff: 'Take the map off',
+  takeOffTitle: (title: string): string => `Take the ${title} map off?`,
+  takeOffBody:
+    'Do this if its values are wrong. The device becomes generic, without the make and serial number that the map read, and stays so until you look for a map again.',
+  takeOffConfirm: 'Take it off',
   dropMap: 'Use it without its map',
+  look: 'Look for a built-in map',
+  lookHint: 'Huawei, Sungrow, GoodWe and Eastron',
+  looking: 'Looking…',
+  noneFits: 'No built-in map fits this device',
+  twin: {
+    text: (name: string, address: string): string =>
+      `${name} has the same serial number, and is saved at ${address}.`,
+    body: 'It keeps its name, its named values and its write log, and takes this address. This second entry is deleted, with anything saved in it.',
+  },
+
+  // Named values
+  title: 'Named values',
+  summary: (amount: number): string =>
+    amount === 0 ? 'Name a register, or use a map' : count(amount, 'value'),
+  showAll: (amount: number): string => `All ${amount} named values`,
+  search: 'Search values',
+  empty:
+    'No named values yet. Read the device’s raw registers, open a row and choose Save as value. Or use a map from another device or a file.',
+  tooMany: (max: number): string => `A device can have ${max} named values at most`,
+  saveAs: 'Save as value',
+  edit: 'Edit',
+  editOne: (name: string): string => `Edit ${name}`,
+  remove: 'Remove',
+  removeTitle: (name: string): string => `Remove ${name}?`,
+  removeBody: 'Only its name is forgotten. The device is not changed.',
+  removeAll: 'Remove all',
+  removeAllTitle: (amount: number): string => `Remove ${count(amount, 'named value')}?`,
+  removeAllBody: 'Export them first to keep a copy. The device is not changed.',
+  export: 'Export',
+  exported: 'Saved as a CSV file',
+  form: {
+    newTitle: 'Save as value',
+    editTitle: 'Edit value',
+    place: ({ table, address, type }: MapRow): string =>
+      table === 'coil' || table === 'discrete'
+        ? `${table} ${address}`
+        : `${table} ${address} · ${type}`,
+    register: 'Register',
+    name: 'Name',
+    nameExample: 'e.g. Tank temperature',
+    multiplier: 'Multiplier',
+    multiplierHint: 'Value = raw × multiplier. For a gain of 10 that divides, enter 0.1.',
+    unit: 'Unit',
+    preview: 'Last read as',
+    role: 'Show in the overview as',
+    noRole: 'Nothing',
+    roleName: (role: RowRole): string => ROLES[role] ?? role,
+    saved: (name: string): string => `${name} is saved`,
+    discard: {
+      title: 'Discard this value?',
+      body: 'What you typed is not saved.',
+      confirm: 'Discard',
+    },
+  },
+
+  // Using a map
+  use: 'Use a map',
+  useHint: 'Its values are copied to this device, where you can edit them.',
+  fromDevices: 'From another device',
+  fromFiles: 'Imported',
+  nothingToUse:
+    'No other device at this site has named values, and no map has been imported. Import one as a CSV file.',
+  replaceTitle: (amount: number): string => `Replace ${count(amount, 'value')}?`,
+  replaceBody: (first: string): string =>
+    `The map has names that this device uses already, such as “${first}”. Its own take their place.`,
+  replace: 'Replace',
+  added: (amount: number): string => `${count(amount, 'value')} added`,
+
+  // Imported maps
+  custom: 'Register maps',
+  import: 'Import a map',
+  customEmpty:
+    'No register maps yet. Import a CSV file with the columns name, table, address and type, and optionally order, multiplier, unit, role and notes.',
+  imported: (name: string): string => `${name} imported. Use it from a device’s Named values`,
+  facts: (amount: number, when: string): string => `${count(amount, 'value')} · imported ${when}`,
+  replaceImported: {
+    title: (name: string): string => `Replace the map ${name}?`,
+    body: 'Your earlier import of that name will be deleted.',
+  },
+  deleteOne: (name: string): string => `Delete the map ${name}`,
+  deleteTitle: (name: string): string => `Delete the map ${name}?`,
+  deleteBody: 'Devices that use it keep their values.',
 };

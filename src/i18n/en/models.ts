@@ -1,6 +1,7 @@
 export const models = {
   title: 'Custom models',
-  hint: 'Definitions in the SunSpec JSON shape',
+  hint: 'SunSpec JSON definitions and CSV register maps',
+  section: 'SunSpec models',
   import: 'Import a model',
   empty:
     'No custom models yet. Import a SunSpec model JSON file to read a maker’s own model by name.',

@@ -24,7 +24,7 @@ export const upgrade = {
   features: [
     { title: 'Write registers and coils', hint: 'Each write is confirmed, read back and logged' },
     { title: 'Write SunSpec points', hint: 'In their own units, checked against type and scale' },
-    { title: 'Import custom models', hint: 'Read a maker’s own models by name' },
+    { title: 'Import custom models', hint: 'Read a maker’s own models and register maps by name' },
   ],
   noPayment: 'This build takes no payment. Buy and Restore unlock Plus on this phone for free.',
   buy: 'Buy',

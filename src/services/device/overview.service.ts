@@ -1,16 +1,20 @@
 import { ModbusError } from '@/modbus/errors';
 import type { Feed } from '@/overview/feed';
-import { feedsOf } from '@/overview/feeds';
 import { summaryOf } from '@/overview/health';
+import { allFeedsOf } from '@/overview/map-feeds';
 import { mainFigureOf, numberOf, type Part } from '@/overview/part';
+import { samplesOf } from '@/overview/point-trends';
 import { OverviewReader, type Overview } from '@/overview/reader';
 import type { DeviceSession } from '@/session/device-session';
 import { NotReady, OtherDevice } from '@/session/errors';
+import { namedValuesOf } from '@/stores/maps.store';
 import { showOverview } from '@/stores/overviews.store';
+import { findSummary } from '@/stores/summaries.store';
 import { recordTrends } from '@/stores/trends.store';
 import { ModelMoved } from '@/sunspec/header';
 import { Cancelled } from '@/utils/async';
 import { wasDenied } from '../app/network.service';
+import { untilRecognised } from './recognition.service';
 import { refreshDevice, relistingIfMoved } from './refresh.service';
 import { readPoints, requireDevice, sessionOf } from './session.service';
 import { flushSummary, noteFailure, noteSummary } from './summaries.service';
@@ -27,6 +31,8 @@ function readerOf(id: string): OverviewReader {
   return reader;
 }
 
+const feedsOfSaved = (id: string): Feed[] => allFeedsOf(requireDevice(id), namedValuesOf(id));
+
 function show(id: string, overview: Overview): Overview {
   showOverview(id, overview);
   return overview;
@@ -34,19 +40,25 @@ function show(id: string, overview: Overview): Overview {
 
 /** Marks all that is shown of a device as old, until it is read again. */
 export function expireOverview(id: string): Overview {
-  const [reader, feeds] = [readerOf(id), feedsOf(requireDevice(id))];
+  const [reader, feeds] = [readerOf(id), feedsOfSaved(id)];
   reader.expire(feeds);
   return show(id, reader.overview(feeds));
 }
 
-function recordMainFigures(id: string, parts: readonly Part[]): void {
+/** Forgets the figures of a device that has lost its map or its last named value. */
+export async function clearOverview(id: string): Promise<void> {
+  expireOverview(id);
+  if (findSummary(id).summary) await noteSummary(id, null);
+}
+
+function recordFigures(id: string, { parts, reads }: Overview): void {
   const figureOf = (part: Part): number | null =>
     part.isOld ? null : numberOf(mainFigureOf(part));
-  recordTrends(
-    id,
-    parts.map((part) => [part.key, figureOf(part)]),
-    Date.now()
+  const named = Object.values(reads).flatMap(({ feed, readings, isOld }) =>
+    feed.hasTrends && !isOld ? samplesOf(feed.source, readings) : []
   );
+  const main = parts.map((part) => [part.key, figureOf(part)] as const);
+  recordTrends(id, [...main, ...named], Date.now());
 }
 
 function noteError(id: string, error: unknown): void {
@@ -64,7 +76,7 @@ function lacksFirstPart([first]: readonly Feed[], { parts, failures }: Overview)
 
 /** One poll of a saved device's overview, which also feeds its trends and its row on Home. */
 export async function pollOverview(id: string, signal: AbortSignal): Promise<Overview> {
-  const [reader, feeds] = [readerOf(id), feedsOf(requireDevice(id))];
+  const [reader, feeds] = [readerOf(id), feedsOfSaved(id)];
   try {
     const overview = await relistingIfMoved(id, signal, () =>
       reader.read(
@@ -74,7 +86,7 @@ export async function pollOverview(id: string, signal: AbortSignal): Promise<Ove
         () => showOverview(id, reader.overview(feeds))
       )
     );
-    recordMainFigures(id, show(id, overview).parts);
+    recordFigures(id, show(id, overview));
     if (lacksFirstPart(feeds, overview)) noteFailure(id, 'unreadable');
     else await noteSummary(id, summaryOf(overview.parts, Date.now()));
     if (overview.failures.some(({ error, count }) => error instanceof ModelMoved && count === 1)) {
@@ -83,7 +95,7 @@ export async function pollOverview(id: string, signal: AbortSignal): Promise<Ove
     return overview;
   } catch (error) {
     if (error instanceof Cancelled) throw error;
-    recordMainFigures(id, expireOverview(id).parts);
+    recordFigures(id, expireOverview(id));
     noteError(id, error);
     throw error;
   }
@@ -107,7 +119,8 @@ export async function readOverview(
   { relists = false } = {}
 ): Promise<Overview> {
   const device = requireDevice(id);
-  if (relists || device.listing.partial || feedsOf(device).length === 0) await relist(id, signal);
+  if (relists || device.listing.partial || feedsOfSaved(id).length === 0) await relist(id, signal);
+  await untilRecognised(id, signal);
   const overview = await pollOverview(id, signal).catch((error: unknown) => {
     // The device has been listed anew.
     if (error instanceof ModelMoved) return pollOverview(id, signal);

@@ -1,3 +1,4 @@
+import { t } from '@/i18n';
 import {
   checkMapFileSize,
   mapNameOf,
@@ -6,20 +7,17 @@ import {
   type MapFileProblem,
 } from '@/maps/map-file';
 import { MAX_MAP_ROWS, mergeRows, type MapRow } from '@/maps/map-row';
+import { mapSource } from '@/maps/map-source';
 import { pickFile, saveFile } from '@/platform/files';
+import type { PointReading } from '@/points/decode';
 import { namedValuesOf, useMaps, type CustomMap } from '@/stores/maps.store';
 import { useEntitlement } from '@/stores/settings.store';
 import { JobQueue } from '@/utils/queue';
 import { ok, type Result } from '@/utils/result';
 import { deleteRow, putRow, storage } from '../app/storage.service';
+import { readPoints } from '../device/session.service';
 
 type Stored<Map> = Omit<Map, 'rows'> & { rows: string };
-
-export class TooManyValues extends Error {
-  constructor() {
-    super('too many values');
-  }
-}
 
 // One change at a time, so that two quick saves do not each start from the same list.
 const changes = new JobQueue();
@@ -44,7 +42,7 @@ export async function loadMaps(): Promise<void> {
 function changeValues(id: string, change: (rows: readonly MapRow[]) => MapRow[]): Promise<void> {
   return changes.run(async () => {
     const rows = change(namedValuesOf(id));
-    if (rows.length > MAX_MAP_ROWS) throw new TooManyValues();
+    if (rows.length > MAX_MAP_ROWS) throw new Error(t.maps.tooMany(MAX_MAP_ROWS));
     await putRow('namedValues', { id, rows: JSON.stringify(rows) });
     useMaps.getState().setNamedValues(id, rows);
   });
@@ -65,6 +63,12 @@ export function removeValue(deviceId: string, name: string): Promise<void> {
 
 export function removeAllValues(deviceId: string): Promise<void> {
   return changeValues(deviceId, () => []);
+}
+
+/** Reads all of a device's named values afresh. It sends nothing where there are none. */
+export async function readNamedValues(id: string, signal: AbortSignal): Promise<PointReading[]> {
+  const rows = namedValuesOf(id);
+  return rows.length === 0 ? [] : readPoints(id, mapSource({ rows }), signal);
 }
 
 export function exportMap(name: string, rows: readonly MapRow[]): Promise<'saved' | 'cancelled'> {

@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { LiveOverview } from '@/hooks/device/useLiveOverview';
+import { openValueForm } from '@/hooks/maps/useValueForm';
+import { t } from '@/i18n';
+import { wordingOfValue } from '@/i18n/describe-readings';
+import type { MapRow } from '@/maps/map-row';
+import { mapSource } from '@/maps/map-source';
+import { leadingValuesOf, SHOWN_VALUES } from '@/overview/map-feeds';
+import { hasTrend, trendNameOf } from '@/overview/point-trends';
+import type { PointReading } from '@/points/decode';
+import { useNamedValues } from '@/stores/maps.store';
+import { useOverview } from '@/stores/overviews.store';
+import { space, type Tone } from '@/theme';
+import { CardSlice, SectionTitle } from '../Card';
+import { Icon } from '../Icon';
+import { MenuRow } from '../Menu';
+import { LiveStatus } from '../overview/LiveStatus';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { Trend } from '../Trend';
+
+function toneOf(reading: PointReading | undefined, isOld: boolean): Tone {
+  if (reading?.value.kind === 'unreadable') return 'warning';
+  return isOld || reading?.value.kind !== 'present' ? 'muted' : 'text';
+}
+
+interface ValueProps {
+  deviceId: string;
+  row: MapRow;
+  /** Undefined until it has been read. */
+  reading?: PointReading;
+  trendName?: string;
+  isOld: boolean;
+}
+
+const NamedValue = memo(function NamedValue(props: ValueProps): ReactNode {
+  const { deviceId, row, reading, trendName, isOld } = props;
+  const text = reading ? wordingOfValue(reading).plain : t.common.none;
+  return (
+    <Column gap="none" style={styles.value}>
+      <Touchable
+        aria-label={t.overview.spoken(row.name, text, isOld)}
+        accessibilityHint={t.maps.editOne(row.name)}
+        onPress={() =>
+          openValueForm({ deviceId, row, words: reading?.words ?? null, isNew: false })
+        }
+        style={styles.head}
+      >
+        <Row wrap spread fill>
+          <Text variant="strong" style={styles.text}>
+            {row.name}
+          </Text>
+          <Text variant="lead" tone={toneOf(reading, isOld)} style={styles.text}>
+            {text}
+          </Text>
+        </Row>
+        <Icon name="chevron-right" tone="muted" size={20} />
+      </Touchable>
+      {trendName && <Trend deviceId={deviceId} name={trendName} unit={row.unit} isOld={isOld} />}
+    </Column>
+  );
+});
+
+/** A device's first named values, each with its trend. They are read in the overview's poll. */
+export function NamedValuesCard({ live }: { live: LiveOverview }): ReactNode {
+  const { deviceId } = live.poll;
+  const rows = useNamedValues(deviceId);
+  const source = mapSource({ rows: leadingValuesOf(rows) });
+  const readings = useOverview(deviceId, ({ reads }) => reads[source.key]?.readings);
+  const isOld = useOverview(deviceId, ({ reads }) => reads[source.key]?.isOld ?? false);
+  const hasParts = useOverview(deviceId, ({ parts }) => parts.length > 0);
+  if (rows.length === 0) return null;
+
+  const hasMore = rows.length > SHOWN_VALUES;
+  return (
+    <Column gap="none">
+      <Row wrap spread gap="none" style={!hasParts && styles.heading}>
+        <SectionTitle isFlush text={t.maps.title} />
+        {!hasParts && <LiveStatus live={live} />}
+      </Row>
+      {rows.slice(0, SHOWN_VALUES).map((row, index) => {
+        const reading = readings?.[index];
+        return (
+          <CardSlice key={row.name} isFirst={index === 0} isLast={index === rows.length - 1}>
+            <NamedValue
+              deviceId={deviceId}
+              row={row}
+              reading={reading}
+              trendName={reading && hasTrend(reading) ? trendNameOf(source, reading) : undefined}
+              isOld={isOld}
+            />
+          </CardSlice>
+        );
+      })}
+      {hasMore && (
+        <CardSlice isFirst={false} isLast>
+          <MenuRow
+            leading="list"
+            title={t.maps.showAll(rows.length)}
+            onPress={() => router.navigate(`/device/${deviceId}/values`)}
+          />
+        </CardSlice>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingRight: space.md },
+  value: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginRight: -space.xs },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,80 @@
+import { router, usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+import { t } from '@/i18n';
+import { slotOf } from '@/maps/map-source';
+import { parseRow, textOfRow, type RowField, type RowText } from '@/maps/row-input';
+import { readingOf, type PointReading } from '@/points/decode';
+import { addValues, replaceValue } from '@/services/library/maps.service';
+import { useMaps, useNamedValues, type ValueDraft } from '@/stores/maps.store';
+import { confirm, toast } from '@/stores/overlays.store';
+import { useForm } from '../useForm';
+import { useGoBack } from '../useGoBack';
+import { useTask } from '../useTask';
+
+export function openValueForm(draft: ValueDraft): void {
+  useMaps.getState().setDraft(draft);
+  router.navigate(`/device/${draft.deviceId}/value`);
+}
+
+export interface ValueForm {
+  fields: RowText;
+  change(changes: Partial<RowText>): void;
+  errorOf(field: RowField): string | undefined;
+  /** The words that were last read, as the form would show them. */
+  preview: PointReading | null;
+  save(): void;
+  /** Runs a change that ends the form, and leaves without asking about what was typed. */
+  finish(change: () => Promise<void>): void;
+}
+
+export function useValueForm({ deviceId, row, words, isNew }: ValueDraft): ValueForm {
+  const { fields, typed, change } = useForm<RowField>(textOfRow(row));
+  const rows = useNamedValues(deviceId);
+  const [showsProblem, setShowsProblem] = useState(false);
+  const { run } = useTask();
+  const goBack = useGoBack();
+
+  const isChanged = Object.entries(textOfRow(row)).some(
+    ([field, text]) => fields[field as RowField] !== text
+  );
+  const allowLeaving = usePreventRemove(isChanged, ({ repeat }) => {
+    const { title, body, confirm: label } = t.maps.form.discard;
+    void confirm(title, body, label).then((leaves) => leaves && repeat());
+  });
+  const finish = (work: () => Promise<void>): void =>
+    run(async () => {
+      await work();
+      allowLeaving();
+      goBack();
+    });
+
+  // The app writes decimal points, but a typed 1.000 may be a thousand.
+  const decimalMark = typed.multiplier === undefined ? '.' : null;
+  const isTaken = (name: string): boolean =>
+    name !== row.name && rows.some((each) => each.name === name);
+  const parsed = parseRow(fields, { isTaken, decimalMark });
+  const unnamed = parseRow(
+    { ...fields, name: '-', role: '' },
+    { isTaken: () => false, decimalMark }
+  );
+
+  return {
+    fields,
+    change,
+    errorOf: (field) =>
+      showsProblem && !parsed.ok && parsed.problem.field === field
+        ? t.problems.mapRow(parsed.problem)
+        : undefined,
+    preview: words && unnamed.ok ? readingOf(slotOf(unnamed.value), words) : null,
+    finish,
+    save: () => {
+      setShowsProblem(!parsed.ok);
+      if (!parsed.ok) return;
+      const { value } = parsed;
+      finish(async () => {
+        await (isNew ? addValues(deviceId, [value]) : replaceValue(deviceId, row.name, value));
+        toast('success', t.maps.form.saved(value.name));
+      });
+    },
+  };
+}
