@@ -23,7 +23,7 @@ async function seePower(user) {
   await user.see(SERIAL);
   await user.openModel(103);
   await user.fill(t.model.search, 'W');
-  await user.control('W: 123.4 W').waitFor();
+  await user.control('Power, W: 123.4 W').waitFor();
 }
 
 test('Connect leads to a scaled value, and the device is there after a reload', async () => {

@@ -1,8 +1,8 @@
 import { unitReader } from '@/discovery/probe';
 import { ModbusClient } from '@/modbus/client';
 import { builtInDefinition } from '@/sunspec/catalog';
-import { plainPoint } from '@/points/point';
-import { encodeValue } from '@/points/encode';
+import { encodeReading } from '@/points/encode';
+import { rangeSource } from '@/points/range-source';
 import { ModelReader } from '@/sunspec/model-reader';
 import { ReadLimit } from '@/points/read-limit';
 import { openNodeSocket } from '@tools/sockets/node-socket';
@@ -99,8 +99,9 @@ describe('writes to pymodbus, read back by mbpoll', () => {
     ['int32', '-123456789', -123456789],
     ['float32', '49,75', 49.75],
   ])('a value of type %s', async (type, typed, stored) => {
-    const encoding = { point: plainPoint('', type, 2), sf: 0, allowsMarker: true };
-    await client.writeRegisters(UNIT, 1010, encodeValue(typed, encoding).value);
+    const source = rangeSource({ table: 'holding', address: 1010, count: 2 }, type);
+    const [reading] = await source.open(new ReadLimit()).read(unitReader(client, UNIT));
+    await client.writeRegisters(UNIT, 1010, encodeReading(typed, reading).value.words);
     expect(await mbpollRead(server, type, 1010)).toEqual([stored]);
   });
 
@@ -113,8 +114,7 @@ describe('writes to pymodbus, read back by mbpoll', () => {
     const readPoint = async () =>
       (await reader.read(unitReader(client, UNIT))).find(({ slot }) => slot.path === path);
 
-    const { slot, sf } = await readPoint();
-    const { value: words } = encodeValue(typed, { point: slot.point, sf, allowsMarker: false });
+    const { slot, words } = encodeReading(typed, await readPoint()).value;
     await client.writeRegister(UNIT, slot.start, words[0]);
 
     expect(await mbpollRead(server, 'holding', address)).toEqual([word]);

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { MAX_WRITE_REGISTERS } from '@/modbus/requests';
 import { fail, ok, type Result } from '@/utils/result';
 import { readingOf, type PointReading } from './decode';
-import { MAX_SCALE_FACTOR, type PointDefinition } from './point';
+import { MAX_SCALE_FACTOR } from './point';
 import {
   isText,
   POINT_TYPES,
@@ -10,7 +10,7 @@ import {
   type IntegerType,
   type TextType,
 } from './point-types';
-import { RAW_WORD, slotAt, type Slot } from './slot';
+import { RAW_WORD, type Slot } from './slot';
 import { isMarker, reorder, stepOf } from './values';
 
 export type ValueProblem =
@@ -147,19 +147,4 @@ export function encodeReading(
   if (!encoded.ok) return encoded;
   const words = reorder(slot, encoded.value);
   return ok({ ...readingOf(slot, words, sf), words });
-}
-
-export function encodeValue(
-  typed: string,
-  { point, sf, allowsMarker }: { point: PointDefinition; sf: number | null; allowsMarker: boolean }
-): Encoded {
-  const markers = allowsMarker ? [] : 'sunspec';
-  const slot: Slot = { ...slotAt('holding', 0, point), markers, isWritable: true };
-  const wanted = encodeReading(typed, {
-    slot,
-    sf,
-    words: null,
-    value: { kind: 'not-implemented' },
-  });
-  return wanted.ok ? ok(wanted.value.words) : wanted;
 }

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { MAX_SCALE_FACTOR, type PointDefinition } from './point';
 import { isText, POINT_TYPES } from './point-types';
-import { slotAt, type Slot } from './slot';
+import type { Slot } from './slot';
 
 export type PointValue =
   /** `exact` has no trailing zeros; `shown` keeps the device's resolution. */
@@ -49,14 +49,6 @@ export function valueOf(slot: Slot, deviceWords: readonly number[], sf: number |
   const decimals = step.toFixed().split('.')[1]?.length ?? 0;
   const shown = type.family === 'float' ? exact : scaled.toFixed(decimals);
   return { kind: 'present', exact, shown };
-}
-
-export function decodeValue(
-  point: PointDefinition,
-  words: readonly number[],
-  sf: number | null
-): PointValue {
-  return valueOf({ ...slotAt('holding', 0, point), markers: 'sunspec' }, words, sf);
 }
 
 /** An enum's symbol, or a bitfield's set flags with unnamed bits as numbers. Else null. */

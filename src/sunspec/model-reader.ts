@@ -11,8 +11,6 @@ import { fitting } from './fit';
 import { confirmHeader, ModelMoved } from './header';
 import { layOut, spanOf, type Layout } from './layout';
 
-export { ReadUnsettled as ModelUnsettled };
-
 const MAX_PASSES = 8;
 const UNSTEADY_TRIES = 3;
 
