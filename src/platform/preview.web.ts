@@ -16,6 +16,7 @@ export const SITE_DEVICES = {
   meter: { host: '192.0.2.20', port: 502, label: 'Meter' },
   battery: { host: '192.0.2.30', port: 502, label: 'Battery' },
   generic: { host: '192.0.2.40', port: 502, label: 'Generic Modbus' },
+  hybrid: { host: '192.0.2.45', port: 502, label: 'Hybrid without SunSpec' },
   otherPort: { host: '192.0.2.50', port: 1502, label: 'Inverter with an alarm, on port 1502' },
   otherUnit: { host: '192.0.2.60', port: 502, label: 'SunSpec on unit 126' },
   slow: { host: '192.0.2.70', port: 502, label: 'Slow (1.5 s)' },

@@ -3,7 +3,7 @@ import { DEFAULTS } from '@/discovery/input';
 import { InvalidInput } from './output';
 
 export const USAGE = `Usage: npm run -s inspect -- COMMAND
-  connect HOST [LINK] [--unit N] [--values] [--overview] [--json]
+  connect HOST [LINK] [--unit N] [--values] [--overview] [--map FILE] [--json]
   snapshot HOST [LINK] [--unit N] [--anonymous] [--json]
   scan START END [--port N] [--unit N] [--timeout MS] [--concurrency N] [--json]
   model FILE [--json]
@@ -19,6 +19,7 @@ const OPTIONS = {
   concurrency: { type: 'string', default: String(DEFAULTS.concurrency) },
   values: { type: 'boolean', default: false },
   overview: { type: 'boolean', default: false },
+  map: { type: 'string' },
   anonymous: { type: 'boolean', default: false },
   json: { type: 'boolean', default: false },
   help: { type: 'boolean', short: 'h', default: false },
@@ -29,7 +30,7 @@ type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values
 const LINK = ['port', 'timeout', 'pause', 'framing'] as const;
 
 const COMMANDS = [
-  { name: 'connect', operands: 1, takes: [...LINK, 'unit', 'values', 'overview', 'json'] },
+  { name: 'connect', operands: 1, takes: [...LINK, 'unit', 'values', 'overview', 'map', 'json'] },
   { name: 'snapshot', operands: 1, takes: [...LINK, 'unit', 'anonymous', 'json'] },
   { name: 'scan', operands: 2, takes: ['port', 'unit', 'timeout', 'concurrency', 'json'] },
   { name: 'model', operands: 1, takes: ['json'] },

@@ -2,7 +2,7 @@ import { causeOf, kindOf } from '@/discovery/causes';
 import { followUp } from '@/discovery/follow-up';
 import { inspect, type Finding, type Inspection } from '@/discovery/inspect';
 import { t } from '@/i18n';
-import { describeError, describeValue } from '@/i18n/describe';
+import { describeError } from '@/i18n/describe';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { builtInDefinition, builtInLabel } from '@/sunspec/catalog';
@@ -15,9 +15,12 @@ import { modelSource } from '@/sunspec/model-source';
 import { factsFrom } from '@/services/device/matching';
 import { DeviceSession } from '@/session/device-session';
 import { ReadLimit } from '@/points/read-limit';
-import { feedsOf } from '@/overview/feeds';
-import type { Print } from './output';
+import { allFeedsOf } from '@/overview/map-feeds';
+import { loadMap } from './map';
+import { identityOutput, learnIdentity, mapOutput } from './map-reading';
+import { adding, type Print } from './output';
 import { overviewOutput } from './overview';
+import { readingLines } from './points';
 
 interface ListedModel extends ModelRef {
   readings?: PointReading[];
@@ -35,9 +38,7 @@ function modelLines({ id, address, length, readings = [], error }: ListedModel):
   return [
     `${String(id).padStart(6)}  ${builtInLabel(id) ?? t.device.unknownModel} (at ${address}, length ${length})`,
     ...(error ? [`        ${error}`] : []),
-    ...readings.map(
-      (reading) => `        ${reading.slot.path.padEnd(28)} ${describeValue(reading)}`
-    ),
+    ...readingLines(readings),
   ];
 }
 
@@ -114,17 +115,24 @@ async function printFollowUp(
 export async function connectCommand(
   pool: ConnectionPool,
   target: Target,
-  wanted: { values: boolean; overview: boolean },
+  wanted: { values: boolean; overview: boolean; map?: string },
   print: Print
 ): Promise<void> {
+  const file = wanted.map === undefined ? null : loadMap(wanted.map);
   const limit = new ReadLimit();
   const inspection = await inspect(pool, target, { limit });
   if (inspection.kind === 'failed') return printFollowUp(pool, target, inspection, print);
-  const device = { connection: target, ...factsFrom(inspection) };
-  const session = new DeviceSession(pool, () => device, limit);
-  const overview = wanted.overview ? await overviewOutput(session, feedsOf(device)) : null;
-  const printAll: Print = (data, lines) =>
-    print({ ...data, ...overview?.data }, () => [...lines(), ...(overview?.lines ?? [])]);
+  let facts = factsFrom(inspection);
+  const session = new DeviceSession(pool, () => ({ connection: target, ...facts }), limit);
+  if (inspection.kind === 'modbus') facts = await learnIdentity(session, facts);
+
+  const listing = file ? { ...facts.listing, map: undefined } : facts.listing;
+  const feeds = allFeedsOf({ listing }, file?.rows ?? []);
+  const printAll = adding(print, [
+    inspection.kind === 'modbus' ? identityOutput(facts) : null,
+    await mapOutput(session, facts, file, wanted.values),
+    wanted.overview ? await overviewOutput(session, feeds) : null,
+  ]);
   if (inspection.kind === 'modbus') return printFollowUp(pool, target, inspection, printAll);
   const readValues = (model: ModelRef): Promise<PointReading[]> =>
     session.read(modelSource(model, builtInDefinition(model.id)));

@@ -28,3 +28,17 @@ export type Print = (data: object, forPeople: () => string[]) => void;
 export function printer(terminal: Terminal, asJson: boolean): Print {
   return (data, forPeople) => terminal.log(asJson ? JSON.stringify(data) : harmless(forPeople()));
 }
+
+/** What an option adds to a result: fields for `--json`, and lines for people. */
+export interface Addition {
+  data: object;
+  lines: string[];
+}
+
+export function adding(print: Print, additions: (Addition | null)[]): Print {
+  return (data, forPeople) =>
+    print(Object.assign({}, data, ...additions.map((each) => each?.data)), () => [
+      ...forPeople(),
+      ...additions.flatMap((each) => each?.lines ?? []),
+    ]);
+}

@@ -13,12 +13,7 @@ import type { Feed } from '@/overview/feed';
 import type { Part } from '@/overview/part';
 import { OverviewReader } from '@/overview/reader';
 import type { DeviceSession } from '@/session/device-session';
-
-/** What `--overview` adds to the result: fields for `--json`, and lines for people. */
-export interface OverviewOutput {
-  data: { overview: object[]; overviewErrors?: string[] };
-  lines: string[];
-}
+import type { Addition } from './output';
 
 function partData({ role, title, state, alarms, notes, values }: Part): object {
   return {
@@ -52,10 +47,7 @@ function partLines(part: Part): string[] {
   return [describePartTitle(part) + state, ...details.map((line) => `  ${line}`)];
 }
 
-export async function overviewOutput(
-  session: DeviceSession,
-  feeds: Feed[]
-): Promise<OverviewOutput> {
+export async function overviewOutput(session: DeviceSession, feeds: Feed[]): Promise<Addition> {
   const { parts, errors } = await new OverviewReader()
     .read(feeds, (source) => session.read(source))
     .then(

@@ -153,7 +153,7 @@ describe("the page's sockets", () => {
       onProgress: () => {},
     });
     const sunspec = { 10: 'sunspec', 20: 'sunspec', 30: 'sunspec', 60: 'sunspec' };
-    expect(found).toEqual({ ...sunspec, 40: 'modbus' });
+    expect(found).toEqual({ ...sunspec, 40: 'modbus', 45: 'modbus' });
     expect(site.network.sockets.open).toBe(0);
   });
 

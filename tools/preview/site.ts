@@ -5,6 +5,7 @@ import { beforeEachRequest, refuseWhen, slow } from '../stand-in/quirks';
 import { SunSpecImage } from '../stand-in/sunspec-image';
 import { battery } from './equipment/battery';
 import { controller } from './equipment/controller';
+import { hybrid } from './equipment/hybrid';
 import { inverter } from './equipment/inverter';
 import { meter } from './equipment/meter';
 import type { Equipment } from './equipment/simulation';
@@ -58,6 +59,7 @@ function createDevices(modbusSwitch: Quirk): Record<DeviceName, StandInDevice> {
       1: battery({ Mn: 'Acme Storage', Md: 'Stack 10', SN: 'AS10-330962', Vr: '1.9.4' }),
     }),
     generic: deviceOf({ 1: controller() }),
+    hybrid: deviceOf({ 1: hybrid() }),
     otherPort: deviceOf({
       1: inverter({ Mn: 'Sample Power', Md: 'Roof 8', SN: 'SR8-7E1A44', Vr: '4.18' }, 8000, {
         isTroubled: true,
