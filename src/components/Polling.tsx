@@ -25,7 +25,7 @@ import { Touchable } from './Touchable';
 
 const { min, max } = LIMITS.pollIntervalMs;
 const INTERVALS_MS = [min, 1000, 2000, 5000, 10000, 30000, max];
-const LEAD_WIDTH = 84;
+const LEAD_WIDTH = 64;
 
 interface Props<Value> {
   poll: Poll<Value>;
@@ -55,18 +55,20 @@ export function PollControls<Value>(props: ControlsProps<Value>): ReactNode {
       <Row wrap gap="xs" style={styles.controls}>
         {lead && <View style={[styles.lead, { flexBasis: LEAD_WIDTH * fontScale }]}>{lead}</View>}
         {children}
-        <Toggle label={t.polling.poll} isOn={isOn} onChange={onToggle} />
-        <Touchable
-          aria-label={t.polling.every(intervalMs)}
-          aria-expanded={isChoosing}
-          onPress={() => setChoosing(!isChoosing)}
-          style={styles.interval}
-        >
-          <Text variant="strong" tone="primary" maxFontSizeMultiplier={1.7}>
-            {t.polling.seconds(intervalMs)}
-          </Text>
-          <Icon name={isChoosing ? 'arrow-drop-up' : 'arrow-drop-down'} size={18} />
-        </Touchable>
+        <Row gap="xs" style={styles.poll}>
+          <Toggle label={t.polling.poll} isOn={isOn} onChange={onToggle} />
+          <Touchable
+            aria-label={t.polling.every(intervalMs)}
+            aria-expanded={isChoosing}
+            onPress={() => setChoosing(!isChoosing)}
+            style={styles.interval}
+          >
+            <Text variant="strong" tone="primary" maxFontSizeMultiplier={1.7}>
+              {t.polling.seconds(intervalMs)}
+            </Text>
+            <Icon name={isChoosing ? 'arrow-drop-up' : 'arrow-drop-down'} size={18} />
+          </Touchable>
+        </Row>
       </Row>
       {isChoosing && (
         <Choices
@@ -140,6 +142,7 @@ export function ReadProblem<Value>({ poll }: Props<Value>): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { justifyContent: 'flex-end' },
+  poll: { marginLeft: space.xs },
   lead: { flexGrow: 1, flexShrink: 1 },
   interval: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   status: {

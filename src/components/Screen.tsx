@@ -172,6 +172,7 @@ type ListProps<Item> = Pick<
   | 'onRefresh'
   | 'refreshing'
   | 'onEndReached'
+  | 'onLoad'
 >;
 
 interface ListScreenProps<Item> extends Frame, ListProps<Item> {

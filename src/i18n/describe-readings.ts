@@ -16,7 +16,8 @@ export interface Wording {
 
 /** Shorter numbers stay whole, so that a register's 65535 reads as in a manual. */
 const GROUPED_FROM_DIGITS = 6;
-const NARROW_SPACE = '\u202f';
+/** A line may break at this space, so that a 64-bit number wraps between its groups. */
+const THIN_SPACE = '\u2009';
 const [TINY, HUGE] = ['1e-4', '1e12'];
 
 function readableNumber(shown: string, isFloat: boolean): string {
@@ -27,7 +28,7 @@ function readableNumber(shown: string, isFloat: boolean): string {
     return sign + size.toExponential().replace('+', '');
   }
   if (whole.length < GROUPED_FROM_DIGITS) return shown;
-  return sign + whole.replace(/\B(?=(\d{3})+$)/g, NARROW_SPACE) + fraction;
+  return sign + whole.replace(/\B(?=(\d{3})+$)/g, THIN_SPACE) + fraction;
 }
 
 const lettersOf = (text: string): string => text.toLowerCase().replace(/[^a-z\d]/g, '');

@@ -195,7 +195,7 @@ describe('Model View', () => {
   test('long numbers are grouped, and extreme floats take an exponent', async () => {
     await open({ id: 113, values: { WH: 30388530, A: 1.5e-7, W: -3e30 } });
     expect(shownValues()).toMatchObject({
-      WH: '30\u202f388\u202f530 Wh',
+      WH: '30\u2009388\u2009530 Wh',
       A: '1.5e-7 A',
       W: '-3e30 W',
     });

@@ -52,7 +52,7 @@ async function openBrowser() {
 test('reads the four tables at 0-based addresses, and offers writing on two', async () => {
   const device = await openBrowser();
   expect(t.registers.address).toContain('0-based');
-  const [off, on] = [t.registers.bits[0], t.registers.bits[1]];
+  const [off, on] = ['0 (off)', '1 (on)'];
   for (const [table, functionCode, values, isWritable] of [
     ['coil', 1, { 10: off, 11: on }, true],
     ['discrete', 2, { 10: on, 11: off }, false],
@@ -82,7 +82,7 @@ test('shows every format, high word first, and a word left over stays raw', asyn
     hex: { 10: '0xFFFF', 11: '0xFFFE', 12: '0x42F6', 13: '0xCCCD', 14: '0x8000' },
   })) {
     await choose(format);
-    expect(JSON.stringify(shownValues()).replaceAll('\u202f', '')).toBe(JSON.stringify(values));
+    expect(JSON.stringify(shownValues()).replaceAll('\u2009', '')).toBe(JSON.stringify(values));
   }
   await choose('string');
   await readRegisters(20, 3);
@@ -113,7 +113,7 @@ test('2000 coils take one request, and only the rows in view are drawn', async (
   const device = await openBrowser();
   await readRegisters(0, 2000, 'coil');
   expect(device.requests).toMatchObject([{ count: 2000 }]);
-  expect(shownValues()[1]).toBe(t.registers.bits[1]);
+  expect(shownValues()[1]).toBe('1 (on)');
   expect(Object.keys(shownValues()).length).toBeLessThan(100);
 });
 
@@ -144,7 +144,7 @@ test('an opened row shows every type in both orders, and the pick is kept with t
   await readRegisters('0x1E', 5);
   await openRow(31);
   const { 'high-first': high, 'low-first': low } = t.registers.orders;
-  expect(controls(`uint32, ${high}: 333\u202f053\u202f952`, 'radio')).toHaveLength(1);
+  expect(controls(`uint32, ${high}: 333\u2009053\u2009952`, 'radio')).toHaveLength(1);
   expect(controls(/^\w+(, .*)?: /, 'radio')).toHaveLength(14);
   await choose(`uint32, ${low}: 5082`);
   await pass(100);

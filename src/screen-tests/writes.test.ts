@@ -180,7 +180,7 @@ describe('a raw value', () => {
 
     await readRegisters(0, 2, 'coil');
     await tap(t.model.edit('1'));
-    await choose(t.registers.bits[1]);
+    await choose('1 (on)');
     await tap(t.write.write);
     await confirmWrite();
     expect(device.writes).toMatchObject([

@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   withoutAccess: { paddingRight: space.lg },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   values: { marginLeft: 'auto', maxWidth: '100%' },
   value: { textAlign: 'right' },
   access: { width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },

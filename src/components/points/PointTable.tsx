@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { pointRows, type PointFilter, type PointListRow } from '@/hooks/device/pointRows';
@@ -55,15 +55,16 @@ export function PointTable({
   useTrendRecording(poll, source);
 
   const list = useRef<FlashListRef<PointListRow>>(null);
+  const [isLaidOut, setLaidOut] = useState(false);
   const hasScrolled = useRef(false);
   const focusIndex = rows.findIndex(({ key }) => key === filter?.focus);
   useEffect(() => {
-    if (focusIndex < 0 || hasScrolled.current) return;
+    if (!isLaidOut || focusIndex < 0 || hasScrolled.current) return;
     hasScrolled.current = true;
     // The row above stays in view: it is often the heading of this one's group.
     if (focusIndex > 1)
       void list.current?.scrollToIndex({ index: focusIndex - 1, animated: false });
-  }, [focusIndex]);
+  }, [isLaidOut, focusIndex]);
 
   const renderRow = ({ item, index }: { item: PointListRow; index: number }): ReactElement => {
     const edges = { isFirst: index === 0, isLast: index === rows.length - 1 };
@@ -111,6 +112,7 @@ export function PointTable({
       ref={list}
       action={source && <IconButton icon="refresh" label={t.device.refresh} onPress={refresh} />}
       pinned={<PollStatus poll={poll} />}
+      onLoad={() => setLaidOut(true)}
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

@@ -50,7 +50,7 @@ function RequestForm({ browser }: Props): ReactNode {
         onChoose={(table) => change({ table })}
       />
       <Column gap="xs">
-        <FieldRow minWidths={[170, 70]}>
+        <FieldRow minWidths={[200, 70]}>
           <NumberField
             label={t.registers.address}
             // The number pads have no letters for hex.

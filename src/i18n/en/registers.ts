@@ -29,5 +29,4 @@ export const registers = {
   readManual: (meant: string): string => `Read ${meant}`,
   types: 'Read these words as',
   readAs: (type: string, value: string): string => `${type}: ${value}`,
-  bits: { 0: '0 (off)', 1: '1 (on)' },
 };
