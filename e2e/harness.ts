@@ -25,6 +25,8 @@ export interface PageOptions {
   path?: string;
   viewport?: ViewportSize;
   colorScheme?: 'light' | 'dark';
+  /** The room that a notch and a home bar take. */
+  insets?: { top: number; bottom: number };
   /** Another page's `context()`, to share its stored data. By default the storage is empty. */
   context?: BrowserContext;
 }
@@ -113,10 +115,14 @@ export async function startHarness({ simulatesEveryHost = false } = {}): Promise
     site,
     problems,
     outsideRequests,
-    async openPage({ path = '/', viewport = PHONE, colorScheme = 'light', context } = {}) {
+    async openPage({ path = '/', viewport = PHONE, colorScheme = 'light', insets, context } = {}) {
       const page = await (context ?? (await newContext())).newPage();
       await page.setViewportSize(viewport);
       await page.emulateMedia({ colorScheme });
+      if (insets) {
+        const devTools = await page.context().newCDPSession(page);
+        await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      }
       await page.goto(path);
       return page;
     },

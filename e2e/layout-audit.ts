@@ -51,15 +51,24 @@ export function scrollScreen(toTop) {
     .includes(true);
 }
 
-/** The room between the lowest text or control and the tab bar; negative where it is covered. */
-export function roomAboveTabBar() {
-  const tabBar = document.querySelector('[role=tablist]');
-  const bottoms = Array.from(document.body.querySelectorAll('[role], [dir=auto], input'))
-    .filter((element) => element.checkVisibility({ opacityProperty: true }))
-    .filter((element) => !element.closest('[inert], [aria-hidden=true], [role=tablist]'))
-    .filter((element) => !element.contains(tabBar) && !element.matches('[role=tabpanel]'))
-    .map((element) => element.getBoundingClientRect().bottom);
-  return tabBar.getBoundingClientRect().top - bottoms.reduce((a, b) => Math.max(a, b));
+/** Where the text and controls on screen begin and end, and where the tab bar is, if it shows. */
+export function measureContent() {
+  const isShown = (element) =>
+    element.checkVisibility({ opacityProperty: true }) &&
+    !element.closest('[inert], [aria-hidden=true]');
+  const dialog = document.querySelector('[role=alertdialog]');
+  const tabBar = Array.from(document.querySelectorAll('[role=tablist]')).find(isShown);
+  const boxes = (
+    dialog ? [dialog] : Array.from(document.querySelectorAll('[role], [dir=auto], input'))
+  )
+    .filter((element) => isShown(element) && !element.closest('[role=tablist]'))
+    .filter((element) => !element.contains(tabBar ?? null) && !element.matches('[role=tabpanel]'))
+    .map((element) => element.getBoundingClientRect());
+  return {
+    top: boxes.map(({ top }) => top).reduce((a, b) => Math.min(a, b)),
+    bottom: boxes.map(({ bottom }) => bottom).reduce((a, b) => Math.max(a, b)),
+    tabBar: tabBar?.getBoundingClientRect().toJSON(),
+  };
 }
 
 export function twoFrames() {

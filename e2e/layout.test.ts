@@ -1,10 +1,12 @@
 import { t } from '@/i18n';
 import { SITE_DEVICES } from '@/platform/preview.web';
-import { auditLayout, roomAboveTabBar, scrollScreen, twoFrames } from './layout-audit';
+import { auditLayout, measureContent, scrollScreen, twoFrames } from './layout-audit';
 import { previewForEachTest } from './preview';
 import { containing, startingWith } from './user';
 
 const SMALL_PHONE = { width: 320, height: 568 };
+/** An iPhone's notch and home bar. */
+const INSETS = { top: 47, bottom: 34 };
 const TOUCH_SIZE = 44;
 const LONG_NAME = 'Inverter-on-the-north-roof-of-the-second-barn-behind-the-old-dairy';
 
@@ -12,7 +14,7 @@ const preview = previewForEachTest();
 let user, faults;
 
 beforeEach(async () => {
-  user = await preview.open({ viewport: SMALL_PHONE });
+  user = await preview.open({ viewport: SMALL_PHONE, insets: INSETS });
   faults = new Set();
 });
 
@@ -20,14 +22,19 @@ beforeEach(async () => {
 async function sweep(screen, { isTab = false } = {}) {
   const { page } = user;
   await page.evaluate(scrollScreen, true);
+  await page.evaluate(twoFrames);
+  const { top } = await page.evaluate(measureContent);
+  if (top < INSETS.top) faults.add(`${screen}: the notch covers the first content`);
   do {
     await page.evaluate(twoFrames);
     const audit = await page.evaluate(auditLayout, TOUCH_SIZE);
     if (audit.controls.length === 0) faults.add(`${screen}: no control was found`);
     audit.faults.forEach((fault) => faults.add(`${screen}: ${fault}`));
   } while (await page.evaluate(scrollScreen, false));
-  if (isTab && (await page.evaluate(roomAboveTabBar)) < 0)
-    faults.add(`${screen}: the tab bar covers the last content`);
+  const { bottom, tabBar } = await page.evaluate(measureContent);
+  if (isTab && bottom > tabBar.top) faults.add(`${screen}: the tab bar covers the last content`);
+  if (Math.max(bottom, tabBar?.bottom ?? 0) > SMALL_PHONE.height - INSETS.bottom)
+    faults.add(`${screen}: the home bar covers the last content`);
   await page.evaluate(scrollScreen, true);
 }
 
@@ -38,7 +45,8 @@ test('the sweep notices each kind of fault', async () => {
   await user.page.evaluate(() =>
     document.body.insertAdjacentHTML(
       'beforeend',
-      '<button style="position:fixed;left:300px;bottom:0;width:40px;height:44px" role="button">x</button>'
+      '<button style="position:fixed;left:300px;bottom:0;width:40px;height:44px" role="button">x</button>' +
+        '<p style="position:fixed;top:0" dir="auto">y</p>'
     )
   );
   await sweep('Home', { isTab: true });
@@ -48,6 +56,8 @@ test('the sweep notices each kind of fault', async () => {
       'Home: x: only 40×44',
       'Home: x: spans 300 to 340 of 320',
       'Home: the tab bar covers the last content',
+      'Home: the notch covers the first content',
+      'Home: the home bar covers the last content',
     ])
   );
 });
@@ -157,7 +167,11 @@ test('Settings and the screens behind it fit a small phone', async () => {
   await user.see(t.common.notFound);
   await sweep('Not found');
   const first = user;
-  user = await preview.open({ viewport: SMALL_PHONE, context: first.page.context() });
+  user = await preview.open({
+    viewport: SMALL_PHONE,
+    insets: INSETS,
+    context: first.page.context(),
+  });
   await user.see(t.startUp.title);
   await sweep('Start-up failure');
   expect([...faults]).toEqual([]);
