@@ -78,7 +78,7 @@ test('Home, a device, its models, registers and writes fit a small phone', async
   await sweep('Device');
 
   await user.openModel(123);
-  await user.tap(startingWith('Conn_WinTms:'));
+  await user.tap(containing('Conn_WinTms:'));
   await sweep('Model');
   await user.tap(t.model.edit('Conn_WinTms'));
   await seeTitle(t.upgrade.title);
@@ -99,9 +99,12 @@ test('Home, a device, its models, registers and writes fit a small phone', async
   await user.back();
 
   await user.tap(t.device.registers);
+  await sweep('Registers, the form');
   await user.tap(t.registers.read);
   await user.control(startingWith('40000:')).waitFor();
   await sweep('Registers');
+  await user.tap(startingWith('40000:'));
+  await sweep('Registers, a row opened');
   await user.back();
   await user.tap(t.write.log);
   await user.see(t.write.results.ok);

@@ -9,6 +9,7 @@ import { StyleSheet, type AppStateStatus } from 'react-native';
 import { LIMITS } from '@/discovery/input';
 import { t } from '@/i18n';
 import { IDLE_RELEASE_MS } from '@/modbus/pool';
+import { useDamage } from '@/stores/damage.store';
 import { useDevices } from '@/stores/devices.store';
 import { useDrafts } from '@/stores/drafts.store';
 import { useEnvironment } from '@/stores/environment.store';
@@ -26,6 +27,7 @@ export * from './phone';
 type Name = string | RegExp;
 
 const STORES = [
+  useDamage,
   useDevices,
   useDrafts,
   useEnvironment,

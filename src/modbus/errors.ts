@@ -1,14 +1,16 @@
 import type { ConnectFailure } from './socket';
 
-export type BadReply =
-  | 'foreign'
-  | 'echo'
-  | 'wrong-size'
-  | 'wrong-transaction'
-  | 'wrong-function'
-  | 'wrong-acknowledgement'
-  | 'wrong-checksum'
-  | 'flood';
+export const BAD_REPLIES = [
+  'foreign',
+  'echo',
+  'wrong-size',
+  'wrong-transaction',
+  'wrong-function',
+  'wrong-acknowledgement',
+  'wrong-checksum',
+  'flood',
+] as const;
+export type BadReply = (typeof BAD_REPLIES)[number];
 
 export type Fault =
   /** No connection was open, so nothing was sent. `closed` is a write's, which opens none. */

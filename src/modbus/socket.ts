@@ -5,7 +5,8 @@ export interface Endpoint {
 }
 
 /** Why a connection did not open. `denied` is the phone's own refusal, not the device's. */
-export type ConnectFailure = 'refused' | 'timeout' | 'no-route' | 'denied' | 'other';
+export const CONNECT_FAILURES = ['refused', 'timeout', 'no-route', 'denied', 'other'] as const;
+export type ConnectFailure = (typeof CONNECT_FAILURES)[number];
 
 /** Never called from inside `OpenSocket` itself, after `close()`, or after a failure or end. */
 export interface SocketEvents {

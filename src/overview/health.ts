@@ -1,5 +1,5 @@
 import type { State } from '@/points/roles';
-import { mainFigureOf, numberOf, PART_ROLES, type Part, type PartRole } from './part';
+import { mainFigureOf, numberOf, type Part, type PartRole } from './part';
 
 /** `idle` is neither good nor bad, as an inverter at night. */
 export type Health = 'good' | 'idle' | 'reduced' | 'bad';
@@ -20,6 +20,8 @@ const HEALTH_BY_STATE: Record<State, Health> = {
   fault: 'bad',
 };
 
+export const isState = (text: string): text is State => Object.hasOwn(HEALTH_BY_STATE, text);
+
 export const healthOfState = (state: State | null): Health =>
   state ? HEALTH_BY_STATE[state] : 'idle';
 
@@ -36,22 +38,6 @@ export interface Summary {
 
 /** Why the latest read of a device gave no summary. */
 export type ReadFailure = 'no-answer' | 'unreadable' | 'other-device';
-
-/** A stored summary only saves a read, so a damaged one counts as none. */
-export function parseSummary(json: string): Summary | null {
-  try {
-    const { role, figure, state, alarms, readAt } = JSON.parse(json) as Summary;
-    const isWhole =
-      PART_ROLES.includes(role) &&
-      (figure === null || Number.isFinite(figure)) &&
-      (state === null || state in HEALTH_BY_STATE) &&
-      alarms.every((alarm) => typeof alarm === 'string') &&
-      Number.isFinite(readAt);
-    return isWhole ? { role, figure, state, alarms, readAt } : null;
-  } catch {
-    return null;
-  }
-}
 
 /** Null where there is no part, or no fresh reading of the first one. */
 export function summaryOf(parts: readonly Part[], readAt: number): Summary | null {

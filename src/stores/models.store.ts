@@ -1,10 +1,10 @@
 import { create } from 'zustand';
+import type { ModelDefinition } from '@/sunspec/definition';
 
 export interface CustomModel {
   id: number;
   label: string;
-  /** The definition as JSON, parsed only when a device needs it. */
-  definition: string;
+  definition: ModelDefinition;
   importedAt: number;
 }
 

@@ -25,17 +25,26 @@ export interface WriteProposal {
   mayBeAnotherDevice: boolean;
 }
 
-export type WriteOutcome =
-  | 'stored'
-  | 'stored-unacknowledged'
-  | 'write-only'
-  | 'differs'
-  | 'refused'
-  | 'unknown'
-  | 'not-sent';
+export const WRITE_OUTCOMES = [
+  'stored',
+  'stored-unacknowledged',
+  'write-only',
+  'differs',
+  'refused',
+  'unknown',
+  'not-sent',
+] as const;
+export type WriteOutcome = (typeof WRITE_OUTCOMES)[number];
 
 /** Why a confirmed write was held back, other than by a fault on the wire. */
-export type WriteStop = 'other-device' | 'not-ready' | 'moved' | 'rescaled' | 'interrupted';
+export const WRITE_STOPS = [
+  'other-device',
+  'not-ready',
+  'moved',
+  'rescaled',
+  'interrupted',
+] as const;
+export type WriteStop = (typeof WRITE_STOPS)[number];
 
 export interface WriteLogEntry {
   id: string;

@@ -9,6 +9,7 @@ import { inSiteOrder } from '@/services/device/site-order';
 import { useDevices } from '@/stores/devices.store';
 import { Button } from '../Button';
 import { EmptyCard } from '../Card';
+import { DamageNotice } from '../DamageNotice';
 import { NetworkNotice } from '../NetworkNotice';
 import { ListScreen } from '../Screen';
 import { ConnectCard } from './ConnectCard';
@@ -23,6 +24,7 @@ function Actions(): ReactNode {
     <>
       {previewNotice && <SimulationCard notice={previewNotice} onPick={form.enter} />}
       <NetworkNotice />
+      <DamageNotice />
       <ConnectCard form={form} />
       <Button
         kind="secondary"

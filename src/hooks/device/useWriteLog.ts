@@ -11,19 +11,20 @@ export function useWriteLog(deviceId: string): {
   entries: WriteLogEntry[] | null;
   loadMore(): void;
 } {
-  const [entries, setEntries] = useState<WriteLogEntry[] | null>(null);
-  const [offset, setOffset] = useState(0);
+  // A page can be short of a damaged row, so only an empty one shows that the log has ended.
+  const [pages, setPages] = useState<WriteLogEntry[][]>([]);
+  const [last, setLast] = useState(0);
   const revision = useWriteLogRevision();
 
   useEffect(() => {
-    loadWriteLog(deviceId, PAGE_SIZE, offset).then(
-      (page) => setEntries((before) => [...(before ?? []).slice(0, offset), ...page]),
+    loadWriteLog(deviceId, PAGE_SIZE, last * PAGE_SIZE).then(
+      (page) => setPages((before) => [...before.slice(0, last), page]),
       reportError
     );
-  }, [deviceId, offset, revision]);
+  }, [deviceId, last, revision]);
 
   return {
-    entries,
-    loadMore: () => entries?.length === offset + PAGE_SIZE && setOffset(entries.length),
+    entries: pages.length > 0 ? pages.flat() : null,
+    loadMore: () => (pages[last]?.length ?? 0) > 0 && setLast(last + 1),
   };
 }

@@ -1,5 +1,6 @@
 export { common, fields, network, tabs } from './common';
 export { conflict } from './conflict';
+export { damage } from './damage';
 export { device } from './device';
 export { explanation } from './explanation';
 export { feedback } from './feedback';

@@ -54,9 +54,17 @@ const MIGRATIONS = [
   ALTER TABLE writeLog ADD fault TEXT;
   ALTER TABLE writeLog ADD stop TEXT;
   UPDATE devices SET timeoutMs = max(coalesce(timeoutMs, 0), coalesce(
-    (SELECT value ->> 'timeoutMs' FROM preferences WHERE id = 'settings' AND json_valid(value)),
+    (SELECT timeoutMs FROM (
+      SELECT iif(json_valid(value), value ->> 'timeoutMs', NULL) AS timeoutMs
+      FROM preferences WHERE id = 'settings'
+    ) WHERE typeof(timeoutMs) = 'integer' AND timeoutMs BETWEEN 100 AND 10000),
     1000
   ));
+  CREATE TABLE damagedRows (
+    cells TEXT PRIMARY KEY,
+    "table" TEXT NOT NULL,
+    isDismissed INTEGER NOT NULL DEFAULT 0
+  );
   CREATE TABLE sites (
     id TEXT PRIMARY KEY,
     name TEXT,
@@ -119,7 +127,7 @@ export function storage(): Database {
   return opened;
 }
 
-type Table =
+export type Table =
   | 'sites'
   | 'devices'
   | 'writeLog'

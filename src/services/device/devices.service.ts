@@ -4,8 +4,9 @@ import { currentSite } from '@/stores/sites.store';
 import { titleOf } from '@/sunspec/identity';
 import type { Device } from '@/types/device.types';
 import { JobQueue } from '@/utils/queue';
-import { deleteRow, putRow, storage } from '../app/storage.service';
-import { fromRow, toRow, type DeviceRow } from './device-row';
+import { readRows } from '../app/rows.service';
+import { deleteRow, putRow } from '../app/storage.service';
+import { DEVICE_SPARES, deviceRow, toRow } from './device-row';
 
 // One change at a time, so that a late refresh neither undoes a rename nor revives a deleted device.
 export const deviceChanges = new JobQueue();
@@ -23,11 +24,9 @@ async function store(device: Device): Promise<Device> {
   return device;
 }
 
-export async function readDevices(siteId: string): Promise<Device[]> {
-  const rows = await storage().getAllAsync<DeviceRow>('SELECT * FROM devices WHERE siteId = ?', [
-    siteId,
-  ]);
-  return rows.map(fromRow);
+export function readDevices(siteId: string): Promise<Device[]> {
+  const query = { clause: 'WHERE siteId = ?', params: [siteId], spares: DEVICE_SPARES };
+  return readRows('devices', deviceRow, query);
 }
 
 export function addDevice(device: Device): Promise<Device> {

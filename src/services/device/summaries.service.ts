@@ -1,28 +1,40 @@
-import { parseSummary, type ReadFailure, type Summary } from '@/overview/health';
+import * as z from 'zod';
+import { isState, type ReadFailure, type Summary } from '@/overview/health';
+import { PART_ROLES } from '@/overview/part';
+import type { State } from '@/points/roles';
 import {
   changeSummary,
   findSummary,
   setSummaries,
   type DeviceSummary,
 } from '@/stores/summaries.store';
-import { putRow, storage } from '../app/storage.service';
+import { instant, jsonCell, textThat } from '../app/cells';
+import { readRows } from '../app/rows.service';
+import { putRow } from '../app/storage.service';
 
 /** While only the figure moves, a poll is stored no more often than this. */
 const STORE_STEP_MS = 60000;
 
-interface SummaryRow {
-  id: string;
-  summary: string;
-  isPaused: number;
-}
+const summaryCell: z.ZodType<Summary> = z.object({
+  role: z.enum(PART_ROLES),
+  figure: z.number().nullable(),
+  state: textThat<State>(isState).nullable(),
+  alarms: z.array(z.string()),
+  readAt: instant,
+});
+const summaryRow = z.object({
+  id: z.string(),
+  summary: jsonCell(summaryCell.nullable()),
+  isPaused: z.int(),
+});
 
 const stored = new Map<string, Summary | null>();
 
 export async function loadSummaries(): Promise<void> {
-  const rows = await storage().getAllAsync<SummaryRow>('SELECT * FROM summaries', []);
+  const rows = await readRows('summaries', summaryRow);
   const entries = rows.map(({ id, summary, isPaused }): [string, DeviceSummary] => [
     id,
-    { summary: parseSummary(summary), isPaused: isPaused === 1, failure: null },
+    { summary, isPaused: isPaused === 1, failure: null },
   ]);
   stored.clear();
   setSummaries(Object.fromEntries(entries));

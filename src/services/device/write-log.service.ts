@@ -1,28 +1,43 @@
-import type { Fault } from '@/modbus/errors';
+import * as z from 'zod';
 import { noteWriteLogChange } from '@/stores/writeLog.store';
-import type { WriteLogEntry } from '@/types/write.types';
-import { putRow, storage } from '../app/storage.service';
+import { WRITE_OUTCOMES, WRITE_STOPS, type WriteLogEntry } from '@/types/write.types';
+import { fault as storedFault, instant, jsonCell, optionalText, withinLimits } from '../app/cells';
+import { readRows } from '../app/rows.service';
+import { putRow } from '../app/storage.service';
 
-type WriteLogRow = Omit<WriteLogEntry, 'fault'> & { fault: string | null };
-
-function fromRow({ fault, ...row }: WriteLogRow): WriteLogEntry {
-  return { ...row, fault: fault === null ? null : (JSON.parse(fault) as Fault) };
-}
+const writeLogRow: z.ZodType<WriteLogEntry> = z.object({
+  id: z.string(),
+  deviceId: z.string(),
+  table: z.enum(['coil', 'holding']),
+  address: withinLimits('address'),
+  point: optionalText,
+  oldValue: z.string(),
+  newValue: z.string(),
+  words: optionalText,
+  functionCode: z.int().nullable(),
+  isAcknowledged: z.int().nullable(),
+  fault: jsonCell(storedFault).nullable(),
+  stop: z.enum(WRITE_STOPS).nullable(),
+  result: z.enum(['ok', 'mismatch', 'error']),
+  outcome: z.enum(WRITE_OUTCOMES),
+  readBack: optionalText,
+  at: instant,
+});
 
 export async function logWrite({ fault, ...entry }: WriteLogEntry): Promise<void> {
-  await putRow<WriteLogRow>('writeLog', { ...entry, fault: fault && JSON.stringify(fault) });
+  await putRow('writeLog', { ...entry, fault: fault && JSON.stringify(fault) });
   noteWriteLogChange();
 }
 
 /** The newest first. */
-export async function loadWriteLog(
+export function loadWriteLog(
   deviceId: string,
   limit: number,
   offset: number
 ): Promise<WriteLogEntry[]> {
-  const rows = await storage().getAllAsync<WriteLogRow>(
-    'SELECT * FROM writeLog WHERE deviceId = ? ORDER BY rowid DESC LIMIT ? OFFSET ?',
-    [deviceId, limit, offset]
-  );
-  return rows.map(fromRow);
+  return readRows('writeLog', writeLogRow, {
+    clause: 'WHERE deviceId = ? ORDER BY rowid DESC LIMIT ? OFFSET ?',
+    params: [deviceId, limit, offset],
+    spares: { fault: null, stop: null },
+  });
 }

@@ -14,29 +14,18 @@ import { namedValuesOf, useMaps, type CustomMap } from '@/stores/maps.store';
 import { useEntitlement } from '@/stores/settings.store';
 import { JobQueue } from '@/utils/queue';
 import { ok, type Result } from '@/utils/result';
-import { deleteRow, putRow, storage } from '../app/storage.service';
+import { readRows } from '../app/rows.service';
+import { deleteRow, putRow } from '../app/storage.service';
 import { readPoints } from '../device/session.service';
-
-type Stored<Map> = Omit<Map, 'rows'> & { rows: string };
+import { customMapRow, namedValuesRow } from './stored-map';
 
 // One change at a time, so that two quick saves do not each start from the same list.
 const changes = new JobQueue();
 
-function parseStored<Map extends { rows: string }>(
-  map: Map
-): Omit<Map, 'rows'> & { rows: MapRow[] } {
-  const rows: unknown = JSON.parse(map.rows);
-  if (!Array.isArray(rows)) throw new TypeError('A map is a list of rows');
-  return { ...map, rows: rows as MapRow[] };
-}
-
 export async function loadMaps(): Promise<void> {
-  const [named, custom] = await Promise.all([
-    storage().getAllAsync<{ id: string; rows: string }>('SELECT * FROM namedValues', []),
-    storage().getAllAsync<Stored<CustomMap>>('SELECT * FROM customMaps', []),
-  ]);
-  const byDevice = Object.fromEntries(named.map(parseStored).map(({ id, rows }) => [id, rows]));
-  useMaps.getState().setAll(byDevice, custom.map(parseStored));
+  const named = await readRows('namedValues', namedValuesRow);
+  const byDevice = Object.fromEntries(named.map(({ id, rows }) => [id, rows]));
+  useMaps.getState().setAll(byDevice, await readRows('customMaps', customMapRow));
 }
 
 function changeValues(id: string, change: (rows: readonly MapRow[]) => MapRow[]): Promise<void> {

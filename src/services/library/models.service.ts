@@ -7,25 +7,20 @@ import { builtInDefinition } from '@/sunspec/catalog';
 import type { ModelDefinition } from '@/sunspec/definition';
 import { checkModelFileSize, parseModelFile, type ModelFileProblem } from '@/sunspec/model-file';
 import type { Result } from '@/utils/result';
-import { deleteRow, putRow, storage } from '../app/storage.service';
+import { readRows } from '../app/rows.service';
+import { deleteRow, putRow } from '../app/storage.service';
+import { modelRow } from './stored-model';
 
 export async function loadCustomModels(): Promise<void> {
-  const models = await storage().getAllAsync<CustomModel>('SELECT * FROM customModels', []);
-  useCustomModels.getState().setAll(models);
+  useCustomModels.getState().setAll(await readRows('customModels', modelRow));
 }
 
 const importOf = (id: number): CustomModel | undefined =>
   useCustomModels.getState().models.find((each) => each.id === id);
 
-/** One object for each import, since a model's source is known by its definition. */
-const parsedImports = new WeakMap<CustomModel, ModelDefinition>();
-
 /** An imported definition stands in front of the built-in one. */
 export function definitionOf(id: number, custom = importOf(id)): ModelDefinition | null {
-  if (!custom) return builtInDefinition(id);
-  const parsed = parsedImports.get(custom) ?? (JSON.parse(custom.definition) as ModelDefinition);
-  parsedImports.set(custom, parsed);
-  return parsed;
+  return custom?.definition ?? builtInDefinition(id);
 }
 
 export function labelOf(id: number, custom: CustomModel[]): string {
@@ -49,8 +44,8 @@ export async function pickModel(): Promise<Result<ModelDefinition, ModelFileProb
 
 export async function saveCustomModel(definition: ModelDefinition): Promise<void> {
   const { id, label } = definition;
-  const model = { id, label, definition: JSON.stringify(definition), importedAt: Date.now() };
-  await putRow('customModels', model);
+  const model = { id, label, definition, importedAt: Date.now() };
+  await putRow('customModels', { ...model, definition: JSON.stringify(definition) });
   useCustomModels.getState().put(model);
 }
 

@@ -1,10 +1,13 @@
 import { randomUUID } from 'expo-crypto';
+import * as z from 'zod';
 import type { Finding } from '@/discovery/inspect';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
 import { currentSite, findSite, useSites, type Site } from '@/stores/sites.store';
 import type { Device } from '@/types/device.types';
 import { fail, ok, type Result } from '@/utils/result';
+import { optionalText } from '../app/cells';
+import { readRows } from '../app/rows.service';
 import { deleteRow, putRow, storage } from '../app/storage.service';
 import { deviceChanges, readDevices, showDevices } from '../device/devices.service';
 import { isSavedAt, likenessOf } from '../device/matching';
@@ -13,6 +16,8 @@ export const MAX_SITE_NAME_LENGTH = 60;
 
 /** The site's id, or what is wrong with the name. */
 export type SiteNameResult = Result<string, 'empty' | 'taken'>;
+
+const siteRow = z.object({ id: z.string(), name: optionalText, isCurrent: z.int() });
 
 export function siteName(site: Site): string {
   return site.name ?? t.sites.numbered(1);
@@ -27,10 +32,8 @@ function isTaken(name: string, exceptId?: string): boolean {
 }
 
 async function readSites(): Promise<{ sites: Site[]; current: Site }> {
-  const rows = await storage().getAllAsync<Site & { isCurrent: number }>(
-    'SELECT id, name, isCurrent FROM sites ORDER BY rowid',
-    []
-  );
+  const spares = { name: null, isCurrent: 0 };
+  const rows = await readRows('sites', siteRow, { clause: 'ORDER BY rowid', spares });
   const sites = rows.map(({ id, name }) => ({ id, name }));
   const current = sites[rows.findIndex(({ isCurrent }) => isCurrent)] ?? sites[0];
   if (current) return { sites, current };
@@ -45,6 +48,8 @@ async function readSites(): Promise<{ sites: Site[]; current: Site }> {
 export async function loadSite(): Promise<void> {
   const { sites, current } = await readSites();
   const devices = await readDevices(current.id);
+  // No site would show these, so they are named as damaged.
+  await readRows('devices', z.never(), { clause: 'WHERE siteId NOT IN (SELECT id FROM sites)' });
   useSites.getState().show(sites, current);
   showDevices(devices);
 }

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTask } from '@/hooks/useTask';
+import { t } from '@/i18n';
+import { dismissDamage, saveDamage } from '@/services/app/rows.service';
+import { nameOf } from '@/services/device/devices.service';
+import { useDamage } from '@/stores/damage.store';
+import { useDevices } from '@/stores/devices.store';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Row } from './Stack';
+
+/** Names the stored rows that could not be read: those of `table`, or all. */
+export function DamageNotice({ table }: { table?: string }): ReactNode {
+  const rows = useDamage((damage) => damage.rows).filter((row) => !table || row.table === table);
+  const devices = useDevices((state) => state.devices);
+  const { run } = useTask();
+  if (rows.length === 0) return null;
+  const named = rows.map((row) => {
+    const device = devices.find(({ id }) => id === row.ownerId);
+    return device ? { ...row, name: nameOf(device) } : row;
+  });
+  return (
+    <Notice title={t.damage.title} text={t.damage.body(named)}>
+      <Row wrap gap="lg">
+        <Button kind="plain" label={t.damage.save} onPress={() => run(() => saveDamage(rows))} />
+        <Button
+          kind="plain"
+          label={t.damage.dismiss}
+          onPress={() => run(() => dismissDamage(rows))}
+        />
+      </Row>
+    </Notice>
+  );
+}

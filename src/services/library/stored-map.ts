@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { isNumberType, isRowRole, type MapRow, type RowRole, type RowType } from '@/maps/map-row';
+import { TABLES } from '@/modbus/tables';
+import { WORD_ORDERS } from '@/points/slot';
+import { instant, jsonCell, textThat, withinLimits } from '../app/cells';
+
+const row: z.ZodType<MapRow> = z.looseObject({
+  name: z.string(),
+  table: z.enum(TABLES),
+  address: withinLimits('address'),
+  type: textThat<RowType>((type) => isNumberType(type) || /^string:[1-9]\d{0,2}$/.test(type)),
+  order: z.enum(WORD_ORDERS),
+  multiplier: z.string().regex(/^-?\d+(\.\d+)?$/),
+  unit: z.string(),
+  role: textThat<RowRole>(isRowRole).nullable(),
+  notes: z.string(),
+});
+
+export const namedValuesRow = z.object({ id: z.string(), rows: jsonCell(z.array(row)) });
+export const customMapRow = namedValuesRow.extend({ importedAt: instant });
