@@ -9,7 +9,7 @@ import { formatAlike, quantityText } from '@/utils/quantity';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-const HEIGHT = 52;
+const HEIGHTS = { usual: 52, low: 32 };
 /** A value of zero still shows, which tells it from a gap. */
 const MIN_BAR = 2;
 
@@ -32,20 +32,22 @@ interface Props {
   name: string;
   unit: string;
   isOld?: boolean;
+  isLow?: boolean;
   /** The time between polls, where it is not the one in Settings. */
   intervalMs?: number;
 }
 
 /** A value's last ten minutes as bars, with its lowest and highest. */
-export function Trend({ deviceId, name, unit, isOld, intervalMs }: Props): ReactNode {
+export function Trend({ deviceId, name, unit, isOld, isLow, intervalMs }: Props): ReactNode {
   const colors = usePalette();
   const usualIntervalMs = useSettings((settings) => settings.pollIntervalMs);
   const chart = chartOf(useTrend(deviceId, name), intervalMs ?? usualIntervalMs);
   if (!chart) return null;
 
+  const chartHeight = isLow ? HEIGHTS.low : HEIGHTS.usual;
   const { bottom, base, top } = scaleOf(chart, unit);
   const levelOf = (value: number): number =>
-    Math.round(((value - bottom) / (top - bottom)) * HEIGHT);
+    Math.round(((value - bottom) / (top - bottom)) * chartHeight);
   const baseline = levelOf(base);
   const formatted = formatAlike([chart.lowest, chart.highest], unit);
   const [lowest = '', highest = ''] = formatted.numbers;
@@ -55,11 +57,11 @@ export function Trend({ deviceId, name, unit, isOld, intervalMs }: Props): React
   return (
     // Not a live region: it is spoken when the user moves to it, and not at each poll.
     <Column gap="xs" accessible role="img" aria-label={t.trend.spoken(chart.minutes, range)}>
-      <View style={styles.chart}>
+      <View style={[styles.chart, { height: chartHeight }]}>
         <View
           style={[
             styles.baseline,
-            { bottom: Math.min(baseline, HEIGHT - 1), backgroundColor: colors.rule },
+            { bottom: Math.min(baseline, chartHeight - 1), backgroundColor: colors.rule },
           ]}
         />
         {chart.bars.map((value, index) => {
@@ -68,7 +70,7 @@ export function Trend({ deviceId, name, unit, isOld, intervalMs }: Props): React
           return (
             <Bar
               key={index}
-              bottom={Math.min(level, baseline, HEIGHT - height)}
+              bottom={Math.min(level, baseline, chartHeight - height)}
               height={height}
               color={isOld ? colors.muted : colors.primary}
               isLatest={index === chart.bars.length - 1}
@@ -89,7 +91,7 @@ export function Trend({ deviceId, name, unit, isOld, intervalMs }: Props): React
 }
 
 const styles = StyleSheet.create({
-  chart: { height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
   baseline: { position: 'absolute', left: 0, right: 0, height: 1 },
   bar: { flex: 1, borderRadius: 1.5 },
   earlier: { opacity: 0.55 },

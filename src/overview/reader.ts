@@ -29,6 +29,12 @@ export interface Overview {
   readAt: number | null;
 }
 
+interface ReadOptions {
+  onFeedRead?(): void;
+  /** Ends the read, which spares a dead device a timeout for each of its models. */
+  concernsDevice?(error: unknown): boolean;
+}
+
 /** Whether the device's other models may still answer. */
 function concernsOneFeed(error: unknown): boolean {
   if (error instanceof ModbusError) return error.fault.kind !== 'connect';
@@ -73,7 +79,7 @@ export class OverviewReader {
   async read(
     feeds: readonly Feed[],
     readSource: (source: PointSource) => Promise<PointReading[]>,
-    onFeedRead?: (feed: Feed, readings: PointReading[]) => void
+    { onFeedRead, concernsDevice }: ReadOptions = {}
   ): Promise<Overview> {
     const failed: FeedFailure[] = [];
     let hasAnswered = false;
@@ -86,9 +92,9 @@ export class OverviewReader {
         this.failures.delete(key);
         this.readAt = Date.now();
         hasAnswered = true;
-        onFeedRead?.(feed, readings);
+        onFeedRead?.();
       } catch (error) {
-        if (!concernsOneFeed(error)) throw error;
+        if (!concernsOneFeed(error) || concernsDevice?.(error)) throw error;
         this.expire([feed]);
         const count = (this.failures.get(key)?.count ?? 0) + 1;
         failed.push({ feed, error, count, at: Date.now() });

@@ -55,6 +55,7 @@ test('a clock that is set back starts the history anew', () => {
 test('power grows from zero, either way, and a frequency from below its lowest', () => {
   expect(scaleOf({ lowest: 4, highest: 8 }, 'W')).toEqual({ bottom: 0, base: 0, top: 8 });
   expect(scaleOf({ lowest: -8, highest: -4 }, 'W')).toEqual({ bottom: -8, base: 0, top: 0 });
+  expect(scaleOf({ lowest: 60, highest: 62 }, '%')).toEqual({ bottom: 0, base: 0, top: 100 });
   expect(scaleOf({ lowest: 49, highest: 51 }, 'Hz')).toEqual({ bottom: 48, base: 48, top: 51 });
 });
 

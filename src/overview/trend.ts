@@ -79,7 +79,7 @@ export interface TrendScale {
 /** Power is drawn from zero. A voltage or frequency would look flat that way. */
 export function scaleOf({ lowest, highest }: TrendChart, unit: string): TrendScale {
   if (FLOWS.test(unit) || (lowest <= 0 && highest >= 0)) {
-    const [bottom, top] = [Math.min(0, lowest), Math.max(0, highest)];
+    const [bottom, top] = [Math.min(0, lowest), Math.max(unit === '%' ? 100 : 0, highest)];
     return { bottom, base: 0, top: top === bottom ? 1 : top };
   }
   const margin = (highest - lowest) / 2 || Math.abs(highest);

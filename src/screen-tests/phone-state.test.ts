@@ -85,7 +85,7 @@ describe('the network', () => {
     await openSaved();
     await tap(t.device.refresh);
     await pass(10000);
-    expect(shown()).toMatch(holding('A1001', t.network.offline));
+    expect(shown()).toMatch(holding(t.network.offline, 'Old values', 'A1001'));
 
     device.quirks = [quirks.slow(500)];
     await setNetwork(SITE_WIFI);

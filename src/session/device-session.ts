@@ -51,6 +51,7 @@ export class DeviceSession {
   /** The source that was read longest ago comes first. */
   private readonly readings = new Map<string, LatestReadings>();
   private key: string;
+  private checkFailure: unknown;
   /** When the user last connected to it, and in which spell on one network. */
   connected: { at: number; epoch: number } | null = null;
 
@@ -81,8 +82,15 @@ export class DeviceSession {
         return job(Object.assign(link, { readPoints }));
       });
     } catch (error) {
-      throw error instanceof CheckFailed ? error.reason : error;
+      if (!(error instanceof CheckFailed)) throw error;
+      this.checkFailure = error.reason;
+      throw error.reason;
     }
+  }
+
+  /** Whether a job failed while asking who answers, so that any other would have failed too. */
+  isCheckFailure(error: unknown): boolean {
+    return error === this.checkFailure;
   }
 
   read(source: PointSource, options: RunOptions = {}): Promise<PointReading[]> {

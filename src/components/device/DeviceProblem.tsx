@@ -24,7 +24,8 @@ export function DeviceProblem({ device, live: { poll }, refresh }: Props): React
     ({ state, lastError }) => state !== 'running' || lastError instanceof OtherDevice
   );
   const hasFailed = refresh.result !== null && refresh.result.kind !== 'refreshed';
+  const isAwaited = refresh.result === null && refresh.isRefreshing;
   if (!online || (hasFailed && !isAnswering))
     return <RefreshProblem device={device} refresh={refresh} />;
-  return isLasting && refresh.result !== null && <ReadProblem poll={poll} />;
+  return isLasting && !isAwaited && <ReadProblem poll={poll} />;
 }

@@ -64,7 +64,7 @@ export function IdentityCard({
   return (
     <Card>
       <Row gap="none" style={styles.head}>
-        <Row fill wrap>
+        <Row fill wrap style={styles.kind}>
           <Badge isQuiet text={isGeneric ? t.device.generic : t.device.kinds[kind]} />
           <Text variant="caption" tone="muted">
             {t.device.seen(roughTimeAgo(device.lastSeen, now))}
@@ -113,4 +113,5 @@ export function IdentityCard({
 const styles = StyleSheet.create({
   // Its buttons bring their own room.
   head: { marginTop: -space.md, marginBottom: -space.sm },
+  kind: { paddingVertical: space.sm },
 });

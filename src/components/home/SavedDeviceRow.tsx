@@ -45,7 +45,7 @@ export const SavedDeviceRow = memo(function SavedDeviceRow({
   const tone: Tone = health ? HEALTH_TONES[health] : 'primary';
   const [name, address] = [nameOf(device), t.common.address(device.connection)];
   const kind = t.device.kinds[device.listing.kind];
-  const seen = roughTimeAgo(device.lastSeen, now);
+  const seen = roughTimeAgo(Math.max(device.lastSeen, kept.summary?.readAt ?? 0), now);
   const read = kept.summary && roughTimeAgo(kept.summary.readAt, now);
   // One age serves both, unless the device has been seen since it was last read.
   const age = read && read !== seen ? read : null;
@@ -67,8 +67,8 @@ export const SavedDeviceRow = memo(function SavedDeviceRow({
       >
         <IconTile name={ICONS[kept.summary?.role ?? equipmentOf(device)]} tone={tone} />
         <Column fill gap="none">
-          <Row top>
-            <Text variant="headline" style={styles.fill}>
+          <Row wrap gap="none" style={styles.head}>
+            <Text variant="strong" style={styles.name}>
               {name}
             </Text>
             {figure !== null && (
@@ -112,7 +112,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 10,
   },
-  fill: { flex: 1, minWidth: 0 },
+  head: { columnGap: space.sm, alignItems: 'baseline' },
+  // Where that leaves no room for the figure, as with large text, the figure takes the next line.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   line: { columnGap: 6, paddingTop: 2 },
   age: { marginLeft: 'auto' },
 });

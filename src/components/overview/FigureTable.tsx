@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FigureText, TableText } from '@/i18n/describe-overview';
-import { TOUCH_SIZE, type Tone } from '@/theme';
+import { space, TOUCH_SIZE, type Tone } from '@/theme';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -10,6 +10,12 @@ import { FigureLink, isSameFigure } from './FigureLink';
 const FLAG_TONES = { note: 'warning', alarm: 'error' } as const;
 /** Three columns of figures still fit a small phone at this size. */
 const MAX_TEXT_SCALE = 1.3;
+const SMALL_PHONE_WIDTH = 360;
+
+function useColumnWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return (width < SMALL_PHONE_WIDTH ? 60 : 72) * Math.min(fontScale, MAX_TEXT_SCALE);
+}
 
 interface CellProps {
   deviceId: string;
@@ -19,8 +25,9 @@ interface CellProps {
 
 const Cell = memo(
   function Cell({ deviceId, text, tone }: CellProps): ReactNode {
+    const minWidth = useColumnWidth();
     return (
-      <FigureLink deviceId={deviceId} text={text} style={[styles.column, styles.cell]}>
+      <FigureLink deviceId={deviceId} text={text} style={[styles.cell, { minWidth }]}>
         <Text
           variant="value"
           tone={text.figure.isOld ? 'muted' : tone}
@@ -34,7 +41,7 @@ const Cell = memo(
   (before, now) => before.tone === now.tone && isSameFigure(before.text, now.text)
 );
 
-/** Phases or DC inputs, with the notes that concern them. */
+/** Phases or DC inputs, with their notes. A name that does not fit takes a line of its own. */
 export function FigureTable({
   deviceId,
   table,
@@ -42,10 +49,16 @@ export function FigureTable({
   deviceId: string;
   table: TableText;
 }): ReactNode {
+  const minWidth = useColumnWidth();
   return (
     <Column gap="none">
-      <Row gap="xs" aria-hidden>
-        <Text variant="caption" tone="muted" style={styles.name}>
+      <Row gap="none" aria-hidden>
+        <Text
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={styles.fill}
+        >
           {table.heading}
         </Text>
         {table.units.map((unit) => (
@@ -54,7 +67,7 @@ export function FigureTable({
             variant="caption"
             tone="muted"
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            style={[styles.column, styles.unit]}
+            style={[styles.unit, { minWidth }]}
           >
             {unit}
           </Text>
@@ -63,24 +76,26 @@ export function FigureTable({
       {table.rows.map(({ name, flag, cells }, row) => {
         const tone = flag ? FLAG_TONES[flag] : 'text';
         return (
-          <Row key={row} gap="xs">
-            <Text tone={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.name}>
+          <Row key={row} wrap gap="none">
+            <Text tone={tone} style={styles.name}>
               {name}
             </Text>
-            {cells.map((text, column) =>
-              text ? (
-                <Cell key={column} deviceId={deviceId} text={text} tone={tone} />
-              ) : (
-                <View key={column} style={styles.column} />
-              )
-            )}
+            <Row gap="none" style={styles.cells}>
+              {cells.map((text, column) =>
+                text ? (
+                  <Cell key={column} deviceId={deviceId} text={text} tone={tone} />
+                ) : (
+                  <View key={column} style={{ minWidth }} />
+                )
+              )}
+            </Row>
           </Row>
         );
       })}
       {table.notes.map((note) => (
         <Row key={note} top style={styles.note}>
           <Icon name="info" tone="warning" size={18} />
-          <Text variant="small" tone="warning" style={styles.noteText}>
+          <Text variant="small" tone="warning" style={styles.fill}>
             {note}
           </Text>
         </Row>
@@ -90,10 +105,15 @@ export function FigureTable({
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1, minWidth: 0 },
-  column: { width: '23%' },
-  cell: { minHeight: TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
+  fill: { flex: 1 },
+  name: { flexShrink: 1 },
+  cells: { marginLeft: 'auto' },
+  cell: {
+    minHeight: TOUCH_SIZE,
+    paddingLeft: space.sm,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   unit: { textAlign: 'right' },
-  note: { paddingBottom: 8 },
-  noteText: { flex: 1 },
+  note: { paddingBottom: space.sm },
 });

@@ -5,22 +5,25 @@ import type { LiveOverview } from '@/hooks/device/useLiveOverview';
 import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
 import { useOverview } from '@/stores/overviews.store';
-import { space } from '@/theme';
 import { timeAgo } from '@/utils/time';
 import { IconButton } from '../Button';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 
+const LATE_POLLS = 3;
+
 /** Whether the figures are live and how old they are, with the pause button. */
 export function LiveStatus({ live: { poll, setLive } }: { live: LiveOverview }): ReactNode {
   const state = useStore(poll.store, (now) => now.state);
+  const intervalMs = useStore(poll.store, (now) => now.intervalMs);
   const hasFailed = useStore(poll.store, ({ lastError }) => lastError !== null);
   const isOn = state === 'running' || state === 'paused';
   const now = useNow(1000);
   // Between two polls the age would only count up and start again.
   const age = useOverview(poll.deviceId, ({ readAt, parts }) => {
     const isLive = state === 'running' && !hasFailed && !parts[0]?.isOld;
-    return isLive || readAt === null ? null : timeAgo(readAt, now);
+    if (readAt === null || (isLive && now - readAt < LATE_POLLS * intervalMs)) return null;
+    return timeAgo(readAt, now);
   });
   const word = t.overview.status[isOn ? (hasFailed ? 'failing' : age ? 'old' : 'live') : state];
   const isTroubled = hasFailed || state === 'error';
@@ -39,6 +42,6 @@ export function LiveStatus({ live: { poll, setLive } }: { live: LiveOverview }):
 }
 
 const styles = StyleSheet.create({
-  status: { marginLeft: 'auto', maxWidth: '100%', left: space.md },
+  status: { marginLeft: 'auto', maxWidth: '100%' },
   text: { flexShrink: 1 },
 });

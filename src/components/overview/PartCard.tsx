@@ -1,4 +1,4 @@
-import { Fragment, memo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { LiveOverview } from '@/hooks/device/useLiveOverview';
 import { t } from '@/i18n';
@@ -62,9 +62,10 @@ function MainFigure({
 }
 
 function NoFigure({ part }: { part: Part }): ReactNode {
+  const styles = useStyles();
   const mayBeNight = part.role === 'inverter' && (part.state === null || part.state === 'asleep');
   return (
-    <Column gap="none" accessible>
+    <Column gap="none" accessible style={styles.main}>
       <Text variant="title" tone="muted" maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
         {t.overview.missing[part.role]}
       </Text>
@@ -114,9 +115,14 @@ export const PartCard = memo(function PartCard({ deviceId, part, live }: Props):
       tone={isOld ? 'muted' : HEALTH_TONES[healthOfState(state)]}
     />
   );
+  const tableRows = tables.map((table, index) => (
+    <View key={table.heading} style={(index > 0 || !isLeading) && styles.ruled}>
+      <FigureTable deviceId={deviceId} table={table} />
+    </View>
+  ));
   return (
     <Column>
-      <Column style={[styles.card, isLeading && styles.leading]}>
+      <Column gap={isLeading ? 'md' : 'sm'} style={[styles.card, isLeading && styles.leading]}>
         <View>
           {isLeading && (
             <Row wrap spread gap="none">
@@ -142,6 +148,7 @@ export const PartCard = memo(function PartCard({ deviceId, part, live }: Props):
           name={part.key}
           unit={unitOfRole(mainRoleOf(part))}
           isOld={isOld}
+          isLow={!isLeading}
         />
         {facts.length > 0 && (
           <Row wrap spread style={styles.facts}>
@@ -150,16 +157,12 @@ export const PartCard = memo(function PartCard({ deviceId, part, live }: Props):
             ))}
           </Row>
         )}
+        {!isLeading && tableRows}
       </Column>
-      {tables.length > 0 && (
-        <View style={[styles.card, styles.tables]}>
-          {tables.map((table, index) => (
-            <Fragment key={table.heading}>
-              {index > 0 && <View style={styles.rule} />}
-              <FigureTable deviceId={deviceId} table={table} />
-            </Fragment>
-          ))}
-        </View>
+      {isLeading && tables.length > 0 && (
+        <Column gap="xs" style={[styles.card, styles.tables]}>
+          {tableRows}
+        </Column>
       )}
     </Column>
   );
@@ -173,5 +176,5 @@ const useStyles = themedStyles((colors) => ({
   baseline: { alignItems: 'baseline' },
   facts: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.rule },
   fact: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
-  rule: { height: 1, marginTop: space.xs, marginBottom: space.md, backgroundColor: colors.rule },
+  ruled: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.rule },
 }));

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'zustand';
+import { wasDenied } from '@/services/app/network.service';
 import { refreshDevice, type Refresh } from '@/services/device/refresh.service';
 import { sessionOf } from '@/services/device/session.service';
 import { useLiveEpoch, useTask } from '../useTask';
@@ -39,7 +40,10 @@ export function useDeviceRefresh(id: string, live: LiveOverview): DeviceRefresh 
       setResult(next);
     });
 
-  const refreshIfDue = useEffectEvent(() => refreshedIn.current !== epoch && relist());
+  const refreshIfDue = useEffectEvent(() => {
+    const isDenied = wasDenied(live.poll.store.getState().lastError);
+    if (refreshedIn.current !== epoch && !isDenied) relist();
+  });
   useEffect(() => cancel, [epoch, cancel]);
   useEffect(() => {
     if (epoch !== null && live.hasTried) refreshIfDue();

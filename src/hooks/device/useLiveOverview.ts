@@ -10,7 +10,7 @@ import { useNamedValues } from '@/stores/maps.store';
 import { findSummary } from '@/stores/summaries.store';
 import type { Device } from '@/types/device.types';
 import { useKeepAwakeWhile } from '../useKeepAwakeWhile';
-import { reportError } from '../useTask';
+import { reportError, useLiveEpoch } from '../useTask';
 import { usePoll } from './usePoll';
 
 /** Long enough to watch a start-up, and short enough to spare a phone that was put down. */
@@ -45,6 +45,12 @@ export function useLiveOverview(device: Device): LiveOverview {
     poll.setPolling(!findSummary(id).isPaused);
   });
   useEffect(() => follow(), [feedKeys]);
+
+  // Polling that failures stopped gets another try on another network, or on a return to the screen.
+  const epoch = useLiveEpoch();
+  useEffect(() => {
+    if (epoch !== null && poll.store.getState().state === 'error') poll.setPolling(true);
+  }, [epoch, poll]);
 
   useEffect(
     () =>

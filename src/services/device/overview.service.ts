@@ -79,12 +79,11 @@ export async function pollOverview(id: string, signal: AbortSignal): Promise<Ove
   const [reader, feeds] = [readerOf(id), feedsOfSaved(id)];
   try {
     const overview = await relistingIfMoved(id, signal, () =>
-      reader.read(
-        feeds,
-        (source) => readPoints(id, source, signal),
+      reader.read(feeds, (source) => readPoints(id, source, signal), {
         // Each model is shown as it comes, so that the main figure waits for no other.
-        () => showOverview(id, reader.overview(feeds))
-      )
+        onFeedRead: () => showOverview(id, reader.overview(feeds)),
+        concernsDevice: (error) => sessionOf(id).isCheckFailure(error),
+      })
     );
     recordFigures(id, show(id, overview));
     if (lacksFirstPart(feeds, overview)) noteFailure(id, 'unreadable');

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { findDevice, useDevices } from '@/stores/devices.store';
 import { Cancelled } from '@/utils/async';
+import { wasDenied } from '../app/network.service';
 
 export const MAX_FAILURES = 3;
 
@@ -103,7 +104,8 @@ export class Poll<Value> {
     if (reading.signal.aborted) return;
     this.reading = undefined;
     this.failures = outcome.lastError ? this.failures + 1 : 0;
-    if (this.isPolling && this.failures >= MAX_FAILURES) {
+    // After a refused permission, each further read would bring up Android's prompt again.
+    if (this.isPolling && (this.failures >= MAX_FAILURES || wasDenied(outcome.lastError))) {
       clearInterval(this.timer);
       outcome.state = 'error';
     } else if (this.store.getState().state === 'error') {
