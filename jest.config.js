@@ -3,7 +3,16 @@ const moduleNameMapper = {
   '^@tools/(.*)$': '<rootDir>/tools/$1',
   '^@testing/(.*)$': '<rootDir>/testing/$1',
 };
-const portable = ['session', 'overview', 'discovery', 'maps', 'sunspec', 'points', 'modbus'];
+const portable = [
+  'snapshot',
+  'session',
+  'overview',
+  'discovery',
+  'maps',
+  'sunspec',
+  'points',
+  'modbus',
+];
 const portableFolders = portable.map((folder) => `<rootDir>/src/${folder}/`);
 
 const onNode = (displayName, testMatch) => ({

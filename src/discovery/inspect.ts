@@ -1,4 +1,5 @@
 import { recognise, type Recognition } from '@/maps/recognise';
+import type { ModbusClient } from '@/modbus/client';
 import { faultOf, isDenial, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
@@ -28,6 +29,8 @@ export interface InspectOptions {
   /** The recognised device that should answer. Without one, no time is spent on maps. */
   expected?: Recognition;
   onStage?(stage: Stage): void;
+  /** Lets the caller keep the replies. */
+  record?(read: ReadWords, client: ModbusClient): ReadWords;
 }
 
 export function asFailure(error: unknown): Extract<Inspection, { kind: 'failed' }> {
@@ -44,16 +47,13 @@ export async function identify(read: ReadWords, verdict: Verdict): Promise<Inspe
 function inspectOnce(
   pool: ConnectionPool,
   target: Target,
-  { signal, isBackground, limit = new ReadLimit(), expected, onStage }: InspectOptions
+  { signal, isBackground, limit = new ReadLimit(), expected, onStage, record }: InspectOptions
 ): Promise<Inspection> {
   const startedAt = Date.now();
   return pool.run(target, { signal, isBackground }, async (client): Promise<Inspection> => {
     const connectMs = Date.now() - startedAt - target.pauseMs;
-    const read = repeatingOnSlowLink(
-      unitReader(client, target.unitId),
-      connectMs,
-      target.timeoutMs
-    );
+    const plain = unitReader(client, target.unitId);
+    const read = repeatingOnSlowLink(record?.(plain, client) ?? plain, connectMs, target.timeoutMs);
     onStage?.('identifying');
     const verdict = await probe(read);
     if (verdict.kind === 'modbus' && expected) {

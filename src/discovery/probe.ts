@@ -12,7 +12,7 @@ import type { ReadWords } from '@/modbus/tables';
 
 export const USUAL_BASE = 40000;
 export const BASES = [USUAL_BASE, 0, 50000];
-const SUNS = [0x5375, 0x6e53];
+export const SUNS = [0x5375, 0x6e53];
 
 export type Verdict =
   | { kind: 'sunspec'; base: number }

@@ -109,6 +109,11 @@ export class DeviceSession {
     this.connected = { at: Date.now(), epoch };
   }
 
+  /** For a caller that has itself just read the device's identity on this connection. */
+  noteIdentified(connectionId: number): void {
+    Object.assign(this.trust, { connectionId, repliedAt: Date.now() });
+  }
+
   /** The next read checks who answers, even on the connection that is open. */
   distrust(): void {
     this.trust.connectionId = null;

@@ -9,23 +9,41 @@ import { spanOf } from '@/sunspec/layout';
 
 const NOTHING: Block = { start: 0, words: [] };
 
+/** Null unless the block holds all of them. */
+function wordsIn({ start, words }: Block, address: number, count: number): number[] | null {
+  const offset = address - start;
+  return offset >= 0 && offset + count <= words.length ? words.slice(offset, offset + count) : null;
+}
+
+/** A device may fill whatever lies beyond the model that a read starts in with 0 or FFFF. */
+function hasHeader(block: Block, { id, address, length }: ModelRef): boolean {
+  const header = wordsIn(block, address, HEADER_WORDS);
+  return header?.[0] === id && header[1] === length;
+}
+
 /**
  * Stretches a request over the whole models that follow it, and answers later requests from that
  * reply. Only the latest reply is used, and only for a request that lies whole in it. So what a
- * read plan asks for together is still of one moment, and what it asks for later is never older.
+ * model's plan asks for together is still of one moment, and what it asks for later is never older.
  */
 export class ReadAcross {
   private latest = NOTHING;
   private isOn = true;
 
-  constructor(private readonly models: readonly ModelRef[]) {}
+  /** `earlier` are replies of a moment ago, from which a model's reading may start. */
+  constructor(
+    private readonly models: readonly ModelRef[],
+    private readonly earlier: readonly Block[] = []
+  ) {}
 
-  over(source: ReadWords, limit: ReadLimit): ReadWords {
+  readerOf(model: ModelRef, source: ReadWords, limit: ReadLimit): ReadWords {
+    const reachOf = ({ start, words }: Block): number => start + words.length;
+    [this.latest = NOTHING] = [this.latest, ...this.earlier]
+      .filter((block) => hasHeader(block, model))
+      .sort((a, b) => reachOf(b) - reachOf(a));
     return async (address, count) => {
-      const { start, words } = this.latest;
-      if (address >= start && address + count <= start + words.length) {
-        return words.slice(address - start, address - start + count);
-      }
+      const known = wordsIn(this.latest, address, count);
+      if (known) return known;
       this.latest = NOTHING;
       const stretched = this.isOn ? await this.stretch(source, limit, address, count) : null;
       this.latest = { start: address, words: stretched ?? (await source(address, count)) };
@@ -50,11 +68,7 @@ export class ReadAcross {
     if (!last) return null;
     try {
       const words = await source(start, spanOf(last).end - start);
-      // A device may fill whatever lies beyond the model that a read starts in with 0 or FFFF.
-      this.isOn = following.every(({ id, address, length }) => {
-        const header = words.slice(address - start, address - start + HEADER_WORDS);
-        return header[0] === id && header[1] === length;
-      });
+      this.isOn = following.every((model) => hasHeader({ start, words }, model));
       return this.isOn ? words : null;
     } catch (error) {
       if (!refusalOf(faultOf(error))) throw error;

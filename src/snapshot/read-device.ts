@@ -1,3 +1,4 @@
+import { SUNS } from '@/discovery/probe';
 import { familyOf } from '@/maps/families';
 import type { RegisterMap } from '@/maps/family';
 import type { MapRow } from '@/maps/map-row';
@@ -10,12 +11,13 @@ import type { PointReader } from '@/points/source';
 import { scaleFactorOf } from '@/points/values';
 import type { DeviceSession } from '@/session/device-session';
 import { NotReady } from '@/session/errors';
-import { HEADER_WORDS, type ModelDefinition, type ModelRef } from '@/sunspec/definition';
+import type { ModelDefinition, ModelRef } from '@/sunspec/definition';
 import { ModelMoved } from '@/sunspec/header';
 import { modelSource } from '@/sunspec/model-source';
 import type { Listing } from '@/types/device.types';
 import { ReadAcross } from './read-across';
 import { RegisterImage } from './register-image';
+import type { WalkReplies } from './walk-replies';
 
 const STEADY_TRIES = 3;
 /** A device that has gone would otherwise cost several timeouts for each of its models. */
@@ -46,6 +48,8 @@ export interface ReadingPlan {
   listing: Listing;
   definitionOf(modelId: number): ModelDefinition | null;
   namedRows?: readonly MapRow[];
+  /** Of the walk that gave `listing`, where it has only just ended. */
+  walk?: WalkReplies;
   signal?: AbortSignal;
   onProgress?(done: number, total: number): void;
 }
@@ -98,7 +102,7 @@ async function readSteadily(
  */
 export async function readDevice(
   session: DeviceSession,
-  { listing, definitionOf, namedRows = [], signal, onProgress }: ReadingPlan
+  { listing, definitionOf, namedRows = [], walk, signal, onProgress }: ReadingPlan
 ): Promise<DeviceReading> {
   const family = familyOf(listing.map);
   const namedValues = namedRows.length > 0 ? { rows: namedRows } : null;
@@ -127,17 +131,20 @@ export async function readDevice(
   const readMap = (map: RegisterMap, read: ReadWords): Promise<PointReading[]> =>
     readSteadily(mapSource(map).open(session.limit), read, image);
 
-  const across = new ReadAcross(listing.models);
+  const walked = listing.kind === 'sunspec' ? walk?.trusted : null;
+  if (walked) session.noteIdentified(walked.connectionId);
+  const across = new ReadAcross(listing.models, walked?.blocks);
   const models: ModelPart[] = [];
   for (const model of listing.models) {
     const definition = definitionOf(model.id);
-    const part = await readPart(async (source) => {
-      const { base } = listing;
-      const read = across.over(source, session.limit);
-      if (base !== null && models.length === 0) await image.recording(read)(base, HEADER_WORDS);
-      return readSteadily(modelSource(model, definition).open(session.limit), read, image);
+    const part = await readPart((read) => {
+      const reader = modelSource(model, definition).open(session.limit);
+      return readSteadily(reader, across.readerOf(model, read, session.limit), image);
     });
     models.push({ ...part, model, definition });
+  }
+  if (listing.base !== null && models.some(({ problem }) => !problem)) {
+    image.set('holding', listing.base, SUNS);
   }
 
   const map = family && {

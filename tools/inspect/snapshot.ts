@@ -10,6 +10,7 @@ import { DeviceSession } from '@/session/device-session';
 import { recogniseDevice } from '@/session/recognition';
 import { readDevice } from '@/snapshot/read-device';
 import { snapshotOf } from '@/snapshot/snapshot';
+import { WalkReplies } from '@/snapshot/walk-replies';
 import { builtInDefinition } from '@/sunspec/catalog';
 import type { Print } from './output';
 
@@ -30,7 +31,8 @@ export async function snapshotCommand(
 ): Promise<void> {
   const takenAt = Date.now();
   const limit = new ReadLimit();
-  const inspection = await inspect(pool, target, { limit });
+  const walk = new WalkReplies();
+  const inspection = await inspect(pool, target, { limit, record: walk.record });
   const finding = inspection.kind === 'failed' ? NOTHING_FOUND : inspection;
   let device = { connection: target, ...factsFrom(finding) };
   const session = new DeviceSession(pool, () => device, limit);
@@ -39,7 +41,7 @@ export async function snapshotCommand(
     device = { connection: target, ...factsFrom({ ...inspection, recognised }) };
   }
 
-  const reading = await readDevice(session, { ...device, definitionOf: builtInDefinition });
+  const reading = await readDevice(session, { ...device, definitionOf: builtInDefinition, walk });
   const exchanges = traffic().get(target.host) ?? [];
   const snapshot = {
     ...snapshotOf(reading, { device, exchanges, takenAt, isAnonymous }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SUNS } from '@/discovery/probe';
 import { TABLES } from '@/modbus/tables';
 import { SNAPSHOT_VERSION } from '@/snapshot/snapshot';
 import { StandInDevice } from '../stand-in/device';
@@ -37,7 +38,7 @@ export function deviceFromSnapshot(text: string): { device: StandInDevice; unitI
   const { unitId, blocks, otherBlocks, models, base, partial } = parseSnapshot(text);
   const registers = new RegisterMap();
   // The frame comes from the list, so that one unread model does not hide those after it.
-  if (typeof base === 'number') registers.set('holding', base, wordsOf('5375 6e53'));
+  if (typeof base === 'number') registers.set('holding', base, SUNS);
   for (const { id, address, length } of models) registers.set('holding', address, [id, length]);
   const last = models.at(-1);
   if (last && !partial) registers.set('holding', last.address + 2 + last.length, END_MARKER);

@@ -1,0 +1,33 @@
+import type { ModbusClient } from '@/modbus/client';
+import { faultOf, isGatewayRefusal } from '@/modbus/errors';
+import type { ReadWords } from '@/modbus/tables';
+import type { Block } from '@/points/decode';
+
+/** What a walk that has just ended was given. It reads ahead, so many models need no request more. */
+export class WalkReplies {
+  private readonly blocks: Block[] = [];
+  private connectionId?: number;
+  /** As in a session, trust in the identity lasts for one connection, up to a gateway's refusal. */
+  private isTrusted = true;
+
+  readonly record =
+    (read: ReadWords, client: ModbusClient): ReadWords =>
+    async (start, count, table = 'holding') => {
+      try {
+        const words = await read(start, count, table);
+        this.connectionId ??= client.connectionId;
+        this.isTrusted &&= this.connectionId === client.connectionId;
+        if (table === 'holding') this.blocks.push({ start, words });
+        return words;
+      } catch (error) {
+        this.isTrusted &&= !isGatewayRefusal(faultOf(error));
+        throw error;
+      }
+    };
+
+  /** Null unless all the replies are of the device that the walk identified. */
+  get trusted(): { blocks: readonly Block[]; connectionId: number } | null {
+    const { blocks, connectionId } = this;
+    return this.isTrusted && connectionId !== undefined ? { blocks, connectionId } : null;
+  }
+}
