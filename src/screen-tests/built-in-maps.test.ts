@@ -24,7 +24,7 @@ import {
   savedDevices,
 } from '@testing/journeys';
 import { goodwe, sungrowSh } from '@testing/maps';
-import { identifies, slow } from '@tools/stand-in/quirks';
+import { hangUpWhen, identifies, slow } from '@tools/stand-in/quirks';
 
 const hybrid = (values = {}) =>
   sungrowSh({ 'Battery charge': 61.5, 'Battery power': -900, 'Grid power': 2000, ...values });
@@ -155,10 +155,7 @@ describe('a device that no map fits', () => {
   });
 
   test('is not asked again after it hung up on the question', async () => {
-    const hangsUp = {
-      answer: ({ request, link }, next) =>
-        request.functionCode === 43 ? (link.hangUp(), null) : next(),
-    };
+    const hangsUp = hangUpWhen(({ request }) => request.functionCode === 43);
     const device = await launchConnected(plainRegisters(), [hangsUp]);
     await relaunch();
     await openSaved();

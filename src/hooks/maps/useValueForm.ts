@@ -1,4 +1,4 @@
-import { router, usePreventRemove } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { t } from '@/i18n';
 import { slotOf } from '@/maps/map-source';
@@ -6,9 +6,9 @@ import { parseRow, textOfRow, type RowField, type RowText } from '@/maps/row-inp
 import { readingOf, type PointReading } from '@/points/decode';
 import { addValues, replaceValue } from '@/services/library/maps.service';
 import { useMaps, useNamedValues, type ValueDraft } from '@/stores/maps.store';
-import { confirm, toast } from '@/stores/overlays.store';
+import { toast } from '@/stores/overlays.store';
+import { useDiscardGuard } from '../useDiscardGuard';
 import { useForm } from '../useForm';
-import { useGoBack } from '../useGoBack';
 import { useTask } from '../useTask';
 
 export function openValueForm(draft: ValueDraft): void {
@@ -32,20 +32,15 @@ export function useValueForm({ deviceId, row, words, isNew }: ValueDraft): Value
   const rows = useNamedValues(deviceId);
   const [showsProblem, setShowsProblem] = useState(false);
   const { run } = useTask();
-  const goBack = useGoBack();
 
   const isChanged = Object.entries(textOfRow(row)).some(
     ([field, text]) => fields[field as RowField] !== text
   );
-  const allowLeaving = usePreventRemove(isChanged, ({ repeat }) => {
-    const { title, body, confirm: label } = t.maps.form.discard;
-    void confirm(title, body, label).then((leaves) => leaves && repeat());
-  });
+  const leave = useDiscardGuard(isChanged, t.maps.form.discard);
   const finish = (work: () => Promise<void>): void =>
     run(async () => {
       await work();
-      allowLeaving();
-      goBack();
+      leave();
     });
 
   // The app writes decimal points, but a typed 1.000 may be a thousand.
