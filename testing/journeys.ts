@@ -165,3 +165,18 @@ export async function startScan(start?: string, end?: string, settings = {}): Pr
 }
 
 export const typedIn = (...labels: string[]) => labels.map((label) => field(label).props.value);
+
+export const openSites = () => tap(holding(t.sites.switchFrom('')));
+
+/** From Home, to the Home of the new site. */
+export async function addSite(name: string): Promise<void> {
+  await openSites();
+  await tap(t.sites.add);
+  await enter(t.sites.name, name);
+  await tap(t.common.save);
+}
+
+export async function switchTo(site: string): Promise<void> {
+  await openSites();
+  await choose(site);
+}

@@ -21,3 +21,17 @@ export function timestamp(at: number): string {
 export function timeOfDay(at: number): string {
   return dayjs(at).format('HH:mm:ss');
 }
+
+/** With its offset, for a page that may be read in another time zone. */
+export function zonedTime(at: number): string {
+  return dayjs(at).format('D MMMM YYYY, HH:mm [(UTC]Z[)]');
+}
+
+/** In a form that sorts, and that spreadsheets read as a time. */
+export function sortableTime(at: number): string {
+  return dayjs(at).format('YYYY-MM-DD HH:mm:ss');
+}
+
+export function sortableDate(at: number): string {
+  return dayjs(at).format('YYYY-MM-DD');
+}

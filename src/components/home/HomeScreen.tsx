@@ -12,6 +12,7 @@ import { EmptyCard } from '../Card';
 import { DamageNotice } from '../DamageNotice';
 import { NetworkNotice } from '../NetworkNotice';
 import { ListScreen } from '../Screen';
+import { ShareButton } from '../share/ShareButton';
 import { ConnectCard } from './ConnectCard';
 import { SavedDeviceRow } from './SavedDeviceRow';
 import { SimulationCard } from './SimulationCard';
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactNode {
     <ListScreen
       isTab
       {...useSiteTitle()}
+      action={devices.length > 0 && <ShareButton />}
       data={devices}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (

@@ -1,15 +1,43 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCheckAll } from '@/hooks/site/useCheckAll';
 import { t } from '@/i18n';
 import { useDevices } from '@/stores/devices.store';
+import { useEnvironment } from '@/stores/environment.store';
 import { needsAttention, useSummaries } from '@/stores/summaries.store';
+import { space } from '@/theme';
+import { Button } from '../Button';
 import { SectionTitle } from '../Card';
+import { ReadingProgress } from '../site/ReadingProgress';
+import { Row } from '../Stack';
 
-/** Heads the saved devices with their number, and how many of them are in trouble. */
+/** Heads the saved devices with their number, how many of them are in trouble, and Check all. */
 export function SiteHeading(): ReactNode {
   const devices = useDevices((state) => state.devices);
   const troubled = useSummaries(
     (all) => devices.filter((device) => needsAttention(device, all)).length
   );
-  const text = devices.length === 0 ? t.home.saved : t.overview.site(devices.length, troubled);
-  return <SectionTitle text={text} isFlush />;
+  const online = useEnvironment((environment) => environment.online);
+  const { progress, start, stop } = useCheckAll();
+  if (devices.length === 0) return <SectionTitle text={t.home.saved} isFlush />;
+  return (
+    <View style={styles.heading}>
+      {progress ? (
+        <View style={styles.progress}>
+          <ReadingProgress progress={progress} onStop={stop} />
+        </View>
+      ) : (
+        <Row wrap spread gap="none">
+          <SectionTitle text={t.overview.site(devices.length, troubled)} isFlush />
+          <Button kind="plain" label={t.checkAll.start} disabled={!online} onPress={start} />
+        </Row>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The button's own height stands in for the gap above, so that no device is pushed off the screen.
+  heading: { marginTop: -space.sm, paddingRight: space.xs },
+  progress: { paddingLeft: space.xs },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { t } from '@/i18n';
+import type { Progress } from '@/services/site/read-each';
+import { Button } from '../Button';
+import { ProgressBar } from '../ProgressBar';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+
+export function ReadingProgress({
+  progress: { done, total, name },
+  onStop,
+}: {
+  progress: Progress;
+  onStop(): void;
+}): ReactNode {
+  return (
+    <Row gap="lg">
+      <Column fill gap="xs">
+        <Row>
+          <Column fill>
+            <Text variant="caption" numberOfLines={1}>
+              {t.checkAll.reading(name)}
+            </Text>
+          </Column>
+          <Text variant="caption" tone="muted">{`${done}/${total}`}</Text>
+        </Row>
+        <ProgressBar label={t.checkAll.progress} done={done} total={total} />
+      </Column>
+      <Button kind="plain" icon="stop" label={t.checkAll.stop} onPress={onStop} />
+    </Row>
+  );
+}

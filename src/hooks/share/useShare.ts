@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { t } from '@/i18n';
+import { describeError } from '@/i18n/describe';
+import { saveFile } from '@/platform/files';
+import { composeMail } from '@/platform/mail';
+import { shareText } from '@/platform/share';
+import { copyText } from '@/services/app/clipboard.service';
+import {
+  exportDeviceList,
+  exportReport,
+  exportSnapshot,
+  type Export,
+  type ExportKind,
+} from '@/services/share/exports.service';
+import type { Progress, ReadOptions } from '@/services/site/read-each';
+import type { Device } from '@/types/device.types';
+import { Cancelled, throwIfCancelled } from '@/utils/async';
+import { useReading } from '../site/useReading';
+
+export type Destination = 'save' | 'mail' | 'text';
+
+export interface Outcome {
+  tone: 'success' | 'warning' | 'error';
+  title?: string;
+  text: string;
+}
+
+export interface ShareForm {
+  kinds: ExportKind[];
+  kind: ExportKind;
+  choose(kind: ExportKind): void;
+  isAnonymous: boolean;
+  setAnonymous(isAnonymous: boolean): void;
+  isBusy: boolean;
+  /** Null unless devices are being read. */
+  progress: Progress | null;
+  outcome: Outcome | null;
+  send(destination: Destination): void;
+  stop(): void;
+}
+
+/** Null where the system has shown what happened, or the user has backed out. */
+async function deliver(
+  { title, file, text, warning }: Export,
+  destination: Destination
+): Promise<Outcome | null> {
+  if (destination === 'save') {
+    if ((await saveFile(file)) === 'cancelled') return null;
+    return { tone: warning ? 'warning' : 'success', title: t.share.saved, text: warning ?? title };
+  }
+  if (destination === 'mail') {
+    const draft = { recipient: null, subject: title, body: text, attachments: [file] };
+    if ((await composeMail(draft)) !== 'opened') throw new Error(t.share.cannotAttach);
+  } else if ((await shareText(text)) === 'unavailable') await copyText(text);
+  return warning ? { tone: 'warning', text: warning } : null;
+}
+
+/** For one device, or without one, for the site. Each tap reads afresh. */
+export function useShare(device?: Device): ShareForm {
+  const [kind, setKind] = useState<ExportKind>('report');
+  const [isAnonymous, setAnonymous] = useState(false);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const reading = useReading();
+
+  const build = async (options: ReadOptions): Promise<Export> => {
+    if (kind === 'report') return exportReport(device, options);
+    return device ? exportSnapshot(device, isAnonymous, options) : exportDeviceList();
+  };
+  const showFailure = (error: unknown): void => {
+    if (!(error instanceof Cancelled))
+      setOutcome({ tone: 'error', title: t.share.failed, text: describeError(error) });
+  };
+  const send = (destination: Destination): void =>
+    reading.run((options) => {
+      setOutcome(null);
+      return build(options)
+        .then((made) => {
+          throwIfCancelled(options.signal);
+          options.onProgress(null);
+          return deliver(made, destination);
+        })
+        .then(setOutcome, showFailure);
+    });
+
+  return {
+    kinds: ['report', device ? 'snapshot' : 'list'],
+    kind,
+    choose: (chosen) => {
+      setKind(chosen);
+      setOutcome(null);
+    },
+    isAnonymous,
+    setAnonymous,
+    isBusy: reading.isRunning,
+    progress: reading.progress,
+    outcome,
+    send,
+    stop: reading.stop,
+  };
+}

@@ -1,0 +1,43 @@
+import { t } from '@/i18n';
+import { describeAlarmId } from '@/i18n/describe-overview';
+import type { Summary } from '@/overview/health';
+import type { Device } from '@/types/device.types';
+import { writeCsv, type Cell } from '@/utils/csv';
+import { sortableTime } from '@/utils/time';
+
+export interface ListedDevice {
+  device: Device;
+  name: string;
+  summary: Summary | null;
+}
+
+type Column = keyof typeof t.share.columns;
+
+function cellsOf(site: string, { device, name, summary }: ListedDevice): Record<Column, Cell> {
+  const { connection, identity, listing } = device;
+  const isBattery = summary?.role === 'battery';
+  return {
+    site,
+    name,
+    ...identity,
+    ...connection,
+    kind: t.device.kinds[listing.kind],
+    models: listing.models.map(({ id }) => id).join(' '),
+    watts: isBattery ? null : (summary?.figure ?? null),
+    charge: isBattery ? summary.figure : null,
+    state: summary?.state ? t.overview.states[summary.state] : null,
+    alarms: summary?.alarms.map(describeAlarmId).join(', ') ?? null,
+    readAt: summary && sortableTime(summary.readAt),
+    lastSeen: sortableTime(device.lastSeen),
+  };
+}
+
+/** A row for each device, from what is stored: each reading has its time beside it. */
+export function deviceListCsv(site: string, devices: readonly ListedDevice[]): string {
+  const columns = Object.keys(t.share.columns) as Column[];
+  const rows = devices.map((listed) => cellsOf(site, listed));
+  return writeCsv(
+    Object.values(t.share.columns),
+    rows.map((cells) => columns.map((column) => cells[column]))
+  );
+}
