@@ -42,6 +42,8 @@ const freshPhone = (database: SqliteFile) => ({
   awakeLocks: new Set<string>(),
   /** What a screen reader has been asked to say. */
   spoken: [] as string[],
+  /** The colour of Android's navigation buttons. */
+  navigationButtons: null as string | null,
   settingsOpened: 0,
 });
 
@@ -84,6 +86,10 @@ Linking.openURL = async (link) => {
 jest.mock('expo-keep-awake/ExpoKeepAwake', () => ({
   activate: async (tag) => mockPhone.awakeLocks.add(tag),
   deactivate: async (tag) => mockPhone.awakeLocks.delete(tag),
+}));
+jest.mock('../node_modules/expo-navigation-bar/build/ExpoNavigationBar', () => ({
+  setStyle: async (style) => (mockPhone.navigationButtons = style),
+  setHidden: async () => {},
 }));
 jest.mock('@/platform/socket', () => ({
   openSocket: (...request) => mockPhone.network.openSocket(...request),

@@ -3,15 +3,15 @@ import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { dismissDamage, saveDamage } from '@/services/app/rows.service';
 import { nameOf } from '@/services/device/devices.service';
-import { useDamage } from '@/stores/damage.store';
+import { useDamage, type DamagedRow } from '@/stores/damage.store';
 import { useDevices } from '@/stores/devices.store';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Row } from './Stack';
 
-/** Names the stored rows that could not be read: those of `table`, or all. */
-export function DamageNotice({ table }: { table?: string }): ReactNode {
-  const rows = useDamage((damage) => damage.rows).filter((row) => !table || row.table === table);
+/** Names the stored rows that could not be read: those that it is `about`, or all. */
+export function DamageNotice({ about }: { about?(row: DamagedRow): boolean }): ReactNode {
+  const rows = useDamage((damage) => damage.rows).filter((row) => about?.(row) ?? true);
   const devices = useDevices((state) => state.devices);
   const { run } = useTask();
   if (rows.length === 0) return null;

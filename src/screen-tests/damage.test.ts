@@ -8,6 +8,7 @@ import {
   phone,
   quit,
   relaunch,
+  scrollTo,
   shown,
   tap,
 } from '@testing/app';
@@ -96,6 +97,18 @@ test.each(['{"port":', '{"timeoutMs":"long"}', '{"timeoutMs":1e9}', '[]'])(
     expect(copies()).toEqual([{ id: 'settings', value }]);
   }
 );
+
+test('the write log says when an entry is missing, and goes on past it', async () => {
+  await launchWith(`
+    WITH RECURSIVE copy(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM copy WHERE n < 100)
+    INSERT INTO writeLog SELECT n, deviceId, "table", n, NULL, '0', '1', result,
+      iif(n = 99, 'lost', outcome), NULL, at FROM copy, (SELECT * FROM writeLog LIMIT 1);`);
+  await openSaved(BARN);
+  await tap(t.write.log);
+  expect(shown()).toContain(t.damage.body([{ table: 'writeLog', name: BARN }]));
+  for (const y of [11000, 12000]) await scrollTo(y);
+  expect(shown()).toContain(t.write.change('100.00 % WMax', '50.00 % WMax'));
+});
 
 test('a full disk, on which no copy can be kept, does not stop the rest either', async () => {
   await launchWith(`UPDATE devices SET models = '7' WHERE host = '${OTHER}';`);

@@ -29,3 +29,25 @@ export const useEnvironment = create<Environment>(() => ({
 
 export const canReachOut = ({ online, isForeground }: Environment): boolean =>
   online && isForeground;
+
+/** The phone's first word on its network is no change of network. */
+export function setFirstNetwork(network: Pick<Environment, 'online' | 'wifi'>): void {
+  useEnvironment.setState({ ...network, isNetworkKnown: true });
+}
+
+/** A denial ends with its epoch, since the user may have been to the system's settings. */
+export function beginEpoch(change: Partial<Environment>): void {
+  useEnvironment.setState(({ epoch }) => ({ ...change, epoch: epoch + 1, isDenied: false }));
+}
+
+export function setVisibility(visibility: Pick<Environment, 'isForeground' | 'isCovered'>): void {
+  useEnvironment.setState(visibility);
+}
+
+export function setAsking(isAsking: boolean): void {
+  useEnvironment.setState({ isAsking });
+}
+
+export function setDenied(isDenied: boolean): void {
+  if (useEnvironment.getState().isDenied !== isDenied) useEnvironment.setState({ isDenied });
+}

@@ -9,6 +9,7 @@ import type { WriteLogEntry } from '@/types/write.types';
 import { timestamp } from '@/utils/time';
 import { Badge } from '../Badge';
 import { CardSlice, EmptyCard } from '../Card';
+import { DamageNotice } from '../DamageNotice';
 import { ListScreen } from '../Screen';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -60,7 +61,9 @@ export function WriteLogScreen({ device }: { device: Device }): ReactNode {
       )}
       onEndReached={loadMore}
       footer={entries?.length === 0 ? <EmptyCard text={t.write.emptyLog} /> : null}
-    />
+    >
+      <DamageNotice about={({ table, ownerId }) => table === 'writeLog' && ownerId === device.id} />
+    </ListScreen>
   );
 }
 

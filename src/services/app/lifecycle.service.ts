@@ -1,6 +1,12 @@
 import { AppState, type AppStateStatus } from 'react-native';
 import { watchNetwork } from '@/platform/network';
-import { useEnvironment, type Environment } from '@/stores/environment.store';
+import {
+  beginEpoch,
+  setFirstNetwork,
+  setVisibility,
+  useEnvironment,
+  type Environment,
+} from '@/stores/environment.store';
 import { answerDialog } from '@/stores/overlays.store';
 import { loadMaps } from '../library/maps.service';
 import { loadSummaries } from '../device/summaries.service';
@@ -23,20 +29,21 @@ export async function loadStoredData(): Promise<void> {
 }
 
 function breakOff(reason: 'background' | 'network', change: Partial<Environment>): void {
-  // The user may be back from the system's settings by the time that it matters again.
-  useEnvironment.setState(({ epoch }) => ({ ...change, epoch: epoch + 1, isDenied: false }));
+  beginEpoch(change);
   stopScan(reason);
-  void pool.releaseAll();
+  // Not after the jobs: one may be waiting on a timer, and Android stops those in the background.
+  void pool.closeAllNow();
 }
 
 function followAppState(status: AppStateStatus): void {
   // Android reports its permission prompt as the background, even one that it closes unseen.
   // Taken as such, each return would start the work again, and with it the prompt.
-  if (status !== 'background' || useEnvironment.getState().isAsking) {
-    useEnvironment.setState(({ isForeground }) => ({
+  const { isAsking, isForeground } = useEnvironment.getState();
+  if (status !== 'background' || isAsking) {
+    setVisibility({
       isForeground: isForeground || status !== 'background',
       isCovered: status === 'inactive' || status === 'background',
-    }));
+    });
     return;
   }
   // A question that was left open must not be answered at another site.
@@ -48,7 +55,7 @@ function followAppState(status: AppStateStatus): void {
 export function watchEnvironment(): () => void {
   const stopWatching = watchNetwork(({ online, wifi }) => {
     if (useEnvironment.getState().isNetworkKnown) breakOff('network', { online, wifi });
-    else useEnvironment.setState({ online, wifi, isNetworkKnown: true });
+    else setFirstNetwork({ online, wifi });
   });
   let status: AppStateStatus = 'active';
   const subscription = AppState.addEventListener('change', (next) => {

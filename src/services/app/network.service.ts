@@ -2,7 +2,7 @@ import { isDenial, ModbusError } from '@/modbus/errors';
 import { ConnectionPool } from '@/modbus/pool';
 import { requestLocalNetwork } from '@/platform/permission';
 import { openSocket } from '@/platform/socket';
-import { useEnvironment, type Environment } from '@/stores/environment.store';
+import { setAsking, setDenied, useEnvironment, type Environment } from '@/stores/environment.store';
 import { recordExchange } from '@/stores/traffic.store';
 import { cancellable, sleep, throwIfCancelled, withController } from '@/utils/async';
 
@@ -56,8 +56,8 @@ async function onceMoreAfterPrompt<T>(attempt: () => Promise<T>, signal?: AbortS
 }
 
 function askPermission(): Promise<boolean> {
-  useEnvironment.setState({ isAsking: true });
-  return requestLocalNetwork().finally(() => useEnvironment.setState({ isAsking: false }));
+  setAsking(true);
+  return requestLocalNetwork().finally(() => setAsking(false));
 }
 
 /** Asks for Android's permission first, and repeats an attempt that failed under iOS's prompt. */
@@ -69,10 +69,10 @@ export async function onLocalNetwork<T>(
     if (!(await askPermission())) throw denial();
     throwIfCancelled(signal);
     const result = await onceMoreAfterPrompt(attempt, signal);
-    if (useEnvironment.getState().isDenied) useEnvironment.setState({ isDenied: false });
+    setDenied(false);
     return result;
   } catch (error) {
-    if (wasDenied(error)) useEnvironment.setState({ isDenied: true });
+    if (wasDenied(error)) setDenied(true);
     throw error;
   }
 }
