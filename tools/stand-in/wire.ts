@@ -12,6 +12,9 @@ export interface WireRequest {
   bytes: Buffer;
 }
 
+/** nmap's first request, which has no data. */
+const REPORT_SERVER_ID = 17;
+
 const TABLES: Partial<Record<number, Table>> = {
   1: 'coil',
   2: 'discrete',
@@ -49,8 +52,8 @@ export function parseRequest(bytes: Buffer): WireRequest {
 }
 
 /** A serial frame is not: it has its address where the protocol ID belongs, and is too short. */
-export function isModbusTcp({ bytes }: WireRequest): boolean {
-  return bytes.length >= 11 && bytes.readUInt16BE(2) === 0;
+export function isModbusTcp({ bytes, functionCode }: WireRequest): boolean {
+  return (bytes.length >= 11 || functionCode === REPORT_SERVER_ID) && bytes.readUInt16BE(2) === 0;
 }
 
 export function readRequest(unitId: number, address: number, count: number): WireRequest {
