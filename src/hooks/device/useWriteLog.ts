@@ -4,27 +4,22 @@ import { useWriteLogRevision } from '@/stores/writeLog.store';
 import type { WriteLogEntry } from '@/types/write.types';
 import { reportError } from '../useTask';
 
-const PAGE_SIZE = 100;
+const FIRST_LIMIT = 100;
 
-/** Loads page by page, so that a long log opens as fast as a short one. Null before the first. */
+/** Loads the newest first and twice as many each time, so a long log opens at once. Null until then. */
 export function useWriteLog(deviceId: string): {
   entries: WriteLogEntry[] | null;
   loadMore(): void;
 } {
-  // A page can be short of a damaged row, so only an empty one shows that the log has ended.
-  const [pages, setPages] = useState<WriteLogEntry[][]>([]);
-  const [last, setLast] = useState(0);
+  const [entries, setEntries] = useState<WriteLogEntry[] | null>(null);
+  const [limit, setLimit] = useState(FIRST_LIMIT);
   const revision = useWriteLogRevision();
 
   useEffect(() => {
-    loadWriteLog(deviceId, PAGE_SIZE, last * PAGE_SIZE).then(
-      (page) => setPages((before) => [...before.slice(0, last), page]),
-      reportError
-    );
-  }, [deviceId, last, revision]);
+    loadWriteLog(deviceId, limit, 0).then(setEntries, reportError);
+  }, [deviceId, limit, revision]);
 
-  return {
-    entries: pages.length > 0 ? pages.flat() : null,
-    loadMore: () => (pages[last]?.length ?? 0) > 0 && setLast(last + 1),
-  };
+  // Damaged rows are left out, so a load that falls a little short may not be the whole log.
+  const mayHaveMore = entries !== null && entries.length > limit / 2;
+  return { entries, loadMore: () => mayHaveMore && setLimit(2 * limit) };
 }
