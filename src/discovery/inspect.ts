@@ -1,6 +1,6 @@
 import { recognise, type Recognition } from '@/maps/recognise';
 import type { ModbusClient } from '@/modbus/client';
-import { faultOf, isDenial, type Fault } from '@/modbus/errors';
+import { faultOf, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import type { ReadWords } from '@/modbus/tables';
@@ -11,7 +11,6 @@ import { isConnectTimeout, repeatingOnSlowLink } from './repeating-reader';
 
 /** A connect that waits this long has had a lost packet resent by TCP itself. */
 const TCP_RESENDS_WITHIN_MS = 1500;
-const NO_RESPONSE: Inspection = { kind: 'failed', fault: { kind: 'connect', reason: 'timeout' } };
 
 export type Stage = 'connecting' | 'identifying' | 'listing';
 
@@ -65,7 +64,10 @@ function inspectOnce(
   });
 }
 
-/** What Connect does: finds out what answers at `target`, and lists its models. */
+/**
+ * What Connect does: finds out what answers at `target`, and lists its models. On poor
+ * Wi-Fi one connect in ten is lost, so one that times out is repeated.
+ */
 export async function inspect(
   pool: ConnectionPool,
   target: Target,
@@ -74,13 +76,8 @@ export async function inspect(
   options.onStage?.('connecting');
   const attempts = target.timeoutMs < TCP_RESENDS_WITHIN_MS ? 3 : 2;
   for (let attempt = 1; ; attempt++) {
-    try {
-      return await inspectOnce(pool, target, options);
-    } catch (error) {
-      const fault = faultOf(error);
-      // iOS answers "No route to host" in place of an absent host that it has asked a few times.
-      if (attempt > 1 && isDenial(fault)) return NO_RESPONSE;
-      if (attempt === attempts || !isConnectTimeout(fault)) return { kind: 'failed', fault };
-    }
+    const inspection = await inspectOnce(pool, target, options).catch(asFailure);
+    const wasLost = inspection.kind === 'failed' && isConnectTimeout(inspection.fault);
+    if (!wasLost || attempt === attempts) return inspection;
   }
 }

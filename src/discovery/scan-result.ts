@@ -35,12 +35,14 @@ export async function examine(
     onResult({ target: { ...target, unitId }, latencyMs: latencyMs ?? connectMs, inspection });
 
   let askedAt = 0;
-  const timedRead: ReadWords = (...range) => {
-    askedAt = Date.now();
-    return unitReader(client, unitId)(...range);
+  const readerOf = (unit: number): ReadWords => {
+    const timedRead: ReadWords = (...range) => {
+      askedAt = Date.now();
+      return unitReader(client, unit)(...range);
+    };
+    return repeatingOnSlowLink(timedRead, connectMs, target.timeoutMs);
   };
-  const read = repeatingOnSlowLink(timedRead, connectMs, target.timeoutMs);
-  let verdict = await probe(read, () => {
+  let verdict = await probe(readerOf(unitId), () => {
     latencyMs = Date.now() - askedAt;
     report({ kind: 'modbus', isCertain: false });
   });
@@ -50,7 +52,7 @@ export async function examine(
   if (verdict.kind === 'failed' && hasNoUnit) report(verdict);
   if (verdict.kind === 'modbus' || hasNoUnit) {
     for (const other of SUNSPEC_UNITS.filter((each) => each !== target.unitId)) {
-      const answer = await askBase(unitReader(client, other), USUAL_BASE);
+      const answer = await askBase(readerOf(other), USUAL_BASE);
       if (answer.kind !== 'sunspec') continue;
       [verdict, unitId] = [answer, other];
       break;
@@ -59,5 +61,5 @@ export async function examine(
   if (verdict.kind === 'sunspec') {
     report({ ...verdict, models: [], partial: { kind: 'not-listed' }, identity: null });
   }
-  report(await identify(read, verdict));
+  report(await identify(readerOf(unitId), verdict));
 }
