@@ -1,4 +1,5 @@
 import { isGatewayRefusal, type Fault } from '@/modbus/errors';
+import type { Target } from '@/modbus/target';
 
 export type Cause =
   | 'refused'
@@ -32,4 +33,19 @@ export function causeOf(fault: Fault, hostIsThere = false): Cause {
 export function kindOf(fault: Fault): 'none' | 'error' | 'modbus' {
   if (fault.kind === 'connect') return 'none';
   return isGatewayRefusal(fault) ? 'modbus' : 'error';
+}
+
+export interface FailedAttempt {
+  target: Target;
+  fault: Fault;
+}
+
+/** From the answer that leaves the least to guess, to the one that leaves the most. */
+const NEAREST_FIRST: Cause[] = ['no-unit', 'no-reply', 'dropped', 'not-modbus', 'refused'];
+
+/** The attempt that came nearest to a device; of equals, the first. */
+export function nearestOf(attempts: FailedAttempt[]): FailedAttempt {
+  const distance = ({ fault }: FailedAttempt): number =>
+    [...NEAREST_FIRST, causeOf(fault)].indexOf(causeOf(fault));
+  return attempts.reduce((best, each) => (distance(each) < distance(best) ? each : best));
 }

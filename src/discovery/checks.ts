@@ -1,4 +1,4 @@
-import { isGatewayRefusal, isPortRefusal } from '@/modbus/errors';
+import { isGatewayRefusal, isPortRefusal, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { ignoreCancelled, throwIfCancelled, withController } from '@/utils/async';
@@ -8,18 +8,16 @@ import { askBase, unitReader, USUAL_BASE } from './probe';
 const MIN_BUDGET_MS = 25000;
 const BUDGET_IN_TIMEOUTS = 25;
 
-export type CheckOutcome = Inspection | { kind: 'port-open' } | { kind: 'stopped' };
-
 export interface Check {
   target: Target;
-  /** What the check varies. `presence` only connects, to tell whether the host is there. */
-  purpose: 'settings' | 'longer-timeout' | 'pause' | 'presence';
-  /** Null while it runs. */
-  outcome: CheckOutcome | null;
+  /** It only connects, to tell whether the host is there. */
+  isHostCheck?: boolean;
+  /** Null while it runs. `answered` says no more than that. */
+  result: Inspection | { kind: 'answered' | 'stopped' } | null;
 }
 
-/** Settings that got an answer. */
-export interface Offer {
+/** A device, and the settings that reach it. */
+export interface FoundDevice {
   target: Target;
   finding: Finding;
 }
@@ -27,9 +25,11 @@ export interface Offer {
 export interface CheckReport {
   checks: Check[];
   /** Best first. */
-  offers: Offer[];
+  offers: FoundDevice[];
   /** Whether any port answered or refused. */
   hostIsThere: boolean;
+  /** What a gateway on the first attempt's port has answered for an absent unit. */
+  gatewayRefusal?: Fault;
   state: 'running' | 'done' | 'stopped' | 'out-of-time';
 }
 
@@ -38,25 +38,26 @@ export interface CheckOptions {
   onReport?(report: CheckReport): void;
 }
 
-const isSame = (a: Target, b: Target): boolean =>
-  a.port === b.port &&
-  a.unitId === b.unitId &&
-  a.timeoutMs === b.timeoutMs &&
-  a.pauseMs === b.pauseMs;
+const SETTINGS = ['host', 'port', 'unitId', 'timeoutMs', 'pauseMs', 'framing'] as const;
 
-function showsHost(outcome: CheckOutcome): boolean {
-  if (outcome.kind !== 'failed') return outcome.kind !== 'stopped';
-  return outcome.fault.kind !== 'connect' || isPortRefusal(outcome.fault);
+export const isSameTarget = (a: Target, b: Target): boolean =>
+  SETTINGS.every((setting) => a[setting] === b[setting]);
+
+function showsHost({ result }: Check): boolean {
+  if (result?.kind !== 'failed') return result !== null && result.kind !== 'stopped';
+  return result.fault.kind !== 'connect' || isPortRefusal(result.fault);
 }
 
-/** Read-only checks of one host, over one connection at a time, that give way to the user's work. */
+/** Read-only checks of one host, over one connection at a time, that wait for the user's work. */
 export class Checker {
   private readonly checks: Check[] = [];
-  private offers: Offer[] = [];
+  private offers: FoundDevice[] = [];
+  private state: CheckReport['state'] = 'running';
+  private deadline?: ReturnType<typeof setTimeout>;
   private lastPort: number;
 
   private constructor(
-    private readonly pool: ConnectionPool,
+    readonly pool: ConnectionPool,
     /** The attempt that the checks follow up. */
     private readonly first: Check,
     private readonly controller: AbortController,
@@ -68,107 +69,118 @@ export class Checker {
   /** Runs `plan` until it ends, is cancelled or runs out of time. Never rejects for those. */
   static run(
     pool: ConnectionPool,
-    first: Target,
-    outcome: CheckOutcome,
+    first: Check,
     { signal, onReport }: CheckOptions,
     plan: (checker: Checker) => Promise<void>
   ): Promise<CheckReport> {
     // Aborted beforehand, the plan stops at its first check and still gives its report.
     return withController(signal?.aborted ? undefined : signal, async (controller) => {
       if (signal?.aborted) controller.abort();
-      const checker = new Checker(
-        pool,
-        { target: first, purpose: 'settings', outcome },
-        controller,
-        onReport
-      );
-      let state: CheckReport['state'] = 'stopped';
-      const deadline = setTimeout(
-        () => {
-          state = 'out-of-time';
-          controller.abort();
-        },
-        Math.max(MIN_BUDGET_MS, BUDGET_IN_TIMEOUTS * first.timeoutMs)
-      );
+      const checker = new Checker(pool, first, controller, onReport);
+      checker.renewBudget();
       try {
-        await plan(checker).then(() => (state = 'done'), ignoreCancelled);
+        await plan(checker).then(() => (checker.state = 'done'), ignoreCancelled);
       } finally {
-        clearTimeout(deadline);
+        clearTimeout(checker.deadline);
       }
-      return checker.report(state);
+      if (checker.state === 'running') checker.state = 'stopped';
+      return checker.report();
     });
   }
 
-  get hostIsThere(): boolean {
-    return [this.first, ...this.checks].some(({ outcome }) => outcome && showsHost(outcome));
+  get signal(): AbortSignal {
+    return this.controller.signal;
   }
 
-  /** Everything seen on a port so far, the first attempt included. */
-  outcomesOn(port: number): CheckOutcome[] {
-    return [this.first, ...this.checks].flatMap(({ target, outcome }) =>
-      target.port === port && outcome ? [outcome] : []
+  get hostIsThere(): boolean {
+    return [this.first, ...this.checks].some(showsHost);
+  }
+
+  /** Whether a gateway on this port has refused a unit. */
+  isGateway(port: number): boolean {
+    return this.refusalOn(port) !== undefined;
+  }
+
+  /** The first thing that was seen on a port. */
+  firstOn(port: number): Check | undefined {
+    return [this.first, ...this.checks].find(({ target }) => target.port === port);
+  }
+
+  hasTried(target: Target): boolean {
+    return [this.first, ...this.checks].some((check) => isSameTarget(check.target, target));
+  }
+
+  /** Starts the time limit afresh, for a gateway that is slow but answering. */
+  renewBudget(): void {
+    clearTimeout(this.deadline);
+    this.deadline = setTimeout(
+      () => {
+        this.state = 'out-of-time';
+        this.controller.abort();
+      },
+      Math.max(MIN_BUDGET_MS, BUDGET_IN_TIMEOUTS * this.first.target.timeoutMs)
     );
   }
 
-  /** The settings with which a gateway on this port first refused a unit, if one has. */
-  gatewayOn(port: number): Target | undefined {
-    return [this.first, ...this.checks].find(
-      ({ target, outcome }) =>
-        target.port === port && outcome?.kind === 'failed' && isGatewayRefusal(outcome.fault)
-    )?.target;
-  }
-
-  isGateway(port: number): boolean {
-    return this.gatewayOn(port) !== undefined;
-  }
-
-  /** One request at the usual base. Null when it finds no device or has been tried already. */
-  async ask(target: Target, purpose: Check['purpose'] = 'settings'): Promise<Finding | null> {
-    if ([this.first, ...this.checks].some((check) => isSame(check.target, target))) return null;
-    throwIfCancelled(this.controller.signal);
-    const index = this.checks.push({ target, purpose, outcome: null }) - 1;
-    this.report('running');
-    let outcome: CheckOutcome = { kind: 'stopped' };
+  /** Lists `work` as a check while it runs, and with its result afterwards. */
+  async record<Result extends NonNullable<Check['result']>>(
+    check: Omit<Check, 'result'>,
+    work: () => Promise<Result>
+  ): Promise<Result | ReturnType<typeof asFailure>> {
+    throwIfCancelled(this.signal);
+    const { target } = check;
+    const index = this.checks.push({ ...check, result: null }) - 1;
+    this.report();
     try {
-      outcome = await this.send(target, purpose);
-    } finally {
-      this.checks[index] = { target, purpose, outcome };
+      if (target.port !== this.lastPort)
+        await this.pool.release({ ...target, port: this.lastPort });
+      this.lastPort = target.port;
+      const result = await work().catch(asFailure);
+      this.checks[index] = { ...check, result };
+      this.report();
+      return result;
+    } catch (error) {
+      this.checks[index] = { ...check, result: { kind: 'stopped' } };
+      throw error;
     }
-    this.report('running');
-    return outcome.kind === 'sunspec' || outcome.kind === 'modbus' ? outcome : null;
   }
 
-  offer(offer: Offer): void {
-    const isBetter = ({ finding }: Offer): number => Number(finding.kind === 'sunspec');
-    this.offers = [...this.offers, offer].sort((a, b) => isBetter(b) - isBetter(a));
-    this.report('running');
-  }
-
-  private async send(target: Target, purpose: Check['purpose']): Promise<CheckOutcome> {
-    if (target.port !== this.lastPort) await this.pool.release({ ...target, port: this.lastPort });
-    this.lastPort = target.port;
-    const isBare = purpose === 'presence';
-    const options = {
-      signal: this.controller.signal,
-      givesWay: this.controller,
-      closeAfter: isBare,
-    };
-    return this.pool
-      .run(target, options, async (client): Promise<CheckOutcome> => {
-        if (isBare) return { kind: 'port-open' };
+  /** One request at the usual base. Null when it finds no device. */
+  async ask(target: Target): Promise<FoundDevice | null> {
+    const result = await this.record({ target }, () =>
+      this.pool.run(target, { signal: this.signal, isBackground: true }, async (client) => {
         const read = unitReader(client, target.unitId);
         return identify(read, await askBase(read, USUAL_BASE));
       })
-      .catch(asFailure);
+    );
+    return result.kind === 'failed' ? null : { target, finding: result };
   }
 
-  private report(state: CheckReport['state']): CheckReport {
-    const report = {
-      checks: [...this.checks],
-      offers: this.offers,
-      hostIsThere: this.hostIsThere,
-      state,
-    };
+  async knock(target: Target): Promise<void> {
+    const options = { signal: this.signal, isBackground: true, closeAfter: true };
+    await this.record({ target, isHostCheck: true }, () =>
+      this.pool.run(target, options, async () => ({ kind: 'answered' }) as const)
+    );
+  }
+
+  offer(offer: FoundDevice): void {
+    const isBetter = ({ finding }: FoundDevice): number => Number(finding.kind === 'sunspec');
+    this.offers = [...this.offers, offer].sort((a, b) => isBetter(b) - isBetter(a));
+    this.report();
+  }
+
+  private refusalOn(port: number): Fault | undefined {
+    return [this.first, ...this.checks]
+      .flatMap(({ target, result }) =>
+        target.port === port && result?.kind === 'failed' ? [result.fault] : []
+      )
+      .find(isGatewayRefusal);
+  }
+
+  private report(): CheckReport {
+    const { offers, hostIsThere, state } = this;
+    const gatewayRefusal = this.refusalOn(this.first.target.port);
+    const report = { checks: [...this.checks], offers, hostIsThere, gatewayRefusal, state };
     this.onReport?.(report);
     return report;
   }

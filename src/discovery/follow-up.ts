@@ -1,82 +1,70 @@
 import { isDenial, isGatewayRefusal, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
-import { Checker, type Check, type CheckOptions, type CheckReport, type Offer } from './checks';
-import { LIMITS } from './input';
+import { Checker, type CheckOptions, type CheckReport, type FoundDevice } from './checks';
 import type { Inspection } from './inspect';
-import {
-  BROADCAST_UNIT,
-  SUNSPEC_UNITS,
-  USUAL_PAUSE_MS,
-  USUAL_PORTS,
-  USUAL_UNITS,
-  WEB_PORTS,
-} from './usual';
+import { longerTimeout } from './unit-bus';
+import { searchUnits } from './unit-search';
+import { SUNSPEC_UNITS, USUAL_COMBINATIONS, USUAL_PORTS, WEB_PORTS } from './usual';
 
-const KNOWN_COMBINATIONS: Partial<Target>[] = [
-  { port: 1502, unitId: 1 },
-  { port: 1502, unitId: 71 },
-  { port: 502, unitId: 126 },
-  { port: 6607, unitId: BROADCAST_UNIT, pauseMs: USUAL_PAUSE_MS },
-];
-const LONGER_TIMEOUT_MS = 5000;
+/** What an installer gives the first devices on a serial bus. */
+const FIRST_BUS_UNITS = [1, 2, 3];
 
-type Step = [target: Target, purpose?: Check['purpose']];
+/** Tries one thing. A step is made only when its turn comes, so it sees what the others found. */
+type Step = Promise<FoundDevice | null | void>;
 
-function withLongerTimeout(target: Target): Target {
-  const longer = Math.max(LONGER_TIMEOUT_MS, target.timeoutMs * 2);
-  return { ...target, timeoutMs: Math.min(longer, LIMITS.timeoutMs.max) };
+function* stepsAfter(checker: Checker, target: Target, fault: Fault): Generator<Step> {
+  if (isGatewayRefusal(fault)) {
+    yield searchUnits(checker, target);
+    return;
+  }
+  const faultOn = (port: number): Fault | undefined => {
+    const result = checker.firstOn(port)?.result;
+    return result?.kind === 'failed' ? result.fault : undefined;
+  };
+  // A transparent bridge ignores a request in the wrong framing, or echoes it.
+  const mayBeFraming = (port: number): boolean =>
+    (faultOn(port)?.kind === 'timeout' || faultOn(port)?.kind === 'bad-reply') &&
+    !checker.isGateway(port);
+  // Where the port did not open, or speaks something else, no unit ID will help.
+  const mayBeUnit = (port: number): boolean =>
+    faultOn(port)?.kind !== 'connect' && faultOn(port)?.kind !== 'bad-reply';
+  function* once(changes: Partial<Target>): Generator<Step> {
+    const next = { ...target, ...changes };
+    if (!checker.hasTried(next)) yield checker.ask(next);
+  }
+  const framing = target.framing === 'tcp' ? 'rtu' : 'tcp';
+  const ports = [...new Set([target.port, ...USUAL_PORTS])];
+
+  if (mayBeFraming(target.port)) yield* once({ framing });
+  // The user's own unit goes first, so that a wrong port alone is cured without changing it.
+  for (const next of [{ port: 502 }, { port: 1502 }, ...USUAL_COMBINATIONS]) {
+    const isNew = faultOn(next.port) === undefined;
+    if (isNew || (next.port !== target.port && mayBeUnit(next.port))) yield* once(next);
+  }
+  for (const port of WEB_PORTS) if (!checker.hostIsThere) yield checker.knock({ ...target, port });
+  for (const port of ports) {
+    if (mayBeFraming(port)) yield* once({ port, framing });
+    if (mayBeUnit(port)) yield searchUnits(checker, { ...target, port });
+  }
+  for (const unitId of FIRST_BUS_UNITS) {
+    if (mayBeFraming(target.port)) yield* once({ unitId, framing });
+  }
+  if (fault.kind === 'connect' && fault.reason === 'timeout') yield retrySlowly(checker, target);
 }
 
-/** The next thing worth trying; each step sees what the steps before it found. */
-function* stepsAfter(checker: Checker, target: Target, fault: Fault): Generator<Step> {
-  const faultsOn = (port: number): Fault[] =>
-    checker.outcomesOn(port).flatMap((each) => (each.kind === 'failed' ? [each.fault] : []));
-  // Where the port did not open, or speaks something else, no unit ID will help.
-  const mayAnswer = (port: number): boolean => {
-    const [first] = faultsOn(port);
-    return first?.kind !== 'connect' && first?.kind !== 'bad-reply';
-  };
-  const isMute = (port: number): boolean =>
-    mayAnswer(port) &&
-    !checker.isGateway(port) &&
-    faultsOn(port).some(({ kind }) => kind === 'timeout');
-  function* ifWorthIt(changes: Partial<Target>): Generator<Step> {
-    // A gateway that took a pause or a longer timeout to answer needs it for every unit.
-    const { timeoutMs, pauseMs } = checker.gatewayOn(changes.port ?? target.port) ?? target;
-    const next = { ...target, timeoutMs, pauseMs, ...changes };
-    const isBroadcast = next.unitId === BROADCAST_UNIT && checker.isGateway(next.port);
-    if (mayAnswer(next.port) && !isBroadcast) yield [next];
-  }
-
-  const ports = isGatewayRefusal(fault)
-    ? [target.port]
-    : [...new Set([target.port, ...USUAL_PORTS])];
-  if (!isGatewayRefusal(fault)) {
-    // The user's own unit goes first, so that a wrong port alone is cured without changing it.
-    for (const port of [502, 1502]) yield* ifWorthIt({ port });
-    for (const combination of KNOWN_COMBINATIONS) yield* ifWorthIt(combination);
-    for (const port of WEB_PORTS) if (!checker.hostIsThere) yield [{ ...target, port }, 'presence'];
-  }
-  for (const port of ports) {
-    yield* ifWorthIt({ port });
-    if (isMute(port)) yield [withLongerTimeout({ ...target, port }), 'longer-timeout'];
-    if (isMute(port)) {
-      yield [{ ...target, port, pauseMs: Math.max(target.pauseMs, USUAL_PAUSE_MS) }, 'pause'];
-    }
-    for (const unitId of USUAL_UNITS) yield* ifWorthIt({ port, unitId });
-  }
-  // On a poor link the first connect may simply have been lost or slow.
-  if (fault.kind === 'connect' && fault.reason === 'timeout') {
-    yield [withLongerTimeout(target), 'longer-timeout'];
-  }
+/** On poor Wi-Fi the connect may simply have been lost, which is no reason for a long timeout. */
+async function retrySlowly(checker: Checker, target: Target): Promise<FoundDevice | null> {
+  const found = await checker.ask({ ...target, timeoutMs: longerTimeout(target.timeoutMs) });
+  if (!found) return null;
+  await checker.pool.release(target);
+  return (await checker.ask(target)) ?? found;
 }
 
 async function offerSunSpecUnit(checker: Checker, target: Target): Promise<void> {
-  for (const unitId of SUNSPEC_UNITS) {
-    const finding = await checker.ask({ ...target, unitId });
-    if (finding?.kind === 'sunspec')
-      return checker.offer({ target: { ...target, unitId }, finding });
+  for (const unitId of SUNSPEC_UNITS.filter((each) => each !== target.unitId)) {
+    const found = await checker.ask({ ...target, unitId });
+    if (found?.finding.kind === 'sunspec') return checker.offer(found);
   }
 }
 
@@ -87,46 +75,15 @@ export function followUp(
   inspection: Inspection,
   options: CheckOptions = {}
 ): Promise<CheckReport> {
-  return Checker.run(pool, target, inspection, options, async (checker) => {
+  return Checker.run(pool, { target, result: inspection }, options, async (checker) => {
     if (inspection.kind === 'modbus') return offerSunSpecUnit(checker, target);
     if (inspection.kind === 'sunspec' || isDenial(inspection.fault)) return;
-    for (const [next, purpose] of stepsAfter(checker, target, inspection.fault)) {
-      const finding = await checker.ask(next, purpose);
-      if (!finding) continue;
-      checker.offer({ target: next, finding });
-      if (finding.kind === 'modbus') await offerSunSpecUnit(checker, next);
+    for (const step of stepsAfter(checker, target, inspection.fault)) {
+      const found = await step;
+      if (!found) continue;
+      checker.offer(found);
+      if (found.finding.kind === 'modbus') await offerSunSpecUnit(checker, found.target);
       return;
     }
-  });
-}
-
-/** Hosts treat the broadcast address and the reserved IDs above 247 in ways of their own. */
-const isOrdinaryUnit = (unitId: number): boolean => unitId !== BROADCAST_UNIT && unitId <= 247;
-
-/** Tries the usual unit IDs beside a known device. One serial number is one device. */
-export function findOtherUnits(
-  pool: ConnectionPool,
-  target: Target,
-  ownSerial: string | null,
-  options: CheckOptions = {}
-): Promise<CheckReport> {
-  return Checker.run(pool, target, { kind: 'port-open' }, options, async (checker) => {
-    const serials = new Set([ownSerial]);
-    const nameless: Offer[] = [];
-    const units = USUAL_UNITS.filter((unitId) => unitId !== target.unitId);
-    for (const unitId of units) {
-      if (unitId === BROADCAST_UNIT && checker.isGateway(target.port)) continue;
-      const finding = await checker.ask({ ...target, unitId });
-      if (!finding) continue;
-      const offer = { target: { ...target, unitId }, finding };
-      const serial = finding.kind === 'sunspec' ? finding.identity?.serial : null;
-      if (!serial) nameless.push(offer);
-      else if (!serials.has(serial)) checker.offer(offer);
-      serials.add(serial ?? null);
-    }
-    // A host that answers alike on every unit ignores the unit ID.
-    const answered = new Set(nameless.map((offer) => offer.target.unitId));
-    const ignoresUnit = units.every((unitId) => answered.has(unitId) || !isOrdinaryUnit(unitId));
-    if (!ignoresUnit) nameless.forEach((offer) => checker.offer(offer));
   });
 }

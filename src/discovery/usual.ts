@@ -1,10 +1,21 @@
 /** What makers use, the likeliest first. */
 export const USUAL_PORTS = [502, 1502, 6607];
 export const WEB_PORTS = [80, 443];
-export const USUAL_UNITS = [1, 126, 71, 3, 2, 247, 100, 200, 240, 255, 0];
+export const USUAL_UNITS = [1, 126, 71, 3, 2, 247, 100, 200, 240, 254, 255, 0];
 /** Where SMA and Kostal serve SunSpec while other units answer without it. */
 export const SUNSPEC_UNITS = [126, 71];
 /** Behind a serial gateway, every device takes a request to this unit. */
 export const BROADCAST_UNIT = 0;
+/** The IDs above this one are reserved, though some ABB loggers use 254. */
+export const LAST_SERIAL_UNIT = 247;
+/** The longest that a gateway holds its serial bus for a unit that does not reply. */
+export const SLOWEST_BUS_MS = 3000;
 /** Outlasts the one to two seconds in which Huawei's dongle discards requests. */
 export const USUAL_PAUSE_MS = 2500;
+/** SolarEdge, Kostal, SMA, and Huawei on the inverter's own Wi-Fi. */
+export const USUAL_COMBINATIONS = [
+  { port: 1502, unitId: 1 },
+  { port: 1502, unitId: 71 },
+  { port: 502, unitId: 126 },
+  { port: 6607, unitId: BROADCAST_UNIT, pauseMs: USUAL_PAUSE_MS },
+];

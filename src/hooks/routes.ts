@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { isSavedAt } from '@/services/device/matching';
 import { useDevices } from '@/stores/devices.store';
-import { draftWrite, useDrafts, type Trouble } from '@/stores/drafts.store';
+import { draftWrite, setFailedConnect, type FailedConnect } from '@/stores/drafts.store';
 import { useEntitlement } from '@/stores/settings.store';
 import type { WriteSubject } from '@/types/write.types';
 import type { SettledOutcome } from './connect/askAboutConflict';
@@ -12,10 +12,10 @@ export function openDevice(id: string): void {
   router.navigate(`/device/${id}`);
 }
 
-export function openExplanation(trouble: Trouble): void {
-  const saved = useDevices.getState().devices.find((device) => isSavedAt(device, trouble.target));
-  const { deviceId = saved?.id } = trouble;
-  useDrafts.setState({ trouble: { ...trouble, deviceId, isOverDevice: 'deviceId' in trouble } });
+export function openExplanation(failure: FailedConnect): void {
+  const saved = useDevices.getState().devices.find((device) => isSavedAt(device, failure.target));
+  const { deviceId = saved?.id } = failure;
+  setFailedConnect({ ...failure, deviceId, isOverDevice: 'deviceId' in failure });
   router.navigate('/explanation');
 }
 

@@ -14,15 +14,12 @@ export interface JobOptions {
   closeAfter?: boolean;
   /** Work that the user is not waiting for: other jobs pass it while it waits, and never end it. */
   isBackground?: boolean;
-  /** Any other job for the same endpoint aborts this. */
-  givesWay?: AbortController;
 }
 
 interface Entry {
   client: ModbusClient;
   queue: JobQueue;
   jobs: number;
-  givingWay: Set<AbortController>;
   releaseWhenIdle: boolean;
   idleTimer?: ReturnType<typeof setTimeout>;
 }
@@ -47,13 +44,11 @@ export class ConnectionPool {
     job: (client: ModbusClient) => Promise<T>
   ): Promise<T> {
     const { host, port, timeoutMs, pauseMs, framing } = target;
-    const { connectTimeoutMs, closeAfter, isBackground, givesWay } = options;
+    const { connectTimeoutMs, closeAfter, isBackground } = options;
     const key = keyOf(target);
     const entry = this.entryFor(key);
     clearTimeout(entry.idleTimer);
     entry.jobs++;
-    if (givesWay) entry.givingWay.add(givesWay);
-    else entry.givingWay.forEach((controller) => controller.abort());
     try {
       // A signal for each job keeps a scan's many jobs from piling listeners on one.
       return await withController(options.signal, ({ signal }) =>
@@ -72,7 +67,6 @@ export class ConnectionPool {
         )
       );
     } finally {
-      if (givesWay) entry.givingWay.delete(givesWay);
       if (--entry.jobs === 0) {
         const keep = entry.client.isOpen && !entry.releaseWhenIdle && !closeAfter;
         if (keep) entry.idleTimer = setTimeout(() => void this.retire(key, entry), IDLE_RELEASE_MS);
@@ -116,7 +110,6 @@ export class ConnectionPool {
       client: this.cooling.get(key) ?? new ModbusClient(this.openSocket, this.observe),
       queue: new JobQueue(),
       jobs: 0,
-      givingWay: new Set(),
       releaseWhenIdle: false,
     };
     this.cooling.delete(key);

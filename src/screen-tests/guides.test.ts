@@ -82,12 +82,13 @@ test('one tap connects with a guide’s settings, its pause included', async () 
 });
 
 test('a scan that finds nothing is explained, and a guide scans again with its settings', async () => {
-  install({ 71: inverter() }, [], { port: 1502 });
+  const device = install({ 71: inverter() }, [quirks.switchedOff()], { port: 1502 });
   await launch();
   await startScan('10.0.0.1', '10.0.0.9');
   expect(shown()).not.toContain(MUST_ENABLE);
   await waitToSee(MUST_ENABLE);
   await openGuide(/Kostal/);
+  device.quirks = [];
   await tap(use(1502, 71));
   await waitToSee(t.scan.states.done);
   expect(shown()).toContain(t.scan.found(1));
@@ -110,6 +111,42 @@ describe('Keep trying', () => {
     expect(savedDevices()).toMatchObject([{ port: 1502, unitId: 71 }]);
     await goBack();
     expect(pathname()).toBe('/');
+  });
+
+  test('keeps the user’s own settings beside a guide’s', async () => {
+    const device = install({ 9: inverter() }, [quirks.switchedOff()], { port: 5020 });
+    await launch();
+    await connect(HOST, { port: 5020, unitId: 9 });
+    await openGuide(/SolarEdge/);
+    await tap(words.keepTrying);
+    expect([
+      shown().includes('port 5020, unit 9; port 1502, unit 1'),
+      phone.awakeLocks.size,
+    ]).toEqual([true, 1]);
+    device.quirks = [];
+    await waitToSee('A1001', 5000);
+    expect(savedDevices()).toMatchObject([{ port: 5020, unitId: 9 }]);
+    await goBack();
+    expect(phone.awakeLocks.size).toBe(0);
+  });
+
+  test('checks again when a refusal turns into 0B, and ends with the offer', async () => {
+    const device = await switchedOffDevice(3);
+    await tap(words.keepTrying);
+    device.quirks = [];
+    await waitToSee('Answers on port 502, unit 3', 5000);
+    expect(shown()).toMatch(holding('0B', words.keepTrying));
+    expect(shown()).not.toContain(MUST_ENABLE);
+  });
+
+  test('goes on, under the new text, when those checks find nothing', async () => {
+    const device = await switchedOffDevice(40);
+    await tap(words.keepTrying);
+    device.quirks = [];
+    await waitToSee('No device on unit 1', 5000);
+    await pass(5000);
+    device.units[1] = inverter({ SN: 'B2' });
+    await waitToSee('B2', 5000);
   });
 
   test('follows a guide that is chosen while it runs', async () => {

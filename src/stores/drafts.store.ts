@@ -1,11 +1,8 @@
 import { create } from 'zustand';
-import type { Fault } from '@/modbus/errors';
-import type { Target } from '@/modbus/target';
+import type { FailedAttempt } from '@/discovery/causes';
 import type { WriteSubject } from '@/types/write.types';
 
-export interface Trouble {
-  target: Target;
-  fault: Fault;
+export interface FailedConnect extends FailedAttempt {
   /** The saved device that stopped answering. */
   deviceId?: string;
   /** Whether that device's own screen lies beneath the explanation. */
@@ -22,17 +19,21 @@ export interface Feedback {
 }
 
 interface Drafts {
-  trouble: Trouble | null;
+  failedConnect: FailedConnect | null;
   write: WriteSubject | null;
   feedback: Feedback;
 }
 
 /** What one screen hands to the next. It is kept out of links, so that no link can start a request. */
 export const useDrafts = create<Drafts>(() => ({
-  trouble: null,
+  failedConnect: null,
   write: null,
   feedback: { category: 'bug', message: '', withDevices: false, withAddresses: false },
 }));
+
+export function setFailedConnect(failedConnect: FailedConnect): void {
+  useDrafts.setState({ failedConnect });
+}
 
 export function draftWrite(write: WriteSubject): void {
   useDrafts.setState({ write });

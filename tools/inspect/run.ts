@@ -11,6 +11,7 @@ import { modelCommand } from './model';
 import { harmless, InvalidInput, printer, valid, type Terminal } from './output';
 import { scanCommand } from './scan';
 import { snapshotCommand } from './snapshot';
+import { unitsCommand } from './units';
 
 const INVALID_INPUT_STATUS = 2;
 
@@ -32,6 +33,8 @@ async function dispatch(
       return terminal.log(USAGE);
     case 'connect':
       return connectCommand(pool, target(), options, print);
+    case 'units':
+      return unitsCommand(pool, target(), options.units, print);
     case 'snapshot':
       return snapshotCommand(pool, target(), { isAnonymous: options.anonymous, traffic }, print);
     case 'scan': {

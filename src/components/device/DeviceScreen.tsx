@@ -16,13 +16,14 @@ import { Notice } from '../Notice';
 import { OverviewCards } from '../overview/OverviewCards';
 import { SkeletonRows } from '../Pulse';
 import { ListScreen } from '../Screen';
+import { ShareButton } from '../share/ShareButton';
 import { Column } from '../Stack';
 import { DeviceProblem } from './DeviceProblem';
 import { DeviceTools } from './DeviceTools';
 import { IdentityCard } from './IdentityCard';
 import { ModelRow, modelRows } from './ModelRows';
 
-export function DeviceScreen({ device }: { device: Device }): ReactNode {
+function DeviceDetail({ device }: { device: Device }): ReactNode {
   const live = useLiveOverview(device);
   const refresh = useDeviceRefresh(device.id, live);
   const hasParts = useOverview(device.id, ({ parts }) => parts.length > 0);
@@ -36,12 +37,13 @@ export function DeviceScreen({ device }: { device: Device }): ReactNode {
     <ListScreen
       title={nameOf(device)}
       subtitle={t.common.address(device.connection)}
+      action={<ShareButton deviceId={device.id} />}
       data={isListing ? [] : rows}
       keyExtractor={({ model }) => String(model.address)}
       renderItem={({ item }) => <ModelRow deviceId={device.id} row={item} />}
       onRefresh={refresh.refresh}
       refreshing={false}
-      footer={<DeviceTools device={device} units={units} />}
+      footer={<DeviceTools device={device} />}
     >
       <DeviceProblem device={device} live={live} refresh={refresh} />
       <TwinNotice device={device} />
@@ -63,4 +65,9 @@ export function DeviceScreen({ device }: { device: Device }): ReactNode {
       )}
     </ListScreen>
   );
+}
+
+/** What was read, or failed, over one connection says nothing once it has been edited. */
+export function DeviceScreen({ device }: { device: Device }): ReactNode {
+  return <DeviceDetail key={JSON.stringify(device.connection)} device={device} />;
 }

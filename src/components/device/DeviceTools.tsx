@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { UnitSearch } from '@/hooks/device/useUnitSearch';
+import { openSweep } from '@/hooks/sweep/openSweep';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { deleteDevice, nameOf } from '@/services/device/devices.service';
-import { useEnvironment } from '@/stores/environment.store';
-import { confirm, toast } from '@/stores/overlays.store';
+import { confirm } from '@/stores/overlays.store';
 import { useSites } from '@/stores/sites.store';
 import type { Device } from '@/types/device.types';
 import { SectionTitle } from '../Card';
-import { ConnectProgress } from '../ConnectProgress';
-import { ChecksCard } from '../explanation/ChecksCard';
 import { BuiltInMapRow, MapSwitchRow, NamedValuesRow } from '../maps/MapMenuRows';
 import { Menu, MenuRow } from '../Menu';
 import { goBack } from '../Screen';
@@ -24,9 +21,7 @@ async function deleteAfterAsking(device: Device): Promise<void> {
   await deleteDevice(device.id);
 }
 
-export function DeviceTools({ device, units }: { device: Device; units: UnitSearch }): ReactNode {
-  const { report, stop } = units.others;
-  const online = useEnvironment((environment) => environment.online);
+export function DeviceTools({ device }: { device: Device }): ReactNode {
   const hasOtherSites = useSites(({ sites }) => sites.length > 1);
   return (
     <>
@@ -49,24 +44,19 @@ export function DeviceTools({ device, units }: { device: Device; units: UnitSear
           />
           <TrafficRow target={device.connection} />
           <MenuRow
-            isAction
             leading="account-tree"
-            title={t.device.otherUnits}
-            hint={t.device.otherUnitsHint}
-            onPress={online ? units.lookForOthers : () => toast('error', t.network.offline)}
+            title={t.sweep.open}
+            hint={t.sweep.openHint}
+            onPress={() => openSweep(device.connection, device.listing.base)}
           />
         </Menu>
-        {report && (
-          <ChecksCard
-            report={report}
-            before={device.connection}
-            headings={t.device.otherUnitsState}
-            onTake={units.takeOther}
-            onStop={stop}
-          />
-        )}
-        {!units.upgrade && <ConnectProgress {...units.connecting} />}
         <Menu>
+          <MenuRow
+            leading="settings-ethernet"
+            title={t.connection.edit}
+            hint={t.connection.editHint}
+            onPress={() => router.navigate(`/device/${device.id}/connection`)}
+          />
           {device.listing.kind === 'modbus' && <MapSwitchRow device={device} />}
           {hasOtherSites && (
             <MenuRow

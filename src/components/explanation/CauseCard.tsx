@@ -23,27 +23,26 @@ interface Props {
   text: CauseText;
   /** Heads the card where the screen's own title does not name the failure. */
   title?: string;
-  /** What comes before anything else, for a saved device. */
+  /** Says more than the likeliest cause can, for a device that has answered before. */
   lead?: string;
   children?: ReactNode;
 }
 
-/** What was seen, the likeliest cause, and what to do next. */
+/** The likeliest cause, what was seen, and what to do next. */
 export function CauseCard({ text, title, lead, children }: Props): ReactNode {
   return (
     <Card title={title}>
-      {lead !== undefined && <Text variant="strong">{lead}</Text>}
-      <Text variant="small" tone="muted">
-        {text.seen}
-      </Text>
       <Row gap="md">
         <IconTile name="lightbulb-outline" tone="warning" />
         <Text variant="lead" role="heading" style={styles.fill}>
           {text.headline}
         </Text>
       </Row>
+      <Column gap="xs">
+        <Text variant="strong">{text.seen}</Text>
+        <Text variant="small">{lead ?? text.likely}</Text>
+      </Column>
       <Column gap="sm">
-        <Text variant="small">{text.likely}</Text>
         {text.next.map((step) => (
           <Bullet key={step} text={step} />
         ))}

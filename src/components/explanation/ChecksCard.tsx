@@ -1,69 +1,78 @@
 import { useState, type ReactNode } from 'react';
-import type { CheckReport, Offer } from '@/discovery/checks';
+import type { CheckReport } from '@/discovery/checks';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
+import { space, themedStyles } from '@/theme';
 import { Button } from '../Button';
-import { Card } from '../Card';
+import { Card, Disclosure } from '../Card';
 import { Fact } from '../Fact';
 import { BusyDots } from '../Pulse';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { OfferCard } from './OfferCard';
-
-const LATEST_SHOWN = 3;
 
 interface Props {
   report: CheckReport;
+  /** The settings that the checks differ from. */
   before: Target;
-  headings: Record<CheckReport['state'] | 'found', string>;
-  onTake(offer: Offer): void;
-  onStop(): void;
 }
 
-/** Each check as it runs and ends, and what the checks have to offer. */
-export function ChecksCard({ report, before, headings, onTake, onStop }: Props): ReactNode {
-  const [showsAll, setShowsAll] = useState(false);
-  const { checks, offers, state } = report;
-  const isRunning = state === 'running';
-  const shown = showsAll ? checks : checks.slice(-LATEST_SHOWN);
+/** One line of a steady height, so that the buttons below it stay under the thumb. */
+export function ChecksStatus({
+  report,
+  onStop,
+}: {
+  report: CheckReport;
+  onStop(): void;
+}): ReactNode {
+  const styles = useStyles();
+  const isRunning = report.state === 'running';
   return (
-    <Card>
-      <Row aria-live="polite">
+    <Row wrap spread style={styles.status}>
+      <Row aria-live="polite" style={styles.state}>
         {isRunning && <BusyDots />}
-        <Column fill>
-          <Text variant="headline">
-            {headings[offers.length > 0 && !isRunning ? 'found' : state]}
-          </Text>
-        </Column>
+        <Text variant="strong" style={styles.state}>
+          {t.explanation.checksState[report.state]}
+        </Text>
       </Row>
-      {offers.map((offer) => (
-        <OfferCard
-          key={JSON.stringify(offer.target)}
-          offer={offer}
-          before={before}
-          onTake={onTake}
-        />
-      ))}
-      <Column gap="xs">
-        {shown.map((check) => (
-          <Fact
-            key={JSON.stringify(check.target)}
-            variant="strong"
-            label={t.explanation.check(check, before)}
-            value={t.explanation.outcome(check.outcome)}
-          />
-        ))}
-        <Row wrap spread>
-          {shown.length < checks.length && (
-            <Button
-              kind="plain"
-              label={t.explanation.allChecks(checks.length)}
-              onPress={() => setShowsAll(true)}
+      {isRunning && <Button kind="plain" label={t.explanation.stopChecks} onPress={onStop} />}
+    </Row>
+  );
+}
+
+/** Each check with its result, for whoever wants the detail. */
+export function ChecksCard({ report: { checks }, before }: Props): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  if (checks.length === 0) return null;
+  return (
+    <Card isTight={!isOpen}>
+      <Disclosure label={t.explanation.tried} isOpen={isOpen} onPress={() => setOpen(!isOpen)}>
+        <Text variant="value" tone="muted">
+          {checks.length}
+        </Text>
+      </Disclosure>
+      {isOpen && (
+        <Column gap="xs">
+          {checks.map((check, index) => (
+            <Fact
+              key={index}
+              variant="strong"
+              label={t.explanation.check(check, before)}
+              value={t.explanation.result(check.result)}
             />
-          )}
-          {isRunning && <Button kind="plain" label={t.explanation.cancelChecks} onPress={onStop} />}
-        </Row>
-      </Column>
+          ))}
+        </Column>
+      )}
     </Card>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  status: {
+    minHeight: 53,
+    marginBottom: -space.sm,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
+  state: { flexShrink: 1 },
+}));

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { causeOf } from '@/discovery/causes';
 import { useCauseText } from '@/hooks/connect/useCauseText';
-import { useExplanation, type Explanation } from '@/hooks/connect/useExplanation';
+import { useExplanation } from '@/hooks/connect/useExplanation';
 import { useGuideChoice } from '@/hooks/connect/useGuideChoice';
+import { openSweep } from '@/hooks/sweep/openSweep';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
-import type { Guide } from '@/i18n/en/guides';
-import { isDenial } from '@/modbus/errors';
-import { troubleReport } from '@/services/device/checks.service';
 import { copyText } from '@/services/app/clipboard.service';
+import { failureReport } from '@/services/device/checks.service';
 import { findDevice } from '@/stores/devices.store';
-import { useDrafts, type Trouble } from '@/stores/drafts.store';
+import { useDrafts, type FailedConnect } from '@/stores/drafts.store';
 import { useEnvironment } from '@/stores/environment.store';
 import { roughTimeAgo } from '@/utils/time';
 import { Button } from '../Button';
@@ -20,101 +20,104 @@ import { OPEN_SETTINGS } from '../NetworkNotice';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Row } from '../Stack';
+import { Text } from '../Text';
 import { CauseCard } from './CauseCard';
-import { ChecksCard } from './ChecksCard';
+import { ChecksCard, ChecksStatus } from './ChecksCard';
 import { GuideCard } from './GuideCard';
+import { KeepTrying } from './KeepTrying';
+import { OfferCard } from './OfferCard';
+import { OtherWays } from './OtherWays';
 
-function KeepTrying({
-  explanation,
-  guide,
-}: {
-  explanation: Explanation;
-  guide: Guide | null;
-}): ReactNode {
-  const online = useEnvironment((environment) => environment.online);
-  const { retrying, hasGivenUp, startRetrying, stopRetrying } = explanation;
-  if (!retrying) {
-    return (
-      <>
-        {hasGivenUp && <Notice text={t.explanation.keepTryingEnded} />}
-        <Button
-          icon="autorenew"
-          label={t.explanation.keepTrying}
-          onPress={() => startRetrying(guide?.settings ?? [])}
-        />
-      </>
-    );
-  }
-  const text = online
-    ? t.explanation.keepTryingOn(retrying.map(t.explanation.settings))
-    : t.explanation.keepTryingPaused;
-  return (
-    <>
-      <Button isBusy label={t.explanation.trying} />
-      <Notice
-        tone="primary"
-        text={text}
-        action={{ label: t.common.cancel, onPress: stopRetrying }}
-      />
-    </>
-  );
-}
-
-function Explained({ trouble }: { trouble: Trouble }): ReactNode {
-  const { target, fault, deviceId } = trouble;
+function Explained({ failure }: { failure: FailedConnect }): ReactNode {
+  const { target, deviceId } = failure;
   const [device] = useState(() => findDevice(deviceId ?? ''));
   const [openedAt] = useState(Date.now);
   const online = useEnvironment((environment) => environment.online);
-  const explanation = useExplanation(trouble);
-  const { report, connecting, connectWith } = explanation;
-  const text = useCauseText(trouble, report?.hostIsThere);
+  const explanation = useExplanation(failure);
+  const { report, connecting, connectTo } = explanation;
+  // A slow gateway's refusal comes only after Connect has timed out.
+  const fault = report?.gatewayRefusal ?? failure.fault;
+  const cause = causeOf(fault, report?.hostIsThere);
+  const text = useCauseText({ target, fault }, report?.hostIsThere);
   const choice = useGuideChoice(target.unitId, device?.identity.manufacturer, (guide) => {
     if (explanation.retrying) explanation.startRetrying(guide.settings);
   });
-  const isBlocked = isDenial(fault);
+  const isBlocked = cause === 'denied';
+  const offers = isBlocked ? [] : (report?.offers ?? []);
+  const isCured = offers.length > 0;
   // The phone can report a lost network seconds after the connect that failed for it.
-  const isExcused = !online && causeOf(fault, report?.hostIsThere) === 'unreachable';
+  const isExcused = !online && cause === 'unreachable';
+  const checks = isBlocked || isExcused ? null : report;
   const lead =
     device && !isBlocked
       ? t.explanation.lastAnswered(roughTimeAgo(device.lastSeen, openedAt))
       : undefined;
+  const title = isCured ? t.explanation.found : isExcused ? t.network.offlineTitle : text.title;
+  useAnnouncement(offers[0] && t.explanation.offer(offers[0], target));
+  const findUnits = (): void => openSweep(target, device?.listing.base);
+  const needsUnit = cause === 'no-unit' && !isCured;
 
   return (
-    <Screen title={isExcused ? t.network.offlineTitle : text.title}>
+    // The key scrolls an offer into view.
+    <Screen key={String(isCured)} title={title}>
       {!online && <Notice text={t.network.offline} />}
-      {!isExcused && <CauseCard text={text} lead={lead} />}
-      {report && !isBlocked && !isExcused && (
-        <ChecksCard
-          report={report}
+      {offers.map((offer) => (
+        <OfferCard
+          key={JSON.stringify(offer.target)}
+          offer={offer}
           before={target}
-          headings={t.explanation.checksState}
-          onTake={(offer) => connectWith(offer.target)}
-          onStop={explanation.stopChecks}
+          onTake={() => connectTo(offer.target)}
         />
+      ))}
+      {isCured && <ConnectProgress {...connecting} />}
+      {isCured && (
+        <Text variant="small" tone="muted" centered>
+          {t.explanation.atFirst(text.seen)}
+        </Text>
       )}
+      {!isCured && !isExcused && (
+        <CauseCard text={text} lead={lead}>
+          {checks && <ChecksStatus report={checks} onStop={explanation.stopChecks} />}
+        </CauseCard>
+      )}
+      {needsUnit && <Button icon="account-tree" label={t.sweep.open} onPress={findUnits} />}
       {isBlocked ? (
         <Button {...OPEN_SETTINGS} />
       ) : (
-        <GuideCard choice={choice} onUse={connectWith} />
+        <GuideCard choice={choice} onUse={explanation.connectWith} />
       )}
-      <ConnectProgress {...connecting} />
+      {!isCured && <ConnectProgress {...connecting} />}
       {!isBlocked && !connecting.stage && (
-        <KeepTrying explanation={explanation} guide={choice.guide} />
+        <KeepTrying
+          explanation={explanation}
+          guide={choice.guide}
+          isMain={!isCured && !needsUnit}
+        />
       )}
+      {!isBlocked && (
+        <OtherWays
+          target={target}
+          cause={cause}
+          deviceId={device?.id}
+          onFindUnits={needsUnit ? undefined : findUnits}
+          onSaveAnyway={explanation.saveAnyway}
+        />
+      )}
+      {checks && <ChecksCard report={checks} before={target} />}
       <Row wrap gap="md">
         <Button
           grows
           kind="secondary"
           label={t.common.tryAgain}
           disabled={!online}
-          onPress={() => connectWith(target)}
+          onPress={() => connectTo(target)}
         />
         <Button
           grows
           kind="secondary"
           label={t.explanation.copyDetails}
           onPress={() =>
-            void copyText(troubleReport(trouble, text.seen, report)).catch(reportError)
+            void copyText(failureReport(failure, text.seen, report)).catch(reportError)
           }
         />
       </Row>
@@ -123,6 +126,6 @@ function Explained({ trouble }: { trouble: Trouble }): ReactNode {
 }
 
 export function ExplanationScreen(): ReactNode {
-  const trouble = useDrafts((drafts) => drafts.trouble);
-  return trouble ? <Explained trouble={trouble} /> : <GoneScreen />;
+  const failure = useDrafts((drafts) => drafts.failedConnect);
+  return failure ? <Explained failure={failure} /> : <GoneScreen />;
 }

@@ -33,7 +33,7 @@ function Steps({
         {[...notes, t.guides.caveat].join(' ')}
       </Text>
       {guide.settings.map((settings) => (
-        <Column key={`${settings.port}/${settings.unitId}`} gap="xs">
+        <Column key={t.explanation.settings(settings)} gap="xs">
           {settings.when !== undefined && (
             <Text variant="small" tone="muted">
               {settings.when}

@@ -1,33 +1,36 @@
 import type { ReactNode } from 'react';
-import type { Offer } from '@/discovery/checks';
+import type { FoundDevice } from '@/discovery/checks';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
 import { radius, space, themedStyles, tint } from '@/theme';
 import { Icon } from '../Icon';
+import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 interface Props {
-  offer: Offer;
+  offer: FoundDevice;
   /** The settings that the offer differs from. */
   before: Target;
-  onTake(offer: Offer): void;
+  onTake(offer: FoundDevice): void;
 }
 
 export function OfferCard({ offer, before, onTake }: Props): ReactNode {
   const styles = useStyles();
-  const text = t.explanation.offer(offer, before);
   return (
     <Touchable
-      aria-label={`${text} ${t.home.connect}`}
+      aria-label={`${t.explanation.offer(offer, before)} ${t.home.connect}`}
       onPress={() => onTake(offer)}
       style={styles.offer}
     >
-      <Icon name="check-circle-outline" tone="success" />
-      <Text variant="strong" style={styles.text}>
-        {text}
-      </Text>
-      <Text variant="strong" tone="onFill" style={styles.action}>
+      <Row gap="md">
+        <Icon name="check-circle" tone="success" size={28} />
+        <Column fill gap="xs">
+          <Text variant="lead">{t.explanation.who(offer.finding)}</Text>
+          <Text>{t.explanation.answersOn(offer.target, before)}</Text>
+        </Column>
+      </Row>
+      <Text variant="headline" tone="onFill" centered style={styles.action}>
         {t.home.connect}
       </Text>
     </Touchable>
@@ -36,21 +39,15 @@ export function OfferCard({ offer, before, onTake }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   offer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.sm,
-    padding: space.md,
-    borderRadius: radius.control,
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.success,
     backgroundColor: tint(colors.success),
   },
-  text: { flexGrow: 100, flexShrink: 1, flexBasis: 150 },
   action: {
-    flexGrow: 1,
-    padding: space.md,
-    textAlign: 'center',
+    padding: 14,
     overflow: 'hidden',
     borderRadius: radius.control,
     backgroundColor: colors.primaryFill,

@@ -1,11 +1,10 @@
-import { causeOf } from '@/discovery/causes';
+import { causeOf, type FailedAttempt } from '@/discovery/causes';
 import { isOnSubnet } from '@/discovery/subnet';
 import { t } from '@/i18n';
 import type { CauseText } from '@/i18n/en/explanation';
-import type { Trouble } from '@/stores/drafts.store';
 import { useEnvironment } from '@/stores/environment.store';
 
-export function useCauseText({ target, fault }: Trouble, hostIsThere = false): CauseText {
+export function useCauseText({ target, fault }: FailedAttempt, hostIsThere = false): CauseText {
   const wifi = useEnvironment((environment) => environment.wifi);
   const phoneElsewhere = wifi && !isOnSubnet(target.host, wifi) ? wifi.address : null;
   return t.explanation.causes[causeOf(fault, hostIsThere)]({

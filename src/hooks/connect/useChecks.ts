@@ -4,8 +4,8 @@ import { useLiveEpoch, useTask } from '../useTask';
 
 export interface Checks {
   report: CheckReport | null;
-  /** Ends any checks that are still running first. */
-  start(run: (options: CheckOptions) => Promise<unknown>): void;
+  /** Ends any checks that are still running first, and gives the last report. */
+  start(run: (options: CheckOptions) => Promise<CheckReport>): Promise<CheckReport>;
   stop(): void;
 }
 
@@ -19,13 +19,16 @@ export function useChecks(): Checks {
   useEffect(() => (epoch === null ? undefined : cancel), [epoch, cancel]);
 
   const start = useCallback<Checks['start']>(
-    (checks) => {
-      cancel();
-      run((signal) => {
-        latest.current = signal;
-        return checks({ signal, onReport: (next) => latest.current === signal && setReport(next) });
-      });
-    },
+    (checks) =>
+      new Promise((resolve) => {
+        cancel();
+        run(async (signal) => {
+          latest.current = signal;
+          const onReport = (next: CheckReport): void =>
+            void (latest.current === signal && setReport(next));
+          resolve(await checks({ signal, onReport }));
+        });
+      }),
     [run, cancel]
   );
   return { report, start, stop: cancel };

@@ -1,14 +1,19 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
-import type { CheckReport } from '@/discovery/checks';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { causeOf, type FailedAttempt } from '@/discovery/causes';
+import { isSameTarget, type CheckReport } from '@/discovery/checks';
 import type { GuideSettings } from '@/i18n/en/guides';
 import { isDenial } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
-import { checkTrouble } from '@/services/device/checks.service';
+import { checkFailure } from '@/services/device/checks.service';
+import { withSavedSettings } from '@/services/device/connect.service';
+import { deleteIfEmpty } from '@/services/device/connection.service';
 import { keepTrying } from '@/services/device/retry.service';
+import { saveFinding } from '@/services/device/saving.service';
 import { findDevice } from '@/stores/devices.store';
-import { useDrafts, type Trouble } from '@/stores/drafts.store';
-import { useIsLive, useTask } from '../useTask';
+import { setFailedConnect, type FailedConnect } from '@/stores/drafts.store';
+import { useKeepAwakeWhile } from '../useKeepAwakeWhile';
+import { reportError, useIsLive, useTask } from '../useTask';
 import { settled, type SettledOutcome } from './askAboutConflict';
 import { useChecks } from './useChecks';
 import { useConnect, type Connecting } from './useConnect';
@@ -17,79 +22,117 @@ export interface Explanation {
   report: CheckReport | null;
   stopChecks(): void;
   connecting: Connecting;
-  /** Connects with settings from an offer or a guide. */
+  connectTo(target: Target): void;
   connectWith(settings: GuideSettings): void;
+  /** For a device that answers only at its own addresses. */
+  saveAnyway(): void;
   /** The targets of "Keep trying" while it runs. */
   retrying: Target[] | null;
   hasGivenUp: boolean;
+  /** Tries a guide's settings beside the user's own. */
   startRetrying(settings: GuideSettings[]): void;
   stopRetrying(): void;
 }
 
-export function useExplanation(trouble: Trouble): Explanation {
-  const { target, deviceId = '', isOverDevice } = trouble;
+const answerOf = ({ target, fault }: FailedAttempt): string => `${target.port} ${causeOf(fault)}`;
+
+async function leaveFor(id: string, { deviceId = '', isOverDevice }: FailedConnect): Promise<void> {
+  if (id === deviceId) return isOverDevice ? router.back() : router.replace(`/device/${id}`);
+  await deleteIfEmpty(deviceId);
+  // The screen beneath has lost its device.
+  if (isOverDevice && !findDevice(deviceId)) router.dismiss();
+  router.replace(`/device/${id}`);
+}
+
+export function useExplanation(failure: FailedConnect): Explanation {
+  const [ownTarget] = useState(failure.target);
   const { report, start: startChecks, stop: stopChecks } = useChecks();
   const retry = useTask();
+  const saving = useTask();
   const [retryTargets, setRetryTargets] = useState<Target[]>([]);
   const [hasGivenUp, setGivenUp] = useState(false);
+  useKeepAwakeWhile(retry.isRunning);
 
   const isLive = useIsLive();
-  const checked = useRef<Trouble>(null);
+  const checked = useRef<FailedConnect>(null);
+  const check = (next: FailedConnect): Promise<CheckReport> => {
+    checked.current = next;
+    return startChecks((options) => checkFailure(next, options));
+  };
+  const checkIfNew = useEffectEvent(() => checked.current !== failure && check(failure));
   useEffect(() => {
-    if (!isLive || checked.current === trouble || isDenial(trouble.fault)) return;
-    checked.current = trouble;
-    startChecks((options) => checkTrouble(trouble, options));
-  }, [isLive, trouble, startChecks]);
+    if (isLive && !isDenial(failure.fault)) void checkIfNew();
+  }, [isLive, failure]);
 
+  const failureAfter = ({ target, fault }: FailedAttempt): FailedConnect => ({
+    ...failure,
+    target,
+    fault,
+  });
   const conclude = (outcome: SettledOutcome): void => {
-    if (outcome.kind === 'failed') {
-      useDrafts.setState({ trouble: { ...trouble, target: outcome.target, fault: outcome.fault } });
-    } else if (isOverDevice && outcome.device.id === deviceId) {
-      router.back();
-    } else if (isOverDevice && !findDevice(deviceId)) {
-      // The saved device that this screen was opened from has just been replaced.
-      router.dismiss();
-      router.replace(`/device/${outcome.device.id}`);
-    } else {
-      router.replace(`/device/${outcome.device.id}`);
-    }
+    if (outcome.kind === 'failed') setFailedConnect(failureAfter(outcome));
+    else leaveFor(outcome.device.id, failure).catch(reportError);
   };
   const connecting = useConnect(conclude);
 
-  const targetWith = ({ port, unitId, timeoutMs = 0, pauseMs }: GuideSettings): Target => ({
-    ...target,
-    port,
-    unitId,
-    pauseMs: pauseMs ?? target.pauseMs,
-    timeoutMs: Math.max(timeoutMs, target.timeoutMs),
-  });
+  const stopAll = (): void => {
+    stopChecks();
+    retry.cancel();
+    connecting.cancel();
+  };
+  const connectTo = (target: Target): void => {
+    stopAll();
+    connecting.start(target, { anyUnit: true });
+  };
+  const targetWith = ({ port, unitId, timeoutMs = 0, pauseMs, framing }: GuideSettings): Target => {
+    const target = withSavedSettings({ ...ownTarget, port, unitId });
+    return {
+      ...target,
+      timeoutMs: Math.max(timeoutMs, target.timeoutMs),
+      pauseMs: pauseMs ?? target.pauseMs,
+      framing: framing ?? target.framing,
+    };
+  };
+
+  const retryWith = async (targets: Target[], signal: AbortSignal): Promise<void> => {
+    let lastAnswer = answerOf(failure);
+    const onRound = async (nearest: FailedAttempt): Promise<void> => {
+      if (answerOf(nearest) === lastAnswer) return;
+      lastAnswer = answerOf(nearest);
+      const next = failureAfter(nearest);
+      const checks = check(next);
+      setFailedConnect(next);
+      if ((await checks).offers.length > 0 && !signal.aborted) retry.cancel();
+    };
+    const outcome = await keepTrying(targets, { signal, onRound });
+    if (signal.aborted) return;
+    if (outcome) conclude(await settled(outcome));
+    else setGivenUp(true);
+  };
 
   return {
     report,
     stopChecks,
     connecting,
-    connectWith: (settings) => {
-      stopChecks();
-      retry.cancel();
-      connecting.start(targetWith(settings), { anyUnit: true });
+    connectTo,
+    connectWith: (settings) => connectTo(targetWith(settings)),
+    saveAnyway: () => {
+      stopAll();
+      const finding = { kind: 'modbus', isCertain: false } as const;
+      saving.run(async () => conclude(await settled(await saveFinding(failure.target, finding))));
     },
     retrying: retry.isRunning ? retryTargets : null,
     hasGivenUp,
     startRetrying: (settings) => {
       // Started offline, it must not be joined by the checks on the phone's return.
-      checked.current = trouble;
-      const targets = settings.length > 0 ? settings.map(targetWith) : [target];
-      stopChecks();
-      connecting.cancel();
-      retry.cancel();
+      checked.current = failure;
+      const targets = [ownTarget, failure.target, ...settings.map(targetWith)].filter(
+        (target, index, all) => all.findIndex((each) => isSameTarget(each, target)) === index
+      );
+      stopAll();
       setGivenUp(false);
       setRetryTargets(targets);
-      retry.run(async (signal) => {
-        const outcome = await keepTrying(targets, signal);
-        if (signal.aborted) return;
-        if (outcome) conclude(await settled(outcome));
-        else setGivenUp(true);
-      });
+      retry.run((signal) => retryWith(targets, signal));
     },
     stopRetrying: retry.cancel,
   };

@@ -1,27 +1,29 @@
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { Offer } from '@/discovery/checks';
-import { checkForSunSpec, checkOtherUnits } from '@/services/device/checks.service';
+import type { FoundDevice } from '@/discovery/checks';
+import { checkForSunSpec } from '@/services/device/checks.service';
+import { deleteIfEmpty } from '@/services/device/connection.service';
 import type { Device } from '@/types/device.types';
-import { useChecks, type Checks } from '../connect/useChecks';
+import { useChecks } from '../connect/useChecks';
 import { useConnect, type Connecting } from '../connect/useConnect';
-import { openOutcome } from '../routes';
+import { openExplanation } from '../routes';
+import { reportError } from '../useTask';
 
 export interface UnitSearch {
   /** SunSpec on another unit of a generic device, found unasked. */
-  upgrade: Offer | null;
-  takeUpgrade(offer: Offer): void;
-  /** The search that the user starts. */
-  others: Checks;
-  lookForOthers(): void;
-  takeOther(offer: Offer): void;
+  upgrade: FoundDevice | null;
+  takeUpgrade(offer: FoundDevice): void;
   connecting: Connecting;
 }
 
 export function useUnitSearch(device: Device, hasAnswered: boolean): UnitSearch {
   const sunspec = useChecks();
-  const others = useChecks();
   const connecting = useConnect((outcome) => {
-    if (outcome.kind === 'failed' || outcome.device.id !== device.id) openOutcome(outcome);
+    if (outcome.kind === 'failed') return openExplanation(outcome);
+    if (outcome.device.id === device.id) return;
+    // That unit was saved already.
+    router.replace(`/device/${outcome.device.id}`);
+    deleteIfEmpty(device.id).catch(reportError);
   });
 
   const isGeneric = device.listing.kind === 'modbus';
@@ -32,15 +34,12 @@ export function useUnitSearch(device: Device, hasAnswered: boolean): UnitSearch 
   useEffect(() => {
     if (!isGeneric || !hasAnswered || hasLooked.current) return;
     hasLooked.current = true;
-    lookForSunSpec();
+    void lookForSunSpec();
   }, [isGeneric, hasAnswered]);
 
   return {
     upgrade: (isGeneric && sunspec.report?.offers[0]) || null,
     takeUpgrade: ({ target }) => connecting.start(target, { upgrades: device }),
-    others,
-    lookForOthers: () => others.start((options) => checkOtherUnits(device, options)),
-    takeOther: ({ target }) => connecting.start(target, { anyUnit: true }),
     connecting,
   };
 }

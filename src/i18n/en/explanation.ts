@@ -1,7 +1,9 @@
 import type { Cause } from '@/discovery/causes';
-import type { Check, CheckReport, Offer } from '@/discovery/checks';
+import type { Check, CheckReport, FoundDevice } from '@/discovery/checks';
+import type { Finding } from '@/discovery/inspect';
 import { isGatewayRefusal, type Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
+import { titleOf } from '@/sunspec/identity';
 import { problems } from './problems';
 
 export interface CauseContext {
@@ -70,7 +72,7 @@ const causes: Record<Cause, (context: CauseContext) => CauseText> = {
     likely: 'A port can be open while Modbus is still off.',
     next: [
       `If it is on, the device may not be unit ${target.unitId}, or may need more time.`,
-      'A serial bridge must be set to Modbus TCP, not transparent mode.',
+      'Behind an RS-485 bridge, check the wiring and the baud rate.',
     ],
   }),
   dropped: ({ target }) => ({
@@ -87,8 +89,11 @@ const causes: Record<Cause, (context: CauseContext) => CauseText> = {
     title: 'Not Modbus',
     seen: `${target.host} answered on port ${target.port}. ${problems.fault(fault)}.`,
     headline: 'This is not a valid Modbus TCP reply',
-    likely: 'The port may belong to another service, or to a serial bridge in transparent mode.',
-    next: ['Check the address and the port.', 'Set a serial bridge to Modbus TCP to RTU.'],
+    likely: 'The port may belong to another service, or to a serial bridge that echoes requests.',
+    next: [
+      'Check the address and the port.',
+      'On a serial bridge, check the wiring and the baud rate.',
+    ],
   }),
   'no-unit': ({ target, fault }) => ({
     title: `No device on unit ${target.unitId}`,
@@ -96,7 +101,7 @@ const causes: Record<Cause, (context: CauseContext) => CauseText> = {
     headline: 'Modbus works, but not on this unit ID',
     likely: 'A gateway answered, and found no device behind it on that unit.',
     next: [
-      'Look up the unit ID in the device’s settings.',
+      'Find all units, or look up the unit ID in the device’s settings.',
       'If the ID is right, check the device’s power, wiring and baud rate.',
     ],
   }),
@@ -127,29 +132,37 @@ function emptyScan(range: string, port: number): CauseText {
 
 const seconds = (ms: number): string => `${ms / 1000} s`;
 
-function settings({ port, unitId }: Pick<Target, 'port' | 'unitId'>): string {
-  return `port ${port}, unit ${unitId}`;
+function settings({
+  port,
+  unitId,
+  framing,
+}: Pick<Target, 'port' | 'unitId'> & Partial<Target>): string {
+  return `port ${port}, unit ${unitId}${framing === 'rtu' ? ', RTU over TCP' : ''}`;
 }
 
-/** The settings, with the timeout and pause where they differ from the attempt that failed. */
+/** The settings, with what else differs from the attempt that failed. */
 function changes(target: Target, before: Target): string {
-  const timeout =
-    target.timeoutMs === before.timeoutMs ? '' : `, with a ${seconds(target.timeoutMs)} timeout`;
-  const pause =
-    target.pauseMs === before.pauseMs ? '' : `, after a ${seconds(target.pauseMs)} pause`;
-  return settings(target) + timeout + pause;
+  const differs = (setting: keyof Target, text: string): string =>
+    target[setting] === before[setting] ? '' : `, ${text}`;
+  return [
+    settings(target),
+    target.framing === 'tcp' ? differs('framing', 'Modbus TCP') : '',
+    differs('timeoutMs', `with a ${seconds(target.timeoutMs)} timeout`),
+    differs('pauseMs', `after a ${seconds(target.pauseMs)} pause`),
+  ].join('');
 }
 
-function offer({ target, finding }: Offer, before: Target): string {
-  const who =
-    finding.kind === 'modbus'
-      ? 'A Modbus device'
-      : (finding.identity?.manufacturer ?? 'A SunSpec device');
-  return `${who} answers on ${changes(target, before)}.`;
+function who(finding: Finding): string {
+  if (finding.kind === 'modbus') return 'Modbus device';
+  return (finding.identity && titleOf(finding.identity)) || 'SunSpec device';
 }
 
-function check({ target, purpose }: Check, before: Target): string {
-  if (purpose === 'presence') return `Is the host there? Port ${target.port}`;
+function offer({ target, finding }: FoundDevice, before: Target): string {
+  return `${who(finding)} answers on ${changes(target, before)}.`;
+}
+
+function check({ target, isHostCheck }: Check, before: Target): string {
+  if (isHostCheck) return `Is the host there? Port ${target.port}`;
   return changes(target, before).replace(/^p/, 'P');
 }
 
@@ -164,16 +177,14 @@ function brief(fault: Fault): string {
   }[fault.kind];
 }
 
-function outcome(seen: Check['outcome']): string {
+const RESULTS = { sunspec: 'SunSpec', modbus: 'Modbus', answered: 'Answers', stopped: 'Stopped' };
+
+function result(seen: Check['result']): string {
   if (!seen) return 'Trying…';
-  if (seen.kind === 'failed') return brief(seen.fault);
-  return { sunspec: 'SunSpec', modbus: 'Modbus', 'port-open': 'Open', stopped: 'Stopped' }[
-    seen.kind
-  ];
+  return seen.kind === 'failed' ? brief(seen.fault) : RESULTS[seen.kind];
 }
 
-const checksState: Record<CheckReport['state'] | 'found', string> = {
-  found: 'Found settings that work',
+const checksState: Record<CheckReport['state'], string> = {
   running: 'Trying other settings…',
   done: 'No other usual setting answered',
   stopped: 'Checks stopped',
@@ -184,21 +195,29 @@ export const explanation = {
   causes,
   emptyScan,
   settings,
+  who,
+  answersOn: (target: Target, before: Target): string => `Answers on ${changes(target, before)}`,
   offer,
   check,
   brief,
-  outcome,
+  result,
   checksState,
-  allChecks: (checks: number): string => `Show all ${checks} checks`,
-  cancelChecks: 'Cancel checks',
+  found: 'Found settings that work',
+  atFirst: (seen: string): string => `At first: ${seen}`,
+  tried: 'What was tried',
+  stopChecks: 'Stop',
+  saveAnyway: 'Save anyway',
+  saveAnywayHint: 'Some devices answer only at their own registers',
+  savedUnanswered:
+    'This device gives no answer at the usual addresses. Read it under Raw registers, with the maker’s register list.',
   lastAnswered: (when: string): string =>
     `This device last answered ${when}. It may be asleep, moved or on another network.`,
   findCause: 'Find the cause',
   howToEnable: 'How to enable it',
   keepTrying: 'Keep trying',
   trying: 'Trying…',
-  keepTryingOn: (where: string[]): string =>
-    `Trying ${where.join(' and ')} every few seconds, for up to 5 minutes`,
+  keepTryingOn: (targets: Target[]): string =>
+    `Trying every few seconds, for up to 5 minutes: ${[...new Set(targets.map(settings))].join('; ')}.`,
   keepTryingPaused: 'Paused until the phone is back on a network',
   keepTryingEnded: 'No answer after 5 minutes of trying.',
   copyDetails: 'Copy details',

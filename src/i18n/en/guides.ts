@@ -2,7 +2,7 @@ import { USUAL_PAUSE_MS } from '@/discovery/usual';
 import type { Target } from '@/modbus/target';
 
 export type GuideSettings = Pick<Target, 'port' | 'unitId'> &
-  Partial<Pick<Target, 'timeoutMs' | 'pauseMs'>> & {
+  Partial<Pick<Target, 'timeoutMs' | 'pauseMs' | 'framing'>> & {
     /** When these settings apply, where a make has several. */
     when?: string;
   };
@@ -176,16 +176,15 @@ function general(unitId: number): Guide[] {
       steps: [
         'Open the gateway’s web page.',
         'Set the mode to TCP server.',
-        'Set the protocol to Modbus TCP to RTU.',
+        'Set the protocol to Modbus TCP to RTU, or leave it transparent.',
       ],
       settings: [
-        { port: 502, unitId },
-        { port: 4196, unitId, when: 'Waveshare as shipped' },
+        { port: 502, unitId, framing: 'tcp' },
+        { port: 502, unitId, framing: 'rtu', when: 'Transparent mode' },
+        { port: 4196, unitId, framing: 'tcp', when: 'Waveshare’s port' },
+        { port: 4196, unitId, framing: 'rtu', when: 'Waveshare’s port, in transparent mode' },
       ],
-      notes: [
-        'Transparent mode will not work.',
-        'The baud rate must match the serial device, and the unit ID is that device’s.',
-      ],
+      notes: ['The baud rate must match the serial device, and the unit ID is that device’s.'],
     },
     {
       make: 'Other make',

@@ -1,6 +1,7 @@
 export { common, fields, network, tabs } from './common';
 export { conflict } from './conflict';
 export { damage } from './damage';
+export { connection } from './connection';
 export { device } from './device';
 export { explanation } from './explanation';
 export { feedback } from './feedback';
@@ -18,6 +19,7 @@ export { settings, upgrade } from './settings';
 export { report, share } from './share';
 export { checkAll, sites } from './sites';
 export { startUp } from './start-up';
+export { sweep } from './sweep';
 export { traffic } from './traffic';
 export { trend } from './trend';
 export { write } from './write';

@@ -1,15 +1,15 @@
+import type { FailedAttempt } from '@/discovery/causes';
 import type { CheckOptions, CheckReport } from '@/discovery/checks';
-import { findOtherUnits, followUp } from '@/discovery/follow-up';
+import { followUp } from '@/discovery/follow-up';
 import { t } from '@/i18n';
 import { appInfo } from '@/platform/appInfo';
-import type { Trouble } from '@/stores/drafts.store';
 import { useEnvironment } from '@/stores/environment.store';
 import type { Device } from '@/types/device.types';
 import { timestamp } from '@/utils/time';
 import { pool } from '../app/network.service';
 
-export function checkTrouble(
-  { target, fault }: Trouble,
+export function checkFailure(
+  { target, fault }: FailedAttempt,
   options: CheckOptions
 ): Promise<CheckReport> {
   return followUp(pool, target, { kind: 'failed', fault }, options);
@@ -19,13 +19,9 @@ export function checkForSunSpec(device: Device, options: CheckOptions): Promise<
   return followUp(pool, device.connection, { kind: 'modbus', isCertain: true }, options);
 }
 
-export function checkOtherUnits(device: Device, options: CheckOptions): Promise<CheckReport> {
-  return findOtherUnits(pool, device.connection, device.identity.serial, options);
-}
-
 /** What was tried and seen, for a maker's support. */
-export function troubleReport(
-  { target }: Trouble,
+export function failureReport(
+  { target }: FailedAttempt,
   seen: string,
   report: CheckReport | null
 ): string {
@@ -37,7 +33,7 @@ export function troubleReport(
     words.tried(target),
     words.seen(seen),
     ...(report?.checks ?? []).map(
-      (check) => `- ${t.explanation.check(check, target)}: ${t.explanation.outcome(check.outcome)}`
+      (check) => `- ${t.explanation.check(check, target)}: ${t.explanation.result(check.result)}`
     ),
     ...(report?.offers ?? []).map((offer) => t.explanation.offer(offer, target)),
   ].join('\n');

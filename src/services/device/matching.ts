@@ -41,7 +41,7 @@ export type Match =
   | { kind: 'same'; saved: Device }
   /** `saved` is at this address, and another identity or none answered. */
   | { kind: 'other' | 'unknown'; saved: Device }
-  /** `saved` has this identity, on another host. */
+  /** `saved` has this identity, at another address. */
   | { kind: 'moved'; saved: Device };
 
 export function isOnPort({ connection }: Device, { host, port }: Endpoint): boolean {
@@ -66,15 +66,17 @@ export function matchDevice(
       likenessOf(device, finding) === 'same'
   );
   const isOnHost = ({ connection }: Device): boolean => connection.host === target.host;
+  const isOnUnit = ({ connection }: Device): boolean => connection.unitId === target.unitId;
   const same =
     here.find((device) => namesakes.includes(device)) ??
-    // Only on request, since some gateways give every unit behind them their own serial number.
-    (hints.anyUnit ? namesakes.find(isOnHost) : undefined) ??
+    (hints.anyUnit ? namesakes.filter(isOnHost).find(isOnUnit) : undefined) ??
     here.find((device) => likenessOf(device, finding) === 'same') ??
     hints.upgrades;
   if (same) return { kind: 'same', saved: same };
 
-  const moved = namesakes.find((device) => !isOnHost(device));
+  // Some gateways give every unit behind them their own serial number, so the unit tells them apart.
+  const elsewhere = namesakes.filter((device) => hints.anyUnit || !isOnHost(device));
+  const moved = elsewhere.find(isOnUnit) ?? (namesakes.length === 1 ? elsewhere[0] : undefined);
   if (moved) return { kind: 'moved', saved: moved };
   const unknown = here.find((device) => likenessOf(device, finding) === 'unknown');
   if (unknown) return { kind: 'unknown', saved: unknown };

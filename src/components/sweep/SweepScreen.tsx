@@ -1,0 +1,96 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { FoundDevice } from '@/discovery/checks';
+import { formatUnitList } from '@/discovery/unit-list';
+import { useConnect } from '@/hooks/connect/useConnect';
+import { openOutcome } from '@/hooks/routes';
+import { useSaveAll } from '@/hooks/sweep/useSaveAll';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useKeepAwakeWhile } from '@/hooks/useKeepAwakeWhile';
+import { t } from '@/i18n';
+import { matchDevice } from '@/services/device/matching';
+import { stopSweep } from '@/services/sweep/sweep.service';
+import { useDevices } from '@/stores/devices.store';
+import { useEnvironment } from '@/stores/environment.store';
+import { useSweepJob, type SweepJob } from '@/stores/sweep.store';
+import { space } from '@/theme';
+import { Button } from '../Button';
+import { EmptyCard } from '../Card';
+import { GoneScreen } from '../GoneScreen';
+import { NetworkNotice } from '../NetworkNotice';
+import { Notice } from '../Notice';
+import { ListScreen } from '../Screen';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { SweepCard } from './SweepCard';
+import { UnitRow } from './UnitRow';
+
+function Outcome({ job: { status, progress, found } }: { job: SweepJob }): ReactNode {
+  if (status.state === 'failed')
+    return <Notice text={t.sweep.failed(t.problems.fault(status.fault))} />;
+  if (status.state === 'interrupted') return <Notice text={t.sweep.interrupted} />;
+  if (progress.ignoresUnitId) return <Notice tone="primary" text={t.sweep.ignoresUnitId} />;
+  return status.state === 'done' && found.length === 0 && <EmptyCard text={t.sweep.nothingFound} />;
+}
+
+function SaveAllBar({ count, unsaved }: { count: number; unsaved: FoundDevice[] }): ReactNode {
+  const { progress, missed, save } = useSaveAll();
+  const online = useEnvironment((environment) => environment.online);
+  useKeepAwakeWhile(progress !== null);
+  return (
+    <Column style={styles.bar}>
+      <Row wrap spread gap="md">
+        <Text variant="headline" role="heading">
+          {t.sweep.found(count)}
+        </Text>
+        <Button
+          icon="done-all"
+          isBusy={progress !== null}
+          label={progress ? t.sweep.saving(progress.done, progress.total) : t.sweep.saveAll}
+          disabled={!online || (unsaved.length === 0 && !progress)}
+          onPress={() => save(unsaved)}
+        />
+      </Row>
+      {missed.length > 0 && <Notice text={t.sweep.notSaved(formatUnitList(missed))} />}
+    </Column>
+  );
+}
+
+function Units({ job }: { job: SweepJob }): ReactNode {
+  const { found, status } = job;
+  const devices = useDevices((state) => state.devices);
+  const connecting = useConnect(openOutcome);
+  const isRunning = status.state === 'running';
+  useKeepAwakeWhile(isRunning);
+  useAnnouncement(status.state === 'done' ? t.sweep.found(found.length) : null);
+  useEffect(() => stopSweep, []);
+
+  const rows = found.map((device) => {
+    const match = matchDevice(devices, device.target, device.finding);
+    return { device, saved: match.kind === 'same' ? match.saved : undefined };
+  });
+  const unsaved = rows.flatMap(({ device, saved }) => (saved ? [] : [device]));
+
+  return (
+    <ListScreen
+      title={t.sweep.title}
+      data={rows}
+      keyExtractor={({ device }) => String(device.target.unitId)}
+      renderItem={({ item }) => <UnitRow {...item} onOpen={connecting.start} />}
+    >
+      <NetworkNotice />
+      <SweepCard job={job} />
+      <Outcome job={job} />
+      {found.length > 0 && <SaveAllBar count={found.length} unsaved={unsaved} />}
+    </ListScreen>
+  );
+}
+
+export function SweepScreen(): ReactNode {
+  const job = useSweepJob((state) => state.job);
+  return job ? <Units job={job} /> : <GoneScreen />;
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingLeft: space.xs, paddingBottom: space.md },
+});

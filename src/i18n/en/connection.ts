@@ -1,0 +1,19 @@
+import type { FramingName } from '@/modbus/target';
+
+export const connection = {
+  edit: 'Edit connection',
+  editHint: 'Address, port, unit, timeout, pause and framing',
+  title: 'Connection',
+  keeps: 'The device keeps its name and its write log.',
+  pause: 'Pause after connecting (ms)',
+  pauseHint: 'Some dongles ignore requests for the first 2 seconds.',
+  framing: 'Framing',
+  framings: { tcp: 'Modbus TCP', rtu: 'RTU over TCP' } satisfies Record<FramingName, string>,
+  framingHint: 'RTU over TCP is for an RS-485 bridge in transparent mode.',
+  saved: 'Connection saved',
+  discard: {
+    title: 'Discard the changes?',
+    body: 'The connection stays as it was.',
+    confirm: 'Discard',
+  },
+};

@@ -1,0 +1,171 @@
+import {
+  answer,
+  control,
+  controls,
+  enter,
+  goBack,
+  holding,
+  launch,
+  OFFLINE,
+  pass,
+  pathname,
+  phone,
+  setAppState,
+  setNetwork,
+  shown,
+  tap,
+  waitToSee,
+} from '@testing/app';
+import { t } from '@/i18n';
+import {
+  connect,
+  goHome,
+  HOST,
+  install,
+  inverter,
+  launchConnected,
+  plainRegisters,
+  range,
+  rename,
+  savedDevices,
+} from '@testing/journeys';
+import * as quirks from '@tools/stand-in/quirks';
+
+const words = t.sweep;
+const on = (ids, serialOf = (unitId) => `A${unitId}`) =>
+  Object.fromEntries(ids.map((unitId) => [unitId, inverter({ SN: serialOf(unitId) })]));
+const listed = () =>
+  controls(/, Unit \d+/).map(({ props }) => Number(/Unit (\d+)/.exec(props.accessibilityLabel)[1]));
+const savedUnits = () =>
+  savedDevices()
+    .map(({ unitId }) => unitId)
+    .sort((a, b) => a - b);
+const slowly = () => [quirks.slowGateway({ absentMs: 1000 })];
+
+async function openFromDevice(units, ways = []) {
+  const device = await launchConnected(units, ways);
+  await pass(500);
+  await tap(words.open);
+  return device;
+}
+
+async function saveAll() {
+  await tap(words.saveAll);
+  await pass(1000);
+}
+
+test('Save all keeps every unit, though the gateway stamps one serial number on them', async () => {
+  const device = await openFromDevice({ ...on([1, 2, 3, 31], () => 'GW1'), 45: plainRegisters() });
+  await waitToSee(words.states.done);
+  expect([listed(), shown().includes('247/247')]).toEqual([[1, 2, 3, 31, 45], true]);
+  await saveAll();
+  expect(savedUnits()).toEqual([1, 2, 3, 31, 45]);
+  expect(savedDevices().filter(({ partial }) => JSON.parse(partial ?? 'null'))).toEqual([]);
+  expect(controls(holding('Unit ', words.isSaved))).toHaveLength(5);
+  expect(control(words.saveAll)).toBeDisabled();
+  expect(device.writes).toEqual([]);
+});
+
+test('Stop keeps the rows and lets the screen sleep, and Continue carries on', async () => {
+  const device = await openFromDevice(on([1, 2, 126]), slowly());
+  await waitToSee(words.found(2));
+  expect(phone.awakeLocks.size).toBe(1);
+  await tap(words.stop);
+  const asked = device.requests.length;
+  await pass(3000);
+  expect([listed(), device.requests.length, phone.awakeLocks.size]).toEqual([[1, 2], asked, 0]);
+  await tap(words.resume);
+  await waitToSee(words.found(3), 5000);
+});
+
+test('it goes on while a device that it found is open, and ends on Back', async () => {
+  const device = await openFromDevice(on([1, 2, 126]), slowly());
+  await waitToSee(words.found(2));
+  await tap(holding('Unit 2'));
+  await waitToSee(t.device.registers);
+  await pass(4000);
+  await goBack();
+  expect([listed(), savedUnits()]).toEqual([
+    [1, 2, 126],
+    [1, 2],
+  ]);
+  await goBack();
+  await pass(1500);
+  const absent = () => device.requests.filter(({ unitId }) => unitId !== 1).length;
+  const asked = absent();
+  await pass(3000);
+  expect(absent()).toBe(asked);
+});
+
+test('a typed list is checked, and asked in place of the whole range', async () => {
+  await openFromDevice(on([1, 200, 254]), slowly());
+  await waitToSee(words.found(1));
+  await enter(words.list, '12-1');
+  await tap(words.start);
+  expect(shown()).toContain('“12-1” runs backwards');
+  await enter(words.list, '199-200, 254');
+  await tap(words.start);
+  await waitToSee(words.states.done, 3000);
+  expect([listed(), shown().includes('3/3')]).toEqual([[1, 200, 254], true]);
+});
+
+test.each([
+  ['the background', () => setAppState('background'), words.interrupted],
+  ['going offline', () => setNetwork(OFFLINE), words.interrupted],
+  ['a host that has gone', async () => phone.network.remove(HOST), 'have not been asked'],
+])('%s interrupts it, and it says so', async (_, interrupt, text) => {
+  await openFromDevice(on([1, 2]), slowly());
+  await waitToSee(words.found(2));
+  await interrupt();
+  await waitToSee(text);
+  expect([listed(), shown().includes(`\n${words.states.done}\n`)]).toEqual([[1, 2], false]);
+});
+
+test('a unit that has gone by then is named, and not saved', async () => {
+  const device = await openFromDevice(on([1, 2, 3]));
+  await waitToSee(words.states.done);
+  delete device.units[2];
+  await saveAll();
+  await waitToSee(words.notSaved('2'));
+  expect(savedUnits()).toEqual([1, 3]);
+});
+
+test('a host that ignores the unit ID is one device', async () => {
+  await openFromDevice(
+    on(range(256), () => 'A1'),
+    [quirks.slow(20)]
+  );
+  await waitToSee(words.states.done, 5000);
+  expect([listed(), shown().includes(words.ignoresUnitId)]).toEqual([[1], true]);
+});
+
+test('the explanation leads to it when no usual unit answers', async () => {
+  install(on([17]));
+  await launch();
+  await connect();
+  await waitToSee(t.explanation.checksState.done);
+  await tap(words.open);
+  await waitToSee(words.states.done);
+  await tap(holding('Unit 17'));
+  expect(pathname()).toBe(`/device/${savedDevices()[0].id}`);
+});
+
+test('a gateway at a new address is one question, and each device keeps its name', async () => {
+  const units = on([1, 2, 3], () => 'GW1');
+  await openFromDevice(units);
+  await waitToSee(words.states.done);
+  await saveAll();
+  await tap(holding('Unit 2'));
+  await rename('Barn');
+  await goHome();
+  phone.network.remove(HOST);
+  install(units, [], { host: '10.0.0.9' });
+  await connect('10.0.0.9', { unitId: 9 });
+  await tap(words.open);
+  await waitToSee(words.states.done);
+  await saveAll();
+  await answer(words.moved.move);
+  await pass(100);
+  const places = savedDevices().map(({ host, unitId, name }) => `${host} ${unitId} ${name}`);
+  expect(places.sort()).toEqual(['10.0.0.9 1 null', '10.0.0.9 2 Barn', '10.0.0.9 3 null']);
+});

@@ -1,0 +1,67 @@
+import { Sweep } from '@/discovery/sweep';
+import { faultOf } from '@/modbus/errors';
+import type { Target } from '@/modbus/target';
+import { useEnvironment } from '@/stores/environment.store';
+import {
+  addSweptDevice,
+  changeSweepJob,
+  setSweepJob,
+  type SweepJob,
+  type SweepStatus,
+} from '@/stores/sweep.store';
+import { Cancelled } from '@/utils/async';
+import { onLocalNetwork, pool, withinEpoch } from '../app/network.service';
+
+/** One sweep at a time. It carries on while a device that it found is open. */
+let sweep: Sweep | undefined;
+let running: AbortController | undefined;
+
+export function stopSweep(): void {
+  if (!running) return;
+  running.abort();
+  running = undefined;
+  changeSweepJob({ status: { state: 'stopped' } });
+}
+
+function statusAfter(error: unknown): SweepStatus {
+  return error instanceof Cancelled
+    ? { state: 'interrupted' }
+    : { state: 'failed', fault: faultOf(error) };
+}
+
+/** Asks the units that are left. The background or a network change interrupts it. */
+export async function resumeSweep(): Promise<void> {
+  const current = sweep;
+  if (!current || running || !useEnvironment.getState().online) return;
+  const controller = (running = new AbortController());
+  changeSweepJob({ status: { state: 'running' } });
+  let status: SweepStatus = { state: 'interrupted' };
+  try {
+    status = await onLocalNetwork(
+      () => withinEpoch(controller.signal, (signal) => current.run(signal)),
+      controller.signal
+    ).then(() => ({ state: 'done' }) as const, statusAfter);
+  } finally {
+    if (running === controller) {
+      running = undefined;
+      changeSweepJob({ status, progress: current.progress });
+    }
+  }
+}
+
+/** `found` is what an earlier search of the same address found on other units. */
+export function startSweep(
+  target: Target,
+  { units, base, found = [] }: Pick<SweepJob, 'units' | 'base'> & Partial<Pick<SweepJob, 'found'>>
+): Promise<void> {
+  stopSweep();
+  sweep = new Sweep(pool, target, {
+    units,
+    base,
+    onFound: addSweptDevice,
+    onProgress: (progress) => changeSweepJob({ progress }),
+  });
+  const { progress } = sweep;
+  setSweepJob({ target, base, units, found, progress, status: { state: 'stopped' } });
+  return resumeSweep();
+}

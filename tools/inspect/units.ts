@@ -1,0 +1,41 @@
+import { causeOf } from '@/discovery/causes';
+import type { FoundDevice } from '@/discovery/checks';
+import { Sweep } from '@/discovery/sweep';
+import { parseUnitList } from '@/discovery/unit-list';
+import { t } from '@/i18n';
+import { faultOf } from '@/modbus/errors';
+import type { ConnectionPool } from '@/modbus/pool';
+import type { Target } from '@/modbus/target';
+import { InvalidInput, type Print } from './output';
+
+export async function unitsCommand(
+  pool: ConnectionPool,
+  target: Target,
+  list: string,
+  print: Print
+): Promise<void> {
+  const units = parseUnitList(list);
+  if (!units.ok) throw new InvalidInput(t.sweep.listProblem(units.problem));
+  const startedAt = performance.now();
+  const atMs = (): number => Math.round(performance.now() - startedAt);
+
+  const onFound = ({ target: { unitId, timeoutMs }, finding }: FoundDevice): void => {
+    const identity = finding.kind === 'sunspec' ? finding.identity : null;
+    print({ unitId, kind: finding.kind, ...identity, timeoutMs, atMs: atMs() }, () => [
+      [t.sweep.unit(unitId).padEnd(8), t.explanation.who(finding), identity?.serial ?? '']
+        .join('  ')
+        .trimEnd(),
+    ]);
+  };
+  const sweep = new Sweep(pool, target, { units: units.value, onFound });
+  const fault = await sweep.run().then(() => undefined, faultOf);
+
+  const { asked, total, ignoresUnitId } = sweep.progress;
+  const state = fault ? 'failed' : 'done';
+  const problem = fault && { cause: causeOf(fault), message: t.problems.fault(fault) };
+  print({ state, asked, total, ignoresUnitId, ...problem, atMs: atMs() }, () => [
+    `${t.sweep.states[state]}: ${asked}/${total} in ${atMs()} ms`,
+    ...(problem ? [t.sweep.failed(problem.message)] : []),
+    ...(ignoresUnitId ? [t.sweep.ignoresUnitId] : []),
+  ]);
+}
