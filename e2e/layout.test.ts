@@ -120,6 +120,18 @@ test('Home, a device, its models, registers and writes fit a small phone', async
   expect([...faults]).toEqual([]);
 });
 
+test('an overview with an alarm and a note, and a battery’s, fit a small phone', async () => {
+  for (const { host, port, label } of [SITE_DEVICES.otherPort, SITE_DEVICES.battery]) {
+    await user.connect(`${host}:${port}`);
+    await user.control(startingWith('Trend'), 'img').waitFor();
+    await user.tap(t.overview.pause);
+    await sweep(label);
+    await user.back();
+  }
+  await sweep('Home, with figures', { isTab: true });
+  expect([...faults]).toEqual([]);
+});
+
 test('Scan and the explanation fit a small phone', async () => {
   await user.connect(SITE_DEVICES.otherPort.host);
   await user.control(containing('1502')).waitFor();

@@ -33,7 +33,7 @@ test('Plus, a write and an imported model are all there after a reload', async (
   await user.tap(t.write.done);
   await user.control('40100: 7').waitFor();
   await user.back();
-  await user.control(t.device.title, 'heading').waitFor();
+  await user.control(t.device.rename).waitFor();
   await user.back();
   await user.tap(t.tabs.settings, 'tab');
   await user.tap(t.models.title);

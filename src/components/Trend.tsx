@@ -5,7 +5,7 @@ import { chartOf, scaleOf } from '@/overview/trend';
 import { useSettings } from '@/stores/settings.store';
 import { useTrend } from '@/stores/trends.store';
 import { usePalette } from '@/theme';
-import { formatAlike, quantityText } from '@/utils/quantity';
+import { decimalsOf, formatAlike, quantityText } from '@/utils/quantity';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -49,7 +49,8 @@ export function Trend({ deviceId, name, unit, isOld, isLow, intervalMs }: Props)
   const levelOf = (value: number): number =>
     Math.round(((value - bottom) / (top - bottom)) * chartHeight);
   const baseline = levelOf(base);
-  const formatted = formatAlike([chart.lowest, chart.highest], unit);
+  const ends = [chart.lowest, chart.highest];
+  const formatted = formatAlike(ends, unit, Math.max(...ends.map(String).map(decimalsOf)));
   const [lowest = '', highest = ''] = formatted.numbers;
   const highestText = quantityText({ number: highest, unit: formatted.unit });
   const range = lowest === highest ? highestText : t.trend.range(lowest, highestText);

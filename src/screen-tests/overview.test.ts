@@ -171,6 +171,20 @@ describe('Device Detail', () => {
     expect(spoken(/old value/)).toEqual([]);
   });
 
+  test('a dead device is asked who it is once in a poll, and not once for each model', async () => {
+    const { device } = await watching();
+    await tap(t.overview.pause);
+    await pass(10000);
+    device.quirks = [mute()];
+    device.requests.length = 0;
+    await tap(t.overview.resume);
+    await waitToSee('No answer');
+    const common = device.units[1].model(1);
+    expect(device.requests.filter(({ count }) => count > 2)).toMatchObject([
+      { address: common.address },
+    ]);
+  });
+
   test('a model that fails is named and hides no other part', async () => {
     const { image, device } = await watching();
     device.quirks = [refuseWhen(({ request }) => request.address >= image.model(203).address, 4)];

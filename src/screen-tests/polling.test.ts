@@ -1,6 +1,5 @@
 import {
   choose,
-  goBack,
   holding,
   OFFLINE,
   pass,
@@ -16,6 +15,7 @@ import { act } from '@testing-library/react-native';
 import { t } from '@/i18n';
 import { deleteDevice } from '@/services/device/devices.service';
 import {
+  goHome,
   inverter,
   launchConnected,
   openModel,
@@ -101,7 +101,7 @@ describe.each([
   });
 
   test.each([
-    ['its screen', () => goBack()],
+    ['its screen', () => goHome()],
     ['its device', () => act(() => deleteDevice(savedDevices()[0].id))],
   ])('ends with %s, in mid-request too', async (_, end) => {
     device.quirks = [quirks.slow(1000)];
