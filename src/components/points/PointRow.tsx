@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isRaisedAlarm } from '@/hooks/device/pointRows';
 import { t } from '@/i18n';
 import { isAddressed, wordingOfSlot, wordingOfValue } from '@/i18n/describe-readings';
@@ -10,6 +10,9 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+/** A value that leaves its name less than this, at the usual text size, goes to the next line. */
+const NAME_WIDTH = 104;
 
 interface Props extends SliceEdges {
   reading: PointReading;
@@ -53,6 +56,7 @@ export const PointRow = memo(function PointRow({
   children,
   ...edges
 }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const { slot } = reading;
   const name = wordingOfSlot(slot);
   const value = wordingOfValue(reading);
@@ -66,7 +70,7 @@ export const PointRow = memo(function PointRow({
           onPress={() => onToggle(slot.path)}
           style={[styles.row, !onWrite && styles.withoutAccess]}
         >
-          <View style={styles.names}>
+          <View style={[styles.names, { flexBasis: NAME_WIDTH * fontScale }]}>
             <Text variant="strong">{name.plain}</Text>
             {name.technical !== null && (
               <Text variant="caption" tone="muted">
@@ -110,7 +114,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   withoutAccess: { paddingRight: space.lg },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  names: { flexGrow: 1, flexShrink: 1 },
   values: { marginLeft: 'auto', maxWidth: '100%' },
   value: { textAlign: 'right' },
   access: { width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
