@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   hint?: string;
+  /** Stands at the right. */
+  value?: string;
   /** An icon's name, or what stands in its place. */
   leading: IconName | Exclude<ReactNode, string>;
   label?: string;
@@ -22,6 +24,7 @@ interface Props {
 export function MenuRow({
   title,
   hint,
+  value,
   leading,
   label = title,
   tone,
@@ -43,6 +46,11 @@ export function MenuRow({
           </Text>
         )}
       </Column>
+      {value !== undefined && (
+        <Text variant="value" style={styles.value}>
+          {value}
+        </Text>
+      )}
       {!isAction && <Icon name="chevron-right" tone="muted" size={20} />}
     </Touchable>
   );
@@ -63,6 +71,7 @@ export function Menu({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  value: { maxWidth: '45%', textAlign: 'right' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -30,9 +30,11 @@ export function describeProposal(proposal: WriteProposal): string[] {
   const { device, current, wanted, functionCode, mayBeAnotherDevice } = proposal;
   const { slot, words } = wanted;
   const text = t.write.confirm;
+  const plain = describePoint(slot.point);
+  const name = plain === slot.point.name ? describeSlot(slot) : `${plain} · ${describeSlot(slot)}`;
   const order = isNumeric(slot.point.type) ? slot.wordOrder : null;
   return [
-    text.change(describeSlot(slot), describeValue(current), describeValue(wanted)),
+    text.change(name, describeValue(current), describeValue(wanted)),
     words.length > 1 && text.words(describeWords(words), order),
     words.length === 1 && functionCode === 16 && text.withFunction16,
     device.connection.unitId === BROADCAST_UNIT && text.broadcast,

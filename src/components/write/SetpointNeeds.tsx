@@ -27,11 +27,21 @@ export function SetpointNeeds({
 
   const row = (reading: PointReading, icon: IconName): ReactNode => {
     const { point, path } = reading.slot;
-    const title = t.write.setpoint.row(describePoint(point), wordingOfValue(reading).plain);
+    const [title, value] = [describePoint(point), wordingOfValue(reading).plain];
     // The second half of a double tap lands on a screen that has lost the focus.
     const open = (): void =>
       void (navigation.isFocused() && openFurtherWrite({ ...subject, reading }));
-    return <MenuRow key={path} leading={icon} title={title} hint={path} onPress={open} />;
+    return (
+      <MenuRow
+        key={path}
+        leading={icon}
+        title={title}
+        value={value}
+        label={t.write.setpoint.row(title, value)}
+        hint={path}
+        onPress={open}
+      />
+    );
   };
   return (
     <>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useWriteLog } from '@/hooks/device/useWriteLog';
 import { t } from '@/i18n';
 import { describeWrite, describeWriteResult } from '@/i18n/describe-writes';
+import { nameOf } from '@/services/device/devices.service';
 import { space, type Tone } from '@/theme';
 import type { Device } from '@/types/device.types';
 import type { WriteLogEntry } from '@/types/write.types';
@@ -52,6 +53,7 @@ export function WriteLogScreen({ device }: { device: Device }): ReactNode {
   return (
     <ListScreen
       title={t.write.log}
+      subtitle={nameOf(device)}
       data={entries}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
