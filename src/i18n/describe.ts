@@ -2,13 +2,14 @@ import type { ScanResult } from '@/discovery/scan-result';
 import { isGatewayRefusal, ModbusError } from '@/modbus/errors';
 import type { PointReading } from '@/points/decode';
 import { ModelMoved } from '@/sunspec/header';
-import { titleOf } from '@/sunspec/identity';
+import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
 import { RAW_WORD } from '@/points/slot';
 import { ReadUnsettled } from '@/points/fetcher';
 import { hexWord } from '@/points/point-types';
 import { unitOf } from '@/points/units';
 import { symbolsOf } from '@/points/values';
 import { NotReady, OtherDevice } from '@/session/errors';
+import type { Device } from '@/types/device.types';
 import { t } from '.';
 
 export function describeWords(words: readonly number[]): string {
@@ -39,7 +40,8 @@ export function describeError(error: unknown): string {
 
 export function describeScanResult(
   { target, inspection }: ScanResult,
-  scannedUnit: number
+  scannedUnit: number,
+  saved?: Device
 ): { kind: string; detail: string } {
   if (inspection.kind === 'failed') {
     const { fault } = inspection;
@@ -47,8 +49,11 @@ export function describeScanResult(
       return { kind: t.device.kinds.modbus, detail: t.scan.noUnit(target.unitId) };
     return { kind: t.explanation.brief(fault), detail: t.problems.fault(fault) };
   }
-  if (inspection.kind === 'modbus')
-    return { kind: t.device.kinds.modbus, detail: t.device.generic };
+  if (inspection.kind === 'modbus') {
+    const identity = inspection.recognised?.identity ?? saved?.identity ?? NO_IDENTITY;
+    const title = saved?.listing.kind === 'sunspec' ? '' : titleOf(identity);
+    return { kind: t.device.kinds.modbus, detail: title || t.device.generic };
+  }
   return {
     kind: target.unitId === scannedUnit ? t.device.kinds.sunspec : t.scan.sunspecOn(target.unitId),
     detail: inspection.identity ? titleOf(inspection.identity) : '',

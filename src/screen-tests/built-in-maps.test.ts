@@ -22,6 +22,7 @@ import {
   plainRegisters,
   rename,
   savedDevices,
+  startScan,
 } from '@testing/journeys';
 import { goodwe, sungrowSh } from '@testing/maps';
 import { hangUpWhen, identifies, slow } from '@tools/stand-in/quirks';
@@ -61,6 +62,16 @@ test('Connect does not wait for recognition, after which the device has its name
   expect(controls('State: Running')).toHaveLength(1);
   await relaunch();
   expect(controls(holding('Sungrow SH10RT', '5.08'))).toHaveLength(1);
+});
+
+test('a scan ends without waiting for recognition, and then its row has a make', async () => {
+  install(hybrid(), [slow(100)]);
+  await launch();
+  await startScan('10.0.0.5', '10.0.0.5');
+  await waitToSee(t.scan.states.done);
+  expect(shown()).toContain(t.device.generic);
+  await waitToSee('Sungrow SH10RT');
+  expect(savedDevices()).toEqual([]);
 });
 
 test('a generic device that gains an identity is the same device', async () => {

@@ -100,6 +100,7 @@ test('the form previews the value in either word order, and a role leads the scr
   await openRow(12);
   await tap(t.maps.saveAs);
   await choose(t.registers.orders['low-first']);
+  await tap(form.overview);
   await choose(form.roleName('power'));
   expect(shown()).toContain('\n5082 W\n');
   await enter(form.name, 'W');

@@ -32,12 +32,11 @@ interface ValueProps {
   row: MapRow;
   /** Undefined until it has been read. */
   reading?: PointReading;
-  trendName?: string;
   isOld: boolean;
 }
 
 const NamedValue = memo(function NamedValue(props: ValueProps): ReactNode {
-  const { deviceId, row, reading, trendName, isOld } = props;
+  const { deviceId, row, reading, isOld } = props;
   const text = reading ? wordingOfValue(reading).plain : t.common.none;
   return (
     <Column gap="none" style={styles.value}>
@@ -49,17 +48,19 @@ const NamedValue = memo(function NamedValue(props: ValueProps): ReactNode {
         }
         style={styles.head}
       >
-        <Row wrap spread fill>
-          <Text variant="strong" style={styles.text}>
+        <Column fill gap="none">
+          <Text variant="small" tone="muted">
             {row.name}
           </Text>
-          <Text variant="lead" tone={toneOf(reading, isOld)} style={styles.text}>
+          <Text variant="lead" tone={toneOf(reading, isOld)}>
             {text}
           </Text>
-        </Row>
+        </Column>
         <Icon name="chevron-right" tone="muted" size={20} />
       </Touchable>
-      {trendName && <Trend deviceId={deviceId} name={trendName} unit={row.unit} isOld={isOld} />}
+      {reading && hasTrend(reading) && (
+        <Trend deviceId={deviceId} name={trendNameOf(reading)} unit={row.unit} isOld={isOld} />
+      )}
     </Column>
   );
 });
@@ -85,13 +86,7 @@ export function NamedValuesCard({ live }: { live: LiveOverview }): ReactNode {
         const reading = readings?.[index];
         return (
           <CardSlice key={row.name} isFirst={index === 0} isLast={index === rows.length - 1}>
-            <NamedValue
-              deviceId={deviceId}
-              row={row}
-              reading={reading}
-              trendName={reading && hasTrend(reading) ? trendNameOf(source, reading) : undefined}
-              isOld={isOld}
-            />
+            <NamedValue deviceId={deviceId} row={row} reading={reading} isOld={isOld} />
           </CardSlice>
         );
       })}
@@ -110,7 +105,6 @@ export function NamedValuesCard({ live }: { live: LiveOverview }): ReactNode {
 
 const styles = StyleSheet.create({
   heading: { paddingRight: space.md },
-  value: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
+  value: { paddingHorizontal: space.lg, paddingVertical: space.md },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginRight: -space.xs },
-  text: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ import { exportMap, removeAllValues } from '@/services/library/maps.service';
 import { useNamedValues } from '@/stores/maps.store';
 import { confirm, toast } from '@/stores/overlays.store';
 import type { Device } from '@/types/device.types';
-import { Button } from '../Button';
+import { Button, IconButton } from '../Button';
 import { EmptyCard } from '../Card';
 import { Screen } from '../Screen';
 import { Row } from '../Stack';
@@ -56,8 +56,8 @@ export function NamedValuesScreen({ device }: { device: Device }): ReactNode {
           label={t.maps.export}
           onPress={() => void exportValues(device, rows).catch(reportError)}
         />
-        <Button
-          kind="plain"
+        <IconButton
+          tone="error"
           icon="delete-outline"
           label={t.maps.removeAll}
           onPress={() => void removeAllAfterAsking(device, rows.length).catch(reportError)}

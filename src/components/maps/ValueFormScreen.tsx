@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useValueForm, type ValueForm } from '@/hooks/maps/useValueForm';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
@@ -11,9 +11,10 @@ import { nameOf } from '@/services/device/devices.service';
 import { removeValue } from '@/services/library/maps.service';
 import { useMaps, type ValueDraft } from '@/stores/maps.store';
 import { confirm } from '@/stores/overlays.store';
+import { space } from '@/theme';
 import type { Device } from '@/types/device.types';
 import { Button } from '../Button';
-import { Card } from '../Card';
+import { Card, Disclosure } from '../Card';
 import { Choices } from '../Choices';
 import { Fact } from '../Fact';
 import { Field, FieldRow } from '../Field';
@@ -79,18 +80,26 @@ function RoleChoices({
   form: ValueForm;
   row: MapRow;
 }): ReactNode {
+  const [isOpen, setOpen] = useState(row.role !== null);
   const choose = (role: string): void => {
     const isFigure = isRowRole(role) && role !== 'state' && role !== 'alarm';
     change({ role, ...(isFigure && fields.unit.trim() === '' && { unit: unitOfRole(role) }) });
   };
   return (
-    <Choices<string>
-      label={t.maps.form.role}
-      options={[...new Set(['', ...MAIN_ROLES, row.role ?? ''])]}
-      labelOf={(role) => (isRowRole(role) ? t.maps.form.roleName(role) : t.maps.form.noRole)}
-      chosen={fields.role}
-      onChoose={choose}
-    />
+    <Card isTight>
+      <Disclosure label={t.maps.form.overview} isOpen={isOpen} onPress={() => setOpen(!isOpen)} />
+      {isOpen && (
+        <Column style={{ paddingBottom: space.md }}>
+          <Choices<string>
+            label={t.maps.form.role}
+            options={[...new Set(['', ...MAIN_ROLES, row.role ?? ''])]}
+            labelOf={(role) => (isRowRole(role) ? t.maps.form.roleName(role) : t.maps.form.noRole)}
+            chosen={fields.role}
+            onChoose={choose}
+          />
+        </Column>
+      )}
+    </Card>
   );
 }
 
@@ -125,8 +134,8 @@ function ValueFormBody({ device, draft }: { device: Device; draft: ValueDraft })
           error={form.errorOf('name')}
         />
         {isNumber && <NumberFields form={form} row={row} />}
-        {isNumber && <RoleChoices form={form} row={row} />}
       </Card>
+      {isNumber && <RoleChoices form={form} row={row} />}
       <Button label={t.common.save} onPress={form.save} />
       {!isNew && (
         <Menu>

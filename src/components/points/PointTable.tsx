@@ -52,7 +52,7 @@ export function PointTable({
   const [toggled, toggle] = useToggled();
   const rows = pointRows(readings ?? [], toggled, filter);
   useKeepAwakeWhile(useStore(poll.store, ({ state }) => state === 'running'));
-  useTrendRecording(poll, source);
+  useTrendRecording(poll);
 
   const list = useRef<FlashListRef<PointListRow>>(null);
   const [isLaidOut, setLaidOut] = useState(false);
@@ -82,10 +82,10 @@ export function PointTable({
       <PointRow {...edges} reading={reading} isOld={isOld} onToggle={toggle} onWrite={onWrite}>
         {isOpen && (
           <>
-            {source && hasTrend(reading) && (
+            {hasTrend(reading) && (
               <PointTrend
                 deviceId={poll.deviceId}
-                name={trendNameOf(source, reading)}
+                name={trendNameOf(reading)}
                 reading={reading}
                 isOld={isOld}
               />

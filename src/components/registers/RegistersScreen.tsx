@@ -50,8 +50,8 @@ export function RegistersScreen({ device }: { device: Device }): ReactNode {
       onWrite={write}
       renderMore={(reading) => (
         <>
-          <OpenedRow browser={browser} reading={reading} />
           <SaveAsValue deviceId={deviceId} reading={reading} />
+          <OpenedRow browser={browser} reading={reading} />
         </>
       )}
     >

@@ -47,7 +47,7 @@ function symbolOf(row: ResultRow): { icon: IconName; tone: Tone } {
 
 export function ResultCard({ row, stage, onOpen }: ResultProps): ReactNode {
   const settings = useScanJob((job) => job.settings) ?? row.target;
-  const { kind, detail } = describeScanResult(row, settings.unitId);
+  const { kind, detail } = describeScanResult(row, settings.unitId, row.saved);
   return (
     <HostCard
       {...symbolOf(row)}

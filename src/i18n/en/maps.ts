@@ -1,3 +1,4 @@
+import type { RegisterMap } from '@/maps/family';
 import type { MapRow, RowRole } from '@/maps/map-row';
 import { count } from './plural';
 
@@ -15,6 +16,8 @@ export const maps = {
   builtIn: 'All values',
   builtInHint: (title: string): string => `By the built-in ${title} map`,
   builtInTitle: (title: string): string => `${title} map`,
+  signs: ({ positiveGrid, positiveBattery }: RegisterMap): string =>
+    `Positive power means ${[positiveGrid && `${positiveGrid} at the meter`, positiveBattery && `${positiveBattery} at the battery`].filter(Boolean).join(', and ')}.`,
   isOff: 'This device has no built-in map any more.',
   takeOff: 'Take the map off',
   takeOffTitle: (title: string): string => `Take the ${title} map off?`,
@@ -66,7 +69,8 @@ export const maps = {
     multiplierHint: 'Value = raw × multiplier. For a gain of 10 that divides, enter 0.1.',
     unit: 'Unit',
     preview: 'Last read as',
-    role: 'Show in the overview as',
+    overview: 'Use in the overview',
+    role: 'Show it as',
     noRole: 'Nothing',
     roleName: (role: RowRole): string => ROLES[role] ?? role,
     saved: (name: string): string => `${name} is saved`,

@@ -55,7 +55,7 @@ function recordFigures(id: string, { parts, reads }: Overview): void {
   const figureOf = (part: Part): number | null =>
     part.isOld ? null : numberOf(mainFigureOf(part));
   const named = Object.values(reads).flatMap(({ feed, readings, isOld }) =>
-    feed.hasTrends && !isOld ? samplesOf(feed.source, readings) : []
+    feed.hasTrends && !isOld ? samplesOf(readings) : []
   );
   const main = parts.map((part) => [part.key, figureOf(part)] as const);
   recordTrends(id, [...main, ...named], Date.now());

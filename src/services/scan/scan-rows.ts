@@ -43,7 +43,7 @@ function savedDeviceOf(
   if (inspection.kind === 'failed') return;
   const match = matchDevice(devices, target, inspection, hintsFor(devices, target, scannedUnit));
   if (match.kind === 'same') return match.saved;
-  if (inspection.kind !== 'modbus' || match.kind !== 'new') return;
+  if (inspection.kind !== 'modbus' || inspection.recognised || match.kind !== 'new') return;
   // A generic row may be a device that is saved on another unit, and until the scan has asked a
   // host's SunSpec units it may yet turn out to be one of those.
   const mayBeIt = ({ listing, connection }: Device): boolean =>

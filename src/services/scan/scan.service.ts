@@ -2,9 +2,10 @@ import { countHosts, fallbackPortsOf, targetsOf, type ScanSettings } from '@/dis
 import { scan, type ScanEnd } from '@/discovery/scan';
 import { beginScanJob, isScanning, updateScanJob, useScanJob } from '@/stores/scan.store';
 import type { Interruption, ScanUpdate } from '@/stores/scan.store';
-import { ignoreCancelled, throwIfCancelled } from '@/utils/async';
+import { ignoreCancelled, sleep, throwIfCancelled } from '@/utils/async';
 import { denial, onLocalNetwork, pool, wasDenied } from '../app/network.service';
 import { withSavedSettings } from '../device/connect.service';
+import { recogniseRows } from './row-recognition';
 
 const UPDATE_INTERVAL_MS = 100;
 
@@ -61,12 +62,19 @@ function scanWithPermission(
   }, signal);
 }
 
+async function recogniseWhenListed({ controller: { signal } }: Run): Promise<void> {
+  // The buffer hands the last rows to the store within its interval.
+  await sleep(UPDATE_INTERVAL_MS, signal);
+  await recogniseRows(useScanJob.getState().results, signal);
+}
+
 /** `otherPorts` are tried on each host that refuses the port of `settings`. */
 export async function startScan(
   settings: ScanSettings,
   otherPorts = fallbackPortsOf(settings.port)
 ): Promise<void> {
   if (isScanning(useScanJob.getState())) return;
+  current?.controller.abort();
   beginScanJob(settings, otherPorts, countHosts(settings));
   const run = (current = { controller: new AbortController(), updates: new UpdateBuffer() });
   const ended = lastEnded.then(() => scanWithPermission(settings, otherPorts, run));
@@ -76,6 +84,7 @@ export async function startScan(
     run.updates.add(
       end === 'done' ? { state: 'done' } : { state: 'cancelled', interruption: 'no-route' }
     );
+    if (end === 'done') void recogniseWhenListed(run).catch(ignoreCancelled);
   } catch (error) {
     if (current === run) stopScan(wasDenied(error) ? 'denied' : null);
     if (!wasDenied(error)) ignoreCancelled(error);
