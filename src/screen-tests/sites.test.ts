@@ -18,6 +18,7 @@ import {
 import { router } from 'expo-router';
 import { act } from '@testing-library/react-native';
 import { t } from '@/i18n';
+import { exchangesWith } from '@/stores/traffic.store';
 import {
   addSite,
   confirmWrite,
@@ -126,13 +127,14 @@ test('a new site can be started from the screen of the device that was expected'
   expect([pathname(), controls(t.sites.switchFrom(SECOND)).length]).toEqual(['/', 1]);
 });
 
-test('a scan and a link know nothing of another site’s devices', async () => {
+test('a scan, a link and the traffic log know nothing of another site’s devices', async () => {
   const device = await launchConnected(inverter());
   await rename('Garage');
   const path = pathname();
   await goBack();
   await addSite('Mill Lane');
 
+  expect(exchangesWith(HOST)).toEqual([]);
   const asked = device.requests.length;
   await act(() => router.navigate(path));
   await pass(3000);

@@ -9,6 +9,10 @@ export function recordExchange(exchange: Exchange): void {
   useTrafficLog.setState(({ traffic }) => ({ traffic: withExchange(traffic, exchange) }));
 }
 
+export function forgetTraffic(): void {
+  useTrafficLog.setState({ traffic: new Map() });
+}
+
 export function exchangesWith(host: string): readonly Exchange[] {
   return useTrafficLog.getState().traffic.get(host) ?? NO_EXCHANGES;
 }

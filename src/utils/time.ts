@@ -14,6 +14,11 @@ export function timeAgo(then: number, now: number): string {
   return seconds >= 2 && seconds < 60 ? t.common.secondsAgo(seconds) : roughTimeAgo(then, now);
 }
 
+/** "2 days", for text that is read later, where "ago" would mislead. */
+export function roughSpan(from: number, to: number): string {
+  return dayjs(from).from(to, true);
+}
+
 export function timestamp(at: number): string {
   return dayjs(at).format('D MMM YYYY, HH:mm:ss');
 }

@@ -9,7 +9,7 @@ import { space } from '@/theme';
 import { Button } from '../Button';
 import { SectionTitle } from '../Card';
 import { ReadingProgress } from '../site/ReadingProgress';
-import { Row } from '../Stack';
+import { Column, Row } from '../Stack';
 
 /** Heads the saved devices with their number, how many of them are in trouble, and Check all. */
 export function SiteHeading(): ReactNode {
@@ -27,8 +27,10 @@ export function SiteHeading(): ReactNode {
           <ReadingProgress progress={progress} onStop={stop} />
         </View>
       ) : (
-        <Row wrap spread gap="none">
-          <SectionTitle text={t.overview.site(devices.length, troubled)} isFlush />
+        <Row>
+          <Column fill>
+            <SectionTitle text={t.overview.site(devices.length, troubled)} isFlush />
+          </Column>
           <Button kind="plain" label={t.checkAll.start} disabled={!online} onPress={start} />
         </Row>
       )}

@@ -1,5 +1,3 @@
-import type { Target } from '@/modbus/target';
-import type { Listing } from '@/types/device.types';
 import { count } from './plural';
 
 export const share = {
@@ -63,21 +61,20 @@ export const report = {
   writeColumns: { time: 'Time', point: 'Setting', change: 'Change', result: 'Result' },
   address: 'Address',
   protocol: 'Protocol',
-  protocols: (kind: Listing['kind'], framing: Target['framing']): string =>
-    `${kind === 'sunspec' ? 'SunSpec, ' : ''}${framing === 'rtu' ? 'RTU over TCP' : 'Modbus TCP'}`,
-  readAt: 'Read',
-  askedAt: 'Tried',
+  framings: { tcp: 'Modbus TCP', rtu: 'RTU over TCP' },
+  registers: 'Registers',
+  readAt: (when: string): string => `Read ${when}`,
+  triedAt: (when: string): string => `Tried ${when}`,
   namedValues: 'Named values',
   namedValuesFailed: (reason: string): string => `The named values could not be read: ${reason}`,
-  noWrites: 'Nothing was written to this device from this phone.',
+  noWrites: 'No writes are logged for this device.',
   notRead: 'Not read',
   partlyRead: 'Partly read',
   offline: 'The phone was offline.',
-  lastSeen: (when: string, age: string): string =>
-    `Last seen ${when} (${age}). The details below are from then.`,
+  lastSeen: (when: string, age: string): string => `Last seen ${age} before this report (${when}).`,
   lastKnown: (reading: string, when: string, age: string): string =>
-    `Last reading: ${reading}, on ${when} (${age}).`,
-  seenAgo: (age: string): string => `last seen ${age}`,
+    `Last reading: ${reading}, ${age} before this report (${when}).`,
+  seenBefore: (age: string): string => `last seen ${age} earlier`,
   serial: (serial: string): string => `serial ${serial}`,
   firmware: (firmware: string): string => `firmware ${firmware}`,
   madeWith: (app: string): string =>

@@ -1,9 +1,10 @@
 import { t } from '@/i18n';
 import { describeSummary } from '@/i18n/describe-summary';
 import { describeWrite, describeWriteResult } from '@/i18n/describe-writes';
+import { familyOf } from '@/maps/families';
 import type { Health } from '@/overview/health';
 import type { WriteLogEntry } from '@/types/write.types';
-import { roughTimeAgo, timestamp, zonedTime } from '@/utils/time';
+import { roughSpan, timestamp, zonedTime } from '@/utils/time';
 import { html, type Content, type Html } from './html';
 import { titleOf, verdictOf, type DeviceReport, type Report } from './report';
 import { callout, fact, partSection, pill } from './report-parts';
@@ -24,7 +25,7 @@ function indexRow(entry: DeviceReport, index: number): Html {
     </td>
     <td class="wide">${entry.device.identity.serial}</td>
     <td class="figure">${figure}</td>
-    <td>${pill(health, status)}</td>
+    <td class="state">${pill(health, status)}</td>
   </tr>`;
 }
 
@@ -57,7 +58,7 @@ function index({ devices }: Report): Html {
 
 function failureNote({ failure, summary, device: { lastSeen }, at }: DeviceReport): Content {
   if (!failure) return null;
-  const when = (then: number): [string, string] => [timestamp(then), roughTimeAgo(then, at)];
+  const when = (then: number): [string, string] => [timestamp(then), roughSpan(then, at)];
   const { figure, status } = describeSummary(summary, null, at);
   const known = [figure, status].filter(Boolean).join(', ');
   return callout(
@@ -68,7 +69,7 @@ function failureNote({ failure, summary, device: { lastSeen }, at }: DeviceRepor
   );
 }
 
-function identity({ device, failure, at }: DeviceReport): Html {
+function identity({ device }: DeviceReport): Html {
   const { manufacturer, modelName, serial, firmware } = device.identity;
   const { host, port, unitId, framing } = device.connection;
   return html`<dl class="identity">
@@ -79,8 +80,13 @@ function identity({ device, failure, at }: DeviceReport): Html {
       fact(t.device.firmware, firmware),
       fact(t.report.address, `${host}:${port}`),
       fact(t.fields.unitId, unitId),
-      fact(t.report.protocol, t.report.protocols(device.listing.kind, framing)),
-      fact(failure ? t.report.askedAt : t.report.readAt, timestamp(at)),
+      fact(t.report.protocol, t.report.framings[framing]),
+      fact(
+        t.report.registers,
+        device.listing.kind === 'sunspec'
+          ? t.device.kinds.sunspec
+          : (familyOf(device.listing.map)?.title ?? t.device.generic)
+      ),
     ]}
   </dl>`;
 }
@@ -106,12 +112,16 @@ function namedValues({ namedValues: values }: DeviceReport): Content {
 
 function writeRow(entry: WriteLogEntry): Html {
   const { table, address, point, oldValue, newValue, result, outcome, readBack, at } = entry;
+  const logged = t.write.logged(t.write.target[table], address, point);
+  // A customer knows "Power limit", not WMaxLimPct.
+  const [modelId, name = ''] = point?.split('.') ?? [];
+  const plainName = t.model.common[Number(modelId)]?.[1][name];
   const detail =
     outcome !== 'stored' &&
     html`<small>${describeWrite(entry)} ${readBack !== null && t.write.readBack(readBack)}</small>`;
   return html`<tr>
     <td class="time"><small>${timestamp(at)}</small></td>
-    <td>${t.write.logged(t.write.target[table], address, point)}</td>
+    <td>${plainName}${plainName ? html`<small>${logged}</small>` : logged}</td>
     <td><b>${t.write.change(oldValue, newValue)}</b>${detail}</td>
     <td class="result">${pill(WRITE_HEALTH[result], describeWriteResult(entry))}</td>
   </tr>`;
@@ -140,7 +150,10 @@ function deviceSection(entry: DeviceReport, index: number): Html {
   const { status, health } = verdictOf(entry);
   return html`<section class="device" id="device-${index + 1}">
     <header>
-      <h2>${entry.name}</h2>
+      <div>
+        <h2>${entry.name}</h2>
+        <small>${(entry.failure ? t.report.triedAt : t.report.readAt)(timestamp(entry.at))}</small>
+      </div>
       ${pill(health, status)}
     </header>
     ${[

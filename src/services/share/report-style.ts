@@ -81,11 +81,15 @@ export const REPORT_STYLE = html`<style>
   }
   section > header {
     display: flex;
-    flex-wrap: wrap;
-    gap: 0.25rem 1rem;
-    align-items: center;
+    gap: 1rem;
+    align-items: flex-start;
     justify-content: space-between;
     break-after: avoid;
+  }
+  section > header .pill {
+    flex: none;
+    max-width: 45%;
+    margin-top: 0.15rem;
   }
 
   table {
@@ -166,7 +170,7 @@ export const REPORT_STYLE = html`<style>
     background: var(--tint);
   }
   .callout {
-    margin-top: 0.75rem;
+    margin: 0.6rem 0;
     padding: 0.55rem 0.75rem;
     border-left: 3px solid var(--tone);
     border-radius: 0.25rem;
@@ -200,9 +204,16 @@ export const REPORT_STYLE = html`<style>
   }
   .identity {
     display: grid;
-    grid-template-columns: repeat(auto-fill, minmax(8.5rem, 1fr));
+    grid-template-columns: 1fr 1fr;
     gap: 0.5rem 1rem;
     margin-top: 0.75rem;
+    padding: 0.75rem;
+    border-radius: 0.5rem;
+    font-size: 0.875rem;
+    background: ${base};
+  }
+  .identity dd {
+    font-weight: 500;
   }
   .identity,
   .part {
@@ -229,7 +240,7 @@ export const REPORT_STYLE = html`<style>
   }
   .tables {
     display: grid;
-    gap: 0 2.5rem;
+    gap: 0.75rem 2.5rem;
     align-items: start;
     margin-top: 0.5rem;
   }
@@ -239,8 +250,24 @@ export const REPORT_STYLE = html`<style>
 
   @media screen and (max-width: 36rem) {
     .wide,
+    .index thead,
     .writes thead {
       display: none;
+    }
+    .index tr {
+      display: grid;
+      grid-template-columns: 1fr auto;
+      column-gap: 0.75rem;
+      padding: 0.5rem 0;
+    }
+    .index td {
+      padding: 0;
+    }
+    .index td:first-child {
+      grid-row: span 2;
+    }
+    .index .state {
+      max-width: 8rem;
     }
     .writes tr {
       display: grid;
@@ -289,7 +316,7 @@ export const REPORT_STYLE = html`<style>
   }
   @media print {
     html {
-      font-size: 13.5px;
+      font-size: 13px;
     }
     body {
       max-width: none;

@@ -134,9 +134,9 @@ test('what is known of a silent device has its age, and is never given as its re
   const page = textOf(reportPage(report));
   expect(page.match(/7\.58/g)).toHaveLength(1);
   expect(page).toContain(
-    'Last reading: 7.58\u00a0kW, Producing, on 19 Jun 2027, 12:30:00 (2 days ago).'
+    'Last reading: 7.58\u00a0kW, Producing, 2 days before this report (19 Jun 2027, 12:30:00).'
   );
-  expect(reportText(report)).toContain('Roof: No answer · last seen 2 days ago\n');
+  expect(reportText(report)).toContain('Roof: No answer · last seen 2 days earlier\n');
 });
 
 test('a device that answered only in part is not reported as well', () => {

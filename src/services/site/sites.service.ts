@@ -4,6 +4,7 @@ import type { Finding } from '@/discovery/inspect';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
 import { currentSite, findSite, useSites, type Site } from '@/stores/sites.store';
+import { forgetTraffic } from '@/stores/traffic.store';
 import type { Device } from '@/types/device.types';
 import { fail, ok, type Result } from '@/utils/result';
 import { optionalText } from '../app/cells';
@@ -50,6 +51,8 @@ export async function loadSite(): Promise<void> {
   const devices = await readDevices(current.id);
   // No site would show these, so they are named as damaged.
   await readRows('devices', z.never(), { clause: 'WHERE siteId NOT IN (SELECT id FROM sites)' });
+  // It is kept by address, and one customer's traffic must not end up in another's snapshot.
+  if (current.id !== currentSite().id) forgetTraffic();
   useSites.getState().show(sites, current);
   showDevices(devices);
 }
