@@ -252,6 +252,21 @@ describe('tapping a result', () => {
     expect(shown()).toMatch(holding(t.scan.found(1), 'Acme S5', t.scan.latency(1500)));
   });
 
+  test('a gateway leads to all its units, and then counts the saved ones', async () => {
+    install({ 2: inverter({ SN: 'A2' }), 3: inverter({ SN: 'A3' }) });
+    await launch();
+    await scanHost();
+    await tap(holding(HOST, t.scan.noUnit(1), t.sweep.open));
+    await waitToSee(t.sweep.saveAll);
+    await pass(1000);
+    await tap(t.sweep.saveAll);
+    await pass(1000);
+    expect(savedDevices()).toMatchObject([{ unitId: 2 }, { unitId: 3 }]);
+    await goHome();
+    await openTab('scan');
+    expect(shown()).toContain(t.scan.savedBehind(2));
+  });
+
   test('asks when it is plainly another device', async () => {
     await launchConnected(inverter());
     await rename('Barn roof');

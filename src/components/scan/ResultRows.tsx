@@ -30,7 +30,7 @@ interface ResultProps {
 function noteOf(row: ResultRow): string {
   const { latencyMs, saved, savedBehind } = row;
   const notes = [
-    isGateway(row) ? t.scan.findUnits : latencyMs !== null && t.scan.latency(latencyMs),
+    isGateway(row) ? t.sweep.open : latencyMs !== null && t.scan.latency(latencyMs),
     saved && t.scan.saved(saved.name),
     savedBehind > 0 && t.scan.savedBehind(savedBehind),
   ];

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import type { Stage } from '@/discovery/inspect';
+import { isGateway } from '@/discovery/scan-result';
 import { connectionFor, noteFailure, type ResultRow } from '@/services/scan/scan-rows';
 import { useConnect } from '../connect/useConnect';
 import { openExplanation, openOutcome } from '../routes';
+import { openSweep } from '../sweep/openSweep';
 
 export interface RowOpener {
   /** How far the tapped row's attempt has come; null for the others. */
@@ -21,6 +23,7 @@ export function useOpenRow(): RowOpener {
     stageOf: (key) => (key === tappedKey ? stage : null),
     open: (row) => {
       const { key, target, inspection } = row;
+      if (isGateway(row)) return openSweep(target);
       if (inspection.kind === 'failed') return openExplanation({ target, fault: inspection.fault });
       if (key !== tappedKey && stage) cancel();
       setTappedKey(key);

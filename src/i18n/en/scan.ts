@@ -41,7 +41,6 @@ export const scan = {
   refusedPort: (port: number): string => `Port ${port} is closed`,
   sunspecOn: (unitId: number): string => `SunSpec, unit ${unitId}`,
   noUnit: (unitId: number): string => `Gateway, no device on unit ${unitId}`,
-  findUnits: 'Find all units',
   latency: (latencyMs: number): string => `${latencyMs} ms`,
   saved: (name: string | null): string => (name ? `Saved as ${name}` : 'Saved'),
   savedBehind: (devices: number): string => `${devices} saved`,
