@@ -83,6 +83,28 @@ describe.each([
     expect(await finish(read(1, 0, { count: 7 }))).toEqual(wordsOf(1, 0, 7));
   });
 
+  test('every value is its own while a slow bus works off its queue', async () => {
+    const step = fc.record({
+      address: fc.constantFrom(0, 100, 200),
+      count: fc.constantFrom(2, 2, 2, 3),
+      timeoutMs: fc.constantFrom(1000, 1000, 5000, 10000),
+    });
+    const steps = fc.array(step, { minLength: 4, maxLength: 10 });
+    const property = fc.asyncProperty(
+      fc.integer({ min: 1100, max: 3000 }),
+      steps,
+      async (replyMs, all) => {
+        const { read } = busWith(bridge({ replyMs }), framing);
+        for (const { address, ...options } of all) {
+          const got = await finish(read(1, address, options).catch(faultOf));
+          expect([{ kind: 'timeout' }, wordsOf(1, address, options.count)]).toContainEqual(got);
+        }
+        jest.clearAllTimers();
+      }
+    );
+    await fc.assert(property, SEEDED);
+  });
+
   test('every value is its own, whatever is delayed or cancelled', async () => {
     const step = fc.record({
       unitId: fc.constantFrom(1, 1, 1, 2, 9),

@@ -10,13 +10,11 @@ import { rtu } from './rtu';
 import type { Endpoint, OpenSocket } from './socket';
 import type { FramingName } from './target';
 import type { Exchange, TrafficObserver } from './traffic';
-import { LATE_REPLY_MS, Unanswered } from './unanswered';
+import { LATE_REPLY_MS, QUEUED_REPLY_MS, Unanswered } from './unanswered';
 
 /** Some devices turn away a connect for about a second after a close. */
 export const SLOT_WAIT_MS = 1200;
 const SLOT_MEMORY_MS = 2000;
-/** A gateway that waits 3 s for each absent unit can hold a reply in its queue for this long. */
-const QUEUED_REPLY_MS = 30000;
 const FRAMING_BY_NAME: Record<FramingName, Framing> = { tcp: mbap, rtu };
 const NO_BYTES = new Uint8Array();
 
@@ -36,15 +34,16 @@ export interface RequestOptions {
   timeoutMs?: number;
   /** Silence leaves the connection open, as a search of many units needs. */
   keepsConnection?: boolean;
-  /** Gets this request's reply if it comes after the deadline, whichever job is running then. */
+  /** Gets a reply that fits this request after its deadline, whichever job is running then. */
   onLateReply?(reply: Reply): void;
 }
 
 /** The connections to one endpoint, one after another, and what each leaves to the next. */
 export class Channel {
   connection?: Connection;
+  // The follow-up checks try the other framing while replies to the first are still due.
+  private readonly unansweredIn = { tcp: new Unanswered(), rtu: new Unanswered() };
   private framingName: FramingName = 'tcp';
-  private unanswered = new Unanswered();
   private closedAt = -Infinity;
   /** When the last request was given up; null once the line has been quiet since. */
   private gaveUpAt: number | null = null;
@@ -57,6 +56,10 @@ export class Channel {
     private readonly observe?: TrafficObserver
   ) {}
 
+  get unanswered(): Unanswered {
+    return this.unansweredIn[this.framingName];
+  }
+
   private get framing(): Framing {
     return FRAMING_BY_NAME[this.framingName];
   }
@@ -67,7 +70,7 @@ export class Channel {
   }
 
   get hasHistory(): boolean {
-    return this.closedJustNow || !this.unanswered.isEmpty;
+    return this.closedJustNow || Object.values(this.unansweredIn).some((each) => !each.isEmpty);
   }
 
   /** The open connection, or else a new one. */
@@ -75,7 +78,6 @@ export class Channel {
     const { framing = 'tcp' } = settings;
     if (framing !== this.framingName) {
       this.framingName = framing;
-      this.unanswered = new Unanswered();
     } else if (this.connection?.isOpen) {
       return this.connection;
     }
@@ -123,7 +125,6 @@ export class Channel {
     const transactionId = (this.transactionId = nextTransaction(this.transactionId));
     const sent = { request, transactionId, bytes: this.framing.encode(request, transactionId) };
     const at = Date.now();
-    const expiresAt = at + (options.onLateReply ? QUEUED_REPLY_MS : LATE_REPLY_MS);
     const report = (outcome: Exchange['outcome']): void =>
       this.report({
         at,
@@ -146,16 +147,15 @@ export class Channel {
       report(outcomeOf(error));
       // A device that hangs up has dropped the request too.
       if (!(error instanceof ModbusError && connection.wasEndedByPeer)) {
-        this.unanswered.add({ ...sent, expiresAt, onLateReply: options.onLateReply });
+        const { onLateReply } = options;
+        this.unanswered.add(
+          { ...sent, onLateReply },
+          onLateReply ? QUEUED_REPLY_MS : LATE_REPLY_MS
+        );
         this.gaveUpAt = Date.now();
       }
       throw error;
     }
-  }
-
-  /** Notes a request whose own reply may be behind the one that was taken for it. */
-  watchFor(sent: Sent, forMs: number): void {
-    this.unanswered.add({ ...sent, expiresAt: Date.now() + Math.min(forMs, LATE_REPLY_MS) });
   }
 
   async close(): Promise<void> {

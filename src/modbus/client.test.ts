@@ -209,6 +209,22 @@ describe('connections', () => {
     ]);
   });
 
+  test.each([
+    ['one more read', [], [2, 1]],
+    [
+      'a repeat for each where a shorter read is refused',
+      [quirks.wholePoints(new Set([1]))],
+      [2, 1, 2, 2, 2],
+    ],
+  ])('late-reply: after three timeouts, ruling theirs out costs %s', async (_, more, counts) => {
+    const { client, device, setQuirks } = await connected(quirks.mute());
+    for (const address of [10, 20, 30]) await faultFrom(client.readHolding(1, address, 2));
+    setQuirks(quirks.slow(100), ...more);
+    device.requests.length = 0;
+    expect(await finish(client.readHolding(1, 0, 2))).toEqual([1000, 1001]);
+    expect(device.requests.map(({ count }) => count)).toEqual(counts);
+  });
+
   test('busy: a read is repeated', async () => {
     const { client, tally } = await connected(quirks.busyEvery(2));
     await expectReadsToWork(client);

@@ -1,18 +1,13 @@
-import { sleep } from '@/utils/async';
 import { JobQueue } from '@/utils/queue';
 import { Channel, type ChannelSettings, type RequestOptions } from './channel';
-import { EXCEPTION, faultOf, isDenial, isException, ModbusError, type Fault } from './errors';
-import type { Sent } from './framing';
-import { checkRequest, functionOf, type Reply } from './functions';
+import { checkRequest, functionOf } from './functions';
 import { collectIdentification, type DeviceIdentification } from './identification';
 import { COIL_ON, type Request } from './requests';
+import { sendRead, sendWrite, type Link } from './sending';
 import type { OpenSocket } from './socket';
 import type { RegisterRange } from './tables';
 import type { TrafficObserver } from './traffic';
-import { LATE_REPLY_MS } from './unanswered';
 
-/** The waits before each repeat of a read that met a closed connection or a busy device. */
-const REPEAT_DELAYS_MS = [50, 200, 500];
 const READ_CALLS = {
   holding: 'readHolding',
   input: 'readInput',
@@ -23,11 +18,6 @@ const READ_CALLS = {
 export interface ConnectOptions extends Omit<ChannelSettings, 'timeoutMs'> {
   /** A deadline of its own for this connect. Replies and reconnects get the full timeout. */
   connectTimeoutMs?: number;
-}
-
-interface Link {
-  channel: Channel;
-  settings: ChannelSettings;
 }
 
 /** A Modbus client with one request in flight. A read reopens its connection; a write never does. */
@@ -132,71 +122,7 @@ export class ModbusClient {
 
   private async call(request: Request, options: RequestOptions = {}): Promise<number[]> {
     checkRequest(request);
-    const send = functionOf(request).kind === 'write' ? sendOnce : sendAndRepeat;
-    return this.inTurn((link) => send(link, request, options));
+    const send = functionOf(request).kind === 'write' ? sendWrite : sendRead;
+    return this.inTurn((link) => send({ ...link, options }, request));
   }
-}
-
-function valueOf(reply: Reply): number[] {
-  if (!reply.ok) throw new ModbusError(reply.problem);
-  return reply.value;
-}
-
-/** A new connection may lead to another device than the one that the caller has checked. */
-async function sendOnce(
-  { channel, settings }: Link,
-  request: Request,
-  options: RequestOptions
-): Promise<number[]> {
-  await channel.waitForQuiet(settings, options);
-  const { connection } = channel;
-  if (!connection?.isOpen) throw new ModbusError({ kind: 'connect', reason: 'closed' });
-  return valueOf((await channel.exchange(connection, request, settings, options)).reply);
-}
-
-/**
- * A reply that may be an abandoned request's is not used, and the request is sent again. Each such
- * reply accounts for one abandoned request, so the first that is left over is this one's.
- */
-async function sendAndRepeat(
-  link: Link,
-  request: Request,
-  options: RequestOptions
-): Promise<number[]> {
-  const { channel, settings } = link;
-  const startedAt = Date.now();
-  const doubted: Sent[] = [];
-  let watchMs = LATE_REPLY_MS;
-  let connection = await channel.open(settings);
-  try {
-    for (let repeat = 0; ;) {
-      try {
-        await channel.waitForQuiet(settings, options);
-        const answer = await channel.exchange(connection, request, settings, options);
-        if (!answer.isAmbiguous) {
-          // Replies to the other copies, if any are due, follow at the pace of these.
-          watchMs = 2 * (Date.now() - startedAt);
-          return valueOf(answer.reply);
-        }
-        doubted.push(answer.sent);
-        repeat = 0;
-        connection = await channel.open(settings);
-      } catch (error) {
-        const delayMs = REPEAT_DELAYS_MS[repeat++];
-        if (delayMs === undefined || !isWorthRepeating(request, faultOf(error))) throw error;
-        const turnedAway = !connection.hasAnswered && channel.closedJustNow;
-        await (turnedAway ? channel.waitForSlot(settings.signal) : sleep(delayMs, settings.signal));
-        connection = await channel.open(settings).catch((reconnectError: unknown) => {
-          throw isDenial(faultOf(reconnectError)) ? reconnectError : error;
-        });
-      }
-    }
-  } finally {
-    doubted.forEach((sent) => channel.watchFor(sent, watchMs));
-  }
-}
-
-function isWorthRepeating(request: Request, fault: Fault): boolean {
-  if (fault.kind === 'dropped') return functionOf(request).kind === 'read';
-  return isException(fault, EXCEPTION.busy);
 }

@@ -1,8 +1,10 @@
 import type { Sent } from './framing';
 import type { Reply } from './functions';
 
-/** The longest timeout that can be set: a device that takes longer cannot be used at all. */
+/** How long a reply is watched for after its request was given up: the longest timeout there is. */
 export const LATE_REPLY_MS = 10000;
+/** A bus that takes 3 s for each request can hold a reply in its queue for this long. */
+export const QUEUED_REPLY_MS = 30000;
 
 export interface Abandoned extends Sent {
   expiresAt: number;
@@ -11,21 +13,35 @@ export interface Abandoned extends Sent {
 
 /** The requests to one endpoint whose replies may still come, on this connection or a later one. */
 export class Unanswered {
+  /** How many replies have been put down to one of them. */
+  takenCount = 0;
   private requests: Abandoned[] = [];
 
   get isEmpty(): boolean {
     return this.current().length === 0;
   }
 
-  add(request: Abandoned): void {
-    this.requests = [...this.current(), request];
+  hasUnit(unitId: number): boolean {
+    return this.current().some(({ request }) => request.unitId === unitId);
+  }
+
+  add(request: Omit<Abandoned, 'expiresAt'>, forMs: number): void {
+    this.requests = [...this.current(), { ...request, expiresAt: Date.now() + forMs }];
   }
 
   /** Removes the oldest request that `isAnswered`, since a bus answers in order. */
   take(isAnswered: (request: Abandoned) => boolean): Abandoned | undefined {
-    const found = this.current().find(isAnswered);
-    if (found) this.requests = this.requests.filter((each) => each !== found);
-    return found;
+    const candidates = this.current().filter(isAnswered);
+    const [found] = candidates;
+    if (!found) return undefined;
+    this.takenCount++;
+    // The bus may be working off a queue, and then the others take longer than any one request.
+    const expiresAt = Date.now() + QUEUED_REPLY_MS;
+    this.requests = this.current().flatMap((each) =>
+      each === found ? [] : { ...each, expiresAt }
+    );
+    // Where it could be the reply to several, whoever listens for one of them is told.
+    return candidates.find(({ onLateReply }) => onLateReply) ?? found;
   }
 
   /** Once a unit has answered a later request, it will not answer these. */

@@ -80,8 +80,9 @@ test.each([
   const site = setUp(range(50), [word(0), word(20), word(40)], [quirk]);
   await expect(site.poll()).rejects.toMatchObject({ fault: { kind } });
   site.setQuirks();
-  // Just after a timeout, the client sends the same request again to rule out a late reply.
-  expect(new Set((await site.requestsOfPoll()).map(String))).toEqual(new Set(['0,41']));
+  // Just after a timeout the client adds a request to rule out a late reply, so the next poll counts.
+  await site.poll();
+  expect(await site.requestsOfPoll()).toEqual([[0, 41]]);
 });
 
 test('a dead device is noticed also when all its points are unreadable', async () => {

@@ -52,19 +52,21 @@ interface Props {
 export function ExchangeRow({ exchange, target, isOpen, onPress }: Props): ReactNode {
   const { request, rating, durationMs, sent, received } = exchange;
   const { icon, tone } = LOOKS[rating];
+  const action = t.traffic.action(exchange);
   const outcome = t.traffic.outcome(exchange);
+  const result = `${rating === 'expected' ? t.traffic.probe(outcome) : outcome} · ${t.traffic.duration(durationMs)}`;
+  const caption = captionOf(exchange, target);
   const line = (
     <Row top gap="md" style={styles.line}>
       <Icon name={icon} tone={tone} size={20} />
       <Column fill gap="xs">
-        <Text variant="strong">{t.traffic.action(exchange)}</Text>
+        <Text variant="strong">{action}</Text>
         <Row wrap spread>
           <Text variant="caption" tone={tone} style={styles.shrinks}>
-            {rating === 'expected' ? t.traffic.probe(outcome) : outcome} ·{' '}
-            {t.traffic.duration(durationMs)}
+            {result}
           </Text>
           <Text variant="caption" tone="muted" style={styles.shrinks}>
-            {captionOf(exchange, target)}
+            {caption}
           </Text>
         </Row>
       </Column>
@@ -73,7 +75,11 @@ export function ExchangeRow({ exchange, target, isOpen, onPress }: Props): React
   if (!request) return line;
   return (
     <>
-      <Touchable aria-expanded={isOpen} onPress={onPress}>
+      <Touchable
+        aria-label={[action, result, caption].join(', ')}
+        aria-expanded={isOpen}
+        onPress={onPress}
+      >
         {line}
       </Touchable>
       {isOpen && (

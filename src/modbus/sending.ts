@@ -1,0 +1,118 @@
+import { sleep } from '@/utils/async';
+import type { Channel, ChannelSettings, RequestOptions } from './channel';
+import { EXCEPTION, faultOf, isDenial, isException, ModbusError, type Fault } from './errors';
+import type { Sent } from './framing';
+import { functionOf, type Reply } from './functions';
+import type { Answer } from './replies';
+import type { Request } from './requests';
+import { LATE_REPLY_MS, QUEUED_REPLY_MS } from './unanswered';
+
+/** The waits before each repeat of a read that met a closed connection or a busy device. */
+const REPEAT_DELAYS_MS = [50, 200, 500];
+
+export interface Link {
+  channel: Channel;
+  settings: ChannelSettings;
+}
+
+interface Call extends Link {
+  options: RequestOptions;
+}
+
+type SentAnswer = Answer & { sent: Sent };
+
+function valueOf(reply: Reply): number[] {
+  if (!reply.ok) throw new ModbusError(reply.problem);
+  return reply.value;
+}
+
+/** Sends once, and opens nothing: a new connection may lead to a device that nobody has checked. */
+export async function sendWrite(
+  { channel, settings, options }: Call,
+  request: Request
+): Promise<number[]> {
+  await channel.waitForQuiet(settings, options);
+  const { connection } = channel;
+  if (!connection?.isOpen) throw new ModbusError({ kind: 'connect', reason: 'closed' });
+  return valueOf((await channel.exchange(connection, request, settings, options)).reply);
+}
+
+/**
+ * A reply that may be an abandoned request's is not used, and the read is sent again. Each such
+ * reply accounts for one abandoned request, so the first that is left over is this read's own.
+ */
+export async function sendRead(call: Call, request: Request): Promise<number[]> {
+  const { unanswered } = call.channel;
+  const startedAt = Date.now();
+  let answer = await sendAndRepeat(call, request);
+  if (!answer.isAmbiguous) return valueOf(answer.reply);
+
+  const doubted: Sent[] = [];
+  let watchMs = QUEUED_REPLY_MS;
+  try {
+    if (answer.reply.ok && unanswered.hasUnit(request.unitId)) {
+      if (await confirm(call, answer.sent)) return answer.reply.value;
+    } else {
+      doubted.push(answer.sent);
+    }
+    while ((answer = await sendAndRepeat(call, request)).isAmbiguous) doubted.push(answer.sent);
+    // Replies to the other copies, if any are due, follow at the pace of these.
+    watchMs = Math.min(watchMs, 2 * (Date.now() - startedAt));
+    return valueOf(answer.reply);
+  } finally {
+    doubted.forEach((sent) => unanswered.add(sent, watchMs));
+  }
+}
+
+/**
+ * Spares a slow device a repeat for each abandoned request. If the next reply to come is that of a
+ * read of another size, then the one before it was the reply to `sent`.
+ */
+async function confirm(call: Call, sent: Sent): Promise<boolean> {
+  const { unanswered } = call.channel;
+  const { request } = sent;
+  const { takenCount } = unanswered;
+  unanswered.add(sent, LATE_REPLY_MS);
+  if (!('count' in request) || request.count === 1) return false;
+  try {
+    const shorter = await sendAndRepeat(
+      { ...call, options: { ...call.options, onLateReply: undefined } },
+      { ...request, count: request.count - 1 }
+    );
+    if (shorter.isAmbiguous) unanswered.add(shorter.sent, LATE_REPLY_MS);
+    return !shorter.isAmbiguous && unanswered.takenCount === takenCount;
+  } catch (error) {
+    // Some devices ignore a read that ends inside a point.
+    if (faultOf(error).kind === 'connect') throw error;
+    return false;
+  }
+}
+
+async function sendAndRepeat(
+  { channel, settings, options }: Call,
+  request: Request
+): Promise<SentAnswer> {
+  let connection = await channel.open(settings);
+  for (let repeat = 0; ; repeat++) {
+    try {
+      await channel.waitForQuiet(settings, options);
+      const answer = await channel.exchange(connection, request, settings, options);
+      const { reply, isAmbiguous } = answer;
+      if (reply.ok || isAmbiguous || !isWorthRepeating(request, reply.problem)) return answer;
+      throw new ModbusError(reply.problem);
+    } catch (error) {
+      const delayMs = REPEAT_DELAYS_MS[repeat];
+      if (delayMs === undefined || !isWorthRepeating(request, faultOf(error))) throw error;
+      const turnedAway = !connection.hasAnswered && channel.closedJustNow;
+      await (turnedAway ? channel.waitForSlot(settings.signal) : sleep(delayMs, settings.signal));
+      connection = await channel.open(settings).catch((reconnectError: unknown) => {
+        throw isDenial(faultOf(reconnectError)) ? reconnectError : error;
+      });
+    }
+  }
+}
+
+function isWorthRepeating(request: Request, fault: Fault): boolean {
+  if (fault.kind === 'dropped') return functionOf(request).kind === 'read';
+  return isException(fault, EXCEPTION.busy);
+}
