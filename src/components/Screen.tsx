@@ -1,6 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
@@ -23,11 +22,6 @@ const TAB_BAR_CLEARANCE = 116;
 const KEYBOARD_CLEARANCE = 96;
 /** The longest built-in model name needs these on a small phone with large text. */
 const MAX_TITLE_LINES = 4;
-
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 export function Backdrop({ children }: { children?: ReactNode }): ReactNode {
   const { gradient, glow } = usePalette();
@@ -61,10 +55,10 @@ interface Frame {
 }
 
 function TopBar({ title, subtitle, action }: Frame): ReactNode {
-  const close = useGoBack();
+  const goBack = useGoBack();
   return (
     <Row style={styles.bar}>
-      <IconButton icon="arrow-back-ios-new" label={t.common.back} onPress={close} />
+      <IconButton icon="arrow-back-ios-new" label={t.common.back} onPress={goBack} />
       <Column fill gap="none">
         <Text
           variant="headline"

@@ -38,3 +38,8 @@ export function setFailedConnect(failedConnect: FailedConnect): void {
 export function draftWrite(write: WriteSubject): void {
   useDrafts.setState({ write });
 }
+
+/** The text stays after Send, since the app cannot tell whether the mail was sent. */
+export function changeFeedback(changes: Partial<Feedback>): void {
+  useDrafts.setState(({ feedback }) => ({ feedback: { ...feedback, ...changes } }));
+}

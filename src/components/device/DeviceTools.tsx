@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { openSweep } from '@/hooks/sweep/openSweep';
 import { reportError } from '@/hooks/useTask';
+import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 import { deleteDevice, nameOf } from '@/services/device/devices.service';
 import { confirm } from '@/stores/overlays.store';
@@ -10,11 +11,10 @@ import type { Device } from '@/types/device.types';
 import { SectionTitle } from '../Card';
 import { BuiltInMapRow, MapSwitchRow, NamedValuesRow } from '../maps/MapMenuRows';
 import { Menu, MenuRow } from '../Menu';
-import { goBack } from '../Screen';
 import { Column } from '../Stack';
 import { TrafficRow } from '../traffic/TrafficRow';
 
-async function deleteAfterAsking(device: Device): Promise<void> {
+async function deleteAfterAsking(device: Device, goBack: () => void): Promise<void> {
   if (!(await confirm(t.device.deleteTitle(nameOf(device)), t.device.deleteBody, t.common.delete)))
     return;
   goBack();
@@ -22,6 +22,7 @@ async function deleteAfterAsking(device: Device): Promise<void> {
 }
 
 export function DeviceTools({ device }: { device: Device }): ReactNode {
+  const goBack = useGoBack();
   const hasOtherSites = useSites(({ sites }) => sites.length > 1);
   return (
     <>
@@ -70,7 +71,7 @@ export function DeviceTools({ device }: { device: Device }): ReactNode {
             leading="delete-outline"
             tone="error"
             title={t.device.deleteDevice}
-            onPress={() => void deleteAfterAsking(device).catch(reportError)}
+            onPress={() => void deleteAfterAsking(device, goBack).catch(reportError)}
           />
         </Menu>
       </Column>

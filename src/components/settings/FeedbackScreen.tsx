@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 import { appInfo } from '@/platform/appInfo';
 import type { MailOutcome } from '@/platform/mail';
 import { copyFeedback, draftFeedback } from '@/services/app/feedback.service';
-import { FEEDBACK_CATEGORIES, useDrafts, type Feedback } from '@/stores/drafts.store';
+import { changeFeedback, FEEDBACK_CATEGORIES, useDrafts } from '@/stores/drafts.store';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Choices } from '../Choices';
@@ -13,11 +13,6 @@ import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { Toggle } from '../Toggle';
-
-/** The text stays in the draft, since the app cannot tell whether the mail was sent. */
-function change(changes: Partial<Feedback>): void {
-  useDrafts.setState(({ feedback }) => ({ feedback: { ...feedback, ...changes } }));
-}
 
 export function FeedbackScreen(): ReactNode {
   const feedback = useDrafts((drafts) => drafts.feedback);
@@ -36,7 +31,7 @@ export function FeedbackScreen(): ReactNode {
           options={FEEDBACK_CATEGORIES}
           labelOf={(each) => t.feedback.categories[each]}
           chosen={category}
-          onChoose={(chosen) => change({ category: chosen })}
+          onChoose={(chosen) => changeFeedback({ category: chosen })}
         />
         <Field
           multiline
@@ -44,19 +39,19 @@ export function FeedbackScreen(): ReactNode {
           autoCapitalize="sentences"
           label={t.feedback.message}
           value={message}
-          onChangeText={(text) => change({ message: text })}
+          onChangeText={(text) => changeFeedback({ message: text })}
           error={outcome === 'empty' && isEmpty ? t.feedback.noMessage : undefined}
         />
         <Toggle
           label={t.feedback.withDevices}
           isOn={withDevices}
-          onChange={(isOn) => change({ withDevices: isOn, withAddresses: false })}
+          onChange={(isOn) => changeFeedback({ withDevices: isOn, withAddresses: false })}
         />
         {withDevices && (
           <Toggle
             label={t.feedback.withAddresses}
             isOn={withAddresses}
-            onChange={(isOn) => change({ withAddresses: isOn })}
+            onChange={(isOn) => changeFeedback({ withAddresses: isOn })}
           />
         )}
       </Card>
