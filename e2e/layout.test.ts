@@ -132,9 +132,30 @@ test('an overview with an alarm and a note, and a battery’s, fit a small phone
   expect([...faults]).toEqual([]);
 });
 
+test('the unit sweep and a device’s connection fit a small phone', async () => {
+  await user.connect(SITE_DEVICES.gateway.host);
+  await user.see(t.explanation.found);
+  await user.tap(t.sweep.open);
+  await user.see(t.sweep.found(12));
+  await user.tap(t.sweep.stop);
+  await user.fill(t.sweep.list, '12-1');
+  await user.tap(t.sweep.start);
+  await sweep('Units');
+  await user.tap(startingWith(`${t.sweep.unit(2)},`));
+  await user.tap(t.connection.edit);
+  await user.fill(t.connection.pause, '99999');
+  await user.tap(t.common.save);
+  await sweep('Connection');
+  expect([...faults]).toEqual([]);
+});
+
 test('Scan and the explanation fit a small phone', async () => {
   await user.connect(SITE_DEVICES.otherPort.host);
   await user.control(containing('1502')).waitFor();
+  await user.tap(t.explanation.tried);
+  await sweep('Explanation, with an offer');
+  await user.back();
+  await user.connect(SITE_DEVICES.switchedOff.host);
   await user.tap(t.explanation.howToEnable);
   await sweep('Explanation, choosing a make');
   await user.tap('SMA', 'radio');

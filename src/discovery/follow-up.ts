@@ -5,7 +5,7 @@ import { Checker, type CheckOptions, type CheckReport, type FoundDevice } from '
 import type { Inspection } from './inspect';
 import { longerTimeout } from './unit-bus';
 import { searchUnits } from './unit-search';
-import { SUNSPEC_UNITS, USUAL_COMBINATIONS, USUAL_PORTS, WEB_PORTS } from './usual';
+import { otherFraming, SUNSPEC_UNITS, USUAL_COMBINATIONS, USUAL_PORTS, WEB_PORTS } from './usual';
 
 /** What an installer gives the first devices on a serial bus. */
 const FIRST_BUS_UNITS = [1, 2, 3];
@@ -33,7 +33,7 @@ function* stepsAfter(checker: Checker, target: Target, fault: Fault): Generator<
     const next = { ...target, ...changes };
     if (!checker.hasTried(next)) yield checker.ask(next);
   }
-  const framing = target.framing === 'tcp' ? 'rtu' : 'tcp';
+  const framing = otherFraming(target);
   const ports = [...new Set([target.port, ...USUAL_PORTS])];
 
   if (mayBeFraming(target.port)) yield* once({ framing });

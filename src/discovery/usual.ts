@@ -1,3 +1,5 @@
+import type { FramingName, Target } from '@/modbus/target';
+
 /** What makers use, the likeliest first. */
 export const USUAL_PORTS = [502, 1502, 6607];
 export const WEB_PORTS = [80, 443];
@@ -19,3 +21,6 @@ export const USUAL_COMBINATIONS = [
   { port: 502, unitId: 126 },
   { port: 6607, unitId: BROADCAST_UNIT, pauseMs: USUAL_PAUSE_MS },
 ];
+
+export const otherFraming = ({ framing }: Target): FramingName =>
+  framing === 'tcp' ? 'rtu' : 'tcp';

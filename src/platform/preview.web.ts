@@ -21,6 +21,8 @@ export const SITE_DEVICES = {
   otherUnit: { host: '192.0.2.60', port: 502, label: 'SunSpec on unit 126' },
   slow: { host: '192.0.2.70', port: 502, label: 'Slow (1.5 s)' },
   switchedOff: { host: '192.0.2.80', port: 502, label: 'Modbus switched off' },
+  gateway: { host: '192.0.2.90', port: 502, label: 'Gateway with a dozen units' },
+  bridge: { host: '192.0.2.95', port: 502, label: 'Transparent RS-485 bridge' },
 };
 
 export const previewNotice: PreviewNotice = {

@@ -165,6 +165,7 @@ describe('Keep trying', () => {
     await waitToSee(words.lastAnswered(t.common.justNow));
     await tap(words.keepTrying);
     await tap(words.howToEnable);
+    expect(shown()).toMatch(holding('\nSolarEdge\n', '2 minutes'));
     install(inverter({ Mn: 'SolarEdge' }), [], { port: 1502 });
     await waitToSee('A1001', 10000);
     expect(savedDevices()).toMatchObject([{ port: 1502 }]);

@@ -35,7 +35,7 @@ const words = t.sweep;
 const on = (ids, serialOf = (unitId) => `A${unitId}`) =>
   Object.fromEntries(ids.map((unitId) => [unitId, inverter({ SN: serialOf(unitId) })]));
 const listed = () =>
-  controls(/, Unit \d+/).map(({ props }) => Number(/Unit (\d+)/.exec(props.accessibilityLabel)[1]));
+  controls(/^Unit \d+,/).map(({ props }) => Number(/Unit (\d+)/.exec(props.accessibilityLabel)[1]));
 const savedUnits = () =>
   savedDevices()
     .map(({ unitId }) => unitId)
@@ -81,7 +81,7 @@ test('Stop keeps the rows and lets the screen sleep, and Continue carries on', a
 test('it goes on while a device that it found is open, and ends on Back', async () => {
   const device = await openFromDevice(on([1, 2, 126]), slowly());
   await waitToSee(words.found(2));
-  await tap(holding('Unit 2'));
+  await tap(/^Unit 2,/);
   await waitToSee(t.device.registers);
   await pass(4000);
   await goBack();
@@ -150,12 +150,33 @@ test('the explanation leads to it when no usual unit answers', async () => {
   expect(pathname()).toBe(`/device/${savedDevices()[0].id}`);
 });
 
+test('it goes on with the settings of an offer', async () => {
+  install(on([1, 2]), [quirks.rtuBridge()]);
+  await launch();
+  await connect();
+  await waitToSee(t.explanation.found);
+  await tap(words.open);
+  await waitToSee(words.found(2), 1000);
+});
+
+test('a transparent bridge with no usual unit is found in the other framing', async () => {
+  install(on([5]), [quirks.rtuBridge()]);
+  await launch();
+  await connect();
+  await waitToSee(words.open);
+  await tap(words.open);
+  await tap(words.otherFraming.tcp);
+  await waitToSee(words.found(1), 15000);
+  await saveAll();
+  expect(savedDevices()).toMatchObject([{ unitId: 5, framing: 'rtu' }]);
+});
+
 test('a gateway at a new address is one question, and each device keeps its name', async () => {
   const units = on([1, 2, 3], () => 'GW1');
   await openFromDevice(units);
   await waitToSee(words.states.done);
   await saveAll();
-  await tap(holding('Unit 2'));
+  await tap(/^Unit 2,/);
   await rename('Barn');
   await goHome();
   phone.network.remove(HOST);

@@ -47,6 +47,8 @@ test.each([
   [at(50, { port: 1502 }), INVERTER_MODELS],
   [at(60, { unitId: 126 }), INVERTER_MODELS],
   [at(70, { timeoutMs: 2000 }), [1, 203]],
+  [at(90, { unitId: 12 }), INVERTER_MODELS],
+  [at(95, { framing: 'rtu' }), [1, 203]],
 ])('%j lists the models %j', async (target, ids) => {
   expect((await look(target)).models.map(({ id }) => id)).toEqual(ids);
 });

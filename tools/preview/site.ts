@@ -1,7 +1,7 @@
 import { SITE_DEVICES, SITE_ROUTER } from '@/platform/preview.web';
 import { StandInDevice, type Exchange, type Quirk } from '../stand-in/device';
 import { StandInNetwork } from '../stand-in/network';
-import { beforeEachRequest, refuseWhen, slow } from '../stand-in/quirks';
+import { beforeEachRequest, refuseWhen, rtuBridge, slow, slowGateway } from '../stand-in/quirks';
 import { SunSpecImage } from '../stand-in/sunspec-image';
 import { battery } from './equipment/battery';
 import { controller } from './equipment/controller';
@@ -11,6 +11,8 @@ import { meter } from './equipment/meter';
 import type { Equipment } from './equipment/simulation';
 
 export const METER_UNIT = 200;
+const PARK_INVERTERS = 11;
+const PARK_METER_UNIT = 31;
 const LATENCY_MS = 4;
 const SLOW_REPLY_MS = 1500;
 
@@ -41,6 +43,21 @@ function deviceOf(units: Record<number, Equipment>, ...quirks: Quirk[]): StandIn
     Object.fromEntries(Object.entries(units).map(([id, { registers }]) => [id, registers])),
     [...quirks, refuseWhen(writesReadOnlyPoint), beforeEachRequest(advance)]
   );
+}
+
+/** Inverters from unit 2 on, so that a scan meets the gateway itself, and a meter far behind them. */
+function park(): Record<number, Equipment> {
+  const units: Record<number, Equipment> = {
+    [PARK_METER_UNIT]: meter(
+      { Mn: 'Example Metering', Md: 'Panel 3P', SN: 'EP3-0061177', DA: PARK_METER_UNIT },
+      -26_000
+    ),
+  };
+  for (let DA = 2; DA < 2 + PARK_INVERTERS; DA++) {
+    const SN = `SF5-${40210 + 37 * DA}`;
+    units[DA] = inverter({ Mn: 'Sample Power', Md: 'Field 5', SN, Vr: '2.4', DA }, 5000);
+  }
+  return units;
 }
 
 function createDevices(modbusSwitch: Quirk): Record<DeviceName, StandInDevice> {
@@ -76,6 +93,14 @@ function createDevices(modbusSwitch: Quirk): Record<DeviceName, StandInDevice> {
     switchedOff: deviceOf(
       { 1: inverter({ Mn: 'Acme Solar', Md: 'Trio 6K', SN: 'AT06-219530', Vr: '3.14.2' }, 6000) },
       modbusSwitch
+    ),
+    gateway: deviceOf(park(), slowGateway({ absentMs: 100 })),
+    bridge: deviceOf(
+      {
+        1: meter({ Mn: 'Example Metering', Md: 'Rail 3P', SN: 'EL3-0007702' }, 1400),
+        2: meter({ Mn: 'Example Metering', Md: 'Rail 3P', SN: 'EL3-0007719', DA: 2 }, 650),
+      },
+      rtuBridge()
     ),
   };
 }

@@ -2,9 +2,13 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { DeviceRefresh } from '@/hooks/device/useDeviceRefresh';
 import type { LiveOverview } from '@/hooks/device/useLiveOverview';
+import { openExplanation } from '@/hooks/routes';
+import { t } from '@/i18n';
+import { isDenial, isGatewayRefusal, ModbusError, type Fault } from '@/modbus/errors';
 import { OtherDevice } from '@/session/errors';
 import { useEnvironment } from '@/stores/environment.store';
 import type { Device } from '@/types/device.types';
+import { Button } from '../Button';
 import { ReadProblem } from '../Polling';
 import { RefreshProblem } from './RefreshProblem';
 
@@ -12,6 +16,14 @@ interface Props {
   device: Device;
   live: LiveOverview;
   refresh: DeviceRefresh;
+}
+
+/** The fault of a read that never reached the device, which the follow-up checks can explain. */
+function silenceIn(error: unknown): Fault | undefined {
+  if (!(error instanceof ModbusError) || isDenial(error.fault)) return undefined;
+  return error.fault.kind !== 'exception' || isGatewayRefusal(error.fault)
+    ? error.fault
+    : undefined;
 }
 
 /** One explanation at a time: the refresh's, which says more, or else the poll's. */
@@ -23,9 +35,18 @@ export function DeviceProblem({ device, live: { poll }, refresh }: Props): React
     poll.store,
     ({ state, lastError }) => state !== 'running' || lastError instanceof OtherDevice
   );
+  const silence = useStore(poll.store, ({ lastError }) => silenceIn(lastError));
   const hasFailed = refresh.result !== null && refresh.result.kind !== 'refreshed';
   const isAwaited = refresh.result === null && refresh.isRefreshing;
   if (!online || (hasFailed && !isAnswering))
     return <RefreshProblem device={device} refresh={refresh} />;
-  return isLasting && !isAwaited && <ReadProblem poll={poll} />;
+  if (!isLasting || isAwaited) return null;
+  const explain = (fault: Fault): void =>
+    openExplanation({ target: device.connection, fault, deviceId: device.id });
+  return (
+    <>
+      <ReadProblem poll={poll} />
+      {silence && <Button label={t.explanation.findCause} onPress={() => explain(silence)} />}
+    </>
+  );
 }

@@ -4,10 +4,9 @@ import { t } from '@/i18n';
 import { labelOf } from '@/services/library/models.service';
 import { useCustomModels } from '@/stores/models.store';
 import { COMMON_MODEL_ID, type ModelRef } from '@/sunspec/definition';
-import { radius, space, themedStyles, tint } from '@/theme';
 import { CardSlice, SectionTitle, type SliceEdges } from '../Card';
 import { MenuRow } from '../Menu';
-import { Text } from '../Text';
+import { NumberTile } from '../NumberTile';
 
 export interface ModelListRow extends SliceEdges {
   model: ModelRef;
@@ -42,24 +41,13 @@ export function ModelRow({
   deviceId: string;
   row: ModelListRow;
 }): ReactNode {
-  const styles = useStyles();
   const label = useCustomModels(({ models }) => labelOf(model.id, models));
   return (
     <>
       {heading !== null && <SectionTitle text={heading} />}
       <CardSlice {...edges}>
         <MenuRow
-          leading={
-            <Text
-              variant="strong"
-              tone="primary"
-              centered
-              maxFontSizeMultiplier={1.3}
-              style={styles.id}
-            >
-              {model.id}
-            </Text>
-          }
+          leading={<NumberTile value={model.id} />}
           title={label}
           label={t.device.modelRow(model.id, label)}
           hint={t.device.modelFacts(model.length, model.address)}
@@ -71,14 +59,3 @@ export function ModelRow({
     </>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  id: {
-    minWidth: 44,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.xs,
-    overflow: 'hidden',
-    borderRadius: radius.tile,
-    backgroundColor: tint(colors.primary),
-  },
-}));

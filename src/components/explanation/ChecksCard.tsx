@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { CheckReport } from '@/discovery/checks';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
-import { space, themedStyles } from '@/theme';
+import { space, themedStyles, TOUCH_SIZE } from '@/theme';
 import { Button } from '../Button';
 import { Card, Disclosure } from '../Card';
 import { Fact } from '../Fact';
@@ -27,7 +27,7 @@ export function ChecksStatus({
   const styles = useStyles();
   const isRunning = report.state === 'running';
   return (
-    <Row wrap spread style={styles.status}>
+    <Row spread style={styles.status}>
       <Row aria-live="polite" style={styles.state}>
         {isRunning && <BusyDots />}
         <Text variant="strong" style={styles.state}>
@@ -68,7 +68,7 @@ export function ChecksCard({ report: { checks }, before }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   status: {
-    minHeight: 53,
+    minHeight: TOUCH_SIZE + space.sm + 1,
     marginBottom: -space.sm,
     paddingTop: space.sm,
     borderTopWidth: 1,

@@ -54,8 +54,11 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
       : undefined;
   const title = isCured ? t.explanation.found : isExcused ? t.network.offlineTitle : text.title;
   useAnnouncement(offers[0] && t.explanation.offer(offers[0], target));
-  const findUnits = (): void => openSweep(target, device?.listing.base);
+  const findUnits = (): void => openSweep(offers[0]?.target ?? target, device?.listing.base);
   const needsUnit = cause === 'no-unit' && !isCured;
+  // An offer for another unit may be another device than the one that the user is after.
+  const needsMore = !isBlocked && !offers.some((offer) => offer.target.unitId === target.unitId);
+  const isPortOpen = cause === 'no-reply' || cause === 'no-unit';
 
   return (
     // The key scrolls an offer into view.
@@ -81,13 +84,10 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
         </CauseCard>
       )}
       {needsUnit && <Button icon="account-tree" label={t.sweep.open} onPress={findUnits} />}
-      {isBlocked ? (
-        <Button {...OPEN_SETTINGS} />
-      ) : (
-        <GuideCard choice={choice} onUse={explanation.connectWith} />
-      )}
+      {isBlocked && <Button {...OPEN_SETTINGS} />}
+      {needsMore && <GuideCard choice={choice} onUse={explanation.connectWith} />}
       {!isCured && <ConnectProgress {...connecting} />}
-      {!isBlocked && !connecting.stage && (
+      {needsMore && !connecting.stage && (
         <KeepTrying
           explanation={explanation}
           guide={choice.guide}
@@ -97,10 +97,9 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
       {!isBlocked && (
         <OtherWays
           target={target}
-          cause={cause}
           deviceId={device?.id}
-          onFindUnits={needsUnit ? undefined : findUnits}
-          onSaveAnyway={explanation.saveAnyway}
+          onFindUnits={isCured || cause === 'no-reply' ? findUnits : undefined}
+          onSaveAnyway={isPortOpen && needsMore ? explanation.saveAnyway : undefined}
         />
       )}
       {checks && <ChecksCard report={checks} before={target} />}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { Cause } from '@/discovery/causes';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
 import { Menu, MenuRow } from '../Menu';
@@ -8,26 +7,18 @@ import { TrafficRow } from '../traffic/TrafficRow';
 
 interface Props {
   target: Target;
-  cause: Cause;
   /** The saved device that did not answer. */
   deviceId?: string;
-  /** Left out where the screen leads with it. */
+  /** Each is left out where it cannot help. */
   onFindUnits?(): void;
-  onSaveAnyway(): void;
+  onSaveAnyway?(): void;
 }
 
 /** What is left to do when no check finds the device. */
-export function OtherWays({
-  target,
-  cause,
-  deviceId,
-  onFindUnits,
-  onSaveAnyway,
-}: Props): ReactNode {
-  const isPortOpen = cause === 'no-reply' || cause === 'no-unit';
+export function OtherWays({ target, deviceId, onFindUnits, onSaveAnyway }: Props): ReactNode {
   return (
     <Menu>
-      {isPortOpen && onFindUnits && (
+      {onFindUnits && (
         <MenuRow
           leading="account-tree"
           title={t.sweep.open}
@@ -44,7 +35,7 @@ export function OtherWays({
           onPress={() => router.replace(`/device/${deviceId}/connection`)}
         />
       )}
-      {isPortOpen && !deviceId && (
+      {onSaveAnyway && !deviceId && (
         <MenuRow
           leading="bookmark-border"
           title={t.explanation.saveAnyway}

@@ -15,16 +15,13 @@ const ICONS = { start: 'search', resume: 'play-arrow', stop: 'stop' } as const;
 
 /** How far the sweep has come, the units that it asks, and its one button. */
 export function SweepCard({ job }: { job: SweepJob }): ReactNode {
-  const { text, setText, problem, action, act } = useSweepForm(job);
+  const { text, setText, problem, action, act, switchFraming } = useSweepForm(job);
   const online = useEnvironment((environment) => environment.online);
   const { asked, total } = job.progress;
   const error = problem && t.sweep.listProblem(problem);
   return (
     <Card>
       <Column gap="sm">
-        <Text variant="small" tone="muted">
-          {t.sweep.where(job.target)}
-        </Text>
         <Row wrap spread>
           <Text variant="headline">{t.sweep.states[job.status.state]}</Text>
           <Text variant="value">{`${asked}/${total}`}</Text>
@@ -60,6 +57,14 @@ export function SweepCard({ job }: { job: SweepJob }): ReactNode {
           />
         </Row>
         {error !== undefined && <FieldError text={error} />}
+        {job.found.length === 0 && (
+          <Button
+            kind="plain"
+            label={t.sweep.otherFraming[job.target.framing]}
+            disabled={!online}
+            onPress={switchFraming}
+          />
+        )}
       </Column>
     </Card>
   );

@@ -1,13 +1,14 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { FoundDevice } from '@/discovery/checks';
 import { formatUnitList } from '@/discovery/unit-list';
 import { useConnect } from '@/hooks/connect/useConnect';
-import { openOutcome } from '@/hooks/routes';
+import { openDevice, openOutcome } from '@/hooks/routes';
 import { useSaveAll } from '@/hooks/sweep/useSaveAll';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKeepAwakeWhile } from '@/hooks/useKeepAwakeWhile';
 import { t } from '@/i18n';
+import type { Target } from '@/modbus/target';
 import { matchDevice } from '@/services/device/matching';
 import { stopSweep } from '@/services/sweep/sweep.service';
 import { useDevices } from '@/stores/devices.store';
@@ -60,9 +61,17 @@ function Units({ job }: { job: SweepJob }): ReactNode {
   const { found, status } = job;
   const devices = useDevices((state) => state.devices);
   const connecting = useConnect(openOutcome);
+  const [opening, setOpening] = useState<Target>();
+  const open = (target: Target): void => {
+    if (connecting.stage) return;
+    setOpening(target);
+    connecting.start(target);
+  };
   const isRunning = status.state === 'running';
   useKeepAwakeWhile(isRunning);
-  useAnnouncement(status.state === 'done' ? t.sweep.found(found.length) : null);
+  useAnnouncement(
+    status.state === 'done' ? `${t.sweep.states.done}. ${t.sweep.found(found.length)}` : null
+  );
   useEffect(() => stopSweep, []);
 
   const rows = found.map((device) => {
@@ -74,9 +83,18 @@ function Units({ job }: { job: SweepJob }): ReactNode {
   return (
     <ListScreen
       title={t.sweep.title}
+      subtitle={t.sweep.where(job.target)}
       data={rows}
       keyExtractor={({ device }) => String(device.target.unitId)}
-      renderItem={({ item }) => <UnitRow {...item} onOpen={connecting.start} />}
+      renderItem={({ item, index }) => (
+        <UnitRow
+          {...item}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+          stage={item.device.target === opening ? connecting.stage : null}
+          onPress={() => (item.saved ? openDevice(item.saved.id) : open(item.device.target))}
+        />
+      )}
     >
       <NetworkNotice />
       <SweepCard job={job} />

@@ -1,31 +1,37 @@
 import type { ReactNode } from 'react';
 import type { FoundDevice } from '@/discovery/checks';
-import { openDevice } from '@/hooks/routes';
+import type { Stage } from '@/discovery/inspect';
 import { t } from '@/i18n';
-import type { Target } from '@/modbus/target';
 import { identityIn } from '@/services/device/matching';
 import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
 import type { Device } from '@/types/device.types';
-import { HostCard, KIND_ICONS, KIND_TONES } from '../HostCard';
+import { CardSlice, type SliceEdges } from '../Card';
+import { MenuRow } from '../Menu';
+import { NumberTile } from '../NumberTile';
 
-interface Props {
+interface Props extends SliceEdges {
   device: FoundDevice;
   saved?: Device;
-  /** Connects to a device that is not saved yet. */
-  onOpen(target: Target): void;
+  /** Set while the device is being asked again. */
+  stage: Stage | null;
+  onPress(): void;
 }
 
-export function UnitRow({ device: { target, finding }, saved, onOpen }: Props): ReactNode {
+export function UnitRow({ device, saved, stage, onPress, ...edges }: Props): ReactNode {
+  const { target, finding } = device;
   const identity = identityIn(finding) ?? saved?.identity ?? NO_IDENTITY;
+  const name = saved?.name ?? (titleOf(identity) || t.explanation.who(finding));
+  const facts = [identity.serial ?? t.device.kinds[finding.kind], saved && t.sweep.isSaved];
+  const hint = stage ? t.home.stages[stage] : facts.filter(Boolean).join(' · ');
   return (
-    <HostCard
-      icon={KIND_ICONS[finding.kind]}
-      tone={KIND_TONES[finding.kind]}
-      title={saved?.name ?? (titleOf(identity) || t.explanation.who(finding))}
-      subtitle={[t.sweep.unit(target.unitId), identity.serial].filter(Boolean).join(' · ')}
-      badge={t.device.kinds[finding.kind]}
-      note={saved ? t.sweep.isSaved : ''}
-      onPress={() => (saved ? openDevice(saved.id) : onOpen(target))}
-    />
+    <CardSlice {...edges}>
+      <MenuRow
+        leading={<NumberTile value={target.unitId} tone={saved ? 'success' : 'primary'} />}
+        title={name}
+        hint={hint}
+        label={[t.sweep.unit(target.unitId), name, hint].join(', ')}
+        onPress={onPress}
+      />
+    </CardSlice>
   );
 }

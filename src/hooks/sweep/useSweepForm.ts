@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { formatUnitList, parseUnitList, type UnitListProblem } from '@/discovery/unit-list';
+import { otherFraming } from '@/discovery/usual';
 import { resumeSweep, startSweep, stopSweep } from '@/services/sweep/sweep.service';
 import type { SweepJob } from '@/stores/sweep.store';
 import { reportError } from '../useTask';
@@ -12,6 +13,8 @@ export interface SweepForm {
   /** What the one button does now. */
   action: 'start' | 'resume' | 'stop';
   act(): void;
+  /** A transparent bridge is silent on every unit until it is asked in its own framing. */
+  switchFraming(): void;
 }
 
 export function useSweepForm({ target, base, units, status, found }: SweepJob): SweepForm {
@@ -37,6 +40,10 @@ export function useSweepForm({ target, base, units, status, found }: SweepJob): 
     setText,
     problem: showsProblem && !list.ok ? list.problem : undefined,
     action,
+    switchFraming: () => {
+      const framing = otherFraming(target);
+      startSweep({ ...target, framing }, { units, base }).catch(reportError);
+    },
     act: () => void actions[action]().catch(reportError),
   };
 }

@@ -26,6 +26,7 @@ export const sweep = {
   start: 'Search',
   resume: 'Continue',
   stop: 'Stop',
+  otherFraming: { tcp: 'Search with RTU over TCP', rtu: 'Search with Modbus TCP' },
   progress: 'Units asked',
   states: {
     running: 'Searching…',
@@ -39,7 +40,7 @@ export const sweep = {
   ignoresUnitId: 'This host gives the same answer on any unit ID, which counts as one device.',
   nothingFound:
     'No unit answered. Check the devices’ power, wiring and baud rate, and that Modbus is enabled.',
-  found: (devices: number): string => `${count(devices, 'device')} found`,
+  found: (devices: number): string => `${devices} found`,
   unit: (unitId: number): string => `Unit ${unitId}`,
   isSaved: 'Saved',
   saveAll: 'Save all',
