@@ -30,6 +30,8 @@ test('Home shows four devices with their figures after a reload, without scrolli
     expect(serial.y + serial.height).toBeLessThan(2 * PHONE_HEIGHT);
     await user.back();
   }
+  // The browser's history follows the screen a moment later, and would cut a reload short.
+  await user.page.waitForURL('/');
   await user.page.reload();
 
   await user.see(t.overview.site(4, 1));

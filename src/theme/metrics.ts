@@ -10,7 +10,7 @@ export const MAX_CONTENT_WIDTH = 640;
 export const typography = {
   hero: { fontSize: 52, fontWeight: '700', letterSpacing: -1, fontVariant: ['tabular-nums'] },
   figure: { fontSize: 32, fontWeight: '700', fontVariant: ['tabular-nums'] },
-  title: { fontSize: 28, fontWeight: '700' },
+  title: { fontSize: 26, fontWeight: '700' },
   lead: { fontSize: 20, fontWeight: '700' },
   headline: { fontSize: 17, fontWeight: '600' },
   body: { fontSize: 17 },

@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.md,
-    paddingVertical: 10,
+    paddingVertical: space.sm,
   },
   head: { columnGap: space.sm, alignItems: 'baseline' },
   // Where that leaves no room for the figure, as with large text, the figure takes the next line.

@@ -18,8 +18,6 @@ const KEEP_AWAKE_MS = 10 * 60000;
 
 export interface LiveOverview {
   poll: Poll<Overview>;
-  /** False for a device with nothing to show live. */
-  hasFeeds: boolean;
   /** Whether the first read has ended, or there is none to make. */
   hasTried: boolean;
   setLive(isOn: boolean): void;
@@ -74,7 +72,6 @@ export function useLiveOverview(device: Device): LiveOverview {
   const hasResult = useStore(poll.store, ({ readAt, lastError }) => readAt !== null || !!lastError);
   return {
     poll,
-    hasFeeds,
     hasTried: hasResult || !hasFeeds,
     setLive: (isOn) => {
       poll.setPolling(isOn);
