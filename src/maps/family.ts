@@ -34,10 +34,7 @@ export interface FamilyRow extends Omit<MapRow, 'role'> {
 }
 
 /** A register map: a list of rows, and what is known of the devices that serve it. */
-export interface RegisterMap extends Pick<
-  RoleReading,
-  'positiveGrid' | 'positiveBattery' | 'hasPairedInputs'
-> {
+export interface RegisterMap extends Pick<RoleReading, 'positiveGrid' | 'positiveBattery'> {
   rows: readonly FamilyRow[];
   kind?: RoleReading['kind'];
   /** The raw numbers that mean "not available". */
@@ -57,7 +54,9 @@ export interface Family extends RegisterMap {
   nameplate: readonly FamilyRow[];
   /** Who the device is, or null unless it is surely of this family. */
   recognise(read: ReadWords): Promise<Identity | null>;
-  /** The same in one request, for a family whose `recognise` takes several. */
+  /** Whether this model gives the current of two parallel strings on the first of their inputs. */
+  pairsInputs?(identity: Identity): boolean;
+  /** Who answers, in one request, for a family whose `recognise` takes several. */
   recheck?(read: ReadWords, saved: Identity): Promise<Identity | null>;
 }
 

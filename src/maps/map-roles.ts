@@ -79,6 +79,5 @@ export function rolesOf(map: RegisterMap, readings: readonly PointReading[]): Ro
     alarms,
     positiveGrid: map.positiveGrid,
     positiveBattery: map.positiveBattery,
-    hasPairedInputs: map.hasPairedInputs,
   };
 }

@@ -112,6 +112,12 @@ describe('a Sungrow', () => {
   });
 });
 
+test('a meter without a neutral has no phase voltages, and one that has lost a phase shows it', async () => {
+  const voltsOf = async (values) =>
+    (await readFamily('eastron-sdm630', eastron(values))).values['l2-volts'];
+  expect([await voltsOf({}), await voltsOf({ 'Voltage L1': 230 })]).toEqual([undefined, '0']);
+});
+
 describe('named values', () => {
   const registers = new RegisterMap()
     .set('holding', 0, [65535, 0xc000, 0x45da, 0b100])

@@ -21,25 +21,25 @@ export function leadingValuesOf(rows: readonly MapRow[]): readonly MapRow[] {
   return kept;
 }
 
-function feedOf(name: string, map: RegisterMap): Feed {
+function feedOf(name: string, map: RegisterMap, hasPairedInputs = false): Feed {
   return {
     source: mapSource(map),
     model: null,
     isFixed: false,
-    describe: (readings) => mapFacts(name, rolesOf(map, readings)),
+    describe: (readings) => mapFacts(name, { ...rolesOf(map, readings), hasPairedInputs }),
   };
 }
 
 /** A device's SunSpec models or its built-in map, and then its named values. */
 export function allFeedsOf(
-  { listing }: Pick<Device, 'listing'>,
+  { identity, listing }: Pick<Device, 'identity' | 'listing'>,
   namedValues: readonly MapRow[]
 ): Feed[] {
   const family = familyOf(listing.map);
   const named = feedOf('named', { rows: leadingValuesOf(namedValues) });
   return [
     ...feedsOf({ listing }),
-    ...(family ? [feedOf(family.id, family)] : []),
+    ...(family ? [feedOf(family.id, family, family.pairsInputs?.(identity))] : []),
     ...(namedValues.length > 0 ? [{ ...named, hasTrends: true }] : []),
   ];
 }

@@ -127,7 +127,7 @@ export async function connectCommand(
   if (inspection.kind === 'modbus') facts = await learnIdentity(session, facts);
 
   const listing = file ? { ...facts.listing, map: undefined } : facts.listing;
-  const feeds = allFeedsOf({ listing }, file?.rows ?? []);
+  const feeds = allFeedsOf({ ...facts, listing }, file?.rows ?? []);
   const printAll = adding(print, [
     inspection.kind === 'modbus' ? identityOutput(facts) : null,
     await mapOutput(session, facts, file, wanted.values),

@@ -71,6 +71,19 @@ test('a hybrid’s overview has its inverter, meter and battery', async () => {
   ]);
 });
 
+test.each([
+  ['ETU', ['input-idle']],
+  ['ETT', []],
+])('a string without current on a GoodWe %s gives the notes %j', async (series, notes) => {
+  const registers = goodwe({
+    'Serial number': `98000${series}000W0001`,
+    'String 1 voltage': 640,
+    'String 1 current': 5,
+    'String 2 voltage': 640,
+  });
+  expect((await connect(serving(registers), '--overview')).overview[0].notes).toEqual(notes);
+});
+
 test('a file is read in the place of a built-in map', async () => {
   const registers = goodwe().set('holding', 16, [1016]);
   const options = ['--map', fileWith(HEATER), '--values', '--overview'];

@@ -1,6 +1,6 @@
 import type { ReadWords } from '@/modbus/tables';
 import { POINT_TYPES } from '@/points/point-types';
-import { blocksIn, rowsIn, unlessRefused, type Family } from '../family';
+import { blocksIn, rowsIn, unlessRefused, when, type Family, type ValueOf } from '../family';
 
 const SDM120 = 0x0020;
 const MODELS = new Map([
@@ -20,6 +20,10 @@ async function measuresMains(read: ReadWords): Promise<boolean> {
   const hertz = floatOf(await read(70, 2, 'input'));
   return hertz >= 45 && hertz <= 65;
 }
+
+// Wired without a neutral, it gives 0 for all three.
+const hasNeutral = (valueOf: ValueOf): boolean =>
+  ['Voltage L1', 'Voltage L2', 'Voltage L3'].some((name) => valueOf(name));
 
 export const eastronSdm630: Family = {
   id: 'eastron-sdm630',
@@ -58,9 +62,9 @@ export const eastronSdm630: Family = {
     [12, 'Power L1', 'float32', 1, 'W', 'l1-watts'],
     [14, 'Power L2', 'float32', 1, 'W', 'l2-watts'],
     [16, 'Power L3', 'float32', 1, 'W', 'l3-watts'],
-    [0, 'Voltage L1', 'float32', 1, 'V', 'l1-volts'],
-    [2, 'Voltage L2', 'float32', 1, 'V', 'l2-volts'],
-    [4, 'Voltage L3', 'float32', 1, 'V', 'l3-volts'],
+    [0, 'Voltage L1', 'float32', 1, 'V', when(hasNeutral, 'l1-volts')],
+    [2, 'Voltage L2', 'float32', 1, 'V', when(hasNeutral, 'l2-volts')],
+    [4, 'Voltage L3', 'float32', 1, 'V', when(hasNeutral, 'l3-volts')],
     [6, 'Current L1', 'float32', 1, 'A', 'l1-amps'],
     [8, 'Current L2', 'float32', 1, 'A', 'l2-amps'],
     [10, 'Current L3', 'float32', 1, 'A', 'l3-amps'],

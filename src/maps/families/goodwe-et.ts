@@ -28,6 +28,7 @@ const BATTERY_STATES: StateCode[] = [
 ];
 
 const hasBattery = (valueOf: ValueOf): boolean => !!valueOf('Battery state');
+const hasMoreStrings = (valueOf: ValueOf): boolean => !!valueOf('String 3 voltage');
 // A single-phase model marks the voltages of L2 and L3 as not available, and not their power.
 const hasL2 = (valueOf: ValueOf): boolean => valueOf('Voltage L2') !== null;
 const hasL3 = (valueOf: ValueOf): boolean => valueOf('Voltage L3') !== null;
@@ -38,7 +39,7 @@ export const goodweEt: Family = {
   kind: 'inverter',
   positiveGrid: 'export',
   positiveBattery: 'discharging',
-  hasPairedInputs: true,
+  pairsInputs: ({ serial }) => serial?.slice(5, 8) === 'ETT',
   markers: { uint16: [0xffff], uint32: [0xffffffff] },
   blocks: blocksIn('holding', [35000, 35032], [35100, 35224], [36000, 36044], [37000, 37023]),
 
@@ -63,6 +64,10 @@ export const goodweEt: Family = {
     [35104, 'String 1 current', 'uint16', 0.1, 'A', 'dc1-amps'],
     [35107, 'String 2 voltage', 'uint16', 0.1, 'V', 'dc2-volts'],
     [35108, 'String 2 current', 'uint16', 0.1, 'A', 'dc2-amps'],
+    [35111, 'String 3 voltage', 'uint16', 0.1, 'V', when(hasMoreStrings, 'dc3-volts')],
+    [35112, 'String 3 current', 'uint16', 0.1, 'A', when(hasMoreStrings, 'dc3-amps')],
+    [35115, 'String 4 voltage', 'uint16', 0.1, 'V', when(hasMoreStrings, 'dc4-volts')],
+    [35116, 'String 4 current', 'uint16', 0.1, 'A', when(hasMoreStrings, 'dc4-amps')],
     [36025, 'Grid power', 'int32', 1, 'W', 'grid-power'],
     [37007, 'Battery charge', 'uint16', 1, '%', when(hasBattery, 'charge')],
     [35182, 'Battery power', 'int32', 1, 'W', when(hasBattery, 'battery-power')],
