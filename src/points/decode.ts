@@ -7,6 +7,12 @@ export interface Block {
   words: readonly number[];
 }
 
+/** Null unless the block holds all of them. */
+export function wordsIn({ start, words }: Block, address: number, count: number): number[] | null {
+  const offset = address - start;
+  return offset >= 0 && offset + count <= words.length ? words.slice(offset, offset + count) : null;
+}
+
 export interface PointReading {
   slot: Slot;
   /** As the device holds them. Null where it would not give them. */

@@ -32,14 +32,14 @@ test('a sound device has no failures, although the app has read ahead', async ()
 test('a lost reply is counted as it happens, but the list stands still while bytes are shown', async () => {
   const device = await launchConnected(inverter());
   await openTraffic();
-  await tap(holding('Read 2 holding registers at 40000'));
+  await tap(holding('Read 2 registers at 40000'));
   expect(shown()).toMatch(/Sent\n.. .. 00 00 00 06 01 03 9C 40 00 02\n/);
   expect(shown()).toMatch(/Received\n.. .. 00 00 00 07 01 03 04 53 75 6E 53\n/);
 
   device.quirks = [quirks.mute()];
   await within(1100, readMarker);
   expect(shown()).not.toContain('No reply');
-  await tap(holding('Read 2 holding registers at 40000'));
+  await tap(holding('Read 2 registers at 40000'));
   expect(shown()).toContain('No reply · 1.0\u00a0s');
   expect(shown()).toMatch(/\n1 of \d+ requests\n/);
 });

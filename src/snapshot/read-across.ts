@@ -1,6 +1,6 @@
 import { faultOf } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
-import type { Block } from '@/points/decode';
+import { wordsIn, type Block } from '@/points/decode';
 import type { ReadLimit } from '@/points/read-limit';
 import { touchesHole } from '@/points/read-plan';
 import { refusalOf } from '@/points/refusal';
@@ -8,12 +8,6 @@ import { HEADER_WORDS, type ModelRef } from '@/sunspec/definition';
 import { spanOf } from '@/sunspec/layout';
 
 const NOTHING: Block = { start: 0, words: [] };
-
-/** Null unless the block holds all of them. */
-function wordsIn({ start, words }: Block, address: number, count: number): number[] | null {
-  const offset = address - start;
-  return offset >= 0 && offset + count <= words.length ? words.slice(offset, offset + count) : null;
-}
 
 /** A device may fill whatever lies beyond the model that a read starts in with 0 or FFFF. */
 function hasHeader(block: Block, { id, address, length }: ModelRef): boolean {

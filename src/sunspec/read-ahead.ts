@@ -1,6 +1,6 @@
 import { faultOf } from '@/modbus/errors';
 import { ADDRESS_SPACE } from '@/modbus/requests';
-import type { Block } from '@/points/decode';
+import { wordsIn, type Block } from '@/points/decode';
 import { HEADER_WORDS } from './definition';
 import type { ReadWords } from '@/modbus/tables';
 import { endsList, isZeros, readHeader } from './header';
@@ -21,7 +21,7 @@ export class ReadAhead {
   /** Takes the words from the last read where it holds them. */
   readonly read: ReadWords = async (address, count) => {
     try {
-      return this.cached(address, count) ?? (await this.source(address, count));
+      return wordsIn(this.block, address, count) ?? (await this.source(address, count));
     } catch (error) {
       // Words from before a failure must not pass for a sign that the device still answers.
       this.block = NOTHING;
@@ -38,7 +38,7 @@ export class ReadAhead {
   }
 
   private async firstAnswer(address: number): Promise<number[]> {
-    const early = this.cached(address, HEADER_WORDS);
+    const early = wordsIn(this.block, address, HEADER_WORDS);
     if (early && !endsList(early[0])) return early;
     if (early) {
       // A device may fill whatever lies beyond the model that a read starts in with 0 or FFFF.
@@ -47,15 +47,7 @@ export class ReadAhead {
     } else if (this.isOn) {
       await this.fill(address);
     }
-    return this.cached(address, HEADER_WORDS) ?? readHeader(this.source, address);
-  }
-
-  private cached(address: number, count: number): number[] | null {
-    const { start, words } = this.block;
-    const offset = address - start;
-    return offset >= 0 && offset + count <= words.length
-      ? words.slice(offset, offset + count)
-      : null;
+    return wordsIn(this.block, address, HEADER_WORDS) ?? readHeader(this.source, address);
   }
 
   private async fill(start: number): Promise<void> {

@@ -8,8 +8,11 @@ import { WebSocket } from 'ws';
 import { inspect } from '@/discovery/inspect';
 import { targetsOf } from '@/discovery/range';
 import { scan } from '@/discovery/scan';
+import { ModbusClient } from '@/modbus/client';
+import { faultOf } from '@/modbus/errors';
 import { ConnectionPool } from '@/modbus/pool';
 import { openNodeSocket } from '../sockets/node-socket';
+import { mute } from '../stand-in/quirks';
 import { serveOverTcp } from '../stand-in/tcp';
 import { MAX_SOCKETS } from './bridge';
 import { routeSockets } from './routing';
@@ -166,6 +169,21 @@ describe("the page's sockets", () => {
     await served.close();
     expect(found.models.map(({ id }) => id)).toEqual([1, 203]);
     expect(site.devices.meter.counts).toMatchObject({ connections: 1, resets: 0 });
+  });
+
+  test('end with a reset when a write gets no reply', async () => {
+    tcp.mockImplementation(openNodeSocket);
+    const { meter } = site.devices;
+    meter.quirks = [mute()];
+    const served = await serveOverTcp(meter);
+    const client = new ModbusClient(loadPageSockets());
+    await client.connect('127.0.0.1', served.port, 5000);
+    const write = client.writeRegister(1, 40068, 2).catch(faultOf);
+    await until(() => meter.writes.length > 0);
+    await client.close();
+    await until(() => meter.links.size === 0);
+    await served.close();
+    expect([await write, meter.counts.resets]).toEqual([{ kind: 'dropped' }, 1]);
   });
 
   test('report nothing after close', async () => {

@@ -62,7 +62,11 @@ export function ExchangeRow({ exchange, target, isOpen, onPress }: Props): React
       <Column fill gap="xs">
         <Text variant="strong">{action}</Text>
         <Row wrap spread>
-          <Text variant="caption" tone={tone} style={styles.shrinks}>
+          <Text
+            variant="caption"
+            tone={rating === 'failed' ? tone : 'muted'}
+            style={styles.shrinks}
+          >
             {result}
           </Text>
           <Text variant="caption" tone="muted" style={styles.shrinks}>

@@ -4,7 +4,7 @@ import { count } from './plural';
 import { problems } from './problems';
 
 const SUBJECTS = {
-  readHolding: 'holding register',
+  readHolding: 'register',
   readInput: 'input register',
   readCoils: 'coil',
   readDiscrete: 'discrete input',
