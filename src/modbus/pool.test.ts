@@ -164,12 +164,12 @@ describe('background work', () => {
   });
 });
 
-describe('closeNow', () => {
+describe('closeAllNow', () => {
   test('ends the connection of a job that waits on a timer, which can then go on', async () => {
     const { pool, network } = siteWith(plainRegisters());
     const job = pool.run(TARGET, {}, (client) => sleep(500).then(() => reading()(client)));
     await pass(10);
-    await pool.closeNow(TARGET);
+    await pool.closeAllNow();
     expect(network.sockets.open).toBe(0);
     expect(await finish(job)).toEqual([1000]);
     expect(network.sockets.open).toBe(0);

@@ -86,13 +86,9 @@ export class ConnectionPool {
   }
 
   /**
-   * Ends the endpoint's connection without waiting for its jobs, which may be waiting on a timer
+   * Ends every connection without waiting for its jobs, which may be waiting on a timer
    * that Android has stopped. To them it looks as if the device had hung up.
    */
-  async closeNow(endpoint: Endpoint): Promise<void> {
-    await Promise.all([this.entries.get(keyOf(endpoint))?.client.close(), this.release(endpoint)]);
-  }
-
   async closeAllNow(): Promise<void> {
     const closing = [...this.entries.values()].map(({ client }) => client.close());
     await Promise.all([...closing, this.releaseAll()]);
