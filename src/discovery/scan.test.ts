@@ -83,7 +83,7 @@ test('a /24 shows its devices in the quick pass, and ends within 1.2 times the f
   const probed = progress.map((each) => each.probed);
   expect(probed).toEqual([...probed].sort((a, b) => a - b));
   expect(progress[127].reached).toBeGreaterThan(127);
-  expect(progress[253].probed).toBe(15);
+  expect(progress[254 + refusing.length - 1].probed).toBe(15);
   expect(progress.at(-1)).toEqual({ total: 254, reached: 254, probed: 254, repeat: null });
   for (const { counts, writes } of devices)
     expect([counts.connections, writes.length]).toEqual([1, 0]);
@@ -120,6 +120,13 @@ test('a host that refuses is tried on the other ports, one socket at a time', as
   const identified = updates.filter(({ inspection }) => inspection.identity);
   expect(identified.map(({ target }) => target.port).sort()).toEqual([1502, 6607]);
   expect([refused, probed, network.sockets.mostAtOnce]).toEqual([[at(1)], 1, 1]);
+});
+
+test('a device on another port is listed before the silent hosts get their long wait', async () => {
+  const { add, run } = subnet();
+  add(10);
+  add(200, [], undefined, 1502);
+  expect((await run({ otherPorts: [1502, 6607] })).rows.get(at(200)).atMs).toBeLessThan(1000);
 });
 
 test('an address is asked with the timeout and pause that it is known to need', async () => {

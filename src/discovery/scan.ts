@@ -103,10 +103,14 @@ class Scanner {
     const waitOf = (port: ScannedPort): number | null =>
       nextWait(port) ?? port.repeatWait(this.link, this.hasFoundDevice);
 
-    const queue = this.hosts.filter(({ ports }) => ports.some(nextWait));
-    await this.inParallel(queue, async (host) => {
+    // A port that has never been tried goes before the long waits of hosts that were silent.
+    const untried = this.hosts.filter(({ ports }) => ports.some(nextWait));
+    const waiting: Host[] = [];
+    await this.inParallel([untried, waiting], async (host) => {
       await this.tryHost(host, nextWait);
-      if (host.ports.some(nextWait)) queue.push(host);
+      const due = host.ports.filter(nextWait);
+      if (due.length > 0)
+        (due.some(({ waits }) => waits.length === 0) ? untried : waiting).push(host);
       this.report();
     });
 
@@ -116,21 +120,18 @@ class Scanner {
       const reason = this.hasFoundDevice ? 'poor-link' : 'nothing-found';
       let left = silent.length;
       this.report({ repeat: { reason, left } });
-      await this.inParallel(silent, async (host) => {
+      await this.inParallel([silent], async (host) => {
         await this.tryHost(host, waitOf);
         this.report({ repeat: { reason, left: --left } });
       });
     }
   }
 
-  /** `queue` may grow meanwhile. Settles once every socket is closed, on cancellation too. */
-  private async inParallel(queue: Host[], job: (host: Host) => Promise<void>): Promise<void> {
-    let next = 0;
+  /** Empties `queues`, the first one first. Settles once every socket is closed, however it ends. */
+  private async inParallel(queues: Host[][], job: (host: Host) => Promise<void>): Promise<void> {
+    const take = (): Host | undefined => queues.find((queue) => queue.length > 0)?.shift();
     const work = async (): Promise<void> => {
-      for (let host = queue[next]; host; host = queue[next]) {
-        next++;
-        await job(host);
-      }
+      for (let host = take(); host; host = take()) await job(host);
     };
     const { concurrency, signal } = this.options;
     await Promise.all(Array.from({ length: concurrency }, () => work().catch(ignoreCancelled)));
@@ -142,7 +143,7 @@ class Scanner {
     const { target, ports } = host;
     const { otherPorts = [], onRefused } = this.options;
     this.progress.reached = host.position;
-    for (const port of ports) {
+    for (const port of [...ports]) {
       const waitMs = waitOf(port);
       if (waitMs === null) continue;
       await this.tryPort(port, waitMs);
@@ -158,8 +159,10 @@ class Scanner {
   private async tryPort(port: ScannedPort, waitMs: number): Promise<void> {
     const { target } = port;
     const startedAt = Date.now();
+    // Time beyond the wait was the phone's own, busy with other sockets or with the screen.
+    const elapsedMs = (pauseMs = 0): number => Math.min(waitMs, Date.now() - startedAt - pauseMs);
     const failure = await this.connect(target, waitMs, (client) => {
-      const connectMs = Date.now() - startedAt - target.pauseMs;
+      const connectMs = elapsedMs(target.pauseMs);
       port.state = 'open';
       this.link.note(connectMs, true, port.waits);
       return examine(client, target, connectMs, (result) => {
@@ -170,7 +173,7 @@ class Scanner {
     if (!failure) return;
     if (failure !== 'refused') return port.noteUnanswered(failure, waitMs, Date.now() - startedAt);
 
-    this.link.note(Date.now() - startedAt, false, port.waits);
+    this.link.note(elapsedMs(), false, port.waits);
     // The connect that was given up may have taken the device's only slot.
     const slotWaitMs = port.abandonedAt + SLOT_WAIT_MS - startedAt;
     if (slotWaitMs <= 0) {
