@@ -22,10 +22,11 @@ test('from a scan to every device behind a gateway and a transparent bridge, sav
 
   await user.tap(startingWith(`${bridge.host},`));
   await user.tap(containing('RTU over TCP. Connect'));
+  await user.see('EL3-0007702');
   await user.tap(t.sweep.open);
   await user.see(t.sweep.found(2));
   await user.tap(t.sweep.saveAll);
-  await user.see(t.sweep.saved(1));
+  await user.control(new RegExp(`^${t.sweep.unit(2)}, .*${t.sweep.isSaved}$`)).waitFor();
 
   await user.page.goto('/');
   for (const name of ['gateway', 'bridge']) {

@@ -150,9 +150,9 @@ describe.each([0x0b, 'silence'])('slow-gateway, with %s for an absent unit', (re
     const units = Object.assign({}, ...ids.map(sunSpecOn));
     const site = siteWith(units, [quirks.slowGateway({ absentMs, refusal })]);
     const { offers } = await check(site, {}, 30000);
-    expect(offers).toMatchObject([{ target: { pauseMs: 0, framing: 'tcp' } }]);
+    expect(offers).toMatchObject([{ target: { timeoutMs: 1000, pauseMs: 0, framing: 'tcp' } }]);
     expect(ids).toContain(offers[0].target.unitId);
-    expect((await site.inspect({ unitId: ids[0] })).kind).toBe('sunspec');
+    expect((await site.inspect(offers[0].target)).kind).toBe('sunspec');
   });
 });
 

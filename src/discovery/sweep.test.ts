@@ -126,7 +126,12 @@ describe('units that answer alike', () => {
     expect(elapsedMs).toBeLessThan(5000);
   });
 
-  test('such a host does not hide a meter beside it', async () => {
+  test('a slow gateway that answers 04 for an absent unit is swept to the end', async () => {
+    const site = siteWith(on([45]), [quirks.slowGateway({ absentMs: 200, refusal: 4 })]);
+    expect((await swept(site, { units: range(50, 1) })).ids).toEqual([45]);
+  });
+
+  test('a host that answers on any unit does not hide a meter beside it', async () => {
     const site = siteWith({ ...everywhere(inverter()), ...on([200, 45]) }, [quirks.slow(50)]);
     expect((await swept(site)).ids).toEqual([1, 45, 200]);
   });

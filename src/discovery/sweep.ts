@@ -45,7 +45,7 @@ export class Sweep {
   private readonly listed: Examined[] = [];
   /** What the host answers on a unit that has no device: null for no answer, else its signature. */
   private catchAll?: string | null;
-  /** The first generic unit with that answer. It is the device only if no other is found. */
+  /** The first unlisted unit with that answer. It is the device only if no other is found. */
   private fallback?: Examined;
   private startedAt = 0;
   private faultsInARow = 0;
@@ -98,7 +98,10 @@ export class Sweep {
 
   private get hasSeenEnough(): boolean {
     const isOneDevice = this.listed.every(({ signature }) => signature === this.catchAll);
-    return !!this.catchAll && isOneDevice && Date.now() - this.startedAt > ALIKE_SEARCH_MS;
+    // Some gateways answer 04 for an absent unit, and their devices may be on any unit.
+    const finding = this.fallback?.finding;
+    const isDevice = finding?.kind === 'sunspec' || finding?.isCertain === true;
+    return isDevice && isOneDevice && Date.now() - this.startedAt > ALIKE_SEARCH_MS;
   }
 
   private async sweepUnit(unitId: number, signal?: AbortSignal): Promise<void> {

@@ -68,7 +68,7 @@ export class UnitBus {
     return this.quickest !== undefined;
   }
 
-  /** Rejects when no connection opens. */
+  /** `minWaitMs` is for a unit that has seemed slow before. Rejects when no connection opens. */
   ask(unitId: number, signal: AbortSignal | undefined, minWaitMs = 0): Promise<UnitReply> {
     return this.run(signal, async (client) => {
       const repeatWaitMs = this.repeats.get(unitId);
@@ -93,14 +93,13 @@ export class UnitBus {
       }
       if (fault && !isAnswer(fault)) return { kind: 'failed', fault };
 
-      const isBusy = fault !== null && isException(fault, EXCEPTION.busy);
-      if (!isBusy && latencyMs < (this.quickest?.latencyMs ?? Infinity))
-        this.quickest = { unitId, latencyMs };
       this.unpaced = [];
-      const { timeoutMs } = this.target;
-      const isSlow = latencyMs > timeoutMs * TIMEOUT_SHARE;
-      const target = { ...this.target, unitId, timeoutMs: isSlow ? this.longWaitMs : timeoutMs };
-      return { kind: 'answered', target };
+      const isBusy = fault !== null && isException(fault, EXCEPTION.busy);
+      const ownMs = minWaitMs > 0 ? latencyMs : await this.timeOf(client, unitId, latencyMs);
+      if (!isBusy && ownMs < (this.quickest?.latencyMs ?? Infinity))
+        this.quickest = { unitId, latencyMs: ownMs };
+      const timeoutMs = this.isSlow(ownMs) ? this.longWaitMs : this.target.timeoutMs;
+      return { kind: 'answered', target: { ...this.target, unitId, timeoutMs } };
     });
   }
 
@@ -171,6 +170,18 @@ export class UnitBus {
       if (fault.kind === 'connect') throw error;
       return fault;
     }
+  }
+
+  private isSlow(latencyMs: number): boolean {
+    return latencyMs > this.target.timeoutMs * TIMEOUT_SHARE;
+  }
+
+  /** A lost packet or a queue can delay one reply, which must not earn a unit a long timeout. */
+  private async timeOf(client: ModbusClient, unitId: number, firstMs: number): Promise<number> {
+    if (!this.isSlow(firstMs)) return firstMs;
+    const askedAt = Date.now();
+    const fault = await this.send(client, unitId, this.longWaitMs);
+    return isAnswer(fault) ? Date.now() - askedAt : firstMs;
   }
 
   /** Waits until `knownUnit` has had its turn behind the request to `silentUnit`. */

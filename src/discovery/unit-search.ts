@@ -21,8 +21,8 @@ async function confirmOnNewConnection(
 }
 
 /**
- * Asks the usual units on a port that opened. All are asked on one connection, so
- * a unit is found though it is slow, deaf at first or far back in a gateway's queue.
+ * Asks the usual units on a port that opened. All are asked on one connection, so a unit is
+ * found though it is slow, deaf at first or far back in a gateway's queue.
  */
 export async function searchUnits(checker: Checker, target: Target): Promise<FoundDevice | null> {
   const { signal } = checker;

@@ -272,15 +272,19 @@ describe('a device that is silent at all three bases', () => {
     await waitToSee('4711');
   });
 
-  test('is not left behind when an offer for another unit is taken', async () => {
+  test.each([
+    ['goes when an offer for another unit is taken', null, [3]],
+    ['stays if it has been named', 'Pump', [1, 3]],
+  ])('%s', async (_, name, units) => {
     await saveAnyway([quirks.mute()]);
+    if (name) await rename(name);
     install({ 3: inverter() });
     await goBack();
     await connect();
     await waitToSee(words.found);
     await tap(OFFER);
     await waitToSee('A1001');
-    expect(savedDevices()).toMatchObject([{ unitId: 3 }]);
+    expect(savedDevices().map(({ unitId }) => unitId)).toEqual(units);
   });
 });
 

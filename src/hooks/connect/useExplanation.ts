@@ -12,6 +12,7 @@ import { keepTrying } from '@/services/device/retry.service';
 import { saveFinding } from '@/services/device/saving.service';
 import { findDevice } from '@/stores/devices.store';
 import { setFailedConnect, type FailedConnect } from '@/stores/drafts.store';
+import type { Device } from '@/types/device.types';
 import { useKeepAwakeWhile } from '../useKeepAwakeWhile';
 import { reportError, useIsLive, useTask } from '../useTask';
 import { settled, type SettledOutcome } from './askAboutConflict';
@@ -36,9 +37,13 @@ export interface Explanation {
 
 const answerOf = ({ target, fault }: FailedAttempt): string => `${target.port} ${causeOf(fault)}`;
 
-async function leaveFor(id: string, { deviceId = '', isOverDevice }: FailedConnect): Promise<void> {
+async function leaveFor(
+  device: Device,
+  { deviceId = '', isOverDevice }: FailedConnect
+): Promise<void> {
+  const { id } = device;
   if (id === deviceId) return isOverDevice ? router.back() : router.replace(`/device/${id}`);
-  await deleteIfEmpty(deviceId);
+  await deleteIfEmpty(deviceId, device);
   // The screen beneath has lost its device.
   if (isOverDevice && !findDevice(deviceId)) router.dismiss();
   router.replace(`/device/${id}`);
@@ -71,7 +76,7 @@ export function useExplanation(failure: FailedConnect): Explanation {
   });
   const conclude = (outcome: SettledOutcome): void => {
     if (outcome.kind === 'failed') setFailedConnect(failureAfter(outcome));
-    else leaveFor(outcome.device.id, failure).catch(reportError);
+    else leaveFor(outcome.device, failure).catch(reportError);
   };
   const connecting = useConnect(conclude);
 

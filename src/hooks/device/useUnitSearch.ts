@@ -23,7 +23,7 @@ export function useUnitSearch(device: Device, hasAnswered: boolean): UnitSearch 
     if (outcome.device.id === device.id) return;
     // That unit was saved already.
     router.replace(`/device/${outcome.device.id}`);
-    deleteIfEmpty(device.id).catch(reportError);
+    deleteIfEmpty(device.id, outcome.device).catch(reportError);
   });
 
   const isGeneric = device.listing.kind === 'modbus';

@@ -1,8 +1,11 @@
 import type { Target } from '@/modbus/target';
 import { findDevice } from '@/stores/devices.store';
+import { namedValuesOf } from '@/stores/maps.store';
 import { titleOf } from '@/sunspec/identity';
+import type { Device } from '@/types/device.types';
 import { pool } from '../app/network.service';
 import { deleteDevice, updateDevice } from './devices.service';
+import { isSavedAt } from './matching';
 import { requireDevice, sessionOf } from './session.service';
 import { loadWriteLog } from './write-log.service';
 
@@ -15,10 +18,11 @@ export async function changeConnection(id: string, connection: Target): Promise<
   await pool.release(before);
 }
 
-/** Deletes a device that was only a step on the way to another unit: no name, identity or writes. */
-export async function deleteIfEmpty(id: string): Promise<void> {
+/** Deletes a device that was only a step on the way to `reached`, unless the user has put work in it. */
+export async function deleteIfEmpty(id: string, reached: Device): Promise<void> {
   const device = findDevice(id);
-  if (!device || device.name !== null || device.listing.kind !== 'modbus') return;
-  const isEmpty = titleOf(device.identity) === '' && (await loadWriteLog(id, 1, 0)).length === 0;
-  if (isEmpty) await deleteDevice(id);
+  if (!device || device.listing.kind !== 'modbus' || isSavedAt(device, reached.connection)) return;
+  const isKnown = device.name !== null || titleOf(device.identity) !== '';
+  if (isKnown || namedValuesOf(id).length > 0) return;
+  if ((await loadWriteLog(id, 1, 0)).length === 0) await deleteDevice(id);
 }
