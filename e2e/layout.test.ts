@@ -180,6 +180,45 @@ test('Scan and the explanation fit a small phone', async () => {
   expect([...faults]).toEqual([]);
 });
 
+test('Sites, Check all and Share fit a small phone', async () => {
+  const { host } = SITE_DEVICES.inverter;
+  const siteName = LONG_NAME.slice(0, 60);
+  await user.connect(host);
+  await user.tap(t.share.device);
+  await user.tap(t.share.kinds.snapshot, 'radio');
+  await user.tap(t.share.mail);
+  await user.see(t.share.cannotAttach);
+  await sweep('Share, a device');
+
+  await user.page.goto('/');
+  preview.site.network.add(host, 502, preview.site.devices.generic);
+  await user.connect(host);
+  await user.page.getByRole('alertdialog').waitFor();
+  await sweep('Another device');
+  await user.answer(t.sites.newSite);
+  await user.tap(t.sites.move.title);
+  await user.tap(t.sites.add);
+  await user.tap(t.common.save);
+  await sweep('Move');
+
+  await user.page.goto('/sites');
+  await user.tap(t.sites.rename(t.sites.numbered(2)));
+  await user.fill(t.sites.name, siteName);
+  await sweep('Sites, renaming');
+  await user.tap(t.common.save);
+  await user.control(siteName, 'radio').waitFor();
+  await sweep('Sites');
+  await user.back();
+  preview.site.network.remove(host);
+  await user.tap(t.checkAll.start);
+  await user.control(t.checkAll.stop).waitFor();
+  await sweep('Home, checking', { isTab: true });
+  await user.tap(t.share.site);
+  await user.control(t.share.text).waitFor();
+  await sweep('Share, a site');
+  expect([...faults]).toEqual([]);
+});
+
 test('Settings and the screens behind it fit a small phone', async () => {
   await user.tap(t.tabs.settings, 'tab');
   await seeTitle(t.settings.title);
