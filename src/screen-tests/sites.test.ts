@@ -14,11 +14,13 @@ import {
   relaunch,
   shown,
   tap,
+  waitToSee,
 } from '@testing/app';
 import { router } from 'expo-router';
 import { act } from '@testing-library/react-native';
 import { t } from '@/i18n';
 import { exchangesWith } from '@/stores/traffic.store';
+import { fleet } from '@testing/fleet';
 import {
   addSite,
   confirmWrite,
@@ -40,6 +42,8 @@ import {
   unlockPlus,
   writeLog,
 } from '@testing/journeys';
+import { saveUnits } from '@testing/site-journeys';
+import { gateway } from '@tools/stand-in/quirks';
 
 const FIRST = t.sites.numbered(1);
 const SECOND = t.sites.numbered(2);
@@ -125,6 +129,27 @@ test('a new site can be started from the screen of the device that was expected'
   expect(shown()).toContain('\nB1\n');
   await goBack();
   expect([pathname(), controls(t.sites.switchFrom(SECOND)).length]).toEqual(['/', 1]);
+});
+
+test('Save all asks about a new site once, and leaves nothing in the old one', async () => {
+  const meter = plainRegisters();
+  install({ ...fleet(3, 'A'), 1: meter }, [gateway(0x0b)]);
+  await launch();
+  await saveUnits([1, 2, 3]);
+  install({ ...fleet(4, 'B'), 1: meter }, [gateway(0x0b)]);
+  await tap(holding('unit\u00a01,'));
+  await tap(t.sweep.open);
+  await waitToSee(t.sweep.states.done);
+  await tap(t.sweep.saveAll);
+  await answer(t.sites.newSite);
+  await pass(100);
+
+  expect(devicesBySite().sort()).toEqual([
+    ...['A2', 'A3', null].map((serial) => `${FIRST} ${serial}`),
+    ...['B2', 'B3', 'B4', null].map((serial) => `${SECOND} ${serial}`),
+  ]);
+  await goBack();
+  expect(pathname()).toBe('/');
 });
 
 test('a scan, a link and the traffic log know nothing of another site’s devices', async () => {

@@ -34,7 +34,14 @@ function Outcome({ job: { status, progress, found } }: { job: SweepJob }): React
   return status.state === 'done' && found.length === 0 && <EmptyCard text={t.sweep.nothingFound} />;
 }
 
-function SaveAllBar({ count, unsaved }: { count: number; unsaved: FoundDevice[] }): ReactNode {
+/** It saves those that look saved too: at a new site, a generic device only seems to be known. */
+function SaveAllBar({
+  found,
+  areAllSaved,
+}: {
+  found: FoundDevice[];
+  areAllSaved: boolean;
+}): ReactNode {
   const { progress, missed, save } = useSaveAll();
   const online = useEnvironment((environment) => environment.online);
   useKeepAwakeWhile(progress !== null);
@@ -42,14 +49,14 @@ function SaveAllBar({ count, unsaved }: { count: number; unsaved: FoundDevice[] 
     <Column style={styles.bar}>
       <Row wrap spread gap="md">
         <Text variant="headline" role="heading">
-          {t.sweep.found(count)}
+          {t.sweep.found(found.length)}
         </Text>
         <Button
           icon="done-all"
           isBusy={progress !== null}
           label={progress ? t.sweep.saving(progress.done, progress.total) : t.sweep.saveAll}
-          disabled={!online || (unsaved.length === 0 && !progress)}
-          onPress={() => save(unsaved)}
+          disabled={!online || (areAllSaved && !progress)}
+          onPress={() => save(found)}
         />
       </Row>
       {missed.length > 0 && <Notice text={t.sweep.notSaved(formatUnitList(missed))} />}
@@ -78,7 +85,7 @@ function Units({ job }: { job: SweepJob }): ReactNode {
     const match = matchDevice(devices, device.target, device.finding);
     return { device, saved: match.kind === 'same' ? match.saved : undefined };
   });
-  const unsaved = rows.flatMap(({ device, saved }) => (saved ? [] : [device]));
+  const areAllSaved = rows.every(({ saved }) => saved);
 
   return (
     <ListScreen
@@ -99,7 +106,7 @@ function Units({ job }: { job: SweepJob }): ReactNode {
       <NetworkNotice />
       <SweepCard job={job} />
       <Outcome job={job} />
-      {found.length > 0 && <SaveAllBar count={found.length} unsaved={unsaved} />}
+      {found.length > 0 && <SaveAllBar found={found} areAllSaved={areAllSaved} />}
     </ListScreen>
   );
 }
