@@ -7,7 +7,7 @@ import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
 export function ReadingProgress({
-  progress: { done, total, name },
+  progress: { done, total },
   onStop,
 }: {
   progress: Progress;
@@ -16,12 +16,8 @@ export function ReadingProgress({
   return (
     <Row gap="lg">
       <Column fill gap="xs">
-        <Row>
-          <Column fill>
-            <Text variant="caption" numberOfLines={1}>
-              {t.checkAll.reading(name)}
-            </Text>
-          </Column>
+        <Row wrap spread>
+          <Text variant="caption">{t.checkAll.reading}</Text>
           <Text variant="caption" tone="muted">{`${done}/${total}`}</Text>
         </Row>
         <ProgressBar label={t.checkAll.progress} done={done} total={total} />

@@ -41,7 +41,7 @@ export const checkAll = {
   start: 'Check all',
   stop: 'Stop',
   progress: 'Progress of the reading',
-  reading: (name: string): string => `Reading ${name}…`,
+  reading: 'Reading…',
   done: (devices: number, troubled: number): string =>
     `Checked ${count(devices, 'device')}. ` +
     (troubled === 0

@@ -82,18 +82,17 @@ export async function exportSnapshot(
   isAnonymous: boolean,
   { signal, onProgress }: ReadOptions
 ): Promise<Export> {
-  const name = nameOf(device);
-  onProgress({ done: 0, total: 1, name });
+  onProgress({ done: 0, total: 1 });
   const { json, unreadCount, partCount } = await onThisNetwork(signal, (scoped) =>
     takeSnapshot(device.id, {
       isAnonymous,
       signal: scoped,
-      onProgress: (done, total) => onProgress({ done, total, name }),
+      onProgress: (done, total) => onProgress({ done, total }),
     })
   );
   return {
     // A device without a name goes by its address, and a name often says whose it is.
-    ...titled('snapshot', isAnonymous ? null : name, json),
+    ...titled('snapshot', isAnonymous ? null : nameOf(device), json),
     text: '',
     warning: unreadCount > 0 ? t.share.unreadParts(unreadCount, partCount) : null,
   };

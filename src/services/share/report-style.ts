@@ -329,7 +329,7 @@ export const REPORT_STYLE = html`<style>
       border-top: 2px solid ${text};
       border-radius: 0;
     }
-    .device {
+    section + .device {
       break-inside: avoid;
     }
     footer {

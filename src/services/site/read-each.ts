@@ -3,13 +3,10 @@ import type { Device } from '@/types/device.types';
 import { Cancelled, throwIfCancelled } from '@/utils/async';
 import { fail, ok, type Result } from '@/utils/result';
 import { wasDenied, withinEpoch } from '../app/network.service';
-import { nameOf } from '../device/devices.service';
 
 export interface Progress {
   done: number;
   total: number;
-  /** The name of the device that is being read. */
-  name: string;
 }
 
 export interface ReadOptions {
@@ -50,7 +47,7 @@ export function readEach<T>(
   return onThisNetwork(parent, async (signal) => {
     const results: T[] = [];
     for (const device of devices) {
-      onProgress({ done: results.length, total: devices.length, name: nameOf(device) });
+      onProgress({ done: results.length, total: devices.length });
       results.push(await read(device, signal));
       throwIfCancelled(signal);
     }
