@@ -219,6 +219,40 @@ test('Sites, Check all and Share fit a small phone', async () => {
   expect([...faults]).toEqual([]);
 });
 
+test('a built-in map and named values fit a small phone', async () => {
+  await user.connect(SITE_DEVICES.hybrid.host);
+  await user.tap(t.maps.builtIn);
+  await user.tap(startingWith('AC power:'));
+  await sweep('Built-in map');
+  await user.back();
+  await user.tap(t.maps.title);
+  await user.see(t.maps.empty);
+  await sweep('Named values, empty');
+  await user.tap(t.maps.use);
+  await user.see(t.maps.nothingToUse);
+  await sweep('Use a map');
+  await user.back();
+
+  await user.tap(t.device.registers);
+  await user.tap(t.registers.tables.input, 'radio');
+  await user.fill(t.registers.address, '13022');
+  await user.tap(t.registers.read);
+  await user.tap(startingWith('13022:'));
+  await user.tap(t.maps.saveAs);
+  await user.tap(t.maps.form.overview);
+  await user.fill(t.maps.form.name, LONG_NAME);
+  await sweep('Save as value');
+  await user.tap(t.common.save);
+  await seeTitle(t.registers.title);
+  await user.back();
+  await user.tap(startingWith(LONG_NAME));
+  await sweep('Named values');
+  await user.back();
+  await user.control(t.maps.builtIn).waitFor();
+  await sweep('Device, with a map and a named value');
+  expect([...faults]).toEqual([]);
+});
+
 test('Settings and the screens behind it fit a small phone', async () => {
   await user.tap(t.tabs.settings, 'tab');
   await seeTitle(t.settings.title);
