@@ -110,6 +110,11 @@ test('Home, a device, its models, registers and writes fit a small phone', async
   await user.see(t.write.results.ok);
   await sweep('Write log');
   await user.back();
+  await user.tap(t.traffic.title);
+  await user.tap(startingWith('Read '));
+  await user.see(t.traffic.received);
+  await sweep('Traffic');
+  await user.back();
   await user.tap(t.device.deleteDevice);
   await user.page.getByRole('alertdialog').waitFor();
   await sweep('Device, deleting');
