@@ -62,7 +62,9 @@ function questionFor({ kind, saved, target, finding }: Conflict): Question<Answe
 export async function askAboutConflict(conflict: Conflict): Promise<Device> {
   const question = questionFor(conflict);
   const site = await siteAnswerTo(conflict);
-  const answers = [...(conflict.kind === 'moved' ? [] : [site]), ...question.answers];
+  const answers: Question<Answer | typeof site.value>['answers'] = [...question.answers];
+  // Second, after the answer that changes least.
+  if (conflict.kind !== 'moved') answers.splice(1, 0, site);
   const answer = await ask({ ...question, answers });
   if (!answer) throw new Cancelled();
   if (answer === site.value) {
