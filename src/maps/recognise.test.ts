@@ -85,6 +85,14 @@ test('a device that no map fits costs one request for each maker', async () => {
   expect(read).toHaveBeenCalledTimes(4);
 });
 
+test('one lost reply leaves no device generic, and a silent one is not asked twice', async () => {
+  const lossy = readerOf(huawei()).mockRejectedValueOnce(new ModbusError({ kind: 'timeout' }));
+  expect((await finish(recognise(lossy))).map).toBe('huawei-sun2000');
+  const silent = readerOf(new RegisterMap(), { kind: 'timeout' });
+  expect(await recognise(silent)).toBeNull();
+  expect(silent).toHaveBeenCalledTimes(4);
+});
+
 test('a device that has gone is not called generic', async () => {
   const read = readerOf(new RegisterMap(), { kind: 'connect', reason: 'refused' });
   await expect(recognise(read)).rejects.toThrow(ModbusError);

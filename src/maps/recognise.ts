@@ -1,3 +1,4 @@
+import { faultOf } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 import type { Identity } from '@/sunspec/identity';
 import { sleep } from '@/utils/async';
@@ -13,17 +14,34 @@ export interface Recognition {
 }
 
 /** Sends each request once, though two families of one maker make it. */
-function remembering(read: ReadWords): ReadWords {
-  const replies = new Map<string, Promise<number[]>>();
-  return (...request) => {
-    const reply = replies.get(String(request)) ?? read(...request);
-    replies.set(String(request), reply);
+class Replies {
+  private readonly replies = new Map<string, Promise<number[]>>();
+  private readonly timedOut = new Set<string>();
+
+  constructor(private readonly ask: ReadWords) {}
+
+  readonly read: ReadWords = (...request) => {
+    const key = String(request);
+    const reply =
+      this.replies.get(key) ??
+      this.ask(...request).catch((error: unknown) => {
+        if (faultOf(error).kind === 'timeout') this.timedOut.add(key);
+        throw error;
+      });
+    this.replies.set(key, reply);
     return reply;
   };
+
+  /** Silence from a device that answers other requests may be a packet that the Wi-Fi lost. */
+  forgetLost(): boolean {
+    if (this.timedOut.size === 0 || this.timedOut.size === this.replies.size) return false;
+    this.timedOut.forEach((key) => this.replies.delete(key));
+    return true;
+  }
 }
 
 /** Adds the firmware's version, where that takes a request of its own. */
-async function recognitionOf(
+async function withFirmware(
   family: Family,
   identity: Identity,
   read: ReadWords
@@ -56,15 +74,18 @@ export async function recognise(
   read: ReadWords,
   expected?: Recognition
 ): Promise<Recognition | null> {
-  const readOnce = remembering(read);
-  const usual = familyOf(expected?.map);
-  if (usual && expected) {
-    const found = await unlessRefused(readMapIdentity(readOnce, expected));
-    if (found?.serial === expected.identity.serial) return recognitionOf(usual, found, read);
-  }
-  for (const family of FAMILIES) {
-    const found = await unlessRefused(family.recognise(readOnce));
-    if (found) return recognitionOf(family, found, read);
-  }
-  return null;
+  const replies = new Replies(read);
+  const tryEach = async (): Promise<Recognition | null> => {
+    const usual = familyOf(expected?.map);
+    if (usual && expected) {
+      const found = await unlessRefused(readMapIdentity(replies.read, expected));
+      if (found?.serial === expected.identity.serial) return withFirmware(usual, found, read);
+    }
+    for (const family of FAMILIES) {
+      const found = await unlessRefused(family.recognise(replies.read));
+      if (found) return withFirmware(family, found, read);
+    }
+    return null;
+  };
+  return (await tryEach()) ?? (replies.forgetLost() ? tryEach() : null);
 }

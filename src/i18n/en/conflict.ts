@@ -4,7 +4,7 @@ import { common } from './common';
 export const conflict = {
   title: 'Another device answers here',
   body: (host: string, saved: string, found: string): string =>
-    `${host} is saved as ${saved}. Now ${found} answers. Replacing deletes the saved device and its write log.`,
+    `${host} is saved as ${saved}. Now ${found} answers. Replacing deletes the saved device, its named values and its write log.`,
   keepBoth: 'Keep both',
   replace: 'Replace',
   same: 'It is the same device',

@@ -38,5 +38,5 @@ export const device = {
   deleteDevice: 'Delete device',
   deleteTitle: (name: string): string => `Delete ${name}?`,
   deleteBody:
-    'This removes the device and its write log from the app. The device itself is not changed.',
+    'This removes the device, its named values and its write log from the app. The device itself is not changed.',
 };
