@@ -14,12 +14,14 @@ import { useDrafts, type FailedConnect } from '@/stores/drafts.store';
 import { useEnvironment } from '@/stores/environment.store';
 import { roughTimeAgo } from '@/utils/time';
 import { Button } from '../Button';
+import { Card } from '../Card';
 import { ConnectProgress } from '../ConnectProgress';
+import { Fact } from '../Fact';
 import { GoneScreen } from '../GoneScreen';
 import { OPEN_SETTINGS } from '../NetworkNotice';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
-import { Row } from '../Stack';
+import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { CauseCard } from './CauseCard';
 import { ChecksCard, ChecksStatus } from './ChecksCard';
@@ -74,9 +76,14 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
       ))}
       {isCured && <ConnectProgress {...connecting} />}
       {isCured && (
-        <Text variant="small" tone="muted" centered>
-          {t.explanation.atFirst(text.seen)}
-        </Text>
+        <Card>
+          <Column gap="xs">
+            <Fact variant="strong" label={t.explanation.ownSettings} value={text.title} />
+            <Text variant="small" tone="muted">
+              {text.seen}
+            </Text>
+          </Column>
+        </Card>
       )}
       {!isCured && !isExcused && (
         <CauseCard text={text} lead={lead}>

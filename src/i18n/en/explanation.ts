@@ -203,7 +203,7 @@ export const explanation = {
   result,
   checksState,
   found: 'Found settings that work',
-  atFirst: (seen: string): string => `At first: ${seen}`,
+  ownSettings: 'Your settings',
   tried: 'What was tried',
   stopChecks: 'Stop',
   saveAnyway: 'Save anyway',
