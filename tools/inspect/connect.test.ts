@@ -191,6 +191,8 @@ describe('causes', () => {
 
 test('--values gives nothing of a device that takes the address after the walk', async () => {
   const swapped = device(
+    // The walk must not read ahead, or it would hold the values already.
+    quirks.refuseWhen(({ request }) => request.count > 100),
     quirks.hangUpWhen(({ request, device: { units } }) => {
       const isFirstValue = request.address === 40070 && request.count === 52 && !hasSwapped;
       if (isFirstValue) units[1].write(1, { SN: 'B2002' });

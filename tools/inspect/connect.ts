@@ -14,6 +14,8 @@ import { exactValuesOf } from '@/points/exact-values';
 import { modelSource } from '@/sunspec/model-source';
 import { factsFrom } from '@/services/device/matching';
 import { DeviceSession } from '@/session/device-session';
+import { ReadAcross } from '@/snapshot/read-across';
+import { WalkReplies } from '@/snapshot/walk-replies';
 import { ReadLimit } from '@/points/read-limit';
 import { allFeedsOf } from '@/overview/map-feeds';
 import { loadMap } from './map';
@@ -120,11 +122,13 @@ export async function connectCommand(
 ): Promise<void> {
   const file = wanted.map === undefined ? null : loadMap(wanted.map);
   const limit = new ReadLimit();
-  const inspection = await inspect(pool, target, { limit });
+  const walk = new WalkReplies();
+  const inspection = await inspect(pool, target, { limit, record: walk.record });
   if (inspection.kind === 'failed') return printFollowUp(pool, target, inspection, print);
   let facts = factsFrom(inspection);
   const session = new DeviceSession(pool, () => ({ connection: target, ...facts }), limit);
   if (inspection.kind === 'modbus') facts = await learnIdentity(session, facts);
+  else if (walk.trusted) session.noteIdentified(walk.trusted.connectionId);
 
   const listing = file ? { ...facts.listing, map: undefined } : facts.listing;
   const feeds = allFeedsOf({ ...facts, listing }, file?.rows ?? []);
@@ -134,7 +138,10 @@ export async function connectCommand(
     wanted.overview ? await overviewOutput(session, feeds) : null,
   ]);
   if (inspection.kind === 'modbus') return printFollowUp(pool, target, inspection, printAll);
-  const readValues = (model: ModelRef): Promise<PointReading[]> =>
-    session.read(modelSource(model, builtInDefinition(model.id)));
+  const across = new ReadAcross(inspection.models, walk.trusted?.blocks);
+  const readValues = (model: ModelRef): Promise<PointReading[]> => {
+    const reader = modelSource(model, builtInDefinition(model.id)).open(session.limit);
+    return session.run({}, ({ read }) => reader.read(across.readerOf(model, read, session.limit)));
+  };
   return printSunSpec(inspection, wanted.values ? readValues : null, printAll);
 }
