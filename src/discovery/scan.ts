@@ -109,8 +109,8 @@ class Scanner {
     await this.inParallel([untried, waiting], async (host) => {
       await this.tryHost(host, nextWait);
       const due = host.ports.filter(nextWait);
-      if (due.length > 0)
-        (due.some(({ waits }) => waits.length === 0) ? untried : waiting).push(host);
+      const queue = due.some(({ waits }) => waits.length === 0) ? untried : waiting;
+      if (due.length > 0) queue.push(host);
       this.report();
     });
 
