@@ -5,17 +5,24 @@ import { modelSource } from '@/sunspec/model-source';
 import type { Device } from '@/types/device.types';
 import type { Feed } from './feed';
 import { MODEL_KINDS, modelFacts, pointsOf, type ModelKind } from './model-facts';
+import type { PartRole } from './part';
+
+/** Different models describe one part. The same model twice is two parts. */
+function partCountOf(set: ModelRef[], role: PartRole): number {
+  const mainIds = MODEL_KINDS.flatMap((kind) =>
+    kind.role === role && kind.use === 'main' ? kind.ids : []
+  );
+  return Math.max(...mainIds.map((mainId) => set.filter(({ id }) => id === mainId).length));
+}
 
 function setFeeds(set: ModelRef[], title: string | null): Feed[] {
   const feedsOfKind = (kind: ModelKind): Feed[] => {
-    const hasPart = MODEL_KINDS.some(
-      ({ ids, role, use }) =>
-        role === kind.role && use === 'main' && set.some(({ id }) => ids.includes(id))
-    );
-    const models = hasPart ? set.filter(({ id }) => kind.ids.includes(id)) : [];
+    const partCount = partCountOf(set, kind.role);
+    const models = partCount > 0 ? set.filter(({ id }) => kind.ids.includes(id)) : [];
     return models.map((model) => {
-      // Different models describe one part. The same model twice is two parts.
-      const nth = models.filter(({ id }) => id === model.id).indexOf(model);
+      const twins = models.filter(({ id }) => id === model.id);
+      // A second input model on a single inverter holds more of its inputs.
+      const nth = Math.min(twins.indexOf(model), partCount - 1);
       const part = { key: `${kind.role} ${set[0]?.address} ${nth}`, role: kind.role, title };
       return {
         // Always the official definition, so that an import cannot change what a figure means.

@@ -25,7 +25,7 @@ export const isState = (text: string): text is State => Object.hasOwn(HEALTH_BY_
 export const healthOfState = (state: State | null): Health =>
   state ? HEALTH_BY_STATE[state] : 'idle';
 
-/** A device in one line, as Home keeps it: its first part, and the trouble of any part. */
+/** A device in one line, as Home keeps it: its first part, and the alarms and faults of any part. */
 export interface Summary {
   role: PartRole;
   /** In W, or in % for a battery. */

@@ -115,10 +115,10 @@ class ModelValues {
   }
 
   figure(path: string): Figure | undefined {
-    const value = this.byPath.get(path)?.value;
+    const { value, slot } = this.byPath.get(path) ?? {};
     if (value?.kind !== 'present' || !Number.isFinite(Number(value.exact))) return undefined;
     const origin = { modelId: this.model.id, address: this.model.address, path };
-    const isFloat = this.byPath.get(path)?.slot.point.type === 'float32';
+    const isFloat = slot?.point.type === 'float32';
     return { exact: value.exact, shown: isFloat ? undefined : value.shown, origin };
   }
 
@@ -169,7 +169,10 @@ export function modelFacts(
   const points = new ModelValues(model, readings);
   const values = points.figures(kind.roles);
   const alarms = ALARM_POINTS.flatMap((path) => points.symbols(path));
-  if (kind.use !== 'main') return { provesPart: false, values, alarms, inputs: points.inputs() };
+  const dcTotal = points.input('');
+  if (kind.use !== 'main') {
+    return { provesPart: false, values, alarms, inputs: points.inputs(), dcTotal };
+  }
 
   const state = points.state();
   if (kind.role === 'battery') {
@@ -179,7 +182,6 @@ export function modelFacts(
     SINGLE_PHASE_IDS.includes(model.id) || points.symbols('ACType').includes('SINGLE_PHASE');
   const isOnOtherPhase = PHASES.some(([phase]) => phase > 1 && values[`l${phase}-volts`]);
   const totals = isSinglePhase && !isOnOtherPhase ? points.figures(SINGLE_PHASE_TOTALS) : {};
-  const dcTotal = points.input('');
   return {
     provesPart: true,
     state,

@@ -112,6 +112,22 @@ describe('parts', () => {
     });
   });
 
+  test('a second input model on one inverter goes on counting its inputs', async () => {
+    const [part] = await partsOf(
+      inverter(),
+      inputs({ DCV: 400, DCA: 500 }),
+      inputs({ DCV: 300, DCA: 0, DCEvt: 1 })
+    );
+    expect(exact(part)).toMatchObject({ 'dc1-volts': '400', 'dc2-volts': '300' });
+    expect(part.alarms).toEqual([{ id: 'GROUND_FAULT', input: 2 }]);
+    expect(part.notes).toEqual([{ id: 'input-idle', inputs: [2] }]);
+  });
+
+  test('a 714 without ports gives its total', async () => {
+    const total = { id: 714, length: 18, values: { NPrt: 0, DCW: 2000, DCW_SF: 0 } };
+    expect(exact((await partsOf({ id: 701 }, total))[0])).toEqual({ 'dc1-watts': '2000' });
+  });
+
   test('a single-phase meter’s totals are its phase', async () => {
     const [part] = await partsOf({ id: 201, values: { ...SCALES, PhV: 2301, A: 150 } });
     expect(exact(part)).toEqual({ 'l1-volts': '230.1', 'l1-amps': '1.5' });
@@ -195,7 +211,7 @@ describe('states and alarms', () => {
     ]);
   });
 
-  test('the trouble of any part shows in the device’s summary', async () => {
+  test('an alarm of any part shows in the device’s summary', async () => {
     const summary = summaryOf(await partsOf(inverter(), meter({ Evt: 1 << 7 })), 1);
     expect(summary).toEqual({
       role: 'inverter',
@@ -245,6 +261,15 @@ describe('reading', () => {
     expect(asked()).toEqual([103, 701, 160, 120, 203]);
     expect(exact((await device.read()).parts[0]).rating).toBe('10000');
     expect(asked()).toEqual([103, 701, 160, 203]);
+  });
+
+  test('a float meter takes one request, which still shows that it has moved', async () => {
+    const device = deviceWith({ id: 213, values: { W: 5, Evt: 1 << 2 } });
+    const [part] = (await device.read()).parts;
+    expect([exact(part), part.alarms]).toEqual([{ power: '5' }, [{ id: 'M_EVENT_Power_Failure' }]]);
+    expect(device.device.requests).toHaveLength(1);
+    device.image.set('holding', device.image.model(213).address, [203, 105]);
+    await expect(device.read()).rejects.toThrow('model moved');
   });
 
   test('an unreadable point is left out', async () => {

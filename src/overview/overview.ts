@@ -3,7 +3,7 @@ import type { DcInput, FeedReading, PartFacts } from './feed';
 import { idleInputs, opposedPhase } from './notes';
 import { mainRoleOf, type Alarm, type Part, type PartFigures } from './part';
 
-type DatedFacts = PartFacts & { isOld: boolean };
+type DatedFacts = PartFacts & { modelId?: number; isOld: boolean };
 
 const DC_QUANTITIES = ['volts', 'amps', 'watts'] as const;
 
@@ -27,7 +27,17 @@ function inputFigures(inputs: DcInput[]): Figures {
   );
 }
 
-/** The inputs of the first model that gives any, or else the inverter's own DC points. */
+/** Inputs are counted on through all models with one ID. */
+function withInputsJoined(described: DatedFacts[]): DatedFacts[] {
+  return described.map((facts) => {
+    if (!facts.inputs) return facts;
+    const twins = described.filter(({ modelId }) => modelId === facts.modelId);
+    const inputs = twins.flatMap((twin) => twin.inputs ?? []);
+    return { ...facts, inputs, isOld: twins.some(({ isOld }) => isOld) };
+  });
+}
+
+/** The inputs of the first model that gives any, or else the total of all inputs. */
 function inputsOf(all: DatedFacts[]): { inputs: DcInput[]; isOld: boolean } {
   const choices = [
     ...all.map(({ inputs = [], isOld }) => ({ inputs, isOld })),
@@ -92,8 +102,9 @@ export function overviewOf(reads: readonly FeedReading[]): Part[] {
   const byPart = new Map<string, DatedFacts[]>();
   for (const { feed, readings, isOld = false } of reads) {
     for (const facts of feed.describe(readings)) {
-      byPart.set(facts.key, [...(byPart.get(facts.key) ?? []), { ...facts, isOld }]);
+      const added = { ...facts, modelId: feed.model?.id, isOld };
+      byPart.set(facts.key, [...(byPart.get(facts.key) ?? []), added]);
     }
   }
-  return [...byPart.values()].flatMap(partOf);
+  return [...byPart.values()].map(withInputsJoined).flatMap(partOf);
 }

@@ -1,4 +1,5 @@
 import { faultOf } from '@/modbus/errors';
+import { MAX_READ_REGISTERS } from '@/modbus/requests';
 import type { ReadWords } from '@/modbus/tables';
 import { decodeSlot, Snapshot, type PointReading } from '@/points/decode';
 import { Fetcher, ReadUnsettled } from '@/points/fetcher';
@@ -68,10 +69,16 @@ export class ModelReader {
     );
     const factorAddresses = new Set(chosen.map(({ sfAddress }) => sfAddress));
     const factors = layout.slots.filter(({ start }) => factorAddresses.has(start));
+    const body = [...new Set([...layout.counters, ...chosen, ...factors])];
+    // The float meters are one register too long for a request. Their length alone shows a move.
+    const end = body.reduce((last, slot) => Math.max(last, slot.end), 0);
+    const header = this.header.slice(
+      only && end - model.address === MAX_READ_REGISTERS + 1 ? 1 : 0
+    );
     return {
       ...layout,
       wanted: chosen.filter(({ point }) => point.type !== 'pad'),
-      needed: [...this.header, ...new Set([...layout.counters, ...chosen, ...factors])],
+      needed: [...header, ...body],
     };
   }
 
@@ -110,8 +117,12 @@ export class ModelReader {
   }
 
   private async checkHeader(read: ReadWords, snapshot: Snapshot): Promise<void> {
-    const [id, length] = this.header.map(({ start }) => snapshot.wordAt(start));
-    if (id === undefined || length === undefined) await confirmHeader(read, this.model);
-    else if (id !== this.model.id || length !== this.model.length) throw new ModelMoved();
+    const { id, length } = this.model;
+    const expected = [id, length];
+    const found = this.header.map((slot, index) =>
+      this.selection.needed.includes(slot) ? snapshot.wordAt(slot.start) : expected[index]
+    );
+    if (found.includes(undefined)) await confirmHeader(read, this.model);
+    else if (found.some((word, index) => word !== expected[index])) throw new ModelMoved();
   }
 }
