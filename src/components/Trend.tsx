@@ -18,7 +18,7 @@ interface BarProps {
   /** Zero for a gap. */
   height: number;
   color: string;
-  isLatest: boolean;
+  isLatest?: boolean;
 }
 
 const Bar = memo(function Bar({ bottom, height, color, isLatest }: BarProps): ReactNode {
@@ -33,15 +33,13 @@ interface Props {
   unit: string;
   isOld?: boolean;
   isLow?: boolean;
-  /** The time between polls, where it is not the one in Settings. */
-  intervalMs?: number;
 }
 
 /** A value's last ten minutes as bars, with its lowest and highest. */
-export function Trend({ deviceId, name, unit, isOld, isLow, intervalMs }: Props): ReactNode {
+export function Trend({ deviceId, name, unit, isOld, isLow }: Props): ReactNode {
   const colors = usePalette();
-  const usualIntervalMs = useSettings((settings) => settings.pollIntervalMs);
-  const chart = chartOf(useTrend(deviceId, name), intervalMs ?? usualIntervalMs);
+  const intervalMs = useSettings((settings) => settings.pollIntervalMs);
+  const chart = chartOf(useTrend(deviceId, name), intervalMs);
   if (!chart) return null;
 
   const chartHeight = isLow ? HEIGHTS.low : HEIGHTS.usual;
@@ -66,6 +64,10 @@ export function Trend({ deviceId, name, unit, isOld, isLow, intervalMs }: Props)
           ]}
         />
         {chart.bars.map((value, index) => {
+          // Empty slots show that the chart is still filling, and tell that from a gap.
+          if (index < chart.unfilled) {
+            return <Bar key={index} bottom={0} height={chartHeight} color={colors.skeleton} />;
+          }
           const level = value === null ? baseline : levelOf(value);
           const height = value === null ? 0 : Math.max(MIN_BAR, Math.abs(level - baseline));
           return (

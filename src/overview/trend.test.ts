@@ -9,7 +9,7 @@ const steady = (count, value = 5) => Array(count).fill(value);
 
 test('the first readings are whole bars at the right of a one-minute chart', () => {
   const chart = chartOf(polled([100, 300]), 2000);
-  expect(chart).toMatchObject({ minutes: 1, lowest: 100, highest: 300 });
+  expect(chart).toMatchObject({ minutes: 1, unfilled: 28, lowest: 100, highest: 300 });
   expect(chart.bars).toEqual([...steady(28, null), 100, 300]);
 });
 

@@ -22,6 +22,8 @@ export interface TrendChart {
   minutes: number;
   /** Oldest first, each the mean of its stretch of time; null is a gap. */
   bars: (number | null)[];
+  /** How many of them lie before the first reading. */
+  unfilled: number;
   lowest: number;
   highest: number;
 }
@@ -62,6 +64,7 @@ export function chartOf(history: readonly Sample[], intervalMs: number): TrendCh
     bars: groups.map((group) =>
       group.length === 0 ? null : group.reduce((sum, value) => sum + value) / group.length
     ),
+    unfilled: barOf(first.at),
     lowest: Math.min(...values),
     highest: Math.max(...values),
   };

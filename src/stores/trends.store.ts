@@ -28,6 +28,12 @@ export function recordTrends(
   });
 }
 
+export function forgetTrends(deviceId: string): void {
+  useTrends.setState(({ histories }) => ({
+    histories: new Map([...histories].filter(([key]) => !key.startsWith(keyOf(deviceId, '')))),
+  }));
+}
+
 export function useTrend(deviceId: string, name: string): readonly Sample[] {
   return useTrends(({ histories }) => histories.get(keyOf(deviceId, name)) ?? NO_SAMPLES);
 }

@@ -10,7 +10,7 @@ import { NotReady, OtherDevice } from '@/session/errors';
 import { namedValuesOf } from '@/stores/maps.store';
 import { showOverview } from '@/stores/overviews.store';
 import { findSummary } from '@/stores/summaries.store';
-import { recordTrends } from '@/stores/trends.store';
+import { forgetTrends, recordTrends } from '@/stores/trends.store';
 import { ModelMoved } from '@/sunspec/header';
 import { Cancelled } from '@/utils/async';
 import { wasDenied } from '../app/network.service';
@@ -21,11 +21,12 @@ import { flushSummary, noteFailure, noteSummary } from './summaries.service';
 
 const readers = new WeakMap<DeviceSession, { serial: string | null; reader: OverviewReader }>();
 
-/** An inverter that the user takes as a saved one's replacement starts afresh, ratings included. */
+/** An inverter that the user takes as a saved one's replacement starts afresh: no ratings, no trends. */
 function readerOf(id: string): OverviewReader {
   const [session, { serial }] = [sessionOf(id), requireDevice(id).identity];
   const kept = readers.get(session);
   if (kept?.serial === serial) return kept.reader;
+  if (kept) forgetTrends(id);
   const reader = new OverviewReader();
   readers.set(session, { serial, reader });
   return reader;
