@@ -185,6 +185,15 @@ describe('Device Detail', () => {
     ]);
   });
 
+  test('a saved device that is gone is explained after one attempt to connect', async () => {
+    await watching();
+    await relaunch();
+    phone.network.remove(HOST);
+    await openSaved();
+    await pass(1100);
+    expect(shown()).toContain('Modbus TCP must be enabled');
+  });
+
   test('a model that fails is named and hides no other part', async () => {
     const { image, device } = await watching();
     device.quirks = [refuseWhen(({ request }) => request.address >= image.model(203).address, 4)];
@@ -222,7 +231,7 @@ describe('Home', () => {
     expect(control(holding('6.00', 'Producing', 'Seen 3 hours ago'))).toBeDefined();
   });
 
-  test('rows stand by address and unit, and trouble is counted', async () => {
+  test('rows stand by address and unit, and those that need attention are counted', async () => {
     install({ 1: plant({ Evt1: 0b10000001 }, { SN: '1' }), 7: plant({}, { SN: '7' }) }, [], {
       host: '10.0.0.20',
     });

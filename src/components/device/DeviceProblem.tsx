@@ -5,6 +5,7 @@ import type { LiveOverview } from '@/hooks/device/useLiveOverview';
 import { openExplanation } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { isDenial, isGatewayRefusal, ModbusError, type Fault } from '@/modbus/errors';
+import type { Refresh } from '@/services/device/refresh.service';
 import { OtherDevice } from '@/session/errors';
 import { useEnvironment } from '@/stores/environment.store';
 import type { Device } from '@/types/device.types';
@@ -36,11 +37,16 @@ export function DeviceProblem({ device, live: { poll }, refresh }: Props): React
     ({ state, lastError }) => state !== 'running' || lastError instanceof OtherDevice
   );
   const silence = useStore(poll.store, ({ lastError }) => silenceIn(lastError));
-  const hasFailed = refresh.result !== null && refresh.result.kind !== 'refreshed';
-  const isAwaited = refresh.result === null && refresh.isRefreshing;
-  if (!online || (hasFailed && !isAnswering))
-    return <RefreshProblem device={device} refresh={refresh} />;
-  if (!isLasting || isAwaited) return null;
+  const hasRead = useStore(poll.store, ({ readAt }) => readAt !== null);
+  // Where the first read could not even connect, the refresh would take seconds to say the same.
+  const unreached: Refresh | null =
+    !hasRead && silence?.kind === 'connect'
+      ? { kind: 'failed', target: device.connection, fault: silence }
+      : null;
+  const result = refresh.result ?? unreached;
+  if (!online || (result !== null && result.kind !== 'refreshed' && !isAnswering))
+    return <RefreshProblem device={device} refresh={{ ...refresh, result }} />;
+  if (!isLasting || (result === null && refresh.isRefreshing)) return null;
   const explain = (fault: Fault): void =>
     openExplanation({ target: device.connection, fault, deviceId: device.id });
   return (

@@ -26,31 +26,26 @@ export function DeviceTools({ device }: { device: Device }): ReactNode {
   const hasOtherSites = useSites(({ sites }) => sites.length > 1);
   return (
     <>
-      <SectionTitle text={t.device.tools} />
+      <SectionTitle text={t.device.registerTools} />
+      <Menu>
+        {device.listing.map && <BuiltInMapRow device={device} />}
+        <MenuRow
+          leading="grid-on"
+          title={t.device.registers}
+          hint={t.device.registersHint}
+          onPress={() => router.navigate(`/device/${device.id}/registers`)}
+        />
+        <NamedValuesRow device={device} />
+        <MenuRow
+          leading="history"
+          title={t.write.log}
+          hint={t.write.logHint}
+          onPress={() => router.navigate(`/device/${device.id}/log`)}
+        />
+        {device.listing.kind === 'modbus' && <MapSwitchRow device={device} />}
+      </Menu>
+      <SectionTitle text={t.connection.title} />
       <Column>
-        <Menu>
-          {device.listing.map && <BuiltInMapRow device={device} />}
-          <MenuRow
-            leading="grid-on"
-            title={t.device.registers}
-            hint={t.device.registersHint}
-            onPress={() => router.navigate(`/device/${device.id}/registers`)}
-          />
-          <NamedValuesRow device={device} />
-          <MenuRow
-            leading="history"
-            title={t.write.log}
-            hint={t.write.logHint}
-            onPress={() => router.navigate(`/device/${device.id}/log`)}
-          />
-          <TrafficRow target={device.connection} />
-          <MenuRow
-            leading="account-tree"
-            title={t.sweep.open}
-            hint={t.sweep.openHint}
-            onPress={() => openSweep(device.connection, device.listing.base)}
-          />
-        </Menu>
         <Menu>
           <MenuRow
             leading="settings-ethernet"
@@ -58,7 +53,15 @@ export function DeviceTools({ device }: { device: Device }): ReactNode {
             hint={t.connection.editHint}
             onPress={() => router.navigate(`/device/${device.id}/connection`)}
           />
-          {device.listing.kind === 'modbus' && <MapSwitchRow device={device} />}
+          <MenuRow
+            leading="account-tree"
+            title={t.sweep.open}
+            hint={t.sweep.openHint}
+            onPress={() => openSweep(device.connection, device.listing.base)}
+          />
+          <TrafficRow target={device.connection} />
+        </Menu>
+        <Menu>
           {hasOtherSites && (
             <MenuRow
               leading="place"

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FigureText, TableText } from '@/i18n/describe-overview';
+import { unitOfRole } from '@/points/roles';
 import { space, TOUCH_SIZE, type Tone } from '@/theme';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
@@ -14,7 +15,29 @@ const SMALL_PHONE_WIDTH = 360;
 
 function useColumnWidth(): number {
   const { width, fontScale } = useWindowDimensions();
-  return (width < SMALL_PHONE_WIDTH ? 60 : 72) * Math.min(fontScale, MAX_TEXT_SCALE);
+  return (width < SMALL_PHONE_WIDTH ? 54 : 68) * Math.min(fontScale, MAX_TEXT_SCALE);
+}
+
+const UNITS = ['V', 'A', 'W'];
+
+/** Gives tables the same columns, so that volts stand above volts. */
+export function inCommonColumns(tables: TableText[]): TableText[] {
+  const columnOf = ({ rows }: TableText, unit: string): number =>
+    Math.max(
+      ...rows.map(({ cells }) => cells.findIndex((cell) => cell && unitOfRole(cell.role) === unit))
+    );
+  const shown = UNITS.filter((unit) => tables.some((table) => columnOf(table, unit) >= 0));
+  return tables.map((table) => {
+    const columns = shown.map((unit) => columnOf(table, unit));
+    return {
+      ...table,
+      units: columns.map((column) => table.units[column] ?? ''),
+      rows: table.rows.map((row) => ({
+        ...row,
+        cells: columns.map((column) => row.cells[column] ?? null),
+      })),
+    };
+  });
 }
 
 interface CellProps {
@@ -61,9 +84,9 @@ export function FigureTable({
         >
           {table.heading}
         </Text>
-        {table.units.map((unit) => (
+        {table.units.map((unit, column) => (
           <Text
-            key={unit}
+            key={column}
             variant="caption"
             tone="muted"
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
@@ -77,7 +100,7 @@ export function FigureTable({
         const tone = flag ? FLAG_TONES[flag] : 'text';
         return (
           <Row key={row} wrap gap="none">
-            <Text tone={tone} style={styles.name}>
+            <Text tone={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.name}>
               {name}
             </Text>
             <Row gap="none" style={styles.cells}>

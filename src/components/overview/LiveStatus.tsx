@@ -26,10 +26,10 @@ export function LiveStatus({ live: { poll, setLive } }: { live: LiveOverview }):
     return timeAgo(readAt, now);
   });
   const word = t.overview.status[isOn ? (hasFailed ? 'failing' : age ? 'old' : 'live') : state];
-  const isTroubled = hasFailed || state === 'error';
+  const isWarning = hasFailed || state === 'error';
   return (
     <Row gap="none" style={styles.status}>
-      <Text variant="caption" tone={isTroubled ? 'warning' : 'muted'} style={styles.text}>
+      <Text variant="caption" tone={isWarning ? 'warning' : 'muted'} style={styles.text}>
         {age ? `${word} · ${age}` : word}
       </Text>
       <IconButton

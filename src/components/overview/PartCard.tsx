@@ -18,7 +18,7 @@ import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Trend } from '../Trend';
 import { FigureLink, isSameFigure } from './FigureLink';
-import { FigureTable } from './FigureTable';
+import { FigureTable, inCommonColumns } from './FigureTable';
 import { HEALTH_TONES, STATE_ICONS } from './health';
 import { LiveStatus } from './LiveStatus';
 
@@ -115,7 +115,7 @@ export const PartCard = memo(function PartCard({ deviceId, part, live }: Props):
       tone={isOld ? 'muted' : HEALTH_TONES[healthOfState(state)]}
     />
   );
-  const tableRows = tables.map((table, index) => (
+  const tableRows = inCommonColumns(tables).map((table, index) => (
     <View key={table.heading} style={(index > 0 || !isLeading) && styles.ruled}>
       <FigureTable deviceId={deviceId} table={table} />
     </View>

@@ -2,7 +2,7 @@ import type { FramingName } from '@/modbus/target';
 
 export const connection = {
   edit: 'Edit connection',
-  editHint: 'Address, port, unit, timeout, pause and framing',
+  editHint: 'Address, unit, timing and framing',
   title: 'Connection',
   keeps: 'The device keeps its name and its write log.',
   pause: 'Pause after connecting (ms)',

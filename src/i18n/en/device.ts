@@ -30,7 +30,7 @@ export const device = {
   resolve: 'Review',
   withSerial: (name: string, serial: string | null): string =>
     serial ? `${name} (serial ${serial})` : name,
-  tools: 'Tools',
+  registerTools: 'Registers',
   registers: 'Raw registers',
   registersHint: 'Coils, inputs and registers by address',
   rename: 'Rename',

@@ -106,7 +106,9 @@ export const overview = {
     unreadable: 'Not readable',
     'other-device': 'Another device',
   },
-  site: (devices: number, troubled: number): string =>
+  site: (devices: number, needingAttention: number): string =>
     count(devices, 'device') +
-    (troubled > 0 ? ` · ${troubled} ${troubled === 1 ? 'needs' : 'need'} attention` : ''),
+    (needingAttention > 0
+      ? ` · ${needingAttention} ${needingAttention === 1 ? 'needs' : 'need'} attention`
+      : ''),
 };
