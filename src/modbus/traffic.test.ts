@@ -10,7 +10,7 @@ import {
 } from '@testing/protocol';
 import * as quirks from '@tools/stand-in/quirks';
 import { inspect } from '@/discovery/inspect';
-import { ConnectionPool } from './pool';
+import { ConnectionPool, IDLE_RELEASE_MS } from './pool';
 import { hexBytes } from './requests';
 import { MAX_EXCHANGES, MAX_HOSTS, rateExchanges, summarise, withExchange } from './traffic';
 
@@ -86,6 +86,7 @@ describe('a failure', () => {
     ['silence', quirks.mute()],
     ['a gateway’s refusal', quirks.refuseWhen(() => true, 0x0b)],
     ['a device failure', quirks.refuseWhen(() => true, 4)],
+    ['an illegal address', quirks.refuseWhen(() => true, 2)],
   ])('is %s after a request that works at other times', async (_, quirk) => {
     const { read, setQuirks, summary } = watched(plainRegisters(), [quirks.slow(20)]);
     for (let poll = 0; poll < 3; poll++) await read();
@@ -102,6 +103,19 @@ describe('a failure', () => {
     await connect();
     const { typicalReplyMs, counted, failed } = summary();
     expect([typicalReplyMs, failed / counted]).toEqual([null, 1]);
+  });
+
+  test.each([
+    ['silence', quirks.mute(), 2],
+    ['a refused connect', quirks.switchedOff(), 1],
+  ])('is %s after what last worked has left the list', async (_, quirk, failed) => {
+    const { read, run, setQuirks, summary } = watched(plainRegisters());
+    await read(1);
+    await run((client) => Promise.all(range(MAX_EXCHANGES).map(() => client.readHolding(1, 0, 1))));
+    await jest.advanceTimersByTimeAsync(IDLE_RELEASE_MS + 3000);
+    setQuirks(quirk);
+    for (let attempt = 0; attempt < failed; attempt++) await read(1);
+    expect(summary().failed).toBe(failed);
   });
 
   test('is any write that is not acknowledged', async () => {

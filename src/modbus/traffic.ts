@@ -7,6 +7,8 @@ import type { FramingName, Target } from './target';
 export const MAX_EXCHANGES = 300;
 /** A scan meets up to 1024 hosts. */
 export const MAX_HOSTS = 64;
+/** Enough for the usual requests of a hundred units behind a gateway. */
+const MAX_ANSWERS = 1000;
 
 /** One request and its outcome, or one attempt to connect. */
 export interface Exchange extends Endpoint {
@@ -27,29 +29,20 @@ export interface Exchange extends Endpoint {
 
 export type TrafficObserver = (exchange: Exchange) => void;
 
-/** Exchanges by host, oldest first. The host that was used longest ago comes first. */
-export type Traffic = ReadonlyMap<string, readonly Exchange[]>;
-
-export function withExchange(traffic: Traffic, exchange: Exchange): Traffic {
-  const { host } = exchange;
-  const next = new Map(traffic);
-  next.delete(host);
-  if (next.size >= MAX_HOSTS) {
-    // A scan's empty addresses go first, so that they do not push a device's traffic out.
-    const hosts = [...next];
-    const [oldest = ''] =
-      hosts.find(([, all]) => all.every(({ request }) => !request)) ?? hosts[0] ?? [];
-    next.delete(oldest);
-  }
-  return next.set(host, [...(traffic.get(host) ?? []), exchange].slice(-MAX_EXCHANGES));
+export interface HostTraffic {
+  /** Oldest first. */
+  exchanges: readonly Exchange[];
+  /**
+   * The best answer that each request has had. It outlasts the exchanges: after minutes of polling,
+   * they no longer hold the connect and the identity check that are sent once the device is gone.
+   */
+  answers: ReadonlyMap<string, 'given' | 'refused'>;
 }
 
-/** `expected` is a refusal or a silence that the app has provoked, which is no failure. */
-export type Rating = 'ok' | 'failed' | 'expected' | 'cancelled';
+export const NO_TRAFFIC: HostTraffic = { exchanges: [], answers: new Map() };
 
-export interface RatedExchange extends Exchange {
-  rating: Rating;
-}
+/** By host. The one that was used longest ago comes first. */
+export type Traffic = ReadonlyMap<string, HostTraffic>;
 
 const { illegalFunction, illegalAddress, illegalValue, busy } = EXCEPTION;
 
@@ -61,6 +54,39 @@ function isAnswered({ outcome }: Exchange): boolean {
 
 const questionOf = ({ port, framing, request }: Exchange): string =>
   JSON.stringify([port, request && framing, request]);
+
+function withAnswer(answers: HostTraffic['answers'], exchange: Exchange): HostTraffic['answers'] {
+  const question = questionOf(exchange);
+  const answer = exchange.outcome.kind === 'ok' ? 'given' : 'refused';
+  const known = answers.get(question);
+  if (!isAnswered(exchange) || known === 'given' || known === answer) return answers;
+  return new Map([...answers].slice(1 - MAX_ANSWERS)).set(question, answer);
+}
+
+export function withExchange(traffic: Traffic, exchange: Exchange): Traffic {
+  const { host } = exchange;
+  const { exchanges, answers } = traffic.get(host) ?? NO_TRAFFIC;
+  const next = new Map(traffic);
+  next.delete(host);
+  if (next.size >= MAX_HOSTS) {
+    // A scan's empty addresses go first, so that they do not push a device's traffic out.
+    const hosts = [...next];
+    const [oldest = ''] =
+      hosts.find(([, each]) => each.exchanges.every(({ request }) => !request)) ?? hosts[0] ?? [];
+    next.delete(oldest);
+  }
+  return next.set(host, {
+    exchanges: [...exchanges, exchange].slice(-MAX_EXCHANGES),
+    answers: withAnswer(answers, exchange),
+  });
+}
+
+/** `expected` is a refusal or a silence that the app has provoked, which is no failure. */
+export type Rating = 'ok' | 'failed' | 'expected' | 'cancelled';
+
+export interface RatedExchange extends Exchange {
+  rating: Rating;
+}
 
 const isFor = ({ port, unitId, framing }: Target, exchange: Exchange): boolean =>
   exchange.port === port &&
@@ -74,22 +100,26 @@ function isAlwaysFailure(outcome: Exchange['outcome']): boolean {
 
 /**
  * The app probes, searches and reads ahead, so it often asks for what is not there. A request has
- * failed only if the same one got an answer at another time, or if `target` has answered nothing.
+ * failed only if the same one got a better answer at another time, or if `target` answers nothing.
  */
-export function rateExchanges(exchanges: readonly Exchange[], target: Target): RatedExchange[] {
-  const answered = exchanges.filter(isAnswered);
-  const answerable = new Set(answered.map(questionOf));
-  const isTargetSilent = !answered.some((each) => each.request && isFor(target, each));
+export function rateExchanges(
+  { exchanges, answers }: HostTraffic,
+  target: Target
+): RatedExchange[] {
+  const isTargetSilent = !exchanges.some(
+    (each) => each.request && isFor(target, each) && isAnswered(each)
+  );
 
   function ratingOf(exchange: Exchange): Rating {
     const { request, outcome, isHurried } = exchange;
     if (outcome.kind === 'ok' || outcome.kind === 'cancelled') return outcome.kind;
     if (request && functionOf(request).kind === 'write') return 'failed';
-    if (isHurried || isAnswered(exchange)) return 'expected';
-    const isOwn = isFor(target, exchange);
-    const hasFailed =
-      answerable.has(questionOf(exchange)) ||
-      (isOwn && (isTargetSilent || isAlwaysFailure(outcome)));
+    if (isHurried) return 'expected';
+    const best = answers.get(questionOf(exchange));
+    const hasFailed = isAnswered(exchange)
+      ? best === 'given'
+      : best !== undefined ||
+        (isFor(target, exchange) && (isTargetSilent || isAlwaysFailure(outcome)));
     return hasFailed ? 'failed' : 'expected';
   }
   return exchanges.map((exchange) => ({ ...exchange, rating: ratingOf(exchange) }));

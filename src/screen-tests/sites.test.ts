@@ -19,7 +19,7 @@ import {
 import { router } from 'expo-router';
 import { act } from '@testing-library/react-native';
 import { t } from '@/i18n';
-import { exchangesWith } from '@/stores/traffic.store';
+import { trafficWith } from '@/stores/traffic.store';
 import { fleet } from '@testing/fleet';
 import {
   addSite,
@@ -159,7 +159,7 @@ test('a scan, a link and the traffic log know nothing of another site’s device
   await goBack();
   await addSite('Mill Lane');
 
-  expect(exchangesWith(HOST)).toEqual([]);
+  expect(trafficWith(HOST).exchanges).toEqual([]);
   const asked = device.requests.length;
   await act(() => router.navigate(path));
   await pass(3000);

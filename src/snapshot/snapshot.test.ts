@@ -16,6 +16,7 @@ import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
 import { inspect } from '@/discovery/inspect';
 import { ConnectionPool } from '@/modbus/pool';
 import { bytesToWords, wordsToBytes } from '@/modbus/requests';
+import { withExchange } from '@/modbus/traffic';
 import { factsFrom } from '@/services/device/matching';
 import { DeviceSession } from '@/session/device-session';
 import { OtherDevice } from '@/session/errors';
@@ -30,8 +31,11 @@ withFakeTimers();
 /** Connects to a device, and gives a way to take its snapshot as the file would hold it. */
 async function connected(registers, oddities = [], walk = undefined) {
   const site = siteWith(registers, oddities);
-  const exchanges = [];
-  const pool = new ConnectionPool(site.network.openSocket, (each) => exchanges.push(each));
+  let log = new Map();
+  const pool = new ConnectionPool(
+    site.network.openSocket,
+    (each) => (log = withExchange(log, each))
+  );
   const found = await finish(inspect(pool, TARGET, { record: walk?.record }));
   let device = { connection: TARGET, name: 'Barn', ...factsFrom(found) };
   const session = new DeviceSession(pool, () => device);
@@ -43,7 +47,12 @@ async function connected(registers, oddities = [], walk = undefined) {
   const take = async ({ isAnonymous = false, namedRows = [] } = {}) => {
     const plan = { ...device, definitionOf: builtInDefinition, namedRows, walk };
     const reading = await finish(readDevice(session, plan));
-    const snapshot = snapshotOf(reading, { device, exchanges, takenAt: 0, isAnonymous });
+    const snapshot = snapshotOf(reading, {
+      device,
+      traffic: log.get(HOST),
+      takenAt: 0,
+      isAnonymous,
+    });
     return JSON.parse(JSON.stringify(snapshot));
   };
   return { ...site, take };

@@ -1,7 +1,7 @@
 import type { MapRow } from '@/maps/map-row';
 import { hexBytes } from '@/modbus/requests';
 import type { Table } from '@/modbus/tables';
-import { rateExchanges, type Exchange, type RatedExchange } from '@/modbus/traffic';
+import { rateExchanges, type HostTraffic, type RatedExchange } from '@/modbus/traffic';
 import type { PointReading } from '@/points/decode';
 import { exactValuesOf, type ExactValues } from '@/points/exact-values';
 import { hexWord } from '@/points/point-types';
@@ -55,7 +55,7 @@ export interface DeviceSnapshot extends Identity, Pick<Listing, 'kind' | 'base' 
 
 export interface SnapshotFacts {
   device: KnownDevice & { name?: string | null };
-  exchanges: readonly Exchange[];
+  traffic: HostTraffic;
   takenAt: number;
   isAnonymous: boolean;
 }
@@ -77,7 +77,7 @@ function trafficLine(exchange: RatedExchange, isAnonymous: boolean): TrafficLine
 
 export function snapshotOf(
   reading: DeviceReading,
-  { device, exchanges, takenAt, isAnonymous }: SnapshotFacts
+  { device, traffic, takenAt, isAnonymous }: SnapshotFacts
 ): DeviceSnapshot {
   const { host, ...settings } = device.connection;
   const { kind, base, partial } = device.listing;
@@ -111,7 +111,7 @@ export function snapshotOf(
     },
     blocks: blocks.flatMap(({ table, ...block }) => (table === 'holding' ? block : [])),
     otherBlocks: blocks.filter(({ table }) => table !== 'holding'),
-    traffic: rateExchanges(exchanges, device.connection).map((each) =>
+    traffic: rateExchanges(traffic, device.connection).map((each) =>
       trafficLine(each, isAnonymous)
     ),
   };

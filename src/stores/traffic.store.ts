@@ -1,7 +1,6 @@
 import { create } from 'zustand';
-import { withExchange, type Exchange, type Traffic } from '@/modbus/traffic';
-
-const NO_EXCHANGES: readonly Exchange[] = [];
+import { NO_TRAFFIC, withExchange } from '@/modbus/traffic';
+import type { Exchange, HostTraffic, Traffic } from '@/modbus/traffic';
 
 export const useTrafficLog = create<{ traffic: Traffic }>(() => ({ traffic: new Map() }));
 
@@ -13,10 +12,6 @@ export function forgetTraffic(): void {
   useTrafficLog.setState({ traffic: new Map() });
 }
 
-export function exchangesWith(host: string): readonly Exchange[] {
-  return useTrafficLog.getState().traffic.get(host) ?? NO_EXCHANGES;
-}
-
-export function useExchanges(host: string): readonly Exchange[] {
-  return useTrafficLog(({ traffic }) => traffic.get(host) ?? NO_EXCHANGES);
+export function trafficWith(host: string, { traffic } = useTrafficLog.getState()): HostTraffic {
+  return traffic.get(host) ?? NO_TRAFFIC;
 }

@@ -3,7 +3,7 @@ import { inspect, type Finding } from '@/discovery/inspect';
 import { t } from '@/i18n';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
-import type { Traffic } from '@/modbus/traffic';
+import { NO_TRAFFIC, type Traffic } from '@/modbus/traffic';
 import { ReadLimit } from '@/points/read-limit';
 import { factsFrom } from '@/services/device/matching';
 import { DeviceSession } from '@/session/device-session';
@@ -42,9 +42,9 @@ export async function snapshotCommand(
   }
 
   const reading = await readDevice(session, { ...device, definitionOf: builtInDefinition, walk });
-  const exchanges = traffic().get(target.host) ?? [];
+  const facts = { device, traffic: traffic().get(target.host) ?? NO_TRAFFIC, takenAt, isAnonymous };
   const snapshot = {
-    ...snapshotOf(reading, { device, exchanges, takenAt, isAnonymous }),
+    ...snapshotOf(reading, facts),
     ...(inspection.kind === 'failed' && {
       kind: kindOf(inspection.fault),
       message: t.problems.fault(inspection.fault),

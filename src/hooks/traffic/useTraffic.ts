@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { Target } from '@/modbus/target';
 import { rateExchanges, summarise } from '@/modbus/traffic';
-import type { Exchange, RatedExchange, TrafficSummary } from '@/modbus/traffic';
-import { useExchanges } from '@/stores/traffic.store';
+import type { HostTraffic, RatedExchange, TrafficSummary } from '@/modbus/traffic';
+import { trafficWith, useTrafficLog } from '@/stores/traffic.store';
 
 interface TrafficView {
   /** Newest first. */
@@ -14,14 +14,14 @@ interface TrafficView {
 
 /** While a line is open the list stands still, or new lines would push its bytes off the screen. */
 export function useTraffic(target: Target): TrafficView {
-  const live = useExchanges(target.host);
-  const [open, setOpen] = useState<{ id: number; exchanges: readonly Exchange[] } | null>(null);
-  const exchanges = open?.exchanges ?? live;
-  const rated = rateExchanges(exchanges, target);
+  const live = useTrafficLog((log) => trafficWith(target.host, log));
+  const [open, setOpen] = useState<{ id: number; traffic: HostTraffic } | null>(null);
+  const traffic = open?.traffic ?? live;
+  const rated = rateExchanges(traffic, target);
   return {
     lines: [...rated].reverse(),
     summary: summarise(rated),
     openId: open?.id ?? null,
-    toggle: (id) => setOpen(open?.id === id ? null : { id, exchanges }),
+    toggle: (id) => setOpen(open?.id === id ? null : { id, traffic }),
   };
 }

@@ -1,7 +1,7 @@
 import { partsOf, readDevice, type DeviceReading } from '@/snapshot/read-device';
 import { snapshotOf } from '@/snapshot/snapshot';
 import { namedValuesOf } from '@/stores/maps.store';
-import { exchangesWith } from '@/stores/traffic.store';
+import { trafficWith } from '@/stores/traffic.store';
 import { onLocalNetwork } from '../app/network.service';
 import { definitionOf } from '../library/models.service';
 import { refreshDevice } from './refresh.service';
@@ -37,10 +37,10 @@ export async function takeSnapshot(
   if (hasMoved && (await refreshDevice(id, signal)).kind === 'refreshed') reading = await read();
 
   const device = requireDevice(id);
-  const exchanges = exchangesWith(device.connection.host);
+  const traffic = trafficWith(device.connection.host);
   const parts = partsOf(reading);
   return {
-    json: JSON.stringify(snapshotOf(reading, { device, exchanges, takenAt, isAnonymous }), null, 1),
+    json: JSON.stringify(snapshotOf(reading, { device, traffic, takenAt, isAnonymous }), null, 1),
     unreadCount: parts.filter(({ problem }) => problem).length,
     partCount: parts.length,
   };
