@@ -6,6 +6,7 @@ import * as quirks from '@tools/stand-in/quirks';
 import { t } from '@/i18n';
 import { withDevice } from '@/services/device/session.service';
 import { takeSnapshot } from '@/services/device/snapshot.service';
+import { OtherDevice } from '@/session/errors';
 import { addValues } from '@/services/library/maps.service';
 import { act } from '@testing-library/react-native';
 
@@ -67,6 +68,14 @@ describe('a snapshot of a saved device', () => {
       [120, undefined],
       [103, '7'],
     ]);
+  });
+
+  test('is not given when another device answers', async () => {
+    const device = await launchConnected(inverter());
+    device.units[1] = inverter({ SN: 'B2002' });
+    device.hangUpAll();
+    const attempt = (id) => takeSnapshot(id, { isAnonymous: false }).catch((error) => error);
+    expect(await within(1000, attempt)).toBeInstanceOf(OtherDevice);
   });
 
   test('is still given when the device is silent, and says so', async () => {

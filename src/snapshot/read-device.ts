@@ -10,7 +10,7 @@ import { ReadUnsettled } from '@/points/fetcher';
 import type { PointReader } from '@/points/source';
 import { scaleFactorOf } from '@/points/values';
 import type { DeviceSession } from '@/session/device-session';
-import { NotReady } from '@/session/errors';
+import { NotReady, OtherDevice } from '@/session/errors';
 import type { ModelDefinition, ModelRef } from '@/sunspec/definition';
 import { ModelMoved } from '@/sunspec/header';
 import { modelSource } from '@/sunspec/model-source';
@@ -23,7 +23,8 @@ const STEADY_TRIES = 3;
 /** A device that has gone would otherwise cost several timeouts for each of its models. */
 const MAX_FAILURES_IN_A_ROW = 2;
 
-export type PartProblem = Fault | { kind: 'moved' | 'unsettled' | 'not-ready' | 'not-asked' };
+export type PartProblem =
+  Fault | { kind: 'moved' | 'unsettled' | 'not-ready' | 'other-device' | 'not-asked' };
 
 /** What was read of one model or one map. */
 export interface Part {
@@ -62,6 +63,7 @@ function problemOf(error: unknown): PartProblem {
   if (error instanceof ModelMoved) return { kind: 'moved' };
   if (error instanceof ReadUnsettled) return { kind: 'unsettled' };
   if (error instanceof NotReady) return { kind: 'not-ready' };
+  if (error instanceof OtherDevice) return { kind: 'other-device' };
   const fault = faultOf(error);
   if (isDenial(fault)) throw error;
   return fault;
@@ -98,7 +100,7 @@ async function readSteadily(
 
 /**
  * Reads every model and map of a device, each as a job of its own so that a poll is not held up.
- * What fails is marked. Rejects only when it is cancelled or denied, or another device answers.
+ * What fails is marked. Rejects only when it is cancelled or denied.
  */
 export async function readDevice(
   session: DeviceSession,
@@ -158,7 +160,9 @@ export async function readDevice(
   const named = namedValues && {
     ...namedValues,
     // The user's own rows go to the same device, which needs the same rests.
-    ...(await readPart((read) => readMap(namedValues, withRests(read, family?.restMs)))),
+    ...(await readPart((read) =>
+      readMap(namedValues, image.overlaying(withRests(read, family?.restMs)))
+    )),
   };
   return { image, models, map: map ?? null, namedValues: named };
 }

@@ -37,6 +37,15 @@ export class RegisterImage {
     for (const { table, start, words } of other.blocks()) this.set(table, start, words);
   }
 
+  /** Gives the words that it holds in place of newer ones, since an address has room for one. */
+  overlaying(read: ReadWords): ReadWords {
+    return async (address, count, table = 'holding') => {
+      const known = Array.from({ length: count }, (_, at) => this.wordAt(table, address + at));
+      if (known.every((word) => word !== undefined)) return known;
+      return (await read(address, count, table)).map((word, at) => known[at] ?? word);
+    };
+  }
+
   /** Keeps every word that `read` gives. */
   recording(read: ReadWords): ReadWords {
     return async (address, count, table = 'holding') => {

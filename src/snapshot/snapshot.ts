@@ -49,7 +49,7 @@ export interface DeviceSnapshot extends Identity, Pick<Listing, 'kind' | 'base' 
   otherBlocks: (WordBlock & { table: Table })[];
   models: (Omit<ModelRef, 'title'> & PartData)[];
   map: ({ id: string } & PartData) | null;
-  namedValues: ({ rows: readonly Omit<MapRow, 'notes'>[] } & PartData) | null;
+  namedValues: ({ rows: readonly MapRow[] } & PartData) | null;
   traffic: TrafficLine[];
 }
 
@@ -106,7 +106,7 @@ export function snapshotOf(
     map: map && { id: map.id, ...dataOf(map) },
     namedValues: namedValues && {
       // A note is the user's own, and may say anything.
-      rows: namedValues.rows.map((row) => ({ ...row, notes: isAnonymous ? undefined : row.notes })),
+      rows: namedValues.rows.map((row) => ({ ...row, notes: isAnonymous ? '' : row.notes })),
       ...dataOf(namedValues),
     },
     blocks: blocks.flatMap(({ table, ...block }) => (table === 'holding' ? block : [])),

@@ -1,5 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
 import { emitKeypressEvents, type Key } from 'node:readline';
 import { parseArgs } from 'node:util';
 import { parseQuantity } from '@/discovery/input';
@@ -51,16 +52,20 @@ function readOptions(): Options {
   }
 }
 
-/** Adds the file's device to the site, and gives the line that says where it is. */
+/** Adds the file's device to the site, and gives the text that says where it is. */
 function serveSnapshot(site: Site, file: string): string {
   const { host, port } = SNAPSHOT_ENDPOINT;
   try {
     // npm runs scripts in the project's root, wherever the command was typed.
     const text = readFileSync(resolve(process.env.INIT_CWD ?? '', file), 'utf8');
-    const { device, unitId } = deviceFromSnapshot(text);
+    const { device, unitId, mapFile } = deviceFromSnapshot(text);
     device.keepsRequests = false;
     site.network.add(host, port, device);
-    return `The snapshot is at ${host}, on unit ${unitId}.`;
+    const where = `The snapshot is at ${host}, on unit ${unitId}.`;
+    if (mapFile === null) return where;
+    const path = join(mkdtempSync(join(tmpdir(), 'snapshot-')), 'Named values.csv');
+    writeFileSync(path, mapFile);
+    return `${where}\nFor its named values, import this map in Settings: ${path}`;
   } catch (error) {
     quit(
       harmless([

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { SUNS } from '@/discovery/probe';
+import { familyOf } from '@/maps/families';
+import { writeMapFile } from '@/maps/map-file';
+import { bytesToWords } from '@/modbus/requests';
 import { TABLES } from '@/modbus/tables';
+import { storedRow } from '@/services/library/stored-map';
 import { SNAPSHOT_VERSION } from '@/snapshot/snapshot';
 import { StandInDevice } from '../stand-in/device';
 import { wordsOf } from '../stand-in/image-files';
@@ -10,6 +14,8 @@ import { RegisterMap } from '../stand-in/registers';
 export const SNAPSHOT_ENDPOINT = { host: '192.0.2.200', port: 502 };
 
 const END_MARKER = [0xffff, 0];
+/** GoodWe's and Sungrow's maps fit only a device whose serial number has the maker's form. */
+const STAND_IN_SERIAL = bytesToWords(Buffer.from('00000ETU00000000'));
 
 const word = z.int().min(0).max(0xffff);
 const block = z.object({
@@ -22,6 +28,9 @@ const servable = z.object({
   base: word.nullish(),
   partial: z.unknown().optional(),
   models: z.array(z.object({ id: word, address: word, length: word })).default([]),
+  isAnonymous: z.boolean().default(false),
+  map: z.object({ id: z.string() }).nullish(),
+  namedValues: z.object({ rows: z.array(storedRow) }).nullish(),
   blocks: z.array(block),
   otherBlocks: z.array(block.extend({ table: z.enum(TABLES) })).default([]),
 });
@@ -33,9 +42,17 @@ function parseSnapshot(text: string): z.infer<typeof servable> {
   throw new Error(z.prettifyError({ issues: parsed.error.issues.slice(0, 1) }));
 }
 
+export interface ServedSnapshot {
+  device: StandInDevice;
+  unitId: number;
+  /** The named values as a map to import, since they belong to the phone and not to the device. */
+  mapFile: string | null;
+}
+
 /** A device that holds a snapshot's words, and refuses writes and what the phone could not read. */
-export function deviceFromSnapshot(text: string): { device: StandInDevice; unitId: number } {
-  const { unitId, blocks, otherBlocks, models, base, partial } = parseSnapshot(text);
+export function deviceFromSnapshot(text: string): ServedSnapshot {
+  const { unitId, blocks, otherBlocks, models, base, partial, isAnonymous, map, namedValues } =
+    parseSnapshot(text);
   const registers = new RegisterMap();
   // The frame comes from the list, so that one unread model does not hide those after it.
   if (typeof base === 'number') registers.set('holding', base, SUNS);
@@ -45,6 +62,15 @@ export function deviceFromSnapshot(text: string): { device: StandInDevice; unitI
 
   for (const { start, words } of blocks) registers.set('holding', start, wordsOf(words));
   for (const { table, start, words } of otherBlocks) registers.set(table, start, wordsOf(words));
+  const serial = familyOf(map?.id)?.nameplate.find(({ name }) => name === 'Serial number');
+  if (isAnonymous && serial?.type.startsWith('string')) {
+    registers.set(serial.table, serial.address, STAND_IN_SERIAL);
+  }
+
   const refusesWrites = refuseWhen(({ request }) => request.values !== null, 1);
-  return { device: new StandInDevice({ [unitId]: registers }, [refusesWrites]), unitId };
+  return {
+    device: new StandInDevice({ [unitId]: registers }, [refusesWrites]),
+    unitId,
+    mapFile: namedValues ? writeMapFile(namedValues.rows) : null,
+  };
 }

@@ -1,5 +1,7 @@
-import { partsOf, readDevice, type DeviceReading } from '@/snapshot/read-device';
+import { OtherDevice } from '@/session/errors';
+import { partsOf, readDevice, type DeviceReading, type PartProblem } from '@/snapshot/read-device';
 import { snapshotOf } from '@/snapshot/snapshot';
+import { useEnvironment } from '@/stores/environment.store';
 import { namedValuesOf } from '@/stores/maps.store';
 import { trafficWith } from '@/stores/traffic.store';
 import { onLocalNetwork } from '../app/network.service';
@@ -21,7 +23,13 @@ export interface TakenSnapshot {
   partCount: number;
 }
 
-/** Reads a saved device afresh. One that is silent still gives a snapshot, for its traffic. */
+const hasMet = (kind: PartProblem['kind'], reading: DeviceReading): boolean =>
+  partsOf(reading).some(({ problem }) => problem?.kind === kind);
+
+/**
+ * Reads a saved device afresh. One that is silent still gives a snapshot, for its traffic. Rejects
+ * when another device answers.
+ */
 export async function takeSnapshot(
   id: string,
   { isAnonymous, signal = new AbortController().signal, onProgress }: SnapshotOptions
@@ -32,9 +40,13 @@ export async function takeSnapshot(
     const plan = { listing, definitionOf, namedRows: namedValuesOf(id), signal, onProgress };
     return onLocalNetwork(() => readDevice(sessionOf(id), plan), signal);
   };
+  const relist = async (): Promise<boolean> =>
+    useEnvironment.getState().online && (await refreshDevice(id, signal)).kind === 'refreshed';
+
+  if (requireDevice(id).listing.partial) await relist();
   let reading = await read();
-  const hasMoved = reading.models.some(({ problem }) => problem?.kind === 'moved');
-  if (hasMoved && (await refreshDevice(id, signal)).kind === 'refreshed') reading = await read();
+  if (hasMet('moved', reading) && (await relist())) reading = await read();
+  if (hasMet('other-device', reading)) throw new OtherDevice();
 
   const device = requireDevice(id);
   const traffic = trafficWith(device.connection.host);

@@ -4,7 +4,7 @@ import { TABLES } from '@/modbus/tables';
 import { WORD_ORDERS } from '@/points/slot';
 import { instant, jsonCell, textThat, withinLimits } from '../app/cells';
 
-const row: z.ZodType<MapRow> = z.looseObject({
+export const storedRow: z.ZodType<MapRow> = z.looseObject({
   name: z.string(),
   table: z.enum(TABLES),
   address: withinLimits('address'),
@@ -16,5 +16,5 @@ const row: z.ZodType<MapRow> = z.looseObject({
   notes: z.string(),
 });
 
-export const namedValuesRow = z.object({ id: z.string(), rows: jsonCell(z.array(row)) });
+export const namedValuesRow = z.object({ id: z.string(), rows: jsonCell(z.array(storedRow)) });
 export const customMapRow = namedValuesRow.extend({ importedAt: instant });
