@@ -5,6 +5,7 @@ import { readPoints } from '@/services/device/session.service';
 import { modelSource } from '@/sunspec/model-source';
 import { saveEntitlement } from '@/services/app/settings.service';
 import { openStorage } from '@/services/app/storage.service';
+import { loadSite } from '@/services/site/sites.service';
 import { loadWriteLog } from '@/services/device/write-log.service';
 import { writeValue } from '@/services/device/write.service';
 import { builtInDefinition } from '@/sunspec/catalog';
@@ -18,6 +19,7 @@ jest.mock('@/platform/socket', () => ({
 jest.mock('@/platform/database', () => ({
   openDatabase: () => jest.requireActual('@testing/sqlite').SqliteFile.create(),
 }));
+jest.mock('@/platform/files', () => ({}));
 jest.mock('@/platform/permission', () => ({ requestLocalNetwork: async () => true }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
@@ -34,6 +36,7 @@ beforeAll(async () => {
   const holding = { 100: [5, 5, 5, 5], 40000: sunSpec };
   server = await startPymodbus({ coil: { 10: [0, 0, 0] }, holding }, 7);
   await openStorage();
+  await loadSite();
   await saveEntitlement({ plus: true, purchaseId: 'test', unlockToken: 'test', verifiedAt: 0 });
   const { host, port, unitId } = server;
   ({ device } = await connect(
