@@ -1,5 +1,6 @@
 import { inverter, plainRegisters, siteWith, TARGET, withFakeTimers } from '@testing/protocol';
 import * as quirks from '@tools/stand-in/quirks';
+import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
 import { causeOf, kindOf } from './causes';
 import { inspect } from './inspect';
 
@@ -8,7 +9,7 @@ withFakeTimers();
 const firstRequests = (count, refusal) =>
   quirks.refuseWhen(({ device }) => device.requests.length <= count, refusal);
 
-test('a generic device is asked for two holding registers at each base, in order', async () => {
+test('a generic device is asked for two holding registers at each base, and again at the first', async () => {
   const site = siteWith(plainRegisters());
   expect(await site.inspect()).toEqual({ kind: 'modbus', isCertain: true });
   expect(
@@ -17,6 +18,7 @@ test('a generic device is asked for two holding registers at each base, in order
     [3, 40000, 2],
     [3, 0, 2],
     [3, 50000, 2],
+    [3, 40000, 2],
   ]);
 });
 
@@ -119,4 +121,48 @@ test('a denied permission is not blamed on the device', async () => {
   const site = siteWith(inverter());
   site.network.isDenied = true;
   expect(causeOf((await site.inspect()).fault, true)).toBe('denied');
+});
+
+const imageOf = (SN: string, ids: number[]) =>
+  new SunSpecImage([commonModel({ SN }), ...ids.map((id) => ({ id, values: {} }))]);
+const summaryOf = ({ identity, models, partial }) =>
+  `${identity?.serial}: ${models.map(({ id }) => id)}${partial ? ' (partial)' : ''}`;
+
+test.each(['a reconnect', 'a gateway’s 0B'])(
+  'a swap with %s at any request of the walk gives one device’s name and models',
+  async (how) => {
+    const seen = new Set();
+    for (let at = 1; at <= 8; at++) {
+      const isSwap = ({ device }) => {
+        if (device.requests.length !== at) return false;
+        device.units[1] = imageOf('B', [103, 120, 203, 124]);
+        return true;
+      };
+      const swap =
+        how === 'a reconnect' ? quirks.hangUpWhen(isSwap) : quirks.refuseWhen(isSwap, 0x0b);
+      seen.add(summaryOf(await siteWith(imageOf('A', [103, 120, 121, 122]), [swap]).inspect()));
+    }
+    expect([...seen]).toEqual(['B: 1,103,120,203,124', 'A: 1,103,120,121,122']);
+  }
+);
+
+describe('waking-up, from any request of Connect on', () => {
+  const image = imageOf('A', [103, 120, 121, 122]);
+  const serial = image.slot(1, 'SN');
+  test.each([
+    ['one reply of zeros', 1, quirks.wakingUp('zeros')],
+    ['two replies of zeros', 2, quirks.wakingUp('zeros')],
+    ['one exception 02', 1, quirks.wakingUp(2)],
+    ['zeros for the serial number', 1, quirks.wakingUp('zeros', serial.start, serial.end)],
+  ])('after %s the device is listed whole', async (_, count, quirk) => {
+    for (let from = 1; from <= 6; from++) {
+      const waking = {
+        answer: (exchange, next) => {
+          const since = exchange.device.requests.length - from;
+          return since >= 0 && since < count ? quirk.answer(exchange, next) : next();
+        },
+      };
+      expect(summaryOf(await siteWith(image, [waking]).inspect())).toBe('A: 1,103,120,121,122');
+    }
+  });
 });

@@ -6,7 +6,8 @@ import type { Target } from '@/modbus/target';
 import type { ReadWords } from '@/modbus/tables';
 import { ReadLimit } from '@/points/read-limit';
 import { walkModels, type ModelList } from '@/sunspec/walk';
-import { unitReader, probe, type Verdict } from './probe';
+import { listModels } from './list-models';
+import { unitReader, probeThoroughly, type Verdict } from './probe';
 import { isConnectTimeout, repeatingOnSlowLink } from './repeating-reader';
 
 /** A connect that waits this long has had a lost packet resent by TCP itself. */
@@ -54,13 +55,13 @@ function inspectOnce(
     const plain = unitReader(client, target.unitId);
     const read = repeatingOnSlowLink(record?.(plain, client) ?? plain, connectMs, target.timeoutMs);
     onStage?.('identifying');
-    const verdict = await probe(read);
+    const verdict = await probeThoroughly(read);
     if (verdict.kind === 'modbus' && expected) {
       return { ...verdict, recognised: await recognise(read, expected) };
     }
     if (verdict.kind !== 'sunspec') return verdict;
     onStage?.('listing');
-    return { ...verdict, ...(await walkModels(read, verdict.base, { limit })) };
+    return { ...verdict, ...(await listModels(read, client, verdict.base, limit)) };
   });
 }
 

@@ -90,3 +90,15 @@ export async function probe(read: ReadWords, onModbus?: () => void): Promise<Ver
   }
   return { kind: 'modbus', isCertain };
 }
+
+/** An inverter that is waking up can answer zeros or 02 for its marker, so Connect asks there twice. */
+export async function probeThoroughly(read: ReadWords): Promise<Verdict> {
+  let usualBaseReads = 0;
+  const verdict = await probe((address, ...rest) => {
+    if (address === USUAL_BASE) usualBaseReads++;
+    return read(address, ...rest);
+  });
+  if (verdict.kind !== 'modbus' || usualBaseReads > 1) return verdict;
+  const again = await askBase(read, USUAL_BASE);
+  return again.kind === 'sunspec' ? again : verdict;
+}

@@ -51,6 +51,12 @@ export function isGatewayRefusal(fault: Fault): boolean {
   return isException(fault, EXCEPTION.gatewayPath, EXCEPTION.gatewayTarget);
 }
 
+/** An exception from the device itself, which shows that it is still there. */
+export function isOwnException(error: unknown): boolean {
+  if (!(error instanceof ModbusError)) return false;
+  return error.fault.kind === 'exception' && !isGatewayRefusal(error.fault);
+}
+
 export function isDenial(fault: Fault): boolean {
   return fault.kind === 'connect' && fault.reason === 'denied';
 }

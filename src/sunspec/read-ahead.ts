@@ -1,6 +1,7 @@
 import { faultOf } from '@/modbus/errors';
 import { ADDRESS_SPACE } from '@/modbus/requests';
 import { wordsIn, type Block } from '@/points/decode';
+import { ReadUnsettled } from '@/points/fetcher';
 import { HEADER_WORDS } from './definition';
 import type { ReadWords } from '@/modbus/tables';
 import { endsList, isZeros, readHeader } from './header';
@@ -15,6 +16,7 @@ export class ReadAhead {
 
   constructor(
     private readonly source: ReadWords,
+    private readonly base: number,
     private readonly limit: ReadLimit
   ) {}
 
@@ -29,11 +31,12 @@ export class ReadAhead {
     }
   };
 
-  /** A device that is waking up answers zeros for a moment, so those are asked for twice. */
+  /** A device that is waking up answers zeros, so those count only twice, with the marker in between. */
   async header(address: number): Promise<number[]> {
     const header = await this.firstAnswer(address);
     if (!isZeros(header)) return header;
     this.block = NOTHING;
+    if (isZeros(await this.source(this.base, HEADER_WORDS))) throw new ReadUnsettled();
     return readHeader(this.source, address);
   }
 

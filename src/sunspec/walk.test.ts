@@ -179,7 +179,7 @@ test.each([
   expect([found.models.length, found.partial]).toEqual([200, partial]);
 });
 
-test('waking-up: a header of zeros ends the list only when it is read twice, and says so', async () => {
+test('waking-up: a header of zeros ends the list only while the marker stands', async () => {
   const image = inverter();
   const walk = (zeroReplies: number) => {
     const read = async (address, count) =>
@@ -193,5 +193,5 @@ test('waking-up: a header of zeros ends the list only when it is read twice, and
     'A1001',
     undefined,
   ]);
-  expect(await walk(2)).toMatchObject({ models: [], endsInZeros: true });
+  expect(await walk(2)).toMatchObject({ identity: null, partial: { kind: 'unsettled' } });
 });

@@ -30,13 +30,18 @@ export interface WalkOptions {
   identityOnly?: boolean;
 }
 
+export function partialReasonOf(error: unknown): PartialReason {
+  if (error instanceof ModelMoved || error instanceof ReadUnsettled) return { kind: 'unsettled' };
+  return { kind: 'read-failed', fault: faultOf(error) };
+}
+
 /** Lists the models that follow the "SunS" marker at `base`. */
 export async function walkModels(
   read: ReadWords,
   base: number,
   { limit, identityOnly }: WalkOptions
 ): Promise<ModelList> {
-  const ahead = new ReadAhead(read, limit);
+  const ahead = new ReadAhead(read, base, limit);
   const models: ModelRef[] = [];
   let identity: Identity | null = null;
   const stop = (partial: PartialReason | null): ModelList => ({
@@ -65,8 +70,6 @@ export async function walkModels(
     }
     return stop({ kind: 'past-end' });
   } catch (error) {
-    if (error instanceof ModelMoved || error instanceof ReadUnsettled)
-      return stop({ kind: 'unsettled' });
-    return stop({ kind: 'read-failed', fault: faultOf(error) });
+    return stop(partialReasonOf(error));
   }
 }
