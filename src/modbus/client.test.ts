@@ -276,7 +276,8 @@ describe('device identification', () => {
 test('a device that closes after every reply is read on a connection for each', async () => {
   const { client, device } = await connected(quirks.closesAfterReply());
   await expectReadsToWork(client, 10);
-  expect([device.counts.connections, device.requests.length]).toEqual([10, 10]);
+  // Each read but the first is sent once in vain, before the FIN has arrived.
+  expect([device.counts.connections, device.requests.length]).toEqual([10, 10 + 9]);
 });
 
 describe('stuck-write', () => {

@@ -60,9 +60,12 @@ export class ModbusClient {
     await this.inTurn((link) => link.channel.open(link.settings, options.connectTimeoutMs));
   }
 
-  /** Opens a new connection if the last has ended, as some devices end it after every reply. */
+  /** Ends the connection and opens a new one, for a write to a device that closes after every reply. */
   async reopen(): Promise<void> {
-    await this.inTurn(({ channel, settings }) => channel.open(settings));
+    await this.inTurn(async ({ channel, settings }) => {
+      await channel.close();
+      await channel.open(settings);
+    });
   }
 
   /** Registers of any table, or its bits as 0 and 1. */

@@ -155,6 +155,21 @@ test('a device that closes after every reply is checked just before and just aft
   expect(writeLog()).toMatchObject([{ outcome: 'stored' }]);
 });
 
+test('another device that answers the read-back is named in the result', async () => {
+  const { device } = await openControls();
+  const swap = ({ request }) => {
+    if (request.values) device.units[1] = controllable({ SN: 'B2002' });
+    return false;
+  };
+  device.quirks = [quirks.refuseWhen(swap, 'silence'), quirks.closesAfterReply()];
+  await proposeWrite('WMaxLimPct', 50);
+  await waitToSee('unit 1?');
+  await confirmWrite();
+  await outcome();
+  expect(shown()).toContain(`${t.write.notReadBack} ${t.write.stops['other-device']}`);
+  expect(writeLog()).toMatchObject([{ outcome: 'unknown', stop: 'other-device', readBack: null }]);
+});
+
 test('the form is fixed while its write runs, and a late result names its device and point', async () => {
   const { device } = await openControls();
   device.quirks = [quirks.lateWrite(3000)];

@@ -1,5 +1,5 @@
 import type { ModbusClient } from '@/modbus/client';
-import { isGatewayRefusal, ModbusError } from '@/modbus/errors';
+import { isOwnException, ModbusError } from '@/modbus/errors';
 import { IDLE_RELEASE_MS } from '@/modbus/pool';
 import type { ReadWords } from '@/modbus/tables';
 
@@ -10,7 +10,6 @@ export interface Trust {
   /** The TCP connection on which the device was last identified. */
   connectionId: number | null;
   repliedAt: number;
-  closesAfterReply: boolean;
 }
 
 /** Resolves to whether the device was identified, and throws if it is another. */
@@ -29,6 +28,7 @@ export class CheckFailed extends Error {
  */
 export class CheckedLink {
   private wasJustChecked = false;
+  private closedAfterReply = false;
 
   constructor(
     private readonly client: ModbusClient,
@@ -46,7 +46,7 @@ export class CheckedLink {
     const reply = await this.exchange(request);
     const repliedOn = this.client.connectionId;
     if (repliedOn !== this.trust.connectionId) await this.check(true);
-    this.trust.closesAfterReply = repliedOn !== this.client.connectionId;
+    this.closedAfterReply = repliedOn !== this.client.connectionId;
     this.trust.repliedAt = Date.now();
     return reply;
   }
@@ -55,9 +55,14 @@ export class CheckedLink {
   async beforeWrite<T>(reads: () => Promise<T>): Promise<T> {
     this.trust.connectionId = null;
     for (let tries = 0; tries < MAX_TRIES_BEFORE_WRITE; tries++) {
+      const closedBefore = this.closedAfterReply;
       const result = await reads();
-      if (this.trust.closesAfterReply) await this.client.reopen();
-      if (this.trust.closesAfterReply || this.isTrusted) return result;
+      if (!this.closedAfterReply && this.isTrusted) return result;
+      if (this.closedAfterReply && closedBefore) {
+        // The last connection still looks open, since the device's FIN comes after its reply.
+        await this.client.reopen();
+        return result;
+      }
     }
     throw new ModbusError({ kind: 'dropped' });
   }
@@ -90,9 +95,4 @@ export class CheckedLink {
     this.trust.repliedAt = Date.now();
     this.wasJustChecked = true;
   }
-}
-
-function isOwnException(error: unknown): boolean {
-  if (!(error instanceof ModbusError)) return false;
-  return error.fault.kind === 'exception' && !isGatewayRefusal(error.fault);
 }

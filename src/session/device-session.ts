@@ -45,7 +45,7 @@ function keyOf({ connection: { host, port, unitId }, identity, listing }: KnownD
 
 /** The one owner of a device: it checks who answers, and keeps what the device has shown. */
 export class DeviceSession {
-  private readonly trust: Trust = { connectionId: null, repliedAt: 0, closesAfterReply: false };
+  private readonly trust: Trust = { connectionId: null, repliedAt: 0 };
   private readonly silentBases = new Set<number>();
   private readonly readers = new Map<string, PointReader>();
   /** The source that was read longest ago comes first. */

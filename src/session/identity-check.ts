@@ -1,7 +1,7 @@
 import { identify } from '@/discovery/inspect';
 import { askBase, BASES, mayBeTheAddress, probe, USUAL_BASE } from '@/discovery/probe';
 import { readMapIdentity, recognise, type Recognition } from '@/maps/recognise';
-import { faultOf, isGatewayRefusal, ModbusError } from '@/modbus/errors';
+import { isOwnException, ModbusError } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 import type { ReadLimit } from '@/points/read-limit';
 import { COMMON_MODEL_ID } from '@/sunspec/definition';
@@ -47,8 +47,7 @@ async function readRecognisedIdentity(
     const identity = await readMapIdentity(read, saved);
     if (identity) return identity;
   } catch (error) {
-    const fault = faultOf(error);
-    if (fault.kind !== 'exception' || isGatewayRefusal(fault)) throw error;
+    if (!isOwnException(error)) throw error;
   }
   const other = await recognise(read);
   if (other) return other.identity;

@@ -36,7 +36,7 @@ export const WRITE_OUTCOMES = [
 ] as const;
 export type WriteOutcome = (typeof WRITE_OUTCOMES)[number];
 
-/** Why a confirmed write was held back, other than by a fault on the wire. */
+/** Why a confirmed write was held back or its read-back ended, other than by a fault on the wire. */
 export const WRITE_STOPS = [
   'other-device',
   'not-ready',

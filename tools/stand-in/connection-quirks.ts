@@ -1,5 +1,5 @@
 // How equipment strays in being found, and in keeping a connection.
-import type { Admission, Exchange, Quirk } from './device';
+import type { Admission, Exchange, Link, Quirk } from './device';
 import { isAbsentUnit, refuseWhen } from './refusals';
 import { identificationFrame, isExceptionFrame, type WireRequest } from './wire';
 
@@ -92,9 +92,15 @@ export function idleClose(ms: number): Quirk {
   };
 }
 
-export const closesAfterReply = (): Quirk => ({
-  deliver: ({ link }, reply, next) => {
-    next(reply);
-    link.hangUp();
-  },
-});
+/** As on a real socket, the FIN comes a moment after the reply, and a request in between is lost. */
+export function closesAfterReply(): Quirk {
+  const closing = new WeakSet<Link>();
+  return {
+    receive: ({ link }, next) => void (closing.has(link) || next()),
+    deliver: ({ link }, reply, next) => {
+      closing.add(link);
+      next(reply);
+      link.after(1, () => link.hangUp());
+    },
+  };
+}

@@ -47,7 +47,7 @@ export function WriteOutcome({ subject, report, submit }: Props): ReactNode {
     return <Notice tone="error" text={t.write.notSent(describeError(report.error))} />;
   }
   const { entry } = report;
-  if (entry.stop === 'other-device') return otherDevice;
+  if (entry.outcome === 'not-sent' && entry.stop === 'other-device') return otherDevice;
   const otherFunction = otherFunctionAfter(report);
   const newUnit = newUnitAfter(subject, report);
   return (

@@ -1,5 +1,7 @@
 import { EXCEPTION, isException, type Fault } from '@/modbus/errors';
 import type { PointReading } from '@/points/decode';
+import { CheckFailed } from '@/session/checked-link';
+import { OtherDevice } from '@/session/errors';
 import type { WriteOutcome, WriteProposal } from '@/types/write.types';
 import { sleep } from '@/utils/async';
 
@@ -13,8 +15,11 @@ export interface ReadBack {
   /** The last reading that the device gave. */
   seen: PointReading | null;
   /** `unsure` when the last read failed, or a match was not seen to last. */
-  verdict: 'holds' | 'differs' | 'no-value' | 'unsure';
+  verdict: 'holds' | 'differs' | 'no-value' | 'unsure' | 'other-device';
 }
+
+const isOtherDevice = (error: unknown): boolean =>
+  error instanceof CheckFailed && error.reason instanceof OtherDevice;
 
 const exactOf = (reading: PointReading | null): string | null =>
   reading?.value.kind === 'present' ? reading.value.exact : null;
@@ -33,7 +38,12 @@ export async function readBack(
   let matchedAt: number | null = null;
   while (!signal.aborted) {
     const startedAt = Date.now();
-    const latest = await reread().catch(() => null);
+    let latest: PointReading | null = null;
+    try {
+      latest = await reread();
+    } catch (error) {
+      if (isOtherDevice(error)) return { seen, verdict: 'other-device' };
+    }
     const exact = exactOf(latest);
     seen = exact !== null || exactOf(seen) === null ? (latest ?? seen) : seen;
     if (exact !== null && exact === exactOf(wanted)) {

@@ -94,6 +94,7 @@ async function sendAndReadBack(
     outcome: outcomeOf({ ...proposal, current }, fault, found),
     oldValue,
     fault,
+    stop: found.verdict === 'other-device' ? 'other-device' : null,
     isAcknowledged: fault ? 0 : 1,
     readBack: found.seen?.value.kind === 'present' ? describeValue(found.seen) : null,
   };
