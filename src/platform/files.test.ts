@@ -67,3 +67,7 @@ it('any name becomes one visible file that keeps its extension', () => {
     { seed: 1 }
   );
 });
+
+it('a name cannot turn the direction of writing to disguise its extension', () => {
+  expect(safeFileName('Roof\u202efdp.html')).toBe('Roof-fdp.html');
+});
