@@ -23,6 +23,7 @@ const layers = [
   ['hooks'],
   ['stores', 'services'],
   ['platform'],
+  ['report'],
   ...portable.map((folder) => [folder]),
 ];
 

@@ -155,6 +155,15 @@ test('the device list has a row for each device of the site, and asks none of th
   expect(gateway.requests).toEqual([]);
 });
 
+test('the device list does not call a silent inverter producing', async () => {
+  const { units } = await shareMillLane();
+  delete units[2];
+  await save();
+  await choose(t.share.kinds.list);
+  const { data } = parse((await save()).text, { header: true, skipEmptyLines: true });
+  expect(data.map((row) => row.State)).toEqual(['Producing', 'No answer', 'Producing']);
+});
+
 test('one switch keeps the serial number, the address and the name out of a snapshot’s mail', async () => {
   await launchConnected(inverter());
   await rename('Smith');

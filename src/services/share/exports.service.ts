@@ -1,8 +1,11 @@
 import { t } from '@/i18n';
 import type { OutgoingFile } from '@/platform/outgoingFile';
+import { deviceListCsv } from '@/report/device-list';
+import { reportPage } from '@/report/page';
+import { oneLine, reportText } from '@/report/text';
 import { useDevices } from '@/stores/devices.store';
 import { currentSite } from '@/stores/sites.store';
-import { findSummary } from '@/stores/summaries.store';
+import { failureOf, findSummary } from '@/stores/summaries.store';
 import type { Device } from '@/types/device.types';
 import { sortableDate } from '@/utils/time';
 import { nameOf } from '../device/devices.service';
@@ -10,9 +13,6 @@ import { inSiteOrder } from '../device/site-order';
 import { takeSnapshot } from '../device/snapshot.service';
 import { onThisNetwork, type ReadOptions } from '../site/read-each';
 import { siteName } from '../site/sites.service';
-import { deviceListCsv } from './device-list';
-import { reportPage } from './report-page';
-import { oneLine, reportText } from './report-text';
 import { readReport } from './report.service';
 
 export type ExportKind = keyof typeof t.share.kinds;
@@ -65,11 +65,15 @@ export async function exportReport(
 
 export function exportDeviceList(): Export {
   const site = currentSite();
-  const devices = siteDevices().map((device) => ({
-    device,
-    name: nameOf(device),
-    summary: findSummary(device.id).summary,
-  }));
+  const devices = siteDevices().map((device) => {
+    const kept = findSummary(device.id);
+    return {
+      device,
+      name: nameOf(device),
+      summary: kept.summary,
+      failure: failureOf(device, kept),
+    };
+  });
   return {
     ...titled('list', site.name, deviceListCsv(siteName(site), devices)),
     text: '',

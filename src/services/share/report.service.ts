@@ -4,6 +4,7 @@ import { describeFailure } from '@/i18n/describe-overview';
 import { wordingOfValue } from '@/i18n/describe-readings';
 import type { Part } from '@/overview/part';
 import { appInfo } from '@/platform/appInfo';
+import type { DeviceReport, Report } from '@/report/report';
 import { useEnvironment } from '@/stores/environment.store';
 import { currentSite } from '@/stores/sites.store';
 import { findSummary } from '@/stores/summaries.store';
@@ -14,7 +15,6 @@ import { requireDevice } from '../device/session.service';
 import { loadWriteLog } from '../device/write-log.service';
 import { readNamedValues } from '../library/maps.service';
 import { outcomeOf, readEach, type ReadOptions } from '../site/read-each';
-import type { DeviceReport, Report } from './report';
 
 /** SQLite's word for no limit. */
 const ALL_ROWS = -1;

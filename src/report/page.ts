@@ -6,9 +6,10 @@ import type { Health } from '@/overview/health';
 import type { WriteLogEntry } from '@/types/write.types';
 import { roughSpan, timestamp, zonedTime } from '@/utils/time';
 import { html, type Content, type Html } from './html';
-import { titleOf, verdictOf, type DeviceReport, type Report } from './report';
-import { callout, fact, partSection, pill } from './report-parts';
-import { REPORT_STYLE } from './report-style';
+import { MEDIA_STYLE } from './media-style';
+import { callout, fact, partSection, pill } from './parts';
+import { lastSeenOf, titleOf, verdictOf, type DeviceReport, type Report } from './report';
+import { REPORT_STYLE } from './style';
 
 const WRITE_HEALTH: Record<WriteLogEntry['result'], Health> = {
   ok: 'good',
@@ -56,7 +57,7 @@ function index({ devices }: Report): Html {
   </section>`;
 }
 
-function failureNote({ failure, summary, device: { lastSeen }, at }: DeviceReport): Content {
+function failureNote({ failure, summary, device, at }: DeviceReport): Content {
   if (!failure) return null;
   const when = (then: number): [string, string] => [timestamp(then), roughSpan(then, at)];
   const { figure, status } = describeSummary(summary, null, at);
@@ -64,7 +65,7 @@ function failureNote({ failure, summary, device: { lastSeen }, at }: DeviceRepor
   return callout(
     'reduced',
     failure.reason,
-    t.report.lastSeen(...when(lastSeen)),
+    t.report.lastSeen(...when(lastSeenOf(device, summary))),
     summary && t.report.lastKnown(known, ...when(summary.readAt))
   );
 }
@@ -182,7 +183,7 @@ export function reportPage(report: Report): string {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="format-detection" content="telephone=no" />
         <title>${titleOf(report)} · ${zonedTime(at)}</title>
-        ${REPORT_STYLE}
+        ${[REPORT_STYLE, MEDIA_STYLE]}
       </head>
       <body>
         <header>

@@ -4,8 +4,8 @@ import { t } from '@/i18n';
 import { SEEDED, TARGET } from '@testing/protocol';
 import { deviceListCsv } from './device-list';
 import type { DeviceReport, Report } from './report';
-import { reportPage } from './report-page';
-import { reportText } from './report-text';
+import { reportPage } from './page';
+import { reportText } from './text';
 
 const NOW = new Date(2027, 5, 21, 12, 30).getTime();
 const TWO_DAYS_AGO = NOW - 2 * 24 * 3600000;

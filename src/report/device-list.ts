@@ -1,21 +1,28 @@
 import { t } from '@/i18n';
 import { describeAlarmId } from '@/i18n/describe-overview';
-import type { Summary } from '@/overview/health';
+import type { ReadFailure, Summary } from '@/overview/health';
 import type { Device } from '@/types/device.types';
 import { writeCsv, type Cell } from '@/utils/csv';
 import { sortableTime } from '@/utils/time';
+import { lastSeenOf } from './report';
 
 export interface ListedDevice {
   device: Device;
   name: string;
   summary: Summary | null;
+  /** Why its latest read failed, if it did. */
+  failure: ReadFailure | null;
 }
 
 type Column = keyof typeof t.share.columns;
 
-function cellsOf(site: string, { device, name, summary }: ListedDevice): Record<Column, Cell> {
+function cellsOf(
+  site: string,
+  { device, name, summary, failure }: ListedDevice
+): Record<Column, Cell> {
   const { connection, identity, listing } = device;
   const isBattery = summary?.role === 'battery';
+  const state = summary?.state ? t.overview.states[summary.state] : null;
   return {
     site,
     name,
@@ -25,10 +32,10 @@ function cellsOf(site: string, { device, name, summary }: ListedDevice): Record<
     models: listing.models.map(({ id }) => id).join(' '),
     watts: isBattery ? null : (summary?.figure ?? null),
     charge: isBattery ? summary.figure : null,
-    state: summary?.state ? t.overview.states[summary.state] : null,
+    state: failure ? t.overview.failures[failure] : state,
     alarms: summary?.alarms.map(describeAlarmId).join(', ') ?? null,
     readAt: summary && sortableTime(summary.readAt),
-    lastSeen: sortableTime(device.lastSeen),
+    lastSeen: sortableTime(lastSeenOf(device, summary)),
   };
 }
 

@@ -54,6 +54,11 @@ export function verdictOf({ failure, summary, gaps, at }: DeviceReport): Verdict
   };
 }
 
+/** A device's own time is stored only now and then, so its last reading can be later. */
+export function lastSeenOf({ lastSeen }: Device, summary: Summary | null): number {
+  return Math.max(lastSeen, summary?.readAt ?? 0);
+}
+
 export function titleOf({ scope, siteName, devices }: Report): string {
   return (scope === 'site' ? siteName : devices[0]?.name) ?? t.report[scope];
 }

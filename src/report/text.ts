@@ -2,7 +2,7 @@ import { t } from '@/i18n';
 import { describeAlarms, describeNote } from '@/i18n/describe-overview';
 import { describeWriteResult } from '@/i18n/describe-writes';
 import { roughSpan, zonedTime } from '@/utils/time';
-import { verdictOf, type DeviceReport, type Report } from './report';
+import { lastSeenOf, verdictOf, type DeviceReport, type Report } from './report';
 
 const joined = (...pieces: (string | null | false)[]): string => pieces.filter(Boolean).join(' · ');
 
@@ -19,10 +19,10 @@ function writesLine({ writes }: DeviceReport): string | false {
 }
 
 function deviceLines(entry: DeviceReport): (string | false)[] {
-  const { device, name, failure, parts, at } = entry;
+  const { device, name, failure, summary, parts, at } = entry;
   const { serial, firmware } = device.identity;
   const { figure, status } = verdictOf(entry);
-  const age = failure && t.report.seenBefore(roughSpan(device.lastSeen, at));
+  const age = failure && t.report.seenBefore(roughSpan(lastSeenOf(device, summary), at));
   const alarms = parts.flatMap(describeAlarms).map(({ title }) => title);
   return [
     `${name}: ${joined(figure, status, age)}`,
