@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 import { chartOf, scaleOf } from '@/overview/trend';
 import { useSettings } from '@/stores/settings.store';
 import { useTrend } from '@/stores/trends.store';
-import { usePalette } from '@/theme';
+import { tint, usePalette } from '@/theme';
 import { decimalsOf, formatAlike, quantityText } from '@/utils/quantity';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -15,15 +15,21 @@ const MIN_BAR = 2;
 
 interface BarProps {
   bottom: number;
-  /** Zero for a gap. */
+  /** Zero where there is no value. */
   height: number;
   color: string;
-  isLatest?: boolean;
+  /** None for a gap, which tells it from the time that is still to fill. */
+  track: string | undefined;
+  isLatest: boolean;
 }
 
-const Bar = memo(function Bar({ bottom, height, color, isLatest }: BarProps): ReactNode {
+const Bar = memo(function Bar({ bottom, height, color, track, isLatest }: BarProps): ReactNode {
   const look = { height, marginBottom: bottom, backgroundColor: color };
-  return <View style={[styles.bar, look, !isLatest && styles.earlier]} />;
+  return (
+    <View style={[styles.slot, { backgroundColor: track }]}>
+      <View style={[styles.bar, look, !isLatest && styles.earlier]} />
+    </View>
+  );
 });
 
 interface Props {
@@ -64,10 +70,6 @@ export function Trend({ deviceId, name, unit, isOld, isLow }: Props): ReactNode 
           ]}
         />
         {chart.bars.map((value, index) => {
-          // Empty slots show that the chart is still filling, and tell that from a gap.
-          if (index < chart.unfilled) {
-            return <Bar key={index} bottom={0} height={chartHeight} color={colors.skeleton} />;
-          }
           const level = value === null ? baseline : levelOf(value);
           const height = value === null ? 0 : Math.max(MIN_BAR, Math.abs(level - baseline));
           return (
@@ -76,6 +78,7 @@ export function Trend({ deviceId, name, unit, isOld, isLow }: Props): ReactNode 
               bottom={Math.min(level, baseline, chartHeight - height)}
               height={height}
               color={isOld ? colors.muted : colors.primary}
+              track={value === null && index >= chart.unfilled ? undefined : tint(colors.muted)}
               isLatest={index === chart.bars.length - 1}
             />
           );
@@ -94,8 +97,9 @@ export function Trend({ deviceId, name, unit, isOld, isLow }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  chart: { flexDirection: 'row', gap: 2 },
   baseline: { position: 'absolute', left: 0, right: 0, height: 1 },
-  bar: { flex: 1, borderRadius: 1.5 },
+  slot: { flex: 1, justifyContent: 'flex-end', borderRadius: 1.5 },
+  bar: { borderRadius: 1.5 },
   earlier: { opacity: 0.55 },
 });
