@@ -3,7 +3,7 @@ import { formatQuantity, quantityText } from '@/utils/quantity';
 import { t } from '.';
 import { describeAlarmId } from './describe-overview';
 
-/** After this a figure is grey, and a good state no longer green. Trouble keeps its colour. */
+/** After this a figure is grey, and a good state no longer green. An alarm stays red. */
 const OLD_MS = 15 * 60000;
 
 export interface SummaryText {

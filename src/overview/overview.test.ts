@@ -41,15 +41,15 @@ function deviceWith(...models) {
         .read((address, count) => client.read(1, { table: 'holding', address, count }))
     );
   };
-  const read = () => {
+  const read = (options) => {
     site.device.requests.length = 0;
-    return finish(reader.read(feeds, readSource));
+    return finish(reader.read(feeds, readSource, options));
   };
   const within = (id) => {
     const { address, length } = image.model(id);
     return ({ request }) => request.address >= address && request.address < address + 2 + length;
   };
-  return { ...site, image, reader, read, within };
+  return { ...site, image, feeds, reader, read, within };
 }
 
 const partsOf = async (...models) => (await deviceWith(...models).read()).parts;
@@ -302,6 +302,19 @@ describe('reading', () => {
       parts: [{ isOld: false }, { isOld: false }],
       failures: [],
     });
+  });
+
+  test('the main figure is old as soon as its own model has failed', async () => {
+    const device = deviceWith(inverter(), meter());
+    await device.read();
+    device.setQuirks(refuseWhen(device.within(103), 'silence'));
+    const seen = [];
+    const onProgress = () => {
+      const [first] = device.reader.overview(device.feeds).parts;
+      seen.push([device.device.requests.length, first.isOld]);
+    };
+    await device.read({ onProgress });
+    expect(seen[0]).toEqual([1, true]);
   });
 
   test('a model that keeps failing is asked every half minute', async () => {

@@ -30,7 +30,8 @@ export interface Overview {
 }
 
 interface ReadOptions {
-  onFeedRead?(): void;
+  /** After each feed, whether it answered or not. */
+  onProgress?(): void;
   /** Ends the read, which spares a dead device a timeout for each of its models. */
   concernsDevice?(error: unknown): boolean;
 }
@@ -79,7 +80,7 @@ export class OverviewReader {
   async read(
     feeds: readonly Feed[],
     readSource: (source: PointSource) => Promise<PointReading[]>,
-    { onFeedRead, concernsDevice }: ReadOptions = {}
+    { onProgress, concernsDevice }: ReadOptions = {}
   ): Promise<Overview> {
     const failed: FeedFailure[] = [];
     let hasAnswered = false;
@@ -92,13 +93,13 @@ export class OverviewReader {
         this.failures.delete(key);
         this.readAt = Date.now();
         hasAnswered = true;
-        onFeedRead?.();
       } catch (error) {
         if (!concernsOneFeed(error) || concernsDevice?.(error)) throw error;
         this.expire([feed]);
         const count = (this.failures.get(key)?.count ?? 0) + 1;
         failed.push({ feed, error, count, at: Date.now() });
       }
+      onProgress?.();
     }
     if (failed[0] && !hasAnswered) {
       // It is the device or the link, so no model is blamed or left out of the next read.

@@ -81,8 +81,8 @@ export async function pollOverview(id: string, signal: AbortSignal): Promise<Ove
   try {
     const overview = await relistingIfMoved(id, signal, () =>
       reader.read(feeds, (source) => readPoints(id, source, signal), {
-        // Each model is shown as it comes, so that the main figure waits for no other.
-        onFeedRead: () => showOverview(id, reader.overview(feeds)),
+        // The main figure shows, or turns grey, without waiting for any other model.
+        onProgress: () => showOverview(id, reader.overview(feeds)),
         concernsDevice: (error) => sessionOf(id).isCheckFailure(error),
       })
     );
