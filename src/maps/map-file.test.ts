@@ -47,6 +47,10 @@ test.each([
   ['three decimals', withDelimiter(';').replace('0.1', '0,100').replace(';1;', ';1,000;')],
   ['tabs', withDelimiter('\t')],
   ['a title with commas', `Inverter, garage, 2nd try\n\n${withDelimiter(';')}`],
+  ['a title with quotation marks', `"Garage" inverter\n${CLEAN}`],
+  ['a title with two of the headings', `Name,Garage,Type,SH10RT\n${CLEAN}`],
+  ['a heading of two lines', CLEAN.replace('order', '"Word\norder"')],
+  ['a sheet’s worth of empty rows', CLEAN + ',,,,,,,,\n'.repeat(65536)],
   ['Excel’s separator line', `sep=;\n${withDelimiter(';')}`],
   ['empty rows', `${CLEAN.replace('\nHeat', '\n,,,,,,,,\n\nHeat')} ,,\n\n`],
   ['hex addresses', CLEAN.replace('5030', '0x13A6').replace(',31,', ',1Fh,')],
@@ -55,7 +59,7 @@ test.each([
   ['an exponent', CLEAN.replace('0.1', '1E-01')],
   [
     'columns in another order and case, and one of the user’s own',
-    ` TYPE ,Page,Name,Address,Table,Role,Unit,Multiplier,Word order,Notes
+    ` TYPE ,Factory setting,Name,Address,Table,Role,Unit,Multiplier,Word order,Notes
 int32,4,Output,5030,Input,Power,W,,Low-First,
 uint16,5,Heat,31,HOLDING,,°C,.1,,"Inside, at the top"`,
   ],
@@ -65,6 +69,12 @@ uint16,5,Heat,31,HOLDING,,°C,.1,,"Inside, at the top"`,
 
 test.each([
   [CLEAN.replace('multiplier', 'Gain'), 'Line 1: The column “Gain” multiplies at one maker'],
+  ...['Gain factor', 'Register_gain', 'Scaling factor', 'ScaleFactor', 'Faktor'].map((heading) => [
+    CLEAN.replace('multiplier', heading),
+    `Line 1: The column “${heading}” multiplies at one maker`,
+  ]),
+  [CLEAN.replace('multiplier', 'Multiplier (x)'), 'Line 1: Name the column “Multiplier (x)” just'],
+  [CLEAN.replace('order', 'Order (words)'), 'Line 1: The column “Order (words)” is not supported'],
   [CLEAN.replace('notes', 'Byte order'), 'Line 1: The column “Byte order” is not supported'],
   [`Title\n\n${CLEAN.replace('table', 'kind')}`, 'Line 3: The column “table” is missing'],
   [CLEAN.replace('notes', 'Unit'), 'Line 1: The column “Unit” is there twice'],

@@ -33,17 +33,23 @@ const OTHER_HEADINGS = new Map<string, RowField>([
   ['note', 'notes'],
 ]);
 /** Other columns are ignored, but without these every value would be silently wrong. */
-const SCALE_HEADING = /^(gain|scale|scaling|scalefactor|sf|factor|divisor|divider)\b/;
-const SWAP_HEADING = /endian|swap|byteorder/;
+const REFUSED_HEADINGS = [
+  ['scale-column', /\b(gain|scal(e|ing)|sf\b|fa[ck]t(o|eu)r\b|divi(s|d)|resolution|ratio\b)/],
+  ['multiplier-column', /\bmult(\b|ipl)/],
+  ['swap-column', /endian|swap|(byte|word)s? ?order|^order\b/],
+] as const;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_LINES_ABOVE_HEADER = 50;
+const MAX_HEADER_LENGTH = 4096;
+/** Leaves room for empty rows, and for cells of several lines. */
+const MAX_LINES = 20 * MAX_MAP_ROWS;
 
 export type MapFileProblem =
   | { kind: 'too-large' | 'too-many-rows' | 'not-utf8' | 'workbook' | 'no-header' | 'no-rows' }
   | { kind: 'open-quote' | 'extra-cells'; line: number }
   | {
-      kind: 'missing-column' | 'repeated-column' | 'scale-column' | 'swap-column';
+      kind: 'missing-column' | 'repeated-column' | (typeof REFUSED_HEADINGS)[number][0];
       line: number;
       column: string;
     }
@@ -62,26 +68,38 @@ function fieldOf(heading: string): RowField | undefined {
   return COLUMNS.find((column) => column === name) ?? OTHER_HEADINGS.get(name);
 }
 
-const isHeader = (cells: string[]): boolean => cells.filter(fieldOf).length >= 2;
+interface Header {
+  /** Of its line, from 0. */
+  index: number;
+  delimiter: string;
+}
 
-/** Papa Parse guesses from the first lines' widths, which a title above the header misleads. */
-function delimiterOf(text: string): string | undefined {
-  return DELIMITERS.find((delimiter) =>
-    parse<string[]>(text, { delimiter, preview: MAX_LINES_ABOVE_HEADER }).data.some(isHeader)
+/** Papa Parse guesses the delimiter from the first lines' widths, which a title misleads. */
+function findHeader(texts: string[]): Header | undefined {
+  const candidates = texts.slice(0, MAX_LINES_ABOVE_HEADER).flatMap((text, index) =>
+    DELIMITERS.map((delimiter) => {
+      const [cells = []] = parse<string[]>(text.slice(0, MAX_HEADER_LENGTH), { delimiter }).data;
+      return { index, delimiter, known: cells.filter(fieldOf).length };
+    })
   );
+  // A title can hold two of the words, as in "Name, Garage, Type, SH10RT".
+  return candidates.find(({ known }) => known > 2) ?? candidates.find(({ known }) => known === 2);
 }
 
 /** The header and every line below it that holds anything. */
-function linesOf(text: string, delimiter: string): Parsed<Line[]> {
+function linesOf(texts: string[], { index, delimiter }: Header): Parsed<Line[]> {
+  // A spreadsheet saves empty rows down to the last one that was ever formatted.
+  const end = texts.findLastIndex((text) => /[^\s,;|]/.test(text)) + 1;
+  if (end > MAX_LINES) return fail({ kind: 'too-many-rows' });
   const lines: Line[] = [];
-  let number = 1;
+  let number = index + 1;
   let problem: MapFileProblem | null = null;
-  parse<string[]>(text, {
+  parse<string[]>(texts.slice(index, end).join('\n'), {
     delimiter,
     step: ({ data: cells, errors }, parser) => {
       const whole = cells.join('');
       if (errors.length > 0) problem = { kind: 'open-quote', line: number };
-      else if (lines.length > 0 ? whole.trim() : isHeader(cells)) lines.push({ number, cells });
+      else if (whole.trim()) lines.push({ number, cells });
       if (lines.length > MAX_MAP_ROWS + 1) problem = { kind: 'too-many-rows' };
       if (problem) parser.abort();
       number += whole.split('\n').length;
@@ -95,8 +113,9 @@ function columnsOf({ number: line, cells }: Line): Parsed<(RowField | undefined)
   for (const [index, heading] of cells.entries()) {
     const column = heading.trim().slice(0, 40);
     const field = fields[index];
-    if (SCALE_HEADING.test(folded(column))) return fail({ kind: 'scale-column', line, column });
-    if (SWAP_HEADING.test(folded(column))) return fail({ kind: 'swap-column', line, column });
+    const words = column.toLowerCase().replace(/[\s_-]+/g, ' ');
+    const [kind] = REFUSED_HEADINGS.find(([, pattern]) => !field && pattern.test(words)) ?? [];
+    if (kind) return fail({ kind, line, column });
     if (field && fields.indexOf(field) < index) {
       return fail({ kind: 'repeated-column', line, column });
     }
@@ -135,11 +154,11 @@ function rowsOf([header, ...lines]: Line[], delimiter: string): Parsed<MapRow[]>
   return ok([...rows.values()]);
 }
 
-function textOfFile(bytes: Uint8Array): Parsed<string> {
+function textLinesOf(bytes: Uint8Array): Parsed<string[]> {
   const isZip = bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 3;
   if (isZip) return fail({ kind: 'workbook' });
   try {
-    return ok(new TextDecoder('utf-8', { fatal: true }).decode(bytes).replace(/\r\n?/g, '\n'));
+    return ok(new TextDecoder('utf-8', { fatal: true }).decode(bytes).split(/\r\n?|\n/));
   } catch {
     return fail({ kind: 'not-utf8' });
   }
@@ -152,12 +171,12 @@ export function checkMapFileSize(size: number): Parsed<null> {
 /** Reads a register map from CSV as spreadsheets save it, and stops at its first error. */
 export function parseMapFile(bytes: Uint8Array): Parsed<MapRow[]> {
   const size = checkMapFileSize(bytes.length);
-  const text = size.ok ? textOfFile(bytes) : size;
-  if (!text.ok) return text;
-  const delimiter = delimiterOf(text.value);
-  if (!delimiter) return fail({ kind: 'no-header' });
-  const lines = linesOf(text.value, delimiter);
-  return lines.ok ? rowsOf(lines.value, delimiter) : lines;
+  const texts = size.ok ? textLinesOf(bytes) : size;
+  if (!texts.ok) return texts;
+  const header = findHeader(texts.value);
+  if (!header) return fail({ kind: 'no-header' });
+  const lines = linesOf(texts.value, header);
+  return lines.ok ? rowsOf(lines.value, header.delimiter) : lines;
 }
 
 export function writeMapFile(rows: readonly MapRow[]): string {

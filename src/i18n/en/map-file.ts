@@ -64,6 +64,8 @@ function cause(problem: MapFileProblem): string {
       return `The column “${problem.column}” is there twice`;
     case 'scale-column':
       return `The column “${problem.column}” multiplies at one maker and divides at another. Replace it with “multiplier”, where value = raw × multiplier`;
+    case 'multiplier-column':
+      return `Name the column “${problem.column}” just “multiplier”, if value = raw × multiplier`;
     case 'swap-column':
       return `The column “${problem.column}” is not supported. Replace it with “order”, which is high-first or low-first`;
     case 'bad-row':
