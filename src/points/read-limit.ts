@@ -91,7 +91,7 @@ export class ReadLimit {
 }
 
 function bearsOn(refusal: Refusal, slots: readonly Slot[]): boolean {
-  if (refusal.cause === 'size') return true;
-  const span = refusal.cause === 'hole' ? refusal.hole : refusal.request;
-  return slots.some((slot) => slot.table === refusal.table && overlaps(slot, span));
+  // A gap hides no value, and a retest would cost some devices a timeout or their connection.
+  if (refusal.cause !== 'hole') return refusal.cause === 'size';
+  return slots.some((slot) => slot.table === refusal.table && overlaps(slot, refusal.hole));
 }

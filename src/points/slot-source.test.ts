@@ -55,6 +55,7 @@ describe.each([
   test('only the refused gap is avoided, and it is no size limit', async () => {
     const site = setUp([...range(11), ...range(11, 30)], slots, oddities());
     expect(await site.poll()).toEqual({ 0: '0', 10: '10', 30: '30', 40: '40' });
+    await pass(RETEST_AFTER_MS);
     expect(await site.requestsOfPoll()).toEqual([
       [0, 11],
       [30, 11],
