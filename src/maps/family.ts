@@ -18,8 +18,8 @@ export interface StateCode {
 }
 
 export type FamilyRole = RowRole | 'battery-state' | null;
-/** For a row whose meaning depends on others, as a battery's charge does on its being there. */
-export type RoleRule = (valueOf: ValueOf) => FamilyRole;
+/** For a row whose meaning depends on others. A missing battery's charge is `meaningless`. */
+export type RoleRule = (valueOf: ValueOf) => FamilyRole | 'meaningless';
 
 /** A row of a built-in map, which can say more than a file's. */
 export interface FamilyRow extends Omit<MapRow, 'role'> {
@@ -52,7 +52,7 @@ export interface Family extends RegisterMap {
   title: string;
   /** Rows that never change, which the overview does not poll. */
   nameplate: readonly FamilyRow[];
-  /** Who the device is, or null unless it is surely of this family. */
+  /** Who the device is, or null unless it is surely of this family. Gateways limit reads, so its own are short. */
   recognise(read: ReadWords): Promise<Identity | null>;
   /** Whether this model gives the current of two parallel strings on the first of their inputs. */
   pairsInputs?(identity: Identity): boolean;
@@ -94,8 +94,8 @@ export function rowsIn(table: Table, order: WordOrder, entries: Entry[]): Family
   }));
 }
 
-export function when(holds: (valueOf: ValueOf) => boolean, role: FamilyRole): RoleRule {
-  return (valueOf) => (holds(valueOf) ? role : null);
+export function when(holds: (valueOf: ValueOf) => boolean, role: FamilyRole = null): RoleRule {
+  return (valueOf) => (holds(valueOf) ? role : 'meaningless');
 }
 
 export function blocksIn(

@@ -3,7 +3,7 @@ import type { PointReading } from '@/points/decode';
 import { POINT_TYPES } from '@/points/point-types';
 import type { Figure, Figures, Role, RoleReading, State } from '@/points/roles';
 import { reorder } from '@/points/values';
-import type { FamilyRow, RegisterMap, ValueOf } from './family';
+import type { FamilyRow, RegisterMap, RoleRule, ValueOf } from './family';
 import { exponentOf } from './map-row';
 
 type Present = Extract<PointReading['value'], { kind: 'present' }>;
@@ -45,27 +45,32 @@ function batteryStateOf({ positiveBattery }: RegisterMap, values: Figures): Stat
   return watts > 0 === (positiveBattery === 'charging') ? 'charging' : 'discharging';
 }
 
+function numberIn(reading: PointReading | undefined): Present | null {
+  const value = reading?.value;
+  return value?.kind === 'present' && Number.isFinite(Number(value.exact)) ? value : null;
+}
+
+/** Each row's role in these readings, which come in the rows' order. */
+export function rowRolesOf(
+  { rows }: RegisterMap,
+  readings: readonly PointReading[]
+): ReturnType<RoleRule>[] {
+  const valueOf: ValueOf = (name) => {
+    const value = numberIn(readings.find(({ slot }) => slot.path === name));
+    return value && Number(value.exact);
+  };
+  return rows.map(({ role }) => (typeof role === 'function' ? role(valueOf) : role));
+}
+
 /** What a map's readings mean to the overview. Of two rows with one role, the first that has a value. */
 export function rolesOf(map: RegisterMap, readings: readonly PointReading[]): RoleReading {
-  const numbers = new Map<string, [PointReading, Present]>();
-  for (const reading of readings) {
-    const { slot, value } = reading;
-    if (value.kind === 'present' && Number.isFinite(Number(value.exact))) {
-      numbers.set(slot.path, [reading, value]);
-    }
-  }
-  const valueOf: ValueOf = (name) => {
-    const value = numbers.get(name)?.[1];
-    return value ? Number(value.exact) : null;
-  };
-
   const values: Figures = {};
   const states: Partial<Record<'state' | 'battery-state', State | null>> = {};
   const alarms: string[] = [];
-  for (const row of map.rows) {
-    const role = typeof row.role === 'function' ? row.role(valueOf) : row.role;
-    const [reading, value] = numbers.get(row.name) ?? [];
-    if (role === null || !reading || !value) continue;
+  for (const [index, role] of rowRolesOf(map, readings).entries()) {
+    const [row, reading] = [map.rows[index], readings[index]];
+    const value = numberIn(reading);
+    if (role === null || role === 'meaningless' || !row || !reading || !value) continue;
     if (role === 'alarm') alarms.push(...alarmsOf(row, reading, value.exact));
     else if (role === 'state' || role === 'battery-state') {
       states[role] ??= stateOf(row, Number(value.exact));

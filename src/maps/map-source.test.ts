@@ -4,7 +4,7 @@ import { siteWith, valuesOf, withFakeTimers } from '@testing/protocol';
 import { RegisterMap } from '@tools/stand-in/registers';
 import { familyOf } from './families';
 import { rolesOf } from './map-roles';
-import { mapSource } from './map-source';
+import { mapSource, meaningfulSource } from './map-source';
 
 withFakeTimers();
 
@@ -59,6 +59,17 @@ describe('a Huawei', () => {
     const { values } = await roles(volts);
     expect([values['l1-volts'], values['l2-volts']]).toEqual(['229.7', undefined]);
     expect((await roles({ ...volts, 'Voltage L3': 231 })).values['l1-volts']).toBe('235');
+  });
+
+  test('lists no value that is misleading on its model', async () => {
+    const site = siteWith(huawei({ 'Grid voltage': 229.7, 'Voltage L1': 235, 'Grid power': 7 }));
+    const reader = meaningfulSource(familyOf('huawei-sun2000')).open(site.limit);
+    expect(valuesOf(await readWith(site, reader))).toMatchObject({
+      'Grid voltage': '229.7',
+      'Voltage L1': null,
+      'Grid power': null,
+      'Battery charge': null,
+    });
   });
 
   test('at night has no frequency or temperature', async () => {

@@ -6,6 +6,7 @@ import { slotSource } from '@/points/slot-source';
 import type { PointSource } from '@/points/source';
 import { sleep } from '@/utils/async';
 import type { Family, FamilyRow, RegisterMap, StateCode } from './family';
+import { rowRolesOf } from './map-roles';
 import { isNumberType, sizeOfType } from './map-row';
 
 function labelsOf(states: readonly StateCode[]): Record<string, string> {
@@ -49,6 +50,20 @@ function rescaled(reading: PointReading, finer: FamilyRow['finer']): PointReadin
   return readingOf({ ...slot, multiplier: finer.multiplier }, words);
 }
 
+function revised(
+  source: PointSource,
+  name: string,
+  revise: (readings: PointReading[]) => PointReading[]
+): PointSource {
+  return {
+    key: `${source.key} ${name}`,
+    open(limit) {
+      const reader = source.open(limit);
+      return { read: async (read) => revise(await reader.read(read)) };
+    },
+  };
+}
+
 const sources = new WeakMap<RegisterMap['rows'], PointSource>();
 let sourceCount = 0;
 
@@ -73,6 +88,16 @@ export function mapSource(map: RegisterMap): PointSource {
   };
   sources.set(rows, source);
   return source;
+}
+
+/** As `mapSource`, but with no value where the device's other rows say that it means nothing. */
+export function meaningfulSource(map: RegisterMap): PointSource {
+  return revised(mapSource(map), 'meaningful', (readings) => {
+    const roles = rowRolesOf(map, readings);
+    return readings.map((reading, index) =>
+      roles[index] === 'meaningless' ? { ...reading, value: { kind: 'not-implemented' } } : reading
+    );
+  });
 }
 
 const wholeMaps = new Map<Family, RegisterMap>();

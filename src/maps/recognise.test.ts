@@ -93,6 +93,28 @@ test('one lost reply leaves no device generic, and a silent one is not asked twi
   expect(silent).toHaveBeenCalledTimes(4);
 });
 
+test.each(DEVICES)('%s, also behind a gateway that gives 16 registers a read', async (who, all) => {
+  const short = { get: (table, address, count) => count <= 16 && all.get(table, address, count) };
+  expect(await identityOf(short)).toBe(who);
+});
+
+test.each([{ kind: 'timeout' }, { kind: 'exception', code: 0x0b }])(
+  'a reply that is lost to %j costs no serial number, and lets no SDM120 pass',
+  async (fault) => {
+    const losing = (lost, registers) => {
+      const read = readerOf(registers);
+      let tries = 0;
+      return (address, ...rest) =>
+        address === lost && tries++ === 0
+          ? Promise.reject(new ModbusError(fault))
+          : read(address, ...rest);
+    };
+    expect(await recognise(losing(64514, eastron({ 'Model code': 0x0020 })))).toBeNull();
+    expect((await recognise(losing(64512, eastron()))).identity.serial).toBe('21000001');
+    expect((await finish(recognise(losing(30015, huawei())))).identity.serial).toBe('HV2100000001');
+  }
+);
+
 test('a device that has gone is not called generic', async () => {
   const read = readerOf(new RegisterMap(), { kind: 'connect', reason: 'refused' });
   await expect(recognise(read)).rejects.toThrow(ModbusError);

@@ -1,5 +1,6 @@
-import { faultOf } from '@/modbus/errors';
+import { faultOf, type Fault } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
+import { refusalOf } from '@/points/refusal';
 import type { Identity } from '@/sunspec/identity';
 import { sleep } from '@/utils/async';
 import { FAMILIES, familyOf } from './families';
@@ -13,10 +14,14 @@ export interface Recognition {
   identity: Identity;
 }
 
+/** Silence, a busy device or a gateway's complaint, none of which says that there is no such register. */
+const mayBeLost = (fault: Fault): boolean =>
+  fault.kind === 'timeout' || (fault.kind === 'exception' && refusalOf(fault) !== 'stated');
+
 /** Sends each request once, though two families of one maker make it. */
 class Replies {
   private readonly replies = new Map<string, Promise<number[]>>();
-  private readonly timedOut = new Set<string>();
+  private readonly lost = new Set<string>();
 
   constructor(private readonly ask: ReadWords) {}
 
@@ -25,29 +30,30 @@ class Replies {
     const reply =
       this.replies.get(key) ??
       this.ask(...request).catch((error: unknown) => {
-        if (faultOf(error).kind === 'timeout') this.timedOut.add(key);
+        if (mayBeLost(faultOf(error))) this.lost.add(key);
         throw error;
       });
     this.replies.set(key, reply);
     return reply;
   };
 
-  /** Silence from a device that answers other requests may be a packet that the Wi-Fi lost. */
+  /** Lets what went unanswered be asked again, where the device has answered anything else. */
   forgetLost(): boolean {
-    if (this.timedOut.size === 0 || this.timedOut.size === this.replies.size) return false;
-    this.timedOut.forEach((key) => this.replies.delete(key));
+    if (this.lost.size === 0 || this.lost.size === this.replies.size) return false;
+    this.lost.forEach((key) => this.replies.delete(key));
+    this.lost.clear();
     return true;
   }
 }
 
-/** Adds the firmware's version, where that takes a request of its own. */
+/** The firmware's version takes a request of its own, and a device may refuse it. */
 async function withFirmware(
   family: Family,
   identity: Identity,
   read: ReadWords
 ): Promise<Recognition> {
   const row = family.nameplate.find(({ name }) => name === 'Firmware');
-  if (!row || identity.firmware !== null) return { map: family.id, identity };
+  if (!row) return { map: family.id, identity };
   await sleep(family.restMs ?? 0);
   const rested = withRests(read, family.restMs);
   const words = await unlessRefused(rested(row.address, sizeOfType(row.type), row.table));
@@ -82,7 +88,10 @@ export async function recognise(
       if (found?.serial === expected.identity.serial) return withFirmware(usual, found, read);
     }
     for (const family of FAMILIES) {
-      const found = await unlessRefused(family.recognise(replies.read));
+      const test = (): Promise<Identity | null> => unlessRefused(family.recognise(replies.read));
+      let found = await test();
+      // A lost reply must not cost a device its serial number, or let an SDM120 pass for an SDM630.
+      if (found && replies.forgetLost()) found = await test();
       if (found) return withFirmware(family, found, read);
     }
     return null;

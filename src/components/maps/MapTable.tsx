@@ -3,7 +3,7 @@ import { usePointsPoll } from '@/hooks/device/usePoll';
 import { useRememberedPolling } from '@/hooks/device/useModelView';
 import { t } from '@/i18n';
 import type { RegisterMap } from '@/maps/family';
-import { mapSource } from '@/maps/map-source';
+import { meaningfulSource } from '@/maps/map-source';
 import type { PointReading } from '@/points/decode';
 import { nameOf } from '@/services/device/devices.service';
 import type { Device } from '@/types/device.types';
@@ -21,7 +21,7 @@ interface Props {
 
 /** Every row of a map, built in or the user's own. */
 export function MapTable({ title, device, map, renderMore, children }: Props): ReactNode {
-  const source = mapSource(map);
+  const source = meaningfulSource(map);
   const poll = usePointsPoll(device.id, source);
   const setPolling = useRememberedPolling(poll);
   const [search, setSearch] = useState('');

@@ -44,7 +44,7 @@ export const goodweEt: Family = {
   blocks: blocksIn('holding', [35000, 35032], [35100, 35224], [36000, 36044], [37000, 37023]),
 
   async recognise(read) {
-    const words = await read(35000, 33);
+    const words = await read(35000, 16);
     const serial = textIn(words, 3, 8);
     const [, series] = SERIAL.exec(serial ?? '') ?? [];
     const ratedWatts = words[1];
@@ -52,7 +52,7 @@ export const goodweEt: Family = {
     // One GW10K-ET calls itself 0GW10K-ET.
     const named = textIn(words, 11, 5)?.replace(/^0(?=GW)/, '');
     const modelName = named ?? `${series} ${ratedWatts / 1000} kW`;
-    return { manufacturer: 'GoodWe', modelName, serial, firmware: textIn(words, 27, 6) };
+    return { manufacturer: 'GoodWe', modelName, serial, firmware: null };
   },
 
   rows: rowsIn('holding', 'high-first', [

@@ -1,13 +1,19 @@
+import type { ReadWords } from '@/modbus/tables';
+import { sleep } from '@/utils/async';
 import {
   blocksIn,
   HIGHEST_IS_MARKER,
   rowsIn,
-  when,
   textIn,
+  unlessRefused,
+  when,
   type Family,
+  type RoleRule,
   type StateCode,
   type ValueOf,
 } from '../family';
+
+const REST_MS = 50;
 
 const STATES: StateCode[] = [
   { codes: [0x0000, 0x0003], label: 'Waiting', state: 'standby' },
@@ -36,12 +42,18 @@ const BATTERY_STATES: StateCode[] = [
 // A single-phase model fills Voltage L1 and L2 with numbers that are not the grid's.
 const hasThreePhases = (valueOf: ValueOf): boolean =>
   ['Voltage L2 to L3', 'Voltage L3 to L1', 'Voltage L3'].some((name) => valueOf(name));
-const hasOnePhase = (valueOf: ValueOf): boolean => !hasThreePhases(valueOf);
+// With three phases it is the voltage from L1 to L2.
+const gridVolts: RoleRule = (valueOf) => (hasThreePhases(valueOf) ? null : 'l1-volts');
 // At night frequency and temperature read 0.
 const hasFrequency = (valueOf: ValueOf): boolean => valueOf('Frequency') !== 0;
 const isAwake = (valueOf: ValueOf): boolean => !!(valueOf('Temperature') || valueOf('Frequency'));
 const hasMeter = (valueOf: ValueOf): boolean => valueOf('Meter link') === 1;
 const hasBattery = (valueOf: ValueOf): boolean => !!valueOf('Battery state');
+
+const readModel = async (read: ReadWords): Promise<string | null> =>
+  textIn(await read(30000, 15), 0, 15);
+const readSerial = async (read: ReadWords): Promise<string | null> =>
+  textIn(await read(30015, 10), 0, 10);
 
 export const huaweiSun2000: Family = {
   id: 'huawei-sun2000',
@@ -51,7 +63,7 @@ export const huaweiSun2000: Family = {
   positiveBattery: 'charging',
   markers: HIGHEST_IS_MARKER,
   maxCount: 64,
-  restMs: 50,
+  restMs: REST_MS,
   blocks: blocksIn(
     'holding',
     [30000, 30024],
@@ -64,10 +76,17 @@ export const huaweiSun2000: Family = {
   ),
 
   async recognise(read) {
-    const words = await read(30000, 25);
-    const modelName = textIn(words, 0, 15);
+    const modelName = await readModel(read);
     if (!modelName?.startsWith('SUN2000')) return null;
-    return { manufacturer: 'Huawei', modelName, serial: textIn(words, 15, 10), firmware: null };
+    await sleep(REST_MS);
+    const serial = await unlessRefused(readSerial(read));
+    return { manufacturer: 'Huawei', modelName, serial, firmware: null };
+  },
+
+  async recheck(read, saved) {
+    if (saved.serial === null) return (await readModel(read)) === saved.modelName ? saved : null;
+    const serial = await readSerial(read);
+    return serial === null ? null : { ...saved, serial };
   },
 
   rows: rowsIn('holding', 'high-first', [
@@ -85,9 +104,9 @@ export const huaweiSun2000: Family = {
     [37760, 'Battery charge', 'uint16', 0.1, '%', when(hasBattery, 'charge')],
     [37765, 'Battery power', 'int32', 1, 'W', when(hasBattery, 'battery-power')],
     [37762, 'Battery state', 'uint16', 1, '', 'battery-state', { states: BATTERY_STATES }],
-    [32066, 'Grid voltage', 'uint16', 0.1, 'V', when(hasOnePhase, 'l1-volts')],
-    [32067, 'Voltage L2 to L3', 'uint16', 0.1, 'V'],
-    [32068, 'Voltage L3 to L1', 'uint16', 0.1, 'V'],
+    [32066, 'Grid voltage', 'uint16', 0.1, 'V', gridVolts],
+    [32067, 'Voltage L2 to L3', 'uint16', 0.1, 'V', when(hasThreePhases)],
+    [32068, 'Voltage L3 to L1', 'uint16', 0.1, 'V', when(hasThreePhases)],
     [32069, 'Voltage L1', 'uint16', 0.1, 'V', when(hasThreePhases, 'l1-volts')],
     [32070, 'Voltage L2', 'uint16', 0.1, 'V', when(hasThreePhases, 'l2-volts')],
     [32071, 'Voltage L3', 'uint16', 0.1, 'V', when(hasThreePhases, 'l3-volts')],

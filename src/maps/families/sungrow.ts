@@ -32,7 +32,7 @@ const volts =
   (phase: number): RoleRule =>
   (valueOf) => {
     if (valueOf('Wiring') === 2) return `l${phase}-line-volts`;
-    return phase === 1 || hasThreePhases(valueOf) ? `l${phase}-volts` : null;
+    return phase === 1 || hasThreePhases(valueOf) ? `l${phase}-volts` : 'meaningless';
   };
 
 /** Tenths of a hertz, which some firmware sends as hundredths. */
