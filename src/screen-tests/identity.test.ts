@@ -1,6 +1,7 @@
 import {
   answer,
   controls,
+  enter,
   goBack,
   holding,
   pass,
@@ -79,6 +80,44 @@ describe('another inverter at the address of one that is polled', () => {
     install(newcomer());
     await readRegisters(40084, 1);
     expect([shown().includes(t.device.otherDevice), shownValues()]).toEqual([true, {}]);
+  });
+});
+
+describe('a device that takes a saved one’s place has none of its readings', () => {
+  /** Says who it is, and gives nothing else. */
+  const failing = [quirks.wakingUp(4, inverter().model(103).address)];
+
+  test('when it is said to be the same device', async () => {
+    await launchConnected(inverter());
+    await openModel(103);
+    await waitToSee('123.4 W');
+    install(newcomer({ Md: 'S9' }), failing);
+    await tap(t.device.refresh);
+    await waitToSee(t.device.otherDevice);
+    await tap(t.device.resolve);
+    await answer(t.conflict.same);
+    await pass(1000);
+    expect(savedDevices()).toMatchObject([{ modelName: 'S9' }]);
+    expect(shownValues()).toEqual({});
+    await goBack();
+    expect(shown()).not.toContain('123');
+    await relaunch();
+    expect(shown()).not.toContain('123');
+  });
+
+  test('when the connection is edited to lead to it', async () => {
+    await launchConnected(inverter());
+    await openModel(103);
+    await goBack();
+    expect(shown()).toContain('123');
+    install(newcomer({}), failing, { host: '10.0.0.9' });
+    await tap(t.connection.edit);
+    await enter(t.fields.host, '10.0.0.9');
+    await tap(t.common.save);
+    await pass(1000);
+    expect(shown()).not.toContain('123');
+    await openModel(103);
+    expect(shownValues()).toEqual({});
   });
 });
 

@@ -1,4 +1,5 @@
 import type { Identity } from '@/sunspec/identity';
+import type { KnownDevice } from '@/types/device.types';
 
 /** `unknown` where the device gave too little to tell. */
 export type Likeness = 'same' | 'other' | 'unknown';
@@ -13,4 +14,11 @@ export function compareIdentities(saved: Identity, found: Identity): Likeness {
   if (known.some((field) => found[field] === null)) return 'unknown';
   const gainsSerial = known.length > 0 && saved.serial === null && found.serial !== null;
   return gainsSerial ? 'other' : 'same';
+}
+
+/** Changes when earlier readings may be those of another device: with the address or the identity. */
+export function deviceKeyOf({ connection, identity, listing }: KnownDevice): string {
+  const { host, port, unitId } = connection;
+  const names = NAMING_FIELDS.map((field) => identity[field]);
+  return JSON.stringify([host, port, unitId, listing.kind, ...names]);
 }

@@ -6,6 +6,7 @@ import { ReadLimit } from '@/points/read-limit';
 import type { PointReader, PointSource } from '@/points/source';
 import type { KnownDevice } from '@/types/device.types';
 import { CheckedLink, CheckFailed, type Trust } from './checked-link';
+import { deviceKeyOf } from './compare';
 import { NotReady, OtherDevice } from './errors';
 import { checkIdentity, type CheckContext } from './identity-check';
 
@@ -37,12 +38,6 @@ function isUnchanged(before: PointReading, now: PointReading): boolean {
   );
 }
 
-/** Changes when what was learnt may no longer be of the same device. */
-function keyOf({ connection: { host, port, unitId }, identity, listing }: KnownDevice): string {
-  const { manufacturer, modelName, serial } = identity;
-  return JSON.stringify([host, port, unitId, listing.kind, manufacturer, modelName, serial]);
-}
-
 /** The one owner of a device: it checks who answers, and keeps what the device has shown. */
 export class DeviceSession {
   private readonly trust: Trust = { connectionId: null, repliedAt: 0 };
@@ -61,7 +56,7 @@ export class DeviceSession {
     private readonly describe: () => KnownDevice,
     public limit = new ReadLimit()
   ) {
-    this.key = keyOf(describe());
+    this.key = deviceKeyOf(describe());
   }
 
   /** Runs `job` with no other request in between. Rejects with `OtherDevice` after a swap. */
@@ -73,8 +68,7 @@ export class DeviceSession {
     const { unitId } = device.connection;
     try {
       return await this.pool.run(device.connection, options, (client) => {
-        if (this.key !== keyOf(device)) this.forget();
-        this.key = keyOf(device);
+        this.follow(device);
         const link = new CheckedLink(client, unitId, this.trust, (followsReply) =>
           this.check(device, unitReader(client, unitId), { followsReply, isForWrite })
         );
@@ -98,13 +92,14 @@ export class DeviceSession {
   }
 
   latest(source: PointSource): LatestReadings | undefined {
+    this.follow(this.describe());
     return this.readings.get(source.key);
   }
 
   /** Takes over the limits that Connect's walk has learnt. */
   noteConnected(limit: ReadLimit, epoch: number): void {
+    this.follow(this.describe());
     this.forget();
-    this.key = keyOf(this.describe());
     this.limit = limit;
     this.connected = { at: Date.now(), epoch };
   }
@@ -125,6 +120,15 @@ export class DeviceSession {
     this.limit = new ReadLimit();
     this.silentBases.clear();
     this.readers.clear();
+  }
+
+  /** Under another address or identity, nothing that was learnt or read is known to be its own. */
+  private follow(device: KnownDevice): void {
+    const key = deviceKeyOf(device);
+    if (key === this.key) return;
+    this.key = key;
+    this.forget();
+    this.readings.clear();
   }
 
   private async check(

@@ -7,3 +7,7 @@ export const useDevices = create<{ devices: Device[] }>(() => ({ devices: [] }))
 export function findDevice(id: string, { devices } = useDevices.getState()): Device | undefined {
   return devices.find((device) => device.id === id);
 }
+
+export function showDevices(devices: readonly Device[]): void {
+  useDevices.setState({ devices: [...devices].sort((a, b) => b.lastSeen - a.lastSeen) });
+}

@@ -10,6 +10,10 @@ export function showOverview(id: string, overview: Overview): void {
   useOverviews.setState({ [id]: overview });
 }
 
+export function forgetOverview(id: string): void {
+  showOverview(id, NOTHING_READ);
+}
+
 export function useOverview<Slice>(id: string, select: (overview: Overview) => Slice): Slice {
   return useOverviews((all) => select(all[id] ?? NOTHING_READ));
 }

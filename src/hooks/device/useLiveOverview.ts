@@ -5,6 +5,7 @@ import type { Overview } from '@/overview/reader';
 import { clearOverview, expireOverview, pollOverview } from '@/services/device/overview.service';
 import type { Poll } from '@/services/device/poll';
 import { flushSummary, setPaused } from '@/services/device/summaries.service';
+import { deviceKeyOf } from '@/session/compare';
 import { findDevice } from '@/stores/devices.store';
 import { useNamedValues } from '@/stores/maps.store';
 import { findSummary } from '@/stores/summaries.store';
@@ -42,7 +43,8 @@ export function useLiveOverview(device: Device): LiveOverview {
     poll.setReader((signal) => pollOverview(id, signal));
     poll.setPolling(!findSummary(id).isPaused);
   });
-  useEffect(() => follow(), [feedKeys]);
+  const deviceKey = deviceKeyOf(device);
+  useEffect(() => follow(), [deviceKey, feedKeys]);
 
   // Polling that failures stopped gets another try on another network, or on a return to the screen.
   const epoch = useLiveEpoch();

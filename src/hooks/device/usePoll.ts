@@ -4,7 +4,8 @@ import type { PointSource } from '@/points/source';
 import { Poll } from '@/services/device/poll';
 import { relistingIfMoved } from '@/services/device/refresh.service';
 import { readPoints, sessionOf } from '@/services/device/session.service';
-import { findDevice } from '@/stores/devices.store';
+import { deviceKeyOf } from '@/session/compare';
+import { findDevice, useDevices } from '@/stores/devices.store';
 import { useSettings } from '@/stores/settings.store';
 import { useLiveEpoch } from '../useTask';
 
@@ -18,9 +19,13 @@ export function usePoll<Value>(deviceId: string): Poll<Value> {
   return poll;
 }
 
-/** Reads `source` as soon as there is one, and again whenever its key changes. */
+/** Reads `source` as soon as there is one, and again whenever its key or the device's changes. */
 export function usePointsPoll(deviceId: string, source: PointSource | null): Poll<PointReading[]> {
   const poll = usePoll<PointReading[]>(deviceId);
+  const deviceKey = useDevices((state) => {
+    const device = findDevice(deviceId, state);
+    return device && deviceKeyOf(device);
+  });
   const follow = useEffectEvent(() => {
     if (!source || !findDevice(deviceId)) return poll.setReader(null);
     const latest = sessionOf(deviceId).latest(source);
@@ -34,6 +39,6 @@ export function usePointsPoll(deviceId: string, source: PointSource | null): Pol
     );
   });
   // Before the screen is painted, so that no row stands under another source's form.
-  useLayoutEffect(() => follow(), [deviceId, source?.key]);
+  useLayoutEffect(() => follow(), [deviceId, deviceKey, source?.key]);
   return poll;
 }

@@ -5,30 +5,29 @@ import { allFeedsOf } from '@/overview/map-feeds';
 import { mainFigureOf, numberOf, type Part } from '@/overview/part';
 import { samplesOf } from '@/overview/point-trends';
 import { OverviewReader, type Overview } from '@/overview/reader';
+import { deviceKeyOf } from '@/session/compare';
 import type { DeviceSession } from '@/session/device-session';
 import { NotReady, OtherDevice } from '@/session/errors';
 import { namedValuesOf } from '@/stores/maps.store';
 import { showOverview } from '@/stores/overviews.store';
-import { findSummary } from '@/stores/summaries.store';
-import { forgetTrends, recordTrends } from '@/stores/trends.store';
+import { recordTrends } from '@/stores/trends.store';
 import { ModelMoved } from '@/sunspec/header';
 import { Cancelled } from '@/utils/async';
 import { wasDenied } from '../app/network.service';
 import { untilRecognised } from './recognition.service';
 import { refreshDevice, relistingIfMoved } from './refresh.service';
 import { readPoints, requireDevice, sessionOf } from './session.service';
-import { flushSummary, noteFailure, noteSummary } from './summaries.service';
+import { flushSummary, forgetSummary, noteFailure, noteSummary } from './summaries.service';
 
-const readers = new WeakMap<DeviceSession, { serial: string | null; reader: OverviewReader }>();
+const readers = new WeakMap<DeviceSession, { key: string; reader: OverviewReader }>();
 
-/** An inverter that the user takes as a saved one's replacement starts afresh: no ratings, no trends. */
+/** A device with another address or identity starts afresh, ratings included. */
 function readerOf(id: string): OverviewReader {
-  const [session, { serial }] = [sessionOf(id), requireDevice(id).identity];
+  const [session, key] = [sessionOf(id), deviceKeyOf(requireDevice(id))];
   const kept = readers.get(session);
-  if (kept?.serial === serial) return kept.reader;
-  if (kept) forgetTrends(id);
+  if (kept?.key === key) return kept.reader;
   const reader = new OverviewReader();
-  readers.set(session, { serial, reader });
+  readers.set(session, { key, reader });
   return reader;
 }
 
@@ -49,7 +48,7 @@ export function expireOverview(id: string): Overview {
 /** Forgets the figures of a device that has lost its map or its last named value. */
 export async function clearOverview(id: string): Promise<void> {
   expireOverview(id);
-  if (findSummary(id).summary) await noteSummary(id, null);
+  await forgetSummary(id);
 }
 
 function recordFigures(id: string, { parts, reads }: Overview): void {

@@ -65,6 +65,10 @@ export async function noteSummary(id: string, summary: Summary | null): Promise<
   if (!isMinor) await store(id).catch(() => {});
 }
 
+export async function forgetSummary(id: string): Promise<void> {
+  if (findSummary(id).summary) await noteSummary(id, null);
+}
+
 export function noteFailure(id: string, kind: ReadFailure): void {
   changeSummary(id, { failure: { kind, at: Date.now() } });
 }

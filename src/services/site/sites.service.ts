@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { Finding } from '@/discovery/inspect';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
+import { showDevices } from '@/stores/devices.store';
 import { currentSite, findSite, useSites, type Site } from '@/stores/sites.store';
 import { forgetTraffic } from '@/stores/traffic.store';
 import type { Device } from '@/types/device.types';
@@ -10,7 +11,7 @@ import { fail, ok, type Result } from '@/utils/result';
 import { optionalText } from '../app/cells';
 import { readRows } from '../app/rows.service';
 import { deleteRow, putRow, storage } from '../app/storage.service';
-import { deviceChanges, readDevices, showDevices } from '../device/devices.service';
+import { deviceChanges, readDevices } from '../device/devices.service';
 import { isSavedAt, likenessOf } from '../device/matching';
 
 export const MAX_SITE_NAME_LENGTH = 60;
