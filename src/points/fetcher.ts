@@ -41,7 +41,7 @@ export class Fetcher {
       try {
         return await read(span.start, sizeOf(span), area.table);
       } catch (error) {
-        const refusal = refusalOf(faultOf(error));
+        const refusal = (area.refusalOf ?? refusalOf)(faultOf(error));
         if (!refusal) throw error;
         const mayBeTheLink = refusal === 'mute' && this.provenRequests.has(keyOf(span));
         if (mayBeTheLink && this.silences++ < SILENCES_BEFORE_SEARCH) throw error;

@@ -15,6 +15,8 @@ export interface SearchArea {
   layout: readonly Span[];
   /** Throws unless the device still answers. */
   checkDevice(): Promise<void>;
+  /** Where more faults count as refusals than usual. */
+  refusalOf?: typeof refusalOf;
 }
 
 /** The place between two points: nothing but a gap, if anything, lies from `start` to `end`. */
@@ -35,7 +37,7 @@ export class ObstacleSearch {
     try {
       return await this.read(span.start, sizeOf(span), this.area.table);
     } catch (error) {
-      const refusal = refusalOf(faultOf(error));
+      const refusal = (this.area.refusalOf ?? refusalOf)(faultOf(error));
       if (!refusal) throw error;
       // Silence is a refusal only from a device that still answers.
       if (refusal === 'mute') await this.area.checkDevice();

@@ -73,8 +73,15 @@ describe.each([
   });
 });
 
+test('a block that stays busy spoils only its own points', async () => {
+  const busy = quirks.refuseWhen(({ request }) => request.address >= 500, 6);
+  const site = setUp(range(600), [word(500), word(0)], [busy]);
+  expect(await site.poll()).toEqual({ 0: '0', 500: '(unreadable)' });
+});
+
 test.each([
   ['timeout', quirks.mute()],
+  ['exception', quirks.refuseWhen(() => true, 6)],
   ['exception', quirks.refuseWhen(() => true, 4)],
   ['exception', quirks.refuseWhen(() => true, 0x0b)],
 ])('a device that only gives a %s fails the read, and teaches nothing', async (kind, quirk) => {

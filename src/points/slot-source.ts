@@ -14,7 +14,11 @@ export interface SlotSourceOptions {
   blocks?: readonly RegisterRange[];
 }
 
-const { illegalFunction, illegalAddress, illegalValue } = EXCEPTION;
+const { busy, illegalFunction, illegalAddress, illegalValue } = EXCEPTION;
+
+/** A block that stays busy, as that of a missing battery can, must not hide those that answer. */
+const blockRefusalOf: typeof refusalOf = (fault) =>
+  isException(fault, busy) ? 'mute' : refusalOf(fault);
 
 class SlotReader implements PointReader {
   private readonly tables;
@@ -43,7 +47,8 @@ class SlotReader implements PointReader {
     const checkDevice = (): Promise<void> => this.checkDevice(read);
     const snapshots = new Map<string, Snapshot>();
     for (const { table, layout, fetcher } of this.tables) {
-      snapshots.set(table, await fetcher.fetch(read, layout, { table, layout, checkDevice }));
+      const area = { table, layout, checkDevice, refusalOf: blockRefusalOf };
+      snapshots.set(table, await fetcher.fetch(read, layout, area));
     }
     // Where every point is in a hole nothing was asked, and a dead device would pass for live.
     const readings = this.slots.map((slot) =>
@@ -61,7 +66,7 @@ class SlotReader implements PointReader {
       } catch (error) {
         const fault = faultOf(error);
         if (!isException(fault, illegalFunction, illegalAddress, illegalValue)) {
-          if (!refusalOf(fault) || index === this.witnesses.length - 1) throw error;
+          if (!blockRefusalOf(fault) || index === this.witnesses.length - 1) throw error;
           continue;
         }
       }
