@@ -8,8 +8,8 @@ import type { Feed } from './feed';
 import { feedsOf } from './feeds';
 import { mapFacts } from './map-facts';
 
-/** More than this on Device Detail would bury its serial number and tools. */
-export const SHOWN_VALUES = 8;
+/** Device Detail draws each with a trend, in no virtual list. A longer map has its own screen. */
+export const SHOWN_VALUES = 48;
 
 const leading = new WeakMap<readonly MapRow[], readonly MapRow[]>();
 

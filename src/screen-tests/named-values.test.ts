@@ -212,6 +212,9 @@ test('of 500 values Device Detail polls its first, and the table reads all in fo
 
   await goBack();
   await pass(2500);
-  expect(spans().at(-1)).toBe(8);
+  expect(spans().at(-1)).toBe(48);
+  expect(controls(/^V47: /)).toHaveLength(0);
+  await tap(t.maps.showMore(40));
+  expect(controls(/^V47: 47/)).toHaveLength(1);
   expect(controls(t.maps.showAll(500))).toHaveLength(1);
 });

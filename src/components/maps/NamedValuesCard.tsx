@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LiveOverview } from '@/hooks/device/useLiveOverview';
 import { openValueForm } from '@/hooks/maps/useValueForm';
@@ -21,6 +21,9 @@ import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Trend } from '../Trend';
+
+/** More than this would bury the device's serial number and tools, so the others are folded. */
+const FIRST_VALUES = 8;
 
 function toneOf(reading: PointReading | undefined, isOld: boolean): Tone {
   if (reading?.value.kind === 'unreadable') return 'warning';
@@ -65,7 +68,7 @@ const NamedValue = memo(function NamedValue(props: ValueProps): ReactNode {
   );
 });
 
-/** A device's first named values, each with its trend. They are read in the overview's poll. */
+/** A device's named values, each with its trend. They are read in the overview's poll. */
 export function NamedValuesCard({ live }: { live: LiveOverview }): ReactNode {
   const { deviceId } = live.poll;
   const rows = useNamedValues(deviceId);
@@ -73,16 +76,18 @@ export function NamedValuesCard({ live }: { live: LiveOverview }): ReactNode {
   const readings = useOverview(deviceId, ({ reads }) => reads[source.key]?.readings);
   const isOld = useOverview(deviceId, ({ reads }) => reads[source.key]?.isOld ?? false);
   const hasParts = useOverview(deviceId, ({ parts }) => parts.length > 0);
+  const [isUnfolded, setUnfolded] = useState(false);
   if (rows.length === 0) return null;
 
-  const hasMore = rows.length > SHOWN_VALUES;
+  const shown = rows.slice(0, isUnfolded ? SHOWN_VALUES : FIRST_VALUES);
+  const foldedCount = Math.min(rows.length, SHOWN_VALUES) - shown.length;
   return (
     <Column gap="none">
       <Row wrap spread gap="none" style={!hasParts && styles.heading}>
         <SectionTitle isFlush text={t.maps.title} />
         {!hasParts && <LiveStatus live={live} />}
       </Row>
-      {rows.slice(0, SHOWN_VALUES).map((row, index) => {
+      {shown.map((row, index) => {
         const reading = readings?.[index];
         return (
           <CardSlice key={row.name} isFirst={index === 0} isLast={index === rows.length - 1}>
@@ -90,13 +95,22 @@ export function NamedValuesCard({ live }: { live: LiveOverview }): ReactNode {
           </CardSlice>
         );
       })}
-      {hasMore && (
+      {shown.length < rows.length && (
         <CardSlice isFirst={false} isLast>
-          <MenuRow
-            leading="list"
-            title={t.maps.showAll(rows.length)}
-            onPress={() => router.navigate(`/device/${deviceId}/values`)}
-          />
+          {foldedCount > 0 ? (
+            <MenuRow
+              isAction
+              leading="expand-more"
+              title={t.maps.showMore(foldedCount)}
+              onPress={() => setUnfolded(true)}
+            />
+          ) : (
+            <MenuRow
+              leading="list"
+              title={t.maps.showAll(rows.length)}
+              onPress={() => router.navigate(`/device/${deviceId}/values`)}
+            />
+          )}
         </CardSlice>
       )}
     </Column>

@@ -39,6 +39,7 @@ export const maps = {
   title: 'Named values',
   summary: (amount: number): string =>
     amount === 0 ? 'Name a register, or use a map' : count(amount, 'value'),
+  showMore: (amount: number): string => `Show ${amount} more`,
   showAll: (amount: number): string => `All ${amount} named values`,
   search: 'Search values',
   empty:
