@@ -1,4 +1,4 @@
-import { recognise, type Recognition } from '@/maps/recognise';
+import { confirmRecognition, recognise, type Recognition } from '@/maps/recognise';
 import type { ModbusClient } from '@/modbus/client';
 import { faultOf, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
@@ -7,7 +7,7 @@ import type { ReadWords } from '@/modbus/tables';
 import { ReadLimit } from '@/points/read-limit';
 import { walkModels, type ModelList } from '@/sunspec/walk';
 import { listModels } from './list-models';
-import { unitReader, probeThoroughly, type Verdict } from './probe';
+import { askBase, USUAL_BASE, unitReader, probeThoroughly, type Verdict } from './probe';
 import { isConnectTimeout, repeatingOnSlowLink } from './repeating-reader';
 
 /** A connect that waits this long has had a lost packet resent by TCP itself. */
@@ -55,9 +55,14 @@ function inspectOnce(
     const plain = unitReader(client, target.unitId);
     const read = repeatingOnSlowLink(record?.(plain, client) ?? plain, connectMs, target.timeoutMs);
     onStage?.('identifying');
+    const recognised = expected && (await confirmRecognition(read, expected));
+    // SunSpec can be switched on beside a maker's own map.
+    if (recognised && (await askBase(read, USUAL_BASE)).kind !== 'sunspec') {
+      return { kind: 'modbus', isCertain: true, recognised };
+    }
     const verdict = await probeThoroughly(read);
     if (verdict.kind === 'modbus' && expected) {
-      return { ...verdict, recognised: await recognise(read, expected) };
+      return { ...verdict, recognised: await recognise(read) };
     }
     if (verdict.kind !== 'sunspec') return verdict;
     onStage?.('listing');

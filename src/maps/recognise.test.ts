@@ -110,7 +110,7 @@ test.each([{ kind: 'timeout' }, { kind: 'exception', code: 0x0b }])(
           : read(address, ...rest);
     };
     expect(await recognise(losing(64514, eastron({ 'Model code': 0x0020 })))).toBeNull();
-    expect((await recognise(losing(64512, eastron()))).identity.serial).toBe('21000001');
+    expect((await finish(recognise(losing(64512, eastron())))).identity.serial).toBe('21000001');
     expect((await finish(recognise(losing(30015, huawei())))).identity.serial).toBe('HV2100000001');
   }
 );

@@ -54,7 +54,6 @@ async function withFirmware(
 ): Promise<Recognition> {
   const row = family.nameplate.find(({ name }) => name === 'Firmware');
   if (!row) return { map: family.id, identity };
-  await sleep(family.restMs ?? 0);
   const rested = withRests(read, family.restMs);
   const words = await unlessRefused(rested(row.address, sizeOfType(row.type), row.table));
   const firmware = words && textIn(words, 0, words.length);
@@ -72,27 +71,29 @@ export async function readMapIdentity(
   return family.recheck?.(rested, saved.identity) ?? family.recognise(rested);
 }
 
-/**
- * Tries each built-in map, that of the `expected` device first. A device that none fits costs one
- * request for each maker.
- */
-export async function recognise(
+/** The `expected` device with today's firmware, or null unless it is what answers. */
+export async function confirmRecognition(
   read: ReadWords,
-  expected?: Recognition
+  expected: Recognition
 ): Promise<Recognition | null> {
+  const family = familyOf(expected.map);
+  const found = await unlessRefused(readMapIdentity(read, expected));
+  const isSame = family && found && found.serial === expected.identity.serial;
+  return isSame ? withFirmware(family, found, read) : null;
+}
+
+/** Tries each built-in map. A device that none fits costs one request for each maker. */
+export async function recognise(read: ReadWords): Promise<Recognition | null> {
   const replies = new Replies(read);
   const tryEach = async (): Promise<Recognition | null> => {
-    const usual = familyOf(expected?.map);
-    if (usual && expected) {
-      const found = await unlessRefused(readMapIdentity(replies.read, expected));
-      if (found?.serial === expected.identity.serial) return withFirmware(usual, found, read);
-    }
     for (const family of FAMILIES) {
       const test = (): Promise<Identity | null> => unlessRefused(family.recognise(replies.read));
       let found = await test();
       // A lost reply must not cost a device its serial number, or let an SDM120 pass for an SDM630.
       if (found && replies.forgetLost()) found = await test();
-      if (found) return withFirmware(family, found, read);
+      if (!found) continue;
+      await sleep(family.restMs ?? 0);
+      return withFirmware(family, found, read);
     }
     return null;
   };

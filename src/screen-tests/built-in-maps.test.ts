@@ -24,8 +24,8 @@ import {
   savedDevices,
   startScan,
 } from '@testing/journeys';
-import { goodwe, sungrowSh } from '@testing/maps';
-import { hangUpWhen, identifies, slow } from '@tools/stand-in/quirks';
+import { eastron, goodwe, sungrowSh } from '@testing/maps';
+import { hangUpWhen, identifies, silentAddress, slow } from '@tools/stand-in/quirks';
 
 const hybrid = (values = {}) =>
   sungrowSh({ 'Battery charge': 61.5, 'Battery power': -900, 'Grid power': 2000, ...values });
@@ -72,6 +72,39 @@ test('a scan ends without waiting for recognition, and then its row has a make',
   expect(shown()).toContain(t.device.generic);
   await waitToSee('Sungrow SH10RT');
   expect(savedDevices()).toEqual([]);
+});
+
+test('Connect to a recognised device takes three requests, though it ignores other addresses', async () => {
+  const device = await launchRecognised();
+  await goHome();
+  device.quirks = [silentAddress()];
+  device.requests.length = 0;
+  await connect();
+  await waitToSee('A2200000001');
+  expect(device.requests.slice(0, 3).map(({ address }) => address)).toEqual([4989, 4953, 40000]);
+  expect(device.requests.map(({ address }) => address)).not.toContain(50000);
+});
+
+test('a scan’s row for a recognised device at a new address asks before saving it again', async () => {
+  await launchRecognised();
+  await goHome();
+  install(hybrid({ 'AC power': 1111 }), [], { host: '10.0.0.6' });
+  await startScan('10.0.0.6', '10.0.0.6');
+  await waitToSee('Sungrow SH10RT');
+  await pass(1000);
+  await tap(/^10\.0\.0\.6,/);
+  await waitToSee(t.conflict.moved.move);
+  expect(savedDevices()).toHaveLength(1);
+  await answer(t.conflict.moved.move);
+  await waitToSee('1.11');
+  expect(savedDevices()).toMatchObject([{ host: '10.0.0.6' }]);
+});
+
+test('a finished sweep names the meters behind a gateway', async () => {
+  await launchConnected({ 1: inverter(), 2: eastron() });
+  await tap(t.sweep.open);
+  await waitToSee('Eastron SDM630');
+  expect(shown()).toContain('21000001');
 });
 
 test('a generic device that gains an identity is the same device', async () => {

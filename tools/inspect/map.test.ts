@@ -62,6 +62,15 @@ test('a recognised device stays generic in kind, and gains its identity and map'
   });
 });
 
+test.each([
+  ['scan', HOST, HOST],
+  ['units', HOST, '--units', '1'],
+])('%s lists a device as generic, and then with its make', async (...command) => {
+  const lines = await jsonOver({ [`${HOST}:502`]: serving(goodwe()) }, ...command);
+  expect(lines.map(({ manufacturer }) => manufacturer)).toEqual([undefined, 'GoodWe', undefined]);
+  expect(lines.at(-1)).toMatchObject({ state: 'done' });
+});
+
 test('a hybrid’s overview has its inverter, meter and battery', async () => {
   const registers = sungrowSh({ 'Grid power': -40, 'Battery power': -900, 'Battery charge': 61.5 });
   expect((await connect(serving(registers), '--overview')).overview).toMatchObject([

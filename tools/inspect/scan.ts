@@ -1,11 +1,13 @@
 import { causeOf, kindOf } from '@/discovery/causes';
 import { fallbackPortsOf, targetsOf, type ScanSettings } from '@/discovery/range';
+import { recogniseListed } from '@/discovery/recognise-listed';
 import { scan } from '@/discovery/scan';
 import type { ScanResult } from '@/discovery/scan-result';
 import { addressToNumber } from '@/discovery/subnet';
 import { t } from '@/i18n';
 import { describeScanResult } from '@/i18n/describe';
 import type { ConnectionPool } from '@/modbus/pool';
+import { identityIn } from '@/services/device/matching';
 import type { Print } from './output';
 
 function rowOf({ target: { host, port, unitId }, latencyMs, inspection }: ScanResult): object {
@@ -21,8 +23,7 @@ function rowOf({ target: { host, port, unitId }, latencyMs, inspection }: ScanRe
       latencyMs,
     };
   }
-  const identity = inspection.kind === 'sunspec' ? inspection.identity : null;
-  return { host, port, kind: inspection.kind, unitId, ...identity, latencyMs };
+  return { host, port, kind: inspection.kind, unitId, ...identityIn(inspection), latencyMs };
 }
 
 export async function scanCommand(
@@ -33,33 +34,41 @@ export async function scanCommand(
   const targets = targetsOf(settings);
   const startedAt = performance.now();
   const atMs = (): number => Math.round(performance.now() - startedAt);
-  const printed = new Map<string, string>();
+  const listed = new Map<string, ScanResult>();
   const refused: string[] = [];
   let probed = 0;
 
+  const onResult = (result: ScanResult): void => {
+    const address = t.scan.address(result.target, settings.port);
+    const [row, before] = [rowOf(result), listed.get(address)];
+    listed.set(address, result);
+    if (before && JSON.stringify(rowOf(before)) === JSON.stringify(row)) return;
+    const { kind, detail } = describeScanResult(result, settings.unitId);
+    print({ ...row, atMs: atMs() }, () => [
+      [address.padEnd(20), `${result.latencyMs} ms`.padStart(7), kind, detail].join('  '),
+    ]);
+  };
   const end = await scan(pool, targets, {
     concurrency: settings.concurrency,
     otherPorts: fallbackPortsOf(settings.port),
-    onResult: (result) => {
-      const address = t.scan.address(result.target, settings.port);
-      const row = rowOf(result);
-      if (printed.get(address) === JSON.stringify(row)) return;
-      printed.set(address, JSON.stringify(row));
-      const { kind, detail } = describeScanResult(result, settings.unitId);
-      print({ ...row, atMs: atMs() }, () => [
-        [address.padEnd(20), `${result.latencyMs} ms`.padStart(7), kind, detail].join('  '),
-      ]);
-    },
+    onResult,
     onRefused: ({ host }) => void refused.push(host),
     onProgress: (progress) => void (probed = progress.probed),
   });
+  const endMs = atMs();
+  await Promise.all(
+    [...listed.values()].map(async (result) => {
+      const inspection = await recogniseListed(pool, result.target, result.inspection);
+      if (inspection) onResult({ ...result, inspection });
+    })
+  );
 
   refused.sort((a, b) => addressToNumber(a) - addressToNumber(b));
   const total = targets.length;
   const state = end === 'done' ? end : 'cancelled';
   const cause = end === 'no-route' || end === 'denied' ? end : undefined;
-  print({ state, cause, probed, total, refused, atMs: atMs() }, () => [
-    `${t.scan.states[state]}: ${probed}/${total} in ${atMs()} ms`,
+  print({ state, cause, probed, total, refused, atMs: endMs }, () => [
+    `${t.scan.states[state]}: ${probed}/${total} in ${endMs} ms`,
     ...(cause ? [t.scan.interrupted[cause]] : []),
     ...(refused.length > 0 ? [t.scan.refused(refused.length, settings.port)] : []),
   ]);

@@ -1,11 +1,13 @@
 import { causeOf } from '@/discovery/causes';
 import type { FoundDevice } from '@/discovery/checks';
+import { recogniseListed } from '@/discovery/recognise-listed';
 import { Sweep } from '@/discovery/sweep';
 import { parseUnitList } from '@/discovery/unit-list';
 import { t } from '@/i18n';
 import { faultOf } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
+import { identityIn } from '@/services/device/matching';
 import { InvalidInput, type Print } from './output';
 
 export async function unitsCommand(
@@ -19,22 +21,32 @@ export async function unitsCommand(
   const startedAt = performance.now();
   const atMs = (): number => Math.round(performance.now() - startedAt);
 
-  const onFound = ({ target: { unitId, timeoutMs }, finding }: FoundDevice): void => {
-    const identity = finding.kind === 'sunspec' ? finding.identity : null;
+  const printUnit = ({ target: { unitId, timeoutMs }, finding }: FoundDevice): void => {
+    const identity = identityIn(finding);
     print({ unitId, kind: finding.kind, ...identity, timeoutMs, atMs: atMs() }, () => [
       [t.sweep.unit(unitId).padEnd(8), t.explanation.who(finding), identity?.serial ?? '']
         .join('  ')
         .trimEnd(),
     ]);
   };
+  const found: FoundDevice[] = [];
+  const onFound = (unit: FoundDevice): void => {
+    found.push(unit);
+    printUnit(unit);
+  };
   const sweep = new Sweep(pool, target, { units: units.value, onFound });
   const fault = await sweep.run().then(() => undefined, faultOf);
+  const endMs = atMs();
+  for (const unit of found) {
+    const finding = await recogniseListed(pool, unit.target, unit.finding);
+    if (finding) printUnit({ ...unit, finding });
+  }
 
   const { asked, total, ignoresUnitId } = sweep.progress;
   const state = fault ? 'failed' : 'done';
   const problem = fault && { cause: causeOf(fault), message: t.problems.fault(fault) };
-  print({ state, asked, total, ignoresUnitId, ...problem, atMs: atMs() }, () => [
-    `${t.sweep.states[state]}: ${asked}/${total} in ${atMs()} ms`,
+  print({ state, asked, total, ignoresUnitId, ...problem, atMs: endMs }, () => [
+    `${t.sweep.states[state]}: ${asked}/${total} in ${endMs} ms`,
     ...(problem ? [t.sweep.failed(problem.message)] : []),
     ...(ignoresUnitId ? [t.sweep.ignoresUnitId] : []),
   ]);

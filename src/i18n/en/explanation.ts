@@ -153,7 +153,9 @@ function changes(target: Target, before: Target): string {
 }
 
 function who(finding: Finding): string {
-  if (finding.kind === 'modbus') return 'Modbus device';
+  if (finding.kind === 'modbus') {
+    return finding.recognised ? titleOf(finding.recognised.identity) : 'Modbus device';
+  }
   return (finding.identity && titleOf(finding.identity)) || 'SunSpec device';
 }
 

@@ -1,10 +1,13 @@
 import { asFailure, inspect, type Inspection, type InspectOptions } from '@/discovery/inspect';
+import type { Recognition } from '@/maps/recognise';
 import { isDenial, type Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import { ReadLimit } from '@/points/read-limit';
 import { recognitionOf } from '@/session/recognition';
 import { useDevices } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
+import { useScanJob } from '@/stores/scan.store';
+import { useSweepJob } from '@/stores/sweep.store';
 import { Cancelled, ignoreCancelled, throwIfCancelled } from '@/utils/async';
 import { denial, onLocalNetwork, pool, until, withinEpoch } from '../app/network.service';
 import { isOnPort, isSavedAt, likenessOf, type MatchHints } from './matching';
@@ -13,14 +16,25 @@ import { sessionOf } from './session.service';
 
 export type ConnectOutcome = Saving | { kind: 'failed'; target: Target; fault: Fault };
 
+/** The recognised device that is saved at this address, or that a scan or a sweep has listed there. */
+function expectedAt(target: Target): Recognition | undefined {
+  const saved = useDevices.getState().devices.filter((device) => isSavedAt(device, target));
+  const listed = [
+    ...useScanJob.getState().results.map((row) => ({ ...row, finding: row.inspection })),
+    ...(useSweepJob.getState().job?.found ?? []),
+  ].filter((row) => isSavedAt({ connection: row.target }, target));
+  return [
+    ...saved.map(recognitionOf),
+    ...listed.map(({ finding }) => (finding.kind === 'modbus' ? finding.recognised : null)),
+  ].find((each): each is Recognition => !!each);
+}
+
 /** An attempt that the background or a network change cuts is repeated; offline it is cancelled. */
 export async function inspectFromPhone(
   target: Target,
   options: InspectOptions
 ): Promise<Inspection> {
-  const [expected] = useDevices
-    .getState()
-    .devices.flatMap((device) => (isSavedAt(device, target) && recognitionOf(device)) || []);
+  const expected = expectedAt(target);
   const attempt = async (signal: AbortSignal): Promise<Inspection> => {
     const inspection = await inspect(pool, target, { expected, ...options, signal });
     if (inspection.kind === 'failed' && isDenial(inspection.fault)) throw denial();

@@ -44,11 +44,14 @@ export type Match =
   /** `saved` has this identity, at another address. */
   | { kind: 'moved'; saved: Device };
 
-export function isOnPort({ connection }: Device, { host, port }: Endpoint): boolean {
+export function isOnPort(
+  { connection }: Pick<Device, 'connection'>,
+  { host, port }: Endpoint
+): boolean {
   return connection.host === host && connection.port === port;
 }
 
-export function isSavedAt(device: Device, target: Target): boolean {
+export function isSavedAt(device: Pick<Device, 'connection'>, target: Target): boolean {
   return isOnPort(device, target) && device.connection.unitId === target.unitId;
 }
 

@@ -1,6 +1,7 @@
+import type { Target } from '@/modbus/target';
 import { compareIdentities } from '@/session/compare';
 import { askIdentification, recogniseDevice, type RunJob } from '@/session/recognition';
-import { findDevice } from '@/stores/devices.store';
+import { findDevice, useDevices } from '@/stores/devices.store';
 import { NO_IDENTITY } from '@/sunspec/identity';
 import type { Device } from '@/types/device.types';
 import { cancellable } from '@/utils/async';
@@ -83,6 +84,11 @@ export async function takeMapOff(id: string): Promise<void> {
     listing: { ...listing, map: undefined },
     recognition: 'off',
   }));
+}
+
+export function isMapTakenOff(target: Target): boolean {
+  const { devices } = useDevices.getState();
+  return devices.some((device) => isSavedAt(device, target) && device.recognition === 'off');
 }
 
 /** Undoes `takeMapOff`. Resolves to whether a map fits. */

@@ -1,27 +1,18 @@
-import { unitReader } from '@/discovery/probe';
-import { recognise } from '@/maps/recognise';
-import type { ReadWords } from '@/modbus/tables';
-import { useDevices } from '@/stores/devices.store';
+import { recogniseListed } from '@/discovery/recognise-listed';
 import { updateScanJob, useScanJob, type DatedResult } from '@/stores/scan.store';
 import { pool, withinEpoch } from '../app/network.service';
-import { isSavedAt } from '../device/matching';
+import { isMapTakenOff } from '../device/recognition.service';
 
 const AT_ONCE = 4;
 
 async function recogniseRow(result: DatedResult, signal: AbortSignal): Promise<void> {
-  const { target, inspection } = result;
-  const isOff = useDevices
-    .getState()
-    .devices.some((device) => isSavedAt(device, target) && device.recognition === 'off');
-  if (inspection.kind !== 'modbus' || isOff) return;
-  // Each request is a job of its own, so that a tap on the row waits for one at most.
-  const read: ReadWords = (...request) =>
-    pool.run(target, { signal, isBackground: true }, (client) =>
-      unitReader(client, target.unitId)(...request)
-    );
-  const recognised = await recognise(read).finally(() => pool.release(target));
-  if (recognised && !signal.aborted && useScanJob.getState().results.includes(result)) {
-    updateScanJob({ results: [{ ...result, inspection: { ...inspection, recognised } }] });
+  const { target } = result;
+  if (result.inspection.kind !== 'modbus' || isMapTakenOff(target)) return;
+  const inspection = await recogniseListed(pool, target, result.inspection, signal).finally(() =>
+    pool.release(target)
+  );
+  if (inspection && !signal.aborted && useScanJob.getState().results.includes(result)) {
+    updateScanJob({ results: [{ ...result, inspection }] });
   }
 }
 

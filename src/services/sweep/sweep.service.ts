@@ -1,3 +1,4 @@
+import { recogniseListed } from '@/discovery/recognise-listed';
 import { Sweep } from '@/discovery/sweep';
 import { faultOf } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
@@ -6,11 +7,13 @@ import {
   addSweptDevice,
   changeSweepJob,
   setSweepJob,
+  useSweepJob,
   type SweepJob,
   type SweepStatus,
 } from '@/stores/sweep.store';
-import { Cancelled } from '@/utils/async';
+import { Cancelled, ignoreCancelled } from '@/utils/async';
 import { onLocalNetwork, pool, withinEpoch } from '../app/network.service';
+import { isMapTakenOff } from '../device/recognition.service';
 
 /** One sweep at a time. It carries on while a device that it found is open. */
 let sweep: Sweep | undefined;
@@ -27,6 +30,16 @@ function statusAfter(error: unknown): SweepStatus {
   return error instanceof Cancelled
     ? { state: 'interrupted' }
     : { state: 'failed', fault: faultOf(error) };
+}
+
+/** Tries the built-in maps on a finished sweep's generic units, until another sweep starts. */
+async function recogniseUnits(finished: Sweep, signal: AbortSignal): Promise<void> {
+  for (const { target, finding } of useSweepJob.getState().job?.found ?? []) {
+    if (isMapTakenOff(target)) continue;
+    const recognised = await recogniseListed(pool, target, finding, signal);
+    if (sweep !== finished) return;
+    if (recognised) addSweptDevice({ target, finding: recognised });
+  }
 }
 
 /** Asks the units that are left. The background or a network change interrupts it. */
@@ -47,6 +60,10 @@ export async function resumeSweep(): Promise<void> {
       changeSweepJob({ status, progress: current.progress });
     }
   }
+  if (status.state !== 'done') return;
+  void withinEpoch(controller.signal, (signal) => recogniseUnits(current, signal)).catch(
+    ignoreCancelled
+  );
 }
 
 /** `found` is what an earlier search of the same address found on other units. */
