@@ -47,7 +47,11 @@ export function PointTable({
   ...frame
 }: Props): ReactNode {
   const readings = useStore(poll.store, (now) => now.lastValue);
-  const isLoading = useStore(poll.store, (now) => now.isReading && now.lastError === null);
+  // Only before the first values, or the start of each poll would draw the list again.
+  const isLoading = useStore(
+    poll.store,
+    (now) => now.isReading && now.lastError === null && !now.lastValue
+  );
   const isOld = useIsOld(poll);
   const [toggled, toggle] = useToggled();
   const rows = pointRows(readings ?? [], toggled, filter);
