@@ -78,9 +78,11 @@ describe('Settings', () => {
     await waitToSee('A1001');
     await openModel(103);
     await waitToSee('123.4 W');
-    await toggle(t.polling.poll);
+    // That value is the overview's. This screen's own first read is still on its way.
+    await pass(4000);
     device.requests.length = 0;
-    await pass(21000);
+    await toggle(t.polling.poll);
+    await pass(20000);
     expect(device.requests.filter(({ address }) => address === 40070)).toHaveLength(3);
 
     await goHome();
