@@ -4,6 +4,7 @@ import type { WordOrder } from '@/points/slot';
 import { POINT_TYPES } from '@/points/point-types';
 import type { RoleReading, State } from '@/points/roles';
 import type { Identity } from '@/sunspec/identity';
+import { sleep } from '@/utils/async';
 import type { MapRow, NumberType, RowRole, RowType } from './map-row';
 
 /** Another row's number in the same reading, by name; null where the device gave none. */
@@ -42,14 +43,14 @@ export interface RegisterMap extends Pick<RoleReading, 'positiveGrid' | 'positiv
   /** No request leaves the block that it starts in. */
   blocks?: readonly RegisterRange[];
   maxCount?: number;
-  /** The rest that the device needs after each request. */
-  restMs?: number;
 }
 
 /** A built-in map. A new one is a file in `families`, and a line in that folder's index. */
 export interface Family extends RegisterMap {
   id: string;
   title: string;
+  /** The rest that the device needs after each request. */
+  restMs?: number;
   /** Rows that never change, which the overview does not poll. */
   nameplate: readonly FamilyRow[];
   /** Who the device is, or null unless it is surely of this family. Gateways limit reads, so its own are short. */
@@ -109,6 +110,12 @@ export function blocksIn(
 export function textIn(words: readonly number[], offset: number, size: number): string | null {
   const text = POINT_TYPES.string.decode(words.slice(offset, offset + size));
   return /^[ -~]+$/.test(text) ? text : null;
+}
+
+/** Huawei's and Sungrow's dongles lose a request that follows a reply too closely. */
+export function withRests(read: ReadWords, restMs = 0): ReadWords {
+  if (restMs === 0) return read;
+  return (...request) => read(...request).finally(() => sleep(restMs));
 }
 
 /** Null where the device turns the request down in any way: an exception, silence or a hang-up. */

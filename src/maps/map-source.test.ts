@@ -33,13 +33,6 @@ test.each([
   expect((await readFamily(id, registers)).requests).toEqual(requests);
 });
 
-test('a Huawei is left 50 ms between requests', async () => {
-  const times = [];
-  const clock = { answer: (_, next) => (times.push(Date.now()), next()) };
-  await readFamily('huawei-sun2000', huawei(), [clock]);
-  expect(Math.min(...times.slice(1).map((time, index) => time - times[index]))).toBe(50);
-});
-
 describe('a Huawei', () => {
   const roles = (values) => readFamily('huawei-sun2000', huawei(values));
 

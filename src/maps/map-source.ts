@@ -1,10 +1,8 @@
-import type { ReadWords } from '@/modbus/tables';
 import { readingOf, type PointReading } from '@/points/decode';
 import { plainPoint, type PointDefinition } from '@/points/point';
 import { slotAt, type Slot } from '@/points/slot';
 import { slotSource } from '@/points/slot-source';
 import type { PointSource } from '@/points/source';
-import { sleep } from '@/utils/async';
 import type { Family, FamilyRow, RegisterMap, StateCode } from './family';
 import { rowRolesOf } from './map-roles';
 import { isNumberType, sizeOfType } from './map-row';
@@ -38,12 +36,6 @@ export function slotOf(row: FamilyRow, usualMarkers?: RegisterMap['markers']): S
   };
 }
 
-/** Huawei's and Sungrow's dongles lose a request that follows a reply too closely. */
-export function withRests(read: ReadWords, restMs = 0): ReadWords {
-  if (restMs === 0) return read;
-  return (...request) => read(...request).finally(() => sleep(restMs));
-}
-
 function rescaled(reading: PointReading, finer: FamilyRow['finer']): PointReading {
   const { slot, words } = reading;
   if (!finer || (words?.[0] ?? 0) <= finer.above) return reading;
@@ -69,23 +61,14 @@ let sourceCount = 0;
 
 /** A map's rows, read in as few requests as the device allows. Readings come in the rows' order. */
 export function mapSource(map: RegisterMap): PointSource {
-  const { rows, blocks, maxCount, restMs } = map;
+  const { rows, blocks, maxCount } = map;
   const known = sources.get(rows);
   if (known) return known;
   const slots = rows.map((row) => slotOf(row, map.markers));
   const plain = slotSource(`map ${++sourceCount}`, slots, { blocks, maxCount });
-  const source: PointSource = {
-    key: plain.key,
-    open(limit) {
-      const reader = plain.open(limit);
-      return {
-        async read(read) {
-          const readings = await reader.read(withRests(read, restMs));
-          return readings.map((reading, index) => rescaled(reading, rows[index]?.finer));
-        },
-      };
-    },
-  };
+  const source = revised(plain, 'rescaled', (readings) =>
+    readings.map((reading, index) => rescaled(reading, rows[index]?.finer))
+  );
   sources.set(rows, source);
   return source;
 }

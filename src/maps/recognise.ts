@@ -4,9 +4,8 @@ import { refusalOf } from '@/points/refusal';
 import type { Identity } from '@/sunspec/identity';
 import { sleep } from '@/utils/async';
 import { FAMILIES, familyOf } from './families';
-import { textIn, unlessRefused, type Family } from './family';
+import { textIn, unlessRefused, withRests, type Family } from './family';
 import { sizeOfType } from './map-row';
-import { withRests } from './map-source';
 
 export interface Recognition {
   /** The family's id. */

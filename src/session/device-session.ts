@@ -1,4 +1,6 @@
 import { unitReader } from '@/discovery/probe';
+import { familyOf } from '@/maps/families';
+import { withRests } from '@/maps/family';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { ReadWords } from '@/modbus/tables';
 import type { PointReading } from '@/points/decode';
@@ -72,8 +74,9 @@ export class DeviceSession {
         const link = new CheckedLink(client, unitId, this.trust, (followsReply) =>
           this.check(device, unitReader(client, unitId), { followsReply, isForWrite })
         );
-        const readPoints: DeviceLink['readPoints'] = (source) => this.readPoints(source, link.read);
-        return job(Object.assign(link, { readPoints }));
+        const read = withRests(link.read, familyOf(device.listing.map)?.restMs);
+        const readPoints: DeviceLink['readPoints'] = (source) => this.readPoints(source, read);
+        return job(Object.assign(link, { read, readPoints }));
       });
     } catch (error) {
       if (!(error instanceof CheckFailed)) throw error;

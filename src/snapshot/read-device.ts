@@ -2,7 +2,7 @@ import { SUNS } from '@/discovery/probe';
 import { familyOf } from '@/maps/families';
 import type { RegisterMap } from '@/maps/family';
 import type { MapRow } from '@/maps/map-row';
-import { mapSource, wholeMapOf, withRests } from '@/maps/map-source';
+import { mapSource, wholeMapOf } from '@/maps/map-source';
 import { faultOf, isDenial, type Fault } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 import type { PointReading } from '@/points/decode';
@@ -153,16 +153,13 @@ export async function readDevice(
     id: family.id,
     ...(await readPart(async (read) => {
       // With these words in it, the snapshot is recognised when it is served again.
-      await family.recognise(image.recording(withRests(read, family.restMs)));
+      await family.recognise(image.recording(read));
       return readMap(wholeMapOf(family), read);
     })),
   };
   const named = namedValues && {
     ...namedValues,
-    // The user's own rows go to the same device, which needs the same rests.
-    ...(await readPart((read) =>
-      readMap(namedValues, image.overlaying(withRests(read, family?.restMs)))
-    )),
+    ...(await readPart((read) => readMap(namedValues, image.overlaying(read)))),
   };
   return { image, models, map: map ?? null, namedValues: named };
 }
