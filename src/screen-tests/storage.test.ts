@@ -28,11 +28,13 @@ import {
   rename,
   savedDevices,
   shownValues,
+  switchTo,
   typedIn,
   unlockPlus,
 } from '@testing/journeys';
 import { SqliteFile } from '@testing/sqlite';
 import * as quirks from '@tools/stand-in/quirks';
+import { RegisterMap } from '@tools/stand-in/registers';
 
 async function useDatabase(script: string) {
   phone.database.close();
@@ -78,6 +80,55 @@ test('a database written by release 0.1.0 opens whole', async () => {
   expect(typedIn(concurrency, pollIntervalMs)).toEqual(['16', '5000']);
   expect(control(t.settings.appearances.dark, 'radio')).toBeChecked();
   expect(shown()).toContain(t.upgrade.active);
+});
+
+test('a database written by release 0.2.0 opens whole', async () => {
+  await useDatabase(readFileSync('testing/databases/0.2.0.sql', 'utf8'));
+  install(controllable({}, [{ id: 64900, words: [215] }]));
+  install(new RegisterMap().set('holding', 12, [5082, 0]), [], { host: '10.0.0.9' });
+  await launch();
+  expect(shown()).toMatch(holding('Mill Lane', 'Sungrow SH10RT', '5.08', 'Producing'));
+  expect(savedDevices()).toMatchObject([
+    { writeFunction: 16 },
+    {},
+    { framing: 'rtu', map: 'sungrow-sh' },
+  ]);
+
+  await switchTo(t.sites.numbered(1));
+  await openSaved('O\'Brien’s "barn"');
+  expect(controls(t.overview.resume)).toHaveLength(1);
+  await tap(t.write.log);
+  expect(shown()).toMatch(
+    holding(
+      t.write.results.ok,
+      t.write.sent('0x1388', 16),
+      '01 Illegal function',
+      t.write.sent('0x1388', 6)
+    )
+  );
+  await goBack();
+  await openModel(123);
+  expect(typedIn(t.model.search)).toEqual(['limit']);
+  expect(control(t.polling.poll, 'switch')).toBeChecked();
+  await goBack();
+  await openModel(64900);
+  expect(shownValues()).toEqual({ Tmp: '21.5 °C' });
+
+  await goHome();
+  await openSaved('10.0.0.9:502');
+  await waitToSee('508.2 W');
+  await tap(t.device.registers);
+  await tap(t.registers.read);
+  expect(shownValues()).toEqual({ 12: '5082' });
+
+  await goHome();
+  await openCustomModels();
+  expect(shown()).toMatch(holding('Cabinet', 'boiler'));
+  await goBack();
+  const { concurrency, pollIntervalMs } = t.settings.fields;
+  expect(typedIn(concurrency, pollIntervalMs)).toEqual(['16', '5000']);
+  expect(control(t.settings.appearances.dark, 'radio')).toBeChecked();
+  expect(phone.database.rows('damagedRows')).toEqual([]);
 });
 
 test('a database that cannot be opened is reported, kept, and opened on another try', async () => {
