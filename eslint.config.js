@@ -3,19 +3,10 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier');
 const globals = require('globals');
+const portable = require('./portable-layers');
 
 const tests = ['**/*.test.{ts,tsx}', 'testing/**', 'system/**', 'e2e/**'];
 
-const portable = [
-  'snapshot',
-  'session',
-  'overview',
-  'discovery',
-  'maps',
-  'sunspec',
-  'points',
-  'modbus',
-];
 // Each layer may import only from those after it.
 const layers = [
   ['app'],

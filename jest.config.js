@@ -1,18 +1,10 @@
+const portable = require('./portable-layers');
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@tools/(.*)$': '<rootDir>/tools/$1',
   '^@testing/(.*)$': '<rootDir>/testing/$1',
 };
-const portable = [
-  'snapshot',
-  'session',
-  'overview',
-  'discovery',
-  'maps',
-  'sunspec',
-  'points',
-  'modbus',
-];
 const portableFolders = portable.map((folder) => `<rootDir>/src/${folder}/`);
 
 const onNode = (displayName, testMatch) => ({

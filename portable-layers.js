@@ -1,0 +1,11 @@
+// The folders of src that run on the phone, in the browser and on Node, from the top down.
+module.exports = [
+  'snapshot',
+  'session',
+  'overview',
+  'discovery',
+  'maps',
+  'sunspec',
+  'points',
+  'modbus',
+];
