@@ -42,6 +42,7 @@ import {
   unlockPlus,
   writeLog,
 } from '@testing/journeys';
+import { goodwe } from '@testing/maps';
 import { saveUnits } from '@testing/site-journeys';
 import { gateway } from '@tools/stand-in/quirks';
 
@@ -115,6 +116,21 @@ test('"another device" starts a new site in one step, and later leads back to th
   await answer(t.sites.knownAt(FIRST));
   expect(shown()).toContain('\nA1\n');
   expect(devicesBySite()).toEqual([`${FIRST} A1`, `${SECOND} B1`]);
+});
+
+test('a device with a built-in map leads back to its site too', async () => {
+  const arriveAt = async (serial: string) => {
+    await goHome();
+    await pass(6000);
+    install(goodwe({ 'Serial number': serial }));
+    await connect();
+  };
+  await launchConnected(goodwe({ 'Serial number': '98000ETU000W0001' }));
+  await arriveAt('98000ETU000W0002');
+  await answer(t.sites.newSite);
+  await arriveAt('98000ETU000W0001');
+  await answer(t.sites.knownAt(FIRST));
+  expect(devicesBySite()).toEqual([`${FIRST} 98000ETU000W0001`, `${SECOND} 98000ETU000W0002`]);
 });
 
 test('a new site can be started from the screen of the device that was expected', async () => {

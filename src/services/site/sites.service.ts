@@ -12,7 +12,7 @@ import { optionalText } from '../app/cells';
 import { readRows } from '../app/rows.service';
 import { deleteRow, putRow, storage } from '../app/storage.service';
 import { deviceChanges, readDevices } from '../device/devices.service';
-import { isSavedAt, likenessOf } from '../device/matching';
+import { identityIn, isSavedAt, likenessOf } from '../device/matching';
 
 export const MAX_SITE_NAME_LENGTH = 60;
 
@@ -110,10 +110,11 @@ export async function occupantOf(siteId: string, target: Target): Promise<Device
 
 /** Another site that has saved this very device, serial number and address alike. */
 export async function siteOf(target: Target, finding: Finding): Promise<Site | undefined> {
-  if (finding.kind !== 'sunspec' || !finding.identity?.serial) return undefined;
+  const serial = identityIn(finding)?.serial;
+  if (!serial) return undefined;
   const rows = await storage().getAllAsync<{ siteId: string }>(
     'SELECT DISTINCT siteId FROM devices WHERE serial = ? AND siteId <> ?',
-    [finding.identity.serial, currentSite().id]
+    [serial, currentSite().id]
   );
   for (const { siteId } of rows) {
     const isIt = (device: Device): boolean =>
