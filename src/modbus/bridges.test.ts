@@ -21,11 +21,11 @@ withFakeTimers();
 const wordsOf = (unitId: number, address: number, count = 2) =>
   range(count, unitId * 1000 + address);
 
-function busWith(quirk, framing = 'tcp') {
+function busWith(quirk, framing = 'tcp', others = []) {
   const units = Object.fromEntries(
     [1, 2].map((unitId) => [unitId, new RegisterMap().set('holding', 0, wordsOf(unitId, 0, 600))])
   );
-  const site = siteWith(units, [quirk]);
+  const site = siteWith(units, [...others, quirk]);
   const read = (unitId, address, { count = 2, signal, ...options } = {}) =>
     site.pool.run({ ...TARGET, framing }, { signal }, (client) =>
       client.read(unitId, { table: 'holding', address, count }, options)
@@ -81,6 +81,27 @@ describe.each([
     expect(await faultFrom(read(1, 9999))).toEqual({ kind: 'timeout' });
     replyMs = 20;
     expect(await finish(read(1, 0, { count: 7 }))).toEqual(wordsOf(1, 0, 7));
+  });
+
+  test('a late reply is not taken for that of a request which the unit missed', async () => {
+    const delays = [2500];
+    const misses = quirks.refuseWhen(
+      ({ request }) => request.address > 0 && request.count === 2,
+      'silence'
+    );
+    const { read } = busWith(bridge({ replyMs: () => delays.shift() ?? 20 }), framing, [misses]);
+    for (const address of [0, 100, 200]) {
+      expect(await faultFrom(read(1, address))).toEqual({ kind: 'timeout' });
+    }
+  });
+
+  test('the slow reply to a read that was sent twice is not taken for the next one', async () => {
+    const delays = [1150, 20, 700];
+    const { read } = busWith(bridge({ replyMs: () => delays.shift() ?? 20 }), framing);
+    expect(await faultFrom(read(1, 0))).toEqual({ kind: 'timeout' });
+    for (const address of [100, 200, 300]) {
+      expect(await finish(read(1, address))).toEqual(wordsOf(1, address));
+    }
   });
 
   test('every value is its own while a slow bus works off its queue', async () => {

@@ -45,8 +45,8 @@ export class Channel {
   private readonly unansweredIn = { tcp: new Unanswered(), rtu: new Unanswered() };
   private framingName: FramingName = 'tcp';
   private closedAt = -Infinity;
-  /** When the last request was given up; null once the line has been quiet since. */
-  private gaveUpAt: number | null = null;
+  private gaveUpAt = -Infinity;
+  private wasQuietSinceGivingUp = true;
   // A random start, so that a gateway's late reply to an earlier client does not fit.
   private transactionId = Math.floor(Math.random() * 0xffff);
 
@@ -67,6 +67,11 @@ export class Channel {
   /** Whether the device may still be freeing the slot of the last connection. */
   get closedJustNow(): boolean {
     return Date.now() - this.closedAt < SLOT_MEMORY_MS;
+  }
+
+  /** How much longer replies can be late, going by the last request that was given up. */
+  get lateReplyMs(): number {
+    return this.gaveUpAt + LATE_REPLY_MS - Date.now();
   }
 
   get hasHistory(): boolean {
@@ -101,7 +106,7 @@ export class Channel {
   /** On RS-485, a request that is sent into a late reply garbles both. */
   async waitForQuiet(settings: ChannelSettings, options: RequestOptions): Promise<void> {
     const { gaveUpAt, framing } = this;
-    if (gaveUpAt === null) return;
+    if (this.wasQuietSinceGivingUp) return;
     const deadline = Date.now() + settings.timeoutMs;
     // A search of units does not wait after each silent one, only after bytes.
     const since = options.keepsConnection ? -Infinity : gaveUpAt;
@@ -111,7 +116,7 @@ export class Channel {
       if (waitMs <= 0) break;
       await sleep(waitMs, settings.signal);
     }
-    this.gaveUpAt = null;
+    this.wasQuietSinceGivingUp = true;
   }
 
   /** Sends a request once. If it fails, its reply is still watched for. */
@@ -153,6 +158,7 @@ export class Channel {
           onLateReply ? QUEUED_REPLY_MS : LATE_REPLY_MS
         );
         this.gaveUpAt = Date.now();
+        this.wasQuietSinceGivingUp = false;
       }
       throw error;
     }

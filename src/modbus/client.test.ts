@@ -210,7 +210,7 @@ describe('connections', () => {
   });
 
   test.each([
-    ['one more read', [], [2, 1]],
+    ['a shorter read and one repeat', [], [2, 1, 2]],
     [
       'a repeat for each where a shorter read is refused',
       [quirks.wholePoints(new Set([1]))],

@@ -107,7 +107,12 @@ export class ReplyDecoder {
       return { reply, isAmbiguous: late !== undefined && !isRefusal };
     }
     if (late) late.onLateReply?.(decodePdu(late.request, pdu));
-    else if (latest && !isNewest && !isEarlierTransaction(transactionId, latest)) {
+    else if (
+      latest &&
+      !isNewest &&
+      mayBeFrom(latest) &&
+      !isEarlierTransaction(transactionId, latest)
+    ) {
       this.oddities.add('wrong-transaction');
     }
     return null;

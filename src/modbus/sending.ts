@@ -50,14 +50,11 @@ export async function sendRead(call: Call, request: Request): Promise<number[]> 
   const doubted: Sent[] = [];
   let watchMs = QUEUED_REPLY_MS;
   try {
-    if (answer.reply.ok && unanswered.hasUnit(request.unitId)) {
-      if (await confirm(call, answer.sent)) return answer.reply.value;
-    } else {
-      doubted.push(answer.sent);
-    }
+    if (answer.reply.ok && unanswered.hasUnit(request.unitId)) await drain(call, answer.sent);
+    else doubted.push(answer.sent);
     while ((answer = await sendAndRepeat(call, request)).isAmbiguous) doubted.push(answer.sent);
-    // Replies to the other copies, if any are due, follow at the pace of these.
-    watchMs = Math.min(watchMs, 2 * (Date.now() - startedAt));
+    // The other copies may have no reply due, and watching them makes each such read go out twice.
+    watchMs = Math.max(2 * (Date.now() - startedAt), call.channel.lateReplyMs);
     return valueOf(answer.reply);
   } finally {
     doubted.forEach((sent) => unanswered.add(sent, watchMs));
@@ -65,26 +62,23 @@ export async function sendRead(call: Call, request: Request): Promise<number[]> 
 }
 
 /**
- * Spares a slow device a repeat for each abandoned request. If the next reply to come is that of a
- * read of another size, then the one before it was the reply to `sent`.
+ * Spares a slow device a repeat for each abandoned request. A unit answers in order, so once it has
+ * answered a read of another size, no earlier reply is due.
  */
-async function confirm(call: Call, sent: Sent): Promise<boolean> {
+async function drain(call: Call, sent: Sent): Promise<void> {
   const { unanswered } = call.channel;
   const { request } = sent;
-  const { takenCount } = unanswered;
   unanswered.add(sent, LATE_REPLY_MS);
-  if (!('count' in request) || request.count === 1) return false;
+  if (!('count' in request) || request.count === 1) return;
   try {
     const shorter = await sendAndRepeat(
       { ...call, options: { ...call.options, onLateReply: undefined } },
       { ...request, count: request.count - 1 }
     );
     if (shorter.isAmbiguous) unanswered.add(shorter.sent, LATE_REPLY_MS);
-    return !shorter.isAmbiguous && unanswered.takenCount === takenCount;
   } catch (error) {
     // Some devices ignore a read that ends inside a point.
     if (faultOf(error).kind === 'connect') throw error;
-    return false;
   }
 }
 

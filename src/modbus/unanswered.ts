@@ -13,8 +13,6 @@ export interface Abandoned extends Sent {
 
 /** The requests to one endpoint whose replies may still come, on this connection or a later one. */
 export class Unanswered {
-  /** How many replies have been put down to one of them. */
-  takenCount = 0;
   private requests: Abandoned[] = [];
 
   get isEmpty(): boolean {
@@ -34,7 +32,6 @@ export class Unanswered {
     const candidates = this.current().filter(isAnswered);
     const [found] = candidates;
     if (!found) return undefined;
-    this.takenCount++;
     // The bus may be working off a queue, and then the others take longer than any one request.
     const expiresAt = Date.now() + QUEUED_REPLY_MS;
     this.requests = this.current().flatMap((each) =>
