@@ -95,13 +95,15 @@ export function PollStatus<Value>({ poll }: Props<Value>): ReactNode {
   const readAt = useStore(poll.store, (now) => now.readAt);
   const state = useStore(poll.store, (now) => now.state);
   const isOld = useIsOld(poll) && readAt !== null;
+  // The reason stands below the controls, which a small screen may not reach.
+  const hasFailed = useStore(poll.store, (now) => now.readAt === null && now.lastError !== null);
   const now = useNow(1000);
   const describe = isOld ? t.polling.old : state === 'running' ? t.polling.live : t.polling.read;
   const words = [
-    state === 'error' && t.polling.halted,
+    state === 'error' ? t.polling.halted : hasFailed && t.polling.failed,
     readAt !== null && describe(timeAgo(readAt, now)),
   ];
-  const isWarning = isOld || state === 'error';
+  const isWarning = isOld || hasFailed || state === 'error';
   const isLive = !isWarning && state === 'running' && readAt !== null;
   return (
     <Row gap="xs" style={[styles.status, isWarning && { backgroundColor: tint(colors.warning) }]}>

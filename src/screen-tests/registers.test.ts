@@ -132,6 +132,7 @@ test('an exception shows as text or by number, with no rows of an earlier range'
     device.quirks = [quirks.refuseWhen(() => true, code)];
     await readRegisters(20, 2);
     expect(shown()).toContain(text);
+    expect(shown()).toContain(t.polling.failed);
     expect(shownValues()).toEqual({});
   }
 });

@@ -5,6 +5,7 @@ export const polling = {
   every: (ms: number): string => `Poll every ${ms / 1000} s`,
   live: (when: string): string => `Live, read ${when}`,
   halted: 'Polling stopped',
+  failed: 'The read failed',
   read: (when: string): string => `Read ${when}`,
   old: (when: string): string => `Old values, read ${when}`,
   stopped: (failures: number, reason: string): string =>
