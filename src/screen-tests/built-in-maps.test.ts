@@ -198,6 +198,16 @@ describe('a device that no map fits', () => {
     expect(asked(device)).toHaveLength(1);
   });
 
+  test('is asked once, though the user looks for a map meanwhile', async () => {
+    const device = install(plainRegisters(), [slow(300)]);
+    await launch();
+    await connect();
+    await waitToSee(t.maps.look);
+    await tap(t.maps.look);
+    await waitToSee(t.maps.noneFits);
+    expect(asked(device)).toHaveLength(1);
+  });
+
   test('is not asked again after it hung up on the question', async () => {
     const hangsUp = hangUpWhen(({ request }) => request.functionCode === 43);
     const device = await launchConnected(plainRegisters(), [hangsUp]);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { reportError, useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
-import { familyOf } from '@/maps/families';
+import { FAMILIES, familyOf } from '@/maps/families';
 import type { Family } from '@/maps/family';
 import { lookForMap, takeMapOff } from '@/services/device/recognition.service';
 import { useNamedValues } from '@/stores/maps.store';
@@ -63,7 +63,7 @@ export function MapSwitchRow({ device: { id, listing } }: Props): ReactNode {
       isAction
       leading="manage-search"
       title={t.maps.look}
-      hint={isRunning ? t.maps.looking : t.maps.lookHint}
+      hint={isRunning ? t.maps.looking : FAMILIES.map(({ title }) => title).join(', ')}
       onPress={look}
     />
   );

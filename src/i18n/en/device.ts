@@ -5,7 +5,8 @@ export const device = {
   unnamed: (host: string): string => `Device at ${host}`,
   genericHint:
     'This unit speaks Modbus without SunSpec. Read it under Raw registers, with the maker’s register list, and save the rows that you need as named values.',
-  undecided: 'The device was too busy to say whether it speaks SunSpec. Try again in a moment.',
+  undecided:
+    'The device has not said whether it speaks SunSpec. It may be busy, so try again in a moment.',
   manufacturer: 'Manufacturer',
   modelName: 'Model',
   serial: 'Serial number',

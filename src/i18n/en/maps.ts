@@ -26,7 +26,6 @@ export const maps = {
   takeOffConfirm: 'Take it off',
   dropMap: 'Use it without its map',
   look: 'Look for a built-in map',
-  lookHint: 'Huawei, Sungrow, GoodWe and Eastron',
   looking: 'Looking…',
   noneFits: 'No built-in map fits this device',
   twin: {

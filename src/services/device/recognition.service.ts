@@ -93,6 +93,8 @@ export function isMapTakenOff(target: Target): boolean {
 
 /** Undoes `takeMapOff`. Resolves to whether a map fits. */
 export async function lookForMap(id: string, signal: AbortSignal): Promise<boolean> {
+  // Two attempts at once would both send function 43.
+  await untilRecognised(id, signal);
   await updateDevice(id, ({ recognition }) =>
     recognition === 'off' ? { recognition: 'asked' } : {}
   );
