@@ -19,7 +19,7 @@ import { WalkReplies } from '@/snapshot/walk-replies';
 import { ReadLimit } from '@/points/read-limit';
 import { allFeedsOf } from '@/overview/map-feeds';
 import { loadMap } from './map';
-import { identityOutput, learnIdentity, mapOutput } from './map-reading';
+import { identityOutput, learnIdentity, mapOutput, tryMapIfSilent } from './map-reading';
 import { adding, type Print } from './output';
 import { overviewOutput } from './overview';
 import { readingLines } from './points';
@@ -123,7 +123,8 @@ export async function connectCommand(
   const file = wanted.map === undefined ? null : loadMap(wanted.map);
   const limit = new ReadLimit();
   const walk = new WalkReplies();
-  const inspection = await inspect(pool, target, { limit, record: walk.record });
+  const probed = await inspect(pool, target, { limit, record: walk.record });
+  const inspection = file ? await tryMapIfSilent(pool, target, probed, file) : probed;
   if (inspection.kind === 'failed') return printFollowUp(pool, target, inspection, print);
   let facts = factsFrom(inspection);
   const session = new DeviceSession(pool, () => ({ connection: target, ...facts }), limit);

@@ -5,7 +5,8 @@ import { goodwe, huawei, sungrowSh } from '@testing/maps';
 import { plainRegisters } from '@testing/protocol';
 import { StandInDevice } from '../stand-in/device';
 import { loadCaptures, REFERENCE_MAPS, registersOfCapture } from '../stand-in/map-image';
-import { identifies } from '../stand-in/quirks';
+import { identifies, silentAddress } from '../stand-in/quirks';
+import { RegisterMap } from '../stand-in/registers';
 import { inspectOver, jsonOver } from './test-host';
 
 const HOST = '127.0.8.10';
@@ -100,6 +101,17 @@ test('a file is read in the place of a built-in map', async () => {
   expect(map).toEqual({ id: 'heater', points: { Output: '1.016' }, unreadable: ['Absent'] });
   expect(overview).toMatchObject([{ role: 'inverter', values: { power: '1016' } }]);
   expect(serial).toBe('98000ETU000W0001');
+});
+
+test('--map reads a device that answers only at its own addresses', async () => {
+  const silent = (registers) => serving(registers, silentAddress());
+  const options = ['--map', fileWith(HEATER), '--values', '--timeout', '400'];
+  const [own, mute] = await Promise.all([
+    connect(silent(new RegisterMap().set('holding', 0x10, [1016])), ...options),
+    connect(silent(new RegisterMap()), ...options),
+  ]);
+  expect(own).toMatchObject({ kind: 'modbus', map: { points: { Output: '1.016' } } });
+  expect(mute).toMatchObject({ kind: 'error', cause: 'no-reply' });
 });
 
 test('a device that no map fits is asked for its identification', async () => {
