@@ -1,32 +1,13 @@
 import type { ModbusClient } from '@/modbus/client';
-import { isOwnException } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 import type { ReadLimit } from '@/points/read-limit';
 import { COMMON_MODEL_ID } from '@/sunspec/definition';
 import { readIdentity } from '@/sunspec/identity';
 import { partialReasonOf, walkModels, type ModelList } from '@/sunspec/walk';
+import { watchForBreaks } from './breaks';
 
 const MAX_WALKS = 3;
 const UNSETTLED: ModelList = { models: [], identity: null, partial: { kind: 'unsettled' } };
-
-/** Tells whether a reply followed a reconnect or a gateway's refusal, either of which can hide a swap. */
-function watchForBreaks(source: ReadWords, client: ModbusClient) {
-  let firstConnectionId: number | undefined;
-  let hasFailed = false;
-  let spansBreak = false;
-  const read: ReadWords = async (...range) => {
-    try {
-      const words = await source(...range);
-      firstConnectionId ??= client.connectionId;
-      spansBreak ||= hasFailed || client.connectionId !== firstConnectionId;
-      return words;
-    } catch (error) {
-      hasFailed ||= firstConnectionId !== undefined && !isOwnException(error);
-      throw error;
-    }
-  };
-  return { read, spansBreak: () => spansBreak };
-}
 
 async function walkAndConfirm(
   read: ReadWords,

@@ -2,8 +2,10 @@ import { familyOf } from '@/maps/families';
 import { mapSource } from '@/maps/map-source';
 import { NO_IDENTITY } from '@/sunspec/identity';
 import { huawei, namedValue } from '@testing/maps';
-import { finish, siteWith, TARGET, withFakeTimers } from '@testing/protocol';
+import { finish, inverter, siteWith, TARGET, withFakeTimers } from '@testing/protocol';
+import * as quirks from '@tools/stand-in/quirks';
 import { DeviceSession } from './device-session';
+import { OtherDevice } from './errors';
 
 withFakeTimers();
 
@@ -18,4 +20,20 @@ test('a Huawei is left 50 ms between requests, also those for named values', asy
     await finish(session.read(mapSource(map)));
   expect(times).toHaveLength(8);
   expect(Math.min(...times.slice(1).map((time, index) => time - times[index]))).toBe(50);
+});
+
+test('a swap between two requests of the identity check is caught, with one placeholder serial', async () => {
+  const site = siteWith(inverter({ SN: '0000' }), [quirks.shortReads(40)]);
+  const { identity, ...listing } = await site.inspect();
+  const device = { connection: TARGET, identity, listing };
+  const session = new DeviceSession(site.pool, () => device, site.limit);
+  const swapAt = site.device.requests.length + 2;
+  const swaps = () => {
+    if (site.device.requests.length !== swapAt) return false;
+    site.device.units[1] = inverter({ Mn: 'Other', SN: '0000' });
+    return true;
+  };
+  site.setQuirks(quirks.hangUpWhen(swaps), quirks.shortReads(40));
+  const reading = session.run({}, (link) => link.read(40084, 1));
+  expect(await finish(reading.catch((error) => error))).toBeInstanceOf(OtherDevice);
 });

@@ -1,4 +1,6 @@
+import { watchForBreaks } from '@/discovery/breaks';
 import { unitReader } from '@/discovery/probe';
+import type { ModbusClient } from '@/modbus/client';
 import { familyOf } from '@/maps/families';
 import { withRests } from '@/maps/family';
 import type { ConnectionPool } from '@/modbus/pool';
@@ -72,7 +74,7 @@ export class DeviceSession {
       return await this.pool.run(device.connection, options, (client) => {
         this.follow(device);
         const link = new CheckedLink(client, unitId, this.trust, (followsReply) =>
-          this.check(device, unitReader(client, unitId), { followsReply, isForWrite })
+          this.check(device, client, { followsReply, isForWrite })
         );
         const read = withRests(link.read, familyOf(device.listing.map)?.restMs);
         const readPoints: DeviceLink['readPoints'] = (source) => this.readPoints(source, read);
@@ -136,12 +138,18 @@ export class DeviceSession {
 
   private async check(
     device: KnownDevice,
-    read: ReadWords,
+    client: ModbusClient,
     moment: Pick<CheckContext, 'followsReply' | 'isForWrite'>
   ): Promise<boolean> {
     const { limit, silentBases } = this;
+    const { read, spansBreak } = watchForBreaks(
+      unitReader(client, device.connection.unitId),
+      client
+    );
     try {
-      return await checkIdentity(device, read, { ...moment, limit, silentBases });
+      const isIdentified = await checkIdentity(device, read, { ...moment, limit, silentBases });
+      // Where the identity takes two requests, the make could be one device's and the serial another's.
+      return isIdentified && !spansBreak();
     } catch (error) {
       // Refusals by another device, or by one that is waking up, say nothing of this one's map.
       if (error instanceof OtherDevice || error instanceof NotReady) this.forget();

@@ -5,6 +5,7 @@ import type { Block } from '@/points/decode';
 
 /** What a walk that has just ended was given. It reads ahead, so many models need no request more. */
 export class WalkReplies {
+  /** The newest first, since a device that is waking up answers zeros before its values. */
   private readonly blocks: Block[] = [];
   private connectionId?: number;
   /** As in a session, trust in the identity lasts for one connection, up to a gateway's refusal. */
@@ -17,7 +18,7 @@ export class WalkReplies {
         const words = await read(start, count, table);
         this.connectionId ??= client.connectionId;
         this.isTrusted &&= this.connectionId === client.connectionId;
-        if (table === 'holding') this.blocks.push({ start, words });
+        if (table === 'holding') this.blocks.unshift({ start, words });
         return words;
       } catch (error) {
         this.isTrusted &&= !isGatewayRefusal(faultOf(error));
