@@ -36,6 +36,8 @@ export interface RequestOptions {
   keepsConnection?: boolean;
   /** Gets a reply that fits this request after its deadline, whichever job is running then. */
   onLateReply?(reply: Reply): void;
+  /** How long such a reply is watched for. */
+  watchMs?: number;
 }
 
 /** The connections to one endpoint, one after another, and what each leaves to the next. */
@@ -152,11 +154,8 @@ export class Channel {
       report(outcomeOf(error));
       // A device that hangs up has dropped the request too.
       if (!(error instanceof ModbusError && connection.wasEndedByPeer)) {
-        const { onLateReply } = options;
-        this.unanswered.add(
-          { ...sent, onLateReply },
-          onLateReply ? QUEUED_REPLY_MS : LATE_REPLY_MS
-        );
+        const { onLateReply, watchMs = onLateReply ? QUEUED_REPLY_MS : LATE_REPLY_MS } = options;
+        this.unanswered.add({ ...sent, onLateReply }, watchMs);
         this.gaveUpAt = Date.now();
         this.wasQuietSinceGivingUp = false;
       }

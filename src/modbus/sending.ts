@@ -9,6 +9,8 @@ import { LATE_REPLY_MS, QUEUED_REPLY_MS } from './unanswered';
 
 /** The waits before each repeat of a read that met a closed connection or a busy device. */
 const REPEAT_DELAYS_MS = [50, 200, 500];
+/** This many copies of one read, each met by an older reply, point to a queue. */
+const BACKLOG = 3;
 
 export interface Link {
   channel: Channel;
@@ -55,9 +57,25 @@ export async function sendRead(call: Call, request: Request): Promise<number[]> 
     while ((answer = await sendAndRepeat(call, request)).isAmbiguous) doubted.push(answer.sent);
     // The other copies may have no reply due, and watching them makes each such read go out twice.
     watchMs = Math.max(2 * (Date.now() - startedAt), call.channel.lateReplyMs);
-    return valueOf(answer.reply);
   } finally {
     doubted.forEach((sent) => unanswered.add(sent, watchMs));
+  }
+  if (doubted.length >= BACKLOG) await waitOutBacklog(call, request, doubted.length, startedAt);
+  return valueOf(answer.reply);
+}
+
+/** A bridge with a queue still owes a reply to each copy, and the next read would time out behind them. */
+async function waitOutBacklog(
+  { channel, settings }: Call,
+  { unitId }: Request,
+  copies: number,
+  startedAt: number
+): Promise<void> {
+  const paceMs = (Date.now() - startedAt) / copies;
+  for (let left = copies; left > 0 && channel.unanswered.hasUnit(unitId); left--) {
+    const waitedFrom = Date.now();
+    await sleep(paceMs, settings.signal);
+    if ((channel.connection?.lastHeardAt ?? 0) <= waitedFrom) return;
   }
 }
 
