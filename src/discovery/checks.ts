@@ -7,6 +7,8 @@ import { askBase, unitReader, USUAL_BASE } from './probe';
 
 const MIN_BUDGET_MS = 25000;
 const BUDGET_IN_TIMEOUTS = 25;
+/** A device that takes 3 s for each request needs this long to work off a queue and be named. */
+const EXTENSION_MS = 60000;
 
 export interface Check {
   target: Target;
@@ -77,12 +79,13 @@ export class Checker {
     return withController(signal?.aborted ? undefined : signal, async (controller) => {
       if (signal?.aborted) controller.abort();
       const checker = new Checker(pool, first, controller, onReport);
-      checker.renewBudget();
+      checker.limitTime(MIN_BUDGET_MS);
       try {
         await plan(checker).then(() => (checker.state = 'done'), ignoreCancelled);
       } finally {
         clearTimeout(checker.deadline);
       }
+      if (checker.state === 'out-of-time') await checker.releaseLastPort();
       if (checker.state === 'running') checker.state = 'stopped';
       return checker.report();
     });
@@ -110,16 +113,9 @@ export class Checker {
     return [this.first, ...this.checks].some((check) => isSameTarget(check.target, target));
   }
 
-  /** Starts the time limit afresh, for a gateway that is slow but answering. */
-  renewBudget(): void {
-    clearTimeout(this.deadline);
-    this.deadline = setTimeout(
-      () => {
-        this.state = 'out-of-time';
-        this.controller.abort();
-      },
-      Math.max(MIN_BUDGET_MS, BUDGET_IN_TIMEOUTS * this.first.target.timeoutMs)
-    );
+  /** For a host that is slow but answering. */
+  extendBudget(): void {
+    this.limitTime(EXTENSION_MS);
   }
 
   /** Lists `work` as a check while it runs, and with its result afterwards. */
@@ -132,8 +128,7 @@ export class Checker {
     const index = this.checks.push({ ...check, result: null }) - 1;
     this.report();
     try {
-      if (target.port !== this.lastPort)
-        await this.pool.release({ ...target, port: this.lastPort });
+      if (target.port !== this.lastPort) await this.releaseLastPort();
       this.lastPort = target.port;
       const result = await work().catch(asFailure);
       this.checks[index] = { ...check, result };
@@ -167,6 +162,21 @@ export class Checker {
     const isBetter = ({ finding }: FoundDevice): number => Number(finding.kind === 'sunspec');
     this.offers = [...this.offers, offer].sort((a, b) => isBetter(b) - isBetter(a));
     this.report();
+  }
+
+  private limitTime(minMs: number): void {
+    clearTimeout(this.deadline);
+    this.deadline = setTimeout(
+      () => {
+        this.state = 'out-of-time';
+        this.controller.abort();
+      },
+      Math.max(minMs, BUDGET_IN_TIMEOUTS * this.first.target.timeoutMs)
+    );
+  }
+
+  private releaseLastPort(): Promise<void> {
+    return this.pool.release({ ...this.first.target, port: this.lastPort });
   }
 
   private refusalOn(port: number): Fault | undefined {

@@ -128,6 +128,20 @@ test.each([
     502,
     { unitId: 2, ...RTU },
   ],
+  ...[3, 126, 247].map((unitId) => [
+    `a transparent bridge with unit ${unitId}`,
+    sunSpecOn(unitId),
+    [quirks.rtuBridge()],
+    502,
+    { unitId, ...RTU },
+  ]),
+  [
+    'a slow device behind a transparent bridge',
+    sunSpecOn(1),
+    [quirks.rtuBridge({ replyMs: 1500 })],
+    502,
+    { ...LONGER, ...RTU },
+  ],
   ['a slow SMA', SMA, [quirks.slow(1500)], 502, { unitId: 126, ...LONGER }],
 ])('%s gets an offer that connects when it is taken', async (_, units, oddities, port, cure) => {
   const site = siteWith(units, oddities, port);
@@ -167,8 +181,22 @@ test('a device that is slow and on one of the last usual units is offered both',
   expect(offers).toMatchObject([{ target: { unitId: 254, ...LONGER } }]);
 });
 
+test.each([2500, 3000])('simple-bridge: a device that takes %i ms is offered', async (replyMs) => {
+  const site = siteWith(sunSpecOn(1), [quirks.simpleBridge({ replyMs })]);
+  const { offers } = await check(site, {}, 70000);
+  expect(offers).toMatchObject([{ target: { ...TARGET, ...LONGER } }]);
+});
+
+test('a server that hangs up on RTU is offered Modbus TCP', async () => {
+  const { pool } = siteWith(inverter());
+  const dropped = { kind: 'failed', fault: { kind: 'dropped' } };
+  const { offers, checks } = await finish(followUp(pool, { ...TARGET, ...RTU }, dropped));
+  expect([offers[0].target, checks[0].target]).toEqual([TARGET, TARGET]);
+});
+
 test('a transparent bridge is offered by the first check, and a gateway is offered back', async () => {
-  expect(stepsOf(await check(siteWith(inverter(), [quirks.rtuBridge()])))).toEqual(['502/1 rtu']);
+  const steps = stepsOf(await check(siteWith(inverter(), [quirks.rtuBridge()])));
+  expect([...new Set(steps)]).toEqual(['502/1 rtu']);
   expect((await check(siteWith(inverter()), RTU)).offers).toMatchObject([{ target: TARGET }]);
 });
 
@@ -196,9 +224,9 @@ test('a device on 502 is found from a mistyped port', async () => {
 test('a mute port gets the other framing, the known combinations, then the units', async () => {
   const report = await check(siteWith(inverter(), [quirks.mute()]));
   expect(stepsOf(report)).toEqual([
-    ...['502/1 rtu', '1502/1', '6607/0'],
+    ...[1, 2, 3, 126, 247].map((unitId) => `502/${unitId} rtu`),
+    ...['1502/1', '6607/0'],
     ...[1, 126, 2, 3, 71, 1, ...USUAL_UNITS.slice(5)].map((unitId) => `502/${unitId}`),
-    ...['502/2 rtu', '502/3 rtu'],
   ]);
   expect(report).toMatchObject({ offers: [], state: 'done', cause: 'no-reply' });
 });

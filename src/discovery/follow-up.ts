@@ -1,14 +1,17 @@
 import { isDenial, isGatewayRefusal, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
-import type { Target } from '@/modbus/target';
+import type { FramingName, Target } from '@/modbus/target';
 import { Checker, type CheckOptions, type CheckReport, type FoundDevice } from './checks';
 import type { Inspection } from './inspect';
 import { longerTimeout } from './unit-bus';
-import { searchUnits } from './unit-search';
+import { searchUnits, tryFraming } from './unit-search';
 import { otherFraming, SUNSPEC_UNITS, USUAL_COMBINATIONS, USUAL_PORTS, WEB_PORTS } from './usual';
 
-/** What an installer gives the first devices on a serial bus. */
-const FIRST_BUS_UNITS = [1, 2, 3];
+/** A transparent bridge ignores Modbus TCP or echoes it. A Modbus TCP server may hang up on RTU. */
+const WRONG_FRAMING: Record<FramingName, Fault['kind'][]> = {
+  tcp: ['timeout', 'bad-reply'],
+  rtu: ['timeout', 'bad-reply', 'dropped'],
+};
 
 /** Tries one thing. A step is made only when its turn comes, so it sees what the others found. */
 type Step = Promise<FoundDevice | null | void>;
@@ -22,9 +25,8 @@ function* stepsAfter(checker: Checker, target: Target, fault: Fault): Generator<
     const result = checker.firstOn(port)?.result;
     return result?.kind === 'failed' ? result.fault : undefined;
   };
-  // A transparent bridge ignores a request in the wrong framing, or echoes it.
   const mayBeFraming = (port: number): boolean =>
-    (faultOn(port)?.kind === 'timeout' || faultOn(port)?.kind === 'bad-reply') &&
+    WRONG_FRAMING[target.framing].some((kind) => kind === faultOn(port)?.kind) &&
     !checker.isGateway(port);
   // Where the port did not open, or speaks something else, no unit ID will help.
   const mayBeUnit = (port: number): boolean =>
@@ -36,7 +38,7 @@ function* stepsAfter(checker: Checker, target: Target, fault: Fault): Generator<
   const framing = otherFraming(target);
   const ports = [...new Set([target.port, ...USUAL_PORTS])];
 
-  if (mayBeFraming(target.port)) yield* once({ framing });
+  if (mayBeFraming(target.port)) yield tryFraming(checker, { ...target, framing });
   // The user's own unit goes first, so that a wrong port alone is cured without changing it.
   for (const next of [{ port: 502 }, { port: 1502 }, ...USUAL_COMBINATIONS]) {
     const isNew = faultOn(next.port) === undefined;
@@ -44,11 +46,9 @@ function* stepsAfter(checker: Checker, target: Target, fault: Fault): Generator<
   }
   for (const port of WEB_PORTS) if (!checker.hostIsThere) yield checker.knock({ ...target, port });
   for (const port of ports) {
-    if (mayBeFraming(port)) yield* once({ port, framing });
+    if (port !== target.port && mayBeFraming(port))
+      yield tryFraming(checker, { ...target, port, framing });
     if (mayBeUnit(port)) yield searchUnits(checker, { ...target, port });
-  }
-  for (const unitId of FIRST_BUS_UNITS) {
-    if (mayBeFraming(target.port)) yield* once({ unitId, framing });
   }
   if (fault.kind === 'connect' && fault.reason === 'timeout') yield retrySlowly(checker, target);
 }

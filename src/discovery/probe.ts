@@ -24,12 +24,14 @@ export function unitReader(client: ModbusClient, unitId: number): ReadWords {
   return (address, count, table = 'holding') => client.read(unitId, { table, address, count });
 }
 
+export const isMarker = (words: readonly number[] = []): boolean =>
+  SUNS.every((word, index) => word === words[index]);
+
 /** One request: any valid reply, or an exception from the device itself, proves Modbus. */
 export async function askBase(read: ReadWords, base: number): Promise<Verdict> {
   try {
     const words = await read(base, SUNS.length);
-    const isSunSpec = SUNS.every((word, index) => word === words[index]);
-    return isSunSpec ? { kind: 'sunspec', base } : { kind: 'modbus', isCertain: true };
+    return isMarker(words) ? { kind: 'sunspec', base } : { kind: 'modbus', isCertain: true };
   } catch (error) {
     const fault = faultOf(error);
     if (fault.kind !== 'exception' || isGatewayRefusal(fault)) return { kind: 'failed', fault };

@@ -131,6 +131,21 @@ describe('units that answer alike', () => {
     expect((await swept(site, { units: range(50, 1) })).ids).toEqual([45]);
   });
 
+  test('each unit that answers 04 like the unlikely ones costs one request', async () => {
+    const site = siteWith(on([120]), [quirks.refuseWhen(quirks.isAbsentUnit, 4)]);
+    expect((await swept(site)).ids).toEqual([120]);
+    expect(site.device.requests.filter(({ unitId }) => unitId === 50)).toHaveLength(1);
+  });
+
+  test('a sweep that ended early can be continued to its last unit', async () => {
+    const site = siteWith({ ...everywhere(inverter()), ...on([120]) }, [quirks.slow(100)]);
+    const { sweep, ids } = sweepOf(site, { units: range(130, 1) });
+    await finish(sweep.run());
+    expect(ids()).toEqual([1]);
+    await finish(sweep.run());
+    expect([ids(), sweep.progress.asked]).toEqual([[1, 120], 130]);
+  });
+
   test('a host that answers on any unit does not hide a meter beside it', async () => {
     const site = siteWith({ ...everywhere(inverter()), ...on([200, 45]) }, [quirks.slow(50)]);
     expect((await swept(site)).ids).toEqual([1, 45, 200]);
@@ -178,6 +193,29 @@ test('silent-address: units are asked at the base of a known one', async () => {
   const units = on([1, 4], (unitId) => inverter({ SN: `A${unitId}` }, { base: 0 }));
   const site = siteWith(units, [quirks.silentAddress()]);
   expect((await swept(site, { units: range(5, 1), base: 0 })).ids).toEqual([1, 4]);
+});
+
+test.each([
+  ['beside a unit at the usual base', { 1: 40000, 2: 0, 3: 50000, 9: 0 }],
+  ['with no unit at the usual base', { 2: 0, 9: 0 }],
+])('silent-address: units at other bases are found %s', async (_, bases) => {
+  const ids = Object.keys(bases).map(Number);
+  const units = on(ids, (unitId) => inverter({ SN: `A${unitId}` }, { base: bases[unitId] }));
+  const site = siteWith(units, [quirks.silentUnit(), quirks.silentAddress()]);
+  expect((await swept(site, { units: range(12, 1) })).ids).toEqual(ids);
+});
+
+test.each([
+  ['silent-unit', quirks.silentUnit],
+  ['a gateway', () => quirks.gateway(0x0b)],
+])('deaf-at-first, %s: the units that were asked first are found', async (_, absence) => {
+  const site = siteWith(on([1, 2, 9]), [quirks.deafAtFirst(2000), absence()]);
+  expect((await swept(site, { units: range(12, 1) })).ids).toEqual([1, 2, 9]);
+});
+
+test('the only unit is found at the back of a silent gateway’s queue', async () => {
+  const site = siteWith(on([12]), [quirks.slowGateway({ absentMs: 3000, refusal: 'silence' })]);
+  expect((await swept(site, { units: range(15, 1) })).ids).toEqual([12]);
 });
 
 test('a poll neither ends a sweep nor waits long for it', async () => {

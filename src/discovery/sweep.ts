@@ -1,21 +1,19 @@
-import { faultOf, ModbusError, type Fault } from '@/modbus/errors';
+import { EXCEPTION, faultOf, isException, ModbusError, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { ReadWords } from '@/modbus/tables';
 import type { Target } from '@/modbus/target';
 import type { FoundDevice } from './checks';
 import { identify, type Finding } from './inspect';
-import { probe, unitReader } from './probe';
-import { UnitBus } from './unit-bus';
-import { USUAL_UNITS } from './usual';
+import { isMarker, probe, unitReader, USUAL_BASE } from './probe';
+import { SweepOrder } from './sweep-order';
+import { UnitBus, type Question, type UnitAnswer } from './unit-bus';
 
 /** Units that no maker uses. A host that answers alike on both ignores the unit ID. */
-const UNLIKELY_UNITS = [173, 59];
+const UNLIKELY_UNITS = [233, 59];
 /** How long such a host is searched for a unit that differs. */
 const ALIKE_SEARCH_MS = 3500;
 /** For a reply from the back of a queue, when nothing has answered by the end. */
-const LAST_WAIT_MS = 9000;
-/** Installers number a bus in a row, with the odd gap. */
-const NEIGHBOUR_REACH = 2;
+const LAST_WAIT_MS = 30000;
 /** More than the usual units, so that a device which hangs up on a wrong unit is found first. */
 const MAX_FAULTS_IN_A_ROW = 16;
 
@@ -34,87 +32,91 @@ export interface SweepOptions {
   onProgress?(progress: SweepProgress): void;
 }
 
-/** `signature` is the same for two units that may be one device. */
-type Examined = FoundDevice & { signature: string };
+interface Examined extends FoundDevice {
+  /** The same for two units that may be one device. */
+  signature: string;
+  /** It answered nothing but 04 or 06, as some gateways do for an absent unit. */
+  onlyFails: boolean;
+}
 
 /** Finds every device behind one address. */
 export class Sweep {
   private readonly bus: UnitBus;
-  private readonly pending: Set<number>;
-  private readonly asked = new Set<number>();
+  private readonly order: SweepOrder;
   private readonly listed: Examined[] = [];
-  /** What the host answers on a unit that has no device: null for no answer, else its signature. */
-  private catchAll?: string | null;
+  /** What the host answers on a unit that has no device. Null for no answer. */
+  private catchAll?: Examined | null;
   /** The first unlisted unit with that answer. It is the device only if no other is found. */
   private fallback?: Examined;
-  private startedAt = 0;
+  private hasEnded = false;
   private faultsInARow = 0;
 
   constructor(
     private readonly pool: ConnectionPool,
-    private readonly target: Target,
+    target: Target,
     private readonly options: SweepOptions
   ) {
-    this.bus = new UnitBus(pool, target, options.base);
-    this.pending = new Set(options.units);
+    this.bus = new UnitBus(pool, target);
+    this.order = new SweepOrder(this.bus, options.units, target.unitId, options.base ?? USUAL_BASE);
   }
 
   get progress(): SweepProgress {
     const total = this.options.units.length;
-    const ignoresUnitId = this.listed.some(({ signature }) => signature === this.catchAll);
-    return { asked: total - this.pending.size, total, ignoresUnitId };
+    const ignoresUnitId = this.listed.some((unit) => this.isCatchAll(unit));
+    return { asked: total - this.order.unitsLeft, total, ignoresUnitId };
   }
 
-  /** Rejects when it is cancelled or the host is lost. Another call carries on from there. */
+  /**
+   * Rejects when it is cancelled or the host is lost, and ends early on a host that ignores the
+   * unit ID. Another call carries on from there.
+   */
   async run(signal?: AbortSignal): Promise<void> {
-    this.startedAt = Date.now();
+    const alikeUntil = this.hasEnded ? Infinity : Date.now() + ALIKE_SEARCH_MS;
+    const next = (): Question | undefined =>
+      this.bus.nextRepeat ??
+      (this.isOneDevice && Date.now() > alikeUntil ? undefined : this.order.next());
     do {
-      for (let unitId = this.nextUnit(); unitId !== undefined; unitId = this.nextUnit()) {
-        await this.sweepUnit(unitId, signal);
-        this.pending.delete(unitId);
+      for (let question = next(); question; question = next()) {
+        await this.sweepUnit(question, signal);
+        this.order.noteAsked(question);
         this.options.onProgress?.(this.progress);
       }
       await this.bus.listen(signal, LAST_WAIT_MS);
-    } while (this.bus.unitToRepeat !== undefined);
+    } while (this.bus.nextRepeat);
     if (this.fallback && this.listed.length === 0) this.list(this.fallback);
+    this.hasEnded = true;
   }
 
-  private nextUnit(): number | undefined {
-    const { unitId: ownUnit } = this.target;
-    if (this.bus.unitToRepeat !== undefined) return this.bus.unitToRepeat;
-    if (this.pending.size === 0 || this.hasSeenEnough) return undefined;
-    // Even outside the list, a unit that answers lets the others be asked at a quicker pace.
-    const needsPace = this.asked.size > 0 && !this.bus.hasAnswered && !this.bus.isGateway;
-    if (needsPace && !this.asked.has(ownUnit)) return ownUnit;
-
-    const likely = [ownUnit, ...USUAL_UNITS];
-    const rank = (unitId: number): number => {
-      const gap = Math.min(...this.listed.map(({ target }) => Math.abs(target.unitId - unitId)));
-      if (gap <= NEIGHBOUR_REACH) return gap;
-      return NEIGHBOUR_REACH + 1 + (likely.includes(unitId) ? likely.indexOf(unitId) : Infinity);
-    };
-    return [...this.pending].reduce((best, unitId) => (rank(unitId) < rank(best) ? unitId : best));
+  private isCatchAll({ signature }: Examined): boolean {
+    return signature === this.catchAll?.signature;
   }
 
-  private get hasSeenEnough(): boolean {
-    const isOneDevice = this.listed.every(({ signature }) => signature === this.catchAll);
-    // Some gateways answer 04 for an absent unit, and their devices may be on any unit.
-    const finding = this.fallback?.finding;
-    const isDevice = finding?.kind === 'sunspec' || finding?.isCertain === true;
-    return isDevice && isOneDevice && Date.now() - this.startedAt > ALIKE_SEARCH_MS;
+  private get isOneDevice(): boolean {
+    return this.fallback?.onlyFails === false && this.listed.every((unit) => this.isCatchAll(unit));
   }
 
-  private async sweepUnit(unitId: number, signal?: AbortSignal): Promise<void> {
-    const unit = await this.examine(unitId, signal);
-    const isWanted = this.options.units.includes(unitId);
-    if (!unit || !isWanted || this.listed.some(({ target }) => target.unitId === unitId)) return;
+  private async sweepUnit(question: Question, signal?: AbortSignal): Promise<void> {
+    const { unitId } = question;
+    const answer = await this.ask(question, signal);
+    const isListed = this.listed.some(({ target }) => target.unitId === unitId);
+    if (!answer || isListed || !this.options.units.includes(unitId)) return;
+    if (this.catchAll?.onlyFails && answer.fault && isDeviceFailure(answer.fault)) return;
 
+    const unit = await this.examine(question, answer, signal);
     const isTwin = this.listed.some(({ signature }) => signature === unit.signature);
     // An exception may be no more than the host's way to say "no such unit".
     const isDoubtful = isTwin || unit.finding.kind === 'modbus';
-    if (isDoubtful && unit.signature === (await this.findCatchAll(unit, signal)))
+    if (isDoubtful && this.catchAll === undefined)
+      this.catchAll = await this.findCatchAll(
+        { ...question, waitMs: unit.target.timeoutMs },
+        signal
+      );
+    if (isDoubtful && this.isCatchAll(unit)) {
       this.fallback ??= unit;
-    else this.list(unit);
+    } else {
+      this.order.noteHit(question);
+      this.list(unit);
+    }
   }
 
   private list(unit: Examined): void {
@@ -122,40 +124,50 @@ export class Sweep {
     this.options.onFound({ target: unit.target, finding: unit.finding });
   }
 
-  private async findCatchAll({ target }: Examined, signal?: AbortSignal): Promise<string | null> {
-    if (this.catchAll !== undefined) return this.catchAll;
-    const signatures = new Set<string | undefined>();
+  private async findCatchAll(like: Question, signal?: AbortSignal): Promise<Examined | null> {
+    let first: Examined | null = null;
     for (const unitId of UNLIKELY_UNITS) {
-      signatures.add((await this.examine(unitId, signal, target.timeoutMs))?.signature);
-      if (signatures.has(undefined) || signatures.size > 1) return (this.catchAll = null);
+      const question = { ...like, unitId };
+      const answer = await this.ask(question, signal);
+      const unit = answer && (await this.examine(question, answer, signal));
+      first ??= unit;
+      if (!unit || unit.signature !== first?.signature) return null;
     }
-    return (this.catchAll = [...signatures][0] ?? null);
+    return first;
   }
 
-  private async examine(
-    unitId: number,
-    signal?: AbortSignal,
-    minWaitMs?: number
-  ): Promise<Examined | null> {
-    const reply = await this.bus.ask(unitId, signal, minWaitMs);
-    this.asked.add(unitId);
+  private async ask(question: Question, signal?: AbortSignal): Promise<UnitAnswer | null> {
+    const reply = await this.bus.ask(question, signal);
     this.countFaults(reply.kind === 'failed' ? reply.fault : null);
-    if (reply.kind === 'failed') return null;
+    return reply.kind === 'answered' ? reply : null;
+  }
 
-    const { target } = reply;
+  private examine(
+    { address: base }: Question,
+    { target, words }: UnitAnswer,
+    signal?: AbortSignal
+  ): Promise<Examined> {
     return this.pool.run(target, { signal, isBackground: true }, async (client) => {
       const refusals = new Set<string>();
-      const read: ReadWords = (address, count) =>
-        unitReader(client, unitId)(address, count).catch((error: unknown) => {
+      let gaveData = words !== undefined;
+      const read: ReadWords = async (address, count) => {
+        try {
+          const data = await unitReader(client, target.unitId)(address, count);
+          gaveData = true;
+          return data;
+        } catch (error) {
           refusals.add(JSON.stringify([address, faultOf(error)]));
           throw error;
-        });
-      const found = await identify(read, await probe(read));
+        }
+      };
+      const verdict = isMarker(words) ? ({ kind: 'sunspec', base } as const) : await probe(read);
+      const found = await identify(read, verdict);
       // It has just answered, so it is listed even if it says no more.
       const finding: Finding =
         found.kind === 'failed' ? { kind: 'modbus', isCertain: false } : found;
       const traits = finding.kind === 'sunspec' ? finding.identity : [...refusals];
-      return { target, finding, signature: JSON.stringify(traits) };
+      const onlyFails = finding.kind === 'modbus' && !finding.isCertain && !gaveData;
+      return { target, finding, signature: JSON.stringify(traits), onlyFails };
     });
   }
 
@@ -166,3 +178,5 @@ export class Sweep {
     if (fault && this.faultsInARow >= MAX_FAULTS_IN_A_ROW) throw new ModbusError(fault);
   }
 }
+
+const isDeviceFailure = (fault: Fault): boolean => isException(fault, EXCEPTION.deviceFailure);

@@ -2,13 +2,14 @@ import type { ModbusClient } from '@/modbus/client';
 import { EXCEPTION, faultOf, isException, isGatewayRefusal, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
+import { QUEUED_REPLY_MS } from '@/modbus/unanswered';
 import { sleep } from '@/utils/async';
 import { LIMITS } from './input';
-import { USUAL_BASE } from './probe';
+import { BASES, SUNS } from './probe';
 import { SLOWEST_BUS_MS } from './usual';
 
 /** Enough for a prompt device. A slower one is noticed by its late reply. */
-const QUICK_WAIT_MS = 200;
+const QUICK_WAIT_MS = 180;
 const MIN_LISTEN_MS = 1000;
 /** Listening holds the connection, so it makes way for a poll this often. */
 const LISTEN_STEP_MS = 100;
@@ -20,11 +21,26 @@ const LONGER_TIMEOUT_MS = 5000;
 export const longerTimeout = (timeoutMs: number): number =>
   Math.min(Math.max(LONGER_TIMEOUT_MS, timeoutMs * 2), LIMITS.timeoutMs.max);
 
-/** The target of a unit that answered has a timeout that leaves it room. */
-export type UnitReply = { kind: 'answered'; target: Target } | { kind: 'failed'; fault: Fault };
+/** A read of the marker's two registers. */
+export interface Question {
+  unitId: number;
+  address: number;
+  /** In place of the bus's own choice. A gateway that is known to be slow still gets longer. */
+  waitMs?: number;
+}
+
+/** The words that came, or else why none did. */
+interface Outcome {
+  words?: number[];
+  fault?: Fault;
+}
+
+/** `target` has a timeout that leaves the unit room. */
+export type UnitAnswer = Outcome & { kind: 'answered'; target: Target };
+export type UnitReply = UnitAnswer | { kind: 'failed'; fault: Fault };
 
 /** Any exception but a gateway's refusal comes from a device. */
-const isAnswer = (fault: Fault | null): boolean =>
+const isAnswer = (fault?: Fault): boolean =>
   !fault || (fault.kind === 'exception' && !isGatewayRefusal(fault));
 
 /**
@@ -37,55 +53,68 @@ const isAnswer = (fault: Fault | null): boolean =>
 export class UnitBus {
   /** Whether a gateway has refused a unit. */
   isGateway = false;
-  /** Units to ask once more, and the least that each must be waited for. */
-  private readonly repeats = new Map<number, number>();
-  /** Silent units whose reply may still come. */
-  private awaited: { unitId: number; until: number; connectionId: number }[] = [];
-  /** Units that stayed silent while no unit was known, so that they may lie in a queue. */
-  private unpaced: number[] = [];
-  private quickest?: { unitId: number; latencyMs: number };
+  /** Units to ask once more, with the least that each must be waited for. */
+  private readonly repeats = new Map<number, Required<Question>>();
+  /** Requests whose reply may still come. */
+  private awaited: (Question & { until: number; connectionId: number })[] = [];
+  /** Requests that met silence while no unit was known, so that they may lie in a queue. */
+  private unpaced: Question[] = [];
+  /** The latest that those requests can hold a gateway's bus until. */
+  private queueEndsAt = 0;
+  private readonly silentUnits = new Set<number>();
+  private quickest?: Question & { latencyMs: number };
   private quickWaitMs = QUICK_WAIT_MS;
   private refusesSlowly = false;
   private readonly longWaitMs: number;
   private readonly listenMs: number;
 
-  /** `address` is the one that each unit is asked for. */
   constructor(
     private readonly pool: ConnectionPool,
-    private readonly target: Target,
-    private readonly address = USUAL_BASE
+    private readonly target: Target
   ) {
     this.longWaitMs = longerTimeout(target.timeoutMs);
     this.listenMs = Math.max(MIN_LISTEN_MS, target.timeoutMs);
   }
 
-  /** A unit that replied late, or whose connection closed before it could. */
-  get unitToRepeat(): number | undefined {
-    return [...this.repeats.keys()][0];
+  /** For a unit that replied late, or whose connection closed before it could. */
+  get nextRepeat(): Question | undefined {
+    return [...this.repeats.values()].map(({ unitId, address }) => ({ unitId, address }))[0];
   }
 
   get hasAnswered(): boolean {
     return this.quickest !== undefined;
   }
 
-  /** `minWaitMs` is for a unit that has seemed slow before. Rejects when no connection opens. */
-  ask(unitId: number, signal: AbortSignal | undefined, minWaitMs = 0): Promise<UnitReply> {
+  /** Whether a unit has answered, or a gateway on its behalf. */
+  get hasReplied(): boolean {
+    return this.hasAnswered || this.isGateway;
+  }
+
+  isSilent(unitId: number): boolean {
+    return this.silentUnits.has(unitId);
+  }
+
+  /** Rejects when no connection opens. */
+  ask(question: Question, signal?: AbortSignal): Promise<UnitReply> {
+    const { unitId } = question;
     return this.run(signal, async (client) => {
-      const repeatWaitMs = this.repeats.get(unitId);
-      const waitMs = Math.max(this.waitMs, minWaitMs, repeatWaitMs ?? 0);
+      const repeatWaitMs = this.repeats.get(unitId)?.waitMs ?? 0;
+      const waitMs = Math.max(this.waitFor(question), repeatWaitMs);
       const [askedAt, { connectionId }] = [Date.now(), client];
-      // Only a first request listens on, so that no unit is repeated for ever.
-      const listens = repeatWaitMs === undefined || repeatWaitMs < this.listenMs;
       this.refusesSlowly = false;
-      const fault = await this.send(client, unitId, waitMs, listens);
+      // Only a first request listens on, so that no unit is repeated for ever.
+      const outcome = await this.send(client, question, waitMs, repeatWaitMs < this.listenMs);
       const latencyMs = Date.now() - askedAt;
+      const { fault } = outcome;
       this.repeats.delete(unitId);
+      this.silentUnits.delete(unitId);
 
       if (fault?.kind === 'timeout') {
+        this.silentUnits.add(unitId);
         const until = askedAt + this.listenMs;
-        if (until > Date.now()) this.awaited.push({ unitId, until, connectionId });
-        if (this.quickest) await this.drain(client, this.quickest.unitId, unitId, signal);
-        else this.unpaced.push(unitId);
+        if (until > Date.now()) this.awaited.push({ ...question, until, connectionId });
+        if (this.quickest) await this.drain(client, this.quickest, question, signal);
+        else this.noteUnpaced(question, askedAt);
       } else if (fault && isGatewayRefusal(fault)) {
         this.isGateway = true;
         this.refusesSlowly = latencyMs > QUICK_WAIT_MS / 2;
@@ -94,12 +123,12 @@ export class UnitBus {
       if (fault && !isAnswer(fault)) return { kind: 'failed', fault };
 
       this.unpaced = [];
-      const isBusy = fault !== null && isException(fault, EXCEPTION.busy);
-      const ownMs = minWaitMs > 0 ? latencyMs : await this.timeOf(client, unitId, latencyMs);
+      const isBusy = fault !== undefined && isException(fault, EXCEPTION.busy);
+      const ownMs = await this.timeOf(client, question, latencyMs);
       if (!isBusy && ownMs < (this.quickest?.latencyMs ?? Infinity))
-        this.quickest = { unitId, latencyMs: ownMs };
+        this.quickest = { ...question, latencyMs: ownMs };
       const timeoutMs = this.isSlow(ownMs) ? this.longWaitMs : this.target.timeoutMs;
-      return { kind: 'answered', target: { ...this.target, unitId, timeoutMs } };
+      return { ...outcome, kind: 'answered', target: { ...this.target, unitId, timeoutMs } };
     });
   }
 
@@ -108,26 +137,29 @@ export class UnitBus {
    * no queue at all, so it is given `maxQueueMs` at most.
    */
   async listen(signal: AbortSignal | undefined, maxQueueMs: number): Promise<void> {
-    const startedAt = Date.now();
-    const queuedUntil = startedAt + this.queueMs;
+    const until = Date.now() + Math.min(this.queueMs, this.isGateway ? Infinity : maxQueueMs);
     const isDue = (): boolean =>
-      this.awaited.length > 0 ||
-      (this.unpaced.length > 0 &&
-        Date.now() <
-          (this.isGateway ? queuedUntil : Math.min(queuedUntil, startedAt + maxQueueMs)));
+      this.awaited.length > 0 || (this.unpaced.length > 0 && Date.now() < until);
     while (this.repeats.size === 0 && isDue()) {
       await this.run(signal, () => sleep(LISTEN_STEP_MS, signal));
     }
   }
 
-  /** The longest that the requests sent so far can still hold a gateway's bus. */
   private get queueMs(): number {
-    return this.unpaced.length * SLOWEST_BUS_MS;
+    return this.unpaced.length > 0 ? Math.max(0, this.queueEndsAt - Date.now()) : 0;
   }
 
-  private get waitMs(): number {
+  private noteUnpaced(question: Question, askedAt: number): void {
+    // A failed Connect may have left its request for each base in the queue.
+    const startsAt =
+      this.unpaced.length > 0 ? this.queueEndsAt : askedAt + BASES.length * SLOWEST_BUS_MS;
+    this.queueEndsAt = Math.max(startsAt, askedAt) + SLOWEST_BUS_MS;
+    this.unpaced.push(question);
+  }
+
+  private waitFor({ waitMs }: Question): number {
     if (this.refusesSlowly) return this.longWaitMs + this.queueMs;
-    return this.quickest ? this.quickWaitMs : this.target.timeoutMs;
+    return waitMs ?? (this.quickest ? this.quickWaitMs : this.target.timeoutMs);
   }
 
   private run<T>(
@@ -137,8 +169,8 @@ export class UnitBus {
     // The longer timeout lets TCP resend a connect that poor Wi-Fi lost.
     const target = { ...this.target, timeoutMs: this.longWaitMs };
     return this.pool.run(target, { signal, isBackground: true }, (client) => {
-      for (const { unitId, connectionId } of this.awaited) {
-        if (connectionId !== client.connectionId) this.repeat(unitId, this.listenMs);
+      for (const request of this.awaited) {
+        if (request.connectionId !== client.connectionId) this.repeat(request, this.listenMs);
       }
       this.awaited = this.awaited.filter(
         ({ until, connectionId }) => until > Date.now() && connectionId === client.connectionId
@@ -147,28 +179,29 @@ export class UnitBus {
     });
   }
 
-  /** Null for a reply with data. */
   private async send(
     client: ModbusClient,
-    unitId: number,
+    question: Question,
     timeoutMs: number,
     listens = false
-  ): Promise<Fault | null> {
+  ): Promise<Outcome> {
     try {
-      await client.read(
-        unitId,
-        { table: 'holding', address: this.address, count: 2 },
+      const words = await client.read(
+        question.unitId,
+        { table: 'holding', address: question.address, count: SUNS.length },
         {
           timeoutMs,
           keepsConnection: true,
-          onLateReply: (reply) => listens && this.noteLate(unitId, reply.ok ? null : reply.problem),
+          watchMs: Math.max(QUEUED_REPLY_MS, this.queueMs),
+          onLateReply: (reply) =>
+            listens && this.noteLate(question, reply.ok ? undefined : reply.problem),
         }
       );
-      return null;
+      return { words };
     } catch (error) {
       const fault = faultOf(error);
       if (fault.kind === 'connect') throw error;
-      return fault;
+      return { fault };
     }
   }
 
@@ -177,22 +210,23 @@ export class UnitBus {
   }
 
   /** A lost packet or a queue can delay one reply, which must not earn a unit a long timeout. */
-  private async timeOf(client: ModbusClient, unitId: number, firstMs: number): Promise<number> {
-    if (!this.isSlow(firstMs)) return firstMs;
+  private async timeOf(client: ModbusClient, question: Question, firstMs: number): Promise<number> {
+    // A unit that is given its own wait has seemed slow before.
+    if (!this.isSlow(firstMs) || question.waitMs !== undefined) return firstMs;
     const askedAt = Date.now();
-    const fault = await this.send(client, unitId, this.longWaitMs);
+    const { fault } = await this.send(client, question, this.longWaitMs);
     return isAnswer(fault) ? Date.now() - askedAt : firstMs;
   }
 
-  /** Waits until `knownUnit` has had its turn behind the request to `silentUnit`. */
+  /** Waits until a unit that is known has had its turn behind the request that met silence. */
   private async drain(
     client: ModbusClient,
-    knownUnit: number,
-    silentUnit: number,
+    known: Question,
+    unanswered: Question,
     signal?: AbortSignal
   ): Promise<void> {
     const hasTurn = async (): Promise<boolean> => {
-      const fault = await this.send(client, knownUnit, this.longWaitMs);
+      const { fault } = await this.send(client, known, this.longWaitMs);
       if (!fault || !isException(fault, EXCEPTION.busy)) return isAnswer(fault);
       await sleep(SLOWEST_BUS_MS, signal);
       return false;
@@ -205,23 +239,26 @@ export class UnitBus {
     }
     // The unit has gone, or the link has: the next connect tells which.
     this.quickest = undefined;
-    this.repeat(silentUnit, this.listenMs);
+    this.repeat(unanswered, this.listenMs);
     await client.close();
   }
 
-  private noteLate(unitId: number, fault: Fault | null): void {
-    this.awaited = this.awaited.filter((each) => each.unitId !== unitId);
+  private noteLate(question: Question, fault?: Fault): void {
+    const isSame = ({ unitId }: Question): boolean => unitId === question.unitId;
+    this.awaited = this.awaited.filter((each) => !isSame(each));
+    this.silentUnits.delete(question.unitId);
     if (fault && isGatewayRefusal(fault)) {
       this.isGateway = this.refusesSlowly = true;
-      this.unpaced.splice(0, this.unpaced.indexOf(unitId) + 1);
+      this.unpaced.splice(0, this.unpaced.findIndex(isSame) + 1);
     }
     if (!isAnswer(fault)) return;
-    this.repeat(unitId, this.longWaitMs + this.queueMs);
+    this.repeat(question, this.longWaitMs + this.queueMs);
     // The queue that held this reply up may have overflowed and lost other requests.
     this.unpaced.splice(0).forEach((each) => this.repeat(each, 0));
   }
 
-  private repeat(unitId: number, waitMs: number): void {
-    this.repeats.set(unitId, Math.max(waitMs, this.repeats.get(unitId) ?? 0));
+  private repeat({ unitId, address }: Question, waitMs: number): void {
+    if (waitMs >= (this.repeats.get(unitId)?.waitMs ?? 0))
+      this.repeats.set(unitId, { unitId, address, waitMs });
   }
 }

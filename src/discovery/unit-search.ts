@@ -1,61 +1,78 @@
+import type { Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import type { Checker, FoundDevice } from './checks';
 import { asFailure } from './inspect';
+import { USUAL_BASE } from './probe';
 import { UnitBus } from './unit-bus';
-import { BROADCAST_UNIT, USUAL_COMBINATIONS, USUAL_PAUSE_MS, USUAL_UNITS } from './usual';
+import {
+  BROADCAST_UNIT,
+  LIKELIEST_UNITS,
+  USUAL_COMBINATIONS,
+  USUAL_PAUSE_MS,
+  USUAL_UNITS,
+} from './usual';
 
-/** Asked first, since each absent unit before them can hold a gateway's bus for seconds. */
-const LIKELIEST_UNITS = [1, 2, 3, 126, 71];
-/** Lets such a gateway reach those units before more requests join its queue. */
+/** Lets a slow gateway reach the likeliest units before more requests join its queue. */
 const REST_MS = 4500;
 const LAST_WAIT_MS = 1000;
+/** A transparent bridge has no queue, so a unit that is there answers at once. */
+const BRIDGE_WAIT_MS = 250;
+const BRIDGE_UNITS = [1, 2, 3, 126, 247];
 
-/** Settings that worked on a connection that had been open for a while may yet need a pause. */
-async function confirmOnNewConnection(
-  checker: Checker,
-  target: Target
-): Promise<FoundDevice | null> {
-  await checker.pool.release(target);
-  const paused = { ...target, pauseMs: Math.max(target.pauseMs, USUAL_PAUSE_MS) };
-  return (await checker.ask(target)) ?? checker.ask(paused);
-}
+/** Asks units on one connection, so that one is found though it is slow or far back in a queue. */
+class UnitSearch {
+  lastFault?: Fault;
+  hasMetSilence = false;
+  private readonly bus: UnitBus;
 
-/**
- * Asks the usual units on a port that opened. All are asked on one connection, so a unit is
- * found though it is slow, deaf at first or far back in a gateway's queue.
- */
-export async function searchUnits(checker: Checker, target: Target): Promise<FoundDevice | null> {
-  const { signal } = checker;
-  const bus = new UnitBus(checker.pool, target);
-  let hasMetSilence = false;
-  let isPortOpen = true;
+  constructor(
+    private readonly checker: Checker,
+    private readonly target: Target
+  ) {
+    this.bus = new UnitBus(checker.pool, target);
+  }
 
-  const ask = async (unitId: number, minWaitMs?: number): Promise<FoundDevice | null> => {
-    if (bus.isGateway || bus.unitToRepeat !== undefined) checker.renewBudget();
+  async ask(unitId: number, waitMs?: number): Promise<FoundDevice | null> {
+    const { bus, checker, target } = this;
+    if (bus.isGateway || bus.nextRepeat) checker.extendBudget();
     const reply = await checker.record({ target: { ...target, unitId } }, () =>
-      bus.ask(unitId, signal, minWaitMs)
+      bus.ask({ unitId, address: USUAL_BASE, waitMs }, checker.signal)
     );
     if (reply.kind === 'failed') {
-      isPortOpen = reply.fault.kind !== 'connect';
-      hasMetSilence ||= reply.fault.kind === 'timeout';
+      this.lastFault = reply.fault;
+      this.hasMetSilence ||= reply.fault.kind === 'timeout';
       return null;
     }
-    checker.renewBudget();
-    return confirmOnNewConnection(checker, reply.target);
-  };
+    checker.extendBudget();
+    return this.confirm(reply.target);
+  }
 
-  const askEach = async (units: number[], restMs: number): Promise<FoundDevice | null> => {
-    while (isPortOpen) {
-      if (units.length === 0) await bus.listen(signal, restMs).catch(asFailure);
-      const unitId = bus.unitToRepeat ?? units.shift();
+  /** Then listens for `restMs`, and asks again any unit that has replied late. */
+  async askEach(units: number[], restMs: number, waitMs?: number): Promise<FoundDevice | null> {
+    const { bus, checker } = this;
+    while (this.lastFault?.kind !== 'connect') {
+      if (units.length === 0) await bus.listen(checker.signal, restMs).catch(asFailure);
+      const unitId = bus.nextRepeat?.unitId ?? units.shift();
       if (unitId === undefined) return null;
       if (unitId === BROADCAST_UNIT && bus.isGateway) continue;
-      const found = await ask(unitId);
+      const found = await this.ask(unitId, waitMs);
       if (found) return found;
     }
     return null;
-  };
+  }
 
+  /** Settings that worked on a connection that had been open for a while may yet need a pause. */
+  private async confirm(target: Target): Promise<FoundDevice | null> {
+    const { checker } = this;
+    await checker.pool.release(target);
+    const paused = { ...target, pauseMs: Math.max(target.pauseMs, USUAL_PAUSE_MS) };
+    return (await checker.ask(target)) ?? checker.ask(paused);
+  }
+}
+
+/** Asks the usual units on a port that opened. */
+export async function searchUnits(checker: Checker, target: Target): Promise<FoundDevice | null> {
+  const search = new UnitSearch(checker, target);
   const ownUnit = target.unitId;
   const ofPort = USUAL_COMBINATIONS.filter(({ port }) => port === target.port);
   const likeliest = new Set([...ofPort.map(({ unitId }) => unitId), ...LIKELIEST_UNITS]);
@@ -64,9 +81,19 @@ export async function searchUnits(checker: Checker, target: Target): Promise<Fou
   const isAbsent = checker.isGateway(target.port) && checker.hasTried(target);
 
   return (
-    (isAbsent ? null : await ask(ownUnit, USUAL_PAUSE_MS)) ??
+    (isAbsent ? null : await search.ask(ownUnit, Math.max(USUAL_PAUSE_MS, target.timeoutMs))) ??
     // The user's unit is asked again, in case the device was deaf at first.
-    (await askEach([...likeliest, ...(hasMetSilence ? [ownUnit] : [])], REST_MS)) ??
-    askEach(others, LAST_WAIT_MS)
+    (await search.askEach([...likeliest, ...(search.hasMetSilence ? [ownUnit] : [])], REST_MS)) ??
+    search.askEach(others, LAST_WAIT_MS)
   );
+}
+
+/** Briefly asks the likeliest units in a framing that nothing has answered in so far. */
+export async function tryFraming(checker: Checker, target: Target): Promise<FoundDevice | null> {
+  const search = new UnitSearch(checker, target);
+  const found = await search.ask(target.unitId, target.timeoutMs);
+  // A host that hangs up on this framing, or sends junk, would do so for every unit.
+  if (found || !search.hasMetSilence) return found;
+  const units = BRIDGE_UNITS.filter((each) => each !== target.unitId);
+  return search.askEach(units, 0, BRIDGE_WAIT_MS);
 }

@@ -4,6 +4,8 @@ import type { FramingName, Target } from '@/modbus/target';
 export const USUAL_PORTS = [502, 1502, 6607];
 export const WEB_PORTS = [80, 443];
 export const USUAL_UNITS = [1, 126, 71, 3, 2, 247, 100, 200, 240, 254, 255, 0];
+/** Asked first, since each absent unit before them can hold a gateway's bus for seconds. */
+export const LIKELIEST_UNITS = [1, 2, 3, 126, 71];
 /** Where SMA and Kostal serve SunSpec while other units answer without it. */
 export const SUNSPEC_UNITS = [126, 71];
 /** Behind a serial gateway, every device takes a request to this unit. */

@@ -215,7 +215,7 @@ describe('the follow-up checks', () => {
 
     install(inverter(), [], { port: 1502 });
     await setNetwork(SITE_WIFI);
-    await pass(1000);
+    await pass(3000);
     await takeOffer();
   });
 

@@ -17,13 +17,20 @@ export interface SweepForm {
   switchFraming(): void;
 }
 
-export function useSweepForm({ target, base, units, status, found }: SweepJob): SweepForm {
+export function useSweepForm({
+  target,
+  base,
+  units,
+  status,
+  progress,
+  found,
+}: SweepJob): SweepForm {
   const [typed, setText] = useState<string>();
   const [showsProblem, setShowsProblem] = useState(false);
   const text = typed ?? formatUnitList(units);
   const list = parseUnitList(text);
   const isUnchanged = list.ok && formatUnitList(list.value) === formatUnitList(units);
-  const isUnfinished = isUnchanged && status.state !== 'done';
+  const isUnfinished = isUnchanged && (status.state !== 'done' || progress.asked < progress.total);
   const action = !isUnfinished ? 'start' : status.state === 'running' ? 'stop' : 'resume';
 
   const start = async (): Promise<void> => {
