@@ -38,6 +38,17 @@ async function sweep(screen, { isTab = false } = {}) {
   await page.evaluate(scrollScreen, true);
 }
 
+/** Start scrolls the progress into view, which would undo a sweep's return to the top. */
+async function scrollingHasEnded() {
+  for (let before; ;) {
+    await user.page.waitForTimeout(100);
+    await user.page.evaluate(twoFrames);
+    const { top } = await user.page.evaluate(measureContent);
+    if (top < INSETS.top && top === before) return;
+    before = top;
+  }
+}
+
 const seeTitle = (title) => user.control(title, 'heading').waitFor();
 
 test('the sweep notices each kind of fault', async () => {
@@ -175,6 +186,7 @@ test('Scan and the explanation fit a small phone', async () => {
   await user.fill(t.fields.timeoutMs, '3000');
   await user.tap(t.scan.begin);
   await user.see(t.scan.states.running);
+  await scrollingHasEnded();
   await sweep('Scan, running');
   await user.see(t.scan.states.done);
   await sweep('Scan, done', { isTab: true });

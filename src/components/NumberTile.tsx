@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, space, tint, usePalette, type Tone } from '@/theme';
+import { radius, space, tint, usePalette } from '@/theme';
 import { Text } from './Text';
 
 /** Leads a row that goes by a number, as a model or a unit does. */
-export function NumberTile({ value, tone = 'primary' }: { value: number; tone?: Tone }): ReactNode {
-  const backgroundColor = tint(usePalette()[tone]);
+export function NumberTile({ value }: { value: number }): ReactNode {
+  const backgroundColor = tint(usePalette().primary);
   return (
     <Text
       variant="strong"
-      tone={tone}
+      tone="primary"
       centered
       maxFontSizeMultiplier={1.3}
       style={[styles.tile, { backgroundColor }]}

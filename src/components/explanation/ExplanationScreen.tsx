@@ -57,10 +57,10 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
   const title = isCured ? t.explanation.found : isExcused ? t.network.offlineTitle : text.title;
   useAnnouncement(offers[0] && t.explanation.offer(offers[0], target));
   const findUnits = (): void => openSweep(offers[0]?.target ?? target, device?.listing.base);
-  const needsUnit = cause === 'no-unit' && !isCured;
+  const isGateway = cause === 'no-unit';
   // An offer for another unit may be another device than the one that the user is after.
   const needsMore = !isBlocked && !offers.some((offer) => offer.target.unitId === target.unitId);
-  const isPortOpen = cause === 'no-reply' || cause === 'no-unit';
+  const isPortOpen = cause === 'no-reply' || isGateway;
 
   return (
     // The key scrolls an offer into view.
@@ -90,22 +90,31 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
           {checks && <ChecksStatus report={checks} onStop={explanation.stopChecks} />}
         </CauseCard>
       )}
-      {needsUnit && <Button icon="account-tree" label={t.sweep.open} onPress={findUnits} />}
+      {isGateway && (
+        <Button
+          kind={isCured ? 'secondary' : 'primary'}
+          icon="account-tree"
+          label={t.sweep.open}
+          onPress={findUnits}
+        />
+      )}
       {isBlocked && <Button {...OPEN_SETTINGS} />}
-      {needsMore && <GuideCard choice={choice} onUse={explanation.connectWith} />}
+      {needsMore && !(isGateway && isCured) && (
+        <GuideCard choice={choice} onUse={explanation.connectWith} />
+      )}
       {!isCured && <ConnectProgress {...connecting} />}
       {needsMore && !connecting.stage && (
         <KeepTrying
           explanation={explanation}
           guide={choice.guide}
-          isMain={!isCured && !needsUnit}
+          isMain={!isCured && !isGateway}
         />
       )}
       {!isBlocked && (
         <OtherWays
           target={target}
           deviceId={device?.id}
-          onFindUnits={isCured || cause === 'no-reply' ? findUnits : undefined}
+          onFindUnits={!isGateway && (isCured || cause === 'no-reply') ? findUnits : undefined}
           onSaveAnyway={isPortOpen && needsMore ? explanation.saveAnyway : undefined}
         />
       )}

@@ -15,10 +15,10 @@ import { isScanning, useScanJob } from '@/stores/scan.store';
 import { space, type Tone } from '@/theme';
 import { Button } from '../Button';
 import { Card, Disclosure } from '../Card';
-import { HostCard, KIND_ICONS, KIND_TONES } from '../HostCard';
 import type { IconName } from '../Icon';
 import { Column } from '../Stack';
 import { Text } from '../Text';
+import { HostCard } from './HostCard';
 
 interface ResultProps {
   row: ResultRow;
@@ -29,8 +29,10 @@ interface ResultProps {
 
 function noteOf(row: ResultRow): string {
   const { latencyMs, saved, savedBehind } = row;
+  const hasAnswered = row.inspection.kind !== 'failed';
   const notes = [
-    isGateway(row) ? t.sweep.open : latencyMs !== null && t.scan.latency(latencyMs),
+    isGateway(row) && t.sweep.open,
+    hasAnswered && latencyMs !== null && t.scan.latency(latencyMs),
     saved && t.scan.saved(saved.name),
     savedBehind > 0 && t.scan.savedBehind(savedBehind),
   ];
@@ -38,8 +40,7 @@ function noteOf(row: ResultRow): string {
 }
 
 function symbolOf(row: ResultRow): { icon: IconName; tone: Tone } {
-  const { kind } = row.inspection;
-  if (kind !== 'failed') return { icon: KIND_ICONS[kind], tone: KIND_TONES[kind] };
+  if (row.inspection.kind !== 'failed') return { icon: 'memory', tone: 'primary' };
   return isGateway(row)
     ? { icon: 'hub', tone: 'primary' }
     : { icon: 'help-outline', tone: 'warning' };

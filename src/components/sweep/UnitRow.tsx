@@ -26,7 +26,7 @@ export function UnitRow({ device, saved, stage, onPress, ...edges }: Props): Rea
   return (
     <CardSlice {...edges}>
       <MenuRow
-        leading={<NumberTile value={target.unitId} tone={saved ? 'success' : 'primary'} />}
+        leading={<NumberTile value={target.unitId} />}
         title={name}
         hint={hint}
         label={[t.sweep.unit(target.unitId), name, hint].join(', ')}

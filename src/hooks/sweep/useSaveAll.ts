@@ -68,9 +68,11 @@ export function useSaveAll(): SaveAll {
         if (finding.kind === 'failed') silent.push(target.unitId);
         else answered.push({ target, finding });
       }
+      const unsaved = answered.filter((device) => matchOf(device) !== 'same');
       await saveEach(answered);
       setMissed(silent);
-      if (answered.length > 0) toast('success', t.sweep.saved(answered.length));
+      const saved = unsaved.filter((device) => matchOf(device) === 'same');
+      if (saved.length > 0) toast('success', t.sweep.saved(saved.length));
     });
 
   return { progress: task.isRunning ? progress : null, missed, save };

@@ -130,7 +130,7 @@ function emptyScan(range: string, port: number): CauseText {
   };
 }
 
-const seconds = (ms: number): string => `${ms / 1000} s`;
+const seconds = (ms: number): string => `${ms / 1000}\u00a0s`;
 
 function settings({
   port,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { space, themedStyles, type Tone } from '@/theme';
-import { Badge } from './Badge';
-import { cardSurface } from './Card';
-import { Icon, IconTile, type IconName } from './Icon';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Badge } from '../Badge';
+import { cardSurface } from '../Card';
+import { Icon, IconTile, type IconName } from '../Icon';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 interface Props {
   icon: IconName;
@@ -19,13 +19,6 @@ interface Props {
   onPress(): void;
 }
 
-export const KIND_ICONS = { sunspec: 'solar-power', modbus: 'memory' } satisfies Record<
-  string,
-  IconName
->;
-export const KIND_TONES = { sunspec: 'success', modbus: 'primary' } satisfies Record<string, Tone>;
-
-/** A saved device or a scanned host. */
 export function HostCard({ icon, tone, title, subtitle, badge, note, onPress }: Props): ReactNode {
   const styles = useStyles();
   return (
@@ -42,7 +35,7 @@ export function HostCard({ icon, tone, title, subtitle, badge, note, onPress }: 
             {subtitle}
           </Text>
           <Row wrap>
-            <Badge text={badge} tone={tone} />
+            <Badge isQuiet text={badge} />
             <Text variant="caption" tone="muted">
               {note}
             </Text>
