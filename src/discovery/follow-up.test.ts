@@ -181,11 +181,14 @@ test('a device that is slow and on one of the last usual units is offered both',
   expect(offers).toMatchObject([{ target: { unitId: 254, ...LONGER } }]);
 });
 
-test.each([2500, 3000])('simple-bridge: a device that takes %i ms is offered', async (replyMs) => {
-  const site = siteWith(sunSpecOn(1), [quirks.simpleBridge({ replyMs })]);
-  const { offers } = await check(site, {}, 70000);
-  expect(offers).toMatchObject([{ target: { ...TARGET, ...LONGER } }]);
-});
+test.each([2500, 3000, 4000])(
+  'simple-bridge: a device that takes %i ms is offered',
+  async (replyMs) => {
+    const site = siteWith(sunSpecOn(1), [quirks.simpleBridge({ replyMs })]);
+    const { offers } = await check(site, {}, 70000);
+    expect(offers).toMatchObject([{ target: { ...TARGET, ...LONGER } }]);
+  }
+);
 
 test('a server that hangs up on RTU is offered Modbus TCP', async () => {
   const { pool } = siteWith(inverter());

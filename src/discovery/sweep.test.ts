@@ -213,6 +213,12 @@ test.each([
   expect((await swept(site, { units: range(12, 1) })).ids).toEqual([1, 2, 9]);
 });
 
+test('silent-address: a unit that is typed alone is asked at every base', async () => {
+  const units = { 1: inverter(), 80: inverter({ SN: 'B' }, { base: 50000 }) };
+  const site = siteWith(units, [quirks.silentUnit(), quirks.silentAddress()]);
+  expect((await swept(site, { units: [80] })).ids).toEqual([80]);
+});
+
 test('the only unit is found at the back of a silent gateway’s queue', async () => {
   const site = siteWith(on([12]), [quirks.slowGateway({ absentMs: 3000, refusal: 'silence' })]);
   expect((await swept(site, { units: range(15, 1) })).ids).toEqual([12]);

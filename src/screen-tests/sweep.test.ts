@@ -60,6 +60,7 @@ test('Save all keeps every unit, though the gateway stamps one serial number on 
   expect([listed(), shown().includes('247/247')]).toEqual([[1, 2, 3, 31, 45], true]);
   await saveAll();
   expect(savedUnits()).toEqual([1, 2, 3, 31, 45]);
+  expect(shown()).toContain(words.saved(4));
   expect(savedDevices().filter(({ partial }) => JSON.parse(partial ?? 'null'))).toEqual([]);
   expect(controls(holding('Unit ', words.isSaved))).toHaveLength(5);
   expect(control(words.saveAll)).toBeDisabled();
