@@ -108,7 +108,8 @@ export async function openStorage(): Promise<void> {
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerSchema();
   if (version < MIGRATIONS.length) {
-    await database.execAsync('BEGIN');
+    // With foreign keys on, SQLite refuses to add a column that has a default and a reference.
+    await database.execAsync('PRAGMA foreign_keys = OFF; BEGIN');
     try {
       const steps = MIGRATIONS.slice(version).join('\n');
       await database.execAsync(`${steps} PRAGMA user_version = ${MIGRATIONS.length}; COMMIT;`);
