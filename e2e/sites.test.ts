@@ -52,7 +52,8 @@ test('two sites at the same addresses stay whole, and one is handed over in thre
   const user = await preview.open();
   await user.connect(HOST);
   await findAllUnits(user, 4);
-  await user.see(t.sweep.saved(4));
+  // Connect has saved unit 1 already.
+  await user.see(t.sweep.saved(3));
   await user.page.goto('/');
 
   const { 2: faulted, 3: working } = fleet(3, 'SN-B');

@@ -21,6 +21,11 @@ export interface SaveAll {
 const matchOf = ({ target, finding }: FoundDevice): string =>
   matchDevice(useDevices.getState().devices, target, finding).kind;
 
+function savedIdOf({ target, finding }: FoundDevice): string | null {
+  const match = matchDevice(useDevices.getState().devices, target, finding);
+  return match.kind === 'same' ? match.saved.id : null;
+}
+
 /** A gateway that has a new address takes all of its devices along, so that is one question. */
 async function askIfAllMoved(devices: FoundDevice[]): Promise<'same' | 'keep-both' | undefined> {
   const [first, ...others] = devices.filter((device) => matchOf(device) === 'moved');
@@ -68,10 +73,10 @@ export function useSaveAll(): SaveAll {
         if (finding.kind === 'failed') silent.push(target.unitId);
         else answered.push({ target, finding });
       }
-      const unsaved = answered.filter((device) => matchOf(device) !== 'same');
+      const earlierIds = new Set(answered.map(savedIdOf));
       await saveEach(answered);
       setMissed(silent);
-      const saved = unsaved.filter((device) => matchOf(device) === 'same');
+      const saved = answered.map(savedIdOf).filter((id) => id !== null && !earlierIds.has(id));
       if (saved.length > 0) toast('success', t.sweep.saved(saved.length));
     });
 
