@@ -28,7 +28,8 @@ import { readPoints } from './session.service';
 import { modelSource } from '@/sunspec/model-source';
 import { NotReady } from '@/session/errors';
 
-const POLLS = 10000;
+// V8's own code comes and goes by 2 MB, which over fewer polls would pass for a leak.
+const POLLS = 30000;
 const WARM_UP = 2000;
 
 setFlagsFromString('--expose-gc');
@@ -51,7 +52,7 @@ function countListeners(store, tally: { listeners: number }): void {
 
 withFakeTimers();
 
-test('10,000 polls of a misbehaving device give no wrong value, and nothing grows', async () => {
+test('30,000 polls of a misbehaving device give no wrong value, and nothing grows', async () => {
   await resetPhone();
   await loadStoredData();
   const random = randomFrom(SEEDED.seed);
@@ -116,4 +117,4 @@ test('10,000 polls of a misbehaving device give no wrong value, and nothing grow
   deactivate();
   await finish(pool.releaseAll());
   expect([phone.network.sockets.open, jest.getTimerCount(), tally.listeners]).toEqual([0, 0, 0]);
-}, 180000);
+}, 400000);
