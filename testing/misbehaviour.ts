@@ -1,12 +1,6 @@
 import * as quirks from '@tools/stand-in/quirks';
 import { range } from './protocol';
 
-/** The Park-Miller generator: numbers in 0..1 that are the same on every run. */
-export function randomFrom(seed: number): () => number {
-  let state = seed;
-  return () => (state = (state * 48271) % 0x7fffffff) / 0x7fffffff;
-}
-
 /** Misbehaves on one request in five, now and then for a spell of several. */
 export function misbehaving(random: () => number) {
   const junk = Buffer.from(range(300).map(() => random() * 256));

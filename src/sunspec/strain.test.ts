@@ -3,7 +3,8 @@ import * as fc from 'fast-check';
 import { unitReader } from '@/discovery/probe';
 import { ModbusError } from '@/modbus/errors';
 import { checkRequest } from '@/modbus/functions';
-import { misbehaving, randomFrom } from '@testing/misbehaviour';
+import { misbehaving } from '@testing/misbehaviour';
+import { seededRandom } from '@tools/stand-in/random';
 import {
   finish,
   pass,
@@ -53,7 +54,7 @@ test('no content, length, count or refusal makes the walk or a read throw, hang 
   const property = fc.asyncProperty(
     scene,
     async ({ base, headers, filling, refusalRate, isRestless, seed }) => {
-      const random = randomFrom(seed);
+      const random = seededRandom(seed);
       const fixed = new Map<number, number>();
       let next = base + 2;
       for (const [modelId, modelLength] of headers) {
@@ -97,7 +98,7 @@ test.each([
 ])(
   '%i polls of a misbehaving device give no wrong value and leave no trace',
   async (polls, spec, path, factor, healthyRequests) => {
-    const random = randomFrom(SEEDED.seed);
+    const random = seededRandom(SEEDED.seed);
     const transactionStart = jest.spyOn(Math, 'random').mockImplementation(random);
     const image = new SunSpecImage([spec]);
     // A factor that changed and changed back between two requests could not be noticed.

@@ -8,7 +8,8 @@ import { builtInDefinition } from '@/sunspec/catalog';
 import type { PointReading } from '@/points/decode';
 import { ModelMoved } from '@/sunspec/header';
 import { ReadUnsettled } from '@/points/fetcher';
-import { misbehaving, randomFrom } from '@testing/misbehaviour';
+import { misbehaving } from '@testing/misbehaviour';
+import { seededRandom } from '@tools/stand-in/random';
 import {
   finish,
   HOST,
@@ -55,7 +56,7 @@ withFakeTimers();
 test('30,000 polls of a misbehaving device give no wrong value, and nothing grows', async () => {
   await resetPhone();
   await loadStoredData();
-  const random = randomFrom(SEEDED.seed);
+  const random = seededRandom(SEEDED.seed);
   // The client's first transaction ID is random too. A spy would keep a record of each call.
   Math.random = random;
   const image = inverter();

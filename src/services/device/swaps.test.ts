@@ -2,7 +2,7 @@ import { phone, resetPhone } from '@testing/phone';
 import { builtInDefinition } from '@/sunspec/catalog';
 import { modelSource } from '@/sunspec/model-source';
 import { OtherDevice } from '@/session/errors';
-import { randomFrom } from '@testing/misbehaviour';
+import { seededRandom } from '@tools/stand-in/random';
 import { finish, SEEDED, TARGET, valuesOf, withFakeTimers } from '@testing/protocol';
 import { StandInDevice } from '@tools/stand-in/device';
 import * as quirks from '@tools/stand-in/quirks';
@@ -70,7 +70,7 @@ test.each(Object.entries(SITES))(
     await loadStoredData();
     await saveEntitlement({ plus: true, purchaseId: '', unlockToken: '', verifiedAt: 0 });
     phone.network.keepsAttempts = false;
-    const random = randomFrom(SEEDED.seed + name.length);
+    const random = seededRandom(SEEDED.seed + name.length);
     Math.random = random;
 
     const images = [twin('GARAGE', 111), twin('BARN', 222)];
