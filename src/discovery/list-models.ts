@@ -1,7 +1,7 @@
 import type { ModbusClient } from '@/modbus/client';
 import type { ReadWords } from '@/modbus/tables';
 import type { ReadLimit } from '@/points/read-limit';
-import { COMMON_MODEL_ID } from '@/sunspec/definition';
+import { ownCommonModel } from '@/sunspec/model-sets';
 import { readIdentity } from '@/sunspec/identity';
 import { partialReasonOf, walkModels, type ModelList } from '@/sunspec/walk';
 import { watchForBreaks } from './breaks';
@@ -18,7 +18,7 @@ async function walkAndConfirm(
   const watched = watchForBreaks(read, client);
   const list = await walkModels(watched.read, base, { limit });
   const { models, identity } = list;
-  const common = models.find(({ id }) => id === COMMON_MODEL_ID);
+  const common = ownCommonModel(models);
   // An inverter that is waking up answers zeros for its serial number.
   if (!common || !identity || (identity.serial !== null && !watched.spansBreak())) return list;
   try {

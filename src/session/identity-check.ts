@@ -4,7 +4,7 @@ import { readMapIdentity, recognise, type Recognition } from '@/maps/recognise';
 import { isOwnException, ModbusError } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 import type { ReadLimit } from '@/points/read-limit';
-import { COMMON_MODEL_ID } from '@/sunspec/definition';
+import { ownCommonModel } from '@/sunspec/model-sets';
 import { ModelMoved } from '@/sunspec/header';
 import { readIdentity, type Identity } from '@/sunspec/identity';
 import type { KnownDevice, Listing } from '@/types/device.types';
@@ -27,7 +27,7 @@ async function readSunSpecIdentity(
   read: ReadWords,
   limit: ReadLimit
 ): Promise<Identity | null> {
-  const common = models.find(({ id }) => id === COMMON_MODEL_ID);
+  const common = ownCommonModel(models);
   try {
     if (common) return await readIdentity(read, common, limit);
   } catch (error) {

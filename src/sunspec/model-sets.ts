@@ -10,3 +10,8 @@ export function setsOf(models: readonly ModelRef[]): ModelRef[][] {
   }
   return sets;
 }
+
+/** The Common model that says who the device is. Later ones name what is attached to it. */
+export function ownCommonModel(models: readonly ModelRef[]): ModelRef | undefined {
+  return models.find(({ id }) => id === COMMON_MODEL_ID);
+}

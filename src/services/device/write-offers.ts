@@ -1,6 +1,6 @@
 import { LIMITS } from '@/discovery/input';
 import { EXCEPTION, isException } from '@/modbus/errors';
-import { COMMON_MODEL_ID } from '@/sunspec/definition';
+import { ownCommonModel } from '@/sunspec/model-sets';
 import type { WriteFunction } from '@/types/device.types';
 import type { WriteResult, WriteSubject } from '@/types/write.types';
 import { inspectFromPhone } from './connect.service';
@@ -23,7 +23,7 @@ export function otherFunctionAfter({ entry, proposal }: Logged): WriteFunction |
 /** The unit ID that a write to the device's own `DA` has set. */
 export function newUnitAfter({ model }: WriteSubject, { entry, proposal }: Logged): number | null {
   const { device, wanted } = proposal;
-  const common = device.listing.models.find(({ id }) => id === COMMON_MODEL_ID);
+  const common = ownCommonModel(device.listing.models);
   if (!model || model.address !== common?.address || wanted.slot.path !== 'DA') return null;
   const [unitId = 0] = wanted.words;
   const mayHaveChanged = entry.outcome !== 'not-sent' && entry.outcome !== 'refused';
