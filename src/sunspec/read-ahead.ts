@@ -17,7 +17,8 @@ export class ReadAhead {
   constructor(
     private readonly source: ReadWords,
     private readonly base: number,
-    private readonly limit: ReadLimit
+    private readonly limit: ReadLimit,
+    private readonly mostWords = Infinity
   ) {}
 
   /** Takes the words from the last read where it holds them. */
@@ -55,7 +56,7 @@ export class ReadAhead {
 
   private async fill(start: number): Promise<void> {
     try {
-      const count = Math.min(this.limit.maxCount, ADDRESS_SPACE - start);
+      const count = Math.min(this.limit.maxCount, this.mostWords, ADDRESS_SPACE - start);
       this.block = { start, words: await this.source(start, count) };
     } catch (error) {
       if (faultOf(error).kind === 'connect') throw error;

@@ -9,6 +9,8 @@ import type { ReadLimit } from '@/points/read-limit';
 import { ReadAhead } from './read-ahead';
 
 export const MAX_MODELS = 200;
+/** A Common model without its pad, which SolarEdge and Fronius leave out. */
+const COMMON_WORDS = HEADER_WORDS + 65;
 
 /** Why a model list may lack its end. */
 export type PartialReason =
@@ -41,7 +43,7 @@ export async function walkModels(
   base: number,
   { limit, identityOnly }: WalkOptions
 ): Promise<ModelList> {
-  const ahead = new ReadAhead(read, base, limit);
+  const ahead = new ReadAhead(read, base, limit, identityOnly ? COMMON_WORDS : Infinity);
   const models: ModelRef[] = [];
   let identity: Identity | null = null;
   const stop = (partial: PartialReason | null): ModelList => ({
