@@ -1,14 +1,23 @@
 // Gateways and bridges with an RS-485 bus behind them, which carries one request at a time.
 import type { Exchange, Quirk, StandInDevice } from './device';
-import { isAbsentUnit, refuseWhen, type Refusal } from './refusals';
+import { refuseWhen, type Refusal } from './refusals';
 import { fromSerial, toSerial } from './serial';
-import { readRequest, textbookReply } from './wire';
+import { isExceptionFrame, readRequest, textbookReply } from './wire';
 
 export interface BusTiming {
   /** How long a unit takes to answer: all alike, or by unit ID. */
   replyMs?: number | ((unitId: number) => number);
   /** How long an absent unit holds the bus. */
   absentMs?: number;
+  /** Its units ignore a read outside their map, which then holds the bus as an absent unit does. */
+  silentAddress?: boolean;
+}
+
+function staysUnanswered(exchange: Exchange, { silentAddress }: BusTiming): boolean {
+  const { request, device } = exchange;
+  const registers = device.units[request.unitId];
+  if (!registers) return true;
+  return !!silentAddress && !request.values && isExceptionFrame(textbookReply(request, registers));
 }
 
 /** Another client on the same bus, which reads the same holding registers again and again. */
@@ -31,7 +40,8 @@ class Bus {
     const { replyMs = 20, absentMs = 0 } = this.timing;
     const unitMs = typeof replyMs === 'number' ? replyMs : replyMs(exchange.request.unitId);
     const now = Date.now();
-    this.freeAt = Math.max(now, this.freeAt) + (isAbsentUnit(exchange) ? absentMs : unitMs);
+    const heldMs = staysUnanswered(exchange, this.timing) ? absentMs : unitMs;
+    this.freeAt = Math.max(now, this.freeAt) + heldMs;
     if (this.freeAt === now && this.queued === 0) return done();
     this.deepestQueue = Math.max(this.deepestQueue, ++this.queued);
     setTimeout(() => {
@@ -52,7 +62,7 @@ export function slowGateway({
 }: BusTiming & { refusal?: Refusal }): Quirk & { readonly deepestQueue: number } {
   const bus = new Bus(timing);
   return {
-    answer: refuseWhen(isAbsentUnit, refusal).answer,
+    answer: refuseWhen((exchange) => staysUnanswered(exchange, timing), refusal).answer,
     receive: (exchange, next) => bus.carry(exchange, next),
     get deepestQueue() {
       return bus.deepestQueue;
@@ -70,7 +80,7 @@ export function simpleBridge({ logger, ...timing }: BusTiming & { logger?: Logge
     sendToNewest(device, stamped);
   };
   return {
-    ...refuseWhen(isAbsentUnit, 'silence'),
+    ...refuseWhen((exchange) => staysUnanswered(exchange, timing), 'silence'),
     connect: (link, device) => {
       if (!logger) return;
       const request = readRequest(logger.unitId, logger.address, logger.count);
@@ -95,7 +105,7 @@ export function simpleBridge({ logger, ...timing }: BusTiming & { logger?: Logge
 export function rtuBridge(timing: BusTiming = {}): Quirk {
   const bus = new Bus(timing);
   return {
-    ...refuseWhen(isAbsentUnit, 'silence'),
+    ...refuseWhen((exchange) => staysUnanswered(exchange, timing), 'silence'),
     unwrap: fromSerial,
     receive: (exchange, next) => bus.carry(exchange, next),
     send: ({ device }, reply) => sendToNewest(device, toSerial(reply)),
