@@ -1,5 +1,6 @@
 import { FRAMINGS, type FramingName, type Target } from '@/modbus/target';
 import { ADDRESS_SPACE, MAX_READ_BITS, MAX_READ_REGISTERS } from '@/modbus/requests';
+import { holdsBits, type RegisterRange, type Table } from '@/modbus/tables';
 import { fail, ok, type Result } from '@/utils/result';
 import { WEB_PORTS } from './usual';
 
@@ -115,4 +116,28 @@ export function parseTarget(fields: TargetFields): Result<Target, FormProblems<k
     pauseMs: parseQuantity('pauseMs', fields.pauseMs),
     framing: parseFraming(fields.framing),
   });
+}
+
+/** A range of registers, with its numbers as they were typed. */
+export interface RangeText {
+  table: Table;
+  address: string;
+  count: string;
+}
+
+export function parseRange({
+  table,
+  address,
+  count,
+}: RangeText): Result<RegisterRange, FormProblems<keyof RegisterRange>> {
+  const range = combine<RegisterRange>({
+    table: ok(table),
+    address: parseQuantity('address', address),
+    count: parseQuantity(holdsBits(table) ? 'bitCount' : 'registerCount', count),
+  });
+  if (!range.ok) return range;
+  const maxCount = ADDRESS_SPACE - range.value.address;
+  return range.value.count > maxCount
+    ? fail({ count: { kind: 'past-last-address', maxCount } })
+    : range;
 }

@@ -6,8 +6,17 @@ import type { Target } from '@/modbus/target';
 import type { ReadWords } from '@/modbus/tables';
 import { ReadLimit } from '@/points/read-limit';
 import { walkModels, type ModelList } from '@/sunspec/walk';
+import { isAmong, MARKERS, type Landmark } from './landmarks';
 import { listModels } from './list-models';
-import { askBase, USUAL_BASE, unitReader, probeThoroughly, type Verdict } from './probe';
+import {
+  askBase,
+  askRange,
+  mayBeTheAddress,
+  probeThoroughly,
+  unitReader,
+  USUAL_BASE,
+  type Verdict,
+} from './probe';
 import { isConnectTimeout, repeatingOnSlowLink } from './repeating-reader';
 
 /** A connect that waits this long has had a lost packet resent by TCP itself. */
@@ -18,8 +27,11 @@ export type Stage = 'connecting' | 'identifying' | 'listing';
 export type GenericFinding = Extract<Verdict, { kind: 'modbus' }> & {
   /** Null when no built-in map fits, and left out when none was tried. */
   recognised?: Recognition | null;
+  /** What it has answered, where it is silent at every base. */
+  landmark?: Landmark;
 };
-export type Finding = ({ kind: 'sunspec'; base: number } & ModelList) | GenericFinding;
+export type SunSpecFinding = { kind: 'sunspec'; base: number } & ModelList;
+export type Finding = SunSpecFinding | GenericFinding;
 export type Inspection = Finding | { kind: 'failed'; fault: Fault };
 
 export interface InspectOptions {
@@ -28,6 +40,8 @@ export interface InspectOptions {
   limit?: ReadLimit;
   /** The recognised device that should answer. Without one, no time is spent on maps. */
   expected?: Recognition;
+  /** What the device that should answer is asked for, if no base gets a reply. */
+  landmark?: Landmark;
   onStage?(stage: Stage): void;
   /** Lets the caller keep the replies. */
   record?(read: ReadWords, client: ModbusClient): ReadWords;
@@ -37,18 +51,30 @@ export function asFailure(error: unknown): Extract<Inspection, { kind: 'failed' 
   return { kind: 'failed', fault: faultOf(error) };
 }
 
-/** Adds who a SunSpec device is to its verdict, without listing its other models. */
-export async function identify(read: ReadWords, verdict: Verdict): Promise<Inspection> {
-  if (verdict.kind !== 'sunspec') return verdict;
+/** Who a SunSpec device is, without listing its other models. */
+export async function identifyAt(read: ReadWords, base: number): Promise<SunSpecFinding> {
   const options = { limit: new ReadLimit(), identityOnly: true };
-  return { ...verdict, ...(await walkModels(read, verdict.base, options)) };
+  return { kind: 'sunspec', base, ...(await walkModels(read, base, options)) };
+}
+
+export async function identify(read: ReadWords, verdict: Verdict): Promise<Inspection> {
+  return verdict.kind === 'sunspec' ? identifyAt(read, verdict.base) : verdict;
+}
+
+async function probeWith(read: ReadWords, landmark?: Landmark): Promise<Verdict | GenericFinding> {
+  const verdict = await probeThoroughly(read);
+  const isSilent = verdict.kind === 'failed' && mayBeTheAddress(verdict.fault);
+  if (!isSilent || !landmark || isAmong(landmark, MARKERS)) return verdict;
+  const answer = await askRange(read, landmark);
+  return answer.kind === 'modbus' ? { ...answer, landmark } : verdict;
 }
 
 function inspectOnce(
   pool: ConnectionPool,
   target: Target,
-  { signal, isBackground, limit = new ReadLimit(), expected, onStage, record }: InspectOptions
+  options: InspectOptions
 ): Promise<Inspection> {
+  const { signal, isBackground, limit = new ReadLimit(), expected, onStage, record } = options;
   const startedAt = Date.now();
   return pool.run(target, { signal, isBackground }, async (client): Promise<Inspection> => {
     const connectMs = Date.now() - startedAt - target.pauseMs;
@@ -60,7 +86,7 @@ function inspectOnce(
     if (recognised && (await askBase(read, USUAL_BASE)).kind !== 'sunspec') {
       return { kind: 'modbus', isCertain: true, recognised };
     }
-    const verdict = await probeThoroughly(read);
+    const verdict = await probeWith(read, options.landmark);
     if (verdict.kind === 'modbus' && expected) {
       return { ...verdict, recognised: await recognise(read) };
     }

@@ -8,7 +8,7 @@ import {
   isWrongSize,
   type Fault,
 } from '@/modbus/errors';
-import type { ReadWords } from '@/modbus/tables';
+import type { ReadWords, RegisterRange } from '@/modbus/tables';
 
 export const USUAL_BASE = 40000;
 export const BASES = [USUAL_BASE, 0, 50000];
@@ -20,6 +20,8 @@ export type Verdict =
   | { kind: 'modbus'; isCertain: boolean }
   | { kind: 'failed'; fault: Fault };
 
+const GENERIC: Verdict = { kind: 'modbus', isCertain: true };
+
 export function unitReader(client: ModbusClient, unitId: number): ReadWords {
   return (address, count, table = 'holding') => client.read(unitId, { table, address, count });
 }
@@ -27,19 +29,29 @@ export function unitReader(client: ModbusClient, unitId: number): ReadWords {
 export const isMarker = (words: readonly number[] = []): boolean =>
   SUNS.every((word, index) => word === words[index]);
 
-/** One request: any valid reply, or an exception from the device itself, proves Modbus. */
-export async function askBase(read: ReadWords, base: number): Promise<Verdict> {
-  try {
-    const words = await read(base, SUNS.length);
-    return isMarker(words) ? { kind: 'sunspec', base } : { kind: 'modbus', isCertain: true };
-  } catch (error) {
-    const fault = faultOf(error);
-    if (fault.kind !== 'exception' || isGatewayRefusal(fault)) return { kind: 'failed', fault };
-    return {
-      kind: 'modbus',
-      isCertain: !isException(fault, EXCEPTION.busy, EXCEPTION.deviceFailure),
-    };
-  }
+/** An exception from the device itself proves Modbus, as any valid reply does. */
+function verdictAfter(error: unknown): Verdict {
+  const fault = faultOf(error);
+  if (fault.kind !== 'exception' || isGatewayRefusal(fault)) return { kind: 'failed', fault };
+  return {
+    kind: 'modbus',
+    isCertain: !isException(fault, EXCEPTION.busy, EXCEPTION.deviceFailure),
+  };
+}
+
+export function askBase(read: ReadWords, base: number): Promise<Verdict> {
+  return read(base, SUNS.length).then(
+    (words) => (isMarker(words) ? { kind: 'sunspec', base } : GENERIC),
+    verdictAfter
+  );
+}
+
+/** For a device that is silent at every base, and may answer its own registers. */
+export function askRange(
+  read: ReadWords,
+  { table, address, count }: RegisterRange
+): Promise<Verdict> {
+  return read(address, count, table).then(() => GENERIC, verdictAfter);
 }
 
 /** Ways in which devices, and gateways on their behalf, turn down an address outside their map. */

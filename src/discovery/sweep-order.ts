@@ -1,4 +1,5 @@
-import { BASES } from './probe';
+import { hasAnswered, type SweptUnit } from './examiner';
+import { distinct, isAmong, MARKERS, type Landmark } from './landmarks';
 import type { Question, UnitBus } from './unit-bus';
 import { LIKELIEST_UNITS, USUAL_UNITS } from './usual';
 
@@ -8,83 +9,139 @@ const NEIGHBOUR_REACH = 2;
 const UNITS_BEFORE_DOUBT = 16;
 /** A dongle that is deaf at first swallows about this many requests. */
 const OPENING_UNITS = 3;
+/** A gateway waits in full for each second chance, so they may add a tenth to its waiting. */
+const UNITS_PER_SECOND_CHANCE = 10;
 
-/** Which unit a sweep asks next, and at which address. */
+export interface SweepPlan {
+  units: readonly number[];
+  ownUnit: number;
+  /** What every unit is asked for. */
+  landmark: Landmark;
+  /** A unit that is known to answer, and where. It is asked first, and sets the pace. */
+  lead?: Question;
+}
+
+/**
+ * Which unit a sweep asks next, and for what. Some devices are silent outside their own map, which
+ * a gateway reports as it does an absent unit. Asking every unit at every base would treble the
+ * sweep, so only likely ones get that second chance, until a landmark has proved its worth.
+ */
 export class SweepOrder {
-  private readonly pending: Set<number>;
-  private readonly asked = new Set<number>();
+  /** The listed units that have not answered. */
+  private readonly open: Set<number>;
+  private readonly asked = new Map<number, Landmark[]>();
   /** The first units, if they were asked before the host had replied to anything. */
   private readonly opening = new Set<number>();
-  private readonly secondChances = new Set<string>();
   private readonly hits: Question[] = [];
+  /** The plan's landmark, and those without which a device would have been missed. */
+  private readonly proven: Landmark[];
+  private vainSecondChances = 0;
 
   constructor(
     private readonly bus: UnitBus,
-    private readonly units: readonly number[],
-    private readonly ownUnit: number,
-    private readonly base: number
+    private readonly plan: SweepPlan
   ) {
-    this.pending = new Set(units);
+    this.open = new Set(plan.units);
+    this.proven = [plan.landmark];
   }
 
   get unitsLeft(): number {
-    return this.pending.size;
+    return this.pending.length;
+  }
+
+  isOpen(unitId: number): boolean {
+    return this.open.has(unitId);
   }
 
   next(): Question | undefined {
-    const isHostSilent = this.asked.size > 0 && !this.bus.hasReplied;
-    // Even outside the list, a unit that answers lets the others be asked at a quicker pace.
-    if (isHostSilent && this.pending.size > 0 && !this.asked.has(this.ownUnit))
-      return { unitId: this.ownUnit, address: this.base };
-    if (isHostSilent && this.asked.size >= UNITS_BEFORE_DOUBT)
-      return this.secondChance() ?? this.likeliest();
-    return this.likeliest() ?? this.secondChance();
+    if (this.asked.size === 0 && this.plan.lead) return this.plan.lead;
+    const isHostMute = !this.bus.hasReplied && this.asked.size >= UNITS_BEFORE_DOUBT;
+    const first = [...this.asked.keys()].slice(0, OPENING_UNITS);
+    return (
+      this.ownUnit() ??
+      (isHostMute ? this.secondChance((unitId) => first.includes(unitId)) : undefined) ??
+      this.likeliest({ isFallback: false }) ??
+      this.secondChance((unitId) => this.gapToHit(unitId) === 1) ??
+      this.likeliest({ isFallback: true }) ??
+      this.secondChance()
+    );
   }
 
-  noteAsked({ unitId, address }: Question): void {
-    if (this.asked.has(unitId)) this.secondChances.add(`${unitId} ${address}`);
+  noteAsked({ unitId, landmark }: Question): void {
+    const before = this.asked.get(unitId);
+    if (before && isAmong(landmark, before)) this.opening.delete(unitId);
     else if (this.asked.size < OPENING_UNITS && !this.bus.hasReplied) this.opening.add(unitId);
-    this.asked.add(unitId);
-    this.pending.delete(unitId);
+    if (this.open.has(unitId) && !isAmong(landmark, this.proven)) this.vainSecondChances++;
+    this.asked.set(unitId, [...(before ?? []), landmark]);
   }
 
-  noteHit(question: Question): void {
-    this.hits.push(question);
+  noteAnswered(unit: SweptUnit): void {
+    this.open.delete(unit.target.unitId);
+    const wouldBeMissed = !this.proven.some((landmark) => hasAnswered(unit, landmark));
+    if (wouldBeMissed) this.proven.push(unit.traits[0].landmark);
+  }
+
+  noteHit({ target: { unitId }, traits: [{ landmark }] }: SweptUnit): void {
+    this.open.delete(unitId);
+    this.hits.push({ unitId, landmark });
+  }
+
+  private get pending(): number[] {
+    return [...this.open].filter((unitId) => this.firstNew(unitId, this.proven));
+  }
+
+  private firstNew(unitId: number, landmarks: readonly Landmark[]): Question | undefined {
+    const landmark = landmarks.find((each) => !isAmong(each, this.asked.get(unitId) ?? []));
+    return landmark && { unitId, landmark };
   }
 
   private gapToHit(unitId: number): number {
     return Math.min(...this.hits.map((hit) => Math.abs(hit.unitId - unitId)));
   }
 
-  private likeliest(): Question | undefined {
-    if (this.pending.size === 0) return undefined;
-    const likely = [this.ownUnit, ...LIKELIEST_UNITS, ...USUAL_UNITS];
+  /** Even outside the list, a unit that answers lets the others be asked at a quicker pace. */
+  private ownUnit(): Question | undefined {
+    const { ownUnit, landmark } = this.plan;
+    const isWorthAsking = this.bus.isGateway ? this.open.has(ownUnit) : this.unitsLeft > 0;
+    if (this.asked.size === 0 || this.bus.hasAnswered || !isWorthAsking) return undefined;
+    const isPastOpening = this.asked.size >= OPENING_UNITS;
+    return this.firstNew(ownUnit, isPastOpening ? [landmark, ...MARKERS] : [landmark]);
+  }
+
+  /** A neighbour of a hit, or else a usual unit. The fallback is the lowest of the rest. */
+  private likeliest({ isFallback }: { isFallback: boolean }): Question | undefined {
+    const likely = [this.plan.ownUnit, ...LIKELIEST_UNITS, ...USUAL_UNITS];
     const rank = (unitId: number): number => {
       const gap = this.gapToHit(unitId);
       if (gap <= NEIGHBOUR_REACH) return gap;
       return NEIGHBOUR_REACH + 1 + (likely.includes(unitId) ? likely.indexOf(unitId) : Infinity);
     };
-    const unitId = [...this.pending].reduce((best, each) =>
-      rank(each) < rank(best) ? each : best
-    );
-    return { unitId, address: this.base };
+    const candidates = this.pending.filter((unitId) => isFallback || rank(unitId) < Infinity);
+    if (candidates.length === 0) return undefined;
+    const unitId = candidates.reduce((best, each) => (rank(each) < rank(best) ? each : best));
+    const ofNeighbours = this.hits
+      .filter((hit) => Math.abs(hit.unitId - unitId) <= NEIGHBOUR_REACH)
+      .map((hit) => hit.landmark)
+      .filter((landmark) => isAmong(landmark, this.proven));
+    return this.firstNew(unitId, [...ofNeighbours, ...this.proven]);
   }
 
-  /**
-   * Some devices are silent outside their own map. Asking every silent unit at every base would
-   * treble the sweep, so only likely ones are, until a base has proved its worth.
-   */
-  private secondChance(): Question | undefined {
-    const isWorthAsking = ({ unitId, address }: Question): boolean => {
-      if (this.secondChances.has(`${unitId} ${address}`)) return false;
-      if (this.opening.has(unitId)) return true;
-      if (address === this.base) return false;
-      if (this.units.length <= OPENING_UNITS) return true;
-      return this.gapToHit(unitId) === 1 || this.hits.some((hit) => hit.address === address);
-    };
-    const silent = this.units.filter((unitId) => this.bus.isSilent(unitId));
-    return [...new Set([this.base, ...BASES])]
-      .flatMap((address) => silent.map((unitId) => ({ unitId, address })))
-      .find(isWorthAsking);
+  private secondChance(isWanted = (_unitId: number): boolean => true): Question | undefined {
+    const { units, landmark: usual, lead } = this.plan;
+    const isFew = units.length <= OPENING_UNITS;
+    const isLikely = (unitId: number): boolean =>
+      this.gapToHit(unitId) === 1 || LIKELIEST_UNITS.includes(unitId);
+    const unanswered = [...this.open].filter((each) => this.asked.has(each) && isWanted(each));
+
+    const swallowed = unanswered
+      .map((unitId) => ({ unitId, landmark: usual }))
+      .find((question) => this.opening.has(question.unitId) && this.bus.isUnheard(question));
+    if (swallowed) return swallowed;
+    const budget = Math.floor(this.open.size / UNITS_PER_SECOND_CHANCE);
+    if (this.bus.isGateway && !isFew && this.vainSecondChances >= budget) return undefined;
+    const worthAsking = unanswered.filter((unitId) => isFew || isLikely(unitId));
+    return distinct([lead?.landmark, ...MARKERS])
+      .flatMap((landmark) => worthAsking.map((unitId) => this.firstNew(unitId, [landmark])))
+      .find((question) => question !== undefined);
   }
 }

@@ -1,19 +1,19 @@
-import { EXCEPTION, faultOf, isException, ModbusError, type Fault } from '@/modbus/errors';
+import { ModbusError, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
-import type { ReadWords } from '@/modbus/tables';
 import type { Target } from '@/modbus/target';
-import type { FoundDevice } from './checks';
-import { identify, type Finding } from './inspect';
-import { isMarker, probe, unitReader, USUAL_BASE } from './probe';
+import { CatchAll } from './catch-all';
+import { Examiner, glance, isSameTrait, type SweptUnit } from './examiner';
+import { distinct, type Landmark } from './landmarks';
 import { SweepOrder } from './sweep-order';
 import { UnitBus, type Question, type UnitAnswer } from './unit-bus';
 
-/** Units that no maker uses. A host that answers alike on both ignores the unit ID. */
-const UNLIKELY_UNITS = [233, 59];
-/** How long such a host is searched for a unit that differs. */
+/** How long a host that ignores the unit ID is searched for a unit that differs. */
 const ALIKE_SEARCH_MS = 3500;
-/** For a reply from the back of a queue, when nothing has answered by the end. */
-const LAST_WAIT_MS = 30000;
+/** A host this slow is asked for an unlikely unit at once, since a twin would come too late. */
+const SLOW_HOST_MS = 400;
+/** Where nothing has replied, a gateway's queue may be this many times as long as the asking was. */
+const QUEUE_IN_ASKINGS = 2;
+const LEAST_QUEUE_MS = 30000;
 /** More than the usual units, so that a device which hangs up on a wrong unit is found first. */
 const MAX_FAULTS_IN_A_ROW = 16;
 
@@ -24,45 +24,54 @@ export interface SweepProgress {
   ignoresUnitId: boolean;
 }
 
-export interface SweepOptions {
+export interface SweepScope {
   units: readonly number[];
-  /** The SunSpec base of a device that is known here, since some answer at no other address. */
-  base?: number;
-  onFound(unit: FoundDevice): void;
-  onProgress?(progress: SweepProgress): void;
+  /** What every unit is asked for. */
+  landmark: Landmark;
+  /** What the target's own unit is known to answer. */
+  ownLandmark?: Landmark;
 }
 
-interface Examined extends FoundDevice {
-  /** The same for two units that may be one device. */
-  signature: string;
-  /** It answered nothing but 04 or 06, as some gateways do for an absent unit. */
-  onlyFails: boolean;
+export interface SweepOptions extends SweepScope {
+  /** What an earlier sweep of this address found. Those units are not examined again. */
+  found?: readonly SweptUnit[];
+  onFound(unit: SweptUnit): void;
+  onProgress?(progress: SweepProgress): void;
 }
 
 /** Finds every device behind one address. */
 export class Sweep {
   private readonly bus: UnitBus;
   private readonly order: SweepOrder;
-  private readonly listed: Examined[] = [];
-  /** What the host answers on a unit that has no device. Null for no answer. */
-  private catchAll?: Examined | null;
-  /** The first unlisted unit with that answer. It is the device only if no other is found. */
-  private fallback?: Examined;
+  private readonly examiner: Examiner;
+  private readonly catchAll: CatchAll;
+  private readonly listed = new Map<number, SweptUnit>();
+  /** Units that answer as any unit does. The first is the device only if no other is found. */
+  private alike: SweptUnit[] = [];
   private hasEnded = false;
   private faultsInARow = 0;
 
   constructor(
-    private readonly pool: ConnectionPool,
-    target: Target,
+    pool: ConnectionPool,
+    private readonly target: Target,
     private readonly options: SweepOptions
   ) {
-    this.bus = new UnitBus(pool, target);
-    this.order = new SweepOrder(this.bus, options.units, target.unitId, options.base ?? USUAL_BASE);
+    const { units, landmark, ownLandmark, found = [] } = options;
+    const [lead] = [
+      ...found.map((unit) => ({ unitId: unit.target.unitId, landmark: unit.traits[0].landmark })),
+      ownLandmark && { unitId: target.unitId, landmark: ownLandmark },
+    ];
+    const landmarks = distinct([landmark, ownLandmark]);
+    this.bus = new UnitBus(pool, target, Math.max(...landmarks.map(({ restMs = 0 }) => restMs)));
+    this.order = new SweepOrder(this.bus, { units, ownUnit: target.unitId, landmark, lead });
+    this.examiner = new Examiner(pool, this.bus, landmarks);
+    this.catchAll = new CatchAll(this.bus, this.examiner);
+    found.forEach((unit) => this.remember(unit));
   }
 
   get progress(): SweepProgress {
     const total = this.options.units.length;
-    const ignoresUnitId = this.listed.some((unit) => this.isCatchAll(unit));
+    const ignoresUnitId = this.candidates.some((unit) => this.catchAll.matches(unit));
     return { asked: total - this.order.unitsLeft, total, ignoresUnitId };
   }
 
@@ -71,104 +80,76 @@ export class Sweep {
    * unit ID. Another call carries on from there.
    */
   async run(signal?: AbortSignal): Promise<void> {
-    const alikeUntil = this.hasEnded ? Infinity : Date.now() + ALIKE_SEARCH_MS;
-    const next = (): Question | undefined =>
-      this.bus.nextRepeat ??
-      (this.isOneDevice && Date.now() > alikeUntil ? undefined : this.order.next());
-    do {
-      for (let question = next(); question; question = next()) {
-        await this.sweepUnit(question, signal);
-        this.order.noteAsked(question);
-        this.options.onProgress?.(this.progress);
-      }
-      await this.bus.listen(signal, LAST_WAIT_MS);
-    } while (this.bus.nextRepeat);
-    if (this.fallback && this.listed.length === 0) this.list(this.fallback);
+    await this.askAll(this.hasEnded ? Infinity : Date.now() + ALIKE_SEARCH_MS, signal);
+    if (this.listed.size === 0) this.candidates.forEach((unit) => this.list(unit));
     this.hasEnded = true;
   }
 
-  private isCatchAll({ signature }: Examined): boolean {
-    return signature === this.catchAll?.signature;
+  /** What would be listed if the sweep ended now. */
+  private get candidates(): SweptUnit[] {
+    return this.listed.size > 0 ? [...this.listed.values()] : this.alike.slice(0, 1);
   }
 
-  private get isOneDevice(): boolean {
-    return this.fallback?.onlyFails === false && this.listed.every((unit) => this.isCatchAll(unit));
+  private async askAll(alikeUntil: number, signal?: AbortSignal): Promise<void> {
+    const startedAt = Date.now();
+    const next = (): Question | undefined => this.bus.nextRepeat ?? this.order.next();
+    do {
+      for (let question = next(); question; question = next()) {
+        const askedAt = Date.now();
+        await this.sweepUnit(question, signal);
+        this.order.noteAsked(question);
+        this.options.onProgress?.(this.progress);
+        const nextEndsAt = Date.now() + (Date.now() - askedAt);
+        if (nextEndsAt > alikeUntil && (await this.isOneDevice(signal))) return;
+      }
+      await this.bus.listen(signal, LEAST_QUEUE_MS + QUEUE_IN_ASKINGS * (Date.now() - startedAt));
+    } while (this.bus.nextRepeat);
+  }
+
+  private async isOneDevice(signal?: AbortSignal): Promise<boolean> {
+    const [only, ...others] = this.candidates;
+    if (!only || others.length > 0 || !this.catchAll.matches(only)) return false;
+    return this.catchAll.isDevice(only, signal);
   }
 
   private async sweepUnit(question: Question, signal?: AbortSignal): Promise<void> {
-    const { unitId } = question;
     const answer = await this.ask(question, signal);
-    const isListed = this.listed.some(({ target }) => target.unitId === unitId);
-    if (!answer || isListed || !this.options.units.includes(unitId)) return;
-    if (this.catchAll?.onlyFails && answer.fault && isDeviceFailure(answer.fault)) return;
+    if (!answer || !this.order.isOpen(question.unitId)) return;
+    if (this.catchAll.isRefusal(glance(question.landmark, answer))) return;
+    // Of units that are one device, the user's own stands for it, though its reply came late.
+    const late = this.bus.nextRepeat;
+    if (late?.unitId === this.target.unitId && late.unitId !== question.unitId)
+      await this.sweepUnit(late, signal);
 
-    const unit = await this.examine(question, answer, signal);
-    const isTwin = this.listed.some(({ signature }) => signature === unit.signature);
+    const unit = await this.examiner.examine(question, answer, signal);
+    const isTwin = this.candidates.some(({ traits }) => isSameTrait(traits[0], unit.traits[0]));
     // An exception may be no more than the host's way to say "no such unit".
     const isDoubtful = isTwin || unit.finding.kind === 'modbus';
-    if (isDoubtful && this.catchAll === undefined)
-      this.catchAll = await this.findCatchAll(
-        { ...question, waitMs: unit.target.timeoutMs },
-        signal
-      );
-    if (isDoubtful && this.isCatchAll(unit)) {
-      this.fallback ??= unit;
-    } else {
-      this.order.noteHit(question);
-      this.list(unit);
-    }
+    if (isDoubtful || answer.latencyMs > SLOW_HOST_MS)
+      await this.catchAll.learn(unit, this.alike[0], signal);
+
+    this.order.noteAnswered(unit);
+    if (isDoubtful) this.alike.push(unit);
+    else this.list(unit);
+    const differing = this.alike.filter((each) => !this.catchAll.matches(each));
+    this.alike = this.alike.filter((each) => !differing.includes(each));
+    differing.forEach((each) => this.list(each));
   }
 
-  private list(unit: Examined): void {
-    this.listed.push(unit);
-    this.options.onFound({ target: unit.target, finding: unit.finding });
+  private remember(unit: SweptUnit): void {
+    this.listed.set(unit.target.unitId, unit);
+    this.order.noteHit(unit);
   }
 
-  private async findCatchAll(like: Question, signal?: AbortSignal): Promise<Examined | null> {
-    let first: Examined | null = null;
-    for (const unitId of UNLIKELY_UNITS) {
-      const question = { ...like, unitId };
-      const answer = await this.ask(question, signal);
-      const unit = answer && (await this.examine(question, answer, signal));
-      first ??= unit;
-      if (!unit || unit.signature !== first?.signature) return null;
-    }
-    return first;
+  private list(unit: SweptUnit): void {
+    this.remember(unit);
+    this.options.onFound(unit);
   }
 
   private async ask(question: Question, signal?: AbortSignal): Promise<UnitAnswer | null> {
     const reply = await this.bus.ask(question, signal);
     this.countFaults(reply.kind === 'failed' ? reply.fault : null);
     return reply.kind === 'answered' ? reply : null;
-  }
-
-  private examine(
-    { address: base }: Question,
-    { target, words }: UnitAnswer,
-    signal?: AbortSignal
-  ): Promise<Examined> {
-    return this.pool.run(target, { signal, isBackground: true }, async (client) => {
-      const refusals = new Set<string>();
-      let gaveData = words !== undefined;
-      const read: ReadWords = async (address, count) => {
-        try {
-          const data = await unitReader(client, target.unitId)(address, count);
-          gaveData = true;
-          return data;
-        } catch (error) {
-          refusals.add(JSON.stringify([address, faultOf(error)]));
-          throw error;
-        }
-      };
-      const verdict = isMarker(words) ? ({ kind: 'sunspec', base } as const) : await probe(read);
-      const found = await identify(read, verdict);
-      // It has just answered, so it is listed even if it says no more.
-      const finding: Finding =
-        found.kind === 'failed' ? { kind: 'modbus', isCertain: false } : found;
-      const traits = finding.kind === 'sunspec' ? finding.identity : [...refusals];
-      const onlyFails = finding.kind === 'modbus' && !finding.isCertain && !gaveData;
-      return { target, finding, signature: JSON.stringify(traits), onlyFails };
-    });
   }
 
   /** Another protocol, or a host that another client holds, must not pass for an empty bus. */
@@ -178,5 +159,3 @@ export class Sweep {
     if (fault && this.faultsInARow >= MAX_FAULTS_IN_A_ROW) throw new ModbusError(fault);
   }
 }
-
-const isDeviceFailure = (fault: Fault): boolean => isException(fault, EXCEPTION.deviceFailure);

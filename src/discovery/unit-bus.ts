@@ -5,11 +5,12 @@ import type { Target } from '@/modbus/target';
 import { QUEUED_REPLY_MS } from '@/modbus/unanswered';
 import { sleep } from '@/utils/async';
 import { LIMITS } from './input';
-import { BASES, SUNS } from './probe';
+import { isSameLandmark, type Landmark } from './landmarks';
+import { BASES } from './probe';
 import { SLOWEST_BUS_MS } from './usual';
 
 /** Enough for a prompt device. A slower one is noticed by its late reply. */
-const QUICK_WAIT_MS = 180;
+export const QUICK_WAIT_MS = 180;
 const MIN_LISTEN_MS = 1000;
 /** Listening holds the connection, so it makes way for a poll this often. */
 const LISTEN_STEP_MS = 100;
@@ -21,13 +22,15 @@ const LONGER_TIMEOUT_MS = 5000;
 export const longerTimeout = (timeoutMs: number): number =>
   Math.min(Math.max(LONGER_TIMEOUT_MS, timeoutMs * 2), LIMITS.timeoutMs.max);
 
-/** A read of the marker's two registers. */
 export interface Question {
   unitId: number;
-  address: number;
+  landmark: Landmark;
   /** In place of the bus's own choice. A gateway that is known to be slow still gets longer. */
   waitMs?: number;
 }
+
+const isSameQuestion = (a: Question, b: Question): boolean =>
+  a.unitId === b.unitId && isSameLandmark(a.landmark, b.landmark);
 
 /** The words that came, or else why none did. */
 interface Outcome {
@@ -36,7 +39,7 @@ interface Outcome {
 }
 
 /** `target` has a timeout that leaves the unit room. */
-export type UnitAnswer = Outcome & { kind: 'answered'; target: Target };
+export type UnitAnswer = Outcome & { kind: 'answered'; target: Target; latencyMs: number };
 export type UnitReply = UnitAnswer | { kind: 'failed'; fault: Fault };
 
 /** Any exception but a gateway's refusal comes from a device. */
@@ -53,24 +56,26 @@ const isAnswer = (fault?: Fault): boolean =>
 export class UnitBus {
   /** Whether a gateway has refused a unit. */
   isGateway = false;
-  /** Units to ask once more, with the least that each must be waited for. */
-  private readonly repeats = new Map<number, Required<Question>>();
+  readonly longWaitMs: number;
+  /** What to ask once more, with the least that each must be waited for. */
+  private repeats: Required<Question>[] = [];
   /** Requests whose reply may still come. */
   private awaited: (Question & { until: number; connectionId: number })[] = [];
   /** Requests that met silence while no unit was known, so that they may lie in a queue. */
   private unpaced: Question[] = [];
   /** The latest that those requests can hold a gateway's bus until. */
   private queueEndsAt = 0;
-  private readonly silentUnits = new Set<number>();
+  /** Requests that have had no reply of any kind, early or late. */
+  private unheard: Question[] = [];
   private quickest?: Question & { latencyMs: number };
   private quickWaitMs = QUICK_WAIT_MS;
   private refusesSlowly = false;
-  private readonly longWaitMs: number;
   private readonly listenMs: number;
 
   constructor(
     private readonly pool: ConnectionPool,
-    private readonly target: Target
+    private readonly target: Target,
+    private readonly restMs = 0
   ) {
     this.longWaitMs = longerTimeout(target.timeoutMs);
     this.listenMs = Math.max(MIN_LISTEN_MS, target.timeoutMs);
@@ -78,7 +83,7 @@ export class UnitBus {
 
   /** For a unit that replied late, or whose connection closed before it could. */
   get nextRepeat(): Question | undefined {
-    return [...this.repeats.values()].map(({ unitId, address }) => ({ unitId, address }))[0];
+    return this.repeats.map(({ unitId, landmark }) => ({ unitId, landmark }))[0];
   }
 
   get hasAnswered(): boolean {
@@ -90,15 +95,16 @@ export class UnitBus {
     return this.hasAnswered || this.isGateway;
   }
 
-  isSilent(unitId: number): boolean {
-    return this.silentUnits.has(unitId);
+  isUnheard(question: Question): boolean {
+    return this.unheard.some((each) => isSameQuestion(each, question));
   }
 
   /** Rejects when no connection opens. */
   ask(question: Question, signal?: AbortSignal): Promise<UnitReply> {
     const { unitId } = question;
     return this.run(signal, async (client) => {
-      const repeatWaitMs = this.repeats.get(unitId)?.waitMs ?? 0;
+      await this.rest(signal);
+      const repeatWaitMs = this.repeatOf(question)?.waitMs ?? 0;
       const waitMs = Math.max(this.waitFor(question), repeatWaitMs);
       const [askedAt, { connectionId }] = [Date.now(), client];
       this.refusesSlowly = false;
@@ -106,11 +112,13 @@ export class UnitBus {
       const outcome = await this.send(client, question, waitMs, repeatWaitMs < this.listenMs);
       const latencyMs = Date.now() - askedAt;
       const { fault } = outcome;
-      this.repeats.delete(unitId);
-      this.silentUnits.delete(unitId);
+      // A unit that has answered needs no other repeat.
+      this.repeats = this.repeats.filter((each) =>
+        isAnswer(fault) ? each.unitId !== unitId : !isSameQuestion(each, question)
+      );
 
       if (fault?.kind === 'timeout') {
-        this.silentUnits.add(unitId);
+        this.unheard.push(question);
         const until = askedAt + this.listenMs;
         if (until > Date.now()) this.awaited.push({ ...question, until, connectionId });
         if (this.quickest) await this.drain(client, this.quickest, question, signal);
@@ -124,12 +132,20 @@ export class UnitBus {
 
       this.unpaced = [];
       const isBusy = fault !== undefined && isException(fault, EXCEPTION.busy);
-      const ownMs = await this.timeOf(client, question, latencyMs);
+      const ownMs = await this.timeOf(client, question, latencyMs, signal);
       if (!isBusy && ownMs < (this.quickest?.latencyMs ?? Infinity))
         this.quickest = { ...question, latencyMs: ownMs };
       const timeoutMs = this.isSlow(ownMs) ? this.longWaitMs : this.target.timeoutMs;
-      return { ...outcome, kind: 'answered', target: { ...this.target, unitId, timeoutMs } };
+      const target = { ...this.target, unitId, timeoutMs };
+      return { ...outcome, kind: 'answered', target, latencyMs: ownMs };
     });
+  }
+
+  /** Asks again at once if the reply came late, in place of leaving that to `nextRepeat`. */
+  async askPatiently(question: Question, signal?: AbortSignal): Promise<UnitReply> {
+    const reply = await this.ask(question, signal);
+    const cameLate = reply.kind === 'failed' && this.repeatOf(question) !== undefined;
+    return cameLate ? this.ask(question, signal) : reply;
   }
 
   /**
@@ -140,7 +156,7 @@ export class UnitBus {
     const until = Date.now() + Math.min(this.queueMs, this.isGateway ? Infinity : maxQueueMs);
     const isDue = (): boolean =>
       this.awaited.length > 0 || (this.unpaced.length > 0 && Date.now() < until);
-    while (this.repeats.size === 0 && isDue()) {
+    while (this.repeats.length === 0 && isDue()) {
       await this.run(signal, () => sleep(LISTEN_STEP_MS, signal));
     }
   }
@@ -186,17 +202,13 @@ export class UnitBus {
     listens = false
   ): Promise<Outcome> {
     try {
-      const words = await client.read(
-        question.unitId,
-        { table: 'holding', address: question.address, count: SUNS.length },
-        {
-          timeoutMs,
-          keepsConnection: true,
-          watchMs: Math.max(QUEUED_REPLY_MS, this.queueMs),
-          onLateReply: (reply) =>
-            listens && this.noteLate(question, reply.ok ? undefined : reply.problem),
-        }
-      );
+      const words = await client.read(question.unitId, question.landmark, {
+        timeoutMs,
+        keepsConnection: true,
+        watchMs: Math.max(QUEUED_REPLY_MS, this.queueMs),
+        onLateReply: (reply) =>
+          listens && this.noteLate(question, reply.ok ? undefined : reply.problem),
+      });
       return { words };
     } catch (error) {
       const fault = faultOf(error);
@@ -205,14 +217,24 @@ export class UnitBus {
     }
   }
 
+  private async rest(signal?: AbortSignal): Promise<void> {
+    if (this.restMs > 0) await sleep(this.restMs, signal);
+  }
+
   private isSlow(latencyMs: number): boolean {
     return latencyMs > this.target.timeoutMs * TIMEOUT_SHARE;
   }
 
   /** A lost packet or a queue can delay one reply, which must not earn a unit a long timeout. */
-  private async timeOf(client: ModbusClient, question: Question, firstMs: number): Promise<number> {
+  private async timeOf(
+    client: ModbusClient,
+    question: Question,
+    firstMs: number,
+    signal?: AbortSignal
+  ): Promise<number> {
     // A unit that is given its own wait has seemed slow before.
     if (!this.isSlow(firstMs) || question.waitMs !== undefined) return firstMs;
+    await this.rest(signal);
     const askedAt = Date.now();
     const { fault } = await this.send(client, question, this.longWaitMs);
     return isAnswer(fault) ? Date.now() - askedAt : firstMs;
@@ -246,19 +268,26 @@ export class UnitBus {
   private noteLate(question: Question, fault?: Fault): void {
     const isSame = ({ unitId }: Question): boolean => unitId === question.unitId;
     this.awaited = this.awaited.filter((each) => !isSame(each));
-    this.silentUnits.delete(question.unitId);
+    this.unheard = this.unheard.filter((each) => !isSameQuestion(each, question));
     if (fault && isGatewayRefusal(fault)) {
       this.isGateway = this.refusesSlowly = true;
       this.unpaced.splice(0, this.unpaced.findIndex(isSame) + 1);
     }
     if (!isAnswer(fault)) return;
-    this.repeat(question, this.longWaitMs + this.queueMs);
+    // A bridge does not say which of a unit's requests a reply belongs to.
+    for (const each of [question, ...this.unheard.filter(isSame)])
+      this.repeat(each, this.longWaitMs + this.queueMs);
     // The queue that held this reply up may have overflowed and lost other requests.
     this.unpaced.splice(0).forEach((each) => this.repeat(each, 0));
   }
 
-  private repeat({ unitId, address }: Question, waitMs: number): void {
-    if (waitMs >= (this.repeats.get(unitId)?.waitMs ?? 0))
-      this.repeats.set(unitId, { unitId, address, waitMs });
+  private repeatOf(question: Question): Required<Question> | undefined {
+    return this.repeats.find((each) => isSameQuestion(each, question));
+  }
+
+  private repeat({ unitId, landmark }: Question, waitMs: number): void {
+    const due = this.repeatOf({ unitId, landmark });
+    if (due) due.waitMs = Math.max(due.waitMs, waitMs);
+    else this.repeats.push({ unitId, landmark, waitMs });
   }
 }

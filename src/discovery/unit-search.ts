@@ -2,7 +2,7 @@ import type { Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import type { Checker, FoundDevice } from './checks';
 import { asFailure } from './inspect';
-import { USUAL_BASE } from './probe';
+import { USUAL_MARKER } from './landmarks';
 import { UnitBus } from './unit-bus';
 import {
   BROADCAST_UNIT,
@@ -36,7 +36,7 @@ class UnitSearch {
     const { bus, checker, target } = this;
     if (bus.isGateway || bus.nextRepeat) checker.extendBudget();
     const reply = await checker.record({ target: { ...target, unitId } }, () =>
-      bus.ask({ unitId, address: USUAL_BASE, waitMs }, checker.signal)
+      bus.ask({ unitId, landmark: USUAL_MARKER, waitMs }, checker.signal)
     );
     if (reply.kind === 'failed') {
       this.lastFault = reply.fault;

@@ -51,7 +51,7 @@ export interface Family extends RegisterMap {
   title: string;
   /** The rest that the device needs after each request. */
   restMs?: number;
-  /** Rows that never change, which the overview does not poll. */
+  /** Rows that never change, which the overview does not poll. A sweep asks for the first. */
   nameplate: readonly FamilyRow[];
   /** Who the device is, or null unless it is surely of this family. Gateways limit reads, so its own are short. */
   recognise(read: ReadWords): Promise<Identity | null>;

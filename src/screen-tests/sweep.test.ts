@@ -1,5 +1,6 @@
 import {
   answer,
+  choose,
   control,
   controls,
   enter,
@@ -10,6 +11,7 @@ import {
   pass,
   pathname,
   phone,
+  relaunch,
   setAppState,
   setNetwork,
   shown,
@@ -29,7 +31,9 @@ import {
   rename,
   savedDevices,
 } from '@testing/journeys';
+import { huawei, sungrowSh } from '@testing/maps';
 import * as quirks from '@tools/stand-in/quirks';
+import { RegisterMap } from '@tools/stand-in/registers';
 
 const words = t.sweep;
 const on = (ids, serialOf = (unitId) => `A${unitId}`) =>
@@ -106,7 +110,7 @@ test('a typed list is checked, and asked in place of the whole range', async () 
   expect(shown()).toContain('“12-1” runs backwards');
   await enter(words.list, '199-200, 254');
   await tap(words.start);
-  await waitToSee(words.states.done, 3000);
+  await waitToSee(words.states.done, 5000);
   expect([listed(), shown().includes('3/3')]).toEqual([[1, 200, 254], true]);
 });
 
@@ -138,6 +142,81 @@ test('a host that ignores the unit ID is one device', async () => {
   );
   await waitToSee(words.states.done, 5000);
   expect([listed(), shown().includes(words.ignoresUnitId)]).toEqual([[1], true]);
+});
+
+test('one that answers only 04 is told at once, while the other units are asked', async () => {
+  const device = await launchConnected({ 1: plainRegisters() });
+  device.quirks = [quirks.refuseWhen(() => true, 4), quirks.slow(100)];
+  await pass(3000);
+  await tap(words.open);
+  await waitToSee(`${words.ignoresUnitId} ${words.mayDiffer}`, 5000);
+  expect(shown()).toContain(words.states.running);
+});
+
+describe('behind a gateway whose units answer only their own registers', () => {
+  const gateway = () => [quirks.slowGateway({ absentMs: 100, silentAddress: true })];
+  const counter = () => new RegisterMap().set('input', 3000, [7, 8]);
+
+  async function lookFor(choice) {
+    await waitToSee(words.states.done, 40000);
+    await tap(words.missing.open);
+    await choose(choice);
+  }
+
+  async function searchToTheEnd() {
+    await tap(words.start);
+    await waitToSee(words.states.running);
+    await waitToSee(words.states.done, 40000);
+  }
+
+  test('a maker is chosen, and its devices join the rows and are saved', async () => {
+    const device = await openFromDevice({ ...on([1]), 80: sungrowSh() }, gateway());
+    await lookFor('Sungrow SH');
+    expect(listed()).toEqual([1]);
+    await searchToTheEnd();
+    await waitToSee('A2200000001');
+    await tap(words.saveAll);
+    await waitToSee(words.saved(1));
+    expect([listed(), savedUnits(), device.writes]).toEqual([[1, 80], [1, 80], []]);
+  });
+
+  test('a register is typed, and the device that has it goes on answering', async () => {
+    await openFromDevice({ ...on([1]), 80: counter() }, gateway());
+    await lookFor(words.missing.typed);
+    await choose(t.registers.tables.input);
+    await enter(t.registers.address, '70000');
+    await tap(words.start);
+    expect(shown()).toContain(t.problems.input({ kind: 'out-of-range', quantity: 'address' }));
+    await enter(t.registers.address, '3000');
+    await searchToTheEnd();
+    await tap(words.saveAll);
+    await waitToSee(words.saved(1));
+
+    await relaunch();
+    await tap(holding('Device at'));
+    await pass(5000);
+    expect(shown()).toContain(t.device.genericHint);
+    expect(savedDevices()[1].lastSeen).toBeGreaterThan(Date.now() - 5000);
+  });
+
+  test('one that falls silent before Save all is named, and not saved', async () => {
+    const device = await openFromDevice({ ...on([1]), 80: sungrowSh() }, gateway());
+    await lookFor('Sungrow SH');
+    await searchToTheEnd();
+    delete device.units[80];
+    await tap(words.saveAll);
+    await waitToSee(words.notSaved('80'));
+    expect(savedUnits()).toEqual([1]);
+  });
+
+  test('a recognised device finds the others of its make without a choice', async () => {
+    const device = await launchConnected({ 1: huawei(), 16: huawei({ 'Serial number': 'HV2' }) });
+    await waitToSee('HV2100000001');
+    device.quirks = gateway();
+    await tap(words.open);
+    await waitToSee(words.found(2), 10000);
+    expect(listed()).toEqual([1, 16]);
+  });
 });
 
 test('the explanation leads to it when no usual unit answers', async () => {

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import type { FoundDevice } from '@/discovery/checks';
-import type { SweepProgress } from '@/discovery/sweep';
+import type { SweptUnit } from '@/discovery/examiner';
+import type { SweepProgress, SweepScope } from '@/discovery/sweep';
 import type { Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 
@@ -9,13 +9,11 @@ export type SweepStatus =
 
 export interface SweepJob {
   target: Target;
-  /** The SunSpec base of the saved device that the sweep was opened from. */
-  base?: number;
-  units: readonly number[];
+  scope: SweepScope;
   status: SweepStatus;
   progress: SweepProgress;
   /** By unit ID. */
-  found: FoundDevice[];
+  found: SweptUnit[];
 }
 
 export const useSweepJob = create<{ job: SweepJob | null }>(() => ({ job: null }));
@@ -28,7 +26,7 @@ export function changeSweepJob(changes: Partial<SweepJob>): void {
   useSweepJob.setState(({ job }) => ({ job: job && { ...job, ...changes } }));
 }
 
-export function addSweptDevice(device: FoundDevice): void {
+export function addSweptDevice(device: SweptUnit): void {
   const { found = [] } = useSweepJob.getState().job ?? {};
   const others = found.filter(({ target }) => target.unitId !== device.target.unitId);
   changeSweepJob({ found: [...others, device].sort((a, b) => a.target.unitId - b.target.unitId) });

@@ -1,11 +1,12 @@
 import { parseArgs } from 'node:util';
 import { DEFAULTS } from '@/discovery/input';
+import { USUAL_MARKER } from '@/discovery/landmarks';
 import { ALL_UNITS, formatUnitList } from '@/discovery/unit-list';
 import { InvalidInput } from './output';
 
 export const USAGE = `Usage: npm run -s inspect -- COMMAND
   connect HOST [LINK] [--unit N] [--values] [--overview] [--map FILE] [--json]
-  units HOST [LINK] [--units 1-12,31] [--json]
+  units HOST [LINK] [--units 1-12,31] [--table NAME] [--address N] [--count N] [--json]
   snapshot HOST [LINK] [--unit N] [--anonymous] [--json]
   scan START END [--port N] [--unit N] [--timeout MS] [--concurrency N] [--json]
   model FILE [--json]
@@ -16,6 +17,9 @@ const OPTIONS = {
   port: { type: 'string', default: String(DEFAULTS.port) },
   unit: { type: 'string', default: String(DEFAULTS.unitId) },
   units: { type: 'string', default: formatUnitList(ALL_UNITS) },
+  table: { type: 'string', default: USUAL_MARKER.table },
+  address: { type: 'string', default: String(USUAL_MARKER.address) },
+  count: { type: 'string', default: String(USUAL_MARKER.count) },
   timeout: { type: 'string', default: String(DEFAULTS.timeoutMs) },
   pause: { type: 'string', default: '0' },
   framing: { type: 'string', default: 'tcp' },
@@ -34,7 +38,7 @@ const LINK = ['port', 'timeout', 'pause', 'framing'] as const;
 
 const COMMANDS = [
   { name: 'connect', operands: 1, takes: [...LINK, 'unit', 'values', 'overview', 'map', 'json'] },
-  { name: 'units', operands: 1, takes: [...LINK, 'units', 'json'] },
+  { name: 'units', operands: 1, takes: [...LINK, 'units', 'table', 'address', 'count', 'json'] },
   { name: 'snapshot', operands: 1, takes: [...LINK, 'unit', 'anonymous', 'json'] },
   { name: 'scan', operands: 2, takes: ['port', 'unit', 'timeout', 'concurrency', 'json'] },
   { name: 'model', operands: 1, takes: ['json'] },

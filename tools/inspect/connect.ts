@@ -1,6 +1,7 @@
 import { causeOf, kindOf } from '@/discovery/causes';
 import { followUp } from '@/discovery/follow-up';
 import { inspect, type Finding, type Inspection } from '@/discovery/inspect';
+import { landmarkOfRows } from '@/discovery/landmarks';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
 import type { ConnectionPool } from '@/modbus/pool';
@@ -19,7 +20,7 @@ import { WalkReplies } from '@/snapshot/walk-replies';
 import { ReadLimit } from '@/points/read-limit';
 import { allFeedsOf } from '@/overview/map-feeds';
 import { loadMap } from './map';
-import { identityOutput, learnIdentity, mapOutput, tryMapIfSilent } from './map-reading';
+import { identityOutput, learnIdentity, mapOutput } from './map-reading';
 import { adding, type Print } from './output';
 import { overviewOutput } from './overview';
 import { readingLines } from './points';
@@ -123,8 +124,8 @@ export async function connectCommand(
   const file = wanted.map === undefined ? null : loadMap(wanted.map);
   const limit = new ReadLimit();
   const walk = new WalkReplies();
-  const probed = await inspect(pool, target, { limit, record: walk.record });
-  const inspection = file ? await tryMapIfSilent(pool, target, probed, file) : probed;
+  const landmark = landmarkOfRows(file?.rows ?? []);
+  const inspection = await inspect(pool, target, { limit, landmark, record: walk.record });
   if (inspection.kind === 'failed') return printFollowUp(pool, target, inspection, print);
   let facts = factsFrom(inspection);
   const session = new DeviceSession(pool, () => ({ connection: target, ...facts }), limit);

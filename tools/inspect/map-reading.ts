@@ -1,14 +1,9 @@
-import type { Inspection } from '@/discovery/inspect';
-import { mayBeTheAddress, unitReader } from '@/discovery/probe';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
 import { familyOf } from '@/maps/families';
 import type { RegisterMap } from '@/maps/family';
 import { mapSource, wholeMapOf } from '@/maps/map-source';
-import type { ConnectionPool } from '@/modbus/pool';
-import type { Target } from '@/modbus/target';
 import { exactValuesOf } from '@/points/exact-values';
-import { ReadLimit } from '@/points/read-limit';
 import { factsFrom } from '@/services/device/matching';
 import type { DeviceSession } from '@/session/device-session';
 import { askIdentification, recogniseDevice, type RunJob } from '@/session/recognition';
@@ -19,23 +14,6 @@ import type { Addition } from './output';
 import { readingLines } from './points';
 
 type Facts = Pick<KnownDevice, 'identity' | 'listing'>;
-
-/** Many devices answer only at their own addresses, so a map's first row gets the last word. */
-export async function tryMapIfSilent(
-  pool: ConnectionPool,
-  target: Target,
-  probed: Inspection,
-  { rows: [first] }: FileMap
-): Promise<Inspection> {
-  if (!first || probed.kind !== 'failed' || !mayBeTheAddress(probed.fault)) return probed;
-  const reader = mapSource({ rows: [first] }).open(new ReadLimit());
-  return pool
-    .run(target, {}, (client) => reader.read(unitReader(client, target.unitId)))
-    .then(
-      () => ({ kind: 'modbus', isCertain: true }) as const,
-      () => probed
-    );
-}
 
 /** What the app learns of a generic device once it is saved. A failure leaves it generic. */
 export async function learnIdentity(session: DeviceSession, facts: Facts): Promise<Facts> {

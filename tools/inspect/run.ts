@@ -34,7 +34,7 @@ async function dispatch(
     case 'connect':
       return connectCommand(pool, target(), options, print);
     case 'units':
-      return unitsCommand(pool, target(), options.units, print);
+      return unitsCommand(pool, target(), options, print);
     case 'snapshot':
       return snapshotCommand(pool, target(), { isAnonymous: options.anonymous, traffic }, print);
     case 'scan': {

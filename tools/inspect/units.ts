@@ -1,23 +1,28 @@
 import { causeOf } from '@/discovery/causes';
 import type { FoundDevice } from '@/discovery/checks';
+import { parseRange } from '@/discovery/input';
 import { recogniseListed } from '@/discovery/recognise-listed';
 import { Sweep } from '@/discovery/sweep';
 import { parseUnitList } from '@/discovery/unit-list';
 import { t } from '@/i18n';
 import { faultOf } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
+import { TABLES } from '@/modbus/tables';
 import type { Target } from '@/modbus/target';
 import { identityIn } from '@/services/device/matching';
-import { InvalidInput, type Print } from './output';
+import { InvalidInput, valid, type Print } from './output';
 
 export async function unitsCommand(
   pool: ConnectionPool,
   target: Target,
-  list: string,
+  options: Record<'units' | 'table' | 'address' | 'count', string>,
   print: Print
 ): Promise<void> {
-  const units = parseUnitList(list);
+  const units = parseUnitList(options.units);
   if (!units.ok) throw new InvalidInput(t.sweep.listProblem(units.problem));
+  const table = TABLES.find((each) => each === options.table.trim().toLowerCase());
+  if (!table) throw new InvalidInput(`--table is one of ${TABLES.join(', ')}`);
+  const landmark = valid(parseRange({ ...options, table }));
   const startedAt = performance.now();
   const atMs = (): number => Math.round(performance.now() - startedAt);
 
@@ -34,7 +39,7 @@ export async function unitsCommand(
     found.push(unit);
     printUnit(unit);
   };
-  const sweep = new Sweep(pool, target, { units: units.value, onFound });
+  const sweep = new Sweep(pool, target, { units: units.value, landmark, onFound });
   const fault = await sweep.run().then(() => undefined, faultOf);
   const endMs = atMs();
   for (const unit of found) {

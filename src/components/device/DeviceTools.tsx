@@ -57,7 +57,7 @@ export function DeviceTools({ device }: { device: Device }): ReactNode {
             leading="account-tree"
             title={t.sweep.open}
             hint={t.sweep.openHint}
-            onPress={() => openSweep(device.connection, device.listing.base)}
+            onPress={() => openSweep(device.connection, device)}
           />
           <TrafficRow target={device.connection} />
         </Menu>

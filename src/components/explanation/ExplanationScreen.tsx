@@ -56,7 +56,7 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
       : undefined;
   const title = isCured ? t.explanation.found : isExcused ? t.network.offlineTitle : text.title;
   useAnnouncement(offers[0] && t.explanation.offer(offers[0], target));
-  const findUnits = (): void => openSweep(offers[0]?.target ?? target, device?.listing.base);
+  const findUnits = (): void => openSweep(offers[0]?.target ?? target, device);
   const isGateway = cause === 'no-unit';
   // An offer for another unit may be another device than the one that the user is after.
   const needsMore = !isBlocked && !offers.some((offer) => offer.target.unitId === target.unitId);

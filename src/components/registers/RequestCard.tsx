@@ -3,19 +3,18 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { RegisterBrowser } from '@/hooks/device/useRegisterBrowser';
 import { t } from '@/i18n';
-import { describeWords } from '@/i18n/describe';
-import { holdsBits, TABLES } from '@/modbus/tables';
+import { holdsBits } from '@/modbus/tables';
 import { FORMATS, sizeOfFormat } from '@/points/range-source';
 import { WORD_ORDERS } from '@/points/slot';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Choices } from '../Choices';
-import { FieldRow, NumberField } from '../Field';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { RangeFields } from './RangeFields';
 
 interface Props {
   browser: RegisterBrowser;
@@ -36,42 +35,12 @@ function ManualAddressOffer({ browser: { request, manualAddress, read } }: Props
 }
 
 function RequestForm({ browser }: Props): ReactNode {
-  const { request, range, change, read, poll } = browser;
+  const { request, change, read, poll } = browser;
   const isBusy = useStore(poll.store, ({ isReading, state }) => isReading && state !== 'running');
-  const problems = range.ok ? {} : range.problem;
   const isBits = holdsBits(request.table);
   return (
     <Card>
-      <Choices
-        label={t.registers.table}
-        options={TABLES}
-        labelOf={(each) => t.registers.tables[each]}
-        chosen={request.table}
-        onChoose={(table) => change({ table })}
-      />
-      <Column gap="xs">
-        <FieldRow minWidths={[200, 70]}>
-          <NumberField
-            label={t.registers.address}
-            // The number pads have no letters for hex.
-            keyboardType="numbers-and-punctuation"
-            value={request.address}
-            onChangeText={(address) => change({ address })}
-            problem={problems.address}
-          />
-          <NumberField
-            label={t.registers.count}
-            value={request.count}
-            onChangeText={(count) => change({ count })}
-            problem={problems.count}
-          />
-        </FieldRow>
-        <Text variant="caption" tone="muted">
-          {range.ok
-            ? t.registers.echo(range.value.address, describeWords([range.value.address]))
-            : t.registers.hexHint}
-        </Text>
-      </Column>
+      <RangeFields text={request} onChange={change} />
       <ManualAddressOffer browser={browser} />
       {!isBits && (
         <Choices

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSweepForm } from '@/hooks/sweep/useSweepForm';
 import { t } from '@/i18n';
@@ -10,24 +10,30 @@ import { Field, FieldError } from '../Field';
 import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
+import { LandmarkChooser } from './LandmarkChooser';
 
 const ICONS = { start: 'search', resume: 'play-arrow', stop: 'stop' } as const;
 
 /** How far the sweep has come, the units that it asks, and its one button. */
 export function SweepCard({ job }: { job: SweepJob }): ReactNode {
-  const { text, setText, problem, action, act, switchFraming } = useSweepForm(job);
+  const { text, setText, problem, lookingFor, action, act, switchFraming } = useSweepForm(job);
   const online = useEnvironment((environment) => environment.online);
+  const [isChoosing, setChoosing] = useState(false);
   const { asked, total } = job.progress;
+  const isFinishing = job.status.state === 'running' && asked === total;
   const error = problem && t.sweep.listProblem(problem);
   return (
     <Card>
       <Column gap="sm">
         <Row wrap spread>
-          <Text variant="headline">{t.sweep.states[job.status.state]}</Text>
+          <Text variant="headline">
+            {isFinishing ? t.sweep.finishing : t.sweep.states[job.status.state]}
+          </Text>
           <Text variant="value">{`${asked}/${total}`}</Text>
         </Row>
         <ProgressBar label={t.sweep.progress} done={asked} total={total} />
       </Column>
+      {isChoosing && <LandmarkChooser {...lookingFor} />}
       <Column gap="xs">
         <Text variant="small" tone="muted">
           {t.sweep.list}
@@ -57,6 +63,9 @@ export function SweepCard({ job }: { job: SweepJob }): ReactNode {
           />
         </Row>
         {error !== undefined && <FieldError text={error} />}
+        {!isChoosing && (
+          <Button kind="plain" label={t.sweep.missing.open} onPress={() => setChoosing(true)} />
+        )}
         {job.found.length === 0 && (
           <Button
             kind="plain"

@@ -30,7 +30,10 @@ function Outcome({ job: { status, progress, found } }: { job: SweepJob }): React
   if (status.state === 'failed')
     return <Notice text={t.sweep.failed(t.problems.fault(status.fault))} />;
   if (status.state === 'interrupted') return <Notice text={t.sweep.interrupted} />;
-  if (progress.ignoresUnitId) return <Notice tone="primary" text={t.sweep.ignoresUnitId} />;
+  if (progress.ignoresUnitId) {
+    const more = status.state === 'running' ? [t.sweep.mayDiffer] : [];
+    return <Notice tone="primary" text={[t.sweep.ignoresUnitId, ...more].join(' ')} />;
+  }
   return status.state === 'done' && found.length === 0 && <EmptyCard text={t.sweep.nothingFound} />;
 }
 

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
+import { parseRange } from '@/discovery/input';
 import { ModbusError } from '@/modbus/errors';
 import type { PointReading } from '@/points/decode';
 import { manualAddressOf } from '@/points/manual-address';
@@ -11,7 +12,6 @@ import type { PointSource } from '@/points/source';
 import type { Poll } from '@/services/device/poll';
 import {
   lastRequestOf,
-  parseRange,
   rememberRequest,
   rememberWordOrder,
   type RegisterRequest,

@@ -1,15 +1,19 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { hasAnswered, type SweptUnit } from '@/discovery/examiner';
+import { isSameLandmark } from '@/discovery/landmarks';
 import { formatUnitList, parseUnitList, type UnitListProblem } from '@/discovery/unit-list';
 import { otherFraming } from '@/discovery/usual';
 import { resumeSweep, startSweep, stopSweep } from '@/services/sweep/sweep.service';
 import type { SweepJob } from '@/stores/sweep.store';
 import { reportError } from '../useTask';
+import { useLandmarkChoice, type LandmarkChoice } from './useLandmarkChoice';
 
 export interface SweepForm {
   text: string;
   setText(text: string): void;
   problem?: UnitListProblem;
+  lookingFor: LandmarkChoice;
   /** What the one button does now. */
   action: 'start' | 'resume' | 'stop';
   act(): void;
@@ -17,28 +21,27 @@ export interface SweepForm {
   switchFraming(): void;
 }
 
-export function useSweepForm({
-  target,
-  base,
-  units,
-  status,
-  progress,
-  found,
-}: SweepJob): SweepForm {
+export function useSweepForm({ target, scope, status, progress, found }: SweepJob): SweepForm {
   const [typed, setText] = useState<string>();
   const [showsProblem, setShowsProblem] = useState(false);
-  const text = typed ?? formatUnitList(units);
+  const lookingFor = useLandmarkChoice(scope.landmark);
+  const { landmark } = lookingFor;
+  const text = typed ?? formatUnitList(scope.units);
   const list = parseUnitList(text);
-  const isUnchanged = list.ok && formatUnitList(list.value) === formatUnitList(units);
+  const isSameList = list.ok && formatUnitList(list.value) === formatUnitList(scope.units);
+  const isUnchanged = isSameList && landmark && isSameLandmark(landmark, scope.landmark);
   const isUnfinished = isUnchanged && (status.state !== 'done' || progress.asked < progress.total);
   const action = !isUnfinished ? 'start' : status.state === 'running' ? 'stop' : 'resume';
 
   const start = async (): Promise<void> => {
     setShowsProblem(!list.ok);
-    if (!list.ok) return;
+    if (!list.ok || !landmark) return;
     Keyboard.dismiss();
-    const kept = found.filter((device) => !list.value.includes(device.target.unitId));
-    await startSweep(target, { units: list.value, base, found: kept });
+    const units = list.value;
+    const willBeFoundAgain = (unit: SweptUnit): boolean =>
+      units.includes(unit.target.unitId) && hasAnswered(unit, landmark);
+    const kept = found.filter((unit) => !willBeFoundAgain(unit));
+    await startSweep(target, { ...scope, units, landmark }, kept);
   };
   const actions = { start, resume: resumeSweep, stop: async () => stopSweep() };
 
@@ -46,10 +49,11 @@ export function useSweepForm({
     text,
     setText,
     problem: showsProblem && !list.ok ? list.problem : undefined,
+    lookingFor,
     action,
     switchFraming: () => {
       const framing = otherFraming(target);
-      startSweep({ ...target, framing }, { units, base }).catch(reportError);
+      startSweep({ ...target, framing }, scope).catch(reportError);
     },
     act: () => void actions[action]().catch(reportError),
   };

@@ -27,6 +27,13 @@ export const sweep = {
   resume: 'Continue',
   stop: 'Stop',
   otherFraming: { tcp: 'Search with RTU over TCP', rtu: 'Search with Modbus TCP' },
+  missing: {
+    open: 'Missing a device?',
+    why: 'Some devices answer only their own registers, and look absent. Choose what to ask for, and search again. The rows stay.',
+    lookFor: 'Look for',
+    sunspec: 'SunSpec',
+    typed: 'Another register',
+  },
   progress: 'Units asked',
   states: {
     running: 'Searching…',
@@ -35,9 +42,11 @@ export const sweep = {
     failed: 'Interrupted',
     done: 'Done',
   },
+  finishing: 'Waiting for late replies…',
   interrupted: 'The app left the screen, or the network changed. Some units have not been asked.',
   failed: (fault: string): string => `${fault}. Some units have not been asked.`,
   ignoresUnitId: 'This host gives the same answer on any unit ID, which counts as one device.',
+  mayDiffer: 'The other units are being asked, in case one differs.',
   nothingFound:
     'No unit answered. Check the devices’ power, wiring and baud rate, and that Modbus is enabled.',
   found: (devices: number): string => `${devices} found`,

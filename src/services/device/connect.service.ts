@@ -1,4 +1,5 @@
 import { asFailure, inspect, type Inspection, type InspectOptions } from '@/discovery/inspect';
+import type { Landmark } from '@/discovery/landmarks';
 import type { Recognition } from '@/maps/recognise';
 import { isDenial, type Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
@@ -10,6 +11,7 @@ import { useScanJob } from '@/stores/scan.store';
 import { useSweepJob } from '@/stores/sweep.store';
 import { Cancelled, ignoreCancelled, throwIfCancelled } from '@/utils/async';
 import { denial, onLocalNetwork, pool, until, withinEpoch } from '../app/network.service';
+import { landmarkOf } from './landmark';
 import { isOnPort, isSavedAt, likenessOf, type MatchHints } from './matching';
 import { saveFinding, type Saving } from './saving.service';
 import { sessionOf } from './session.service';
@@ -29,14 +31,22 @@ function expectedAt(target: Target): Recognition | undefined {
   ].find((each): each is Recognition => !!each);
 }
 
+/** What a sweep has heard at this address, or else what the device that is saved there answers. */
+function landmarkAt(target: Target): Landmark | undefined {
+  const { found = [] } = useSweepJob.getState().job ?? {};
+  const swept = found.find((unit) => isSavedAt({ connection: unit.target }, target));
+  const saved = useDevices.getState().devices.find((device) => isSavedAt(device, target));
+  return swept ? swept.traits[0].landmark : saved && landmarkOf(saved);
+}
+
 /** An attempt that the background or a network change cuts is repeated; offline it is cancelled. */
 export async function inspectFromPhone(
   target: Target,
   options: InspectOptions
 ): Promise<Inspection> {
-  const expected = expectedAt(target);
+  const known = { expected: expectedAt(target), landmark: landmarkAt(target) };
   const attempt = async (signal: AbortSignal): Promise<Inspection> => {
-    const inspection = await inspect(pool, target, { expected, ...options, signal });
+    const inspection = await inspect(pool, target, { ...known, ...options, signal });
     if (inspection.kind === 'failed' && isDenial(inspection.fault)) throw denial();
     return inspection;
   };

@@ -1,4 +1,4 @@
-import type { Finding, GenericFinding } from '@/discovery/inspect';
+import type { Finding, GenericFinding, SunSpecFinding } from '@/discovery/inspect';
 import type { Endpoint } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
 import { compareIdentities, type Likeness } from '@/session/compare';
@@ -85,8 +85,6 @@ export function matchDevice(
   if (unknown) return { kind: 'unknown', saved: unknown };
   return here[0] ? { kind: 'other', saved: here[0] } : { kind: 'new' };
 }
-
-type SunSpecFinding = Extract<Finding, { kind: 'sunspec' }>;
 
 /** A list that may have been cut short gives way to a fuller stored one that begins the same. */
 function keepsStoredList(stored: Listing, found: SunSpecFinding): boolean {

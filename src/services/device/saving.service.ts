@@ -8,6 +8,7 @@ import { Cancelled } from '@/utils/async';
 import { addDevice, deleteDevice, updateDevice } from './devices.service';
 import { factsFrom, isSavedAt, matchDevice, type Match, type MatchHints } from './matching';
 import { recogniseSoon } from './recognition.service';
+import { storedRequest } from './registers.service';
 import { sessionOf } from './session.service';
 
 /** What answered cannot be saved without a word from the user. */
@@ -27,6 +28,7 @@ export type Saving =
 async function saveAsNew(target: Target, finding: Finding): Promise<Device> {
   // A scan's short timeout was chosen for absent hosts, not for this device.
   const timeoutMs = Math.max(target.timeoutMs, useSettings.getState().timeoutMs);
+  const landmark = finding.kind === 'modbus' ? finding.landmark : undefined;
   const device = await addDevice({
     id: randomUUID(),
     name: null,
@@ -35,7 +37,7 @@ async function saveAsNew(target: Target, finding: Finding): Promise<Device> {
     writeFunction: 6,
     recognition: 'new',
     wordOrder: null,
-    lastRequest: null,
+    lastRequest: landmark ? storedRequest(landmark) : null,
     lastSeen: Date.now(),
     createdAt: Date.now(),
   });

@@ -1,5 +1,6 @@
+import type { SweptUnit } from '@/discovery/examiner';
 import { recogniseListed } from '@/discovery/recognise-listed';
-import { Sweep } from '@/discovery/sweep';
+import { Sweep, type SweepScope } from '@/discovery/sweep';
 import { faultOf } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import { useEnvironment } from '@/stores/environment.store';
@@ -8,11 +9,11 @@ import {
   changeSweepJob,
   setSweepJob,
   useSweepJob,
-  type SweepJob,
   type SweepStatus,
 } from '@/stores/sweep.store';
 import { Cancelled, ignoreCancelled } from '@/utils/async';
 import { onLocalNetwork, pool, withinEpoch } from '../app/network.service';
+import { identityIn } from '../device/matching';
 import { isMapTakenOff } from '../device/recognition.service';
 
 /** One sweep at a time. It carries on while a device that it found is open. */
@@ -34,11 +35,12 @@ function statusAfter(error: unknown): SweepStatus {
 
 /** Tries the built-in maps on a finished sweep's generic units, until another sweep starts. */
 async function recogniseUnits(finished: Sweep, signal: AbortSignal): Promise<void> {
-  for (const { target, finding } of useSweepJob.getState().job?.found ?? []) {
-    if (isMapTakenOff(target)) continue;
+  for (const unit of useSweepJob.getState().job?.found ?? []) {
+    const { target, finding } = unit;
+    if (isMapTakenOff(target) || identityIn(finding)) continue;
     const recognised = await recogniseListed(pool, target, finding, signal);
     if (sweep !== finished) return;
-    if (recognised) addSweptDevice({ target, finding: recognised });
+    if (recognised) addSweptDevice({ ...unit, finding: recognised });
   }
 }
 
@@ -66,19 +68,20 @@ export async function resumeSweep(): Promise<void> {
   );
 }
 
-/** `found` is what an earlier search of the same address found on other units. */
+/** `found` is what an earlier search of the same address found, and is kept. */
 export function startSweep(
   target: Target,
-  { units, base, found = [] }: Pick<SweepJob, 'units' | 'base'> & Partial<Pick<SweepJob, 'found'>>
+  scope: SweepScope,
+  found: SweptUnit[] = []
 ): Promise<void> {
   stopSweep();
   sweep = new Sweep(pool, target, {
-    units,
-    base,
+    ...scope,
+    found,
     onFound: addSweptDevice,
     onProgress: (progress) => changeSweepJob({ progress }),
   });
   const { progress } = sweep;
-  setSweepJob({ target, base, units, found, progress, status: { state: 'stopped' } });
+  setSweepJob({ target, scope, found, progress, status: { state: 'stopped' } });
   return resumeSweep();
 }
