@@ -175,6 +175,7 @@ describe('behind a gateway whose units answer only their own registers', () => {
     expect(listed()).toEqual([1]);
     await searchToTheEnd();
     await waitToSee('A2200000001');
+    expect(control(words.missing.chosen('Sungrow SH'))).toBeEnabled();
     await tap(words.saveAll);
     await waitToSee(words.saved(1));
     expect([listed(), savedUnits(), device.writes]).toEqual([[1, 80], [1, 80], []]);

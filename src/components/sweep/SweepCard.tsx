@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSweepForm } from '@/hooks/sweep/useSweepForm';
 import { t } from '@/i18n';
@@ -10,7 +10,7 @@ import { Field, FieldError } from '../Field';
 import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { LandmarkChooser } from './LandmarkChooser';
+import { LandmarkChooser, LandmarkLink } from './LandmarkChooser';
 
 const ICONS = { start: 'search', resume: 'play-arrow', stop: 'stop' } as const;
 
@@ -18,7 +18,6 @@ const ICONS = { start: 'search', resume: 'play-arrow', stop: 'stop' } as const;
 export function SweepCard({ job }: { job: SweepJob }): ReactNode {
   const { text, setText, problem, lookingFor, action, act, switchFraming } = useSweepForm(job);
   const online = useEnvironment((environment) => environment.online);
-  const [isChoosing, setChoosing] = useState(false);
   const { asked, total } = job.progress;
   const isFinishing = job.status.state === 'running' && asked === total;
   const error = problem && t.sweep.listProblem(problem);
@@ -33,7 +32,7 @@ export function SweepCard({ job }: { job: SweepJob }): ReactNode {
         </Row>
         <ProgressBar label={t.sweep.progress} done={asked} total={total} />
       </Column>
-      {isChoosing && <LandmarkChooser {...lookingFor} />}
+      {lookingFor.isOpen && <LandmarkChooser {...lookingFor} />}
       <Column gap="xs">
         <Text variant="small" tone="muted">
           {t.sweep.list}
@@ -63,9 +62,7 @@ export function SweepCard({ job }: { job: SweepJob }): ReactNode {
           />
         </Row>
         {error !== undefined && <FieldError text={error} />}
-        {!isChoosing && (
-          <Button kind="plain" label={t.sweep.missing.open} onPress={() => setChoosing(true)} />
-        )}
+        {!lookingFor.isOpen && <LandmarkLink {...lookingFor} />}
         {job.found.length === 0 && (
           <Button
             kind="plain"

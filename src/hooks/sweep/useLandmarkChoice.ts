@@ -15,6 +15,9 @@ export const TYPED = 'typed';
 export const LANDMARK_CHOICES = [SUNSPEC, ...FAMILIES.map(({ id }) => id), TYPED];
 
 export interface LandmarkChoice {
+  /** The choices fill a small screen, so they show only until the search starts. */
+  isOpen: boolean;
+  setOpen(isOpen: boolean): void;
   choice: string;
   choose(choice: string): void;
   text: RangeText;
@@ -26,6 +29,7 @@ export interface LandmarkChoice {
 /** What a sweep asks each unit for, starting from what it was opened with. */
 export function useLandmarkChoice(first: Landmark): LandmarkChoice {
   const isUsual = isSameLandmark(first, USUAL_MARKER);
+  const [isOpen, setOpen] = useState(false);
   const [choice, choose] = useState(isUsual ? SUNSPEC : TYPED);
   const [text, setText] = useState<RangeText>(() => {
     const { table, address, count } = isUsual ? markerAt(0) : first;
@@ -35,6 +39,8 @@ export function useLandmarkChoice(first: Landmark): LandmarkChoice {
   const family = familyOf(choice);
   const typed = range.ok ? range.value : undefined;
   return {
+    isOpen,
+    setOpen,
     choice,
     choose,
     text,

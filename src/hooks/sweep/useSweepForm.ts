@@ -37,6 +37,7 @@ export function useSweepForm({ target, scope, status, progress, found }: SweepJo
     setShowsProblem(!list.ok);
     if (!list.ok || !landmark) return;
     Keyboard.dismiss();
+    lookingFor.setOpen(false);
     const units = list.value;
     const willBeFoundAgain = (unit: SweptUnit): boolean =>
       units.includes(unit.target.unitId) && hasAnswered(unit, landmark);

@@ -30,6 +30,7 @@ export const sweep = {
   missing: {
     open: 'Missing a device?',
     why: 'Some devices answer only their own registers, and look absent. Choose what to ask for, and search again. The rows stay.',
+    chosen: (what: string): string => `Looking for ${what}. Change`,
     lookFor: 'Look for',
     sunspec: 'SunSpec',
     typed: 'Another register',
