@@ -25,7 +25,7 @@ export function sweepOf(
     { ...TARGET, ...changes },
     { units, landmark, ownLandmark, found: known, onFound, onProgress }
   );
-  const ids = () => found.map(({ target }) => target.unitId).sort((a, b) => a - b);
+  const ids = () => [...new Set(found.map(({ target }) => target.unitId))].sort((a, b) => a - b);
   return { sweep, found, ids, recognised };
 }
 

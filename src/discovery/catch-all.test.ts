@@ -10,6 +10,7 @@ import {
 import { DOZEN, everywhere, on, sweepOf, swept } from '@testing/sweeps';
 import * as quirks from '@tools/stand-in/quirks';
 import { RegisterMap } from '@tools/stand-in/registers';
+import { markerAt } from './landmarks';
 
 withFakeTimers();
 
@@ -153,3 +154,33 @@ test('a gateway that answers 04 just as the timeout ends is swept to an end', as
   const site = siteWith(on([15]), [quirks.slowGateway({ absentMs: 1000, refusal: 4 })]);
   expect((await swept(site, { units: range(20, 1) })).ids).toEqual([15]);
 });
+
+describe.each(['silence', 0x0b])('one request that meets %s invents no unit', (refusal) => {
+  test.each(range(8, 2))('at request %i', async (lost) => {
+    for (const registers of [inverter(), plainRegisters()]) {
+      const once = quirks.refuseWhen(({ device }) => device.requests.length === lost, refusal);
+      const { ids } = await swept(siteWith(everywhere(registers), [once]), { units: DOZEN });
+      expect(ids).toEqual([1]);
+    }
+  });
+});
+
+test('a host with input registers only, which answers 01 to the rest, is one device', async () => {
+  const site = siteWith(on([1]), [quirks.refuseWhen(() => true, 1), quirks.slow(50)]);
+  const { ids, elapsedMs } = await swept(site);
+  expect([ids, elapsedMs < 5000]).toEqual([[1], true]);
+});
+
+test.each([200, 500])(
+  'one that is silent at 40000 is told in 5 s at %i ms too',
+  async (replyMs) => {
+    const site = siteWith(everywhere(plainRegisters()), [
+      quirks.silentAddress(),
+      quirks.slow(replyMs),
+    ]);
+    const { ids, recognisedAtMs } = await swept(site, {
+      ownLandmark: replyMs > 200 ? markerAt(0) : undefined,
+    });
+    expect([ids, recognisedAtMs < 5000]).toEqual([[1], true]);
+  }
+);

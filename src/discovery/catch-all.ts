@@ -1,7 +1,9 @@
+import { EXCEPTION } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import {
   glance,
   isSameTrait,
+  shortWaitFor,
   traitAt,
   type Examiner,
   type SweptUnit,
@@ -51,11 +53,11 @@ export class CatchAll {
   /** Learns enough for `matches` to judge `unit`, and to tell it from one that has matched. */
   async learn(unit: SweptUnit, matched?: SweptUnit, signal?: AbortSignal): Promise<void> {
     const [telling] = unit.traits;
-    await this.learnAt(telling, unit.target, signal);
+    await this.learnAt(telling, unit, signal);
     for (const trait of unit.traits) {
       const other = matched && traitAt(matched.traits, trait.landmark);
       if (other && contradicts(other, trait) && this.matches(unit))
-        await this.learnAt(trait, unit.target, signal);
+        await this.learnAt(trait, unit, signal);
     }
   }
 
@@ -65,19 +67,18 @@ export class CatchAll {
    */
   async isDevice(matched: SweptUnit, signal?: AbortSignal): Promise<boolean> {
     const [{ kind, detail }] = matched.traits;
-    if (kind !== 'refusal') return kind !== 'failure';
+    if (detail !== EXCEPTION.illegalAddress) return kind !== 'failure';
     const target = this.unlikely ?? matched.target;
-    this.turnsDownAnything ??=
-      (await this.examiner.refusalOfIdentification(target, signal)) === detail;
+    this.turnsDownAnything ??= await this.examiner.gets02ForIdentification(target, signal);
     return !this.turnsDownAnything;
   }
 
-  private async learnAt(like: Trait, { timeoutMs }: Target, signal?: AbortSignal): Promise<void> {
+  private async learnAt(like: Trait, unit: SweptUnit, signal?: AbortSignal): Promise<void> {
     const { landmark } = like;
-    const comparison = JSON.stringify([landmark, like.kind, timeoutMs]);
+    const comparison = JSON.stringify([landmark, like.kind, unit.target.timeoutMs]);
     const isKnown = (traitAt(this.traits, landmark)?.kind ?? 'none') !== 'none';
     if (isKnown || this.compared.has(comparison)) return;
-    const shared = await this.sharedTrait({ landmark, waitMs: timeoutMs }, signal);
+    const shared = await this.sharedTrait({ landmark, waitMs: shortWaitFor(unit) }, signal);
     this.traits = [shared ?? { landmark, kind: 'none' }, ...this.traits];
     this.compared.add(comparison);
   }
@@ -88,9 +89,14 @@ export class CatchAll {
     signal?: AbortSignal
   ): Promise<Trait | undefined> {
     const seen: Trait[] = [];
+    let failures = 0;
     for (const unitId of UNLIKELY_UNITS) {
       const reply = await this.bus.askPatiently({ ...question, unitId }, signal);
-      if (reply.kind === 'failed') return undefined;
+      if (reply.kind === 'failed') {
+        // Only a gateway holds its bus. Any other silence may be one lost request.
+        if (reply.heldMs > 0 || ++failures > 1) return undefined;
+        continue;
+      }
       this.unlikely ??= reply.target;
       const trait = glance(question.landmark, reply);
       if (seen.some((each) => isSameTrait(each, trait)))

@@ -1,9 +1,16 @@
-import { EXCEPTION, faultOf, isException, type Fault } from '@/modbus/errors';
+import { EXCEPTION, faultOf, isException } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import type { FoundDevice } from './checks';
 import { identifyAt, type SunSpecFinding } from './inspect';
-import { distinct, isAmong, isSameLandmark, MARKERS, type Landmark } from './landmarks';
+import {
+  distinct,
+  isAmong,
+  isSameLandmark,
+  MARKERS,
+  USUAL_MARKER,
+  type Landmark,
+} from './landmarks';
 import { isMarker, unitReader } from './probe';
 import {
   QUICK_WAIT_MS,
@@ -13,15 +20,13 @@ import {
   type UnitReply,
 } from './unit-bus';
 
-const HELD_IN_TIMEOUTS = 1.1;
-
 /** What a unit says at one landmark. Live values differ from one reply to the next, so none is kept. */
 export interface Trait {
   landmark: Landmark;
   /** `failure` is 04 or 06, which a device also answers while it wakes up. */
   kind: 'sunspec' | 'data' | 'refusal' | 'failure' | 'none';
   /** An exception's code, or who a SunSpec device is. */
-  detail?: string;
+  detail?: number | string;
   finding?: SunSpecFinding;
 }
 
@@ -30,6 +35,7 @@ const MOST_TELLING_FIRST: Trait['kind'][] = ['sunspec', 'data', 'refusal', 'fail
 export interface SweptUnit extends FoundDevice {
   /** The most telling first, which is one that it answered. */
   traits: [Trait, ...Trait[]];
+  latencyMs: number;
 }
 
 export const isSameTrait = (a: Trait, b: Trait): boolean =>
@@ -41,18 +47,23 @@ export const traitAt = (traits: readonly Trait[], landmark: Landmark): Trait | u
 export const hasAnswered = ({ traits }: SweptUnit, landmark: Landmark): boolean =>
   (traitAt(traits, landmark)?.kind ?? 'none') !== 'none';
 
+/** Whether a unit that passes for generic has been asked at every base. */
+export const isExamined = ({ finding, traits }: SweptUnit): boolean =>
+  finding.kind === 'sunspec' || MARKERS.every((marker) => traitAt(traits, marker));
+
+/** Enough for another reply like the unit's first. One that comes later is still heard. */
+export const shortWaitFor = ({ latencyMs }: SweptUnit): number => latencyMs + QUICK_WAIT_MS;
+
 /** What one reply shows, which for SunSpec is not yet who the device is. */
 export function glance(landmark: Landmark, reply: UnitReply): Trait {
   if (reply.kind === 'failed') return { landmark, kind: 'none' };
   const { fault, words } = reply;
-  if (fault) {
+  if (fault?.kind === 'exception') {
     const isFailure = isException(fault, EXCEPTION.deviceFailure, EXCEPTION.busy);
-    return { landmark, kind: isFailure ? 'failure' : 'refusal', detail: detailOf(fault) };
+    return { landmark, kind: isFailure ? 'failure' : 'refusal', detail: fault.code };
   }
   return { landmark, kind: isAmong(landmark, MARKERS) && isMarker(words) ? 'sunspec' : 'data' };
 }
-
-const detailOf = (fault: Fault): string => JSON.stringify(fault);
 
 /** Finds out what a unit is that has answered a sweep. */
 export class Examiner {
@@ -66,52 +77,30 @@ export class Examiner {
     private readonly landmarks: readonly Landmark[]
   ) {}
 
+  /**
+   * Each base that a unit ignores holds a gateway's bus. Where units do that, one that has given data
+   * is left for `complete`, so that the rows of a whole park come first.
+   */
   async examine(question: Question, answer: UnitAnswer, signal?: AbortSignal): Promise<SweptUnit> {
-    let { target } = answer;
-    const traits: SweptUnit['traits'] = [await this.traitOf(question.landmark, answer, signal)];
-    const has = (...kinds: Trait['kind'][]): boolean =>
-      traits.some(({ kind }) => kinds.includes(kind));
-    const ask = async (landmark: Landmark): Promise<Trait> => {
-      const askedAt = Date.now();
-      const reply = await this.bus.askPatiently(this.questionFor(answer, landmark), signal);
-      const trait = await this.traitOf(landmark, reply, signal);
-      if (trait.kind !== 'none') return trait;
-      this.ignored = distinct([...this.ignored, landmark]);
-      // Its silence holds a gateway's bus, and a Connect's next request would time out behind that.
-      if (Date.now() - askedAt - answer.latencyMs > HELD_IN_TIMEOUTS * target.timeoutMs)
-        target = { ...target, timeoutMs: this.bus.longWaitMs };
-      return trait;
-    };
-
-    for (const landmark of [...MARKERS, ...this.landmarks]) {
-      if (has('sunspec') || (has('data') && !isAmong(landmark, MARKERS))) break;
-      if (!traitAt(traits, landmark)) traits.push(await ask(landmark));
-    }
-    for (const [index, { kind, landmark }] of traits.entries()) {
-      const mayHaveWoken = kind === 'failure' && has('data', 'refusal') && !has('sunspec');
-      if (mayHaveWoken) traits[index] = await ask(landmark);
-    }
-    traits.sort((a, b) => MOST_TELLING_FIRST.indexOf(a.kind) - MOST_TELLING_FIRST.indexOf(b.kind));
-    const finding = traits[0].finding ?? { kind: 'modbus', isCertain: !has('failure', 'none') };
-    return { target, finding, traits };
+    const { target, latencyMs } = answer;
+    const first = await this.traitOf(question.landmark, answer, signal);
+    const finding = { kind: 'modbus', isCertain: false } as const;
+    const wasSilent = this.bus.isUnheard({ unitId: target.unitId, landmark: USUAL_MARKER });
+    const mayWait = (): boolean => wasSilent || this.ignored.length > 0;
+    return this.askOn({ target, latencyMs, finding, traits: [first] }, mayWait, signal);
   }
 
-  /** How function 43 is turned down, as a trait's `detail`. */
-  refusalOfIdentification(target: Target, signal?: AbortSignal): Promise<string | null> {
+  complete(unit: SweptUnit, signal?: AbortSignal): Promise<SweptUnit> {
+    return this.askOn(unit, () => false, signal);
+  }
+
+  gets02ForIdentification(target: Target, signal?: AbortSignal): Promise<boolean> {
     return this.pool.run(target, { signal, isBackground: true }, (client) =>
       client.readIdentification(target.unitId).then(
-        () => null,
-        (error: unknown) => detailOf(faultOf(error))
+        () => false,
+        (error: unknown) => isException(faultOf(error), EXCEPTION.illegalAddress)
       )
     );
-  }
-
-  /** A silence that is expected is not waited out. */
-  private questionFor({ target, latencyMs }: UnitAnswer, landmark: Landmark): Question {
-    const question = { unitId: target.unitId, landmark };
-    const isExpected = isAmong(landmark, this.ignored) || this.bus.isUnheard(question);
-    const waitMs = isExpected ? latencyMs + QUICK_WAIT_MS : target.timeoutMs;
-    return { ...question, waitMs: Math.min(waitMs, target.timeoutMs) };
   }
 
   /** Adds who a SunSpec device is to what its reply shows. */
@@ -126,5 +115,46 @@ export class Examiner {
     // Without its identity, a host that ignores the unit ID would pass for one more device.
     if (!finding.identity) finding = await read();
     return { ...trait, detail: JSON.stringify(finding.identity), finding };
+  }
+
+  private async askOn(
+    unit: SweptUnit,
+    mayWait: () => boolean,
+    signal?: AbortSignal
+  ): Promise<SweptUnit> {
+    const traits: SweptUnit['traits'] = [...unit.traits];
+    const has = (...kinds: Trait['kind'][]): boolean =>
+      traits.some(({ kind }) => kinds.includes(kind));
+    for (const landmark of [...MARKERS, ...this.landmarks]) {
+      if (has('sunspec') || (has('data') && (mayWait() || !isAmong(landmark, MARKERS)))) break;
+      if (!traitAt(traits, landmark)) traits.push(await this.ask(unit, landmark, signal));
+    }
+    for (const [index, { kind, landmark }] of traits.entries()) {
+      const mayHaveWoken = kind === 'failure' && has('data', 'refusal') && !has('sunspec');
+      if (mayHaveWoken) traits[index] = await this.ask(unit, landmark, signal);
+    }
+    traits.sort((a, b) => MOST_TELLING_FIRST.indexOf(a.kind) - MOST_TELLING_FIRST.indexOf(b.kind));
+    return this.judged({ ...unit, traits });
+  }
+
+  private judged(unit: SweptUnit): SweptUnit {
+    const { target, traits } = unit;
+    if (traits[0].finding) return { ...unit, finding: traits[0].finding };
+    // Connect asks a generic device at every base, and its next request would time out behind that.
+    const needsLonger =
+      this.bus.outwaitsTimeout &&
+      target.timeoutMs < this.bus.longWaitMs &&
+      !MARKERS.every((marker) => hasAnswered(unit, marker));
+    return needsLonger ? { ...unit, target: { ...target, timeoutMs: this.bus.longWaitMs } } : unit;
+  }
+
+  /** A silence that is expected is not waited out. */
+  private async ask(unit: SweptUnit, landmark: Landmark, signal?: AbortSignal): Promise<Trait> {
+    const question = { unitId: unit.target.unitId, landmark };
+    const isExpected = isAmong(landmark, this.ignored) || this.bus.isUnheard(question);
+    const waitMs = isExpected ? shortWaitFor(unit) : unit.target.timeoutMs;
+    const reply = await this.bus.askPatiently({ ...question, waitMs }, signal);
+    if (reply.kind === 'failed') this.ignored = distinct([...this.ignored, landmark]);
+    return this.traitOf(landmark, reply, signal);
   }
 }

@@ -40,6 +40,8 @@ export interface InspectOptions {
   limit?: ReadLimit;
   /** The recognised device that should answer. Without one, no time is spent on maps. */
   expected?: Recognition;
+  /** Where the SunSpec device that should answer has its marker. */
+  base?: number;
   /** What the device that should answer is asked for, if no base gets a reply. */
   landmark?: Landmark;
   onStage?(stage: Stage): void;
@@ -61,7 +63,13 @@ export async function identify(read: ReadWords, verdict: Verdict): Promise<Inspe
   return verdict.kind === 'sunspec' ? identifyAt(read, verdict.base) : verdict;
 }
 
-async function probeWith(read: ReadWords, landmark?: Landmark): Promise<Verdict | GenericFinding> {
+async function probeWith(
+  read: ReadWords,
+  { base = USUAL_BASE, landmark }: InspectOptions
+): Promise<Verdict | GenericFinding> {
+  // Behind a slow gateway, a base that the device ignores makes the next request time out.
+  const expected = base === USUAL_BASE ? undefined : await askBase(read, base);
+  if (expected?.kind === 'sunspec') return expected;
   const verdict = await probeThoroughly(read);
   const isSilent = verdict.kind === 'failed' && mayBeTheAddress(verdict.fault);
   if (!isSilent || !landmark || isAmong(landmark, MARKERS)) return verdict;
@@ -86,7 +94,7 @@ function inspectOnce(
     if (recognised && (await askBase(read, USUAL_BASE)).kind !== 'sunspec') {
       return { kind: 'modbus', isCertain: true, recognised };
     }
-    const verdict = await probeWith(read, options.landmark);
+    const verdict = await probeWith(read, options);
     if (verdict.kind === 'modbus' && expected) {
       return { ...verdict, recognised: await recognise(read) };
     }

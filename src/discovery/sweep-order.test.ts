@@ -62,7 +62,7 @@ describe.each([0x0b, 'silence'])('silent-address, reported as %s', (refusal) => 
   test.each([
     ['a likely unit', { ...on([126]), ...meters([2]) }, ALL_UNITS],
     ['a neighbour of a device', { ...on([1, 60]), ...meters([61]) }, ALL_UNITS],
-    ['a unit that is typed alone', { ...on([1]), ...meters([80]) }, [1, 80]],
+    ['a unit that is typed alone', meters([80]), [80]],
   ])('%s is found', async (_, units, list) => {
     const { ids } = await swept(siteOf(units), { units: list });
     expect(ids).toEqual(Object.keys(units).map(Number));
@@ -81,8 +81,27 @@ describe.each([0x0b, 'silence'])('silent-address, reported as %s', (refusal) => 
     expect((await swept(site, { ownLandmark: SUNGROW })).ids).toEqual([1, 45, 80]);
   });
 
+  test('a park that is asked at its own landmark is listed before its bases are tried', async () => {
+    const site = siteOf(
+      on(DOZEN, () => sungrowSh()),
+      1000
+    );
+    const { found } = await swept(site, { units: DOZEN, landmark: SUNGROW });
+    expect(found[11]).toMatchObject({ target: { unitId: 12 } });
+    expect(found[11].atMs).toBeLessThan(5000);
+  });
+
+  test('an inverter among such units is SunSpec by the end', async () => {
+    const units = { ...meters([1, 2]), 3: inverter({ SN: 'B' }).set('holding', 0, [1, 2]) };
+    const { found } = await swept(siteOf(units), { units: DOZEN, landmark: markerAt(0) });
+    expect(found.at(-1)).toMatchObject({
+      target: { unitId: 3 },
+      finding: { identity: { serial: 'B' } },
+    });
+  });
+
   test('a unit whose silence holds the bus gets a timeout that outlasts it', async () => {
-    const { found } = await swept(siteOf({ ...on([1]), ...meters([2]) }, 3000), { units: [1, 2] });
+    const { found } = await swept(siteOf({ ...on([1]), ...meters([2]) }, 3000), { units: DOZEN });
     expect(found.map(({ target }) => target.timeoutMs)).toEqual([1000, 5000]);
   });
 });
@@ -90,6 +109,7 @@ describe.each([0x0b, 'silence'])('silent-address, reported as %s', (refusal) => 
 test.each([
   ['thirty scattered units', range(30).map((index) => 1 + 8 * index), ALL_UNITS],
   ['a short list', DOZEN, range(20, 1)],
+  ['three units', [1], [1, 2, 3]],
   ['a list whose first units are absent', [5, 6], range(20, 1)],
 ])(
   'second chances keep to the pace of a gateway that answers 0B: %s',

@@ -123,12 +123,13 @@ export class SweepOrder {
       .filter((hit) => Math.abs(hit.unitId - unitId) <= NEIGHBOUR_REACH)
       .map((hit) => hit.landmark)
       .filter((landmark) => isAmong(landmark, this.proven));
-    return this.firstNew(unitId, [...ofNeighbours, ...this.proven]);
+    const question = this.firstNew(unitId, [...ofNeighbours, ...this.proven]);
+    return question && { ...question, isLikely: this.gapToHit(unitId) === 1 };
   }
 
   private secondChance(isWanted = (_unitId: number): boolean => true): Question | undefined {
     const { units, landmark: usual, lead } = this.plan;
-    const isFew = units.length <= OPENING_UNITS;
+    const isFew = units.length <= (this.bus.isGateway ? 1 : OPENING_UNITS);
     const isLikely = (unitId: number): boolean =>
       this.gapToHit(unitId) === 1 || LIKELIEST_UNITS.includes(unitId);
     const unanswered = [...this.open].filter((each) => this.asked.has(each) && isWanted(each));

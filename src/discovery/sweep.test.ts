@@ -16,7 +16,7 @@ import {
 import { DOZEN, on, PARK, sweepOf, swept } from '@testing/sweeps';
 import * as quirks from '@tools/stand-in/quirks';
 import { faultOf } from '@/modbus/errors';
-import { Cancelled } from '@/utils/async';
+import { Cancelled, ignoreCancelled } from '@/utils/async';
 
 withFakeTimers();
 
@@ -208,6 +208,39 @@ test('a stopped sweep keeps what it found, and carries on from there', async () 
   await pass(60000);
   await finish(sweep.run());
   expect([ids(), sweep.progress.asked]).toEqual([PARK, 50]);
+});
+
+test.each([
+  ['a silent gateway', (replyMs) => quirks.slowGateway({ replyMs, refusal: 'silence' }), 'tcp'],
+  ['a gateway that answers 0B', (replyMs) => quirks.slowGateway({ replyMs }), 'tcp'],
+  ['a transparent bridge', (replyMs) => quirks.rtuBridge({ replyMs }), 'rtu'],
+])('%s: a Stop at any moment loses no slow unit', async (_, host, framing) => {
+  for (let stopAtMs = 100; stopAtMs < 9000; stopAtMs += 400) {
+    const units = { ...on([1, 2, 9]), 6: plainRegisters() };
+    const site = siteWith(units, [host((unitId) => (unitId > 2 ? 800 : 20))]);
+    const { sweep, ids } = sweepOf(site, { units: DOZEN, framing });
+    const controller = new AbortController();
+    setTimeout(() => controller.abort(), stopAtMs);
+    await finish(sweep.run(controller.signal).catch(ignoreCancelled));
+    await pass(2000);
+    await finish(sweep.run());
+    expect([stopAtMs, ids()]).toEqual([stopAtMs, [1, 2, 6, 9]]);
+  }
+});
+
+test.each([
+  ['silence', 800],
+  [0x0b, 500],
+])('one slow unit does not hold up the dozen, with %s for an absent unit', async (refusal, ms) => {
+  const replyMs = (unitId) => (unitId === 3 ? ms : 20);
+  const site = siteWith(on(DOZEN), [quirks.slowGateway({ replyMs, refusal, absentMs: 3000 })]);
+  expect((await swept(site, { units: DOZEN })).found[11].atMs).toBeLessThan(5000);
+});
+
+test('on a slow link, each of a row of units is asked once', async () => {
+  const site = siteWith(on(DOZEN), [quirks.silentUnit(), quirks.slow(250)]);
+  await swept(site, { units: DOZEN });
+  expect(site.device.requests).toHaveLength(2 * DOZEN.length);
 });
 
 describe('a sweep that cannot go on says why, and is not done', () => {

@@ -2,13 +2,13 @@ import { ModbusError, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { CatchAll } from './catch-all';
-import { Examiner, glance, isSameTrait, type SweptUnit } from './examiner';
+import { Examiner, glance, isExamined, isSameTrait, type SweptUnit } from './examiner';
 import { distinct, type Landmark } from './landmarks';
 import { SweepOrder } from './sweep-order';
 import { UnitBus, type Question, type UnitAnswer } from './unit-bus';
 
 /** How long a host that ignores the unit ID is searched for a unit that differs. */
-const ALIKE_SEARCH_MS = 3500;
+const ALIKE_SEARCH_MS = 3000;
 /** A host this slow is asked for an unlikely unit at once, since a twin would come too late. */
 const SLOW_HOST_MS = 400;
 /** Where nothing has replied, a gateway's queue may be this many times as long as the asking was. */
@@ -22,6 +22,8 @@ export interface SweepProgress {
   total: number;
   /** The host answers alike on units that cannot all be devices, so those count as one. */
   ignoresUnitId: boolean;
+  /** While nothing is listed, the unit that stands for such a host unless another is found. */
+  standIn?: SweptUnit;
 }
 
 export interface SweepScope {
@@ -35,6 +37,7 @@ export interface SweepScope {
 export interface SweepOptions extends SweepScope {
   /** What an earlier sweep of this address found. Those units are not examined again. */
   found?: readonly SweptUnit[];
+  /** Called again for a unit when more is known. */
   onFound(unit: SweptUnit): void;
   onProgress?(progress: SweepProgress): void;
 }
@@ -48,6 +51,8 @@ export class Sweep {
   private readonly listed = new Map<number, SweptUnit>();
   /** Units that answer as any unit does. The first is the device only if no other is found. */
   private alike: SweptUnit[] = [];
+  /** Questions whose unit has not been dealt with, since a Stop or a lost host came between. */
+  private readonly unfinished = new Set<Question>();
   private hasEnded = false;
   private faultsInARow = 0;
 
@@ -72,7 +77,8 @@ export class Sweep {
   get progress(): SweepProgress {
     const total = this.options.units.length;
     const ignoresUnitId = this.candidates.some((unit) => this.catchAll.matches(unit));
-    return { asked: total - this.order.unitsLeft, total, ignoresUnitId };
+    const standIn = this.listed.size === 0 ? this.alike[0] : undefined;
+    return { asked: total - this.order.unitsLeft, total, ignoresUnitId, standIn };
   }
 
   /**
@@ -82,7 +88,16 @@ export class Sweep {
   async run(signal?: AbortSignal): Promise<void> {
     await this.askAll(this.hasEnded ? Infinity : Date.now() + ALIKE_SEARCH_MS, signal);
     if (this.listed.size === 0) this.candidates.forEach((unit) => this.list(unit));
+    await this.completeListed(signal);
     this.hasEnded = true;
+  }
+
+  private async completeListed(signal?: AbortSignal): Promise<void> {
+    for (const unit of [...this.listed.values()].filter((each) => !isExamined(each))) {
+      const full = await this.examiner.complete(unit, signal);
+      if (full.finding === unit.finding && full.target === unit.target) this.remember(full);
+      else this.list(full);
+    }
   }
 
   /** What would be listed if the sweep ended now. */
@@ -92,7 +107,8 @@ export class Sweep {
 
   private async askAll(alikeUntil: number, signal?: AbortSignal): Promise<void> {
     const startedAt = Date.now();
-    const next = (): Question | undefined => this.bus.nextRepeat ?? this.order.next();
+    const next = (): Question | undefined =>
+      [...this.unfinished][0] ?? this.bus.nextRepeat ?? this.order.next();
     do {
       for (let question = next(); question; question = next()) {
         const askedAt = Date.now();
@@ -113,6 +129,12 @@ export class Sweep {
   }
 
   private async sweepUnit(question: Question, signal?: AbortSignal): Promise<void> {
+    this.unfinished.add(question);
+    await this.judgeUnit(question, signal);
+    this.unfinished.delete(question);
+  }
+
+  private async judgeUnit(question: Question, signal?: AbortSignal): Promise<void> {
     const answer = await this.ask(question, signal);
     if (!answer || !this.order.isOpen(question.unitId)) return;
     if (this.catchAll.isRefusal(glance(question.landmark, answer))) return;
@@ -125,8 +147,8 @@ export class Sweep {
     const isTwin = this.candidates.some(({ traits }) => isSameTrait(traits[0], unit.traits[0]));
     // An exception may be no more than the host's way to say "no such unit".
     const isDoubtful = isTwin || unit.finding.kind === 'modbus';
-    if (isDoubtful || answer.latencyMs > SLOW_HOST_MS)
-      await this.catchAll.learn(unit, this.alike[0], signal);
+    const isSlowHost = this.candidates.length === 0 && answer.latencyMs > SLOW_HOST_MS;
+    if (isDoubtful || isSlowHost) await this.catchAll.learn(unit, this.alike[0], signal);
 
     this.order.noteAnswered(unit);
     if (isDoubtful) this.alike.push(unit);

@@ -17,6 +17,8 @@ const LISTEN_STEP_MS = 100;
 /** A device that needs more than this share of the timeout is given a longer one. */
 const TIMEOUT_SHARE = 2 / 3;
 const LONGER_TIMEOUT_MS = 5000;
+/** On poor Wi-Fi, a reply takes up to this many times as long as the quickest. */
+const JITTER = 3;
 
 /** The timeout for a device that has proved too slow for `timeoutMs`. */
 export const longerTimeout = (timeoutMs: number): number =>
@@ -27,7 +29,11 @@ export interface Question {
   landmark: Landmark;
   /** In place of the bus's own choice. A gateway that is known to be slow still gets longer. */
   waitMs?: number;
+  /** A device is expected there, so on a slow link it is not hurried. */
+  isLikely?: boolean;
 }
+
+type Repeat = Question & { waitMs: number };
 
 const isSameQuestion = (a: Question, b: Question): boolean =>
   a.unitId === b.unitId && isSameLandmark(a.landmark, b.landmark);
@@ -40,7 +46,8 @@ interface Outcome {
 
 /** `target` has a timeout that leaves the unit room. */
 export type UnitAnswer = Outcome & { kind: 'answered'; target: Target; latencyMs: number };
-export type UnitReply = UnitAnswer | { kind: 'failed'; fault: Fault };
+/** `heldMs` is how long a gateway kept its bus for the unit; 0 where it showed no sign of that. */
+export type UnitReply = UnitAnswer | { kind: 'failed'; fault: Fault; heldMs: number };
 
 /** Any exception but a gateway's refusal comes from a device. */
 const isAnswer = (fault?: Fault): boolean =>
@@ -56,9 +63,11 @@ const isAnswer = (fault?: Fault): boolean =>
 export class UnitBus {
   /** Whether a gateway has refused a unit. */
   isGateway = false;
+  /** Whether a request that a unit ignores holds up the next one for longer than the timeout. */
+  outwaitsTimeout = false;
   readonly longWaitMs: number;
   /** What to ask once more, with the least that each must be waited for. */
-  private repeats: Required<Question>[] = [];
+  private repeats: Repeat[] = [];
   /** Requests whose reply may still come. */
   private awaited: (Question & { until: number; connectionId: number })[] = [];
   /** Requests that met silence while no unit was known, so that they may lie in a queue. */
@@ -128,7 +137,10 @@ export class UnitBus {
         this.refusesSlowly = latencyMs > QUICK_WAIT_MS / 2;
         this.unpaced = [];
       }
-      if (fault && !isAnswer(fault)) return { kind: 'failed', fault };
+      if (fault && !isAnswer(fault)) {
+        const heldMs = this.noteHold(Date.now() - askedAt, fault.kind === 'timeout' ? waitMs : 0);
+        return { kind: 'failed', fault, heldMs };
+      }
 
       this.unpaced = [];
       const isBusy = fault !== undefined && isException(fault, EXCEPTION.busy);
@@ -173,9 +185,19 @@ export class UnitBus {
     this.unpaced.push(question);
   }
 
-  private waitFor({ waitMs }: Question): number {
+  private noteHold(spentMs: number, ownWaitMs: number): number {
+    const heldMs = spentMs - (this.quickest?.latencyMs ?? 0);
+    if (heldMs < ownWaitMs + QUICK_WAIT_MS) return 0;
+    this.outwaitsTimeout ||= heldMs > this.target.timeoutMs;
+    return heldMs;
+  }
+
+  private waitFor({ waitMs, isLikely }: Question): number {
+    const { quickest, target } = this;
     if (this.refusesSlowly) return this.longWaitMs + this.queueMs;
-    return waitMs ?? (this.quickest ? this.quickWaitMs : this.target.timeoutMs);
+    if (waitMs !== undefined || !quickest) return waitMs ?? target.timeoutMs;
+    const likelyMs = isLikely ? Math.min(JITTER * quickest.latencyMs, target.timeoutMs) : 0;
+    return Math.max(this.quickWaitMs, likelyMs);
   }
 
   private run<T>(
@@ -206,8 +228,9 @@ export class UnitBus {
         timeoutMs,
         keepsConnection: true,
         watchMs: Math.max(QUEUED_REPLY_MS, this.queueMs),
-        onLateReply: (reply) =>
-          listens && this.noteLate(question, reply.ok ? undefined : reply.problem),
+        onLateReply: listens
+          ? (reply) => this.noteLate(question, reply.ok ? undefined : reply.problem)
+          : undefined,
       });
       return { words };
     } catch (error) {
@@ -281,7 +304,7 @@ export class UnitBus {
     this.unpaced.splice(0).forEach((each) => this.repeat(each, 0));
   }
 
-  private repeatOf(question: Question): Required<Question> | undefined {
+  private repeatOf(question: Question): Repeat | undefined {
     return this.repeats.find((each) => isSameQuestion(each, question));
   }
 

@@ -220,6 +220,35 @@ describe('behind a gateway whose units answer only their own registers', () => {
   });
 });
 
+test('SunSpec units that ignore 40000 are saved through a gateway that waits 2 s', async () => {
+  const atZero = (SN) => inverter({ SN }, { base: 0 });
+  const device = await launchConnected({ 1: atZero('A1'), 2: atZero('A2'), 3: atZero('A3') });
+  device.quirks = [quirks.slowGateway({ absentMs: 2000, silentAddress: true })];
+  await tap(words.open);
+  await waitToSee(words.found(3));
+  await tap(words.saveAll);
+  await waitToSee(words.saved(2));
+});
+
+test('Stop shows the one device of a generic host that ignores the unit ID', async () => {
+  const meter = plainRegisters();
+  await openFromDevice(Object.fromEntries(range(256).map((id) => [id, meter])), [quirks.slow(50)]);
+  await waitToSee(words.ignoresUnitId);
+  await tap(words.stop);
+  expect(listed()).toEqual([1]);
+});
+
+test('the rows stay while another register is searched for', async () => {
+  const device = await openFromDevice({ ...on([1]), 40: plainRegisters() });
+  await waitToSee(words.states.done);
+  device.quirks = slowly();
+  await tap(words.missing.open);
+  await choose(words.missing.typed);
+  await tap(words.start);
+  await tap(words.stop);
+  expect(listed()).toEqual([1, 40]);
+});
+
 test('the explanation leads to it when no usual unit answers', async () => {
   install(on([17]));
   await launch();

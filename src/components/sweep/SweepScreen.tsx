@@ -68,7 +68,9 @@ function SaveAllBar({
 }
 
 function Units({ job }: { job: SweepJob }): ReactNode {
-  const { found, status } = job;
+  const { status, progress } = job;
+  const isRunning = status.state === 'running';
+  const found = progress.standIn && !isRunning ? [progress.standIn] : job.found;
   const devices = useDevices((state) => state.devices);
   const connecting = useConnect(openOutcome);
   const [opening, setOpening] = useState<Target>();
@@ -77,7 +79,6 @@ function Units({ job }: { job: SweepJob }): ReactNode {
     setOpening(target);
     connecting.start(target);
   };
-  const isRunning = status.state === 'running';
   useKeepAwakeWhile(isRunning);
   useAnnouncement(
     status.state === 'done' ? `${t.sweep.states.done}. ${t.sweep.found(found.length)}` : null

@@ -29,7 +29,8 @@ export function useSweepForm({ target, scope, status, progress, found }: SweepJo
   const text = typed ?? formatUnitList(scope.units);
   const list = parseUnitList(text);
   const isSameList = list.ok && formatUnitList(list.value) === formatUnitList(scope.units);
-  const isUnchanged = isSameList && landmark && isSameLandmark(landmark, scope.landmark);
+  const asksTheSame = landmark !== undefined && isSameLandmark(landmark, scope.landmark);
+  const isUnchanged = isSameList && asksTheSame;
   const isUnfinished = isUnchanged && (status.state !== 'done' || progress.asked < progress.total);
   const action = !isUnfinished ? 'start' : status.state === 'running' ? 'stop' : 'resume';
 
@@ -40,7 +41,7 @@ export function useSweepForm({ target, scope, status, progress, found }: SweepJo
     lookingFor.setOpen(false);
     const units = list.value;
     const willBeFoundAgain = (unit: SweptUnit): boolean =>
-      units.includes(unit.target.unitId) && hasAnswered(unit, landmark);
+      asksTheSame && units.includes(unit.target.unitId) && hasAnswered(unit, landmark);
     const kept = found.filter((unit) => !willBeFoundAgain(unit));
     await startSweep(target, { ...scope, units, landmark }, kept);
   };

@@ -43,7 +43,7 @@ export const sweep = {
     failed: 'Interrupted',
     done: 'Done',
   },
-  finishing: 'Waiting for late replies…',
+  finishing: 'Taking a second look…',
   interrupted: 'The app left the screen, or the network changed. Some units have not been asked.',
   failed: (fault: string): string => `${fault}. Some units have not been asked.`,
   ignoresUnitId: 'This host gives the same answer on any unit ID, which counts as one device.',

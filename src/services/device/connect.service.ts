@@ -1,5 +1,4 @@
 import { asFailure, inspect, type Inspection, type InspectOptions } from '@/discovery/inspect';
-import type { Landmark } from '@/discovery/landmarks';
 import type { Recognition } from '@/maps/recognise';
 import { isDenial, type Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
@@ -31,12 +30,13 @@ function expectedAt(target: Target): Recognition | undefined {
   ].find((each): each is Recognition => !!each);
 }
 
-/** What a sweep has heard at this address, or else what the device that is saved there answers. */
-function landmarkAt(target: Target): Landmark | undefined {
+/** Where a sweep has had its answer at this address, or else where the device saved there answers. */
+function registersAt(target: Target): Pick<InspectOptions, 'base' | 'landmark'> {
   const { found = [] } = useSweepJob.getState().job ?? {};
   const swept = found.find((unit) => isSavedAt({ connection: unit.target }, target));
+  if (swept) return { base: swept.traits[0].finding?.base, landmark: swept.traits[0].landmark };
   const saved = useDevices.getState().devices.find((device) => isSavedAt(device, target));
-  return swept ? swept.traits[0].landmark : saved && landmarkOf(saved);
+  return saved ? { base: saved.listing.base ?? undefined, landmark: landmarkOf(saved) } : {};
 }
 
 /** An attempt that the background or a network change cuts is repeated; offline it is cancelled. */
@@ -44,7 +44,7 @@ export async function inspectFromPhone(
   target: Target,
   options: InspectOptions
 ): Promise<Inspection> {
-  const known = { expected: expectedAt(target), landmark: landmarkAt(target) };
+  const known = { expected: expectedAt(target), ...registersAt(target) };
   const attempt = async (signal: AbortSignal): Promise<Inspection> => {
     const inspection = await inspect(pool, target, { ...known, ...options, signal });
     if (inspection.kind === 'failed' && isDenial(inspection.fault)) throw denial();
