@@ -139,7 +139,7 @@ test('Home, a device, its models, registers and writes fit a small phone', async
 test('an overview with an alarm and a note, and a battery’s, fit a small phone', async () => {
   for (const { host, port, label } of [SITE_DEVICES.otherPort, SITE_DEVICES.battery]) {
     await user.connect(`${host}:${port}`);
-    await user.control(startingWith('Trend'), 'img').waitFor();
+    await user.seeWholeOverview();
     await user.tap(t.overview.pause);
     await sweep(label);
     await user.back();
@@ -157,7 +157,11 @@ test('the unit sweep and a device’s connection fit a small phone', async () =>
   await user.fill(t.sweep.list, '12-1');
   await user.tap(t.sweep.start);
   await sweep('Units');
+  await user.tap(t.sweep.missing.open);
+  await user.tap(t.sweep.missing.typed, 'radio');
+  await sweep('Units, missing a device');
   await user.tap(startingWith(`${t.sweep.unit(2)},`));
+  await user.seeWholeOverview();
   await user.tap(t.connection.edit);
   await user.fill(t.connection.pause, '99999');
   await user.tap(t.common.save);

@@ -23,6 +23,7 @@ test('from a scan to every device behind a gateway and a transparent bridge, sav
   await user.tap(startingWith(`${bridge.host},`));
   await user.tap(containing('RTU over TCP. Connect'));
   await user.see('EL3-0007702');
+  await user.seeWholeOverview();
   await user.tap(t.sweep.open);
   await user.see(t.sweep.found(2));
   await user.tap(t.sweep.saveAll);

@@ -40,6 +40,11 @@ export class User {
     return this.text(words).waitFor();
   }
 
+  /** The overview's cards push the rest of Device Detail down as they arrive, from under a tap. */
+  seeWholeOverview(): Promise<void> {
+    return this.control(startingWith('Trend'), 'img').waitFor();
+  }
+
   back(): Promise<void> {
     return this.tap(t.common.back);
   }
