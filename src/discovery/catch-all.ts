@@ -24,7 +24,7 @@ const contradicts = (a: Trait, b: Trait): boolean =>
  * each question can hold a gateway's bus for seconds.
  */
 export class CatchAll {
-  private traits: Trait[] = [];
+  private readonly traits: Trait[] = [];
   /** The kinds of unit, and of timeout, that the unlikely units have been compared with. */
   private readonly compared = new Set<string>();
   /** With a timeout that leaves the host room for its answer. */
@@ -76,10 +76,9 @@ export class CatchAll {
   private async learnAt(like: Trait, unit: SweptUnit, signal?: AbortSignal): Promise<void> {
     const { landmark } = like;
     const comparison = JSON.stringify([landmark, like.kind, unit.target.timeoutMs]);
-    const isKnown = (traitAt(this.traits, landmark)?.kind ?? 'none') !== 'none';
-    if (isKnown || this.compared.has(comparison)) return;
+    if (traitAt(this.traits, landmark) || this.compared.has(comparison)) return;
     const shared = await this.sharedTrait({ landmark, waitMs: shortWaitFor(unit) }, signal);
-    this.traits = [shared ?? { landmark, kind: 'none' }, ...this.traits];
+    if (shared) this.traits.push(shared);
     this.compared.add(comparison);
   }
 
@@ -94,7 +93,7 @@ export class CatchAll {
       const reply = await this.bus.askPatiently({ ...question, unitId }, signal);
       if (reply.kind === 'failed') {
         // Only a gateway holds its bus. Any other silence may be one lost request.
-        if (reply.heldMs > 0 || ++failures > 1) return undefined;
+        if (reply.heldBus || ++failures > 1) return undefined;
         continue;
       }
       this.unlikely ??= reply.target;

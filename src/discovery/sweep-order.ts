@@ -1,4 +1,4 @@
-import { hasAnswered, type SweptUnit } from './examiner';
+import { answeredBy, hasAnswered, type SweptUnit } from './examiner';
 import { distinct, isAmong, MARKERS, type Landmark } from './landmarks';
 import type { Question, UnitBus } from './unit-bus';
 import { LIKELIEST_UNITS, USUAL_UNITS } from './usual';
@@ -81,9 +81,9 @@ export class SweepOrder {
     if (wouldBeMissed) this.proven.push(unit.traits[0].landmark);
   }
 
-  noteHit({ target: { unitId }, traits: [{ landmark }] }: SweptUnit): void {
-    this.open.delete(unitId);
-    this.hits.push({ unitId, landmark });
+  noteHit(unit: SweptUnit): void {
+    this.open.delete(unit.target.unitId);
+    this.hits.push(answeredBy(unit));
   }
 
   private get pending(): number[] {

@@ -2,7 +2,7 @@ import { ModbusError, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { CatchAll } from './catch-all';
-import { Examiner, glance, isExamined, isSameTrait, type SweptUnit } from './examiner';
+import { answeredBy, Examiner, glance, isExamined, isSameTrait, type SweptUnit } from './examiner';
 import { distinct, type Landmark } from './landmarks';
 import { SweepOrder } from './sweep-order';
 import { UnitBus, type Question, type UnitAnswer } from './unit-bus';
@@ -62,10 +62,8 @@ export class Sweep {
     private readonly options: SweepOptions
   ) {
     const { units, landmark, ownLandmark, found = [] } = options;
-    const [lead] = [
-      ...found.map((unit) => ({ unitId: unit.target.unitId, landmark: unit.traits[0].landmark })),
-      ownLandmark && { unitId: target.unitId, landmark: ownLandmark },
-    ];
+    const own = ownLandmark && { unitId: target.unitId, landmark: ownLandmark };
+    const lead = found[0] ? answeredBy(found[0]) : own;
     const landmarks = distinct([landmark, ownLandmark]);
     this.bus = new UnitBus(pool, target, Math.max(...landmarks.map(({ restMs = 0 }) => restMs)));
     this.order = new SweepOrder(this.bus, { units, ownUnit: target.unitId, landmark, lead });
@@ -77,8 +75,7 @@ export class Sweep {
   get progress(): SweepProgress {
     const total = this.options.units.length;
     const ignoresUnitId = this.candidates.some((unit) => this.catchAll.matches(unit));
-    const standIn = this.listed.size === 0 ? this.alike[0] : undefined;
-    return { asked: total - this.order.unitsLeft, total, ignoresUnitId, standIn };
+    return { asked: total - this.order.unitsLeft, total, ignoresUnitId, standIn: this.standIn };
   }
 
   /**
@@ -87,7 +84,7 @@ export class Sweep {
    */
   async run(signal?: AbortSignal): Promise<void> {
     await this.askAll(this.hasEnded ? Infinity : Date.now() + ALIKE_SEARCH_MS, signal);
-    if (this.listed.size === 0) this.candidates.forEach((unit) => this.list(unit));
+    if (this.standIn) this.list(this.standIn);
     await this.completeListed(signal);
     this.hasEnded = true;
   }
@@ -100,9 +97,13 @@ export class Sweep {
     }
   }
 
+  private get standIn(): SweptUnit | undefined {
+    return this.listed.size === 0 ? this.alike[0] : undefined;
+  }
+
   /** What would be listed if the sweep ended now. */
   private get candidates(): SweptUnit[] {
-    return this.listed.size > 0 ? [...this.listed.values()] : this.alike.slice(0, 1);
+    return this.standIn ? [this.standIn] : [...this.listed.values()];
   }
 
   private async askAll(alikeUntil: number, signal?: AbortSignal): Promise<void> {

@@ -46,8 +46,8 @@ interface Outcome {
 
 /** `target` has a timeout that leaves the unit room. */
 export type UnitAnswer = Outcome & { kind: 'answered'; target: Target; latencyMs: number };
-/** `heldMs` is how long a gateway kept its bus for the unit; 0 where it showed no sign of that. */
-export type UnitReply = UnitAnswer | { kind: 'failed'; fault: Fault; heldMs: number };
+/** `heldBus` is whether a gateway was seen to keep its bus for the unit. */
+export type UnitReply = UnitAnswer | { kind: 'failed'; fault: Fault; heldBus: boolean };
 
 /** Any exception but a gateway's refusal comes from a device. */
 const isAnswer = (fault?: Fault): boolean =>
@@ -138,8 +138,8 @@ export class UnitBus {
         this.unpaced = [];
       }
       if (fault && !isAnswer(fault)) {
-        const heldMs = this.noteHold(Date.now() - askedAt, fault.kind === 'timeout' ? waitMs : 0);
-        return { kind: 'failed', fault, heldMs };
+        const heldBus = this.noteHold(Date.now() - askedAt, fault.kind === 'timeout' ? waitMs : 0);
+        return { kind: 'failed', fault, heldBus };
       }
 
       this.unpaced = [];
@@ -185,11 +185,11 @@ export class UnitBus {
     this.unpaced.push(question);
   }
 
-  private noteHold(spentMs: number, ownWaitMs: number): number {
+  private noteHold(spentMs: number, ownWaitMs: number): boolean {
     const heldMs = spentMs - (this.quickest?.latencyMs ?? 0);
-    if (heldMs < ownWaitMs + QUICK_WAIT_MS) return 0;
+    if (heldMs < ownWaitMs + QUICK_WAIT_MS) return false;
     this.outwaitsTimeout ||= heldMs > this.target.timeoutMs;
-    return heldMs;
+    return true;
   }
 
   private waitFor({ waitMs, isLikely }: Question): number {
