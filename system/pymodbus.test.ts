@@ -1,4 +1,4 @@
-import { unitReader } from '@/discovery/probe';
+import { unitReader } from '@/discovery/identify/probe';
 import { ModbusClient } from '@/modbus/client';
 import { builtInDefinition } from '@/sunspec/catalog';
 import { encodeReading } from '@/points/encode';

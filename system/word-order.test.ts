@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { unitReader } from '@/discovery/probe';
+import { unitReader } from '@/discovery/identify/probe';
 import { ModbusClient } from '@/modbus/client';
 import { encodeReading } from '@/points/encode';
 import { rangeSource } from '@/points/range-source';

@@ -1,5 +1,5 @@
-import { inspect } from '@/discovery/inspect';
-import { unitReader } from '@/discovery/probe';
+import { inspect } from '@/discovery/identify/inspect';
+import { unitReader } from '@/discovery/identify/probe';
 import { ModbusClient } from '@/modbus/client';
 import { faultOf, type Fault } from '@/modbus/errors';
 import { ConnectionPool } from '@/modbus/pool';

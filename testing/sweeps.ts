@@ -1,6 +1,6 @@
-import { USUAL_MARKER } from '@/discovery/landmarks';
-import { Sweep } from '@/discovery/sweep';
-import { ALL_UNITS } from '@/discovery/unit-list';
+import { USUAL_MARKER } from '@/discovery/units/landmarks';
+import { Sweep } from '@/discovery/units/sweep';
+import { ALL_UNITS } from '@/discovery/units/unit-list';
 import { clocked, inverter, range, TARGET } from './protocol';
 
 export const DOZEN = range(12, 1);

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { SEEDED } from '@testing/protocol';
 import { parseAddress, parseQuantity, parseTarget } from './input';
-import { countHosts, listHosts, parseScan, suggestRange } from './range';
+import { countHosts, listHosts, parseScan, suggestRange } from './scan/range';
 import { isOnSubnet } from './subnet';
 
 test.each([

@@ -1,4 +1,4 @@
-import type { ScanResult } from '@/discovery/scan-result';
+import type { ScanResult } from '@/discovery/scan/scan-result';
 import { isGatewayRefusal, ModbusError } from '@/modbus/errors';
 import type { PointReading } from '@/points/decode';
 import { ModelMoved } from '@/sunspec/header';

@@ -9,7 +9,7 @@ import {
   withFakeTimers,
 } from '@testing/protocol';
 import * as quirks from '@tools/stand-in/quirks';
-import { inspect } from '@/discovery/inspect';
+import { inspect } from '@/discovery/identify/inspect';
 import { ConnectionPool, IDLE_RELEASE_MS } from './pool';
 import { hexBytes } from './requests';
 import { MAX_EXCHANGES, MAX_HOSTS, rateExchanges, summarise, withExchange } from './traffic';

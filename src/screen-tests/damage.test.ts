@@ -16,7 +16,7 @@ import { readFileSync } from 'node:fs';
 import { t } from '@/i18n';
 import { loadStoredData } from '@/services/app/lifecycle.service';
 import { saveModelView } from '@/services/app/settings.service';
-import { loadWriteLog } from '@/services/device/write-log.service';
+import { loadWriteLog } from '@/services/write/write-log.service';
 import { addValues, saveCustomMap } from '@/services/library/maps.service';
 import { useDamage } from '@/stores/damage.store';
 import { useDevices } from '@/stores/devices.store';

@@ -21,7 +21,7 @@ import {
 import { act } from '@testing-library/react-native';
 import { t } from '@/i18n';
 import { deleteDevice } from '@/services/device/devices.service';
-import { writeValue } from '@/services/device/write.service';
+import { writeValue } from '@/services/write/write.service';
 import { useDrafts } from '@/stores/drafts.store';
 import {
   confirmWrite,

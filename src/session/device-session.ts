@@ -1,5 +1,5 @@
-import { watchForBreaks } from '@/discovery/breaks';
-import { unitReader } from '@/discovery/probe';
+import { watchForBreaks } from '@/discovery/identify/breaks';
+import { unitReader } from '@/discovery/identify/probe';
 import type { ModbusClient } from '@/modbus/client';
 import { familyOf } from '@/maps/families';
 import { withRests } from '@/maps/family';

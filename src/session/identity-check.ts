@@ -1,5 +1,5 @@
-import { identify } from '@/discovery/inspect';
-import { askBase, BASES, mayBeTheAddress, probe, USUAL_BASE } from '@/discovery/probe';
+import { identify } from '@/discovery/identify/inspect';
+import { askBase, BASES, mayBeTheAddress, probe, USUAL_BASE } from '@/discovery/identify/probe';
 import { readMapIdentity, recognise, type Recognition } from '@/maps/recognise';
 import { isOwnException, ModbusError } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';

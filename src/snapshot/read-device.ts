@@ -1,4 +1,4 @@
-import { SUNS } from '@/discovery/probe';
+import { SUNS } from '@/discovery/identify/probe';
 import { familyOf } from '@/maps/families';
 import type { RegisterMap } from '@/maps/family';
 import type { MapRow } from '@/maps/map-row';

@@ -13,7 +13,7 @@ import { deviceFromSnapshot } from '@tools/preview/snapshot';
 import { wordsOf } from '@tools/stand-in/image-files';
 import * as quirks from '@tools/stand-in/quirks';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
-import { inspect } from '@/discovery/inspect';
+import { inspect } from '@/discovery/identify/inspect';
 import { parseMapFile } from '@/maps/map-file';
 import { ConnectionPool } from '@/modbus/pool';
 import { bytesToWords, wordsToBytes } from '@/modbus/requests';

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { FailedAttempt } from '@/discovery/causes';
+import type { FailedAttempt } from '@/discovery/checks/causes';
 import type { WriteSubject } from '@/types/write.types';
 
 export interface FailedConnect extends FailedAttempt {

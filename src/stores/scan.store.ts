@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import type { ScanSettings } from '@/discovery/range';
-import type { ScanProgress } from '@/discovery/scan';
-import type { ScanResult } from '@/discovery/scan-result';
+import type { ScanSettings } from '@/discovery/scan/range';
+import type { ScanProgress } from '@/discovery/scan/scan';
+import type { ScanResult } from '@/discovery/scan/scan-result';
 import { addressToNumber } from '@/discovery/subnet';
 import type { Target } from '@/modbus/target';
 

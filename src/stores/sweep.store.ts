@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import type { SweptUnit } from '@/discovery/examiner';
-import type { SweepProgress, SweepScope } from '@/discovery/sweep';
+import type { SweptUnit } from '@/discovery/units/examiner';
+import type { SweepProgress, SweepScope } from '@/discovery/units/sweep';
 import type { Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 

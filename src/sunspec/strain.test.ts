@@ -1,6 +1,6 @@
 import { getEventListeners } from 'node:events';
 import * as fc from 'fast-check';
-import { unitReader } from '@/discovery/probe';
+import { unitReader } from '@/discovery/identify/probe';
 import { ModbusError } from '@/modbus/errors';
 import { checkRequest } from '@/modbus/functions';
 import { misbehaving } from '@testing/misbehaviour';

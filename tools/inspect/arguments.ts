@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { DEFAULTS } from '@/discovery/input';
-import { USUAL_MARKER } from '@/discovery/landmarks';
-import { ALL_UNITS, formatUnitList } from '@/discovery/unit-list';
+import { USUAL_MARKER } from '@/discovery/units/landmarks';
+import { ALL_UNITS, formatUnitList } from '@/discovery/units/unit-list';
 import { InvalidInput } from './output';
 
 export const USAGE = `Usage: npm run -s inspect -- COMMAND

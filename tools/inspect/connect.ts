@@ -1,7 +1,7 @@
-import { causeOf, kindOf } from '@/discovery/causes';
-import { followUp } from '@/discovery/follow-up';
-import { inspect, type Finding, type Inspection } from '@/discovery/inspect';
-import { landmarkOfRows } from '@/discovery/landmarks';
+import { causeOf, kindOf } from '@/discovery/checks/causes';
+import { followUp } from '@/discovery/checks/follow-up';
+import { inspect, type Finding, type Inspection } from '@/discovery/identify/inspect';
+import { landmarkOfRows } from '@/discovery/units/landmarks';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
 import type { ConnectionPool } from '@/modbus/pool';

@@ -1,5 +1,5 @@
 import { parseTarget } from '@/discovery/input';
-import { parseScan } from '@/discovery/range';
+import { parseScan } from '@/discovery/scan/range';
 import { ConnectionPool } from '@/modbus/pool';
 import type { OpenSocket } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';

@@ -1,8 +1,8 @@
-import { causeOf, kindOf } from '@/discovery/causes';
-import { fallbackPortsOf, targetsOf, type ScanSettings } from '@/discovery/range';
-import { recogniseListed } from '@/discovery/recognise-listed';
-import { scan } from '@/discovery/scan';
-import type { ScanResult } from '@/discovery/scan-result';
+import { causeOf, kindOf } from '@/discovery/checks/causes';
+import { fallbackPortsOf, targetsOf, type ScanSettings } from '@/discovery/scan/range';
+import { recogniseListed } from '@/discovery/identify/recognise-listed';
+import { scan } from '@/discovery/scan/scan';
+import type { ScanResult } from '@/discovery/scan/scan-result';
 import { addressToNumber } from '@/discovery/subnet';
 import { t } from '@/i18n';
 import { describeScanResult } from '@/i18n/describe';

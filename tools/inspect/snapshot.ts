@@ -1,5 +1,5 @@
-import { kindOf } from '@/discovery/causes';
-import { inspect, type Finding } from '@/discovery/inspect';
+import { kindOf } from '@/discovery/checks/causes';
+import { inspect, type Finding } from '@/discovery/identify/inspect';
 import { t } from '@/i18n';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';

@@ -1,9 +1,9 @@
-import { causeOf } from '@/discovery/causes';
-import type { FoundDevice } from '@/discovery/checks';
+import { causeOf } from '@/discovery/checks/causes';
+import type { FoundDevice } from '@/discovery/checks/checks';
 import { parseRange } from '@/discovery/input';
-import { recogniseListed } from '@/discovery/recognise-listed';
-import { Sweep } from '@/discovery/sweep';
-import { parseUnitList } from '@/discovery/unit-list';
+import { recogniseListed } from '@/discovery/identify/recognise-listed';
+import { Sweep } from '@/discovery/units/sweep';
+import { parseUnitList } from '@/discovery/units/unit-list';
 import { t } from '@/i18n';
 import { faultOf } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';

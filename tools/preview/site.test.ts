@@ -1,4 +1,4 @@
-import { inspect } from '@/discovery/inspect';
+import { inspect } from '@/discovery/identify/inspect';
 import { ConnectionPool } from '@/modbus/pool';
 import { Site } from './site';
 

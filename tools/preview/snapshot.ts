@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SUNS } from '@/discovery/probe';
+import { SUNS } from '@/discovery/identify/probe';
 import { familyOf } from '@/maps/families';
 import { writeMapFile } from '@/maps/map-file';
 import { bytesToWords } from '@/modbus/requests';

@@ -1,5 +1,5 @@
 import { DEFAULTS } from '@/discovery/input';
-import { listHosts } from '@/discovery/range';
+import { listHosts } from '@/discovery/scan/range';
 import { POOR_WIFI } from '../stand-in/poor-link';
 import { shuffled } from '../stand-in/random';
 import { FAR_SUBNET } from './delayed-link';

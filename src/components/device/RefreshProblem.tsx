@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { mayBeTheAddress } from '@/discovery/probe';
+import { mayBeTheAddress } from '@/discovery/identify/probe';
 import { useCauseText } from '@/hooks/connect/useCauseText';
 import type { DeviceRefresh } from '@/hooks/device/useDeviceRefresh';
 import { openExplanation } from '@/hooks/routes';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { CheckReport } from '@/discovery/checks';
+import type { CheckReport } from '@/discovery/checks/checks';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
 import { space, themedStyles, TOUCH_SIZE } from '@/theme';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { causeOf } from '@/discovery/causes';
+import { causeOf } from '@/discovery/checks/causes';
 import { useCauseText } from '@/hooks/connect/useCauseText';
 import { useExplanation } from '@/hooks/connect/useExplanation';
 import { useGuideChoice } from '@/hooks/connect/useGuideChoice';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { FoundDevice } from '@/discovery/checks';
+import type { FoundDevice } from '@/discovery/checks/checks';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
 import { radius, space, themedStyles, tint } from '@/theme';

@@ -1,8 +1,8 @@
 import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Stage } from '@/discovery/inspect';
-import { usualPortsBeside } from '@/discovery/range';
-import { isGateway } from '@/discovery/scan-result';
+import type { Stage } from '@/discovery/identify/inspect';
+import { usualPortsBeside } from '@/discovery/scan/range';
+import { isGateway } from '@/discovery/scan/scan-result';
 import { openExplanation } from '@/hooks/routes';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';

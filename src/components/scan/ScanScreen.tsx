@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ScanSettings } from '@/discovery/range';
+import type { ScanSettings } from '@/discovery/scan/range';
 import { useGuideChoice } from '@/hooks/connect/useGuideChoice';
 import { useOpenRow } from '@/hooks/scan/useOpenRow';
 import { useScanForm, type ScanForm } from '@/hooks/scan/useScanForm';

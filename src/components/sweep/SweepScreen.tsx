@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { FoundDevice } from '@/discovery/checks';
-import { formatUnitList } from '@/discovery/unit-list';
+import type { FoundDevice } from '@/discovery/checks/checks';
+import { formatUnitList } from '@/discovery/units/unit-list';
 import { useConnect } from '@/hooks/connect/useConnect';
 import { openDevice, openOutcome } from '@/hooks/routes';
 import { useSaveAll } from '@/hooks/sweep/useSaveAll';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { FoundDevice } from '@/discovery/checks';
-import type { Stage } from '@/discovery/inspect';
+import type { FoundDevice } from '@/discovery/checks/checks';
+import type { Stage } from '@/discovery/identify/inspect';
 import { t } from '@/i18n';
 import { identityIn } from '@/services/device/matching';
 import { NO_IDENTITY, titleOf } from '@/sunspec/identity';

@@ -5,7 +5,7 @@ import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
 import { describeWrite, describeWriteResult } from '@/i18n/describe-writes';
-import { moveToUnit, newUnitAfter, otherFunctionAfter } from '@/services/device/write-offers';
+import { moveToUnit, newUnitAfter, otherFunctionAfter } from '@/services/write/write-offers';
 import { OtherDevice } from '@/session/errors';
 import { toast } from '@/stores/overlays.store';
 import type { WriteSubject } from '@/types/write.types';

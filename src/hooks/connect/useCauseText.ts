@@ -1,4 +1,4 @@
-import { causeOf, type FailedAttempt } from '@/discovery/causes';
+import { causeOf, type FailedAttempt } from '@/discovery/checks/causes';
 import { isOnSubnet } from '@/discovery/subnet';
 import { t } from '@/i18n';
 import type { CauseText } from '@/i18n/en/explanation';

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { CheckOptions, CheckReport } from '@/discovery/checks';
+import type { CheckOptions, CheckReport } from '@/discovery/checks/checks';
 import { useLiveEpoch, useTask } from '../useTask';
 
 export interface Checks {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Stage } from '@/discovery/inspect';
+import type { Stage } from '@/discovery/identify/inspect';
 import type { Target } from '@/modbus/target';
 import { connect } from '@/services/device/connect.service';
 import type { MatchHints } from '@/services/device/matching';

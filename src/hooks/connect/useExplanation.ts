@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { causeOf, type FailedAttempt } from '@/discovery/causes';
-import { isSameTarget, type CheckReport } from '@/discovery/checks';
+import { causeOf, type FailedAttempt } from '@/discovery/checks/causes';
+import { isSameTarget, type CheckReport } from '@/discovery/checks/checks';
 import type { GuideSettings } from '@/i18n/en/guides';
 import { isDenial } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';

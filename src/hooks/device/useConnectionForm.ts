@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { isSameTarget } from '@/discovery/checks';
+import { isSameTarget } from '@/discovery/checks/checks';
 import { parseAddress, parseTarget } from '@/discovery/input';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';

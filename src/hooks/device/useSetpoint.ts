@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { readRating } from '@/services/device/setpoint.service';
+import { readRating } from '@/services/write/setpoint.service';
 import { setpointRule, setpointState, type SetpointState } from '@/sunspec/setpoints';
 import type { WriteSubject } from '@/types/write.types';
 import { usePointsPoll, usePoll } from './usePoll';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { FoundDevice } from '@/discovery/checks';
+import type { FoundDevice } from '@/discovery/checks/checks';
 import { checkForSunSpec } from '@/services/device/checks.service';
 import { deleteIfEmpty } from '@/services/device/connection.service';
 import type { Device } from '@/types/device.types';

@@ -7,7 +7,7 @@ import { describeSlot } from '@/i18n/describe-points';
 import { describeProposal, describeWatts, describeWrite } from '@/i18n/describe-writes';
 import type { PointReading } from '@/points/decode';
 import { nameOf } from '@/services/device/devices.service';
-import { writeValue } from '@/services/device/write.service';
+import { writeValue } from '@/services/write/write.service';
 import { confirm, toast } from '@/stores/overlays.store';
 import type { Device, WriteFunction } from '@/types/device.types';
 import type { WriteProposal, WriteResult, WriteSubject } from '@/types/write.types';

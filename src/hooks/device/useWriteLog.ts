@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { loadWriteLog } from '@/services/device/write-log.service';
+import { loadWriteLog } from '@/services/write/write-log.service';
 import { useWriteLogRevision } from '@/stores/writeLog.store';
 import type { WriteLogEntry } from '@/types/write.types';
 import { reportError } from '../useTask';

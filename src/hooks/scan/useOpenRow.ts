@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import type { Stage } from '@/discovery/inspect';
-import { isGateway } from '@/discovery/scan-result';
+import type { Stage } from '@/discovery/identify/inspect';
+import { isGateway } from '@/discovery/scan/scan-result';
 import { connectionFor, noteFailure, type ResultRow } from '@/services/scan/scan-rows';
 import { useConnect } from '../connect/useConnect';
 import { openExplanation, openOutcome } from '../routes';

@@ -1,5 +1,5 @@
 import { Keyboard } from 'react-native';
-import { countHosts, parseScan, suggestRange, type ScanSettings } from '@/discovery/range';
+import { countHosts, parseScan, suggestRange, type ScanSettings } from '@/discovery/scan/range';
 import { startScan } from '@/services/scan/scan.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { useSettings } from '@/stores/settings.store';

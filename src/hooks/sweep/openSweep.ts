@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { markerAt } from '@/discovery/landmarks';
-import { USUAL_BASE } from '@/discovery/probe';
-import { ALL_UNITS } from '@/discovery/unit-list';
+import { markerAt } from '@/discovery/units/landmarks';
+import { USUAL_BASE } from '@/discovery/identify/probe';
+import { ALL_UNITS } from '@/discovery/units/unit-list';
 import type { Target } from '@/modbus/target';
 import { landmarkOf } from '@/services/device/landmark';
 import { startSweep } from '@/services/sweep/sweep.service';

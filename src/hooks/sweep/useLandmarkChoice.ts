@@ -6,7 +6,7 @@ import {
   markerAt,
   USUAL_MARKER,
   type Landmark,
-} from '@/discovery/landmarks';
+} from '@/discovery/units/landmarks';
 import { FAMILIES, familyOf } from '@/maps/families';
 
 export const SUNSPEC = 'sunspec';

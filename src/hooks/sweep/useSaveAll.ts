@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { FoundDevice } from '@/discovery/checks';
+import type { FoundDevice } from '@/discovery/checks/checks';
 import { t } from '@/i18n';
 import { inspectFromPhone } from '@/services/device/connect.service';
 import { matchDevice } from '@/services/device/matching';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { hasAnswered, type SweptUnit } from '@/discovery/examiner';
-import { isSameLandmark } from '@/discovery/landmarks';
-import { formatUnitList, parseUnitList, type UnitListProblem } from '@/discovery/unit-list';
+import { hasAnswered, type SweptUnit } from '@/discovery/units/examiner';
+import { isSameLandmark } from '@/discovery/units/landmarks';
+import { formatUnitList, parseUnitList, type UnitListProblem } from '@/discovery/units/unit-list';
 import { otherFraming } from '@/discovery/usual';
 import { resumeSweep, startSweep, stopSweep } from '@/services/sweep/sweep.service';
 import type { SweepJob } from '@/stores/sweep.store';

@@ -1,6 +1,6 @@
-import type { Cause } from '@/discovery/causes';
-import type { Check, CheckReport, FoundDevice } from '@/discovery/checks';
-import type { Finding } from '@/discovery/inspect';
+import type { Cause } from '@/discovery/checks/causes';
+import type { Check, CheckReport, FoundDevice } from '@/discovery/checks/checks';
+import type { Finding } from '@/discovery/identify/inspect';
 import { isGatewayRefusal, type Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import { titleOf } from '@/sunspec/identity';

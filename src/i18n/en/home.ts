@@ -1,4 +1,4 @@
-import type { Stage } from '@/discovery/inspect';
+import type { Stage } from '@/discovery/identify/inspect';
 
 const stages: Record<Stage, string> = {
   connecting: 'Connecting…',

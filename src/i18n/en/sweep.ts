@@ -1,4 +1,4 @@
-import { SWEEP_LIMITS, type UnitListProblem } from '@/discovery/unit-list';
+import { SWEEP_LIMITS, type UnitListProblem } from '@/discovery/units/unit-list';
 import type { Target } from '@/modbus/target';
 import { count } from './plural';
 

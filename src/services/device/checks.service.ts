@@ -1,6 +1,6 @@
-import type { FailedAttempt } from '@/discovery/causes';
-import type { CheckOptions, CheckReport } from '@/discovery/checks';
-import { followUp } from '@/discovery/follow-up';
+import type { FailedAttempt } from '@/discovery/checks/causes';
+import type { CheckOptions, CheckReport } from '@/discovery/checks/checks';
+import { followUp } from '@/discovery/checks/follow-up';
 import { t } from '@/i18n';
 import { appInfo } from '@/platform/appInfo';
 import { useEnvironment } from '@/stores/environment.store';

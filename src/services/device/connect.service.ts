@@ -1,4 +1,9 @@
-import { asFailure, inspect, type Inspection, type InspectOptions } from '@/discovery/inspect';
+import {
+  asFailure,
+  inspect,
+  type Inspection,
+  type InspectOptions,
+} from '@/discovery/identify/inspect';
 import type { Recognition } from '@/maps/recognise';
 import { isDenial, type Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';

@@ -7,7 +7,7 @@ import { pool } from '../app/network.service';
 import { deleteDevice, updateDevice } from './devices.service';
 import { isSavedAt } from './matching';
 import { requireDevice, sessionOf } from './session.service';
-import { loadWriteLog } from './write-log.service';
+import { loadWriteLog } from '../write/write-log.service';
 
 /** The device keeps its identity, so whatever answers at the new address is checked against it. */
 export async function changeConnection(id: string, connection: Target): Promise<void> {

@@ -1,5 +1,5 @@
 import { parseRange } from '@/discovery/input';
-import { landmarkOfFamily, landmarkOfRows, type Landmark } from '@/discovery/landmarks';
+import { landmarkOfFamily, landmarkOfRows, type Landmark } from '@/discovery/units/landmarks';
 import { familyOf } from '@/maps/families';
 import { namedValuesOf } from '@/stores/maps.store';
 import type { Device } from '@/types/device.types';

@@ -1,4 +1,4 @@
-import type { Finding, GenericFinding, SunSpecFinding } from '@/discovery/inspect';
+import type { Finding, GenericFinding, SunSpecFinding } from '@/discovery/identify/inspect';
 import type { Endpoint } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
 import { compareIdentities, type Likeness } from '@/session/compare';

@@ -1,5 +1,5 @@
 import { isDenial } from '@/modbus/errors';
-import { nearestOf, type FailedAttempt } from '@/discovery/causes';
+import { nearestOf, type FailedAttempt } from '@/discovery/checks/causes';
 import type { Target } from '@/modbus/target';
 import { canReachOut } from '@/stores/environment.store';
 import { ignoreCancelled, sleep, throwIfCancelled, withController } from '@/utils/async';

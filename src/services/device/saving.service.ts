@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import type { Finding } from '@/discovery/inspect';
+import type { Finding } from '@/discovery/identify/inspect';
 import type { Target } from '@/modbus/target';
 import { useDevices } from '@/stores/devices.store';
 import { useSettings } from '@/stores/settings.store';

@@ -12,7 +12,7 @@ import { pool } from '../app/network.service';
 import { saveEntitlement } from '../app/settings.service';
 import { connect } from './connect.service';
 import { readPoints } from './session.service';
-import { writeValue } from './write.service';
+import { writeValue } from '../write/write.service';
 
 const POLLS = 2600;
 const POLLS_FOR_EACH_WRITE = 12;

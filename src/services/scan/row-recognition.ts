@@ -1,4 +1,4 @@
-import { recogniseListed } from '@/discovery/recognise-listed';
+import { recogniseListed } from '@/discovery/identify/recognise-listed';
 import { updateScanJob, useScanJob, type DatedResult } from '@/stores/scan.store';
 import { pool, withinEpoch } from '../app/network.service';
 import { isMapTakenOff } from '../device/recognition.service';

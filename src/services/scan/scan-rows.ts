@@ -1,4 +1,4 @@
-import { isGateway, speaksModbus, type ScanResult } from '@/discovery/scan-result';
+import { isGateway, speaksModbus, type ScanResult } from '@/discovery/scan/scan-result';
 import { SUNSPEC_UNITS } from '@/discovery/usual';
 import type { Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';

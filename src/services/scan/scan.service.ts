@@ -1,5 +1,5 @@
-import { countHosts, fallbackPortsOf, targetsOf, type ScanSettings } from '@/discovery/range';
-import { scan, type ScanEnd } from '@/discovery/scan';
+import { countHosts, fallbackPortsOf, targetsOf, type ScanSettings } from '@/discovery/scan/range';
+import { scan, type ScanEnd } from '@/discovery/scan/scan';
 import { beginScanJob, isScanning, updateScanJob, useScanJob } from '@/stores/scan.store';
 import type { Interruption, ScanUpdate } from '@/stores/scan.store';
 import { ignoreCancelled, sleep, throwIfCancelled } from '@/utils/async';

@@ -12,7 +12,7 @@ import type { Device } from '@/types/device.types';
 import { nameOf } from '../device/devices.service';
 import { readOverview } from '../device/overview.service';
 import { requireDevice } from '../device/session.service';
-import { loadWriteLog } from '../device/write-log.service';
+import { loadWriteLog } from '../write/write-log.service';
 import { readNamedValues } from '../library/maps.service';
 import { outcomeOf, readEach, type ReadOptions } from '../site/read-each';
 

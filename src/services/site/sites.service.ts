@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
-import type { Finding } from '@/discovery/inspect';
+import type { Finding } from '@/discovery/identify/inspect';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
 import { showDevices } from '@/stores/devices.store';

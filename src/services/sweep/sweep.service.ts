@@ -1,6 +1,6 @@
-import type { SweptUnit } from '@/discovery/examiner';
-import { recogniseListed } from '@/discovery/recognise-listed';
-import { Sweep, type SweepScope } from '@/discovery/sweep';
+import type { SweptUnit } from '@/discovery/units/examiner';
+import { recogniseListed } from '@/discovery/identify/recognise-listed';
+import { Sweep, type SweepScope } from '@/discovery/units/sweep';
 import { faultOf } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import { useEnvironment } from '@/stores/environment.store';

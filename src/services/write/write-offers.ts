@@ -3,10 +3,10 @@ import { EXCEPTION, isException } from '@/modbus/errors';
 import { ownCommonModel } from '@/sunspec/model-sets';
 import type { WriteFunction } from '@/types/device.types';
 import type { WriteResult, WriteSubject } from '@/types/write.types';
-import { inspectFromPhone } from './connect.service';
-import { updateDevice } from './devices.service';
-import { likenessOf } from './matching';
-import { requireDevice } from './session.service';
+import { inspectFromPhone } from '../device/connect.service';
+import { updateDevice } from '../device/devices.service';
+import { likenessOf } from '../device/matching';
+import { requireDevice } from '../device/session.service';
 
 type Logged = Extract<WriteResult, { kind: 'logged' }>;
 

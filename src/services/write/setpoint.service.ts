@@ -1,6 +1,6 @@
 import type { ModelRef } from '@/sunspec/definition';
 import { ratingSources, type SetpointRule } from '@/sunspec/setpoints';
-import { readPoints, requireDevice } from './session.service';
+import { readPoints, requireDevice } from '../device/session.service';
 
 /** The watts that 100% of a setpoint stands for, or null where the device does not say. */
 export async function readRating(

@@ -2,10 +2,10 @@ import type { ModbusClient } from '@/modbus/client';
 import { isGatewayRefusal } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 import type { Target } from '@/modbus/target';
-import { identify, type Inspection } from './inspect';
-import { askBase, probe, unitReader, USUAL_BASE } from './probe';
-import { repeatingOnSlowLink } from './repeating-reader';
-import { SUNSPEC_UNITS } from './usual';
+import { identify, type Inspection } from '../identify/inspect';
+import { askBase, probe, unitReader, USUAL_BASE } from '../identify/probe';
+import { repeatingOnSlowLink } from '../identify/repeating-reader';
+import { SUNSPEC_UNITS } from '../usual';
 
 /** A host whose port is open. */
 export interface ScanResult {

@@ -1,9 +1,16 @@
 import type { Target } from '@/modbus/target';
 import { fail, ok, type Result } from '@/utils/result';
-import { combine, DEFAULTS, MAX_SCAN_HOSTS, parseAddress, parsePort, parseQuantity } from './input';
-import type { Address, FormProblems, Parsed } from './input';
-import { addressToNumber, numberToAddress, subnetBounds, type Subnet } from './subnet';
-import { USUAL_PORTS } from './usual';
+import {
+  combine,
+  DEFAULTS,
+  MAX_SCAN_HOSTS,
+  parseAddress,
+  parsePort,
+  parseQuantity,
+} from '../input';
+import type { Address, FormProblems, Parsed } from '../input';
+import { addressToNumber, numberToAddress, subnetBounds, type Subnet } from '../subnet';
+import { USUAL_PORTS } from '../usual';
 
 export interface ScanSettings {
   start: string;

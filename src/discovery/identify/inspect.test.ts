@@ -1,7 +1,7 @@
 import { inverter, plainRegisters, siteWith, TARGET, withFakeTimers } from '@testing/protocol';
 import * as quirks from '@tools/stand-in/quirks';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
-import { causeOf, kindOf } from './causes';
+import { causeOf, kindOf } from '../checks/causes';
 import { inspect } from './inspect';
 
 withFakeTimers();

@@ -2,8 +2,8 @@ import { isGatewayRefusal, isPortRefusal, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { ignoreCancelled, throwIfCancelled, withController } from '@/utils/async';
-import { asFailure, identify, type Finding, type Inspection } from './inspect';
-import { askBase, unitReader, USUAL_BASE } from './probe';
+import { asFailure, identify, type Finding, type Inspection } from '../identify/inspect';
+import { askBase, unitReader, USUAL_BASE } from '../identify/probe';
 
 const MIN_BUDGET_MS = 25000;
 const BUDGET_IN_TIMEOUTS = 25;

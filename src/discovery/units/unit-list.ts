@@ -1,6 +1,6 @@
 import { fail, ok, type Result } from '@/utils/result';
-import { LIMITS } from './input';
-import { BROADCAST_UNIT, LAST_SERIAL_UNIT } from './usual';
+import { LIMITS } from '../input';
+import { BROADCAST_UNIT, LAST_SERIAL_UNIT } from '../usual';
 
 export const SWEEP_LIMITS = { min: BROADCAST_UNIT + 1, max: LIMITS.unitId.max };
 

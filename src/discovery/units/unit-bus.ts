@@ -4,10 +4,10 @@ import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { QUEUED_REPLY_MS } from '@/modbus/unanswered';
 import { sleep } from '@/utils/async';
-import { LIMITS } from './input';
+import { LIMITS } from '../input';
 import { isSameLandmark, type Landmark } from './landmarks';
-import { BASES } from './probe';
-import { SLOWEST_BUS_MS } from './usual';
+import { BASES } from '../identify/probe';
+import { SLOWEST_BUS_MS } from '../usual';
 
 /** Enough for a prompt device. A slower one is noticed by its late reply. */
 export const QUICK_WAIT_MS = 180;

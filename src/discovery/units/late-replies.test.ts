@@ -1,6 +1,6 @@
 import { finish, inverter, siteWith, TARGET, withFakeTimers } from '@testing/protocol';
 import * as quirks from '@tools/stand-in/quirks';
-import { followUp } from './follow-up';
+import { followUp } from '../checks/follow-up';
 
 withFakeTimers();
 

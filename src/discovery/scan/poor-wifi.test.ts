@@ -6,7 +6,7 @@ import { overPoorLink, POOR_WIFI } from '@tools/stand-in/poor-link';
 import * as quirks from '@tools/stand-in/quirks';
 import { shuffled } from '@tools/stand-in/random';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
-import { inspect } from './inspect';
+import { inspect } from '../identify/inspect';
 import { targetsOf } from './range';
 import { scan } from './scan';
 

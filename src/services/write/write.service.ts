@@ -21,9 +21,9 @@ import type {
 } from '@/types/write.types';
 import { Cancelled } from '@/utils/async';
 import { withinEpoch } from '../app/network.service';
-import { updateDevice } from './devices.service';
+import { updateDevice } from '../device/devices.service';
 import { outcomeOf, readBack } from './read-back';
-import { requireDevice, sessionOf, withDevice } from './session.service';
+import { requireDevice, sessionOf, withDevice } from '../device/session.service';
 import { logWrite } from './write-log.service';
 
 const RESULTS: Record<WriteOutcome, WriteLogEntry['result']> = {

@@ -1,7 +1,7 @@
 import { answeredBy, hasAnswered, type SweptUnit } from './examiner';
 import { distinct, isAmong, MARKERS, type Landmark } from './landmarks';
 import type { Question, UnitBus } from './unit-bus';
-import { LIKELIEST_UNITS, USUAL_UNITS } from './usual';
+import { LIKELIEST_UNITS, USUAL_UNITS } from '../usual';
 
 /** Installers number a bus in a row, with the odd gap. */
 const NEIGHBOUR_REACH = 2;

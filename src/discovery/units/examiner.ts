@@ -1,8 +1,8 @@
 import { EXCEPTION, faultOf, isException } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
-import type { FoundDevice } from './checks';
-import { identifyAt, type SunSpecFinding } from './inspect';
+import type { FoundDevice } from '../checks/checks';
+import { identifyAt, type SunSpecFinding } from '../identify/inspect';
 import {
   distinct,
   isAmong,
@@ -11,7 +11,7 @@ import {
   USUAL_MARKER,
   type Landmark,
 } from './landmarks';
-import { isMarker, unitReader } from './probe';
+import { isMarker, unitReader } from '../identify/probe';
 import {
   QUICK_WAIT_MS,
   type Question,

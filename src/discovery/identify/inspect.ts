@@ -6,7 +6,7 @@ import type { Target } from '@/modbus/target';
 import type { ReadWords } from '@/modbus/tables';
 import { ReadLimit } from '@/points/read-limit';
 import { walkModels, type ModelList } from '@/sunspec/walk';
-import { isAmong, MARKERS, type Landmark } from './landmarks';
+import { isAmong, MARKERS, type Landmark } from '../units/landmarks';
 import { listModels } from './list-models';
 import {
   askBase,

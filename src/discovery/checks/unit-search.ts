@@ -1,16 +1,16 @@
 import type { Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import type { Checker, FoundDevice } from './checks';
-import { asFailure } from './inspect';
-import { USUAL_MARKER } from './landmarks';
-import { UnitBus } from './unit-bus';
+import { asFailure } from '../identify/inspect';
+import { USUAL_MARKER } from '../units/landmarks';
+import { UnitBus } from '../units/unit-bus';
 import {
   BROADCAST_UNIT,
   LIKELIEST_UNITS,
   USUAL_COMBINATIONS,
   USUAL_PAUSE_MS,
   USUAL_UNITS,
-} from './usual';
+} from '../usual';
 
 /** Lets a slow gateway reach the likeliest units before more requests join its queue. */
 const REST_MS = 4500;

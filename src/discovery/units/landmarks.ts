@@ -1,7 +1,7 @@
 import type { Family } from '@/maps/family';
 import { sizeOfType, type MapRow } from '@/maps/map-row';
 import type { RegisterRange } from '@/modbus/tables';
-import { BASES, SUNS, USUAL_BASE } from './probe';
+import { BASES, SUNS, USUAL_BASE } from '../identify/probe';
 
 /** Registers to ask a unit for. Some devices are silent outside their own map. */
 export interface Landmark extends RegisterRange {
