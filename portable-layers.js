@@ -1,5 +1,6 @@
 // The folders of src that run on the phone, in the browser and on Node, from the top down.
 module.exports = [
+  'survey',
   'snapshot',
   'session',
   'overview',

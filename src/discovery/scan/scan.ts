@@ -39,8 +39,11 @@ export interface ScanOptions {
   onProgress(progress: ScanProgress): void;
 }
 
-/** `no-route` and `denied`: the network was lost, or the phone blocked it, and hosts were missed. */
-export type ScanEnd = 'done' | 'cancelled' | 'no-route' | 'denied';
+/**
+ * `unanswered`: every address was asked and no host answered, so the network may be the cause.
+ * `no-route` and `denied`: the network was lost, or the phone blocked it, and hosts were missed.
+ */
+export type ScanEnd = 'done' | 'unanswered' | 'cancelled' | 'no-route' | 'denied';
 
 interface Host {
   target: Target;
