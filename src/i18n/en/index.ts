@@ -5,6 +5,7 @@ export { connection } from './connection';
 export { device } from './device';
 export { explanation } from './explanation';
 export { feedback } from './feedback';
+export { findings } from './findings';
 export { guides } from './guides';
 export { home } from './home';
 export { maps } from './maps';
