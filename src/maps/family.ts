@@ -4,7 +4,6 @@ import type { WordOrder } from '@/points/slot';
 import { POINT_TYPES } from '@/points/point-types';
 import type { RoleReading, State } from '@/points/roles';
 import type { Identity } from '@/sunspec/identity';
-import { sleep } from '@/utils/async';
 import type { MapRow, NumberType, RowRole, RowType } from './map-row';
 
 /** Another row's number in the same reading, by name; null where the device gave none. */
@@ -110,12 +109,6 @@ export function blocksIn(
 export function textIn(words: readonly number[], offset: number, size: number): string | null {
   const text = POINT_TYPES.string.decode(words.slice(offset, offset + size));
   return /^[ -~]+$/.test(text) ? text : null;
-}
-
-/** Huawei's and Sungrow's dongles lose a request that follows a reply too closely. */
-export function withRests(read: ReadWords, restMs = 0): ReadWords {
-  if (restMs === 0) return read;
-  return (...request) => read(...request).finally(() => sleep(restMs));
 }
 
 /** Null where the device turns the request down in any way: an exception, silence or a hang-up. */

@@ -1,10 +1,9 @@
 import { faultOf, type Fault } from '@/modbus/errors';
-import type { ReadWords } from '@/modbus/tables';
+import { readAs, type ReadWords } from '@/modbus/tables';
 import { refusalOf } from '@/points/refusal';
 import type { Identity } from '@/sunspec/identity';
-import { sleep } from '@/utils/async';
 import { FAMILIES, familyOf } from './families';
-import { textIn, unlessRefused, withRests, type Family } from './family';
+import { textIn, unlessRefused, type Family } from './family';
 import { sizeOfType } from './map-row';
 
 export interface Recognition {
@@ -53,7 +52,7 @@ async function withFirmware(
 ): Promise<Recognition> {
   const row = family.nameplate.find(({ name }) => name === 'Firmware');
   if (!row) return { map: family.id, identity };
-  const rested = withRests(read, family.restMs);
+  const rested = readAs(read, { restMs: family.restMs });
   const words = await unlessRefused(rested(row.address, sizeOfType(row.type), row.table));
   const firmware = words && textIn(words, 0, words.length);
   return { map: family.id, identity: { ...identity, firmware } };
@@ -66,7 +65,7 @@ export async function readMapIdentity(
 ): Promise<Identity | null> {
   const family = familyOf(saved.map);
   if (!family) return null;
-  const rested = withRests(read, family.restMs);
+  const rested = readAs(read, { restMs: family.restMs });
   return family.recheck?.(rested, saved.identity) ?? family.recognise(rested);
 }
 
@@ -90,9 +89,7 @@ export async function recognise(read: ReadWords): Promise<Recognition | null> {
       let found = await test();
       // A lost reply must not cost a device its serial number, or let an SDM120 pass for an SDM630.
       if (found && replies.forgetLost()) found = await test();
-      if (!found) continue;
-      await sleep(family.restMs ?? 0);
-      return withFirmware(family, found, read);
+      if (found) return withFirmware(family, found, read);
     }
     return null;
   };

@@ -2,7 +2,8 @@ import { sleep, throwIfCancelled } from '@/utils/async';
 import { Connection } from './connection';
 import { faultOf, ModbusError, type Fault } from './errors';
 import type { Framing, Sent } from './framing';
-import type { Reply } from './functions';
+import { functionOf, type Reply } from './functions';
+import type { Manner } from './manner';
 import { mbap, nextTransaction } from './mbap';
 import { ReplyDecoder, type Answer } from './replies';
 import type { Request } from './requests';
@@ -20,7 +21,7 @@ const NO_BYTES = new Uint8Array();
 
 let exchangeCount = 0;
 
-export interface ChannelSettings {
+export interface ChannelSettings extends Manner {
   timeoutMs: number;
   /** The wait between opening a connection and its first request. */
   pauseMs?: number;
@@ -29,7 +30,7 @@ export interface ChannelSettings {
   signal?: AbortSignal;
 }
 
-export interface RequestOptions {
+export interface RequestOptions extends Manner {
   /** A deadline of its own for this request. */
   timeoutMs?: number;
   /** Silence leaves the connection open, as a search of many units needs. */
@@ -48,6 +49,7 @@ export class Channel {
   private framingName: FramingName = 'tcp';
   private closedAt = -Infinity;
   private gaveUpAt = -Infinity;
+  private lastExchange = { endedAt: -Infinity, restMs: 0 };
   private wasQuietSinceGivingUp = true;
   // A random start, so that a gateway's late reply to an earlier client does not fit.
   private transactionId = Math.floor(Math.random() * 0xffff);
@@ -105,8 +107,18 @@ export class Channel {
     this.closedAt = -Infinity;
   }
 
+  /** Resolves when the next request may leave. */
+  async waitForTurn(settings: ChannelSettings, options: RequestOptions): Promise<void> {
+    const { endedAt, restMs: owedMs } = this.lastExchange;
+    const restMs = Math.max(owedMs, restOf(settings, options));
+    // A clock that was set back must not lengthen the rest.
+    const waitMs = Math.min(restMs, endedAt + restMs - Date.now());
+    if (waitMs > 0) await sleep(waitMs, settings.signal);
+    await this.waitForQuiet(settings, options);
+  }
+
   /** On RS-485, a request that is sent into a late reply garbles both. */
-  async waitForQuiet(settings: ChannelSettings, options: RequestOptions): Promise<void> {
+  private async waitForQuiet(settings: ChannelSettings, options: RequestOptions): Promise<void> {
     const { gaveUpAt, framing } = this;
     if (this.wasQuietSinceGivingUp) return;
     const deadline = Date.now() + settings.timeoutMs;
@@ -125,9 +137,11 @@ export class Channel {
   async exchange(
     connection: Connection,
     request: Request,
-    { timeoutMs, signal }: ChannelSettings,
+    settings: ChannelSettings,
     options: RequestOptions
   ): Promise<Answer & { sent: Sent }> {
+    const { timeoutMs, signal } = settings;
+    const { purpose = settings.purpose ?? 'read' } = options;
     throwIfCancelled(signal);
     const transactionId = (this.transactionId = nextTransaction(this.transactionId));
     const sent = { request, transactionId, bytes: this.framing.encode(request, transactionId) };
@@ -137,7 +151,7 @@ export class Channel {
         at,
         request,
         outcome,
-        isHurried: options.keepsConnection === true,
+        purpose: functionOf(request).kind === 'write' ? 'write' : purpose,
         sent: sent.bytes,
         received: Uint8Array.from(connection.received),
       });
@@ -160,6 +174,8 @@ export class Channel {
         this.wasQuietSinceGivingUp = false;
       }
       throw error;
+    } finally {
+      this.lastExchange = { endedAt: Date.now(), restMs: restOf(settings, options) };
     }
   }
 
@@ -179,7 +195,7 @@ export class Channel {
   }
 
   private async openOnce(settings: ChannelSettings, timeoutMs: number): Promise<Connection> {
-    const { pauseMs, signal } = settings;
+    const { pauseMs, signal, purpose = 'read' } = settings;
     throwIfCancelled(signal);
     const decoder = new ReplyDecoder(this.framing, this.unanswered);
     const connection = new Connection(this.openSocket, this.endpoint, timeoutMs, decoder, () => {
@@ -187,8 +203,7 @@ export class Channel {
       if (connection.hasAnswered || !connection.wasEndedByPeer) this.closedAt = Date.now();
     });
     this.connection = connection;
-    const isHurried = timeoutMs < settings.timeoutMs;
-    const facts = { at: Date.now(), request: null, isHurried, sent: NO_BYTES, received: NO_BYTES };
+    const facts = { at: Date.now(), request: null, purpose, sent: NO_BYTES, received: NO_BYTES };
     await connection.opened(signal).catch((error: unknown) => {
       this.report({ ...facts, outcome: outcomeOf(error) });
       throw error;
@@ -203,6 +218,8 @@ export class Channel {
     return connection;
   }
 }
+
+const restOf = (job: Manner, request: Manner): number => request.restMs ?? job.restMs ?? 0;
 
 function outcomeOf(error: unknown): Exchange['outcome'] {
   return error instanceof ModbusError ? error.fault : { kind: 'cancelled' };

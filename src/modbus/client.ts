@@ -2,6 +2,7 @@ import { JobQueue } from '@/utils/queue';
 import { Channel, type ChannelSettings, type RequestOptions } from './channel';
 import { checkRequest, functionOf } from './functions';
 import { collectIdentification, type DeviceIdentification } from './identification';
+import type { Manner } from './manner';
 import { COIL_ON, type Request } from './requests';
 import { sendRead, sendWrite, type Link } from './sending';
 import type { OpenSocket } from './socket';
@@ -106,9 +107,9 @@ export class ModbusClient {
   }
 
   /** Function 43/14. Some devices hang up on it, so it is not repeated then. */
-  readIdentification(unitId: number): Promise<DeviceIdentification> {
+  readIdentification(unitId: number, manner?: Manner): Promise<DeviceIdentification> {
     return collectIdentification((objectId) =>
-      this.call({ call: 'readIdentification', unitId, objectId })
+      this.call({ call: 'readIdentification', unitId, objectId }, manner)
     );
   }
 

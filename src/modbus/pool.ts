@@ -1,13 +1,14 @@
 import { withController } from '@/utils/async';
 import { JobQueue } from '@/utils/queue';
 import { ModbusClient } from './client';
+import type { Manner } from './manner';
 import type { Endpoint, OpenSocket } from './socket';
 import type { Target } from './target';
 import type { TrafficObserver } from './traffic';
 
 export const IDLE_RELEASE_MS = 5000;
 
-export interface JobOptions {
+export interface JobOptions extends Manner {
   signal?: AbortSignal;
   connectTimeoutMs?: number;
   /** Ends the connection before the job returns, in place of keeping it for the next one. */
@@ -44,7 +45,7 @@ export class ConnectionPool {
     job: (client: ModbusClient) => Promise<T>
   ): Promise<T> {
     const { host, port, timeoutMs, pauseMs, framing } = target;
-    const { connectTimeoutMs, closeAfter, isBackground } = options;
+    const { connectTimeoutMs, closeAfter, isBackground, purpose, restMs } = options;
     const key = keyOf(target);
     const entry = this.entryFor(key);
     clearTimeout(entry.idleTimer);
@@ -58,6 +59,8 @@ export class ConnectionPool {
               pauseMs,
               framing,
               connectTimeoutMs,
+              purpose,
+              restMs,
               signal,
             });
             return job(entry.client);

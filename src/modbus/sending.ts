@@ -33,7 +33,7 @@ export async function sendWrite(
   { channel, settings, options }: Call,
   request: Request
 ): Promise<number[]> {
-  await channel.waitForQuiet(settings, options);
+  await channel.waitForTurn(settings, options);
   const { connection } = channel;
   if (!connection?.isOpen) throw new ModbusError({ kind: 'connect', reason: 'closed' });
   return valueOf((await channel.exchange(connection, request, settings, options)).reply);
@@ -107,7 +107,7 @@ async function sendAndRepeat(
   let connection = await channel.open(settings);
   for (let repeat = 0; ; repeat++) {
     try {
-      await channel.waitForQuiet(settings, options);
+      await channel.waitForTurn(settings, options);
       const answer = await channel.exchange(connection, request, settings, options);
       const { reply, isAmbiguous } = answer;
       if (reply.ok || isAmbiguous || !isWorthRepeating(request, reply.problem)) return answer;

@@ -1,3 +1,5 @@
+import type { Manner } from './manner';
+
 export const TABLES = ['holding', 'input', 'coil', 'discrete'] as const;
 export type Table = (typeof TABLES)[number];
 
@@ -10,4 +12,14 @@ export interface RegisterRange {
 }
 
 /** Reads one unit's registers, or its bits as 0 and 1. The table is `holding` unless named. */
-export type ReadWords = (address: number, count: number, table?: Table) => Promise<number[]>;
+export type ReadWords = (
+  address: number,
+  count: number,
+  table?: Table,
+  manner?: Manner
+) => Promise<number[]>;
+
+/** `read`, with `manner` for whatever a request does not say itself. */
+export function readAs(read: ReadWords, manner: Manner): ReadWords {
+  return (address, count, table, own) => read(address, count, table, { ...manner, ...own });
+}

@@ -1,4 +1,5 @@
 import { faultOf } from '@/modbus/errors';
+import { AS_PROBE } from '@/modbus/manner';
 import type { ReadWords, Table } from '@/modbus/tables';
 import type { ReadLimit } from './read-limit';
 import { touchesHole } from './read-plan';
@@ -35,7 +36,7 @@ export class ObstacleSearch {
   /** The words, or null if the device is there but refuses this read. */
   async attempt(span: Span): Promise<number[] | null> {
     try {
-      return await this.read(span.start, sizeOf(span), this.area.table);
+      return await this.read(span.start, sizeOf(span), this.area.table, AS_PROBE);
     } catch (error) {
       const refusal = (this.area.refusalOf ?? refusalOf)(faultOf(error));
       if (!refusal) throw error;

@@ -1,4 +1,5 @@
 import { faultOf } from '@/modbus/errors';
+import { AS_PROBE } from '@/modbus/manner';
 import { MAX_READ_REGISTERS } from '@/modbus/requests';
 import type { ReadWords, Table } from '@/modbus/tables';
 import type { Obstacles } from './read-plan';
@@ -81,7 +82,7 @@ export class ReadLimit {
   private async worksNow(read: ReadWords, { cause, table, request }: Refusal): Promise<boolean> {
     const count = cause === 'hole' ? Math.min(sizeOf(request), this.maxPointSize) : sizeOf(request);
     try {
-      await read(request.start, count, table);
+      await read(request.start, count, table, AS_PROBE);
       return true;
     } catch (error) {
       if (faultOf(error).kind === 'connect') throw error;

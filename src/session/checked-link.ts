@@ -37,8 +37,8 @@ export class CheckedLink {
     private readonly checkIdentity: Check
   ) {}
 
-  readonly read: ReadWords = (address, count, table = 'holding') =>
-    this.ask((client, unitId) => client.read(unitId, { table, address, count }));
+  readonly read: ReadWords = (address, count, table = 'holding', manner) =>
+    this.ask((client, unitId) => client.read(unitId, { table, address, count }, manner));
 
   /** Makes one request that changes nothing on the device. */
   async ask<T>(request: (client: ModbusClient, unitId: number) => Promise<T>): Promise<T> {

@@ -2,7 +2,6 @@ import { watchForBreaks } from '@/discovery/identify/breaks';
 import { unitReader } from '@/discovery/identify/probe';
 import type { ModbusClient } from '@/modbus/client';
 import { familyOf } from '@/maps/families';
-import { withRests } from '@/maps/family';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { ReadWords } from '@/modbus/tables';
 import type { PointReading } from '@/points/decode';
@@ -70,15 +69,15 @@ export class DeviceSession {
   ): Promise<T> {
     const device = this.describe();
     const { unitId } = device.connection;
+    const restMs = familyOf(device.listing.map)?.restMs;
     try {
-      return await this.pool.run(device.connection, options, (client) => {
+      return await this.pool.run(device.connection, { ...options, restMs }, (client) => {
         this.follow(device);
         const link = new CheckedLink(client, unitId, this.trust, (followsReply) =>
           this.check(device, client, { followsReply, isForWrite })
         );
-        const read = withRests(link.read, familyOf(device.listing.map)?.restMs);
-        const readPoints: DeviceLink['readPoints'] = (source) => this.readPoints(source, read);
-        return job(Object.assign(link, { read, readPoints }));
+        const readPoints: DeviceLink['readPoints'] = (source) => this.readPoints(source, link.read);
+        return job(Object.assign(link, { readPoints }));
       });
     } catch (error) {
       if (!(error instanceof CheckFailed)) throw error;

@@ -111,8 +111,6 @@ export function snapshotOf(
     },
     blocks: blocks.flatMap(({ table, ...block }) => (table === 'holding' ? block : [])),
     otherBlocks: blocks.filter(({ table }) => table !== 'holding'),
-    traffic: rateExchanges(traffic, device.connection).map((each) =>
-      trafficLine(each, isAnonymous)
-    ),
+    traffic: rateExchanges(traffic).map((each) => trafficLine(each, isAnonymous)),
   };
 }

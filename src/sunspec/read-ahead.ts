@@ -1,4 +1,5 @@
 import { faultOf } from '@/modbus/errors';
+import { AS_PROBE } from '@/modbus/manner';
 import { ADDRESS_SPACE } from '@/modbus/requests';
 import { wordsIn, type Block } from '@/points/decode';
 import { ReadUnsettled } from '@/points/fetcher';
@@ -22,9 +23,9 @@ export class ReadAhead {
   ) {}
 
   /** Takes the words from the last read where it holds them. */
-  readonly read: ReadWords = async (address, count) => {
+  readonly read: ReadWords = async (address, count, ...rest) => {
     try {
-      return wordsIn(this.block, address, count) ?? (await this.source(address, count));
+      return wordsIn(this.block, address, count) ?? (await this.source(address, count, ...rest));
     } catch (error) {
       // Words from before a failure must not pass for a sign that the device still answers.
       this.block = NOTHING;
@@ -57,7 +58,7 @@ export class ReadAhead {
   private async fill(start: number): Promise<void> {
     try {
       const count = Math.min(this.limit.maxCount, this.mostWords, ADDRESS_SPACE - start);
-      this.block = { start, words: await this.source(start, count) };
+      this.block = { start, words: await this.source(start, count, 'holding', AS_PROBE) };
     } catch (error) {
       if (faultOf(error).kind === 'connect') throw error;
       // No size limit is learnt here: such a read usually fails because the map has ended.

@@ -8,6 +8,7 @@ import {
   isWrongSize,
   type Fault,
 } from '@/modbus/errors';
+import { AS_PROBE } from '@/modbus/manner';
 import type { ReadWords, RegisterRange } from '@/modbus/tables';
 
 export const USUAL_BASE = 40000;
@@ -23,7 +24,8 @@ export type Verdict =
 const GENERIC: Verdict = { kind: 'modbus', isCertain: true };
 
 export function unitReader(client: ModbusClient, unitId: number): ReadWords {
-  return (address, count, table = 'holding') => client.read(unitId, { table, address, count });
+  return (address, count, table = 'holding', manner) =>
+    client.read(unitId, { table, address, count }, manner);
 }
 
 export const isMarker = (words: readonly number[] = []): boolean =>
@@ -40,7 +42,7 @@ function verdictAfter(error: unknown): Verdict {
 }
 
 export function askBase(read: ReadWords, base: number): Promise<Verdict> {
-  return read(base, SUNS.length).then(
+  return read(base, SUNS.length, 'holding', AS_PROBE).then(
     (words) => (isMarker(words) ? { kind: 'sunspec', base } : GENERIC),
     verdictAfter
   );

@@ -17,7 +17,7 @@ export function useTraffic(target: Target): TrafficView {
   const live = useTrafficLog((log) => trafficWith(target.host, log));
   const [open, setOpen] = useState<{ id: number; traffic: HostTraffic } | null>(null);
   const traffic = open?.traffic ?? live;
-  const rated = rateExchanges(traffic, target);
+  const rated = rateExchanges(traffic);
   return {
     lines: [...rated].reverse(),
     summary: summarise(rated),

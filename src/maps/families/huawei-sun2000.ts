@@ -1,5 +1,4 @@
-import type { ReadWords } from '@/modbus/tables';
-import { sleep } from '@/utils/async';
+import { readAs, type ReadWords } from '@/modbus/tables';
 import {
   blocksIn,
   HIGHEST_IS_MARKER,
@@ -78,8 +77,7 @@ export const huaweiSun2000: Family = {
   async recognise(read) {
     const modelName = await readModel(read);
     if (!modelName?.startsWith('SUN2000')) return null;
-    await sleep(REST_MS);
-    const serial = await unlessRefused(readSerial(read));
+    const serial = await unlessRefused(readSerial(readAs(read, { restMs: REST_MS })));
     return { manufacturer: 'Huawei', modelName, serial, firmware: null };
   },
 
