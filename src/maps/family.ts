@@ -48,6 +48,8 @@ export interface RegisterMap extends Pick<RoleReading, 'positiveGrid' | 'positiv
 export interface Family extends RegisterMap {
   id: string;
   title: string;
+  /** It is also tried on a SunSpec device whose maker's name matches this. */
+  besideSunSpec?: RegExp;
   /** The rest that the device needs after each request. */
   restMs?: number;
   /** Rows that never change, which the overview does not poll. A sweep asks for the first. */

@@ -57,6 +57,7 @@ const readSerial = async (read: ReadWords): Promise<string | null> =>
 export const huaweiSun2000: Family = {
   id: 'huawei-sun2000',
   title: 'Huawei SUN2000',
+  besideSunSpec: /^Huawei/i,
   kind: 'inverter',
   positiveGrid: 'export',
   positiveBattery: 'charging',

@@ -30,6 +30,7 @@ const hasFault = (valueOf: ValueOf): boolean => [0x5500, 0x9100].includes(valueO
 export const sungrowSg: Family = {
   id: 'sungrow-sg',
   title: 'Sungrow SG',
+  besideSunSpec: /^Sungrow/i,
   kind: 'inverter',
   positiveGrid: 'import',
   markers: HIGHEST_IS_MARKER,

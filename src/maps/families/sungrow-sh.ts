@@ -57,6 +57,7 @@ const OLDER_FREQUENCY = 'Frequency on older firmware';
 export const sungrowSh: Family = {
   id: 'sungrow-sh',
   title: 'Sungrow SH',
+  besideSunSpec: /^Sungrow/i,
   kind: 'inverter',
   positiveGrid: 'export',
   positiveBattery: 'discharging',
