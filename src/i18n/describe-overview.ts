@@ -87,6 +87,13 @@ export function describeMain(part: Part): FigureText | null {
   return figureText(mainRoleOf(part), figure, label.filter(Boolean).join(' · '));
 }
 
+/** Why a part may have no main figure. */
+export function describeMissing({ role, state, isOld }: Part): string | null {
+  if (isOld) return t.overview.missingUnread;
+  const mayBeNight = role === 'inverter' && (state === null || state === 'asleep');
+  return mayBeNight ? t.overview.missingAtNight : null;
+}
+
 function factLabel(part: Part, role: Role, figure: PartFigure): string {
   const special =
     (role === 'energy' && part.role === 'meter' && t.overview.imported) ||
@@ -219,7 +226,9 @@ export function describeAlarms(part: Part): { title: string; detail: string }[] 
     const inputs = raised.flatMap(({ input }) => (input ? inputName(part, input) : []));
     const reporters = inputs.length > 0 ? inputs : [part.title ?? t.overview.reporters[part.role]];
     const what = isSymbol(id) ? id : t.overview.this;
-    return { title: describeAlarmId(id), detail: t.overview.reportedBy(reporters, what) };
+    const detail = t.overview.reportedBy(reporters, what);
+    const isOld = raised.every((alarm) => alarm.isOld);
+    return { title: describeAlarmId(id), detail: isOld ? t.overview.whenLastRead(detail) : detail };
   });
 }
 

@@ -1,10 +1,13 @@
 import { healthOf, type Health, type ReadFailure, type Summary } from '@/overview/health';
+import type { State } from '@/points/roles';
 import { formatQuantity, quantityText } from '@/utils/quantity';
 import { t } from '.';
 import { describeAlarmId } from './describe-overview';
 
 /** After this a figure is grey, and a good state no longer green. An alarm stays red. */
 const OLD_MS = 15 * 60000;
+/** A hybrid's row gives its battery's charge, unless it is in one of these states. */
+const STATES_BEFORE_CHARGE: State[] = ['fault', 'limited', 'off'];
 
 export interface SummaryText {
   figure: string | null;
@@ -14,9 +17,13 @@ export interface SummaryText {
   isOld: boolean;
 }
 
-function statusOf({ alarms, state, figure }: Summary): string | null {
+function statusOf({ alarms, hasOldAlarms, state, charge, figure }: Summary): string | null {
   const [alarm] = alarms;
   if (alarm) return t.overview.firstAlarm(describeAlarmId(alarm), alarms.length - 1);
+  if (hasOldAlarms && state !== 'fault') return t.overview.alarmsUnknown;
+  if (charge !== undefined && !(state && STATES_BEFORE_CHARGE.includes(state))) {
+    return t.overview.batteryAt(quantityText(formatQuantity(charge, '%', 0)));
+  }
   if (state) return t.overview.states[state];
   return figure === null ? t.overview.noReading : null;
 }
@@ -37,7 +44,7 @@ export function describeSummary(
   return {
     figure: summary.figure === null ? null : quantityText(formatQuantity(summary.figure, unit, 0)),
     status,
-    health: isOld && health === 'good' ? 'idle' : health,
+    health: (isOld || summary.hasOldAlarms) && health === 'good' ? 'idle' : health,
     isOld,
     ...failed,
   };

@@ -1,7 +1,14 @@
 import Big from 'big.js';
 import type { PointReading } from '@/points/decode';
 import { POINT_TYPES } from '@/points/point-types';
-import type { Figure, Figures, Role, RoleReading, State } from '@/points/roles';
+import {
+  isUnread,
+  type Figure,
+  type Figures,
+  type Role,
+  type RoleReading,
+  type State,
+} from '@/points/roles';
 import { reorder } from '@/points/values';
 import type { FamilyRow, RegisterMap, RoleRule, ValueOf } from './family';
 import { exponentOf } from './map-row';
@@ -67,10 +74,13 @@ export function rolesOf(map: RegisterMap, readings: readonly PointReading[]): Ro
   const values: Figures = {};
   const states: Partial<Record<'state' | 'battery-state', State | null>> = {};
   const alarms: string[] = [];
+  const unread: RoleReading['unread'] = [];
   for (const [index, role] of rowRolesOf(map, readings).entries()) {
     const [row, reading] = [map.rows[index], readings[index]];
     const value = numberIn(reading);
-    if (role === null || role === 'meaningless' || !row || !reading || !value) continue;
+    if (role === null || role === 'meaningless' || !row || !reading) continue;
+    if (isUnread(reading) && role !== 'state' && role !== 'battery-state') unread.push(role);
+    if (!value) continue;
     if (role === 'alarm') alarms.push(...alarmsOf(row, reading, value.exact));
     else if (role === 'state' || role === 'battery-state') {
       states[role] ??= stateOf(row, Number(value.exact));
@@ -82,6 +92,7 @@ export function rolesOf(map: RegisterMap, readings: readonly PointReading[]): Ro
     state: states.state ?? null,
     batteryState: states['battery-state'] ?? batteryStateOf(map, values),
     alarms,
+    unread,
     positiveGrid: map.positiveGrid,
     positiveBattery: map.positiveBattery,
   };

@@ -1,5 +1,5 @@
 import type { PointReading } from '@/points/decode';
-import type { Figure } from '@/points/roles';
+import { isUnread, type Figure, type RoleReading } from '@/points/roles';
 import type { PointSource } from '@/points/source';
 import type { ModelRef } from '@/sunspec/definition';
 import type { Part } from './part';
@@ -20,6 +20,7 @@ export interface PartFacts
   /** False for ratings and inputs, and for a storage model that reports no battery. */
   provesPart: boolean;
   alarms?: string[];
+  unread?: RoleReading['unread'];
   /** Each input by itself. */
   inputs?: DcInput[];
   /** All inputs as one, which is shown where none is given by itself. */
@@ -44,4 +45,22 @@ export interface FeedReading {
   readings: readonly PointReading[];
   /** The latest read failed, so these come from an earlier one. */
   isOld?: boolean;
+  /** `readings`, with what each refused point gave when it last answered. */
+  lastKnown?: readonly PointReading[];
+}
+
+type KeptReading = Omit<FeedReading, 'feed'>;
+
+/** What to keep of a feed after a read, so that a refused register does not pass for a cleared alarm. */
+export function keptAfter(
+  before: KeptReading | undefined,
+  readings: readonly PointReading[]
+): KeptReading {
+  if (!before || !readings.some(isUnread)) return { readings };
+  const known = (before.lastKnown ?? before.readings).filter((reading) => !isUnread(reading));
+  const byPath = new Map(known.map((reading) => [reading.slot.path, reading]));
+  const lastKnown = readings.map(
+    (reading) => (isUnread(reading) && byPath.get(reading.slot.path)) || reading
+  );
+  return { readings, lastKnown };
 }

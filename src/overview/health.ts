@@ -1,5 +1,5 @@
 import type { State } from '@/points/roles';
-import { mainFigureOf, numberOf, type Part, type PartRole } from './part';
+import { chargeOf, liveAlarmsOf, mainFigureOf, numberOf, type Part, type PartRole } from './part';
 
 /** `idle` is neither good nor bad, as an inverter at night. */
 export type Health = 'good' | 'idle' | 'reduced' | 'bad';
@@ -31,24 +31,34 @@ export interface Summary {
   /** In W, or in % for a battery. */
   figure: number | null;
   state: State | null;
-  /** Each kind of alarm once. */
+  /** Each kind of live alarm once. */
   alarms: string[];
+  /** An alarm was raised when last read, and could not be read again. */
+  hasOldAlarms?: boolean;
+  /** Of the battery that an inverter has, in %. */
+  charge?: number;
   readAt: number;
 }
 
 /** Why the latest read of a device gave no summary. */
 export type ReadFailure = 'no-answer' | 'unreadable' | 'other-device';
 
-/** Null where there is no part, or no fresh reading of the first one. */
+/** Null where there is no part, or neither a fresh reading of the first one nor a live alarm. */
 export function summaryOf(parts: readonly Part[], readAt: number): Summary | null {
   const [first] = parts;
-  if (!first || first.isOld) return null;
-  const hasFault = parts.some(({ state }) => state === 'fault');
+  const alarms = [...new Set(parts.flatMap(liveAlarmsOf).map(({ id }) => id))];
+  if (!first || (first.isOld && alarms.length === 0)) return null;
+  const hasFault = parts.some(({ state, isOld }) => state === 'fault' && !isOld);
+  const hasOldAlarms = parts.some((part) => part.alarms.some(({ isOld }) => isOld));
+  const charge = first.role === 'battery' ? undefined : chargeOf(parts);
+  const state = first.isOld ? null : first.state;
   return {
     role: first.role,
-    figure: numberOf(mainFigureOf(first)),
-    state: hasFault ? 'fault' : first.state,
-    alarms: [...new Set(parts.flatMap(({ alarms }) => alarms.map(({ id }) => id)))],
+    figure: first.isOld ? null : numberOf(mainFigureOf(first)),
+    state: hasFault ? 'fault' : state,
+    alarms,
+    ...(hasOldAlarms && { hasOldAlarms }),
+    ...(charge && !charge.isOld && { charge: Number(charge.exact) }),
     readAt,
   };
 }

@@ -23,7 +23,7 @@ export function mapFacts(name: string, reading: RoleReading): PartFacts[] {
       title: null,
       provesPart: saysMore || Object.keys(values).length > 0,
       values,
-      ...(isMain && { state, alarms, hasPairedInputs }),
+      ...(isMain && { state, alarms, hasPairedInputs, unread: reading.unread }),
       ...(role === 'meter' && { positiveGrid }),
       ...(role === 'battery' && { state: batteryState, positiveBattery }),
     };

@@ -1,5 +1,5 @@
 import type { PointReading } from '@/points/decode';
-import type { Figure, Figures, Role, State } from '@/points/roles';
+import { isUnread, type Figure, type Figures, type Role, type State } from '@/points/roles';
 import { symbolsOf } from '@/points/values';
 import type { ModelRef } from '@/sunspec/definition';
 import type { DcInput, PartFacts } from './feed';
@@ -70,7 +70,8 @@ const STATE_POINTS = ['InvSt', 'St', 'ChaSt', 'State'];
 /** Vendor flags are left out: a Power-One sets several while it runs normally. */
 const ALARM_POINTS = ['Evt1', 'Evt', 'Alrm'];
 const DC_POINTS = ['DCV', 'DCA', 'DCW'];
-const INPUT_POINTS = [...DC_POINTS, 'IDStr', 'DCEvt', 'DCAlrm'];
+const INPUT_ALARM_POINTS = ['DCEvt', 'DCAlrm'];
+const INPUT_POINTS = [...DC_POINTS, 'IDStr', ...INPUT_ALARM_POINTS];
 
 const STATES: Record<string, State> = {
   MPPT: 'producing',
@@ -131,6 +132,13 @@ class ModelValues {
     );
   }
 
+  unread(roles: RolePoints): PartFacts['unread'] {
+    const names = [...this.byPath.values()].filter(isUnread).map(({ slot }) => slot.point.name);
+    return Object.entries({ ...roles, alarm: [...ALARM_POINTS, ...INPUT_ALARM_POINTS] })
+      .filter(([, points]) => points.some((name) => names.includes(name)))
+      .map(([role]) => role as Role | 'alarm');
+  }
+
   symbols(path: string): string[] {
     const [reading, exact] = [this.byPath.get(path), this.text(path)];
     if (!reading || exact === undefined) return [];
@@ -150,7 +158,7 @@ class ModelValues {
       volts: this.figure(`${prefix}DCV`),
       amps: this.figure(`${prefix}DCA`),
       watts: this.figure(`${prefix}DCW`),
-      alarms: ['DCEvt', 'DCAlrm'].flatMap((name) => this.symbols(prefix + name)),
+      alarms: INPUT_ALARM_POINTS.flatMap((name) => this.symbols(prefix + name)),
     };
   }
 
@@ -169,14 +177,21 @@ export function modelFacts(
   const points = new ModelValues(model, readings);
   const values = points.figures(kind.roles);
   const alarms = ALARM_POINTS.flatMap((path) => points.symbols(path));
+  const unread = points.unread(kind.roles);
   const dcTotal = points.input('');
   if (kind.use !== 'main') {
-    return { provesPart: false, values, alarms, inputs: points.inputs(), dcTotal };
+    return { provesPart: false, values, alarms, unread, inputs: points.inputs(), dcTotal };
   }
 
   const state = points.state();
   if (kind.role === 'battery') {
-    return { provesPart: model.id === BATTERY_ID || !!values.charge, state, values, alarms };
+    return {
+      provesPart: model.id === BATTERY_ID || !!values.charge,
+      state,
+      values,
+      alarms,
+      unread,
+    };
   }
   const isSinglePhase =
     SINGLE_PHASE_IDS.includes(model.id) || points.symbols('ACType').includes('SINGLE_PHASE');
@@ -187,6 +202,7 @@ export function modelFacts(
     state,
     values: { ...totals, ...values },
     alarms,
+    unread,
     isSinglePhase,
     dcTotal,
   };

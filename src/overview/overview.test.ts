@@ -5,6 +5,7 @@ import { feedsOf } from './feeds';
 import { healthOf, summaryOf } from './health';
 import { mapFacts } from './map-facts';
 import { overviewOf } from './overview';
+import { freshPartsOf } from './part';
 import { OverviewReader } from './reader';
 
 withFakeTimers();
@@ -302,6 +303,43 @@ describe('reading', () => {
       parts: [{ isOld: false }, { isOld: false }],
       failures: [],
     });
+  });
+
+  test('an alarm of a model that has stopped answering is old, and in no summary', async () => {
+    const device = deviceWith(inverter({ Evt1: 1 }), { id: 113, values: { W: 5000, Evt1: 1 } });
+    await device.read();
+    device.image.set('holding', device.image.slot(103, 'Evt1').start, [0, 0]);
+    device.setQuirks(refuseWhen(device.within(113), 4));
+    const { parts } = await device.read();
+    expect(parts).toMatchObject([{ isOld: false, alarms: [{ id: 'GROUND_FAULT', isOld: true }] }]);
+    expect(summaryOf(parts, 1)).toMatchObject({ figure: 5000, alarms: [], hasOldAlarms: true });
+    expect(freshPartsOf(parts)[0].alarms).toEqual([]);
+  });
+
+  test('an alarm whose register is refused is not cleared until it is read again', async () => {
+    const device = deviceWith(inverter({ Evt1: 1 }));
+    const { start } = device.image.slot(103, 'Evt1');
+    await device.read();
+    device.image.set('holding', start, [0, 0]);
+    device.setQuirks(hole(start));
+    await device.read();
+    expect((await device.read()).parts).toMatchObject([
+      { isOld: false, hasUnreadAlarms: true, alarms: [{ id: 'GROUND_FAULT', isOld: true }] },
+    ]);
+    device.setQuirks();
+    await pass(30000);
+    expect((await device.read()).parts[0].alarms).toEqual([]);
+  });
+
+  test('refused power is old and not night, and hides no live alarm', async () => {
+    const device = deviceWith(inverter({ Evt1: 1 }));
+    await device.read();
+    device.setQuirks(hole(device.image.slot(103, 'W').start));
+    const { parts } = await device.read();
+    expect(parts).toMatchObject([
+      { isOld: true, values: { power: { exact: '5000', isOld: true } } },
+    ]);
+    expect(summaryOf(parts, 1)).toMatchObject({ figure: null, alarms: ['GROUND_FAULT'] });
   });
 
   test('the main figure is old as soon as its own model has failed', async () => {

@@ -28,30 +28,35 @@ function inputFigures(inputs: DcInput[]): Figures {
 }
 
 /** Inputs are counted on through all models with one ID. */
-function withInputsJoined(described: DatedFacts[]): DatedFacts[] {
-  return described.map((facts) => {
+function withInputsCountedOn(described: DatedFacts[]): DatedFacts[] {
+  return described.map((facts, index) => {
     if (!facts.inputs) return facts;
-    const twins = described.filter(({ modelId }) => modelId === facts.modelId);
-    const inputs = twins.flatMap((twin) => twin.inputs ?? []);
-    return { ...facts, inputs, isOld: twins.some(({ isOld }) => isOld) };
+    const earlier = described
+      .slice(0, index)
+      .filter(({ key, modelId }) => key === facts.key && modelId === facts.modelId)
+      .flatMap(({ inputs = [] }) => inputs.map(() => ({})));
+    return { ...facts, inputs: [...earlier, ...facts.inputs] };
   });
 }
 
 /** The inputs of the first model that gives any, or else the total of all inputs. */
-function inputsOf(all: DatedFacts[]): { inputs: DcInput[]; isOld: boolean } {
-  const choices = [
-    ...all.map(({ inputs = [], isOld }) => ({ inputs, isOld })),
-    ...all.map(({ dcTotal = {}, isOld }) => ({ inputs: [dcTotal], isOld })),
-  ];
-  return choices.find(({ inputs }) => inputs.some(hasValue)) ?? { inputs: [], isOld: false };
+function inputsOf(all: DatedFacts[]): Pick<DatedFacts, 'inputs' | 'isOld'>[] {
+  const first = all.find(({ inputs }) => inputs?.some(hasValue));
+  if (first) return all.filter(({ modelId }) => modelId === first.modelId);
+  const totals = all.map(({ dcTotal = {}, isOld }) => ({ inputs: [dcTotal], isOld }));
+  return totals.filter(({ inputs }) => inputs.some(hasValue)).slice(0, 1);
 }
 
 /** An alarm counts whichever model raises it, and once. */
 function alarmsOf(all: DatedFacts[]): Alarm[] {
-  const alarms = all.flatMap(({ alarms = [], inputs = [] }): Alarm[] => [
-    ...alarms.map((id) => ({ id })),
-    ...inputs.flatMap((each, index) => (each.alarms ?? []).map((id) => ({ id, input: index + 1 }))),
-  ]);
+  const alarms = all.flatMap(({ alarms = [], inputs = [], isOld }): Alarm[] =>
+    [
+      ...alarms.map((id) => ({ id })),
+      ...inputs.flatMap((each, index) =>
+        (each.alarms ?? []).map((id) => ({ id, input: index + 1 }))
+      ),
+    ].map((alarm) => (isOld ? { ...alarm, isOld } : alarm))
+  );
   // Only some meter models begin their symbols with M_EVENT_.
   const nameOf = ({ id, input }: Alarm): string => `${id.replace('M_EVENT_', '')} ${input}`;
   const names = alarms.map(nameOf);
@@ -68,11 +73,14 @@ function partOf(described: DatedFacts[]): Part[] {
 
   const { key, role, title, positiveGrid, positiveBattery } = main;
   const dc = inputsOf(all);
-  const values = all.reduce<PartFigures>(
-    (earlier, facts) => ({ ...dated(facts.values ?? {}, facts.isOld), ...earlier }),
-    dated(inputFigures(dc.inputs), dc.isOld)
-  );
-  const isOld = values[mainRoleOf({ role, values })]?.isOld ?? main.isOld;
+  const values = [
+    ...dc.map(({ inputs = [], isOld }) => dated(inputFigures(inputs), isOld)),
+    ...all.map((facts) => dated(facts.values ?? {}, facts.isOld)),
+  ].reduce((earlier, later) => ({ ...later, ...earlier }));
+  const mainRole = mainRoleOf({ role, values });
+  const unread = all.flatMap((facts) => facts.unread ?? []);
+  const figure = values[mainRole];
+  const isOld = figure ? !!figure.isOld : main.isOld || unread.includes(mainRole);
   const notes = [
     ...(role === 'meter' ? opposedPhase(values) : []),
     ...(main.hasPairedInputs ? [] : idleInputs(values)),
@@ -87,24 +95,34 @@ function partOf(described: DatedFacts[]): Part[] {
       notes,
       values,
       inputNames: Object.fromEntries(
-        dc.inputs.flatMap(({ name }, index) => (name ? [[index + 1, name]] : []))
+        dc.flatMap(({ inputs = [] }) =>
+          inputs.flatMap(({ name }, index) => (name ? [[index + 1, name]] : []))
+        )
       ),
       isSinglePhase: main.isSinglePhase ?? false,
       isOld,
+      ...(unread.includes('alarm') && { hasUnreadAlarms: true }),
       positiveGrid,
       positiveBattery,
     },
   ];
 }
 
+const factsOf = ({ feed, readings, isOld = false }: FeedReading): DatedFacts[] =>
+  feed.describe(readings).map((facts) => ({ ...facts, modelId: feed.model?.id, isOld }));
+
+const asLastKnown = ({ feed, readings, lastKnown = readings }: FeedReading): FeedReading => ({
+  feed,
+  readings: lastKnown,
+  isOld: true,
+});
+
 /** The inverters, meters and batteries that these readings show, in the order of their feeds. */
 export function overviewOf(reads: readonly FeedReading[]): Part[] {
-  const byPart = new Map<string, DatedFacts[]>();
-  for (const { feed, readings, isOld = false } of reads) {
-    for (const facts of feed.describe(readings)) {
-      const added = { ...facts, modelId: feed.model?.id, isOld };
-      byPart.set(facts.key, [...(byPart.get(facts.key) ?? []), added]);
-    }
-  }
-  return [...byPart.values()].map(withInputsJoined).flatMap(partOf);
+  const described = [
+    reads,
+    reads.some(({ lastKnown }) => lastKnown) ? reads.map(asLastKnown) : [],
+  ].flatMap((each) => withInputsCountedOn(each.flatMap(factsOf)));
+  const keys = new Set(described.map(({ key }) => key));
+  return [...keys].flatMap((key) => partOf(described.filter((facts) => facts.key === key)));
 }

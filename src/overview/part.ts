@@ -8,12 +8,14 @@ export interface Alarm {
   id: string;
   /** The DC input that raised it, counted from 1. */
   input?: number;
+  /** It was raised when last read, and the latest read could not tell: neither live nor cleared. */
+  isOld?: boolean;
 }
 
 /** Something measured that deserves a look. It is never an alarm. */
 export type Note = { id: 'phase-opposed'; phase: number } | { id: 'input-idle'; inputs: number[] };
 
-/** `isOld` marks a figure whose source failed in the latest read. */
+/** `isOld` marks a figure that the latest read failed to give. */
 export type PartFigure = Figure & { isOld?: boolean };
 export type PartFigures = Partial<Record<Role, PartFigure>>;
 
@@ -31,8 +33,10 @@ export interface Part extends Pick<RoleReading, 'positiveGrid' | 'positiveBatter
   /** The device's own names for its DC inputs, by number. */
   inputNames: Record<number, string>;
   isSinglePhase: boolean;
-  /** The source of its main figure failed in the latest read. */
+  /** The latest read failed to give its main figure. */
   isOld: boolean;
+  /** The device refused registers that hold alarms, so there may be more than `alarms`. */
+  hasUnreadAlarms?: boolean;
 }
 
 /** The role of the figure that a part leads with. */
@@ -51,3 +55,23 @@ export function inputNumbersOf(values: Figures): number[] {
   const numbers = Object.keys(values).flatMap((role) => /^dc(\d+)-/.exec(role)?.[1] ?? []);
   return [...new Set(numbers)].map(Number).sort((a, b) => a - b);
 }
+
+export const liveAlarmsOf = ({ alarms }: Part): Alarm[] => alarms.filter(({ isOld }) => !isOld);
+
+/** Only what the latest read gave. The screen keeps the rest, in grey. */
+export function freshPartsOf(parts: readonly Part[]): Part[] {
+  return parts
+    .map((part) => ({
+      ...part,
+      state: part.isOld ? null : part.state,
+      alarms: liveAlarmsOf(part),
+      values: Object.fromEntries(Object.entries(part.values).filter(([, each]) => !each?.isOld)),
+    }))
+    .filter(
+      ({ isOld, alarms, values }) => !isOld || alarms.length + Object.keys(values).length > 0
+    );
+}
+
+/** The charge of a device's battery. */
+export const chargeOf = (parts: readonly Part[]): PartFigure | undefined =>
+  parts.find(({ role }) => role === 'battery')?.values.charge;

@@ -3,7 +3,7 @@ import type { PointReading } from '@/points/decode';
 import { ReadUnsettled } from '@/points/fetcher';
 import type { PointSource } from '@/points/source';
 import { ModelMoved } from '@/sunspec/header';
-import type { Feed, FeedReading } from './feed';
+import { keptAfter, type Feed, type FeedReading } from './feed';
 import { overviewOf } from './overview';
 import type { Part } from './part';
 
@@ -89,7 +89,7 @@ export class OverviewReader {
       const { key } = feed.source;
       try {
         const readings = await readSource(feed.source);
-        this.reads.set(key, { readings });
+        this.reads.set(key, keptAfter(this.reads.get(key), readings));
         this.failures.delete(key);
         this.readAt = Date.now();
         hasAnswered = true;

@@ -1,3 +1,5 @@
+import type { PointReading } from './decode';
+
 /** What a value means to the overview, whether a SunSpec model or a register map gives it. */
 export type Role =
   | 'power'
@@ -41,12 +43,18 @@ export interface RoleReading {
   batteryState: State | null;
   /** In words, such as "Fault code 17". */
   alarms: string[];
+  /** What the device would not give. */
+  unread: (Role | 'alarm')[];
   /** What a meter's `power` or an inverter's `grid-power` means above zero, where the map says. */
   positiveGrid?: 'import' | 'export';
   positiveBattery?: 'charging' | 'discharging';
   /** Strings in parallel report their joint current on one input, so 0 A on the other is normal. */
   hasPairedInputs?: boolean;
 }
+
+/** Unlike a point that is not implemented, this one may well have a value. */
+export const isUnread = ({ value }: PointReading): boolean =>
+  value.kind === 'unreadable' || value.kind === 'unsteady';
 
 const UNIT_BY_LAST_WORD: Record<string, string> = {
   energy: 'Wh',

@@ -12,9 +12,7 @@ import { Text } from '../Text';
 /** The active alarms of every part. A screen reader says them when they change. */
 export function Alarms({ parts }: { parts: readonly Part[] }): ReactNode {
   const styles = useStyles();
-  const alarms = parts.flatMap((part) =>
-    describeAlarms(part).map((alarm) => ({ ...alarm, isOld: part.isOld }))
-  );
+  const alarms = parts.flatMap(describeAlarms);
   useAnnouncement(
     alarms.length > 0 ? t.overview.spokenAlarms(alarms.map(({ title }) => title)) : null
   );
@@ -22,7 +20,7 @@ export function Alarms({ parts }: { parts: readonly Part[] }): ReactNode {
   return (
     <View style={styles.ground}>
       <Column style={styles.alarms}>
-        {alarms.map(({ title, detail, isOld }, index) => (
+        {alarms.map(({ title, detail }, index) => (
           <Row key={index} gap="md" accessible>
             <Icon name="error" tone="error" />
             <Column fill gap="none">
@@ -30,7 +28,7 @@ export function Alarms({ parts }: { parts: readonly Part[] }): ReactNode {
                 {title}
               </Text>
               <Text variant="caption" tone="muted">
-                {isOld ? t.overview.whenLastRead(detail) : detail}
+                {detail}
               </Text>
             </Column>
           </Row>

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { useShallow } from 'zustand/shallow';
 import type { LiveOverview } from '@/hooks/device/useLiveOverview';
+import { t } from '@/i18n';
 import { describeFailure, describePartTitle } from '@/i18n/describe-overview';
 import { useOverview } from '@/stores/overviews.store';
 import { Card, SectionTitle } from '../Card';
@@ -31,6 +32,7 @@ export function OverviewCards({ live }: { live: LiveOverview }): ReactNode {
     <>
       <Alarms parts={parts} />
       {failures !== '' && <Notice text={failures} />}
+      {parts.some((part) => part.hasUnreadAlarms) && <Notice text={t.overview.alarmsUnread} />}
       {parts.length > 0 && (
         <Column gap="none">
           {parts.map((part, index) => (

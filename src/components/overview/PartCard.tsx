@@ -5,6 +5,7 @@ import { t } from '@/i18n';
 import {
   describeFacts,
   describeMain,
+  describeMissing,
   describeTables,
   type FigureText,
 } from '@/i18n/describe-overview';
@@ -63,15 +64,15 @@ function MainFigure({
 
 function NoFigure({ part }: { part: Part }): ReactNode {
   const styles = useStyles();
-  const mayBeNight = part.role === 'inverter' && (part.state === null || part.state === 'asleep');
+  const reason = describeMissing(part);
   return (
     <Column gap="none" accessible style={styles.main}>
       <Text variant="title" tone="muted" maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
         {t.overview.missing[part.role]}
       </Text>
-      {mayBeNight && (
+      {reason && (
         <Text variant="small" tone="muted">
-          {t.overview.missingAtNight}
+          {reason}
         </Text>
       )}
     </Column>

@@ -60,6 +60,10 @@ export const overview = {
     battery: 'No charge reading',
   },
   missingAtNight: 'Many inverters give none at night.',
+  missingUnread: 'It could not be read.',
+  alarmsUnread: 'Some alarms could not be read.',
+  alarmsUnknown: 'Alarm unknown',
+  batteryAt: (charge: string): string => `Battery ${charge}`,
   ofRating: (percent: number, rating: string): string => `${percent}% of ${rating}`,
   flows: {
     import: 'Importing',

@@ -20,6 +20,8 @@ const summaryCell: z.ZodType<Summary> = z.object({
   figure: z.number().nullable(),
   state: textThat<State>(isState).nullable(),
   alarms: z.array(z.string()),
+  hasOldAlarms: z.boolean().optional(),
+  charge: z.number().optional(),
   readAt: instant,
 });
 const summaryRow = z.object({
@@ -51,8 +53,8 @@ export async function flushSummary(id: string): Promise<void> {
   if (stored.has(id) && stored.get(id) !== findSummary(id).summary) await store(id).catch(() => {});
 }
 
-const newsOf = ({ state, alarms, figure }: Summary): string =>
-  JSON.stringify([state, alarms, figure === null]);
+const newsOf = ({ state, alarms, hasOldAlarms, figure }: Summary): string =>
+  JSON.stringify([state, alarms, hasOldAlarms, figure === null]);
 
 export async function noteSummary(id: string, summary: Summary | null): Promise<void> {
   changeSummary(id, { summary, failure: null });

@@ -2,7 +2,7 @@ import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
 import { describeFailure } from '@/i18n/describe-overview';
 import { wordingOfValue } from '@/i18n/describe-readings';
-import type { Part } from '@/overview/part';
+import { freshPartsOf } from '@/overview/part';
 import { appInfo } from '@/platform/appInfo';
 import type { DeviceReport, Report } from '@/report/report';
 import { useEnvironment } from '@/stores/environment.store';
@@ -23,18 +23,6 @@ type Readings = Pick<DeviceReport, 'failure' | 'parts' | 'namedValues' | 'gaps'>
 
 const NOTHING_READ = { parts: [], namedValues: [], gaps: [] };
 
-/** A model that fails keeps its last figures on screen, in grey. A report leaves them out. */
-function freshOnly(parts: Part[]): Part[] {
-  return parts
-    .filter(({ isOld }) => !isOld)
-    .map((part) => ({
-      ...part,
-      values: Object.fromEntries(
-        Object.entries(part.values).filter(([, figure]) => !figure?.isOld)
-      ),
-    }));
-}
-
 async function read(id: string, signal: AbortSignal): Promise<Readings> {
   if (!useEnvironment.getState().online)
     return { ...NOTHING_READ, failure: { kind: null, reason: t.report.offline } };
@@ -48,7 +36,7 @@ async function read(id: string, signal: AbortSignal): Promise<Readings> {
   if (!named.ok) gaps.push(t.report.namedValuesFailed(describeError(named.problem)));
   return {
     failure: null,
-    parts: freshOnly(overview.value.parts),
+    parts: freshPartsOf(overview.value.parts),
     namedValues: (named.ok ? named.value : []).map((reading) => ({
       name: reading.slot.path,
       value: wordingOfValue(reading).plain,
