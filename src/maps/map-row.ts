@@ -1,5 +1,5 @@
 import type { Table } from '@/modbus/tables';
-import type { Slot, WordOrder } from '@/points/slot';
+import type { Adjustments, Slot, WordOrder } from '@/points/slot';
 import { POINT_TYPES } from '@/points/point-types';
 import { NUMBER_FORMATS } from '@/points/range-source';
 import { unitOfRole, type Role } from '@/points/roles';
@@ -13,7 +13,7 @@ export type RowType = NumberType | `string:${number}`;
 export type RowRole = Role | 'state' | 'alarm';
 
 /** One named value. A register map is a list of these, with no name used twice. */
-export interface MapRow {
+export interface MapRow extends Adjustments {
   name: string;
   table: Table;
   /** 0-based, as on the wire. */
@@ -22,6 +22,8 @@ export interface MapRow {
   order: WordOrder;
   /** A plain decimal. The value is the raw number times this. */
   multiplier: string;
+  /** The raw numbers that mean "not available". */
+  markers?: readonly number[];
   unit: string;
   /** What it means to the overview. */
   role: RowRole | null;

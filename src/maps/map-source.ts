@@ -1,6 +1,7 @@
+import Big from 'big.js';
 import { readingOf, type PointReading } from '@/points/decode';
 import { plainPoint, type PointDefinition } from '@/points/point';
-import { slotAt, type Slot } from '@/points/slot';
+import { adjustmentsOf, slotAt, type Slot } from '@/points/slot';
 import { slotSource } from '@/points/slot-source';
 import type { PointSource } from '@/points/source';
 import type { Family, FamilyRow, RegisterMap, StateCode } from './family';
@@ -23,12 +24,15 @@ function pointOf({ name, type, unit, states }: FamilyRow): PointDefinition {
   return { ...point, label: name, units: unit || null };
 }
 
+const plainDecimal = (number: number | string): string => new Big(number).toFixed();
+
 export function slotOf(row: FamilyRow, usualMarkers?: RegisterMap['markers']): Slot {
   const markers = isNumberType(row.type)
-    ? [...(row.markers ?? usualMarkers?.[row.type] ?? []).map(String), 'NaN']
+    ? [...(row.markers ?? usualMarkers?.[row.type] ?? []).map(plainDecimal), 'NaN']
     : [''];
   return {
     ...slotAt(row.table, row.address, pointOf(row)),
+    ...adjustmentsOf(row),
     path: row.name,
     multiplier: row.multiplier,
     wordOrder: row.order,

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { MAX_READ_REGISTERS } from '@/modbus/requests';
 import { holdsBits, type Table } from '@/modbus/tables';
-import type { WordOrder } from '@/points/slot';
+import type { Adjustments, WordOrder } from '@/points/slot';
 import { fail, ok, type Result } from '@/utils/result';
 import {
   exponentOf,
@@ -19,7 +19,7 @@ const LAST_ADDRESS = 0xffff;
 const MAX_MULTIPLIER_LENGTH = 48;
 const MAX_MULTIPLIER_EXPONENT = 18;
 
-export type RowField = keyof MapRow;
+export type RowField = Exclude<keyof MapRow, keyof Adjustments | 'markers'>;
 /** A row as text, from a form or a file. */
 export type RowText = Record<RowField, string>;
 export type DecimalMark = '.' | ',';

@@ -20,8 +20,29 @@ export interface Section {
 export const WORD_ORDERS = ['high-first', 'low-first'] as const;
 export type WordOrder = (typeof WORD_ORDERS)[number];
 
+/** What a register list can ask for beyond a multiplier, in the order in which it is applied. */
+export interface Adjustments {
+  /** Each register has its low byte first, in text too. */
+  swapsBytes?: boolean;
+  /** Only this bit counts, from 0 for the lowest. */
+  bit?: number;
+  /** A plain decimal, as the limits are. It is added after multiplying. */
+  offset?: string;
+  /** A lower value becomes this. */
+  atLeast?: string;
+  /** A higher value becomes this. */
+  atMost?: string;
+  /** A value no further from 0 than this becomes 0. */
+  zeroWithin?: string;
+}
+
+export function adjustmentsOf(from: Adjustments): Adjustments {
+  const { swapsBytes, bit, offset, atLeast, atMost, zeroWithin } = from;
+  return { swapsBytes, bit, offset, atLeast, atMost, zeroWithin };
+}
+
 /** One point at its address on one device. */
-export interface Slot extends Span {
+export interface Slot extends Span, Adjustments {
   /** Such as `W` or `Crv[1].MustTrip.Pt[2].V`. */
   path: string;
   table: Table;

@@ -1,7 +1,8 @@
 import Big from 'big.js';
+import { decimalsOf } from '@/utils/quantity';
 import { MAX_SCALE_FACTOR, type PointDefinition } from './point';
 import { isText, POINT_TYPES } from './point-types';
-import type { Slot } from './slot';
+import type { Adjustments, Slot } from './slot';
 
 export type PointValue =
   /** `exact` has no trailing zeros; `shown` keeps the device's resolution. */
@@ -23,10 +24,14 @@ export function stepOf({ multiplier }: Slot, sf: number): Big {
   return new Big(multiplier).times(`1e${sf}`);
 }
 
-/** Turns a slot's words from the device's order to high word first, and back. */
-export function reorder({ point, wordOrder }: Slot, words: readonly number[]): number[] {
+/** Turns a slot's words from the device's order to high word and byte first, and back. */
+export function reorder(
+  { point, wordOrder, swapsBytes }: Slot,
+  words: readonly number[]
+): number[] {
   const isReversed = wordOrder === 'low-first' && !isText(POINT_TYPES[point.type]);
-  return isReversed ? [...words].reverse() : [...words];
+  const ordered = swapsBytes ? words.map((word) => ((word & 0xff) << 8) | (word >> 8)) : [...words];
+  return isReversed ? ordered.reverse() : ordered;
 }
 
 /** Whether the words, high word first, mean "not available". */
@@ -35,18 +40,29 @@ export function isMarker({ point, markers }: Slot, words: readonly number[]): bo
   return markers === 'sunspec' ? type.isMarker(words) : markers.includes(type.decode(words));
 }
 
+function adjusted(scaled: Big, { offset, atLeast, atMost, zeroWithin }: Adjustments): Big {
+  let value = offset ? scaled.plus(offset) : scaled;
+  if (atLeast && value.lt(atLeast)) value = new Big(atLeast);
+  if (atMost && value.gt(atMost)) value = new Big(atMost);
+  return zeroWithin && value.abs().lte(zeroWithin) ? new Big(0) : value;
+}
+
 /** `sf` is 0 for an unscaled point, and null where its scale factor is not implemented. */
 export function valueOf(slot: Slot, deviceWords: readonly number[], sf: number | null): PointValue {
   const type = POINT_TYPES[slot.point.type];
   const words = reorder(slot, deviceWords);
   if (sf === null || isMarker(slot, words)) return { kind: 'not-implemented' };
-  const raw = type.decode(words);
-  const isUnscaled = (sf === 0 && slot.multiplier === '1') || isText(type) || !/\d/.test(raw);
-  if (isUnscaled) return { kind: 'present', exact: raw, shown: raw };
+  const whole = type.decode(words);
+  const raw = slot.bit === undefined ? whole : String((BigInt(whole) >> BigInt(slot.bit)) & 1n);
+  const isAdjusted = slot.offset ?? slot.atLeast ?? slot.atMost ?? slot.zeroWithin;
+  const isUnscaled = sf === 0 && slot.multiplier === '1' && !isAdjusted;
+  if (isUnscaled || isText(type) || !/\d/.test(raw)) {
+    return { kind: 'present', exact: raw, shown: raw };
+  }
   const step = stepOf(slot, sf);
-  const scaled = step.times(raw);
+  const scaled = adjusted(step.times(raw), slot);
   const exact = scaled.toFixed();
-  const decimals = step.toFixed().split('.')[1]?.length ?? 0;
+  const decimals = Math.max(decimalsOf(step.toFixed()), decimalsOf(exact));
   const shown = type.family === 'float' ? exact : scaled.toFixed(decimals);
   return { kind: 'present', exact, shown };
 }

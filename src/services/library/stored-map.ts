@@ -4,13 +4,22 @@ import { TABLES } from '@/modbus/tables';
 import { WORD_ORDERS } from '@/points/slot';
 import { instant, jsonCell, textThat, withinLimits } from '../app/cells';
 
+const decimal = z.string().regex(/^-?\d+(\.\d+)?$/);
+
 export const storedRow: z.ZodType<MapRow> = z.looseObject({
   name: z.string(),
   table: z.enum(TABLES),
   address: withinLimits('address'),
   type: textThat<RowType>((type) => isNumberType(type) || /^string:[1-9]\d{0,2}$/.test(type)),
   order: z.enum(WORD_ORDERS),
-  multiplier: z.string().regex(/^-?\d+(\.\d+)?$/),
+  multiplier: decimal,
+  markers: z.array(z.number()).optional(),
+  swapsBytes: z.boolean().optional(),
+  bit: z.int().min(0).max(15).optional(),
+  offset: decimal.optional(),
+  atLeast: decimal.optional(),
+  atMost: decimal.optional(),
+  zeroWithin: decimal.optional(),
   unit: z.string(),
   role: textThat<RowRole>(isRowRole).nullable(),
   notes: z.string(),
