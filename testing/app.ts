@@ -1,24 +1,19 @@
 // Runs the whole app on the stand-in phone, and works it as a user does. Import this first.
 import { announceAppState, phone, resetPhone } from './phone';
 import { setMaxListeners } from 'node:events';
+import { readdirSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { format } from 'node:util';
 import { renderRouter } from 'expo-router/testing-library';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet, type AppStateStatus } from 'react-native';
+import type { StoreApi } from 'zustand';
 import { LIMITS } from '@/discovery/input';
 import { t } from '@/i18n';
 import { IDLE_RELEASE_MS } from '@/modbus/pool';
-import { useDamage } from '@/stores/damage.store';
-import { useDevices } from '@/stores/devices.store';
-import { useDrafts } from '@/stores/drafts.store';
+import { leaveSite } from '@/services/site/runtime';
 import { useEnvironment } from '@/stores/environment.store';
-import { useCustomModels } from '@/stores/models.store';
-import { answerDialog, useOverlays } from '@/stores/overlays.store';
-import { useScanJob } from '@/stores/scan.store';
-import { useEntitlement, useSettings } from '@/stores/settings.store';
-import { useSites } from '@/stores/sites.store';
-import { useTrafficLog } from '@/stores/traffic.store';
+import { answerDialog } from '@/stores/overlays.store';
 import { announceNetwork, type NativeNetwork } from './nativeNetInfo';
 
 export { screen };
@@ -26,19 +21,11 @@ export * from './phone';
 
 type Name = string | RegExp;
 
-const STORES = [
-  useDamage,
-  useDevices,
-  useDrafts,
-  useEnvironment,
-  useCustomModels,
-  useOverlays,
-  useScanJob,
-  useEntitlement,
-  useSettings,
-  useSites,
-  useTrafficLog,
-];
+/** Every store that outlives a site. */
+const STORES = readdirSync('src/stores')
+  .filter((file) => file.endsWith('.store.ts'))
+  .flatMap((file) => Object.values<StoreApi<unknown>>(jest.requireActual(`@/stores/${file}`)))
+  .filter((exported) => exported.getInitialState);
 
 let app: Awaited<ReturnType<typeof renderRouter>> | undefined;
 let warnings: string[] = [];
@@ -67,6 +54,7 @@ export async function quit(): Promise<void> {
   await app?.unmount();
   app = undefined;
   answerDialog(null);
+  leaveSite();
   await pass(2 * IDLE_RELEASE_MS);
   // A later epoch stands for a new run, in which no serial number has been confirmed.
   const { epoch } = useEnvironment.getState();

@@ -5,6 +5,7 @@ import { openSocket } from '@/platform/socket';
 import { setAsking, setDenied, useEnvironment, type Environment } from '@/stores/environment.store';
 import { recordExchange } from '@/stores/traffic.store';
 import { cancellable, sleep, throwIfCancelled, withController } from '@/utils/async';
+import { siteRuntime } from '../site/runtime';
 
 /** iOS fails the first connect a moment before its prompt covers the app. */
 const PROMPT_DELAY_MS = 700;
@@ -21,16 +22,22 @@ export async function until(
   );
 }
 
-/** Cancels `work` when the network changes or the app goes to the background. */
+/** Cancels `work` when the network changes, the app goes to the background or the site is left. */
 export function withinEpoch<T>(
   signal: AbortSignal | undefined,
   work: (signal: AbortSignal) => Promise<T>
 ): Promise<T> {
   return withController(signal, (controller) => {
+    const abort = (): void => controller.abort();
+    const site = siteRuntime().signal;
     const unsubscribe = useEnvironment.subscribe((now, before) => {
-      if (now.epoch !== before.epoch) controller.abort();
+      if (now.epoch !== before.epoch) abort();
     });
-    return work(controller.signal).finally(unsubscribe);
+    site.addEventListener('abort', abort);
+    return work(controller.signal).finally(() => {
+      unsubscribe();
+      site.removeEventListener('abort', abort);
+    });
   });
 }
 

@@ -5,16 +5,17 @@ import { findDevice, useDevices } from '@/stores/devices.store';
 import type { Device } from '@/types/device.types';
 import { Cancelled } from '@/utils/async';
 import { onLocalNetwork, pool } from '../app/network.service';
+import { perSite } from '../site/runtime';
 import { updateDevice } from './devices.service';
 
 /** Polling would otherwise write to storage twice a second. */
 const LAST_SEEN_STEP_MS = 30000;
 
-const sessions = new Map<string, DeviceSession>();
+const sessions = perSite(() => new Map<string, DeviceSession>());
 
 useDevices.subscribe(({ devices }) => {
   const saved = new Set(devices.map(({ id }) => id));
-  for (const id of sessions.keys()) if (!saved.has(id)) sessions.delete(id);
+  for (const id of sessions().keys()) if (!saved.has(id)) sessions().delete(id);
 });
 
 /** Work on a device that has been deleted meanwhile is cancelled. */
@@ -25,8 +26,8 @@ export function requireDevice(id: string): Device {
 }
 
 export function sessionOf(id: string): DeviceSession {
-  const session = sessions.get(id) ?? new DeviceSession(pool, () => requireDevice(id));
-  sessions.set(id, session);
+  const session = sessions().get(id) ?? new DeviceSession(pool, () => requireDevice(id));
+  sessions().set(id, session);
   return session;
 }
 

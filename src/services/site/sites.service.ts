@@ -13,6 +13,7 @@ import { readRows } from '../app/rows.service';
 import { deleteRow, putRow, storage } from '../app/storage.service';
 import { deviceChanges, readDevices } from '../device/devices.service';
 import { identityIn, isSavedAt, likenessOf } from '../device/matching';
+import { leaveSite } from './runtime';
 
 export const MAX_SITE_NAME_LENGTH = 60;
 
@@ -52,6 +53,7 @@ export async function loadSite(): Promise<void> {
   const devices = await readDevices(current.id);
   // No site would show these, so they are named as damaged.
   await readRows('devices', z.never(), { clause: 'WHERE siteId NOT IN (SELECT id FROM sites)' });
+  if (current.id !== currentSite().id) leaveSite();
   // It is kept by address, and one customer's traffic must not end up in another's snapshot.
   if (current.id !== currentSite().id) forgetTraffic();
   useSites.getState().show(sites, current);
@@ -97,10 +99,16 @@ export function deleteSite(id: string): Promise<void> {
 
 /** `replacedId` is a device of that site which gives up its address, and is deleted. */
 export function moveDevice(id: string, siteId: string, replacedId?: string): Promise<void> {
-  return change(async () => {
-    await storage().runAsync('UPDATE devices SET siteId = ? WHERE id = ?', [siteId, id]);
-    if (replacedId) await deleteRow('devices', replacedId);
-  });
+  // Taking the other's rowid deletes it in the same statement. A BEGIN would also take in whatever
+  // else is stored meanwhile, such as a write's log entry, since all share one connection.
+  return change(() =>
+    storage().runAsync(
+      `UPDATE OR REPLACE devices
+       SET siteId = ?, rowid = coalesce((SELECT rowid FROM devices WHERE id = ?), rowid)
+       WHERE id = ?`,
+      [siteId, replacedId ?? null, id]
+    )
+  );
 }
 
 /** The device that a site has saved at this address. */
