@@ -24,8 +24,6 @@ export type RoleRule = (valueOf: ValueOf) => FamilyRole | 'meaningless';
 /** A row of a built-in map, which can say more than a file's. */
 export interface FamilyRow extends Omit<MapRow, 'role'> {
   role: FamilyRole | RoleRule;
-  /** The raw numbers that mean "not available", where they differ from the family's. */
-  markers?: readonly number[];
   states?: readonly StateCode[];
   /** An alarm that is one number, and not a set of bits. */
   isCode?: boolean;

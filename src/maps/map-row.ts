@@ -22,8 +22,8 @@ export interface MapRow extends Adjustments {
   order: WordOrder;
   /** A plain decimal. The value is the raw number times this. */
   multiplier: string;
-  /** The raw numbers that mean "not available". */
-  markers?: readonly number[];
+  /** The raw numbers that mean "not available". Text holds those of 64 bits exactly. */
+  markers?: readonly (number | string)[];
   unit: string;
   /** What it means to the overview. */
   role: RowRole | null;

@@ -13,7 +13,7 @@ export const storedRow: z.ZodType<MapRow> = z.looseObject({
   type: textThat<RowType>((type) => isNumberType(type) || /^string:[1-9]\d{0,2}$/.test(type)),
   order: z.enum(WORD_ORDERS),
   multiplier: decimal,
-  markers: z.array(z.number()).optional(),
+  markers: z.array(decimal).optional(),
   swapsBytes: z.boolean().optional(),
   bit: z.int().min(0).max(15).optional(),
   offset: decimal.optional(),
