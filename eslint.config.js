@@ -84,7 +84,7 @@ module.exports = defineConfig([
         ...['writeCoil', 'writeRegister', 'writeRegisters'].map((property) => ({
           property,
           allowObjects: ['FUNCTION'],
-          message: 'Every write goes through writeValue, which confirms and logs it.',
+          message: 'Every write goes through runPlan, which confirms and logs it.',
         })),
       ],
     },

@@ -2,6 +2,7 @@
 module.exports = [
   'survey',
   'snapshot',
+  'limit',
   'session',
   'overview',
   'discovery',

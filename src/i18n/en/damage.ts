@@ -5,6 +5,7 @@ const KINDS: Record<string, string> = {
   devices: 'device',
   writeLog: 'a logged write of',
   summaries: 'the last reading of',
+  powerLimits: 'the power limits of',
   namedValues: 'the named values of',
   customModels: 'custom model',
   customMaps: 'register map',

@@ -89,4 +89,10 @@ export const MIGRATIONS = [
     "rows" TEXT NOT NULL,
     importedAt INTEGER NOT NULL
   );`,
+  `ALTER TABLE writeLog ADD oldWords TEXT;
+  ALTER TABLE writeLog ADD planId TEXT;
+  CREATE TABLE powerLimits (
+    id TEXT PRIMARY KEY REFERENCES devices (id) ON DELETE CASCADE,
+    limits TEXT NOT NULL
+  );`,
 ];

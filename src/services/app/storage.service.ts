@@ -40,6 +40,7 @@ export type Table =
   | 'sites'
   | 'devices'
   | 'writeLog'
+  | 'powerLimits'
   | 'customModels'
   | 'customMaps'
   | 'namedValues'
