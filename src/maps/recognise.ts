@@ -45,17 +45,14 @@ class Replies {
 }
 
 /** The firmware's version takes a request of its own, and a device may refuse it. */
-async function withFirmware(
-  family: Family,
-  identity: Identity,
-  read: ReadWords
-): Promise<Recognition> {
-  const row = family.nameplate.find(({ name }) => name === 'Firmware');
-  if (!row) return { map: family.id, identity };
+export async function withFirmware(found: Recognition, read: ReadWords): Promise<Recognition> {
+  const family = familyOf(found.map);
+  const row = family?.nameplate.find(({ name }) => name === 'Firmware');
+  if (!family || !row) return found;
   const rested = readAs(read, { restMs: family.restMs });
   const words = await unlessRefused(rested(row.address, sizeOfType(row.type), row.table));
   const firmware = words && textIn(words, 0, words.length);
-  return { map: family.id, identity: { ...identity, firmware } };
+  return { ...found, identity: { ...found.identity, firmware } };
 }
 
 /** Who answers now, in one request. Null when the reply is not of the saved family. */
@@ -69,17 +66,6 @@ export async function readMapIdentity(
   return family.recheck?.(rested, saved.identity) ?? family.recognise(rested);
 }
 
-/** The `expected` device with today's firmware, or null unless it is what answers. */
-export async function confirmRecognition(
-  read: ReadWords,
-  expected: Recognition
-): Promise<Recognition | null> {
-  const family = familyOf(expected.map);
-  const found = await unlessRefused(readMapIdentity(read, expected));
-  const isSame = family && found && found.serial === expected.identity.serial;
-  return isSame ? withFirmware(family, found, read) : null;
-}
-
 /** Tries each built-in map. A device that none fits costs one request for each maker. */
 export async function recognise(read: ReadWords): Promise<Recognition | null> {
   const replies = new Replies(read);
@@ -89,7 +75,7 @@ export async function recognise(read: ReadWords): Promise<Recognition | null> {
       let found = await test();
       // A lost reply must not cost a device its serial number, or let an SDM120 pass for an SDM630.
       if (found && replies.forgetLost()) found = await test();
-      if (found) return withFirmware(family, found, read);
+      if (found) return withFirmware({ map: family.id, identity: found }, read);
     }
     return null;
   };

@@ -4,6 +4,7 @@ import {
   type Inspection,
   type InspectOptions,
 } from '@/discovery/identify/inspect';
+import { UNASKED } from '@/discovery/identify/fingerprint';
 import type { Recognition } from '@/maps/recognise';
 import { isDenial, type Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
@@ -36,7 +37,7 @@ function expectedAt(target: Target): Recognition | undefined {
 }
 
 /** Where a sweep has had its answer at this address, or else where the device saved there answers. */
-function registersAt(target: Target): Pick<InspectOptions, 'base' | 'landmark'> {
+function registersAt(target: Target): { base?: number } & Pick<InspectOptions, 'landmark'> {
   const { found = [] } = useSweepJob.getState().job ?? {};
   const swept = found.find((unit) => isSavedAt({ connection: unit.target }, target));
   if (swept) return { base: swept.traits[0].finding?.base, landmark: swept.traits[0].landmark };
@@ -49,9 +50,15 @@ export async function inspectFromPhone(
   target: Target,
   options: InspectOptions
 ): Promise<Inspection> {
-  const known = { expected: expectedAt(target), ...registersAt(target) };
+  const [map, { base, landmark }] = [expectedAt(target), registersAt(target)];
+  const known = {
+    ...UNASKED,
+    ...(map
+      ? { map: { found: map } }
+      : base !== undefined && { sunspec: { found: { base, identity: null } } }),
+  };
   const attempt = async (signal: AbortSignal): Promise<Inspection> => {
-    const inspection = await inspect(pool, target, { ...known, ...options, signal });
+    const inspection = await inspect(pool, target, { known, landmark, ...options, signal });
     if (inspection.kind === 'failed' && isDenial(inspection.fault)) throw denial();
     return inspection;
   };
