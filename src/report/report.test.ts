@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 import { t } from '@/i18n';
+import { unguarded } from '@/utils/csv';
 import { SEEDED, TARGET } from '@testing/protocol';
 import { deviceListCsv } from './device-list';
 import type { DeviceReport, Report } from './report';
@@ -116,7 +117,7 @@ test('no name adds a cell or a formula to the device list', () => {
       });
       expect(data.map((cells) => cells.length)).toEqual([18, 18]);
       expect(data[1].filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);
-      expect([text, `'${text}`]).toContain(data[1][1]);
+      expect(unguarded(data[1][1])).toBe(text);
     }),
     SEEDED
   );

@@ -12,12 +12,27 @@ test('a formula is written as text, and a negative number as a number', () => {
     "'@SUM(A1)",
     "' +2",
     "'-A1",
-    "'=1\n+1",
+    "'=1\n'+1",
     '-0.1',
     '-5',
     '',
   ]);
 });
+
+test.each([',', ';', '\t'])(
+  'no text is a formula in a spreadsheet that splits at %j',
+  (delimiter) => {
+    fc.assert(
+      fc.property(fc.array(fc.stringMatching(/^[-='+@ a",;\t\r\n]{0,8}$/)), (cells) => {
+        const pieces = writeCsv(['a'], [cells]).split(new RegExp(`[${delimiter}\r\n]`));
+        const { data } = parse(writeCsv(['a'], [cells]), { delimiter });
+        const seen = [...data.flat(), ...(delimiter === ',' ? [] : pieces)];
+        expect(seen.filter((cell) => /^[\s"]*[=+\-@]/.test(cell))).toEqual([]);
+      }),
+      { ...SEEDED, examples: [[['Roof;=1+1', 'Barn\n@SUM(A1)']]] }
+    );
+  }
+);
 
 test('any text comes back as it was written', () => {
   const text = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[-='+@ 1a",;\n]{0,6}$/));
