@@ -1,10 +1,11 @@
 import type { Table } from '@/modbus/tables';
 import { readingOf, type PointReading } from '@/points/decode';
 import type { PointDefinition } from '@/points/point';
+import { isText, POINT_TYPES } from '@/points/point-types';
 import { RAW_WORD, type Span } from '@/points/slot';
-import type { GroupDefinition } from '@/sunspec/definition';
-import { fitting } from '@/sunspec/fit';
+import { FIRST_VENDOR_MODEL_ID } from '@/sunspec/fit';
 import type { Identity } from '@/sunspec/identity';
+import { spanOf } from '@/sunspec/layout';
 import type { KnownDevice } from '@/types/device.types';
 import { partsOf, type DeviceReading, type ModelPart, type Part } from './read-device';
 import { RegisterImage } from './register-image';
@@ -24,36 +25,56 @@ function isPrivate({ name, label, type }: PointDefinition): boolean {
   );
 }
 
-function hasPrivatePoints(group: Pick<GroupDefinition, 'points' | 'groups'>): boolean {
-  return group.points.some(isPrivate) || group.groups.some(hasPrivatePoints);
-}
+const textsIn = ({ readings }: Part): PointReading[] =>
+  readings.filter(({ slot }) => isText(POINT_TYPES[slot.point.type]));
 
-function privateIn({ model, definition, readings }: ModelPart): PointReading[] {
-  // In a model of another layout they could be anywhere.
-  if (definition && !fitting(definition, model) && hasPrivatePoints(definition)) return readings;
-  const isNetwork = model.id >= NETWORK_MODELS.first && model.id <= NETWORK_MODELS.last;
-  return readings.filter(({ slot }) => isNetwork && slot.point.type === 'string');
-}
+/** A maker's own texts may say anything, such as the name of the Wi-Fi or the street. */
+const hasPrivateTexts = ({ model: { id } }: ModelPart): boolean =>
+  id >= FIRST_VENDOR_MODEL_ID || (id >= NETWORK_MODELS.first && id <= NETWORK_MODELS.last);
 
-function search(image: RegisterImage, secrets: Secrets, known: Set<string>): Place[] {
-  return image.blocks().flatMap(({ table, start, words }) => {
-    const unknown = words.map((word, at) => (known.has(`${table} ${start + at}`) ? 0 : word));
-    return secrets
-      .spansIn(words, unknown)
-      .map((span) => ({ table, start: start + span.start, end: start + span.end }));
-  });
+function search(image: RegisterImage, secrets: Secrets): Place[] {
+  return image
+    .blocks()
+    .flatMap(({ table, start, words }) =>
+      secrets
+        .spansIn(words)
+        .map((span) => ({ table, start: start + span.start, end: start + span.end }))
+    );
 }
 
 const keysOf = ({ table, start, end }: Place): string[] =>
   Array.from({ length: end - start }, (_, offset) => `${table} ${start + offset}`);
 
+const keysIn = (image: RegisterImage): string[] =>
+  image
+    .blocks()
+    .flatMap(({ table, start, words }) => keysOf({ table, start, end: start + words.length }));
+
+/** The words that no definition and no map describes. */
+function unknownIn(reading: DeviceReading): string[] {
+  const slots = partsOf(reading).flatMap(({ readings }) => readings.map(({ slot }) => slot));
+  // A model's pads are in no reading.
+  const models = reading.models.map(({ model }): Place => ({ table: 'holding', ...spanOf(model) }));
+  const known = new Set([
+    ...[...models, ...slots].flatMap(keysOf),
+    ...(reading.map ? keysIn(reading.map.recognisedBy) : []),
+  ]);
+  const raw = new Set(slots.filter(({ point }) => point === RAW_WORD).flatMap(keysOf));
+  return keysIn(reading.image).filter((key) => raw.has(key) || !known.has(key));
+}
+
 export interface AnonymousReading extends DeviceReading {
   identity: Identity;
   /** The readings whose words were set to zero. */
   withheld: ReadonlySet<PointReading>;
+  /** How many words were set to zero because no point describes them. */
+  unknownWords: number;
 }
 
-/** The reading with zeros in place of its serial numbers, addresses, locations and logins. */
+/**
+ * The reading with zeros in place of its serial numbers, addresses, locations and logins, and of
+ * every word whose meaning is unknown, since that may be any of them.
+ */
 export function anonymise(
   reading: DeviceReading,
   { connection, identity, listing }: KnownDevice
@@ -66,14 +87,16 @@ export function anonymise(
       .flat()
       .flatMap((start) => keysOf({ table: 'holding', start, end: start + 2 }))
   );
-  const described = all.flatMap(({ slot }) => (slot.point === RAW_WORD ? [] : keysOf(slot)));
+  const unknown = unknownIn(reading).filter((key) => !frame.has(key));
+  const texts = [...reading.models.filter(hasPrivateTexts), reading.namedValues ?? []]
+    .flat()
+    .flatMap(textsIn);
   const secrets = new Secrets(connection.host, identity.serial, named);
-  const hidden = new Set(
-    [
-      ...[...named, ...reading.models.flatMap(privateIn)].map(({ slot }) => slot),
-      ...search(reading.image, secrets, new Set([...frame, ...described])),
-    ].flatMap(keysOf)
-  );
+  const places = [
+    ...[...named, ...texts].map(({ slot }) => slot),
+    ...search(reading.image, secrets),
+  ];
+  const hidden = new Set([...unknown, ...places.flatMap(keysOf)]);
   frame.forEach((key) => hidden.delete(key));
 
   const blank = (table: Table, start: number, words: readonly number[]): number[] =>
@@ -108,6 +131,8 @@ export function anonymise(
     models: reading.models.map(without),
     map: reading.map && without(reading.map),
     namedValues: reading.namedValues && without(reading.namedValues),
+    ranges: reading.ranges,
     withheld,
+    unknownWords: unknown.length,
   };
 }

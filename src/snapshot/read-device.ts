@@ -4,7 +4,7 @@ import type { RegisterMap } from '@/maps/family';
 import type { MapRow } from '@/maps/map-row';
 import { mapSource, wholeMapOf } from '@/maps/map-source';
 import { faultOf, isDenial, type Fault } from '@/modbus/errors';
-import type { ReadWords } from '@/modbus/tables';
+import type { ReadWords, RegisterRange } from '@/modbus/tables';
 import type { PointReading } from '@/points/decode';
 import { ReadUnsettled } from '@/points/fetcher';
 import type { PointReader } from '@/points/source';
@@ -15,6 +15,7 @@ import type { ModelDefinition, ModelRef } from '@/sunspec/definition';
 import { ModelMoved } from '@/sunspec/header';
 import { modelSource } from '@/sunspec/model-source';
 import type { Listing } from '@/types/device.types';
+import { readWhileGiven, USUAL_RANGES } from './raw-ranges';
 import { ReadAcross } from './read-across';
 import { RegisterImage } from './register-image';
 import type { WalkReplies } from './walk-replies';
@@ -41,22 +42,27 @@ export interface DeviceReading {
   /** The words that the readings were decoded from, and those between them. */
   image: RegisterImage;
   models: ModelPart[];
-  map: (Part & { id: string }) | null;
+  /** `recognisedBy` holds the words that showed which map fits. */
+  map: (Part & { id: string; recognisedBy: RegisterImage }) | null;
   namedValues: (Part & { rows: readonly MapRow[] }) | null;
+  /** Of a device with no known map. Their words are in the image. */
+  ranges: (Part & { range: RegisterRange })[];
 }
 
 export interface ReadingPlan {
   listing: Listing;
   definitionOf(modelId: number): ModelDefinition | null;
   namedRows?: readonly MapRow[];
+  /** What the user last read in the Register Browser. */
+  browsed?: RegisterRange;
   /** Of the walk that gave `listing`, where it has only just ended. */
   walk?: WalkReplies;
   signal?: AbortSignal;
   onProgress?(done: number, total: number): void;
 }
 
-export function partsOf({ models, map, namedValues }: DeviceReading): Part[] {
-  return [...models, map, namedValues].filter((part) => part !== null);
+export function partsOf({ models, map, namedValues, ranges }: DeviceReading): Part[] {
+  return [...models, map, namedValues, ...ranges].filter((part) => part !== null);
 }
 
 function problemOf(error: unknown): PartProblem {
@@ -104,12 +110,15 @@ async function readSteadily(
  */
 export async function readDevice(
   session: DeviceSession,
-  { listing, definitionOf, namedRows = [], walk, signal, onProgress }: ReadingPlan
+  { listing, definitionOf, namedRows = [], browsed, walk, signal, onProgress }: ReadingPlan
 ): Promise<DeviceReading> {
   const family = familyOf(listing.map);
   const namedValues = namedRows.length > 0 ? { rows: namedRows } : null;
   const image = new RegisterImage();
-  const total = listing.models.length + [family, namedValues].filter(Boolean).length;
+  const isUnmapped = listing.kind === 'modbus' && !family;
+  const wanted = isUnmapped ? [browsed ?? [], USUAL_RANGES].flat() : [];
+  const total =
+    listing.models.length + wanted.length + [family, namedValues].filter(Boolean).length;
   let done = 0;
   let failuresInARow = 0;
 
@@ -149,11 +158,13 @@ export async function readDevice(
     image.set('holding', listing.base, SUNS);
   }
 
+  const recognisedBy = new RegisterImage();
   const map = family && {
     id: family.id,
+    recognisedBy,
     ...(await readPart(async (read) => {
       // With these words in it, the snapshot is recognised when it is served again.
-      await family.recognise(image.recording(read));
+      await family.recognise(recognisedBy.recording(image.recording(read)));
       return readMap(wholeMapOf(family), read);
     })),
   };
@@ -161,5 +172,14 @@ export async function readDevice(
     ...namedValues,
     ...(await readPart((read) => readMap(namedValues, image.overlaying(read)))),
   };
-  return { image, models, map: map ?? null, namedValues: named };
+  const ranges: DeviceReading['ranges'] = [];
+  for (const asked of wanted) {
+    const range = { ...asked, count: 0 };
+    const part = await readPart(async (read) => {
+      range.count = await readWhileGiven(image.recording(image.overlaying(read)), asked);
+      return [];
+    });
+    ranges.push({ ...part, range });
+  }
+  return { image, models, map: map ?? null, namedValues: named, ranges };
 }

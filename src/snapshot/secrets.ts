@@ -4,10 +4,6 @@ import type { Span } from '@/points/slot';
 
 /** An address of a private network, or a MAC address. Any four numbers would match firmware too. */
 const ADDRESS = /(10|172|192)(\.\d{1,3}){3}|[\da-f]{2}([:-][\da-f]{2}){5}/gi;
-/** How a serial number, a host name or a mail address looks among words that no point describes. */
-const CODE = /(?=[\w.:-]*[\d.@])[\w.:@-]{6,}/g;
-/** The first half of 192.168.x.x. */
-const HOME_NETWORK = 0xc0a8;
 /** Anything shorter would be found in unrelated values. */
 const MIN_TEXT_LENGTH = 4;
 
@@ -51,14 +47,12 @@ const matchesOf = (pattern: RegExp, text: string): Span[] =>
 export class Secrets {
   private readonly texts: string[];
   private readonly numbers: (readonly number[])[];
-  private readonly networks: (number | undefined)[];
 
   /** `readings` are those of the points that are known to be private. */
   constructor(host: string, serial: string | null, readings: readonly PointReading[]) {
     const names = [serial ?? '', ...readings.map(textOf)];
     const address = asWords(host.split('.').map(Number));
     this.texts = [host, ...names].filter(({ length }) => length >= MIN_TEXT_LENGTH);
-    this.networks = [HOME_NETWORK, address[0]];
     this.numbers = [address, ...names.flatMap(packedForms), ...readings.map(numberOf)]
       .filter(isTelling)
       .flatMap((words) => [words, [...words].reverse()]);
@@ -68,18 +62,14 @@ export class Secrets {
     return this.spansOfText(text).length > 0;
   }
 
-  /** Where they stand in a run of words. `unknown` has zeros for the words that a point describes. */
-  spansIn(words: readonly number[], unknown: readonly number[]): Span[] {
+  /** Where they stand in a run of words. */
+  spansIn(words: readonly number[]): Span[] {
     const numbers = words.flatMap((_, start) =>
       this.numbers
         .filter((number) => number.every((word, offset) => words[start + offset] === word))
         .map(({ length }) => ({ start, end: start + length }))
     );
-    const neighbours = unknown.flatMap((word, start) =>
-      this.networks.includes(word) ? { start, end: start + 2 } : []
-    );
-    const codes = matchesOf(CODE, asText(unknown));
-    return [...this.spansOfText(asText(words)), ...numbers, ...neighbours, ...codes];
+    return [...this.spansOfText(asText(words)), ...numbers];
   }
 
   private spansOfText(text: string): Span[] {

@@ -1,6 +1,6 @@
 import type { MapRow } from '@/maps/map-row';
 import { hexBytes } from '@/modbus/requests';
-import type { Table } from '@/modbus/tables';
+import type { RegisterRange, Table } from '@/modbus/tables';
 import { rateExchanges, type HostTraffic, type RatedExchange } from '@/modbus/traffic';
 import type { PointReading } from '@/points/decode';
 import { exactValuesOf, type ExactValues } from '@/points/exact-values';
@@ -40,6 +40,8 @@ export interface DeviceSnapshot extends Identity, Pick<Listing, 'kind' | 'base' 
   snapshotVersion: typeof SNAPSHOT_VERSION;
   takenAt: string;
   isAnonymous: boolean;
+  /** In an anonymous one: how many words are zero because their meaning is unknown. */
+  unknownWordsWithheld?: number;
   name: string | null;
   host: string | null;
   port: number;
@@ -50,6 +52,8 @@ export interface DeviceSnapshot extends Identity, Pick<Listing, 'kind' | 'base' 
   models: (Omit<ModelRef, 'title'> & PartData)[];
   map: ({ id: string } & PartData) | null;
   namedValues: ({ rows: readonly MapRow[] } & PartData) | null;
+  /** Where a device with no known map was asked for raw words, and how many it gave. */
+  ranges: (RegisterRange & Pick<Part, 'problem'>)[];
   traffic: TrafficLine[];
 }
 
@@ -91,6 +95,7 @@ export function snapshotOf(
     snapshotVersion: SNAPSHOT_VERSION,
     takenAt: new Date(takenAt).toISOString(),
     isAnonymous,
+    ...(anonymous && { unknownWordsWithheld: anonymous.unknownWords }),
     name: isAnonymous ? null : (device.name ?? null),
     host: isAnonymous ? null : host,
     ...settings,
@@ -109,6 +114,7 @@ export function snapshotOf(
       rows: namedValues.rows.map((row) => ({ ...row, notes: isAnonymous ? '' : row.notes })),
       ...dataOf(namedValues),
     },
+    ranges: reading.ranges.map(({ range, problem }) => ({ ...range, problem })),
     blocks: blocks.flatMap(({ table, ...block }) => (table === 'holding' ? block : [])),
     otherBlocks: blocks.filter(({ table }) => table !== 'holding'),
     traffic: rateExchanges(traffic).map((each) => trafficLine(each, isAnonymous)),

@@ -12,7 +12,7 @@ import {
  */
 export type Fit = 'exact' | 'shorter' | 'longer' | 'other-layout';
 
-const FIRST_VENDOR_MODEL_ID = 63000;
+export const FIRST_VENDOR_MODEL_ID = 63000;
 /** These were redefined after 2015, and devices with the old layouts are still about. */
 const REDEFINED_MODEL_IDS = [801, 802, 803];
 /** OutBack's MATE3s sends this model with three registers added at its end, and none moved. */

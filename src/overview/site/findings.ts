@@ -1,6 +1,7 @@
 import type { ReadFailure } from '../health';
+import { freshPartsOf } from '../part';
 import { standingsOf, type Peer, type Standing } from './peers';
-import { freshOnly, inverterSum, isFresh, type SiteDevice } from './site-device';
+import { inverterSum, isFresh, type SiteDevice } from './site-device';
 
 /** At dusk inverters differ by any factor, so under these nothing is compared. */
 const DUSK_SHARE_OF_RATING = 0.1;
@@ -26,7 +27,7 @@ const byUrgency = (a: SiteFinding, b: SiteFinding): number =>
 
 function ownTrouble(device: SiteDevice): Trouble | null {
   if (device.failure) return { id: 'no-answer', failure: device.failure };
-  const parts = device.isOld ? device.parts : freshOnly(device.parts);
+  const parts = device.isOld ? device.parts : freshPartsOf(device.parts);
   const alarms = [...new Set(parts.flatMap((part) => part.alarms.map(({ id }) => id)))];
   const states = parts.map(({ state }) => state);
   if (alarms.length > 0 || states.includes('fault')) return { id: 'alarm', alarms };
@@ -36,7 +37,7 @@ function ownTrouble(device: SiteDevice): Trouble | null {
 /** A hybrid's AC power follows its battery and the house, not the sun. */
 function asPeer(device: SiteDevice): Peer[] {
   if (!isFresh(device) || device.parts.some(({ role }) => role === 'battery')) return [];
-  const power = inverterSum(freshOnly(device.parts), 'power');
+  const power = inverterSum(freshPartsOf(device.parts), 'power');
   return power === null ? [] : [{ id: device.id, identity: device.identity, value: Number(power) }];
 }
 

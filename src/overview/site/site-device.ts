@@ -18,18 +18,6 @@ export interface SiteDevice {
   isInverter?: boolean;
 }
 
-/** Only what the latest read gave: a model that fails keeps its last figures, marked as old. */
-export function freshOnly(parts: readonly Part[]): Part[] {
-  return parts
-    .filter(({ isOld }) => !isOld)
-    .map((part) => ({
-      ...part,
-      values: Object.fromEntries(
-        Object.entries(part.values).filter(([, figure]) => !figure?.isOld)
-      ),
-    }));
-}
-
 export const invertersOf = (parts: readonly Part[]): Part[] =>
   parts.filter(({ role }) => role === 'inverter');
 

@@ -1,3 +1,4 @@
+import { parseRange } from '@/discovery/input';
 import { OtherDevice } from '@/session/errors';
 import { partsOf, readDevice, type DeviceReading, type PartProblem } from '@/snapshot/read-device';
 import { snapshotOf } from '@/snapshot/snapshot';
@@ -7,6 +8,7 @@ import { trafficWith } from '@/stores/traffic.store';
 import { onLocalNetwork } from '../app/network.service';
 import { definitionOf } from '../library/models.service';
 import { refreshDevice } from './refresh.service';
+import { lastRequestOf } from './registers.service';
 import { requireDevice, sessionOf } from './session.service';
 
 export interface SnapshotOptions {
@@ -36,8 +38,16 @@ export async function takeSnapshot(
 ): Promise<TakenSnapshot> {
   const takenAt = Date.now();
   const read = (): Promise<DeviceReading> => {
-    const { listing } = requireDevice(id);
-    const plan = { listing, definitionOf, namedRows: namedValuesOf(id), signal, onProgress };
+    const device = requireDevice(id);
+    const browsed = parseRange(lastRequestOf(device));
+    const plan = {
+      listing: device.listing,
+      definitionOf,
+      namedRows: namedValuesOf(id),
+      browsed: device.lastRequest && browsed.ok ? browsed.value : undefined,
+      signal,
+      onProgress,
+    };
     return onLocalNetwork(() => readDevice(sessionOf(id), plan), signal);
   };
   const relist = async (): Promise<boolean> =>
