@@ -5,7 +5,9 @@ import type { Framing, Sent } from './framing';
 import { functionOf, type Reply } from './functions';
 import type { Manner } from './manner';
 import { mbap, nextTransaction } from './mbap';
+import { OtherClients } from './other-clients';
 import { ReplyDecoder, type Answer } from './replies';
+import { ReplyTimes } from './reply-times';
 import type { Request } from './requests';
 import { rtu } from './rtu';
 import type { Endpoint, OpenSocket } from './socket';
@@ -44,6 +46,8 @@ export interface RequestOptions extends Manner {
 /** The connections to one endpoint, one after another, and what each leaves to the next. */
 export class Channel {
   connection?: Connection;
+  readonly otherClients = new OtherClients();
+  readonly replyTimes = new ReplyTimes();
   // The follow-up checks try the other framing while replies to the first are still due.
   private readonly unansweredIn = { tcp: new Unanswered(), rtu: new Unanswered() };
   private framingName: FramingName = 'tcp';
@@ -79,7 +83,8 @@ export class Channel {
   }
 
   get hasHistory(): boolean {
-    return this.closedJustNow || Object.values(this.unansweredIn).some((each) => !each.isEmpty);
+    const isReplyDue = Object.values(this.unansweredIn).some((each) => !each.isEmpty);
+    return this.closedJustNow || isReplyDue || this.otherClients.isShared;
   }
 
   /** The open connection, or else a new one. */
@@ -161,6 +166,7 @@ export class Channel {
         timeoutMs: options.timeoutMs ?? timeoutMs,
         signal,
       });
+      this.replyTimes.note(Date.now() - at, !this.otherClients.isAnswerContested);
       if (!answer.isAmbiguous) this.unanswered.forgetUnit(request.unitId);
       report(answer.reply.ok ? { kind: 'ok' } : answer.reply.problem);
       return { ...answer, sent };
@@ -183,7 +189,9 @@ export class Channel {
     await this.connection?.close();
   }
 
-  private report(facts: Omit<Exchange, keyof Endpoint | 'id' | 'durationMs' | 'framing'>): void {
+  private report(
+    facts: Pick<Exchange, 'at' | 'request' | 'outcome' | 'purpose' | 'sent' | 'received'>
+  ): void {
     const durationMs = Math.max(0, Date.now() - facts.at);
     this.observe?.({
       ...this.endpoint,
@@ -191,13 +199,15 @@ export class Channel {
       id: ++exchangeCount,
       durationMs,
       framing: this.framingName,
+      isShared: this.otherClients.isShared,
+      lateReplyAt: this.unanswered.lateReplyAt,
     });
   }
 
   private async openOnce(settings: ChannelSettings, timeoutMs: number): Promise<Connection> {
     const { pauseMs, signal, purpose = 'read' } = settings;
     throwIfCancelled(signal);
-    const decoder = new ReplyDecoder(this.framing, this.unanswered);
+    const decoder = new ReplyDecoder(this.framing, this.unanswered, this.otherClients);
     const connection = new Connection(this.openSocket, this.endpoint, timeoutMs, decoder, () => {
       // A host that hangs up on every newcomer is not freeing a slot of ours.
       if (connection.hasAnswered || !connection.wasEndedByPeer) this.closedAt = Date.now();

@@ -4,7 +4,8 @@ import { checkRequest, functionOf } from './functions';
 import { collectIdentification, type DeviceIdentification } from './identification';
 import type { Manner } from './manner';
 import { COIL_ON, type Request } from './requests';
-import { sendRead, sendWrite, type Link } from './sending';
+import { sendRead, sendWrite } from './sending';
+import { undisturbed, type Link } from './shared-bridge';
 import type { OpenSocket } from './socket';
 import type { RegisterRange } from './tables';
 import type { TrafficObserver } from './traffic';
@@ -40,7 +41,7 @@ export class ModbusClient {
     return this.link?.channel.connection?.id ?? 0;
   }
 
-  /** Whether a slot that is being freed, or a reply that is still due, bears on the next call. */
+  /** Whether a slot being freed, a reply still due or another client bears on the next call. */
   get hasHistory(): boolean {
     return this.link?.channel.hasHistory ?? false;
   }
@@ -113,14 +114,23 @@ export class ModbusClient {
     );
   }
 
+  /** Runs `reads`, once more if a reply of theirs may have been meant for another client. */
+  undisturbed<T>(reads: () => Promise<T>, isSelfChecking = false): Promise<T> {
+    return undisturbed(this.openLink, reads, isSelfChecking);
+  }
+
   /** A request that is in flight fails as if the device had hung up. */
   async close(): Promise<void> {
     await this.link?.channel.close();
   }
 
+  private get openLink(): Link {
+    if (!this.link) throw new Error('connect() comes first');
+    return this.link;
+  }
+
   private async inTurn<T>(work: (link: Link) => Promise<T>): Promise<T> {
-    const { link } = this;
-    if (!link) throw new Error('connect() comes first');
+    const link = this.openLink;
     return this.requests.run(() => work(link), link.settings.signal);
   }
 

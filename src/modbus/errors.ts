@@ -9,6 +9,7 @@ export const BAD_REPLIES = [
   'wrong-acknowledgement',
   'wrong-checksum',
   'flood',
+  'crowded',
 ] as const;
 export type BadReply = (typeof BAD_REPLIES)[number];
 

@@ -20,6 +20,11 @@ function decoderFor(request: Request, framing = mbap) {
     suspicion: () => decoder.suspicion(),
   };
 }
+/** A misfit may be another client's, so it is skipped, and blamed only if no reply follows. */
+function complaintOf(decoder, bytes): string {
+  const reply = decoder.push(bytes);
+  return reply ? reply.problem.reason : decoder.suspicion();
+}
 const bad = (reason: string) => ({ ok: false, problem: { kind: 'bad-reply', reason } });
 
 // The PDUs are the examples of Modbus Application Protocol 1.1b3, section 6.
@@ -129,7 +134,7 @@ describe('a reply that does not fit its request', () => {
     [write, '1234 0000 0006 01 | 06 0001 0004', 'wrong-acknowledgement'],
     [writeTwo, '1234 0000 0006 01 | 10 0001 0001', 'wrong-acknowledgement'],
   ])('%#: %j answered by %s is %s', (request, reply, reason) => {
-    expect(decoderFor(request).push(hex(reply))).toEqual(bad(reason));
+    expect(complaintOf(decoderFor(request), hex(reply))).toBe(reason);
   });
 
   test('is not accepted under another protocol ID', () => {
@@ -176,7 +181,7 @@ describe('RTU framing', () => {
     ['another size', toSerial(hex('1234 0000 0005 01 | 03 02 5375')), 'wrong-size'],
     ['an echo', rtu.encode(READ, 0), 'echo'],
   ])('refuses %s', (_, reply, reason) => {
-    expect(decoderFor(READ, rtu).push(reply)).toEqual(bad(reason));
+    expect(complaintOf(decoderFor(READ, rtu), reply)).toBe(reason);
   });
 
   test.each([2, 0, 255])('skips a reply from unit %i', (unitId) => {

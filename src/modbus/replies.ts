@@ -3,6 +3,7 @@ import { isGatewayRefusal, type BadReply } from './errors';
 import type { Frame, Framing, Sent } from './framing';
 import { decodePdu, fits, functionOf, replySize, type Reply } from './functions';
 import { isEarlierTransaction } from './mbap';
+import { OtherClients } from './other-clients';
 import type { Unanswered } from './unanswered';
 
 export interface Answer {
@@ -17,10 +18,13 @@ export class ReplyDecoder {
   private latest?: Sent;
   private awaited?: Sent;
   private oddities = new Set<BadReply>();
+  /** What is wrong with a reply that was skipped, though it came from the right unit. */
+  private misfit?: BadReply;
 
   constructor(
     private readonly framing: Framing,
-    private readonly unanswered: Unanswered
+    private readonly unanswered: Unanswered,
+    private readonly otherClients = new OtherClients()
   ) {}
 
   expect(sent: Sent): void {
@@ -28,7 +32,9 @@ export class ReplyDecoder {
     const hasGreeted = !this.latest && this.suspicion() === 'foreign';
     this.oddities = new Set(hasGreeted ? ['foreign'] : []);
     this.pending = new Uint8Array();
+    this.misfit = undefined;
     this.latest = this.awaited = sent;
+    this.otherClients.noteRequest();
   }
 
   giveUp(): void {
@@ -62,6 +68,7 @@ export class ReplyDecoder {
   suspicion(): BadReply | null {
     const { latest, pending, oddities } = this;
     if (latest?.bytes.every((byte, at) => byte === pending[at])) return 'echo';
+    if (this.misfit && !this.otherClients.isShared) return this.misfit;
     if (oddities.has('wrong-checksum')) return 'wrong-checksum';
     if (latest && this.framing.startsReply(pending, latest)) return 'wrong-size';
     if (oddities.has('wrong-transaction')) return 'wrong-transaction';
@@ -86,7 +93,8 @@ export class ReplyDecoder {
    * A simple bridge passes on whatever its bus brings under the newest transaction ID, and RTU has
    * no such ID. There, only the unit, the function and the size tell whose reply it is.
    */
-  private assign({ transactionId, unitId, pdu }: Frame): Answer | null {
+  private assign(frame: Frame): Answer | null {
+    const { transactionId, unitId, pdu } = frame;
     const { latest, awaited } = this;
     const isNewest = transactionId === null || transactionId === latest?.transactionId;
     const mayBeFrom = ({ request }: Sent): boolean =>
@@ -99,20 +107,22 @@ export class ReplyDecoder {
           : (isNewest || !latest) && unitId === each.request.unitId)
     );
 
-    if (awaited && isNewest && mayBeFrom(awaited) && (!late || fits(awaited.request, pdu))) {
+    const reply = awaited && isNewest && mayBeFrom(awaited) && decodePdu(awaited.request, pdu);
+    const isAnswer = !!reply && fits(awaited.request, pdu);
+    const isEarlier = !isNewest && !!latest && isEarlierTransaction(transactionId, latest);
+    if (!late && !isEarlier) this.otherClients.noteFrame(frame, isAnswer);
+
+    if (isAnswer) {
       this.giveUp();
-      const reply = decodePdu(awaited.request, pdu);
       // A gateway that refuses on a unit's behalf keeps track of its requests.
       const isRefusal = !reply.ok && isGatewayRefusal(reply.problem);
       return { reply, isAmbiguous: late !== undefined && !isRefusal };
     }
     if (late) late.onLateReply?.(decodePdu(late.request, pdu));
-    else if (
-      latest &&
-      !isNewest &&
-      mayBeFrom(latest) &&
-      !isEarlierTransaction(transactionId, latest)
-    ) {
+    else if (reply && !reply.ok && reply.problem.kind === 'bad-reply') {
+      // It may be a logger's, with ours still to come.
+      this.misfit = reply.problem.reason;
+    } else if (latest && !isNewest && !isEarlier && mayBeFrom(latest)) {
       this.oddities.add('wrong-transaction');
     }
     return null;

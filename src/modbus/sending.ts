@@ -1,21 +1,17 @@
 import { sleep } from '@/utils/async';
-import type { Channel, ChannelSettings, RequestOptions } from './channel';
+import type { RequestOptions } from './channel';
 import { EXCEPTION, faultOf, isDenial, isException, ModbusError, type Fault } from './errors';
 import type { Sent } from './framing';
 import { functionOf, type Reply } from './functions';
 import type { Answer } from './replies';
 import type { Request } from './requests';
+import { ownReply, type Link } from './shared-bridge';
 import { LATE_REPLY_MS, QUEUED_REPLY_MS } from './unanswered';
 
 /** The waits before each repeat of a read that met a closed connection or a busy device. */
 const REPEAT_DELAYS_MS = [50, 200, 500];
 /** This many copies of one read, each met by an older reply, point to a queue. */
 const BACKLOG = 3;
-
-export interface Link {
-  channel: Channel;
-  settings: ChannelSettings;
-}
 
 interface Call extends Link {
   options: RequestOptions;
@@ -39,15 +35,19 @@ export async function sendWrite(
   return valueOf((await channel.exchange(connection, request, settings, options)).reply);
 }
 
+export async function sendRead(call: Call, request: Request): Promise<number[]> {
+  return valueOf(await ownReply(call, () => freshReply(call, request)));
+}
+
 /**
  * A reply that may be an abandoned request's is not used, and the read is sent again. Each such
  * reply accounts for one abandoned request, so the first that is left over is this read's own.
  */
-export async function sendRead(call: Call, request: Request): Promise<number[]> {
+async function freshReply(call: Call, request: Request): Promise<Reply> {
   const { unanswered } = call.channel;
   const startedAt = Date.now();
   let answer = await sendAndRepeat(call, request);
-  if (!answer.isAmbiguous) return valueOf(answer.reply);
+  if (!answer.isAmbiguous) return answer.reply;
 
   const doubted: Sent[] = [];
   let watchMs = QUEUED_REPLY_MS;
@@ -61,7 +61,7 @@ export async function sendRead(call: Call, request: Request): Promise<number[]> 
     doubted.forEach((sent) => unanswered.add(sent, watchMs));
   }
   if (doubted.length >= BACKLOG) await waitOutBacklog(call, request, doubted.length, startedAt);
-  return valueOf(answer.reply);
+  return answer.reply;
 }
 
 /** A bridge with a queue still owes a reply to each copy, and the next read would time out behind them. */

@@ -1,5 +1,6 @@
 import { EXCEPTION, isException, type Fault } from './errors';
 import type { Purpose } from './manner';
+import { median } from './reply-times';
 import type { Request } from './requests';
 import type { Endpoint } from './socket';
 import type { FramingName } from './target';
@@ -7,6 +8,8 @@ import type { FramingName } from './target';
 export const MAX_EXCHANGES = 300;
 /** A scan meets up to 1024 hosts. */
 export const MAX_HOSTS = 64;
+/** TCP resends a lost connect after a second (RFC 6298). */
+const RESENT_CONNECT_MS = 1000;
 
 /** One request and its outcome, or one attempt to connect. */
 export interface Exchange extends Endpoint {
@@ -19,6 +22,10 @@ export interface Exchange extends Endpoint {
   request: Request | null;
   outcome: { kind: 'ok' } | { kind: 'cancelled' } | Fault;
   purpose: Purpose;
+  /** Replies to another client have lately come from this endpoint. */
+  isShared: boolean;
+  /** When a reply last came to a request that had been given up. */
+  lateReplyAt: number | null;
   sent: Uint8Array;
   /** The first bytes that came while it waited, whatever they were. */
   received: Uint8Array;
@@ -64,13 +71,39 @@ export interface RatedExchange extends Exchange {
   rating: Rating;
 }
 
-function ratingOf({ outcome, purpose }: Exchange): Rating {
+function ratingOf(exchange: Exchange): Rating {
+  const { outcome, purpose } = exchange;
   if (outcome.kind === 'ok' || outcome.kind === 'cancelled') return outcome.kind;
-  return purpose === 'probe' ? 'expected' : 'failed';
+  // "No such register" answers the question of who is there.
+  const isExpected = purpose === 'probe' || (purpose === 'identify' && isAnswered(exchange));
+  return isExpected ? 'expected' : 'failed';
 }
 
 export const rateExchanges = (exchanges: HostTraffic): RatedExchange[] =>
   exchanges.map((exchange) => ({ ...exchange, rating: ratingOf(exchange) }));
+
+/** Whether another client was heard on this port when the app last talked to it. */
+export function hasOtherClient(exchanges: HostTraffic, port: number): boolean {
+  return exchanges.filter((each) => each.port === port).at(-1)?.isShared ?? false;
+}
+
+/** What the failures point to. */
+export type Culprit = 'late-replies' | 'link' | 'silent-device' | 'device';
+
+/** A host's network stack answers a connect however busy the device is, so connects test the link. */
+function culpritOf(exchanges: readonly RatedExchange[]): Culprit | null {
+  const failures = exchanges.filter(({ rating }) => rating === 'failed');
+  const timedOutAt = failures.find(({ outcome }) => outcome.kind === 'timeout')?.at ?? Infinity;
+  const isCutOff = ({ outcome }: Exchange): boolean =>
+    outcome.kind === 'connect' && outcome.reason !== 'refused' && outcome.reason !== 'closed';
+  const wasResent = ({ request, rating, durationMs }: RatedExchange): boolean =>
+    !request && rating === 'ok' && durationMs >= RESENT_CONNECT_MS;
+
+  if (failures.length === 0) return null;
+  if (exchanges.some(({ lateReplyAt }) => (lateReplyAt ?? 0) > timedOutAt)) return 'late-replies';
+  if (failures.some(isCutOff) || exchanges.some(wasResent)) return 'link';
+  return timedOutAt === Infinity ? 'device' : 'silent-device';
+}
 
 export interface TrafficSummary {
   /** The median; null while nothing has answered. */
@@ -78,17 +111,18 @@ export interface TrafficSummary {
   /** Requests that were answered or failed. A connect that failed stands for its request. */
   counted: number;
   failed: number;
+  culprit: Culprit | null;
 }
 
 export function summarise(exchanges: readonly RatedExchange[]): TrafficSummary {
   const replies = exchanges.filter(
     (each) => each.request && each.rating !== 'failed' && isAnswered(each)
   );
-  const times = replies.map(({ durationMs }) => durationMs).sort((a, b) => a - b);
   const failed = exchanges.filter(({ rating }) => rating === 'failed').length;
   return {
-    typicalReplyMs: times[times.length >> 1] ?? null,
-    counted: times.length + failed,
+    typicalReplyMs: median(replies.map(({ durationMs }) => durationMs)) ?? null,
+    counted: replies.length + failed,
     failed,
+    culprit: culpritOf(exchanges),
   };
 }

@@ -13,6 +13,8 @@ export interface Abandoned extends Sent {
 
 /** The requests to one endpoint whose replies may still come, on this connection or a later one. */
 export class Unanswered {
+  /** When the latest of their replies came. */
+  lateReplyAt: number | null = null;
   private requests: Abandoned[] = [];
 
   get isEmpty(): boolean {
@@ -32,6 +34,7 @@ export class Unanswered {
     const candidates = this.current().filter(isAnswered);
     const [found] = candidates;
     if (!found) return undefined;
+    this.lateReplyAt = Date.now();
     // The bus may be working off a queue, and then the others take longer than any one request.
     const expiresAt = Date.now() + QUEUED_REPLY_MS;
     this.requests = this.current().flatMap((each) =>

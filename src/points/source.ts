@@ -10,6 +10,8 @@ export interface PointReader {
 export interface PointSource {
   /** The same for sources that read the same points in the same way. */
   key: string;
+  /** Its replies show what they answer, as a SunSpec model's header does. */
+  isSelfChecking?: boolean;
   /** A reader that is used again for each poll, so that it keeps what it has learnt. */
   open(limit: ReadLimit): PointReader;
 }

@@ -30,7 +30,7 @@ test('a sound device has no failures, although the app has read ahead', async ()
   expect(shown()).toContain('Connect to port 502');
 });
 
-test('a lost reply is counted as it happens, but the list stands still while bytes are shown', async () => {
+test('a lost reply is listed and counted as it happens, while an open line keeps its bytes', async () => {
   const device = await launchConnected(inverter());
   await openTraffic();
   await tap(holding('Read 2 registers at 40000'));
@@ -39,8 +39,8 @@ test('a lost reply is counted as it happens, but the list stands still while byt
 
   device.quirks = [quirks.mute()];
   await within(1100, readMarker);
-  expect(shown()).not.toContain('No reply');
-  await tap(holding('Read 2 registers at 40000'));
+  expect(shown()).toContain('53 75 6E 53');
+  expect(shown()).toContain(t.traffic.culprits['silent-device']);
   expect(shown()).toContain('No reply · 1.0\u00a0s');
   expect(shown()).toMatch(/\n1 of \d+ requests\n/);
 });

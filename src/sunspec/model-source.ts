@@ -25,6 +25,7 @@ export function modelSource(
   const layout = definition ? numberOf(definition) : 'raw';
   return {
     key: `model ${id} ${address} ${length} ${layout} ${only?.join() ?? 'all'}`,
+    isSelfChecking: true,
     open: (limit) => new ModelReader(model, definition, limit, only),
   };
 }

@@ -1,19 +1,35 @@
 import { parseTarget } from '@/discovery/input';
 import { parseScan } from '@/discovery/scan/range';
+import { t } from '@/i18n';
 import { ConnectionPool } from '@/modbus/pool';
 import type { OpenSocket } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
-import { withExchange, type Traffic } from '@/modbus/traffic';
+import { hasOtherClient, NO_TRAFFIC, withExchange, type Traffic } from '@/modbus/traffic';
 import { parseCommandLine, USAGE } from './arguments';
 import { connectCommand } from './connect';
 import { mapCommand } from './map';
 import { modelCommand } from './model';
-import { harmless, InvalidInput, printer, valid, type Terminal } from './output';
+import {
+  adding,
+  harmless,
+  InvalidInput,
+  printer,
+  valid,
+  type Print,
+  type Terminal,
+} from './output';
 import { scanCommand } from './scan';
 import { snapshotCommand } from './snapshot';
 import { unitsCommand } from './units';
 
 const INVALID_INPUT_STATUS = 2;
+
+/** Adds to a result that a logger's replies were heard on the way to it. */
+function notingOtherClient(print: Print, { host, port }: Target, traffic: () => Traffic): Print {
+  const note = { data: { otherClient: true }, lines: [t.traffic.otherClient] };
+  return (...result) =>
+    adding(print, hasOtherClient(traffic().get(host) ?? NO_TRAFFIC, port) ? [note] : [])(...result);
+}
 
 async function dispatch(
   args: string[],
@@ -32,7 +48,7 @@ async function dispatch(
     case 'help':
       return terminal.log(USAGE);
     case 'connect':
-      return connectCommand(pool, target(), options, print);
+      return connectCommand(pool, target(), options, notingOtherClient(print, target(), traffic));
     case 'units':
       return unitsCommand(pool, target(), options, print);
     case 'snapshot':

@@ -1,5 +1,5 @@
 // Gateways and bridges with an RS-485 bus behind them, which carries one request at a time.
-import type { Exchange, Quirk, StandInDevice } from './device';
+import type { Exchange, Link, Quirk, StandInDevice } from './device';
 import { refuseWhen, type Refusal } from './refusals';
 import { fromSerial, toSerial } from './serial';
 import { isExceptionFrame, readRequest, textbookReply } from './wire';
@@ -20,9 +20,10 @@ function staysUnanswered(exchange: Exchange, { silentAddress }: BusTiming): bool
   return !!silentAddress && !request.values && isExceptionFrame(textbookReply(request, registers));
 }
 
-/** Another client on the same bus, which reads the same holding registers again and again. */
+/** Another client on the same bus, which reads the same registers again and again. */
 export interface Logger {
   unitId: number;
+  table?: 'holding' | 'input';
   address: number;
   count: number;
   everyMs: number;
@@ -55,6 +56,28 @@ function sendToNewest(device: StandInDevice, bytes: Buffer): void {
   [...device.links].at(-1)?.send(bytes);
 }
 
+/** The logger keeps its own beat, and is heard for as long as a connection is open. */
+function overheard(
+  logger: Logger | undefined,
+  bus: Bus,
+  passOn: (device: StandInDevice, reply: Buffer) => void
+): (link: Link, device: StandInDevice) => void {
+  const startedAt = Date.now();
+  return (link, device) => {
+    if (!logger) return;
+    const { unitId, address, count, table, everyMs } = logger;
+    const request = readRequest(unitId, address, count, table);
+    const poll = (): void => {
+      bus.carry({ request, link, device }, () => {
+        const registers = device.units[unitId];
+        if (registers) passOn(device, textbookReply(request, registers));
+      });
+      link.after(everyMs, poll);
+    };
+    link.after(everyMs - ((Date.now() - startedAt) % everyMs), poll);
+  };
+}
+
 /** Queues its requests, and answers for an absent unit once that unit's time is up. */
 export function slowGateway({
   refusal = 0x0b,
@@ -81,18 +104,7 @@ export function simpleBridge({ logger, ...timing }: BusTiming & { logger?: Logge
   };
   return {
     ...refuseWhen((exchange) => staysUnanswered(exchange, timing), 'silence'),
-    connect: (link, device) => {
-      if (!logger) return;
-      const request = readRequest(logger.unitId, logger.address, logger.count);
-      const poll = (): void => {
-        bus.carry({ request, link, device }, () => {
-          const registers = device.units[logger.unitId];
-          if (registers) passOn(device, textbookReply(request, registers));
-        });
-        link.after(logger.everyMs, poll);
-      };
-      link.after(logger.everyMs, poll);
-    },
+    connect: overheard(logger, bus, passOn),
     receive: (exchange, next) => {
       transactionId = exchange.request.transactionId;
       bus.carry(exchange, next);
@@ -102,12 +114,15 @@ export function simpleBridge({ logger, ...timing }: BusTiming & { logger?: Logge
 }
 
 /** Passes serial frames through unchanged, so its units ignore a Modbus TCP request. */
-export function rtuBridge(timing: BusTiming = {}): Quirk {
+export function rtuBridge({ logger, ...timing }: BusTiming & { logger?: Logger } = {}): Quirk {
   const bus = new Bus(timing);
+  const passOn = (device: StandInDevice, reply: Buffer): void =>
+    sendToNewest(device, toSerial(reply));
   return {
     ...refuseWhen((exchange) => staysUnanswered(exchange, timing), 'silence'),
+    connect: overheard(logger, bus, passOn),
     unwrap: fromSerial,
     receive: (exchange, next) => bus.carry(exchange, next),
-    send: ({ device }, reply) => sendToNewest(device, toSerial(reply)),
+    send: ({ device }, reply) => passOn(device, reply),
   };
 }

@@ -56,8 +56,13 @@ export function isModbusTcp({ bytes, functionCode }: WireRequest): boolean {
   return (bytes.length >= 11 || functionCode === REPORT_SERVER_ID) && bytes.readUInt16BE(2) === 0;
 }
 
-export function readRequest(unitId: number, address: number, count: number): WireRequest {
-  const bytes = Buffer.of(0, 0, 0, 0, 0, 6, unitId, 3, 0, 0, 0, 0);
+export function readRequest(
+  unitId: number,
+  address: number,
+  count: number,
+  table: 'holding' | 'input' = 'holding'
+): WireRequest {
+  const bytes = Buffer.of(0, 0, 0, 0, 0, 6, unitId, table === 'holding' ? 3 : 4, 0, 0, 0, 0);
   bytes.writeUInt16BE(address, 8);
   bytes.writeUInt16BE(count, 10);
   return parseRequest(bytes);

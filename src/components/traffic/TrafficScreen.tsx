@@ -10,6 +10,7 @@ import { ListScreen } from '../Screen';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { ExchangeRow } from './ExchangeRow';
+import { OtherClientNotice } from './OtherClientNotice';
 
 interface FigureProps {
   label: string;
@@ -34,7 +35,7 @@ function Figure({ label, value, note, tone }: FigureProps): ReactNode {
   );
 }
 
-function SummaryCard({ typicalReplyMs, counted, failed }: TrafficSummary): ReactNode {
+function SummaryCard({ typicalReplyMs, counted, failed, culprit }: TrafficSummary): ReactNode {
   const words = t.traffic;
   return (
     <Card>
@@ -52,7 +53,7 @@ function SummaryCard({ typicalReplyMs, counted, failed }: TrafficSummary): React
         />
       </Row>
       <Text variant="caption" tone="muted">
-        {words.reading}
+        {culprit ? words.culprits[culprit] : words.aboutProbes}
       </Text>
     </Card>
   );
@@ -83,7 +84,8 @@ export function TrafficScreen({ target }: { target: Target }): ReactNode {
       ) : (
         <>
           <SummaryCard {...summary} />
-          <SectionTitle isFlush text={openId === null ? t.traffic.newestFirst : t.traffic.paused} />
+          <OtherClientNotice endpoint={target} />
+          <SectionTitle isFlush text={t.traffic.newestFirst} />
         </>
       )}
     </ListScreen>

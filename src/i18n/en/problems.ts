@@ -66,6 +66,7 @@ const badReply: Record<BadReply, string> = {
   'wrong-acknowledgement': 'The answer acknowledges another write',
   'wrong-checksum': 'The answer has the wrong checksum',
   flood: 'The answer is an endless stream of bytes',
+  crowded: 'Another client asks so often that its answers cannot be told from ours',
 };
 
 function fault(seen: Fault): string {

@@ -1,5 +1,5 @@
 import type { Request } from '@/modbus/requests';
-import type { Exchange } from '@/modbus/traffic';
+import type { Culprit, Exchange } from '@/modbus/traffic';
 import { count } from './plural';
 import { problems } from './problems';
 
@@ -54,10 +54,16 @@ export const traffic = {
     if (ms < 1) return '<1\u00a0ms';
     return ms < 1000 ? `${ms}\u00a0ms` : `${(ms / 1000).toFixed(1)}\u00a0s`;
   },
-  reading:
-    'Lost requests among quick replies point to poor Wi-Fi; slow replies and exceptions, to the device. A probe asks for something that may not be there, and is no failure.',
+  culprits: {
+    'late-replies': 'Replies come after the timeout. A longer timeout may help.',
+    link: 'Connects are lost too, which points to the Wi-Fi or to a device that is off.',
+    'silent-device':
+      'The device takes connections but is late or silent. A longer timeout may help.',
+    device: 'The device is reached, but turns requests down.',
+  } satisfies Record<Culprit, string>,
+  aboutProbes: 'A probe asks for something that may not be there, and is no failure.',
+  otherClient: 'Another client uses this bridge, so each value is checked before it shows.',
   newestFirst: 'Newest first',
-  paused: 'Paused while a line is open',
   empty:
     'Nothing has been sent to this address since the app started. Read the device, then look again.',
   action: ({ request: asked, port }: Exchange): string =>

@@ -5,7 +5,6 @@ import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
 import { showDevices } from '@/stores/devices.store';
 import { currentSite, findSite, useSites, type Site } from '@/stores/sites.store';
-import { forgetTraffic } from '@/stores/traffic.store';
 import type { Device } from '@/types/device.types';
 import { fail, ok, type Result } from '@/utils/result';
 import { optionalText } from '../app/cells';
@@ -55,7 +54,6 @@ export async function loadSite(): Promise<void> {
   await readRows('devices', z.never(), { clause: 'WHERE siteId NOT IN (SELECT id FROM sites)' });
   if (current.id !== currentSite().id) leaveSite();
   // It is kept by address, and one customer's traffic must not end up in another's snapshot.
-  if (current.id !== currentSite().id) forgetTraffic();
   useSites.getState().show(sites, current);
   showDevices(devices);
 }
