@@ -77,7 +77,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**', 'tools/inspect/**'],
-    ignores: [...tests, 'src/services/write/write.service.ts'],
+    ignores: [...tests, 'src/services/write/carry-out.ts'],
     rules: {
       'no-restricted-properties': [
         'error',

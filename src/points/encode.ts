@@ -11,6 +11,7 @@ import {
   type TextType,
 } from './point-types';
 import { RAW_WORD, type Slot } from './slot';
+import { unitOf } from './units';
 import { isMarker, reorder, stepOf } from './values';
 
 export type ValueProblem =
@@ -32,7 +33,7 @@ export interface WantedReading extends PointReading {
 const MAX_NUMBER_CHARACTERS = 80;
 const NUMBER = /^(?:\+|([-−–]))?\s*((?:\d+|\d{1,3}(?:\s\d{3})+)(?:[.,]\d*)?|[.,]\d+)$/;
 
-function parseNumber(text: string): Big | null {
+export function parseNumber(text: string): Big | null {
   if (text.length > MAX_NUMBER_CHARACTERS) return null;
   if (/^0x[\da-f]+$/i.test(text)) return new Big(String(BigInt(text)));
   const [, minus, digits] = NUMBER.exec(text) ?? [];
@@ -107,12 +108,22 @@ function mayMeanThousands(text: string, type: IntegerType | FloatType, step: Big
   return mark !== undefined && !isAsShown;
 }
 
-function encodeWords(text: string, slot: Slot, step: Big): Encoded {
-  const type = POINT_TYPES[slot.point.type];
-  if (text === '') return fail({ kind: 'empty' });
-  if (slot.point === RAW_WORD) return encodeHex(text);
-  if (isText(type)) return encodeText(type, text, slot);
+/** People type "70%" for a point in "% WMax". Another unit stays, and makes it no number. */
+function withoutUnit(text: string, { point }: Slot): string {
+  const unit = unitOf(point);
+  // Case is free, except that mW is not MW.
+  const fold = (each: string): string => (/^m/i.test(unit) ? each : each.toLowerCase());
+  const typed = [unit, ...unit.split(' ', 1)].find((each) => fold(text).endsWith(fold(each)));
+  return typed && !/^0x/i.test(text) ? text.slice(0, -typed.length).trimEnd() : text;
+}
 
+function encodeWords(typed: string, slot: Slot, step: Big): Encoded {
+  const type = POINT_TYPES[slot.point.type];
+  if (typed === '') return fail({ kind: 'empty' });
+  if (slot.point === RAW_WORD) return encodeHex(typed);
+  if (isText(type)) return encodeText(type, typed, slot);
+
+  const text = withoutUnit(typed, slot);
   const value = parseNumber(text);
   if (!value) return fail({ kind: 'not-a-number' });
   const encoded =

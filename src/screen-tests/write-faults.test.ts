@@ -12,6 +12,7 @@ import {
   setNetwork,
   shown,
   tap,
+  toggle,
   waitToSee,
 } from '@testing/app';
 import { t } from '@/i18n';
@@ -98,11 +99,41 @@ test('stuck-write: a write that timed out in an outage does not land after a lat
   ]);
 });
 
-test('clamped-write: a match that does not last a second is a mismatch', async () => {
+test('clamped-write: a match that does not last a second is a mismatch, and can be tried again', async () => {
   const device = await openRegister();
   device.quirks = [quirks.clampedWrite(5)];
   await write(0, 7);
   expect(writeLog()).toMatchObject([{ result: 'mismatch', readBack: '5' }]);
+
+  await tap(t.common.tryAgain);
+  expect(shown()).toContain(`${t.write.current}\n5\n`);
+  await enter(NEW_VALUE, 4);
+  await tap(t.write.write);
+  await confirmWrite();
+  expect(writeLog()[1]).toMatchObject({ oldValue: '5', result: 'ok' });
+});
+
+test.each([
+  [3, 'refused'],
+  ['silence', 'unknown'],
+])('a write of the value that is there already, met with %s, is %s', async (refusal, seen) => {
+  const device = await openRegister();
+  device.quirks = [quirks.refuseWhen(({ request }) => request.values !== null, refusal)];
+  await write(0, 1000);
+  expect(writeLog()).toMatchObject([{ result: 'error', outcome: seen }]);
+});
+
+test('flags are switched one by one, and a bit without a name stays', async () => {
+  const device = await connectWithPlus(
+    controllable({}, [{ id: 124, values: { StorCtl_Mod: 0b1001 } }])
+  );
+  await openModel(124);
+  await tap(t.model.edit('StorCtl_Mod'));
+  await toggle('Charge');
+  await toggle('Discharge');
+  await tap(t.write.write);
+  await confirmWrite();
+  expect(device.writes).toMatchObject([{ values: [0b1010] }]);
 });
 
 test('write-only: an acknowledged write that cannot be read back is no mismatch', async () => {
@@ -219,7 +250,7 @@ describe('a setpoint', () => {
   test('shows its switch and timer in the form and the result, and leads to each', async () => {
     const { device } = await openLimit();
     expect(shown()).toMatch(holding(OFF, words.reverts('2 minutes')));
-    await enter(NEW_VALUE, 70);
+    await enter(NEW_VALUE, '70%');
     await tap(t.write.write);
     expect(shown()).toContain(words.watts('5.60\u00a0kW', '8.00\u00a0kW'));
     expect(shown()).not.toContain(words.aboveRating);
@@ -231,12 +262,18 @@ describe('a setpoint', () => {
     await tap(holding('Power limit on/off', 'Disabled'));
     await choose('Enabled');
     await tap(t.write.write);
+    expect(shown()).toMatch(
+      holding('Disabled → Enabled', confirm.switchesOn('Power limit: 70.00 % WMax'), '2 minutes')
+    );
     expect(device.writes).toHaveLength(1);
     await confirmWrite();
     await tap(t.write.done);
     await pass(100);
-    expect(shown()).toMatch(holding(t.write.readBack('70.00'), words.met));
+    expect(shown()).toMatch(
+      holding(t.write.readBack('70.00'), words.waitsForSwitch('Power limit on/off'))
+    );
     expect(device.writes.map(({ values }) => values)).toEqual([[7000], [1]]);
+    expect(writeLog()[1]).toMatchObject({ oldValue: 'Disabled', newValue: 'Enabled' });
   });
 
   test('above 100% is called out', async () => {

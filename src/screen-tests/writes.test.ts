@@ -190,12 +190,39 @@ describe('a raw value', () => {
     expect(writeLog()).toMatchObject([{ table: 'holding' }, { table: 'coil', result: 'ok' }]);
   });
 
-  test('is logged with the value that it really replaced', async () => {
+  test('that has changed since the confirmation is written only after another, which shows both', async () => {
     const device = await openRegister();
     await proposeWrite(0, 7);
     device.units[1].set('holding', 0, [3]);
     await confirmWrite();
-    expect(writeLog()).toMatchObject([{ oldValue: '3', newValue: '7' }]);
+    expect(shown()).toMatch(
+      holding('unit 1?', 'was 1000 when you confirmed, and is 3 now', '3 → 7')
+    );
+    await answer(t.common.cancel);
+    expect(shown()).toMatch(holding(t.write.current, '\n3\n', stops.changed));
+
+    await tap(t.write.write);
+    device.units[1].set('holding', 0, [4]);
+    await confirmWrite();
+    expect(device.writes).toEqual([]);
+    await confirmWrite();
+    expect(shown()).toMatch(holding(t.write.before, '\n4\n', t.write.readBack('7')));
+    expect(writeLog()).toMatchObject([
+      { outcome: 'not-sent', stop: 'changed', readBack: null },
+      { oldValue: '4', oldWords: '0x0004', newValue: '7', result: 'ok' },
+    ]);
+  });
+
+  test('that keeps changing, as a clock does, can be written once the user has heard so', async () => {
+    const device = await openRegister();
+    await proposeWrite(0, 7);
+    for (const tick of [1, 2, 3]) {
+      expect(shown().includes(t.write.confirm.restless)).toBe(tick === 3);
+      expect(device.writes).toEqual([]);
+      device.units[1].set('holding', 0, [tick]);
+      await confirmWrite();
+    }
+    expect(writeLog()).toMatchObject([{ oldValue: '3', newValue: '7', result: 'ok' }]);
   });
 
   test('is not sent to a SunSpec device that answers at a generic one’s address', async () => {
@@ -288,7 +315,11 @@ describe('a write is sent once, and its outcome is what was seen', () => {
     await confirmWrite();
     await outcome();
     const text = seen === 'unchecked' ? t.write.notReadBack : outcomes[seen];
-    expect(shown()).toMatch(holding(results[result], text, t.write.readBack(readBack)));
+    expect(shown()).toMatch(
+      seen === 'unchecked' || seen === 'unknown'
+        ? holding(t.write.unconfirmed, text, t.write.lastRead(readBack))
+        : holding(results[result], text, t.write.readBack(readBack))
+    );
     await pass(20000);
     expect(device.writes).toHaveLength(1);
     expect(writeLog()).toMatchObject([{ result, readBack }]);
@@ -357,7 +388,9 @@ describe('the log row', () => {
     expect(savedDevices()).toEqual(devices);
     await openSaved();
     await tap(t.write.log);
-    expect(shown()).toMatch(holding(results.error, t.write.change('1000', '7'), outcomes.unknown));
+    expect(shown()).toMatch(
+      holding(t.write.unconfirmed, t.write.change('1000', '7'), outcomes.unknown)
+    );
     expect(device.writes).toHaveLength(1);
   });
 

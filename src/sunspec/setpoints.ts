@@ -6,67 +6,83 @@ import type { ModelRef } from './definition';
 import { setsOf } from './model-sets';
 import { modelSource } from './model-source';
 
+type Ratings = readonly (readonly [modelId: number, path: string])[];
+
 /** What else a setpoint needs before the device follows it. */
 export interface SetpointRule {
-  /** Points of the same model, each with the state or flag that it must have. */
-  needs: Record<string, string>;
-  /** The point that holds the seconds after which the device undoes the setting. */
+  /** Points of the same model, each with the states or flags of which it must have one. */
+  needs: Record<string, readonly string[]>;
+  /** The point that holds the seconds after which the setting ends. */
   timer: string;
+  /** The points whose values replace the setpoint and its switch when the timer runs out. */
+  fallback?: readonly [value: string, onOff: string];
+  /** Whether a new value may wait until its switch is written again, as on a Fronius. */
+  waitsForSwitch?: boolean;
   /** For a power in percent: the models and points that say of what, the most exact first. */
-  percentOf?: readonly (readonly [modelId: number, path: string])[];
+  percentOf?: Ratings;
 }
 
-const ENABLED = 'ENABLED';
-const OF_MAX_POWER = [
+const ENABLED = ['ENABLED'];
+const INVERTER_RATINGS: Ratings = [
   [121, 'WMax'],
-  [702, 'WMax'],
   [120, 'WRtg'],
+];
+const DER_RATINGS: Ratings = [
+  [702, 'WMax'],
   [702, 'WMaxRtg'],
-] as const;
-const OF_CHARGE_POWER = [[124, 'WChaMax']] as const;
+];
+// Each generation of models goes by its own ratings, and by the other's only for want of those.
+const OF_INVERTER_POWER = [...INVERTER_RATINGS, ...DER_RATINGS];
+const OF_DER_POWER = [...DER_RATINGS, ...INVERTER_RATINGS];
+const OF_CHARGE_POWER: Ratings = [[124, 'WChaMax']];
 
-const reactive = (mode: string): SetpointRule => ({
-  needs: { VArPct_Ena: ENABLED, VArPct_Mod: mode },
-  timer: 'VArPct_RvrtTms',
+const immediate = (onOff: string, timer: string, needs = {}): SetpointRule => ({
+  needs: { [onOff]: ENABLED, ...needs },
+  timer,
+  waitsForSwitch: true,
 });
+const reactive = (mode: string): SetpointRule =>
+  immediate('VArPct_Ena', 'VArPct_RvrtTms', { VArPct_Mod: [mode] });
 /** Model 704 names a control's switch and timer after the control. */
-const control = (name: string, needs = {}): SetpointRule => ({
+const control = (name: string, fallback: string, needs = {}): SetpointRule => ({
   needs: { [`${name}Ena`]: ENABLED, ...needs },
   timer: `${name}RvrtTms`,
+  fallback: [fallback, `${name}EnaRvrt`],
 });
 
 const RULES: Record<number, Record<string, SetpointRule>> = {
   123: {
     Conn: { needs: {}, timer: 'Conn_RvrtTms' },
-    WMaxLimPct: {
-      needs: { WMaxLim_Ena: ENABLED },
-      timer: 'WMaxLimPct_RvrtTms',
-      percentOf: OF_MAX_POWER,
-    },
-    OutPFSet: { needs: { OutPFSet_Ena: ENABLED }, timer: 'OutPFSet_RvrtTms' },
+    WMaxLimPct: { ...immediate('WMaxLim_Ena', 'WMaxLimPct_RvrtTms'), percentOf: OF_INVERTER_POWER },
+    OutPFSet: immediate('OutPFSet_Ena', 'OutPFSet_RvrtTms'),
     VArWMaxPct: reactive('WMax'),
     VArMaxPct: reactive('VArMax'),
     VArAvalPct: reactive('VArAval'),
   },
   124: {
     InWRte: {
-      needs: { StorCtl_Mod: 'CHARGE' },
+      needs: { StorCtl_Mod: ['CHARGE'] },
       timer: 'InOutWRte_RvrtTms',
       percentOf: OF_CHARGE_POWER,
     },
     // The official definition spells the flag this way.
-    OutWRte: { needs: { StorCtl_Mod: 'DiSCHARGE' }, timer: 'InOutWRte_RvrtTms', percentOf: [] },
+    OutWRte: { needs: { StorCtl_Mod: ['DiSCHARGE'] }, timer: 'InOutWRte_RvrtTms', percentOf: [] },
   },
   704: {
-    'PFWInj.PF': control('PFWInj'),
-    'PFWInj.Ext': control('PFWInj'),
-    'PFWAbs.PF': control('PFWAbs'),
-    'PFWAbs.Ext': control('PFWAbs'),
-    WMaxLimPct: { ...control('WMaxLimPct'), percentOf: OF_MAX_POWER },
-    WSet: control('WSet', { WSetMod: 'WATTS' }),
-    WSetPct: { ...control('WSet', { WSetMod: 'W_MAX_PCT' }), percentOf: OF_MAX_POWER },
-    VarSet: control('VarSet', { VarSetMod: 'VARS' }),
-    VarSetPct: control('VarSet'),
+    'PFWInj.PF': control('PFWInj', 'PFWInjRvrt.PF'),
+    'PFWInj.Ext': control('PFWInj', 'PFWInjRvrt.Ext'),
+    'PFWAbs.PF': control('PFWAbs', 'PFWAbsRvrt.PF'),
+    'PFWAbs.Ext': control('PFWAbs', 'PFWAbsRvrt.Ext'),
+    WMaxLimPct: { ...control('WMaxLimPct', 'WMaxLimPctRvrt'), percentOf: OF_DER_POWER },
+    WSet: control('WSet', 'WSetRvrt', { WSetMod: ['WATTS'] }),
+    WSetPct: {
+      ...control('WSet', 'WSetPctRvrt', { WSetMod: ['W_MAX_PCT'] }),
+      percentOf: OF_DER_POWER,
+    },
+    VarSet: control('VarSet', 'VarSetRvrt', { VarSetMod: ['VARS'] }),
+    VarSetPct: control('VarSet', 'VarSetPctRvrt', {
+      VarSetMod: ['W_MAX_PCT', 'VAR_MAX_PCT', 'VAR_AVAIL_PCT', 'VA_MAX_PCT'],
+    }),
   },
 };
 
@@ -76,14 +92,24 @@ export function setpointRule(model: ModelRef | null, path: string): SetpointRule
 
 export interface Need {
   reading: PointReading;
-  symbol: string;
+  symbols: readonly string[];
   /** Null where the device does not give the point. */
   isMet: boolean | null;
 }
 
 export interface SetpointState {
+  rule: SetpointRule;
   needs: Need[];
   timer: PointReading | null;
+  fallback: PointReading[];
+}
+
+const readingAt = (readings: readonly PointReading[], path: string): PointReading | undefined =>
+  readings.find(({ slot }) => slot.path === path);
+
+function hasOneOf({ slot, value }: PointReading, symbols: readonly string[]): boolean | null {
+  if (value.kind !== 'present') return null;
+  return symbols.some((symbol) => symbolsOf(slot.point, value.exact)?.includes(symbol));
 }
 
 /** How the points that a setpoint depends on stand, in a reading of its model. */
@@ -91,17 +117,26 @@ export function setpointState(
   rule: SetpointRule,
   readings: readonly PointReading[]
 ): SetpointState {
-  const find = (path: string): PointReading | undefined =>
-    readings.find(({ slot }) => slot.path === path);
-  const needs = Object.entries(rule.needs).flatMap(([path, symbol]) => {
-    const reading = find(path);
-    if (!reading) return [];
-    const { slot, value } = reading;
-    const isMet =
-      value.kind === 'present' ? (symbolsOf(slot.point, value.exact) ?? []).includes(symbol) : null;
-    return { reading, symbol, isMet };
+  const needs = Object.entries(rule.needs).flatMap(([path, symbols]) => {
+    const reading = readingAt(readings, path);
+    return reading ? { reading, symbols, isMet: hasOneOf(reading, symbols) } : [];
   });
-  return { needs, timer: find(rule.timer) ?? null };
+  const fallback = (rule.fallback ?? []).flatMap((path) => readingAt(readings, path) ?? []);
+  return { rule, needs, timer: readingAt(readings, rule.timer) ?? null, fallback };
+}
+
+/** The stored setpoints that apply once a switch or mode holds `wanted`. */
+export function switchedOnBy(
+  wanted: PointReading,
+  model: ModelRef | null,
+  readings: readonly PointReading[]
+): (SetpointState & { setpoint: PointReading })[] {
+  return Object.entries((model && RULES[model.id]) ?? {}).flatMap(([path, rule]) => {
+    const setpoint = readingAt(readings, path);
+    if (!setpoint || !rule.needs[wanted.slot.path]) return [];
+    const state = setpointState(rule, [wanted, ...readings]);
+    return state.needs.every(({ isMet }) => isMet !== false) ? { ...state, setpoint } : [];
+  });
 }
 
 /** Where to read the watts that 100% stands for. Each source gives the one point named beside it. */

@@ -7,6 +7,7 @@ import { wordingOfValue } from '@/i18n/describe-readings';
 import { describePoint } from '@/i18n/describe-points';
 import { describeSetpoint } from '@/i18n/describe-writes';
 import type { PointReading } from '@/points/decode';
+import type { Device } from '@/types/device.types';
 import type { WriteSubject } from '@/types/write.types';
 import type { IconName } from '../Icon';
 import { Menu, MenuRow } from '../Menu';
@@ -14,15 +15,17 @@ import { Notice } from '../Notice';
 
 /** A setpoint's switch and timer as they stand, what follows from them, and the way to each. */
 export function SetpointNeeds({
+  device,
   subject,
   setpoint,
 }: {
+  device: Device;
   subject: WriteSubject;
   setpoint: Setpoint;
 }): ReactNode {
   const navigation = useNavigation();
   const { needs, timer, isOld } = setpoint;
-  const { text, isWarning } = describeSetpoint(setpoint);
+  const { text, isWarning } = describeSetpoint(setpoint, device.identity);
   if (text === '') return null;
 
   const row = (reading: PointReading, icon: IconName): ReactNode => {

@@ -9,19 +9,39 @@ import { unitOf } from '@/points/units';
 import { Choices } from '../Choices';
 import { Field } from '../Field';
 import { Notice } from '../Notice';
-import { Text } from '../Text';
+import { Toggle } from '../Toggle';
 
 // The decimal keypad has no minus sign on iOS.
 const SIGNED_KEYPAD: KeyboardTypeOptions =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-export function ValueInput({
-  point,
-  form,
-}: {
+interface Props {
   point: PointDefinition;
   form: WriteForm;
-}): ReactNode {
+}
+
+/** A switch for each named flag. Bits that have no name stay as the device holds them. */
+function Flags({ point, form }: Props): ReactNode {
+  const flags = BigInt(form.typed);
+  return (
+    <>
+      {Object.entries(point.symbols ?? {}).map(([bit, name]) => {
+        const flag = 1n << BigInt(bit);
+        return (
+          <Toggle
+            key={bit}
+            label={describeSymbol(point, name)}
+            isOn={(flags & flag) !== 0n}
+            onChange={() => form.setTyped(String(flags ^ flag))}
+          />
+        );
+      })}
+      {form.error !== undefined && <Notice tone="error" text={form.error} />}
+    </>
+  );
+}
+
+export function ValueInput({ point, form }: Props): ReactNode {
   const { family } = POINT_TYPES[point.type];
   const { symbols } = point;
   const label = t.write.newValue(unitOf(point));
@@ -39,27 +59,18 @@ export function ValueInput({
       </>
     );
   }
+  if (family === 'bitfield' && symbols) return <Flags point={point} form={form} />;
   const isHex = point.type === 'raw16';
-  const flags = family === 'bitfield' ? Object.entries(symbols ?? {}) : [];
   return (
-    <>
-      <Field
-        label={label}
-        keyboardType={isNumeric(point.type) && !isHex ? SIGNED_KEYPAD : 'default'}
-        placeholder={isHex ? t.write.hexExample : undefined}
-        editable={form.stage === null}
-        value={form.typed}
-        onChangeText={form.setTyped}
-        onSubmitEditing={() => form.submit()}
-        error={form.error}
-      />
-      {flags.length > 0 && (
-        <Text variant="caption" tone="muted">
-          {t.write.flagsHint(
-            flags.map(([bit, name]) => `${describeSymbol(point, name)} = ${2 ** Number(bit)}`)
-          )}
-        </Text>
-      )}
-    </>
+    <Field
+      label={label}
+      keyboardType={isNumeric(point.type) && !isHex ? SIGNED_KEYPAD : 'default'}
+      placeholder={isHex ? t.write.hexExample : undefined}
+      editable={form.stage === null}
+      value={form.typed}
+      onChangeText={form.setTyped}
+      onSubmitEditing={() => form.submit()}
+      error={form.error}
+    />
   );
 }

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWriteLog } from '@/hooks/device/useWriteLog';
 import { t } from '@/i18n';
-import { describeWrite, describeWriteResult } from '@/i18n/describe-writes';
+import {
+  describeLoggedPoint,
+  describeReadBack,
+  describeWrite,
+  describeWriteResult,
+} from '@/i18n/describe-writes';
 import { nameOf } from '@/services/device/devices.service';
 import { space, type Tone } from '@/theme';
 import type { Device } from '@/types/device.types';
@@ -22,8 +27,9 @@ const TONES: Record<WriteLogEntry['result'], Tone> = {
 };
 
 function Entry({ entry }: { entry: WriteLogEntry }): ReactNode {
-  const { table, address, point, oldValue, newValue, result, outcome, readBack, at } = entry;
-  const { words, functionCode } = entry;
+  const { table, address, point, oldValue, newValue, result, outcome, at } = entry;
+  const { oldWords, words, functionCode } = entry;
+  const name = describeLoggedPoint(entry);
   return (
     <Column gap="xs" style={styles.entry}>
       <Row wrap spread>
@@ -32,22 +38,27 @@ function Entry({ entry }: { entry: WriteLogEntry }): ReactNode {
         </Text>
         <Badge text={describeWriteResult(entry)} tone={TONES[result]} />
       </Row>
+      {name !== undefined && <Text variant="strong">{name}</Text>}
       <Text variant="small">{t.write.logged(t.write.target[table], address, point)}</Text>
       <Text variant="value">{t.write.change(oldValue, newValue)}</Text>
       {outcome !== 'stored' && (
         <Text variant="caption" tone="muted">
-          {describeWrite(entry)} {readBack !== null && t.write.readBack(readBack)}
+          {describeWrite(entry)} {describeReadBack(entry)}
         </Text>
       )}
       {words !== null && functionCode !== null && (
         <Text variant="caption" tone="muted">
-          {t.write.sent(words, functionCode)}
+          {t.write.sent(oldWords === null ? words : t.write.change(oldWords, words), functionCode)}
         </Text>
       )}
     </Column>
   );
 }
 
+const areOnePlan = ({ planId }: WriteLogEntry, other?: WriteLogEntry): boolean =>
+  planId !== null && planId === other?.planId;
+
+/** The writes of one confirmation share a card. */
 export function WriteLogScreen({ device }: { device: Device }): ReactNode {
   const { entries, loadMore } = useWriteLog(device.id);
   return (
@@ -56,11 +67,16 @@ export function WriteLogScreen({ device }: { device: Device }): ReactNode {
       subtitle={nameOf(device)}
       data={entries}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <CardSlice isFirst={index === 0} isLast={item === entries?.at(-1)}>
-          <Entry entry={item} />
-        </CardSlice>
-      )}
+      renderItem={({ item, index }) => {
+        const isLast = !areOnePlan(item, entries?.[index + 1]);
+        return (
+          <View style={isLast && styles.plan}>
+            <CardSlice isFirst={!areOnePlan(item, entries?.[index - 1])} isLast={isLast}>
+              <Entry entry={item} />
+            </CardSlice>
+          </View>
+        );
+      }}
       onEndReached={loadMore}
       footer={entries?.length === 0 ? <EmptyCard text={t.write.emptyLog} /> : null}
     >
@@ -70,5 +86,6 @@ export function WriteLogScreen({ device }: { device: Device }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  plan: { paddingBottom: space.sm },
   entry: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

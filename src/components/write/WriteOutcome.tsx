@@ -4,11 +4,10 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
-import { describeWrite, describeWriteResult } from '@/i18n/describe-writes';
+import { describeReadBack, describeWrite, describeWriteResult } from '@/i18n/describe-writes';
 import { moveToUnit, newUnitAfter, otherFunctionAfter } from '@/services/write/write-offers';
 import { OtherDevice } from '@/session/errors';
 import { toast } from '@/stores/overlays.store';
-import type { WriteSubject } from '@/types/write.types';
 import { Notice } from '../Notice';
 import { OtherDeviceNotice } from '../OtherDeviceNotice';
 import { Text } from '../Text';
@@ -34,14 +33,15 @@ function NewUnitOffer({ deviceId, unitId }: { deviceId: string; unitId: number }
 }
 
 interface Props {
-  subject: WriteSubject;
+  deviceId: string;
   report: WriteReport;
-  submit: WriteForm['submit'];
+  form: WriteForm;
 }
 
 /** What became of a write, and what can be done next. */
-export function WriteOutcome({ subject, report, submit }: Props): ReactNode {
-  const otherDevice = <OtherDeviceNotice deviceId={subject.deviceId} onStay={() => submit()} />;
+export function WriteOutcome({ deviceId, report, form }: Props): ReactNode {
+  const { submit, reopen } = form;
+  const otherDevice = <OtherDeviceNotice deviceId={deviceId} onStay={() => submit()} />;
   if (report.kind === 'failed') {
     if (report.error instanceof OtherDevice) return otherDevice;
     return <Notice tone="error" text={t.write.notSent(describeError(report.error))} />;
@@ -49,17 +49,18 @@ export function WriteOutcome({ subject, report, submit }: Props): ReactNode {
   const { entry } = report;
   if (entry.outcome === 'not-sent' && entry.stop === 'other-device') return otherDevice;
   const otherFunction = otherFunctionAfter(report);
-  const newUnit = newUnitAfter(subject, report);
+  const newUnit = newUnitAfter(report);
+  const readBack = describeReadBack(entry);
+  const mayRetry = entry.result !== 'ok' && entry.outcome !== 'not-sent';
   return (
     <>
       <Notice
         tone={entry.result === 'ok' ? 'success' : 'error'}
         title={describeWriteResult(entry)}
         text={describeWrite(entry)}
+        action={mayRetry ? { label: t.common.tryAgain, onPress: reopen } : undefined}
       >
-        {entry.readBack !== null && (
-          <Text variant="headline">{t.write.readBack(entry.readBack)}</Text>
-        )}
+        {readBack !== null && <Text variant="headline">{readBack}</Text>}
       </Notice>
       {otherFunction && (
         <Notice
@@ -71,7 +72,7 @@ export function WriteOutcome({ subject, report, submit }: Props): ReactNode {
           }}
         />
       )}
-      {newUnit !== null && <NewUnitOffer deviceId={subject.deviceId} unitId={newUnit} />}
+      {newUnit !== null && <NewUnitOffer deviceId={deviceId} unitId={newUnit} />}
     </>
   );
 }

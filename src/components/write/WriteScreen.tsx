@@ -53,8 +53,10 @@ function WriteDialog({ subject, device }: { subject: WriteSubject; device: Devic
         )}
         {!isOver && <ValueInput point={slot.point} form={form} />}
       </Card>
-      {report && <WriteOutcome subject={subject} report={report} submit={submit} />}
-      {setpoint && isOver && <SetpointNeeds subject={subject} setpoint={setpoint} />}
+      {report && <WriteOutcome deviceId={device.id} report={report} form={form} />}
+      {setpoint && isOver && (
+        <SetpointNeeds device={device} subject={subject} setpoint={setpoint} />
+      )}
       {isOver && !isBusy ? (
         <Button label={t.write.done} onPress={goBack} />
       ) : (
@@ -65,7 +67,9 @@ function WriteDialog({ subject, device }: { subject: WriteSubject; device: Devic
           onPress={() => submit()}
         />
       )}
-      {setpoint && !isOver && !isBusy && <SetpointNeeds subject={subject} setpoint={setpoint} />}
+      {setpoint && !isOver && !isBusy && (
+        <SetpointNeeds device={device} subject={subject} setpoint={setpoint} />
+      )}
     </Screen>
   );
 }

@@ -7,7 +7,6 @@ import { usePointsPoll, usePoll } from './usePoll';
 
 export interface Setpoint extends SetpointState {
   isOld: boolean;
-  isPowerInPercent: boolean;
   ratingWatts: number | null;
   /** Reads the points that it depends on again. */
   refresh(): void;
@@ -30,7 +29,6 @@ export function useSetpoint({ deviceId, model, source, reading }: WriteSubject):
   return {
     ...setpointState(rule, readings ?? []),
     isOld,
-    isPowerInPercent: rule.percentOf !== undefined,
     ratingWatts,
     refresh: () => void points.read(false),
   };

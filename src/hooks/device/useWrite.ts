@@ -4,14 +4,24 @@ import { Keyboard } from 'react-native';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
 import { describeSlot } from '@/i18n/describe-points';
-import { describeProposal, describeWatts, describeWrite } from '@/i18n/describe-writes';
-import type { PointReading } from '@/points/decode';
+import {
+  describeHeld,
+  describeStep,
+  describeTimer,
+  describeWatts,
+  describeWrite,
+} from '@/i18n/describe-writes';
+import { readingOf, type PointReading } from '@/points/decode';
+import { POINT_TYPES } from '@/points/point-types';
 import { nameOf } from '@/services/device/devices.service';
+import { lastReadingsOf } from '@/services/write/setpoint.service';
 import { writeValue } from '@/services/write/write.service';
-import { confirm, toast } from '@/stores/overlays.store';
+import { toast } from '@/stores/overlays.store';
+import { switchedOnBy } from '@/sunspec/setpoints';
 import type { Device, WriteFunction } from '@/types/device.types';
-import type { WriteProposal, WriteResult, WriteSubject } from '@/types/write.types';
+import type { ConfirmPlan, WriteResult, WriteStep, WriteSubject } from '@/types/write.types';
 import { useTask } from '../useTask';
+import { askToWrite } from '../write/askToWrite';
 import { useSetpoint, type Setpoint } from './useSetpoint';
 
 export type WriteReport = Extract<WriteResult, { kind: 'failed' | 'logged' }>;
@@ -28,25 +38,26 @@ export interface WriteForm {
   report: WriteReport | null;
   setpoint: Setpoint | null;
   submit(writeFunction?: WriteFunction): void;
+  /** Returns from a result to the form, with the value that the device gave last. */
+  reopen(): void;
 }
 
-function setpointRemarks({ wanted }: WriteProposal, setpoint: Setpoint | null): string[] {
-  if (!setpoint?.isPowerInPercent) return [];
+function setpointRemarks({ wanted }: WriteStep, setpoint: Setpoint | null): string[] {
+  if (!setpoint?.rule.percentOf) return [];
   const isAboveRating =
     wanted.value.kind === 'present' && Math.abs(Number(wanted.value.exact)) > 100;
   const watts = describeWatts(wanted, setpoint.ratingWatts);
   return [...(watts ? [watts] : []), ...(isAboveRating ? [t.write.setpoint.aboveRating] : [])];
 }
 
-function askToWrite(proposal: WriteProposal, setpoint: Setpoint | null): Promise<boolean> {
-  const { device, wanted, functionCode } = proposal;
-  const table = functionCode === 5 ? 'coil' : 'holding';
-  const name = t.device.withSerial(nameOf(device), device.identity.serial);
-  return confirm(
-    t.write.confirm.title(wanted.words.length, table, device.connection),
-    [name, ...describeProposal(proposal), ...setpointRemarks(proposal, setpoint)].join('\n\n'),
-    t.write.write
-  );
+/** A switch puts into effect whatever is stored behind it, which on a Sunny Boy is a limit of 0%. */
+function switchRemarks({ id, identity }: Device, { wanted, model, source }: WriteStep): string[] {
+  return switchedOnBy(wanted, model, lastReadingsOf(id, source))
+    .flatMap((state) => [
+      t.write.confirm.switchesOn(describeHeld(state.setpoint)),
+      describeTimer(state, identity),
+    ])
+    .filter((remark) => remark !== null);
 }
 
 function tellLate(device: Device, { reading }: WriteSubject, report: WriteReport): void {
@@ -60,19 +71,28 @@ function tellLate(device: Device, { reading }: WriteSubject, report: WriteReport
   );
 }
 
+/** Flags are changed one by one, so they start as they stand. */
+function firstValueOf({ slot: { point }, value }: PointReading): string {
+  if (POINT_TYPES[point.type].family !== 'bitfield' || !point.symbols) return '';
+  return value.kind === 'present' ? value.exact : '0';
+}
+
 export function useWrite(device: Device, subject: WriteSubject): WriteForm {
   const { run } = useTask();
   const setpoint = useSetpoint(subject);
   const [current, setCurrent] = useState(subject.reading);
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(() => firstValueOf(subject.reading));
   const [error, setError] = useState<string>();
   const [stage, setStage] = useState<WriteForm['stage']>(null);
   const [report, setReport] = useState<WriteReport | null>(null);
 
-  const confirmProposal = async (proposal: WriteProposal): Promise<boolean> => {
-    setCurrent(proposal.current);
+  const confirm: ConfirmPlan = async (plan, change) => {
+    const [step] = plan.steps;
+    if (!step) return false;
+    setCurrent(step.reading);
     setStage('confirming');
-    if (!(await askToWrite(proposal, setpoint))) return false;
+    const remarks = [...setpointRemarks(step, setpoint), ...switchRemarks(device, step)];
+    if (!(await askToWrite(plan, change, [...describeStep(step), ...remarks]))) return false;
     setReport(null);
     setStage('writing');
     return true;
@@ -82,13 +102,17 @@ export function useWrite(device: Device, subject: WriteSubject): WriteForm {
     run(async (signal) => {
       Keyboard.dismiss();
       setStage('checking');
-      const options = { signal, confirm: confirmProposal, writeFunction };
+      const options = { signal, confirm, writeFunction };
       const result = await writeValue({ ...subject, reading: current }, typed, options);
       setStage(null);
       if (result.kind === 'cancelled') return;
       if (result.kind === 'needs-plus') return router.replace('/upgrade');
       if (result.kind === 'invalid') return setError(t.problems.value(result.problem));
       setReport(result);
+      if (result.kind === 'logged') {
+        const { entry, seen, step } = result;
+        setCurrent((entry.outcome === 'not-sent' && seen) || step.reading);
+      }
       setpoint?.refresh();
       // A confirmed write goes on without its screen, and its result must not be lost.
       if (signal.aborted) tellLate(device, subject, result);
@@ -107,5 +131,10 @@ export function useWrite(device: Device, subject: WriteSubject): WriteForm {
     report,
     setpoint,
     submit,
+    reopen: () => {
+      if (report?.kind === 'logged')
+        setCurrent(report.seen ?? readingOf(current.slot, null, current.sf));
+      setReport(null);
+    },
   };
 }

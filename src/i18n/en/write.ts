@@ -8,17 +8,19 @@ const STOPS: Record<WriteStop, string> = {
   'not-ready': 'The device did not give its identity or a steady reading. Try again in a moment.',
   moved: 'The model is no longer where it was. Go back and read it again.',
   rescaled: 'The scale factor has changed since you confirmed. Try again.',
+  changed: 'The value changed after you confirmed.',
+  'not-logged': 'The write log could not be stored.',
   interrupted: 'The network changed or the app left the screen.',
 };
 
 const OUTCOMES: Record<WriteOutcome, string> = {
-  stored: 'The value was stored. That does not show that it has taken effect.',
-  'stored-unacknowledged': 'The device did not acknowledge the write, but it holds the value now.',
+  stored: 'The value was stored.',
+  'stored-unacknowledged': 'The value was stored, though not acknowledged.',
   'write-only': 'The device acknowledged the write. This point cannot be read back.',
   differs: 'The device acknowledged the write, but holds another value.',
   refused: 'The device refused the write.',
   unknown:
-    'Outcome unknown: the value may or may not be stored. It was sent once and not repeated.',
+    'No acknowledgement was seen, so the write may or may not have arrived. It was not repeated.',
   'not-sent': 'Nothing was sent.',
 };
 
@@ -38,7 +40,6 @@ export const write = {
   newValue: (unit: string): string => (unit ? `New value (${unit})` : 'New value'),
   before: 'Value before',
   hexExample: '0x00FF',
-  flagsHint: (flags: string[]): string => `Enter the sum of the flags to set: ${flags.join(', ')}.`,
   checking: 'Reading the current value…',
   writing: 'Writing and reading back…',
   done: 'Done',
@@ -49,7 +50,10 @@ export const write = {
       { host, unitId }: { host: string; unitId: number }
     ): string =>
       `Write ${count(size, table === 'coil' ? 'coil' : 'register')} to ${host} unit ${unitId}?`,
-    change: (what: string, from: string, to: string): string => `${what}\n${from} → ${to}`,
+    changed: (point: string, confirmed: string, now: string): string =>
+      `${point} was ${confirmed} when you confirmed, and is ${now} now.`,
+    restless: 'It keeps changing, so it will be overwritten whatever it holds.',
+    switchesOn: (setpoint: string): string => `This puts into effect: ${setpoint}.`,
     words: (words: string, order: WordOrder | null): string =>
       `Raw words${order ? `, ${order === 'high-first' ? 'high' : 'low'} word first` : ''}:\n${words}`,
     withFunction16: 'It is sent with function 16.',
@@ -62,7 +66,9 @@ export const write = {
   outcomes: OUTCOMES,
   results: RESULTS,
   acknowledged: 'Acknowledged',
-  notReadBack: 'The device acknowledged the write, but reading it back did not confirm it.',
+  unconfirmed: 'Unconfirmed',
+  notReadBack: 'The device acknowledged the write, but the read-back was cut short.',
+  unread: (address: number): string => `Write to ${address} anyway`,
   late: (device: string, point: string, result: string): string => `${device}, ${point}: ${result}`,
   otherFunction: {
     hint: (code: WriteFunction): string =>
@@ -70,13 +76,18 @@ export const write = {
     action: (code: WriteFunction): string => `Try function ${code}`,
   },
   setpoint: {
-    unmet: (point: string, state: string): string =>
-      `This value has no effect until “${point}” is set to “${state}”.`,
+    unmet: (point: string, ...states: string[]): string =>
+      `This value has no effect until “${point}” is set to “${states.join('” or “')}”.`,
     unknown: (point: string): string =>
       `The device does not give “${point}”, so this value may have no effect.`,
     met: 'It is switched on, so the device should follow this value.',
-    reverts: (after: string): string => `The device undoes the setting after ${after}.`,
-    stays: 'No timer is set, so the setting stays.',
+    waitsForSwitch: (point: string): string =>
+      `Some devices, such as a Fronius, follow a new value only once “${point}” is written again.`,
+    reverts: (after: string): string => `The device ends the setting after ${after}.`,
+    fallsBack: (after: string, values: string[]): string =>
+      `After ${after} these take its place: ${values.join('; ')}.`,
+    pollingProlongs: 'Every Modbus request restarts this timer, so polling prolongs it.',
+    stays: 'No timer is set.',
     old: 'These could not be read just now, and may have changed.',
     row: (point: string, value: string): string => `${point}: ${value}`,
     watts: (power: string, rating: string): string => `That is ${power} of ${rating}.`,
@@ -93,6 +104,7 @@ export const write = {
   },
   sent: (words: string, functionCode: number): string =>
     `Words ${words} · function ${functionCode}`,
+  lastRead: (value: string): string => `Last read: ${value}`,
   readBack: (value: string): string => `Read back: ${value}`,
   change: (from: string, to: string): string => `${from} → ${to}`,
   logged: (table: string, address: number, point: string | null): string =>

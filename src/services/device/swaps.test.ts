@@ -158,7 +158,7 @@ test.each(Object.entries(SITES))(
     async function write(index: number, value: number) {
       const held = () => images[index].get('holding', LIMIT)[0];
       const [before, earlierWrites] = [held(), arrived.length];
-      const confirm = async ({ current }) => {
+      const confirm = async ({ steps: [{ reading: current }] }) => {
         tally.confirmed++;
         const shown = current.value.kind === 'present' ? Number(current.value.exact) : before;
         if (shown !== before) wrong.push(`confirms ${shown} while the device holds ${before}`);

@@ -2,7 +2,7 @@ import { EXCEPTION, isException, type Fault } from '@/modbus/errors';
 import type { PointReading } from '@/points/decode';
 import { CheckFailed } from '@/session/checked-link';
 import { OtherDevice } from '@/session/errors';
-import type { WriteOutcome, WriteProposal } from '@/types/write.types';
+import type { WriteOutcome, WriteStep } from '@/types/write.types';
 import { sleep } from '@/utils/async';
 
 /** Some devices show a written value only seconds later. */
@@ -66,15 +66,20 @@ function isRefusal(fault: Fault): boolean {
   return fault.kind === 'exception' && !isException(fault, acknowledge, EXCEPTION.gatewayTarget);
 }
 
-/** What was read back outranks what the device answered to the write. */
+/** A new value that was read back outranks what the device answered to the write. */
 export function outcomeOf(
-  { current, wanted }: Pick<WriteProposal, 'current' | 'wanted'>,
+  { reading, wanted, blank }: WriteStep,
   fault: Fault | null,
   { seen, verdict }: ReadBack
 ): WriteOutcome {
-  if (verdict === 'holds') return fault ? 'stored-unacknowledged' : 'stored';
-  if (fault) return isRefusal(fault) && exactOf(seen) !== exactOf(wanted) ? 'refused' : 'unknown';
-  if (verdict === 'differs') return 'differs';
-  const neverHadValue = exactOf(current) === null && exactOf(seen) === null;
-  return verdict === 'no-value' && neverHadValue ? 'write-only' : 'unknown';
+  if (fault) {
+    const hasArrived = exactOf(seen) === exactOf(wanted) && exactOf(reading) !== exactOf(wanted);
+    if (hasArrived) return verdict === 'holds' ? 'stored-unacknowledged' : 'unknown';
+    return isRefusal(fault) ? 'refused' : 'unknown';
+  }
+  if (verdict === 'holds') return 'stored';
+  if (verdict === 'unsure' || verdict === 'other-device') return 'unknown';
+  const isBlank = (exact: string | null): boolean => exact === null || Number(exact) === blank;
+  if ([reading, seen].map(exactOf).every(isBlank)) return 'write-only';
+  return verdict === 'differs' ? 'differs' : 'unknown';
 }

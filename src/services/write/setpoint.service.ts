@@ -1,6 +1,8 @@
+import type { PointReading } from '@/points/decode';
+import type { PointSource } from '@/points/source';
 import type { ModelRef } from '@/sunspec/definition';
 import { ratingSources, type SetpointRule } from '@/sunspec/setpoints';
-import { readPoints, requireDevice } from '../device/session.service';
+import { readPoints, requireDevice, sessionOf } from '../device/session.service';
 
 /** The watts that 100% of a setpoint stands for, or null where the device does not say. */
 export async function readRating(
@@ -17,3 +19,7 @@ export async function readRating(
   }
   return null;
 }
+
+/** The other points of the read that a write's confirmation rests on. */
+export const lastReadingsOf = (deviceId: string, source: PointSource): PointReading[] =>
+  sessionOf(deviceId).latest(source)?.readings ?? [];

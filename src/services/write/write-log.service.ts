@@ -8,11 +8,13 @@ import { putRow } from '../app/storage.service';
 const writeLogRow: z.ZodType<WriteLogEntry> = z.object({
   id: z.string(),
   deviceId: z.string(),
+  planId: optionalText,
   table: z.enum(['coil', 'holding']),
   address: withinLimits('address'),
   point: optionalText,
   oldValue: z.string(),
   newValue: z.string(),
+  oldWords: optionalText,
   words: optionalText,
   functionCode: z.int().nullable(),
   isAcknowledged: z.int().nullable(),

@@ -2,18 +2,16 @@ import { LIMITS } from '@/discovery/input';
 import { EXCEPTION, isException } from '@/modbus/errors';
 import { ownCommonModel } from '@/sunspec/model-sets';
 import type { WriteFunction } from '@/types/device.types';
-import type { WriteResult, WriteSubject } from '@/types/write.types';
+import type { LoggedPlan } from '@/types/write.types';
 import { inspectFromPhone } from '../device/connect.service';
 import { updateDevice } from '../device/devices.service';
 import { likenessOf } from '../device/matching';
 import { requireDevice } from '../device/session.service';
 
-type Logged = Extract<WriteResult, { kind: 'logged' }>;
-
 /** EPC Power answers function 6 with exception 01, and APsystems does not answer it at all. */
-export function otherFunctionAfter({ entry, proposal }: Logged): WriteFunction | null {
+export function otherFunctionAfter({ entry, step }: LoggedPlan): WriteFunction | null {
   const { fault, result, outcome } = entry;
-  const { functionCode, wanted } = proposal;
+  const { functionCode, wanted } = step;
   if (!fault || result === 'ok' || outcome === 'not-sent') return null;
   if (functionCode === 5 || wanted.words.length > 1) return null;
   if (isException(fault, EXCEPTION.illegalFunction)) return functionCode === 6 ? 16 : 6;
@@ -21,8 +19,8 @@ export function otherFunctionAfter({ entry, proposal }: Logged): WriteFunction |
 }
 
 /** The unit ID that a write to the device's own `DA` has set. */
-export function newUnitAfter({ model }: WriteSubject, { entry, proposal }: Logged): number | null {
-  const { device, wanted } = proposal;
+export function newUnitAfter({ plan: { device }, step, entry }: LoggedPlan): number | null {
+  const { model, wanted } = step;
   const common = ownCommonModel(device.listing.models);
   if (!model || model.address !== common?.address || wanted.slot.path !== 'DA') return null;
   const [unitId = 0] = wanted.words;
