@@ -46,6 +46,17 @@ test.each([
   expect(encode(type, text, sf)).toEqual({ ok: true, value: bytesToWords(hex(words)) });
 });
 
+test.each([
+  ['% WMax', '70%', [700]],
+  ['% WMax', '70,5 % WMax', [705]],
+  ['Secs', '60 S', [600]],
+  ['W', '7 kW', undefined],
+  ['mV', '7 MV', undefined],
+  ['A', '0x1A', [260]],
+])('a point in %s takes its own unit and no other: "%s"', (units, text, words) => {
+  expect(encode('uint16', text, -1, { units }).value).toEqual(words);
+});
+
 const AMBIGUOUS = { kind: 'ambiguous', asDecimal: '5', asThousands: '5000' };
 
 test.each([

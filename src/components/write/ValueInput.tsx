@@ -23,9 +23,11 @@ interface Props {
 /** A switch for each named flag. Bits that have no name stay as the device holds them. */
 function Flags({ point, form }: Props): ReactNode {
   const flags = BigInt(form.typed);
+  const bits = Array.from({ length: point.size * 16 }, (_, bit) => point.symbols?.[bit]);
   return (
     <>
-      {Object.entries(point.symbols ?? {}).map(([bit, name]) => {
+      {bits.map((name, bit) => {
+        if (name === undefined) return null;
         const flag = 1n << BigInt(bit);
         return (
           <Toggle
