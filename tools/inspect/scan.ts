@@ -1,7 +1,7 @@
 import { causeOf, kindOf } from '@/discovery/checks/causes';
 import { fallbackPortsOf, targetsOf, type ScanSettings } from '@/discovery/scan/range';
 import { recogniseListed } from '@/discovery/identify/recognise-listed';
-import { scan } from '@/discovery/scan/scan';
+import { isComplete, scan } from '@/discovery/scan/scan';
 import type { ScanResult } from '@/discovery/scan/scan-result';
 import { addressToNumber } from '@/discovery/subnet';
 import { t } from '@/i18n';
@@ -65,7 +65,7 @@ export async function scanCommand(
 
   refused.sort((a, b) => addressToNumber(a) - addressToNumber(b));
   const total = targets.length;
-  const state = end === 'done' ? end : 'cancelled';
+  const state = isComplete(end) ? 'done' : 'cancelled';
   const cause = end === 'no-route' || end === 'denied' ? end : undefined;
   print({ state, cause, probed, total, refused, atMs: endMs }, () => [
     `${t.scan.states[state]}: ${probed}/${total} in ${endMs} ms`,

@@ -22,13 +22,23 @@ export const isGateway = ({ inspection }: ScanResult): boolean =>
 export const speaksModbus = (result: ScanResult): boolean =>
   result.inspection.kind !== 'failed' || isGateway(result);
 
+/** `cut-off`: the host stopped answering half-way. */
+export type LookOutcome = 'named' | 'nameless' | 'cut-off';
+
+function outcomeOf(inspection: Inspection): LookOutcome {
+  if (inspection.kind === 'sunspec') return inspection.identity ? 'named' : 'cut-off';
+  return inspection.kind === 'failed' && inspection.fault.kind === 'connect'
+    ? 'cut-off'
+    : 'nameless';
+}
+
 /** Finds out what is behind an open port. `onResult` is called again whenever more is known. */
 export async function examine(
   client: ModbusClient,
   target: Target,
   connectMs: number,
   onResult: (result: ScanResult) => void
-): Promise<void> {
+): Promise<LookOutcome> {
   let latencyMs: number | undefined;
   let { unitId } = target;
   const report = (inspection: Inspection): void =>
@@ -61,5 +71,7 @@ export async function examine(
   if (verdict.kind === 'sunspec') {
     report({ ...verdict, models: [], partial: { kind: 'not-listed' }, identity: null });
   }
-  report(await identify(readerOf(unitId), verdict));
+  const inspection = await identify(readerOf(unitId), verdict);
+  report(inspection);
+  return outcomeOf(inspection);
 }

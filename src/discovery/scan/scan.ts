@@ -1,19 +1,15 @@
 import { SLOT_WAIT_MS } from '@/modbus/channel';
-import type { ModbusClient } from '@/modbus/client';
-import { faultOf } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
-import type { ConnectFailure } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
 import { ignoreCancelled, sleep, throwIfCancelled } from '@/utils/async';
-import { LinkEstimate } from './link-estimate';
+import { connectFailureOf, LinkWatch } from './link-watch';
 import { examine, speaksModbus, type ScanResult } from './scan-result';
 import { ScannedPort } from './scanned-port';
 
 /** The phone also blocks a broadcast address, so this many blocked hosts prove nothing. */
 const FEW_HOSTS = 8;
-/** Two, since one of them may be the phone's own address, which answers without a network. */
-const ROUTE_WITNESSES = 2;
-const WITNESS_ATTEMPTS = 3;
+/** Silent hosts need four rounds at most. A network that spoils as many again is as good as lost. */
+const MAX_ROUNDS = 8;
 
 export interface ScanProgress {
   total: number;
@@ -31,6 +27,10 @@ export interface ScanOptions {
   otherPorts?: readonly number[];
   /** Gives a target the timeout, pause and framing that its address is known to need. */
   adjust?(target: Target): Target;
+  /** What is known of the network, where several scans share it. */
+  link?: LinkWatch;
+  /** Makes a job wait for a socket that other work has too. `isQuick` is for a host's first try. */
+  inTurn?<T>(job: () => Promise<T>, isQuick: boolean): Promise<T>;
   signal?: AbortSignal;
   /** Called again for the same host and port whenever more is known. */
   onResult(result: ScanResult): void;
@@ -45,6 +45,8 @@ export interface ScanOptions {
  */
 export type ScanEnd = 'done' | 'unanswered' | 'cancelled' | 'no-route' | 'denied';
 
+export const isComplete = (end: ScanEnd): boolean => end === 'done' || end === 'unanswered';
+
 interface Host {
   target: Target;
   /** Its place in the range, from 1. */
@@ -55,7 +57,7 @@ interface Host {
 }
 
 class Scanner {
-  private readonly link = new LinkEstimate();
+  private readonly link: LinkWatch;
   private readonly hosts: Host[];
   private readonly progress: ScanProgress;
   private hasFoundDevice = false;
@@ -65,6 +67,7 @@ class Scanner {
     targets: readonly Target[],
     private readonly options: ScanOptions
   ) {
+    this.link = options.link ?? new LinkWatch(pool);
     this.hosts = targets.map((target, index) => ({
       target,
       position: index + 1,
@@ -80,8 +83,8 @@ class Scanner {
     for (const port of this.ports) if (port.state === 'blocked') port.state = 'unanswered';
     await this.cover();
 
-    const end = await this.conclusion();
-    const missed = end === 'done' ? 0 : this.countHosts((port) => port.isInDoubt);
+    const end = this.conclusion(await this.repeatSilent());
+    const missed = isComplete(end) ? 0 : this.countHosts((port) => port.isInDoubt);
     const probed = this.hosts.length - missed;
     this.report({ probed, reached: probed, repeat: null });
     return end;
@@ -99,13 +102,12 @@ class Scanner {
     return new ScannedPort(this.options.adjust?.(target) ?? target);
   }
 
-  /** Brings every host to a verdict, and then tries the silent ones again as often as is due. */
-  private async cover(): Promise<void> {
-    const othersWait = this.hosts.length > this.options.concurrency;
-    const nextWait = (port: ScannedPort): number | null => port.nextWait(this.link, othersWait);
-    const waitOf = (port: ScannedPort): number | null =>
-      nextWait(port) ?? port.repeatWait(this.link, this.hasFoundDevice);
+  private readonly nextWait = (port: ScannedPort): number | null =>
+    port.nextWait(this.link.estimate, this.hosts.length > this.options.concurrency);
 
+  /** Brings every host to a verdict. */
+  private async cover(): Promise<void> {
+    const { nextWait } = this;
     // A port that has never been tried goes before the long waits of hosts that were silent.
     const untried = this.hosts.filter(({ ports }) => ports.some(nextWait));
     const waiting: Host[] = [];
@@ -116,10 +118,19 @@ class Scanner {
       if (due.length > 0) queue.push(host);
       this.report();
     });
+  }
 
-    for (;;) {
+  /** Tries silent hosts again as often as is due. False if the network is lost. */
+  private async repeatSilent(): Promise<boolean> {
+    const { link } = this;
+    const waitOf = (port: ScannedPort): number | null =>
+      this.nextWait(port) ?? port.repeatWait(link, this.hasFoundDevice);
+    for (let round = 0; round <= MAX_ROUNDS; round++) {
+      if (this.ports.every(({ hasAnswered }) => hasAnswered)) return true;
+      const holds = await this.inTurn(() => link.holds(this.options.signal), true);
+      this.ports.forEach((port) => port.forgetLost(link));
       const silent = this.hosts.filter(({ ports }) => ports.some(waitOf));
-      if (silent.length === 0) return;
+      if (!holds || silent.length === 0) return holds;
       const reason = this.hasFoundDevice ? 'poor-link' : 'nothing-found';
       let left = silent.length;
       this.report({ repeat: { reason, left } });
@@ -128,6 +139,11 @@ class Scanner {
         this.report({ repeat: { reason, left: --left } });
       });
     }
+    return false;
+  }
+
+  private inTurn<T>(job: () => Promise<T>, isQuick: boolean): Promise<T> {
+    return this.options.inTurn?.(job, isQuick) ?? job();
   }
 
   /** Empties `queues`, the first one first. Settles once every socket is closed, however it ends. */
@@ -144,12 +160,15 @@ class Scanner {
   /** Port by port, so that no host has two sockets. */
   private async tryHost(host: Host, waitOf: (port: ScannedPort) => number | null): Promise<void> {
     const { target, ports } = host;
-    const { otherPorts = [], onRefused } = this.options;
+    const { otherPorts = [], onRefused, signal } = this.options;
     this.progress.reached = host.position;
     for (const port of [...ports]) {
       const waitMs = waitOf(port);
       if (waitMs === null) continue;
-      await this.tryPort(port, waitMs);
+      await this.inTurn(async () => {
+        await this.link.checkIfDue(signal);
+        await this.tryPort(port, waitMs);
+      }, port.waits.length === 0);
       if (port !== ports[0] || port.state !== 'refused') continue;
       onRefused(target);
       ports.push(...otherPorts.map((other) => this.portOf({ ...target, port: other })));
@@ -164,19 +183,24 @@ class Scanner {
     const startedAt = Date.now();
     // Time beyond the wait was the phone's own, busy with other sockets or with the screen.
     const elapsedMs = (pauseMs = 0): number => Math.min(waitMs, Date.now() - startedAt - pauseMs);
-    const failure = await this.connect(target, waitMs, (client) => {
-      const connectMs = elapsedMs(target.pauseMs);
-      port.state = 'open';
-      this.link.note(connectMs, true, port.waits);
-      return examine(client, target, connectMs, (result) => {
-        this.hasFoundDevice ||= speaksModbus(result);
-        this.options.onResult(result);
-      });
-    });
+    const { signal, onResult } = this.options;
+    const job = { signal, connectTimeoutMs: waitMs, closeAfter: true, purpose: 'probe' } as const;
+    const failure = await this.pool
+      .run(target, job, async (client) => {
+        const connectMs = elapsedMs(target.pauseMs);
+        port.state = 'open';
+        this.link.noteAnswer(port, connectMs);
+        const outcome = await examine(client, target, connectMs, (result) => {
+          this.hasFoundDevice ||= speaksModbus(result);
+          onResult(result);
+        });
+        port.looks.push({ from: startedAt, until: Date.now(), outcome });
+      })
+      .catch(connectFailureOf);
     if (!failure) return;
-    if (failure !== 'refused') return port.noteUnanswered(failure, waitMs, Date.now() - startedAt);
+    if (failure !== 'refused') return port.noteUnanswered(failure, waitMs, startedAt);
 
-    this.link.note(elapsedMs(), false, port.waits);
+    this.link.noteAnswer(port, elapsedMs());
     // The connect that was given up may have taken the device's only slot.
     const slotWaitMs = port.abandonedAt + SLOT_WAIT_MS - startedAt;
     if (slotWaitMs <= 0) {
@@ -184,54 +208,18 @@ class Scanner {
       return;
     }
     port.abandonedAt = -Infinity;
-    await sleep(slotWaitMs, this.options.signal);
+    await sleep(slotWaitMs, signal);
     return this.tryPort(port, target.timeoutMs);
   }
 
-  /** Why the port did not open, if it did not. */
-  private async connect(
-    target: Target,
-    connectTimeoutMs: number,
-    job: (client: ModbusClient) => Promise<void>
-  ): Promise<ConnectFailure | null> {
-    const { signal } = this.options;
-    try {
-      await this.pool.run(target, { signal, connectTimeoutMs, closeAfter: true }, job);
-      return null;
-    } catch (error) {
-      const fault = faultOf(error);
-      return fault.kind === 'connect' && fault.reason !== 'closed' ? fault.reason : 'other';
-    }
-  }
-
   /** "No route" means an absent host as long as the hosts that answered still do. */
-  private async conclusion(): Promise<ScanEnd> {
-    const { ports } = this;
-    if (!ports.some(({ hasNoRoute }) => hasNoRoute)) return 'done';
+  private conclusion(networkHolds: boolean): ScanEnd {
     const few = Math.min(FEW_HOSTS, this.hosts.length / 2);
     const denied = this.countHosts(({ failure, waits }) => failure === 'denied' && !waits.length);
     if (denied > few) return 'denied';
-
-    // Hosts that refused come first, since a connect does not disturb them.
-    const witnesses = (['refused', 'open'] as const)
-      .flatMap((state) =>
-        this.hosts.flatMap(({ ports: [own] }) => (own?.state === state ? own : []))
-      )
-      .slice(0, ROUTE_WITNESSES);
-    if (witnesses.length === 0) {
-      const unasked = this.countHosts((port) => port.state === 'blocked' && !port.isProbed);
-      return unasked > few ? 'no-route' : 'done';
-    }
-    for (const { target } of witnesses) if (!(await this.stillAnswers(target))) return 'no-route';
-    return 'done';
-  }
-
-  private async stillAnswers(target: Target): Promise<boolean> {
-    for (let attempt = 0; attempt < WITNESS_ATTEMPTS; attempt++) {
-      const failure = await this.connect(target, target.timeoutMs, async () => {});
-      if (failure !== 'timeout') return failure === null || failure === 'refused';
-    }
-    return false;
+    if (this.link.hasWitness || this.hasFoundDevice) return networkHolds ? 'done' : 'no-route';
+    const unasked = this.countHosts((port) => port.state === 'blocked' && !port.isProbed);
+    return unasked > few ? 'no-route' : 'unanswered';
   }
 
   private report(change: Partial<ScanProgress> = {}): void {

@@ -1,5 +1,5 @@
 import { countHosts, fallbackPortsOf, targetsOf, type ScanSettings } from '@/discovery/scan/range';
-import { scan, type ScanEnd } from '@/discovery/scan/scan';
+import { isComplete, scan, type ScanEnd } from '@/discovery/scan/scan';
 import { beginScanJob, isScanning, updateScanJob, useScanJob } from '@/stores/scan.store';
 import type { Interruption, ScanUpdate } from '@/stores/scan.store';
 import { ignoreCancelled, sleep, throwIfCancelled } from '@/utils/async';
@@ -82,9 +82,9 @@ export async function startScan(
   try {
     const end = await ended;
     run.updates.add(
-      end === 'done' ? { state: 'done' } : { state: 'cancelled', interruption: 'no-route' }
+      isComplete(end) ? { state: 'done' } : { state: 'cancelled', interruption: 'no-route' }
     );
-    if (end === 'done') void recogniseWhenListed(run).catch(ignoreCancelled);
+    if (isComplete(end)) void recogniseWhenListed(run).catch(ignoreCancelled);
   } catch (error) {
     if (current === run) stopScan(wasDenied(error) ? 'denied' : null);
     if (!wasDenied(error)) ignoreCancelled(error);
