@@ -1,4 +1,5 @@
 // Stands in for everything native. Import this before the app, whose adapters it replaces.
+import './leanReact';
 import {
   AccessibilityInfo,
   AppState,
@@ -126,6 +127,16 @@ jest.mock('expo-mail-composer', () => ({
 jest.mock('@/platform/permission', () => ({
   ...jest.requireActual('@/platform/permission'),
   openSystemSettings: async () => mockPhone.settingsOpened++,
+}));
+// Nothing moves here, and the library's own mock loads all of the library.
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated/mock', () => ({
+  __esModule: true,
+  default: { View: jest.requireActual('react-native').View, createAnimatedComponent: (it) => it },
+  css: { create: (styles) => styles, keyframes: (frames) => frames },
+  useAnimatedStyle: (style) => style(),
+  useReducedMotion: () => false,
+  withSpring: (value) => value,
 }));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')
