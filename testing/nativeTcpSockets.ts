@@ -9,6 +9,8 @@ export class NativeConnection {
   readonly written: number[][] = [];
   noDelay = false;
   discardsOnClose = false;
+  /** For each write, whether the app's end would have dropped it. */
+  readonly discardable: boolean[] = [];
   state: 'connecting' | 'open' | 'failed' | 'unstarted' | 'closed' = 'connecting';
   /** Whether the app closed it while it was open, which is what sends FIN. */
   closedWhileOpen = false;
@@ -78,12 +80,13 @@ NativeModules.TcpSockets = {
   setNoDelay(id: number, noDelay: boolean) {
     callOn(id, 'setNoDelay', (connection) => (connection.noDelay = noDelay));
   },
-  discardOnClose(id: number) {
-    callOn(id, 'discardOnClose', (connection) => (connection.discardsOnClose = true));
+  discardOnClose(id: number, discards: boolean) {
+    callOn(id, 'discardOnClose', (connection) => (connection.discardsOnClose = discards));
   },
   write(id: number, base64: string, msgId: number) {
     callOn(id, 'write', (connection) => {
       connection.written.push([...Buffer.from(base64, 'base64')]);
+      connection.discardable.push(connection.discardsOnClose);
       connection.emit('written', { msgId });
     });
   },

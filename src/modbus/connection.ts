@@ -100,7 +100,7 @@ export class Connection {
     this.bytesSinceRequest = 0;
     // After an orderly close, a write that is stuck in an outage lands when the link returns.
     if (functionOf(sent.request).kind === 'write') this.closeMode = 'abortive';
-    this.socket.write(sent.bytes);
+    this.socket.write(sent.bytes, this.closeMode);
     try {
       return await answer;
     } catch (error) {

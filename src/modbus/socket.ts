@@ -24,10 +24,13 @@ export interface SocketEvents {
 export type CloseMode = 'orderly' | 'abortive';
 
 export interface Socket {
-  /** Never throws: a connection that is gone reports `onEnd`. */
-  write(bytes: Uint8Array): void;
   /**
-   * Gives up a pending connect, or ends an open connection, in good order unless told. Safe in any
+   * Never throws: a connection that is gone reports `onEnd`. `mode` is set before the bytes leave,
+   * so that it holds even if the app is killed while they are stuck.
+   */
+  write(bytes: Uint8Array, mode?: CloseMode): void;
+  /**
+   * Gives up a pending connect, or ends an open connection, in the mode given last. Safe in any
    * state. Resolves within half a second, once the socket is gone.
    */
   close(mode?: CloseMode): Promise<void>;

@@ -16,7 +16,7 @@ export function confirmingDenials(open: OpenSocket): OpenSocket {
       },
     });
     return {
-      write: (bytes) => socket.write(bytes),
+      write: (bytes, mode) => socket.write(bytes, mode),
       close: async (mode) => void (await Promise.all([socket.close(mode), firstClosed])),
     };
   };

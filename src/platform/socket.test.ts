@@ -109,6 +109,13 @@ describe.each(['ios', 'android'] as const)('a socket on %s', (os) => {
     expect(native).toMatchObject({ discardsOnClose: discards, state: 'closed', lateCalls: [] });
   });
 
+  it('arms the discard before a write leaves, and lifts it for the next request', async () => {
+    const { socket, native } = await connected();
+    for (const mode of ['orderly', 'abortive', 'orderly']) socket.write(new Uint8Array(1), mode);
+    void socket.close();
+    expect(native.discardable).toEqual([false, true, false]);
+  });
+
   it('closes a connection that opens just as it is given up', async () => {
     const { socket, heard, native } = connect();
     native.accept();

@@ -2,7 +2,7 @@ import { NativeModules, Platform } from 'react-native';
 import TcpSockets from 'react-native-tcp-socket';
 
 import { isOnSubnet } from '@/discovery/subnet';
-import type { ConnectFailure, OpenSocket } from '@/modbus/socket';
+import type { CloseMode, ConnectFailure, OpenSocket } from '@/modbus/socket';
 
 import { confirmingDenials } from './confirmDenial';
 import { classifyConnectFailure } from './connectFailure';
@@ -15,6 +15,7 @@ const openOnce: OpenSocket = ({ host, port }, timeoutMs, events) => {
   const socket = new TcpSockets.Socket();
   let stage: 'connecting' | 'open' | 'over' = 'connecting';
   let released = false;
+  let closeMode: CloseMode = 'orderly';
   let closeTimer: ReturnType<typeof setTimeout> | undefined;
   let announceRelease: () => void;
   const whenReleased = new Promise<void>((resolve) => (announceRelease = resolve));
@@ -35,6 +36,13 @@ const openOnce: OpenSocket = ({ host, port }, timeoutMs, events) => {
     // Unlike `end`, this also stops a pending connect. Either ends a connection that is open, or
     // opened a moment ago, with FIN.
     socket.destroy();
+  }
+
+  function setCloseMode(mode = closeMode): void {
+    if (stage !== 'open' || mode === closeMode) return;
+    closeMode = mode;
+    // A method of our patch, which the package's JavaScript does not know.
+    NativeModules.TcpSockets.discardOnClose(socket._id, mode === 'abortive');
   }
 
   function reportLoss(cause: ConnectFailure = 'other'): void {
@@ -73,13 +81,12 @@ const openOnce: OpenSocket = ({ host, port }, timeoutMs, events) => {
   });
 
   return {
-    write(bytes) {
+    write(bytes, mode) {
+      setCloseMode(mode);
       if (stage === 'open') socket.write(bytes);
     },
     close(mode) {
-      // A method of our patch, which the package's JavaScript does not know.
-      if (mode === 'abortive' && stage === 'open')
-        NativeModules.TcpSockets.discardOnClose(socket._id);
+      setCloseMode(mode);
       shutDown();
       return whenReleased;
     },

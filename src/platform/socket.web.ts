@@ -5,7 +5,7 @@ import { BRIDGE_PATH } from './preview.web';
 
 export type BridgeCommand = { id: number } & (
   | { type: 'open'; host: string; port: number; timeoutMs: number }
-  | { type: 'write'; bytes: number[] }
+  | { type: 'write'; bytes: number[]; mode?: CloseMode }
   | { type: 'close'; mode?: CloseMode }
 );
 
@@ -64,8 +64,9 @@ class Bridge {
     this.send({ id, type: 'open', host, port, timeoutMs });
 
     return {
-      write: (bytes) => {
-        if (channel.events && channel.isOpen) this.send({ id, type: 'write', bytes: [...bytes] });
+      write: (bytes, mode) => {
+        if (channel.events && channel.isOpen)
+          this.send({ id, type: 'write', bytes: [...bytes], mode });
       },
       close: (mode) => {
         if (channel.events) {

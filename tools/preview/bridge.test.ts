@@ -186,6 +186,23 @@ describe("the page's sockets", () => {
     expect([await write, meter.counts.resets]).toEqual([{ kind: 'dropped' }, 1]);
   });
 
+  test('end with a reset when the page goes in mid-write, so that the write cannot land later', async () => {
+    tcp.mockImplementation(openNodeSocket);
+    const { meter } = site.devices;
+    meter.quirks = [mute()];
+    const served = await serveOverTcp(meter);
+    const sending = jest.spyOn(WebSocket.prototype, 'send');
+    const client = new ModbusClient(loadPageSockets());
+    await client.connect('127.0.0.1', served.port, 5000);
+    const write = client.writeRegister(1, 40068, 2).catch(faultOf);
+    await until(() => meter.writes.length > 0);
+    sending.mock.contexts[0].terminate();
+    sending.mockRestore();
+    await until(() => meter.links.size === 0);
+    await served.close();
+    expect([await write, meter.counts.resets]).toEqual([{ kind: 'dropped' }, 1]);
+  });
+
   test('report nothing after close', async () => {
     const events = recorder();
     await loadPageSockets()(OPEN_INVERTER, 1000, events).close();

@@ -40,7 +40,8 @@ export function bridgePage(page: WebSocket, openSocket: OpenSocket): void {
   page.on('message', (message) => {
     const command = parseCommand(String(message));
     if (command?.type === 'open') open(command);
-    if (command?.type === 'write') sockets.get(command.id)?.write(Uint8Array.from(command.bytes));
+    if (command?.type === 'write')
+      sockets.get(command.id)?.write(Uint8Array.from(command.bytes), command.mode);
     if (command?.type === 'close') void close({ id: command.id, type: 'closed' }, command.mode);
   });
   page.on('error', () => page.terminate());

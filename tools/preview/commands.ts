@@ -16,11 +16,14 @@ function fieldsOf(message: string): Record<string, unknown> {
 
 /** Null for anything but a well-formed command. */
 export function parseCommand(message: string): BridgeCommand | null {
-  const { id, type, host, port, timeoutMs, bytes, mode } = fieldsOf(message);
+  const { id, type, host, port, timeoutMs, bytes, mode: named } = fieldsOf(message);
   if (!isIntegerIn(id, {})) return null;
-  if (type === 'close') return { id, type, mode: mode === 'abortive' ? mode : 'orderly' };
+  const mode = named === 'abortive' || named === 'orderly' ? named : undefined;
+  if (type === 'close') return { id, type, mode };
   if (type === 'write' && Array.isArray(bytes)) {
-    return bytes.every((byte) => isIntegerIn(byte, { max: 255 })) ? { id, type, bytes } : null;
+    return bytes.every((byte) => isIntegerIn(byte, { max: 255 }))
+      ? { id, type, bytes, mode }
+      : null;
   }
   // A name or an octal address could resolve to another host than the one that was checked.
   const isAddress = typeof host === 'string' && isIPv4(host);

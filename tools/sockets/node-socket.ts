@@ -1,5 +1,5 @@
 import { connect } from 'node:net';
-import type { ConnectFailure, OpenSocket } from '@/modbus/socket';
+import type { CloseMode, ConnectFailure, OpenSocket } from '@/modbus/socket';
 
 /** How long a peer gets to answer our FIN with its own. */
 const LINGER_MS = 200;
@@ -17,6 +17,7 @@ export const openNodeSocket: OpenSocket = ({ host, port }, _timeoutMs, events) =
   const closed = new Promise<void>((resolve) => socket.once('close', () => resolve()));
   let opened = false;
   let silenced = false;
+  let closeMode: CloseMode = 'orderly';
 
   const report = (event: () => void, isLast = false): void => {
     if (silenced) return;
@@ -39,8 +40,11 @@ export const openNodeSocket: OpenSocket = ({ host, port }, _timeoutMs, events) =
   });
 
   return {
-    write: (bytes) => void socket.write(bytes),
-    close: async (mode) => {
+    write: (bytes, mode = closeMode) => {
+      closeMode = mode;
+      socket.write(bytes);
+    },
+    close: async (mode = closeMode) => {
       silenced = true;
       if (mode === 'abortive' && opened && socket.writable) socket.resetAndDestroy();
       // Closing with unread bytes would send a reset, so an open socket drains first.

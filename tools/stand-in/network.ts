@@ -1,4 +1,4 @@
-import type { Endpoint, OpenSocket } from '@/modbus/socket';
+import type { CloseMode, Endpoint, OpenSocket } from '@/modbus/socket';
 import type { Session, StandInDevice } from './device';
 import { parseRequest } from './wire';
 
@@ -58,6 +58,7 @@ export class StandInNetwork {
     this.sockets.mostAtOnce = Math.max(this.sockets.mostAtOnce, ++this.sockets.open);
     let session: Session | undefined;
     let isOver = false;
+    let closeMode: CloseMode = 'orderly';
     const stuck: Uint8Array[] = [];
 
     const finish = (): void => {
@@ -97,8 +98,9 @@ export class StandInNetwork {
     };
 
     return {
-      write: (bytes) => {
+      write: (bytes, mode = closeMode) => {
         if (isOver) return;
+        closeMode = mode;
         if (this.outageAtWriteMs && parseRequest(Buffer.from(bytes)).values) {
           this.outage(this.outageAtWriteMs);
           this.outageAtWriteMs = 0;
@@ -106,7 +108,7 @@ export class StandInNetwork {
         if (!this.isDown && stuck.length === 0) return session?.receive(bytes);
         if (stuck.push(bytes) === 1) setTimeout(resend, this.downUntil - Date.now() + RESEND_MS);
       },
-      close: async (mode) => {
+      close: async (mode = closeMode) => {
         finish();
         if (mode === 'abortive') stuck.length = 0;
         if (stuck.length === 0) session?.end(mode !== 'abortive');

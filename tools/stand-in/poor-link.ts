@@ -37,7 +37,7 @@ export function overPoorLink(openSocket: OpenSocket, link: PoorLink, seed: numbe
     });
     return {
       ...socket,
-      write: (bytes) => after(travelMs(resendMs), () => socket.write(bytes)),
+      write: (...sent) => after(travelMs(resendMs), () => socket.write(...sent)),
       close: (...how) => {
         timers.forEach(clearTimeout);
         return socket.close(...how);
