@@ -35,6 +35,7 @@ const freshPhone = (database: SqliteFile) => ({
   picksFolder: true,
   savedFiles: [] as OutgoingFile[],
   sharedTexts: [] as string[],
+  sharedFiles: [] as string[],
   hasMailAccount: true,
   /** As the composer got them, but with each attachment as its name and text. */
   mailDrafts: [],
@@ -75,8 +76,9 @@ const speak = (text: string) => void mockPhone.spoken.push(text);
 AccessibilityInfo.announceForAccessibility = speak;
 AccessibilityInfo.announceForAccessibilityWithOptions = speak;
 
-Share.share = async ({ message }) => {
-  mockPhone.sharedTexts.push(message);
+Share.share = async ({ message, url }) => {
+  if (url) mockPhone.sharedFiles.push(url);
+  else mockPhone.sharedTexts.push(message);
   return { action: Share.sharedAction };
 };
 Linking.openURL = async (link) => {

@@ -7,7 +7,7 @@ const native = jest.requireActual(
   '../../node_modules/expo-mail-composer/build/ExpoMailComposer'
 ).default;
 const text = { subject: 'Bug & more', body: 'W < 0 & <Model 103>?\nbcc=100% €' };
-const report = { name: '../Barn 2/3.html', mimeType: 'text/html', text: '<p>21 °C</p>' };
+const report = { name: '../Barn [2/3].html', mimeType: 'text/html', text: '<p>21 °C</p>' };
 
 function phoneWith({ composer, linkHandler = false }) {
   native.isAvailableAsync = async () => composer;
@@ -31,7 +31,7 @@ it('attaches the latest text of a file from the cache, which Android’s compose
   await composeMail({ recipient: null, ...text, attachments: [{ ...report, text: 'earlier' }] });
   await composeMail({ recipient: null, ...text, attachments: [report] });
   const { attachments } = native.composeAsync.mock.lastCall[0];
-  expect(attachments).toEqual(['file:///mock/cache/-Barn%202-3.html']);
+  expect(attachments).toEqual(['file:///mock/cache/-Barn%20-2-3-.html']);
   expect(await new File(attachments[0]).text()).toBe(report.text);
 });
 

@@ -1,8 +1,8 @@
-import { File, Paths } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { Linking, Platform } from 'react-native';
 
-import { safeFileName, type OutgoingFile } from './outgoingFile';
+import { cachedCopyOf } from './cachedFile';
+import type { OutgoingFile } from './outgoingFile';
 
 export interface MailDraft {
   recipient: string | null;
@@ -31,7 +31,9 @@ export async function composeMail(draft: MailDraft): Promise<MailOutcome> {
     body,
     // As HTML, the body would lose its line breaks and anything in angle brackets.
     isHtml: false,
-    ...(attachments.length > 0 && { attachments: await Promise.all(attachments.map(cache)) }),
+    ...(attachments.length > 0 && {
+      attachments: await Promise.all(attachments.map(cachedCopyOf)),
+    }),
   });
   return 'opened';
 }
@@ -41,12 +43,4 @@ function mailtoLink({ recipient, subject, body }: MailDraft): string {
   const to = encodeURIComponent(recipient ?? '').replace('%40', '@');
   const lines = body.replace(/\r?\n/g, '\r\n');
   return `mailto:${to}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(lines)}`;
-}
-
-/** Android's mail apps read the file after the composer has returned, so the system clears it. */
-async function cache({ name, text }: OutgoingFile): Promise<string> {
-  const file = new File(Paths.cache, safeFileName(name));
-  file.create({ overwrite: true });
-  await file.write(text);
-  return file.uri;
 }

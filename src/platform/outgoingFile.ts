@@ -7,8 +7,11 @@ export interface OutgoingFile {
 
 /** At four bytes a character, this stays within the 255 bytes that file systems allow. */
 const MAX_STEM_LENGTH = 60;
-/** The last two ranges turn the direction of writing, which can disguise an extension. */
-const UNSAFE = /[\u0000-\u001f"#%*/:<>?\\|\u202a-\u202e\u2066-\u2069]/g;
+/**
+ * Android cannot make a URI of a name with square brackets. The last two ranges turn the direction
+ * of writing, which can disguise an extension.
+ */
+const UNSAFE = /[\u0000-\u001f"#%*/:<>?[\\\]|\u202a-\u202e\u2066-\u2069]/g;
 
 /** A name that every file system takes and that no one reads as a path. Copy 2 gets " (2)". */
 export function safeFileName(name: string, copy = 1): string {

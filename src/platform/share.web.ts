@@ -1,4 +1,4 @@
 /** The preview has no share sheet. */
-export async function shareText(): Promise<'opened' | 'unavailable'> {
+export async function openShareSheet(): Promise<'opened' | 'unavailable'> {
   return 'unavailable';
 }

@@ -3,7 +3,7 @@ import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
 import { saveFile } from '@/platform/files';
 import { composeMail } from '@/platform/mail';
-import { shareText } from '@/platform/share';
+import { openShareSheet } from '@/platform/share';
 import { copyText } from '@/services/app/clipboard.service';
 import {
   exportDeviceList,
@@ -42,7 +42,8 @@ export interface ShareForm {
 /** Null where the system has shown what happened, or the user has backed out. */
 async function deliver(
   { title, file, text, warning }: Export,
-  destination: Destination
+  destination: Destination,
+  onLateFailure: (error: unknown) => void
 ): Promise<Outcome | null> {
   if (destination === 'save') {
     if ((await saveFile(file)) === 'cancelled') return null;
@@ -50,8 +51,12 @@ async function deliver(
   }
   if (destination === 'mail') {
     const draft = { recipient: null, subject: title, body: text, attachments: [file] };
-    if ((await composeMail(draft)) !== 'opened') throw new Error(t.share.cannotAttach);
-  } else if ((await shareText(text)) === 'unavailable') await copyText(text);
+    // Without Apple Mail, an iPhone's other mail apps take a file from the share sheet.
+    const isOpen =
+      (await composeMail(draft)) === 'opened' ||
+      (await openShareSheet(file, onLateFailure)) === 'opened';
+    if (!isOpen) throw new Error(t.share.cannotAttach);
+  } else if ((await openShareSheet(text, onLateFailure)) === 'unavailable') await copyText(text);
   return warning ? { tone: 'warning', text: warning } : null;
 }
 
@@ -77,9 +82,9 @@ export function useShare(device?: Device): ShareForm {
         .then((made) => {
           throwIfCancelled(options.signal);
           options.onProgress(null);
-          return deliver(made, destination);
+          return deliver(made, destination, showFailure);
         })
-        .then(setOutcome, showFailure);
+        .then((result) => setOutcome((failure) => failure ?? result), showFailure);
     });
 
   return {
