@@ -55,8 +55,9 @@ function Routes(): ReactNode {
 export default function RootLayout(): ReactNode {
   return (
     <Providers>
-      <Routes />
-      <DialogHost />
+      <DialogHost>
+        <Routes />
+      </DialogHost>
       <ToastHost />
     </Providers>
   );

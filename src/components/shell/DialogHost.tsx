@@ -1,78 +1,98 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View, type HostInstance } from 'react-native';
 import { t } from '@/i18n';
-import { answerDialog, useOverlays } from '@/stores/overlays.store';
+import { focusDialog } from '@/platform/dialogFocus';
+import { answerDialog, useOverlays, type Question } from '@/stores/overlays.store';
 import { CONTROL_HEIGHT, space, themedStyles } from '@/theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /** A dialog can open under the finger, so the second half of a double tap must not confirm it. */
 const ARMING_MS = 500;
+/** For Android's screen reader, and for a browser's Tab key. */
+const OUT_OF_REACH = { importantForAccessibility: 'no-hide-descendants', inert: true } as const;
 
-export function DialogHost(): ReactNode {
+/** Draws a dialog over `children` as a plain view. iOS can lose a Modal that follows another. */
+export function DialogHost({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const dialog = useOverlays((overlays) => overlays.dialog);
-  const [armed, setArmed] = useState<typeof dialog>(null);
+  return (
+    <>
+      <View collapsable={false} style={styles.covered} {...(dialog && OUT_OF_REACH)}>
+        {children}
+      </View>
+      {dialog && <Dialog key={dialog.id} dialog={dialog} />}
+    </>
+  );
+}
+
+function Dialog({ dialog }: { dialog: Question & { id: number } }): ReactNode {
+  const styles = useStyles();
+  const heading = useRef<HostInstance>(null);
+  const [isArmed, setArmed] = useState(false);
   useEffect(() => {
-    if (!dialog) return;
-    const timer = setTimeout(() => setArmed(dialog), ARMING_MS);
-    return () => clearTimeout(timer);
-  }, [dialog]);
-  if (!dialog) return null;
+    const timer = setTimeout(() => setArmed(true), ARMING_MS);
+    const release = heading.current && focusDialog(heading.current, () => answerDialog(null));
+    return () => {
+      clearTimeout(timer);
+      release?.();
+    };
+  }, []);
 
   const cancel = { value: null, label: t.common.cancel, isDestructive: false };
   const isStacked = dialog.answers.length > 1;
   const answers = isStacked ? [...dialog.answers, cancel] : [cancel, ...dialog.answers];
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={() => answerDialog(null)}
-    >
-      <View style={styles.scrim}>
-        <View role="alertdialog" aria-label={dialog.title} style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.words}>
-            <Text variant="headline" role="heading" centered>
+    <View accessibilityViewIsModal style={styles.scrim}>
+      <View role="alertdialog" aria-label={dialog.title} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.words}>
+          <View ref={heading} accessible role="heading">
+            <Text variant="headline" centered>
               {dialog.title}
             </Text>
-            <Text variant="small" centered>
-              {dialog.body}
-            </Text>
-          </ScrollView>
-          <View style={!isStacked && styles.sideBySide}>
-            {answers.map(({ value, label, isDestructive }, index) => (
-              <Touchable
-                key={label}
-                aria-label={label}
-                disabled={value !== null && armed !== dialog}
-                onPress={() => answerDialog(value, dialog.id)}
-                style={[
-                  styles.answer,
-                  !isStacked && styles.half,
-                  !isStacked && index > 0 && styles.divided,
-                ]}
-              >
-                <Text
-                  variant="headline"
-                  tone={isDestructive ? 'error' : 'primary'}
-                  maxFontSizeMultiplier={1.5}
-                  centered
-                >
-                  {label}
-                </Text>
-              </Touchable>
-            ))}
           </View>
+          <Text variant="small" centered>
+            {dialog.body}
+          </Text>
+        </ScrollView>
+        <View style={!isStacked && styles.sideBySide}>
+          {answers.map(({ value, label, isDestructive }, index) => (
+            <Touchable
+              key={label}
+              aria-label={label}
+              disabled={value !== null && !isArmed}
+              onPress={() => answerDialog(value, dialog.id)}
+              style={[
+                styles.answer,
+                !isStacked && styles.half,
+                !isStacked && index > 0 && styles.divided,
+              ]}
+            >
+              <Text
+                variant="headline"
+                tone={isDestructive ? 'error' : 'primary'}
+                maxFontSizeMultiplier={1.5}
+                centered
+              >
+                {label}
+              </Text>
+            </Touchable>
+          ))}
         </View>
       </View>
-    </Modal>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  covered: { flex: 1 },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
   dialog: {
     width: '86%',
     maxWidth: 340,

@@ -1,0 +1,34 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Text } from 'react-native';
+import { t } from '@/i18n';
+import { confirm } from '@/stores/overlays.store';
+import { DialogHost } from './DialogHost';
+
+beforeEach(() =>
+  render(
+    <DialogHost>
+      <Text>Beneath</Text>
+    </DialogHost>
+  )
+);
+
+test('a second question follows the first at once, and no Modal is presented', async () => {
+  await act(() => void confirm('First?', '', 'Yes').then(() => confirm('Second?', '', 'Yes')));
+  await fireEvent.press(screen.getByLabelText(t.common.cancel));
+  expect(screen.getByText('Second?')).toBeOnTheScreen();
+  expect(JSON.stringify(screen.toJSON())).not.toContain('"type":"Modal"');
+  await fireEvent.press(screen.getByLabelText(t.common.cancel));
+});
+
+test('a dialog takes the screen reader and Back, and hands them back', async () => {
+  const remove = jest.fn();
+  const listen = jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove });
+  let answer;
+  await act(() => void (answer = confirm('Delete?', '', 'Yes')));
+  expect(AccessibilityInfo.sendAccessibilityEvent.mock.lastCall[1]).toBe('focus');
+  expect(screen.queryByText('Beneath')).toBeNull();
+
+  await act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+  expect([await answer, remove.mock.calls.length]).toEqual([false, 1]);
+  expect(screen.getByText('Beneath')).toBeOnTheScreen();
+});
