@@ -16,6 +16,7 @@ import {
 } from '@testing/app';
 import { act } from '@testing-library/react-native';
 import { parse } from 'papaparse';
+import { Platform } from 'react-native';
 import { t } from '@/i18n';
 import { addValues } from '@/services/library/maps.service';
 import { fleet, GROUND_FAULT } from '@testing/fleet';
@@ -209,7 +210,7 @@ test('offline, the report has what is known and blames no device', async () => {
   expect(words).not.toContain(t.overview.failures['no-answer']);
 });
 
-test('backing out of the picker is no success, and a phone without mail says what to do', async () => {
+test('backing out of the picker is no success, and a phone without mail gets another way', async () => {
   await shareMillLane();
   phone.picksFolder = false;
   await tap(t.share.save);
@@ -218,6 +219,9 @@ test('backing out of the picker is no success, and a phone without mail says wha
 
   phone.hasMailAccount = false;
   await tap(t.share.mail);
-  await waitToSee(t.share.cannotAttach);
+  await pass(1000);
+  const hasSheet = Platform.OS === 'ios';
+  expect(phone.sharedFiles).toHaveLength(hasSheet ? 1 : 0);
+  expect(shown().includes(t.share.cannotAttach)).toBe(!hasSheet);
   expect(controls(t.share.save)).toHaveLength(1);
 });
