@@ -21,6 +21,11 @@ test.each([
 
 test.each([
   [' ', { kind: 'no-address' }],
+  ['192.168.1.0/24', { kind: 'is-a-range' }],
+  ...['inverter.local', 'SMA3009416625', 'http://envoy.local/', 'gw-1.lan:502'].map((text) => [
+    text,
+    { kind: 'host-name' },
+  ]),
   ['192.168.1.256', { kind: 'octet-too-large', octet: '256' }],
   ['192.168.1.40:0', { kind: 'out-of-range', quantity: 'port' }],
   ['192.168.1.40:65536', { kind: 'out-of-range', quantity: 'port' }],
@@ -29,10 +34,10 @@ test.each([
     '192.168.1.40.5',
     '192.168..40',
     '192.168.1.4 0',
-    '192.168.1.0/24',
+    '192.168.1.0/33',
+    '192.168.1.4O',
     '0xc0.168.1.40',
     '3232235816',
-    'inverter.local',
     'fe80::1',
     'http://192.168.1.40@example.com/',
   ].map((text) => [text, { kind: 'not-an-address' }]),
@@ -65,6 +70,27 @@ test.each([
   ...['', '1.5', '1e3', '-0', '5x', '4 0'].map((text) => [text, undefined]),
 ])('the number %j is %s', (text, value) => {
   expect(parseQuantity('address', text).value).toBe(value);
+});
+
+test.each([
+  ['192.168.1.0/24', { start: '192.168.1.1', end: '192.168.1.254' }],
+  [' 192,168,001,040 / 28', { start: '192.168.1.33', end: '192.168.1.46' }],
+  ['192.168.1.40/32', { start: '192.168.1.40', end: '192.168.1.40' }],
+  ['192.168.1.10–20', { start: '192.168.1.10', end: '192.168.1.20' }],
+  ['192.168.1.250 - 192.168.2.5', { start: '192.168.1.250', end: '192.168.2.5' }],
+  ['192.168.0.0/16', { end: { kind: 'range-too-large' } }],
+  ['0.0.0.0/0', { end: { kind: 'range-too-large' } }],
+  ['192.168.1.20-10', { end: { kind: 'range-reversed' } }],
+])('a scan from %j is %j', (start, expected) => {
+  const parsed = parseScan({
+    start,
+    end: '',
+    port: '502',
+    unitId: '1',
+    timeoutMs: '300',
+    concurrency: '8',
+  });
+  expect(parsed.value ?? parsed.problem).toMatchObject(expected);
 });
 
 test('a pasted port wins over the field, and each bad field has its own problem', () => {

@@ -2,6 +2,7 @@ import { FRAMINGS, type FramingName, type Target } from '@/modbus/target';
 import { ADDRESS_SPACE, MAX_READ_BITS, MAX_READ_REGISTERS } from '@/modbus/requests';
 import { holdsBits, type RegisterRange, type Table } from '@/modbus/tables';
 import { fail, ok, type Result } from '@/utils/result';
+import { hostsOf, numberToAddress, type HostRange } from './subnet';
 import { WEB_PORTS } from './usual';
 
 /** The range of every number that a person can enter. */
@@ -30,7 +31,7 @@ export const DEFAULTS = {
 
 export type InputProblem =
   | { kind: 'no-address' | 'not-an-address' | 'range-reversed' | 'range-too-large' }
-  | { kind: 'not-a-framing' }
+  | { kind: 'host-name' | 'is-a-range' | 'not-a-framing' }
   | { kind: 'octet-too-large'; octet: string }
   | { kind: 'out-of-range'; quantity: Quantity }
   | { kind: 'past-last-address'; maxCount: number };
@@ -62,6 +63,26 @@ export interface Address {
 
 const URL_PARTS = /^([a-z][a-z+-]*):\/\/([^/?#]*)/i;
 const HOST_AND_PORT = /^(\d{1,3}(?: ?[.,] ?\d{1,3}){3})(?: ?: ?(\d+))?\/?$/;
+const HOST_NAME = /^([\w-]+\.)*[a-z][\w-]+(:\d+)?\/?$/i;
+const WITH_PREFIX = /^([\d., ]+)\/ ?(\d|[12]\d|3[0-2])$/;
+const FROM_TO = /^([\d., ]+)[-–]([\d., ]+)$/;
+
+/** `192.168.1.0/24`, `192.168.1.1-254` or two whole addresses with a dash; null for anything else. */
+export function hostRangeIn(text: string): HostRange | null {
+  const [, network, prefix] = WITH_PREFIX.exec(tidy(text)) ?? [];
+  const [, from = network, to = ''] = FROM_TO.exec(tidy(text)) ?? [];
+  const first = from === undefined ? null : parseAddress(from);
+  if (!first?.ok) return null;
+  const start = first.value.host;
+  if (prefix !== undefined) {
+    return hostsOf({
+      address: start,
+      netmask: numberToAddress(2 ** 32 - 2 ** (32 - Number(prefix))),
+    });
+  }
+  const last = parseAddress(/[.,]/.test(to) ? to : start.replace(/\d+$/, to.trim()));
+  return last.ok ? { start, end: last.value.host } : null;
+}
 
 /** Leading zeros are decimal, as on an inverter's display, and never octal. */
 export function parseAddress(text: string): Parsed<Address> {
@@ -69,7 +90,8 @@ export function parseAddress(text: string): Parsed<Address> {
   if (tidied === '') return fail({ kind: 'no-address' });
   const [, scheme = '', authority = tidied] = URL_PARTS.exec(tidied) ?? [];
   const [, quad, portText] = HOST_AND_PORT.exec(authority) ?? [];
-  if (!quad) return fail({ kind: 'not-an-address' });
+  if (!quad && hostRangeIn(tidied)) return fail({ kind: 'is-a-range' });
+  if (!quad) return fail({ kind: HOST_NAME.test(authority) ? 'host-name' : 'not-an-address' });
 
   const octets = quad.split(/[.,]/).map(Number);
   const tooLarge = octets.find((octet) => octet > 255);

@@ -19,6 +19,18 @@ export function subnetBounds({ address, netmask }: Subnet): [first: number, last
   return [first, (first | ~mask) >>> 0];
 }
 
+export interface HostRange {
+  start: string;
+  end: string;
+}
+
+export function hostsOf(subnet: Subnet): HostRange {
+  const [network, broadcast] = subnetBounds(subnet);
+  // A /31 or /32 has no network or broadcast address to leave out.
+  const margin = broadcast - network > 1 ? 1 : 0;
+  return { start: numberToAddress(network + margin), end: numberToAddress(broadcast - margin) };
+}
+
 export function isOnSubnet(host: string, subnet: Subnet): boolean {
   const [first, last] = subnetBounds(subnet);
   const value = addressToNumber(host);

@@ -10,7 +10,7 @@ import { inspectOver } from './test-host';
 
 describe('invalid input ends with status 2 and a message on standard error', () => {
   it.each([
-    ['connect inverter.local', 'An IP address is four numbers'],
+    ['connect inverter.local', 'IP address, not its name'],
     ['connect 127.0.8.256', '256 is too large'],
     ['connect 127.0.8.1 --port 0', 'Port must be a whole number from 1 to 65535'],
     ['connect 127.0.8.1 --unit 256', 'Unit ID must be a whole number from 0 to 255'],

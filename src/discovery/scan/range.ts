@@ -3,18 +3,17 @@ import { fail, ok, type Result } from '@/utils/result';
 import {
   combine,
   DEFAULTS,
+  hostRangeIn,
   MAX_SCAN_HOSTS,
   parseAddress,
   parsePort,
   parseQuantity,
 } from '../input';
 import type { Address, FormProblems, Parsed } from '../input';
-import { addressToNumber, numberToAddress, subnetBounds, type Subnet } from '../subnet';
+import { addressToNumber, hostsOf, numberToAddress, type HostRange, type Subnet } from '../subnet';
 import { USUAL_PORTS } from '../usual';
 
-export interface ScanSettings {
-  start: string;
-  end: string;
+export interface ScanSettings extends HostRange {
   port: number;
   unitId: number;
   timeoutMs: number;
@@ -22,13 +21,12 @@ export interface ScanSettings {
 }
 
 export type ScanFields = Record<keyof ScanSettings, string>;
-type Range = Pick<ScanSettings, 'start' | 'end'>;
 
-export function countHosts({ start, end }: Range): number {
+export function countHosts({ start, end }: HostRange): number {
   return addressToNumber(end) - addressToNumber(start) + 1;
 }
 
-export function listHosts(range: Range): string[] {
+export function listHosts(range: HostRange): string[] {
   const first = addressToNumber(range.start);
   return Array.from({ length: countHosts(range) }, (_, index) => numberToAddress(first + index));
 }
@@ -53,10 +51,12 @@ function parseEnd(start: Parsed<Address>, end: Parsed<Address>): Parsed<string> 
   return count > MAX_SCAN_HOSTS ? fail({ kind: 'range-too-large' }) : ok(end.value.host);
 }
 
+/** A whole range in the start field wins over the end field. */
 export function parseScan(
   fields: ScanFields
 ): Result<ScanSettings, FormProblems<keyof ScanSettings>> {
-  const [start, end] = [parseAddress(fields.start), parseAddress(fields.end)];
+  const range = hostRangeIn(fields.start) ?? fields;
+  const [start, end] = [parseAddress(range.start), parseAddress(range.end)];
   return combine<ScanSettings>({
     start: start.ok ? ok(start.value.host) : start,
     end: parseEnd(start, end),
@@ -68,13 +68,7 @@ export function parseScan(
 }
 
 /** The subnet's hosts, or the phone's own /24 where the subnet is too large to scan. */
-export function suggestRange(subnet: Subnet): Range & { isNarrowed: boolean } {
-  const [network, broadcast] = subnetBounds(subnet);
-  if (broadcast - network - 1 > MAX_SCAN_HOSTS) {
-    return { ...suggestRange({ ...subnet, netmask: '255.255.255.0' }), isNarrowed: true };
-  }
-  // A /31 or /32 has no network or broadcast address to leave out.
-  const margin = broadcast - network > 1 ? 1 : 0;
-  const [start, end] = [numberToAddress(network + margin), numberToAddress(broadcast - margin)];
-  return { start, end, isNarrowed: false };
+export function suggestRange(subnet: Subnet): HostRange & { isNarrowed: boolean } {
+  const isNarrowed = countHosts(hostsOf(subnet)) > MAX_SCAN_HOSTS;
+  return { ...hostsOf(isNarrowed ? { ...subnet, netmask: '255.255.255.0' } : subnet), isNarrowed };
 }

@@ -24,6 +24,10 @@ function input(problem: InputProblem): string {
       return 'Enter an IP address, such as 192.168.1.40';
     case 'not-an-address':
       return 'An IP address is four numbers with dots, such as 192.168.1.40';
+    case 'host-name':
+      return 'Enter the device’s IP address, not its name. A scan finds it';
+    case 'is-a-range':
+      return 'That is a range. Enter one IP address, such as 192.168.1.40';
     case 'octet-too-large':
       return `${problem.octet} is too large: each part of an IP address is 0–255`;
     case 'not-a-framing':
