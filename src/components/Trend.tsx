@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { chartOf, scaleOf } from '@/overview/trend';
 import { useSettings } from '@/stores/settings.store';
-import { useTrend } from '@/stores/trends.store';
+import { useTrend } from '@/services/device/monitors.service';
 import { tint, usePalette } from '@/theme';
 import { decimalsOf, formatAlike, quantityText } from '@/utils/quantity';
 import { Column, Row } from './Stack';

@@ -3,20 +3,19 @@ import type { PointReading } from '@/points/decode';
 import { ReadUnsettled } from '@/points/fetcher';
 import type { PointSource } from '@/points/source';
 import { ModelMoved } from '@/sunspec/header';
+import { Backoff } from '@/utils/backoff';
 import { keptAfter, type Feed, type FeedReading } from './feed';
 import { overviewOf } from './overview';
 import type { Part } from './part';
 
 /** A model that stays silent costs a timeout in each poll, so it is asked less often. */
-const FAILURES_BEFORE_REST = 3;
-const REST_MS = 30000;
+const RESTS_MS = [0, 0, 30000];
 
 export interface FeedFailure {
   feed: Feed;
   error: unknown;
   /** In a row. */
   count: number;
-  at: number;
 }
 
 export interface Overview {
@@ -28,6 +27,8 @@ export interface Overview {
   /** When anything was last read. */
   readAt: number | null;
 }
+
+export const NOTHING_READ: Overview = { parts: [], reads: {}, failures: [], readAt: null };
 
 interface ReadOptions {
   /** After each feed, whether it answered or not. */
@@ -48,12 +49,14 @@ const isSame = (a: Part, b: Part): boolean => JSON.stringify(a) === JSON.stringi
 export class OverviewReader {
   /** Both by source, so that they outlast a walk that finds the same models. */
   private readonly reads = new Map<string, Omit<FeedReading, 'feed'>>();
-  private readonly failures = new Map<string, FeedFailure>();
+  private readonly failures = new Map<string, FeedFailure & { rest?: Backoff }>();
+  private feeds: readonly Feed[] = [];
   private readAt: number | null = null;
   private parts: Part[] = [];
 
   /** A part that has not changed stays the same object, so that it is not drawn again. */
-  overview(feeds: readonly Feed[]): Overview {
+  overview(): Overview {
+    const { feeds } = this;
     const reads = feeds.flatMap((feed) => {
       const read = this.reads.get(feed.source.key);
       return read ? { ...read, feed } : [];
@@ -68,8 +71,18 @@ export class OverviewReader {
     return { parts: this.parts, reads: bySource, failures, readAt: this.readAt };
   }
 
+  /** Carries on from what another reader has read of the same device. */
+  adopt(feeds: readonly Feed[], { reads, failures, readAt }: Overview): Overview {
+    this.expire();
+    [this.feeds, this.readAt] = [feeds, readAt];
+    for (const [key, read] of Object.entries(reads)) this.reads.set(key, read);
+    this.failures.clear();
+    for (const failure of failures) this.failures.set(failure.feed.source.key, failure);
+    return this.overview();
+  }
+
   /** Marks what these feeds gave as old, until they are read again. */
-  expire(feeds: readonly Feed[]): void {
+  expire(feeds = this.feeds): void {
     for (const { source, isFixed } of feeds) {
       const read = this.reads.get(source.key);
       if (read && !isFixed) this.reads.set(source.key, { ...read, isOld: true });
@@ -82,7 +95,8 @@ export class OverviewReader {
     readSource: (source: PointSource) => Promise<PointReading[]>,
     { onProgress, concernsDevice }: ReadOptions = {}
   ): Promise<Overview> {
-    const failed: FeedFailure[] = [];
+    this.feeds = feeds;
+    const failed: Omit<FeedFailure, 'count'>[] = [];
     let hasAnswered = false;
     for (const feed of feeds) {
       if (!this.isDue(feed) || (feed.isFixed && !hasAnswered)) continue;
@@ -96,8 +110,7 @@ export class OverviewReader {
       } catch (error) {
         if (!concernsOneFeed(error) || concernsDevice?.(error)) throw error;
         this.expire([feed]);
-        const count = (this.failures.get(key)?.count ?? 0) + 1;
-        failed.push({ feed, error, count, at: Date.now() });
+        failed.push({ feed, error });
       }
       onProgress?.();
     }
@@ -106,13 +119,17 @@ export class OverviewReader {
       this.failures.clear();
       throw failed[0].error;
     }
-    for (const failure of failed) this.failures.set(failure.feed.source.key, failure);
-    return this.overview(feeds);
+    for (const failure of failed) {
+      const { key } = failure.feed.source;
+      const rest = this.failures.get(key)?.rest ?? new Backoff(RESTS_MS);
+      rest.fail();
+      this.failures.set(key, { ...failure, count: rest.failures, rest });
+    }
+    return this.overview();
   }
 
   private isDue({ source, isFixed }: Feed): boolean {
     if (isFixed && this.reads.has(source.key)) return false;
-    const failure = this.failures.get(source.key);
-    return !failure || failure.count < FAILURES_BEFORE_REST || Date.now() - failure.at >= REST_MS;
+    return this.failures.get(source.key)?.rest?.isDue ?? true;
   }
 }

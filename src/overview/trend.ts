@@ -18,6 +18,25 @@ export function withSample(history: readonly Sample[], sample: Sample): Sample[]
   return [...kept, sample];
 }
 
+/** Each value's history, by its name. */
+export type Trends = ReadonlyMap<string, readonly Sample[]>;
+
+/** With one read's values added. A trend that is no longer fed is dropped. */
+export function withSamples(
+  trends: Trends,
+  values: readonly (readonly [name: string, value: number | null])[],
+  at: number
+): Trends {
+  const kept = new Map(
+    [...trends].filter(([, history]) => (history.at(-1)?.at ?? 0) > at - TREND_MS)
+  );
+  for (const [name, value] of values) {
+    const sample = { at, value: Number.isFinite(value) ? value : null };
+    kept.set(name, withSample(kept.get(name) ?? [], sample));
+  }
+  return kept;
+}
+
 export interface TrendChart {
   minutes: number;
   /** Oldest first, each the mean of its stretch of time; null is a gap. */

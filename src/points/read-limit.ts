@@ -2,10 +2,10 @@ import { faultOf } from '@/modbus/errors';
 import { AS_PROBE } from '@/modbus/manner';
 import { MAX_READ_REGISTERS } from '@/modbus/requests';
 import type { ReadWords, Table } from '@/modbus/tables';
+import { Backoff } from '@/utils/backoff';
 import type { Obstacles } from './read-plan';
 import { overlaps, sizeOf, type Slot, type Span } from './slot';
 
-const FIRST_RETEST_MS = 4000;
 /** The longest wait between two retests. */
 export const RETEST_AFTER_MS = 30000;
 
@@ -20,8 +20,7 @@ export class ReadLimit {
   maxCount = MAX_READ_REGISTERS;
   /** The next to be retested comes first. */
   private refusals: Refusal[] = [];
-  private waitingSince = 0;
-  private waitMs = 0;
+  private readonly retests = new Backoff([4000, 8000, 16000, RETEST_AFTER_MS]);
 
   obstaclesIn(table: Table): Obstacles {
     const own = this.refusals.filter((refusal) => refusal.table === table);
@@ -35,7 +34,8 @@ export class ReadLimit {
 
   learn(refusal: Refusal): void {
     this.refusals.push(refusal);
-    this.wait(FIRST_RETEST_MS);
+    this.retests.reset();
+    this.retests.fail();
   }
 
   /** `request` is too long, and reads of `workingCount` registers are not. */
@@ -47,7 +47,7 @@ export class ReadLimit {
 
   /** Makes the next read retest, as when the user refreshes by hand. */
   retestSoon(): void {
-    this.waitMs = 0;
+    this.retests.reset();
   }
 
   /**
@@ -56,15 +56,14 @@ export class ReadLimit {
    * does not. That one goes last, so that a lasting hole hides none behind it.
    */
   async retest(read: ReadWords, slots: readonly Slot[]): Promise<void> {
-    // A clock that was set back must not put the retest off.
-    if (Math.abs(Date.now() - this.waitingSince) < this.waitMs) return;
+    if (!this.retests.isDue) return;
     for (const refusal of this.refusals.filter((each) => bearsOn(each, slots))) {
-      this.wait(Math.min(Math.max(this.waitMs * 2, FIRST_RETEST_MS), RETEST_AFTER_MS));
+      this.retests.fail();
       const works = await this.worksNow(read, refusal);
       this.refusals = this.refusals.filter((each) => each !== refusal);
       if (!works) return void this.refusals.push(refusal);
       if (refusal.cause === 'size') this.maxCount = MAX_READ_REGISTERS;
-      this.wait(0);
+      this.retests.reset();
     }
   }
 
@@ -72,11 +71,6 @@ export class ReadLimit {
   private get maxPointSize(): number {
     const tooLong = this.refusals.find(({ cause }) => cause === 'size');
     return tooLong ? sizeOf(tooLong.request) - 1 : this.maxCount;
-  }
-
-  private wait(ms: number): void {
-    this.waitingSince = Date.now();
-    this.waitMs = ms;
   }
 
   private async worksNow(read: ReadWords, { cause, table, request }: Refusal): Promise<boolean> {

@@ -5,7 +5,7 @@ import { useUnitSearch } from '@/hooks/device/useUnitSearch';
 import { t } from '@/i18n';
 import { nameOf } from '@/services/device/devices.service';
 import { useNamedValues } from '@/stores/maps.store';
-import { useOverview } from '@/stores/overviews.store';
+import { useOverview } from '@/services/device/monitors.service';
 import type { Device } from '@/types/device.types';
 import { Card, SectionTitle } from '../Card';
 import { ConnectProgress } from '../ConnectProgress';

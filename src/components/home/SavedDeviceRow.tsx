@@ -5,7 +5,8 @@ import { t } from '@/i18n';
 import { describeSummary } from '@/i18n/describe-summary';
 import { equipmentOf, type Equipment } from '@/overview/equipment';
 import { nameOf } from '@/services/device/devices.service';
-import { failureOf, findSummary, useSummaries } from '@/stores/summaries.store';
+import { useLiveState } from '@/services/device/monitors.service';
+import { failureOf } from '@/services/device/summaries.service';
 import { space, type Tone } from '@/theme';
 import type { Device } from '@/types/device.types';
 import { roughTimeAgo } from '@/utils/time';
@@ -36,7 +37,7 @@ export const SavedDeviceRow = memo(function SavedDeviceRow({
   now,
   ...edges
 }: Props): ReactNode {
-  const kept = useSummaries((all) => findSummary(device.id, all));
+  const kept = useLiveState(device.id, (state) => state);
   const { figure, status, health, isOld } = describeSummary(
     kept.summary,
     failureOf(device, kept),

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCheckAll } from '@/hooks/site/useCheckAll';
+import { needsAttention, useCheckAll } from '@/hooks/site/useCheckAll';
 import { t } from '@/i18n';
 import { useDevices } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
-import { needsAttention, useSummaries } from '@/stores/summaries.store';
+import { useMonitors } from '@/services/device/monitors.service';
 import { space } from '@/theme';
 import { Button } from '../Button';
 import { SectionTitle } from '../Card';
@@ -14,8 +14,13 @@ import { Column, Row } from '../Stack';
 /** Heads the saved devices with their number, how many of them are in trouble, and Check all. */
 export function SiteHeading(): ReactNode {
   const devices = useDevices((state) => state.devices);
-  const troubled = useSummaries(
-    (all) => devices.filter((device) => needsAttention(device, all)).length
+  const monitors = useMonitors((all) => all);
+  const troubled = useSyncExternalStore(
+    (onChange) => {
+      const stops = [...monitors.values()].map(({ store }) => store.subscribe(onChange));
+      return () => stops.forEach((stop) => stop());
+    },
+    () => devices.filter(needsAttention).length
   );
   const online = useEnvironment((environment) => environment.online);
   const { progress, start, stop } = useCheckAll();

@@ -11,7 +11,7 @@ import { leadingValuesOf, SHOWN_VALUES } from '@/overview/map-feeds';
 import { hasTrend, trendNameOf } from '@/overview/point-trends';
 import type { PointReading } from '@/points/decode';
 import { useNamedValues } from '@/stores/maps.store';
-import { useOverview } from '@/stores/overviews.store';
+import { useOverview } from '@/services/device/monitors.service';
 import { space, type Tone } from '@/theme';
 import { CardSlice, SectionTitle } from '../Card';
 import { Icon } from '../Icon';

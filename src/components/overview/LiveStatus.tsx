@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { LiveOverview } from '@/hooks/device/useLiveOverview';
 import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
-import { useOverview } from '@/stores/overviews.store';
+import { useOverview } from '@/services/device/monitors.service';
 import { timeAgo } from '@/utils/time';
 import { IconButton } from '../Button';
 import { Row } from '../Stack';

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/shallow';
 import type { LiveOverview } from '@/hooks/device/useLiveOverview';
 import { t } from '@/i18n';
 import { describeFailure, describePartTitle } from '@/i18n/describe-overview';
-import { useOverview } from '@/stores/overviews.store';
+import { useOverview } from '@/services/device/monitors.service';
 import { Card, SectionTitle } from '../Card';
 import { Notice } from '../Notice';
 import { SkeletonRows } from '../Pulse';

@@ -4,7 +4,7 @@ import { describeWords } from '@/i18n/describe';
 import type { PointReading } from '@/points/decode';
 import { unitOf } from '@/points/units';
 import { symbolsOf } from '@/points/values';
-import { useTrend } from '@/stores/trends.store';
+import { useTrend } from '@/services/device/monitors.service';
 import { Fact } from '../Fact';
 import { Column } from '../Stack';
 import { Text } from '../Text';

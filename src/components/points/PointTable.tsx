@@ -3,7 +3,6 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { pointRows, type PointFilter, type PointListRow } from '@/hooks/device/pointRows';
-import { useTrendRecording } from '@/hooks/device/useTrendRecording';
 import { useKeepAwakeWhile } from '@/hooks/useKeepAwakeWhile';
 import { useToggled } from '@/hooks/useToggled';
 import { t } from '@/i18n';
@@ -56,7 +55,6 @@ export function PointTable({
   const [toggled, toggle] = useToggled();
   const rows = pointRows(readings ?? [], toggled, filter);
   useKeepAwakeWhile(useStore(poll.store, ({ state }) => state === 'running'));
-  useTrendRecording(poll);
 
   const list = useRef<FlashListRef<PointListRow>>(null);
   const [isLaidOut, setLaidOut] = useState(false);

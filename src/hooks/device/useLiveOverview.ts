@@ -1,14 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { allFeedsOf } from '@/overview/map-feeds';
 import type { Overview } from '@/overview/reader';
-import { clearOverview, expireOverview, pollOverview } from '@/services/device/overview.service';
+import { useMonitors } from '@/services/device/monitors.service';
+import { followOverview } from '@/services/device/screen-polls';
 import type { Poll } from '@/services/device/poll';
-import { flushSummary, setPaused } from '@/services/device/summaries.service';
-import { deviceKeyOf } from '@/session/compare';
-import { findDevice } from '@/stores/devices.store';
 import { useNamedValues } from '@/stores/maps.store';
-import { findSummary } from '@/stores/summaries.store';
 import type { Device } from '@/types/device.types';
 import { useKeepAwakeWhile } from '../useKeepAwakeWhile';
 import { reportError, useLiveEpoch } from '../useTask';
@@ -30,21 +27,14 @@ export interface LiveOverview {
 export function useLiveOverview(device: Device): LiveOverview {
   const { id } = device;
   const poll = usePoll<Overview>(id);
+  const monitor = useMonitors((monitors) => monitors.get(id));
   const feedKeys = allFeedsOf(device, useNamedValues(id))
     .map(({ source }) => source.key)
     .join('\n');
-  const hasFeeds = feedKeys !== '';
-
-  const follow = useEffectEvent(() => {
-    if (!hasFeeds) {
-      clearOverview(id).catch(reportError);
-      return poll.setPolling(false);
-    }
-    poll.setReader((signal) => pollOverview(id, signal));
-    poll.setPolling(!findSummary(id).isPaused);
-  });
-  const deviceKey = deviceKeyOf(device);
-  useEffect(() => follow(), [deviceKey, feedKeys]);
+  useEffect(() => {
+    if (monitor && feedKeys) return followOverview(monitor, poll);
+    monitor?.forgetFigures();
+  }, [monitor, poll, feedKeys]);
 
   // Polling that failures stopped gets another try on another network, or on a return to the screen.
   const epoch = useLiveEpoch();
@@ -52,32 +42,20 @@ export function useLiveOverview(device: Device): LiveOverview {
     if (epoch !== null && poll.store.getState().state === 'error') poll.setPolling(true);
   }, [epoch, poll]);
 
-  useEffect(
-    () =>
-      poll.store.subscribe(({ state, isReading, isCurrent }) => {
-        const isLive = isReading || (isCurrent && state === 'running');
-        if (!isLive && findDevice(id)) expireOverview(id);
-      }),
-    [id, poll]
-  );
-
-  const isRunning = useStore(poll.store, ({ state }) => state === 'running');
-  useEffect(() => (isRunning ? () => void flushSummary(id) : undefined), [id, isRunning]);
-
   const [isEarly, setEarly] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setEarly(false), KEEP_AWAKE_MS);
     return () => clearTimeout(timer);
   }, []);
-  useKeepAwakeWhile(isRunning && isEarly);
+  useKeepAwakeWhile(useStore(poll.store, ({ state }) => state === 'running') && isEarly);
 
   const hasResult = useStore(poll.store, ({ readAt, lastError }) => readAt !== null || !!lastError);
   return {
     poll,
-    hasTried: hasResult || !hasFeeds,
+    hasTried: hasResult || !feedKeys,
     setLive: (isOn) => {
       poll.setPolling(isOn);
-      setPaused(id, !isOn).catch(reportError);
+      monitor?.setPaused(!isOn).catch(reportError);
     },
     retry: () => {
       if (poll.store.getState().state === 'error') poll.setPolling(true);

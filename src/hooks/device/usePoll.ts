@@ -1,11 +1,9 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { PointReading } from '@/points/decode';
 import type { PointSource } from '@/points/source';
+import { useMonitors } from '@/services/device/monitors.service';
 import { Poll } from '@/services/device/poll';
-import { relistingIfMoved } from '@/services/device/refresh.service';
-import { readPoints, sessionOf } from '@/services/device/session.service';
-import { deviceKeyOf } from '@/session/compare';
-import { findDevice, useDevices } from '@/stores/devices.store';
+import { pointsReader } from '@/services/device/screen-polls';
 import { useSettings } from '@/stores/settings.store';
 import { useLiveEpoch } from '../useTask';
 
@@ -19,26 +17,19 @@ export function usePoll<Value>(deviceId: string): Poll<Value> {
   return poll;
 }
 
-/** Reads `source` as soon as there is one, and again whenever its key or the device's changes. */
+/** Reads `source` as soon as there is one, and again whenever its key or the device's monitor changes. */
 export function usePointsPoll(deviceId: string, source: PointSource | null): Poll<PointReading[]> {
   const poll = usePoll<PointReading[]>(deviceId);
-  const deviceKey = useDevices((state) => {
-    const device = findDevice(deviceId, state);
-    return device && deviceKeyOf(device);
-  });
+  const monitor = useMonitors((monitors) => monitors.get(deviceId));
   const follow = useEffectEvent(() => {
-    if (!source || !findDevice(deviceId)) return poll.setReader(null);
-    const latest = sessionOf(deviceId).latest(source);
+    if (!source || !monitor) return poll.setReader(null);
+    const latest = monitor.session.latest(source);
     poll.setReader(
-      (signal, isManual) => {
-        // A refresh by hand gives points that were unreadable another chance.
-        if (isManual) sessionOf(deviceId).limit.retestSoon();
-        return relistingIfMoved(deviceId, signal, () => readPoints(deviceId, source, signal));
-      },
+      pointsReader(monitor, source),
       latest && { value: latest.readings, readAt: latest.readAt }
     );
   });
   // Before the screen is painted, so that no row stands under another source's form.
-  useLayoutEffect(() => follow(), [deviceId, deviceKey, source?.key]);
+  useLayoutEffect(() => follow(), [monitor, source?.key]);
   return poll;
 }

@@ -4,8 +4,16 @@ import { inSiteOrder } from '@/services/device/site-order';
 import { outcomeOf, readEach, type ReadOptions } from '@/services/site/read-each';
 import { useDevices } from '@/stores/devices.store';
 import { toast } from '@/stores/overlays.store';
-import { needsAttention } from '@/stores/summaries.store';
+import { healthOf } from '@/overview/health';
+import { liveStateOf } from '@/services/device/monitors.service';
+import { failureOf } from '@/services/device/summaries.service';
+import type { Device } from '@/types/device.types';
 import { useReading, type Reading } from './useReading';
+
+export function needsAttention(device: Device): boolean {
+  const kept = liveStateOf(device.id);
+  return failureOf(device, kept) !== null || (!!kept.summary && healthOf(kept.summary) === 'bad');
+}
 
 /** Each read updates its own row, whether the device answers or not. */
 async function checkAll(options: ReadOptions): Promise<void> {

@@ -9,7 +9,6 @@ import {
 } from '@/stores/environment.store';
 import { answerDialog } from '@/stores/overlays.store';
 import { loadMaps } from '../library/maps.service';
-import { loadSummaries } from '../device/summaries.service';
 import { loadCustomModels } from '../library/models.service';
 import { pool } from './network.service';
 import { stopScan } from '../scan/scan.service';
@@ -19,13 +18,7 @@ import { openStorage } from './storage.service';
 
 export async function loadStoredData(): Promise<void> {
   await openStorage();
-  await Promise.all([
-    loadSite(),
-    loadPreferences(),
-    loadCustomModels(),
-    loadMaps(),
-    loadSummaries(),
-  ]);
+  await Promise.all([loadSite(), loadPreferences(), loadCustomModels(), loadMaps()]);
 }
 
 function breakOff(reason: 'background' | 'network', change: Partial<Environment>): void {

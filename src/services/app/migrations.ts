@@ -94,5 +94,6 @@ export const MIGRATIONS = [
   CREATE TABLE powerLimits (
     id TEXT PRIMARY KEY REFERENCES devices (id) ON DELETE CASCADE,
     limits TEXT NOT NULL
-  );`,
+  );
+  ALTER TABLE summaries ADD failure TEXT NOT NULL DEFAULT 'null';`,
 ];

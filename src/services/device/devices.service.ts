@@ -1,16 +1,12 @@
 import { t } from '@/i18n';
-import { deviceKeyOf } from '@/session/compare';
 import { findDevice, showDevices, useDevices } from '@/stores/devices.store';
-import { forgetOverview } from '@/stores/overviews.store';
 import { currentSite } from '@/stores/sites.store';
-import { forgetTrends } from '@/stores/trends.store';
 import { titleOf } from '@/sunspec/identity';
 import type { Device } from '@/types/device.types';
 import { JobQueue } from '@/utils/queue';
 import { readRows } from '../app/rows.service';
 import { deleteRow, putRow } from '../app/storage.service';
 import { DEVICE_SPARES, deviceRow, toRow } from './device-row';
-import { forgetSummary } from './summaries.service';
 
 // One change at a time, so that a late refresh neither undoes a rename nor revives a deleted device.
 export const deviceChanges = new JobQueue();
@@ -33,12 +29,6 @@ export function addDevice(device: Device): Promise<Device> {
   return deviceChanges.run(() => store(device));
 }
 
-function forgetReadings(id: string): Promise<void> {
-  forgetOverview(id);
-  forgetTrends(id);
-  return forgetSummary(id);
-}
-
 /** Undefined when the device has been deleted meanwhile. */
 export function updateDevice(
   id: string,
@@ -46,10 +36,7 @@ export function updateDevice(
 ): Promise<Device | undefined> {
   return deviceChanges.run(async () => {
     const device = findDevice(id);
-    if (!device) return undefined;
-    const changed = await store({ ...device, ...change(device) });
-    if (deviceKeyOf(changed) !== deviceKeyOf(device)) await forgetReadings(id);
-    return changed;
+    return device && store({ ...device, ...change(device) });
   });
 }
 

@@ -1,103 +1,115 @@
-import { ModbusError } from '@/modbus/errors';
+import { isOwnException, ModbusError } from '@/modbus/errors';
 import type { Feed } from '@/overview/feed';
-import { summaryOf } from '@/overview/health';
+import { summaryOf, type ReadFailure } from '@/overview/health';
 import { allFeedsOf } from '@/overview/map-feeds';
 import { mainFigureOf, numberOf, type Part } from '@/overview/part';
 import { samplesOf } from '@/overview/point-trends';
-import { OverviewReader, type Overview } from '@/overview/reader';
-import { deviceKeyOf } from '@/session/compare';
-import type { DeviceSession } from '@/session/device-session';
+import type { Overview } from '@/overview/reader';
+import type { PointReading } from '@/points/decode';
+import type { PointSource } from '@/points/source';
 import { NotReady, OtherDevice } from '@/session/errors';
 import { namedValuesOf } from '@/stores/maps.store';
-import { showOverview } from '@/stores/overviews.store';
-import { recordTrends } from '@/stores/trends.store';
 import { ModelMoved } from '@/sunspec/header';
 import { Cancelled } from '@/utils/async';
 import { wasDenied } from '../app/network.service';
+import type { DeviceMonitor } from './monitor';
+import { findMonitor, monitorOf } from './monitors.service';
 import { untilRecognised } from './recognition.service';
 import { refreshDevice, relistingIfMoved } from './refresh.service';
-import { readPoints, requireDevice, sessionOf } from './session.service';
-import { flushSummary, forgetSummary, noteFailure, noteSummary } from './summaries.service';
+import { requireDevice, withDevice } from './session.service';
 
-const readers = new WeakMap<DeviceSession, { key: string; reader: OverviewReader }>();
+export const feedsOfSaved = (id: string): Feed[] =>
+  allFeedsOf(requireDevice(id), namedValuesOf(id));
 
-/** A device with another address or identity starts afresh, ratings included. */
-function readerOf(id: string): OverviewReader {
-  const [session, key] = [sessionOf(id), deviceKeyOf(requireDevice(id))];
-  const kept = readers.get(session);
-  if (kept?.key === key) return kept.reader;
-  const reader = new OverviewReader();
-  readers.set(session, { key, reader });
-  return reader;
-}
-
-const feedsOfSaved = (id: string): Feed[] => allFeedsOf(requireDevice(id), namedValuesOf(id));
-
-function show(id: string, overview: Overview): Overview {
-  showOverview(id, overview);
-  return overview;
-}
-
-/** Marks all that is shown of a device as old, until it is read again. */
-export function expireOverview(id: string): Overview {
-  const [reader, feeds] = [readerOf(id), feedsOfSaved(id)];
-  reader.expire(feeds);
-  return show(id, reader.overview(feeds));
-}
-
-/** Forgets the figures of a device that has lost its map or its last named value. */
-export async function clearOverview(id: string): Promise<void> {
-  expireOverview(id);
-  await forgetSummary(id);
-}
-
-function recordFigures(id: string, { parts, reads }: Overview): void {
+function recordFigures(monitor: DeviceMonitor): void {
+  const { parts, reads } = monitor.store.getState().overview;
   const figureOf = (part: Part): number | null =>
     part.isOld ? null : numberOf(mainFigureOf(part));
   const named = Object.values(reads).flatMap(({ feed, readings, isOld }) =>
     feed.hasTrends && !isOld ? samplesOf(readings) : []
   );
-  const main = parts.map((part) => [part.key, figureOf(part)] as const);
-  recordTrends(id, [...main, ...named], Date.now());
+  monitor.recordTrends([...parts.map((part) => [part.key, figureOf(part)] as const), ...named]);
 }
 
-function noteError(id: string, error: unknown): void {
-  // These are the phone's doing, and say nothing of the device.
-  if (error instanceof Cancelled || wasDenied(error)) return;
-  if (error instanceof OtherDevice) noteFailure(id, 'other-device');
-  else noteFailure(id, error instanceof ModbusError ? 'no-answer' : 'unreadable');
+function failureAfter(error: unknown): ReadFailure {
+  if (error instanceof OtherDevice) return 'other-device';
+  return error instanceof ModbusError && !isOwnException(error) ? 'no-answer' : 'unreadable';
 }
 
-/** Home must not show a meter's power in the place of an inverter that could not be read. */
+/** Home must show neither a meter's power nor night in the place of an inverter that gave no figure. */
 function lacksFirstPart([first]: readonly Feed[], { parts, failures }: Overview): boolean {
-  if (!failures.some(({ feed }) => feed.source.key === first?.source.key)) return false;
-  return parts[0]?.isOld !== false || parts[0].key !== first?.describe([])[0]?.key;
+  if (parts.length > 0 && !summaryOf(parts, 0)) return true;
+  const hasFailed = failures.some(({ feed }) => feed.source.key === first?.source.key);
+  return hasFailed && parts[0]?.key !== first?.describe([])[0]?.key;
 }
 
-/** One poll of a saved device's overview, which also feeds its trends and its row on Home. */
-export async function pollOverview(id: string, signal: AbortSignal): Promise<Overview> {
-  const [reader, feeds] = [readerOf(id), feedsOfSaved(id)];
+function takeIn(monitor: DeviceMonitor, feeds: Feed[], overview: Overview): void {
+  monitor.store.setState({ overview });
+  recordFigures(monitor);
+  if (lacksFirstPart(feeds, overview)) monitor.noteFailure('unreadable');
+  else monitor.noteReading(overview.parts, overview.readAt ?? Date.now());
+}
+
+const wasLost = (error: unknown): boolean =>
+  error instanceof ModbusError && error.fault.kind !== 'exception';
+
+export interface OverviewOptions {
+  /** Nobody waits for it, so it lets other work pass, and asks twice before a device counts as silent. */
+  isBackground?: boolean;
+}
+
+/** One poll of a saved device's overview, for a caller that is watching its monitor. */
+export async function pollOverview(
+  id: string,
+  signal: AbortSignal,
+  { isBackground }: OverviewOptions = {}
+): Promise<Overview> {
+  const [monitor, feeds] = [monitorOf(id), feedsOfSaved(id)];
+  const { reader, session, store } = monitor;
+  let mayRepeat = isBackground && !monitor.failure;
+  const readSource = async (source: PointSource): Promise<PointReading[]> => {
+    if (monitor.isDisposed) throw new Cancelled();
+    try {
+      return await withDevice(id, { signal, isBackground }, (link) => link.readPoints(source));
+    } catch (error) {
+      if (!mayRepeat || !wasLost(error)) throw error;
+      mayRepeat = false;
+      return readSource(source);
+    }
+  };
   try {
     const overview = await relistingIfMoved(id, signal, () =>
-      reader.read(feeds, (source) => readPoints(id, source, signal), {
+      reader.read(feeds, readSource, {
         // The main figure shows, or turns grey, without waiting for any other model.
-        onProgress: () => showOverview(id, reader.overview(feeds)),
-        concernsDevice: (error) => sessionOf(id).isCheckFailure(error),
+        onProgress: () => isBackground || store.setState({ overview: reader.overview() }),
+        concernsDevice: (error) => session.isCheckFailure(error),
       })
     );
-    recordFigures(id, show(id, overview));
-    if (lacksFirstPart(feeds, overview)) noteFailure(id, 'unreadable');
-    else await noteSummary(id, summaryOf(overview.parts, Date.now()));
+    takeIn(monitor, feeds, overview);
     if (overview.failures.some(({ error, count }) => error instanceof ModelMoved && count === 1)) {
       await refreshDevice(id, signal);
     }
     return overview;
   } catch (error) {
     if (error instanceof Cancelled) throw error;
-    recordFigures(id, expireOverview(id));
-    noteError(id, error);
+    monitor.expire();
+    recordFigures(monitor);
+    // A missing permission is the phone's doing, and says nothing of the device.
+    if (!wasDenied(error)) monitor.noteFailure(failureAfter(error));
     throw error;
   }
+}
+
+/** Takes over what was read of a device just before it was saved. Nothing is sent. */
+export function seedOverview(id: string, overview: Overview): void {
+  const monitor = findMonitor(id);
+  if (!monitor || overview.readAt === null) return;
+  const { reading, failure } = monitor.store.getState();
+  if (overview.readAt <= Math.max(reading?.at ?? 0, failure?.at ?? 0)) return;
+  const [leave, feeds] = [monitor.watch(), feedsOfSaved(id)];
+  const adopted = monitor.reader.adopt(feeds, overview);
+  if (adopted.parts.length > 0) takeIn(monitor, feeds, adopted);
+  leave();
 }
 
 async function relist(id: string, signal: AbortSignal): Promise<void> {
@@ -107,25 +119,31 @@ async function relist(id: string, signal: AbortSignal): Promise<void> {
   if (refresh.kind === 'not-ready') throw new NotReady();
 }
 
+/** Whether there may be more to read than is known, or else nothing but who the device is. */
+export const needsListing = (id: string): boolean =>
+  requireDevice(id).listing.partial !== null || feedsOfSaved(id).length === 0;
+
 /**
- * Reads a saved device's overview afresh and updates its row on Home. A device without parts is
- * still asked who it is, and with `relists` any device is. Rejects when it does not answer, or
- * another does.
+ * Reads a saved device's overview afresh, and with `relists` its models first. Rejects when it does
+ * not answer, or another does.
  */
 export async function readOverview(
   id: string,
   signal: AbortSignal,
-  { relists = false } = {}
+  { relists = needsListing(id), ...options }: OverviewOptions & { relists?: boolean } = {}
 ): Promise<Overview> {
-  const device = requireDevice(id);
-  if (relists || device.listing.partial || feedsOfSaved(id).length === 0) await relist(id, signal);
-  await untilRecognised(id, signal);
-  const overview = await pollOverview(id, signal).catch((error: unknown) => {
-    // The device has been listed anew.
-    if (error instanceof ModelMoved) return pollOverview(id, signal);
-    throw error;
-  });
-  expireOverview(id);
-  await flushSummary(id);
-  return overview;
+  if (relists) {
+    await relist(id, signal);
+    await untilRecognised(id, signal);
+  }
+  const leave = monitorOf(id).watch();
+  try {
+    return await pollOverview(id, signal, options).catch((error: unknown) => {
+      // The device has been listed anew.
+      if (error instanceof ModelMoved) return pollOverview(id, signal, options);
+      throw error;
+    });
+  } finally {
+    leave();
+  }
 }

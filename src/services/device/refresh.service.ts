@@ -7,7 +7,7 @@ import { updateDevice } from './devices.service';
 import { factsFrom, likenessOf } from './matching';
 import { recogniseSoon } from './recognition.service';
 import { requireDevice, sessionOf } from './session.service';
-import { noteFailure } from './summaries.service';
+import { noteFailure } from './monitors.service';
 
 export type Refresh =
   | { kind: 'refreshed' | 'other-device' | 'not-ready' }

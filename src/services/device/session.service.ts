@@ -1,35 +1,18 @@
 import type { PointReading } from '@/points/decode';
 import type { PointSource } from '@/points/source';
-import { DeviceSession, type DeviceLink, type RunOptions } from '@/session/device-session';
-import { findDevice, useDevices } from '@/stores/devices.store';
+import type { DeviceLink, DeviceSession, RunOptions } from '@/session/device-session';
 import type { Device } from '@/types/device.types';
-import { Cancelled } from '@/utils/async';
-import { onLocalNetwork, pool } from '../app/network.service';
-import { perSite } from '../site/runtime';
+import { onLocalNetwork } from '../app/network.service';
 import { updateDevice } from './devices.service';
+import { monitorOf } from './monitors.service';
 
 /** Polling would otherwise write to storage twice a second. */
 const LAST_SEEN_STEP_MS = 30000;
 
-const sessions = perSite(() => new Map<string, DeviceSession>());
-
-useDevices.subscribe(({ devices }) => {
-  const saved = new Set(devices.map(({ id }) => id));
-  for (const id of sessions().keys()) if (!saved.has(id)) sessions().delete(id);
-});
-
 /** Work on a device that has been deleted meanwhile is cancelled. */
-export function requireDevice(id: string): Device {
-  const device = findDevice(id);
-  if (!device) throw new Cancelled();
-  return device;
-}
+export const requireDevice = (id: string): Device => monitorOf(id).device;
 
-export function sessionOf(id: string): DeviceSession {
-  const session = sessions().get(id) ?? new DeviceSession(pool, () => requireDevice(id));
-  sessions().set(id, session);
-  return session;
-}
+export const sessionOf = (id: string): DeviceSession => monitorOf(id).session;
 
 /** Runs `job` on a saved device, with no other request in between and no reply from another device. */
 export async function withDevice<T>(

@@ -2,15 +2,27 @@ import * as z from 'zod';
 import { isState, type ReadFailure, type Summary } from '@/overview/health';
 import { PART_ROLES } from '@/overview/part';
 import type { State } from '@/points/roles';
-import {
-  changeSummary,
-  findSummary,
-  setSummaries,
-  type DeviceSummary,
-} from '@/stores/summaries.store';
+import type { Device } from '@/types/device.types';
 import { instant, jsonCell, textThat } from '../app/cells';
 import { readRows } from '../app/rows.service';
 import { putRow } from '../app/storage.service';
+
+/** What is remembered of a device's overview over a restart. */
+export interface DeviceSummary {
+  summary: Summary | null;
+  /** `at` is when it began. */
+  failure: { kind: ReadFailure; at: number } | null;
+  isPaused: boolean;
+}
+
+export const NO_SUMMARY: DeviceSummary = { summary: null, failure: null, isPaused: false };
+
+/** A failure no longer counts once the device has been seen, as by Connect or a scan. */
+export function failureOf(device: Device, { summary, failure }: DeviceSummary): ReadFailure | null {
+  // A device that refuses its figures is seen all the while.
+  const isRefusing = failure?.kind === 'unreadable' && summary !== null;
+  return failure && (isRefusing || failure.at >= device.lastSeen) ? failure.kind : null;
+}
 
 /** While only the figure moves, a poll is stored no more often than this. */
 const STORE_STEP_MS = 60000;
@@ -24,58 +36,56 @@ const summaryCell: z.ZodType<Summary> = z.object({
   charge: z.number().optional(),
   readAt: instant,
 });
+const failureCell = z.object({
+  kind: z.enum(['no-answer', 'unreadable', 'other-device']),
+  at: instant,
+});
 const summaryRow = z.object({
   id: z.string(),
   summary: jsonCell(summaryCell.nullable()),
-  isPaused: z.int(),
+  failure: jsonCell(failureCell.nullable()),
+  isPaused: z.int().transform(Boolean),
 });
 
-const stored = new Map<string, Summary | null>();
+export function readSummaries(siteId: string): Promise<(DeviceSummary & { id: string })[]> {
+  const clause = 'WHERE id IN (SELECT id FROM devices WHERE siteId = ?)';
+  return readRows('summaries', summaryRow, { clause, params: [siteId] });
+}
 
-export async function loadSummaries(): Promise<void> {
-  const rows = await readRows('summaries', summaryRow);
-  const entries = rows.map(({ id, summary, isPaused }): [string, DeviceSummary] => [
-    id,
-    { summary, isPaused: isPaused === 1, failure: null },
+/** Leaves out what moves with every poll. */
+const newsOf = ({ summary, failure }: DeviceSummary): string =>
+  JSON.stringify([
+    summary && { ...summary, figure: summary.figure === null, charge: 0, readAt: 0 },
+    failure,
   ]);
-  stored.clear();
-  setSummaries(Object.fromEntries(entries));
-}
 
-async function store(id: string): Promise<void> {
-  const { summary, isPaused } = findSummary(id);
-  stored.set(id, summary);
-  await putRow('summaries', { id, summary: JSON.stringify(summary), isPaused: Number(isPaused) });
-}
+/** Stores one device's summary: news at once, and a figure that only moves now and then. */
+export class SummaryKeeper {
+  private stored?: { news: string; at: number };
+  private unstored?: DeviceSummary;
 
-/** Stores the latest summary, unless it is stored already. A full disk must not spoil a reading. */
-export async function flushSummary(id: string): Promise<void> {
-  if (stored.has(id) && stored.get(id) !== findSummary(id).summary) await store(id).catch(() => {});
-}
+  constructor(private readonly id: string) {}
 
-const newsOf = ({ state, alarms, hasOldAlarms, figure }: Summary): string =>
-  JSON.stringify([state, alarms, hasOldAlarms, figure === null]);
+  keep(latest: DeviceSummary): void {
+    this.unstored = latest;
+    const isMinor =
+      this.stored?.news === newsOf(latest) && Math.abs(Date.now() - this.stored.at) < STORE_STEP_MS;
+    if (!isMinor) void this.flush();
+  }
 
-export async function noteSummary(id: string, summary: Summary | null): Promise<void> {
-  changeSummary(id, { summary, failure: null });
-  const before = stored.get(id);
-  const isMinor =
-    summary && before
-      ? newsOf(summary) === newsOf(before) &&
-        Math.abs(summary.readAt - before.readAt) < STORE_STEP_MS
-      : summary === before;
-  if (!isMinor) await store(id).catch(() => {});
-}
+  /** A full disk must not spoil a reading. */
+  async flush(): Promise<void> {
+    if (this.unstored) await this.store(this.unstored).catch(() => {});
+  }
 
-export async function forgetSummary(id: string): Promise<void> {
-  if (findSummary(id).summary) await noteSummary(id, null);
-}
-
-export function noteFailure(id: string, kind: ReadFailure): void {
-  changeSummary(id, { failure: { kind, at: Date.now() } });
-}
-
-export function setPaused(id: string, isPaused: boolean): Promise<void> {
-  changeSummary(id, { isPaused });
-  return store(id);
+  store(latest: DeviceSummary): Promise<void> {
+    this.unstored = undefined;
+    this.stored = { news: newsOf(latest), at: Date.now() };
+    return putRow('summaries', {
+      id: this.id,
+      summary: JSON.stringify(latest.summary),
+      failure: JSON.stringify(latest.failure),
+      isPaused: Number(latest.isPaused),
+    });
+  }
 }

@@ -5,7 +5,8 @@ import { reportPage } from '@/report/page';
 import { oneLine, reportText } from '@/report/text';
 import { useDevices } from '@/stores/devices.store';
 import { currentSite } from '@/stores/sites.store';
-import { failureOf, findSummary } from '@/stores/summaries.store';
+import { liveStateOf } from '../device/monitors.service';
+import { failureOf } from '../device/summaries.service';
 import type { Device } from '@/types/device.types';
 import { sortableDate } from '@/utils/time';
 import { nameOf } from '../device/devices.service';
@@ -66,7 +67,7 @@ export async function exportReport(
 export function exportDeviceList(): Export {
   const site = currentSite();
   const devices = siteDevices().map((device) => {
-    const kept = findSummary(device.id);
+    const kept = liveStateOf(device.id);
     return {
       device,
       name: nameOf(device),

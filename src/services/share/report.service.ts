@@ -7,7 +7,7 @@ import { appInfo } from '@/platform/appInfo';
 import type { DeviceReport, Report } from '@/report/report';
 import { useEnvironment } from '@/stores/environment.store';
 import { currentSite } from '@/stores/sites.store';
-import { findSummary } from '@/stores/summaries.store';
+import { liveStateOf } from '../device/monitors.service';
 import type { Device } from '@/types/device.types';
 import { nameOf } from '../device/devices.service';
 import { readOverview } from '../device/overview.service';
@@ -28,7 +28,7 @@ async function read(id: string, signal: AbortSignal): Promise<Readings> {
     return { ...NOTHING_READ, failure: { kind: null, reason: t.report.offline } };
   const overview = await outcomeOf(readOverview(id, signal, { relists: true }));
   if (!overview.ok) {
-    const kind = findSummary(id).failure?.kind ?? null;
+    const kind = liveStateOf(id).failure?.kind ?? null;
     return { ...NOTHING_READ, failure: { kind, reason: describeError(overview.problem) } };
   }
   const named = await outcomeOf(readNamedValues(id, signal));
@@ -49,7 +49,7 @@ async function reportOn({ id }: Device, signal: AbortSignal): Promise<DeviceRepo
   const readings = await read(id, signal);
   // After the read, which may have found new firmware.
   const device = requireDevice(id);
-  const { summary, failure } = findSummary(id);
+  const { summary, failure } = liveStateOf(id);
   return {
     ...readings,
     device,

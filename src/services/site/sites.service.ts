@@ -12,6 +12,8 @@ import { readRows } from '../app/rows.service';
 import { deleteRow, putRow, storage } from '../app/storage.service';
 import { deviceChanges, readDevices } from '../device/devices.service';
 import { identityIn, isSavedAt, likenessOf } from '../device/matching';
+import { findMonitor } from '../device/monitors.service';
+import { readSummaries } from '../device/summaries.service';
 import { leaveSite } from './runtime';
 
 export const MAX_SITE_NAME_LENGTH = 60;
@@ -52,10 +54,12 @@ export async function loadSite(): Promise<void> {
   const devices = await readDevices(current.id);
   // No site would show these, so they are named as damaged.
   await readRows('devices', z.never(), { clause: 'WHERE siteId NOT IN (SELECT id FROM sites)' });
-  if (current.id !== currentSite().id) leaveSite();
-  // It is kept by address, and one customer's traffic must not end up in another's snapshot.
+  const isArriving = current.id !== currentSite().id;
+  const summaries = isArriving ? await readSummaries(current.id) : [];
+  if (isArriving) leaveSite();
   useSites.getState().show(sites, current);
   showDevices(devices);
+  for (const { id, ...kept } of summaries) findMonitor(id)?.store.setState(kept);
 }
 
 /** In turn with the devices' own changes, so that none is saved into the wrong site. */
