@@ -17,6 +17,17 @@ export class SqliteFile implements Database {
     return new SqliteFile(engine);
   }
 
+  /** A copy of the file, with noise in the place of each page that `isHit` picks by its bytes. */
+  async withDamagedPages(isHit: (page: Buffer, number: number) => boolean): Promise<SqliteFile> {
+    const [{ page_size: size }] = this.query('PRAGMA page_size');
+    const bytes = Buffer.from(this.engine.export());
+    for (let number = 2; number * size <= bytes.length; number++) {
+      const page = bytes.subarray((number - 1) * size, number * size);
+      if (isHit(page, number)) page.fill(0xa5);
+    }
+    return new SqliteFile(new (await initSqlJs()).Database(bytes));
+  }
+
   /** A new connection starts with SQLite's own defaults. */
   open(): Database {
     this.engine.exec('PRAGMA foreign_keys = OFF');

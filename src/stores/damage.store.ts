@@ -7,6 +7,8 @@ export interface DamagedRow {
   name: string;
   /** The ID of its device, or else its own. */
   ownerId: string;
+  /** Of a device's own row. */
+  siteId?: unknown;
   /** The row as it was found, as JSON. */
   cells: string;
 }
@@ -14,15 +16,21 @@ export interface DamagedRow {
 interface Damage {
   /** Those met since the start, unless the user has dismissed them. */
   rows: DamagedRow[];
-  add(row: DamagedRow): void;
+  /** Those that could not be opened at all, dismissed or not. A report names them as missing. */
+  leftOut: DamagedRow[];
+  add(row: DamagedRow, fate: { isLeftOut: boolean; isDismissed?: boolean }): void;
   remove(rows: DamagedRow[]): void;
 }
 
+const withRow = (rows: DamagedRow[], row: DamagedRow): DamagedRow[] =>
+  rows.some(({ cells }) => cells === row.cells) ? rows : [...rows, row];
+
 export const useDamage = create<Damage>((set, get) => ({
   rows: [],
-  add(row) {
-    const { rows } = get();
-    if (!rows.some(({ cells }) => cells === row.cells)) set({ rows: [...rows, row] });
+  leftOut: [],
+  add(row, { isLeftOut, isDismissed }) {
+    if (!isDismissed) set({ rows: withRow(get().rows, row) });
+    if (isLeftOut) set({ leftOut: withRow(get().leftOut, row) });
   },
   remove: (gone) => set({ rows: get().rows.filter((row) => !gone.includes(row)) }),
 }));

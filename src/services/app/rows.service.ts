@@ -12,6 +12,7 @@ const NAMING_COLUMNS = ['name', 'label', 'point', 'modelName', 'host', 'id'];
 const MAX_NAME_LENGTH = 60;
 
 interface Query {
+  columns?: string;
   /** What follows the table's name, such as `WHERE siteId = ?`. */
   clause?: string;
   params?: SqlValue[];
@@ -26,18 +27,26 @@ interface Query {
 export async function readRows<Value>(
   table: Table,
   schema: ZodType<Value>,
-  { clause = '', params = [], spares = {} }: Query = {}
+  { columns = '*', clause = '', params = [], spares = {} }: Query = {}
 ): Promise<Value[]> {
   const values: Value[] = [];
   for (const row of await storage().getAllAsync<Cells>(
-    `SELECT * FROM ${table} ${clause}`,
+    `SELECT ${columns} FROM ${table} ${clause}`,
     params
   )) {
     let parsed = schema.safeParse(row);
-    if (!parsed.success && (await keep(table, row))) {
+    if (!parsed.success) {
+      const copy = await keep(table, row);
       const damaged = parsed.error.issues.map(({ path }) => path[0]);
       const mended = Object.entries(spares).filter(([column]) => damaged.includes(column));
-      parsed = schema.safeParse({ ...row, ...Object.fromEntries(mended) });
+      if (copy) parsed = schema.safeParse({ ...row, ...Object.fromEntries(mended) });
+      const [ownerId, cells] = [String(row.deviceId ?? row.id), JSON.stringify(row)];
+      useDamage
+        .getState()
+        .add(
+          { table, name: nameOf(row), ownerId, siteId: row.siteId, cells },
+          { isLeftOut: !parsed.success, isDismissed: copy?.isDismissed === 1 }
+        );
     }
     if (parsed.success) values.push(parsed.data);
   }
@@ -49,8 +58,8 @@ function nameOf(row: Cells): string {
   return (name ?? String(row.id)).slice(0, MAX_NAME_LENGTH);
 }
 
-/** False when the copy could not be stored. A full disk must not stop the other rows. */
-async function keep(table: Table, row: Cells): Promise<boolean> {
+/** Undefined when the copy could not be stored. A full disk must not stop the other rows. */
+async function keep(table: Table, row: Cells): Promise<Cells | undefined> {
   const cells = JSON.stringify(row);
   const [copy] = await storage()
     .runAsync('INSERT OR IGNORE INTO damagedRows ("table", cells) VALUES (?, ?)', [table, cells])
@@ -58,11 +67,7 @@ async function keep(table: Table, row: Cells): Promise<boolean> {
       storage().getAllAsync<Cells>('SELECT isDismissed FROM damagedRows WHERE cells = ?', [cells])
     )
     .catch(() => []);
-  if (copy?.isDismissed !== 1)
-    useDamage
-      .getState()
-      .add({ table, name: nameOf(row), ownerId: String(row.deviceId ?? row.id), cells });
-  return copy !== undefined;
+  return copy;
 }
 
 /** They stay stored, and are not named again. */

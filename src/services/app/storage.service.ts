@@ -1,4 +1,5 @@
 import { openDatabase, type Database, type SqlValue } from '@/platform/database';
+import { mendingReadings, nameLostReadings } from './damaged-pages';
 import { MIGRATIONS } from './migrations';
 
 /** The data was saved by a later release, whose schema this one must not touch. */
@@ -28,7 +29,8 @@ export async function openStorage(): Promise<void> {
     }
   }
   await database.execAsync('PRAGMA foreign_keys = ON');
-  opened = database;
+  opened = mendingReadings(database);
+  await nameLostReadings(database);
 }
 
 export function storage(): Database {
@@ -45,6 +47,10 @@ export type Table =
   | 'customMaps'
   | 'namedValues'
   | 'summaries'
+  | 'events'
+  | 'recordings'
+  | 'visits'
+  | 'visitNotes'
   | 'preferences';
 
 /** Inserts or updates one row in one statement. Column names come from code, values are bound. */
