@@ -27,6 +27,32 @@ export function timeOfDay(at: number): string {
   return dayjs(at).format('HH:mm:ss');
 }
 
+export function hourAndMinute(at: number): string {
+  return dayjs(at).format('HH:mm');
+}
+
+/** "12 Dec", with the year where it lies far back. */
+export function dayOf(day: number | string, now: number): string {
+  return dayjs(day).format(dayjs(now).diff(day, 'month') < 6 ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** "6 s" or "2 h 5 min": its largest unit and the next. */
+export function lengthOfTime(ms: number): string {
+  const { days, hours, minutes, seconds } = t.events.units;
+  const total = Math.max(1, Math.round(ms / 1000));
+  const amounts = [total / 86400, (total / 3600) % 24, (total / 60) % 60, total % 60].map(
+    Math.floor
+  );
+  const pieces = [days, hours, minutes, seconds].map(
+    (unit, at) => amounts[at] && `${amounts[at]}\u00a0${unit}`
+  );
+  const first = pieces.findIndex(Boolean);
+  return pieces
+    .slice(first, first + 2)
+    .filter(Boolean)
+    .join(' ');
+}
+
 /** With its offset, for a page that may be read in another time zone. */
 export function zonedTime(at: number): string {
   return dayjs(at).format('D MMMM YYYY, HH:mm [(UTC]Z[)]');

@@ -7,6 +7,7 @@ export { explanation } from './explanation';
 export { feedback } from './feedback';
 export { findings } from './findings';
 export { guides } from './guides';
+export { events, recording, visit } from './history';
 export { home } from './home';
 export { maps } from './maps';
 export { model } from './model';

@@ -60,6 +60,7 @@ export const report = {
   columns: { device: 'Device', reading: 'Reading', state: 'State' },
   writeColumns: { time: 'Time', point: 'Setting', change: 'Change', result: 'Result' },
   address: 'Address',
+  unit: (unitId: number): string => `unit\u00a0${unitId}`,
   protocol: 'Protocol',
   framings: { tcp: 'Modbus TCP', rtu: 'RTU over TCP' },
   registers: 'Registers',

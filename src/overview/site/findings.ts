@@ -1,7 +1,7 @@
 import type { ReadFailure } from '../health';
 import { freshPartsOf } from '../part';
 import { standingsOf, type Peer, type Standing } from './peers';
-import { inverterSum, isFresh, type SiteDevice } from './site-device';
+import { hasBattery, inverterSum, isFresh, type SiteDevice } from './site-device';
 
 /** At dusk inverters differ by any factor, so under these nothing is compared. */
 const DUSK_SHARE_OF_RATING = 0.1;
@@ -36,7 +36,7 @@ function ownTrouble(device: SiteDevice): Trouble | null {
 
 /** A hybrid's AC power follows its battery and the house, not the sun. */
 function asPeer(device: SiteDevice): Peer[] {
-  if (!isFresh(device) || device.parts.some(({ role }) => role === 'battery')) return [];
+  if (!isFresh(device) || hasBattery(device.parts)) return [];
   const power = inverterSum(freshPartsOf(device.parts), 'power');
   return power === null ? [] : [{ id: device.id, identity: device.identity, value: Number(power) }];
 }

@@ -21,6 +21,9 @@ export interface SiteDevice {
 export const invertersOf = (parts: readonly Part[]): Part[] =>
   parts.filter(({ role }) => role === 'inverter');
 
+export const hasBattery = (parts: readonly Part[]): boolean =>
+  parts.some(({ role }) => role === 'battery');
+
 /** Null for no terms, since unknown is not zero. */
 export function exactSum(terms: readonly string[]): string | null {
   if (terms.length === 0) return null;

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useLookBack } from '@/hooks/history/useLookBack';
+import { t } from '@/i18n';
+import type { RecordingChart } from '@/overview/history/recording';
+import type { LoggedEvent } from '@/overview/history/timeline';
+import { loadChart, loadEventLog } from '@/services/history/look-back.service';
+import type { Device } from '@/types/device.types';
+import { SectionTitle } from '../Card';
+import { Menu } from '../Menu';
+import { Column } from '../Stack';
+import { EventRow } from './EventRow';
+import { LinkedTitle } from './LinkedTitle';
+import { RecordingCard } from './RecordingCard';
+
+const SHOWN_EVENTS = 3;
+const BARS = 60;
+
+async function loadHistory([id = '']: string[]): Promise<{
+  events: LoggedEvent[];
+  chart: RecordingChart | null;
+}> {
+  const { events } = await loadEventLog([id]);
+  return { events: events.slice(0, SHOWN_EVENTS), chart: await loadChart(id, events, BARS) };
+}
+
+/** A device's latest events and its recording, where it has any. */
+export function DeviceHistory({ device }: { device: Device }): ReactNode {
+  const loaded = useLookBack(loadHistory, [device]);
+  if (!loaded) return null;
+  const { events, chart } = loaded.value;
+  return (
+    <>
+      {events.length > 0 && (
+        <Column gap="none">
+          <LinkedTitle
+            text={t.events.title}
+            words={t.events}
+            href={`/device/${device.id}/events`}
+          />
+          <Menu>
+            {events.map((event) => (
+              <EventRow key={event.id} event={event} now={loaded.at} />
+            ))}
+          </Menu>
+        </Column>
+      )}
+      {chart && (
+        <Column gap="none">
+          <SectionTitle isFlush text={t.recording.title} />
+          <RecordingCard chart={chart} now={loaded.at} />
+        </Column>
+      )}
+    </>
+  );
+}

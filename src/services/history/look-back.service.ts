@@ -1,0 +1,104 @@
+import type { DeviceEvent } from '@/overview/history/events';
+import {
+  recordingChartOf,
+  type Curve,
+  type RecordedSample,
+  type RecordingChart,
+} from '@/overview/history/recording';
+import type { EventLog } from '@/overview/history/timeline';
+import { sinceLastVisit, type SinceVisit, type Visit } from '@/overview/history/visits';
+import { findDevice } from '@/stores/devices.store';
+import { failureOf, findSummary } from '@/stores/summaries.store';
+import { sortableDate } from '@/utils/time';
+import { readRows } from '../app/rows.service';
+import { curveRow, eventRow, samplesRow, spellRow, visitRow } from './history-rows';
+import { OF_DEVICES, PLACED_EVENTS } from './history-storage';
+import { siteHistory } from './history.service';
+
+/** Of a whole site. As in storage, those of the commonest kinds are left out first. */
+export const LISTED_EVENTS = 1000;
+
+export async function loadEventLog(deviceIds: string[]): Promise<EventLog> {
+  const ids = JSON.stringify(deviceIds);
+  const events = await readRows('events', eventRow, {
+    clause: `WHERE rowid IN (SELECT rowid FROM ${PLACED_EVENTS} ORDER BY place, startedAt DESC LIMIT ?)
+      ORDER BY startedAt DESC, deviceId, kind`,
+    params: [ids, LISTED_EVENTS],
+  });
+  const stored = await readRows('recordings', spellRow, {
+    columns: 'deviceId, watchedFrom AS "from", max(endedAt) AS "to"',
+    clause: `WHERE ${OF_DEVICES} GROUP BY deviceId, watchedFrom`,
+    params: [ids],
+  });
+
+  const { recorders } = siteHistory();
+  const ongoing = new Set(deviceIds.flatMap((id) => recorders.get(id)?.ongoingIds ?? []));
+  const running = deviceIds.flatMap((deviceId) => {
+    const from = recorders.get(deviceId)?.watchedFrom ?? null;
+    return from === null ? [] : { deviceId, from, to: Infinity };
+  });
+  const over = stored.filter(({ deviceId, from }) => recorders.get(deviceId)?.watchedFrom !== from);
+  return {
+    deviceIds,
+    events: events.map((event) => ({ ...event, isOngoing: ongoing.has(event.id) })),
+    spells: [...over, ...running],
+  };
+}
+
+const OLDEST_FIRST = 'WHERE deviceId = ? ORDER BY endedAt';
+
+/** A shorter recording in which nothing happened proves nothing. */
+const SHORTEST_CALM_CHART_MS = 60000;
+
+export async function loadChart(
+  deviceId: string,
+  events: readonly DeviceEvent[],
+  barCount: number
+): Promise<RecordingChart | null> {
+  const query = {
+    columns: 'deviceId, watchedFrom, role, points',
+    clause: OLDEST_FIRST,
+    params: [deviceId],
+  };
+  const curves = await readRows('recordings', curveRow, query);
+  const chart = recordingChartOf(curves, { barCount, events });
+  if (!chart) return null;
+  const isCalm = chart.bars.every(({ mark, ceiling }) => !mark && ceiling === null);
+  return isCalm && chart.to - chart.from < SHORTEST_CALM_CHART_MS ? null : chart;
+}
+
+export async function loadSamples(
+  deviceId: string
+): Promise<(RecordedSample & Pick<Curve, 'watchedFrom'>)[]> {
+  const query = {
+    columns: 'deviceId, watchedFrom, samples',
+    clause: OLDEST_FIRST,
+    params: [deviceId],
+  };
+  return (await readRows('recordings', samplesRow, query)).flat();
+}
+
+/** By device, the oldest first. */
+export async function loadVisits(deviceIds: string[]): Promise<Map<string, Visit[]>> {
+  const query = { clause: `WHERE ${OF_DEVICES} ORDER BY day`, params: [JSON.stringify(deviceIds)] };
+  const visits = new Map(deviceIds.map((id): [string, Visit[]] => [id, []]));
+  for (const visit of await readRows('visits', visitRow, query))
+    visits.get(visit.deviceId)?.push(visit);
+  return visits;
+}
+
+export async function loadSinceLastVisit(deviceIds: string[]): Promise<SinceVisit | null> {
+  const visited = [...(await loadVisits(deviceIds))].flatMap(([id, visits]) => {
+    const device = findDevice(id);
+    if (!device) return [];
+    const failure = failureOf(device, findSummary(id));
+    return {
+      id,
+      identity: device.identity,
+      failure,
+      savedOn: sortableDate(device.createdAt),
+      visits,
+    };
+  });
+  return sinceLastVisit(visited, sortableDate(Date.now()));
+}
