@@ -95,5 +95,40 @@ export const MIGRATIONS = [
     id TEXT PRIMARY KEY REFERENCES devices (id) ON DELETE CASCADE,
     limits TEXT NOT NULL
   );
-  ALTER TABLE summaries ADD failure TEXT NOT NULL DEFAULT 'null';`,
+  ALTER TABLE summaries ADD failure TEXT NOT NULL DEFAULT 'null';
+  CREATE TABLE events (
+    id TEXT PRIMARY KEY,
+    deviceId TEXT NOT NULL REFERENCES devices (id) ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    startedAt INTEGER NOT NULL,
+    event TEXT NOT NULL
+  );
+  CREATE INDEX eventsByDevice ON events (deviceId, kind, startedAt);
+  CREATE TABLE recordings (
+    id TEXT PRIMARY KEY,
+    deviceId TEXT NOT NULL REFERENCES devices (id) ON DELETE CASCADE,
+    watchedFrom INTEGER NOT NULL,
+    endedAt INTEGER NOT NULL,
+    role TEXT NOT NULL,
+    points TEXT NOT NULL,
+    samples TEXT NOT NULL
+  );
+  CREATE INDEX recordingsByDevice ON recordings (deviceId, watchedFrom, endedAt);
+  CREATE TABLE visits (
+    id TEXT PRIMARY KEY,
+    deviceId TEXT NOT NULL REFERENCES devices (id) ON DELETE CASCADE,
+    day TEXT NOT NULL,
+    energy TEXT,
+    firmware TEXT,
+    hasBattery INTEGER NOT NULL
+  );
+  CREATE INDEX visitsByDevice ON visits (deviceId, day);
+  INSERT OR IGNORE INTO visits
+    SELECT id || ' ' || day, id, day, NULL, firmware, 0
+    FROM (SELECT id, firmware, date(lastSeen / 1000, 'unixepoch', 'localtime') AS day FROM devices);
+  CREATE TABLE visitNotes (
+    id TEXT PRIMARY KEY REFERENCES sites (id) ON DELETE CASCADE,
+    day TEXT NOT NULL,
+    note TEXT NOT NULL
+  );`,
 ];

@@ -7,10 +7,9 @@ import {
 } from '@/overview/history/recording';
 import type { EventLog } from '@/overview/history/timeline';
 import { sinceLastVisit, type SinceVisit, type Visit } from '@/overview/history/visits';
-import { findDevice } from '@/stores/devices.store';
-import { failureOf, findSummary } from '@/stores/summaries.store';
 import { sortableDate } from '@/utils/time';
 import { readRows } from '../app/rows.service';
+import { findMonitor } from '../device/monitors.service';
 import { curveRow, eventRow, samplesRow, spellRow, visitRow } from './history-rows';
 import { OF_DEVICES, PLACED_EVENTS } from './history-storage';
 import { siteHistory } from './history.service';
@@ -89,9 +88,9 @@ export async function loadVisits(deviceIds: string[]): Promise<Map<string, Visit
 
 export async function loadSinceLastVisit(deviceIds: string[]): Promise<SinceVisit | null> {
   const visited = [...(await loadVisits(deviceIds))].flatMap(([id, visits]) => {
-    const device = findDevice(id);
-    if (!device) return [];
-    const failure = failureOf(device, findSummary(id));
+    const monitor = findMonitor(id);
+    if (!monitor) return [];
+    const { device, failure } = monitor;
     return {
       id,
       identity: device.identity,
