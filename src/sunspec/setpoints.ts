@@ -139,15 +139,35 @@ export function switchedOnBy(
   });
 }
 
-/** Where to read the watts that 100% stands for. Each source gives the one point named beside it. */
+/** A point, with a source that gives it. */
+export interface SourcedPoint {
+  source: PointSource;
+  path: string;
+}
+
+export type ReadPoints = (source: PointSource) => Promise<PointReading[]>;
+
+/** Where to read the watts that 100% stands for. */
 export function ratingSources(
   { percentOf = [] }: SetpointRule,
   model: ModelRef,
   models: readonly ModelRef[]
-): { source: PointSource; path: string }[] {
+): SourcedPoint[] {
   const set = setsOf(models).find((each) => each.some(({ address }) => address === model.address));
   return percentOf.flatMap(([modelId, path]) => {
     const rated = modelId === model.id ? model : set?.find(({ id }) => id === modelId);
     return rated ? { source: modelSource(rated, builtInDefinition(modelId), [path]), path } : [];
   });
+}
+
+/** The first of the ratings that the device gives, in watts. */
+export async function readFullWatts(
+  ratings: readonly SourcedPoint[],
+  read: ReadPoints
+): Promise<number | null> {
+  for (const { source, path } of ratings) {
+    const value = readingAt(await read(source), path)?.value;
+    if (value?.kind === 'present' && Number(value.exact) > 0) return Number(value.exact);
+  }
+  return null;
 }

@@ -115,3 +115,6 @@ export type WriteResult =
   /** Nothing was sent: it did not get as far as the confirmation, or could not be logged. */
   | { kind: 'failed'; error: unknown }
   | LoggedPlan;
+
+/** A result that the user must be told of. */
+export type WriteReport = Extract<WriteResult, { kind: 'failed' | 'logged' }>;

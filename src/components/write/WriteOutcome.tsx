@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { WriteForm, WriteReport } from '@/hooks/device/useWrite';
+import type { WriteForm } from '@/hooks/device/useWrite';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
@@ -8,6 +8,7 @@ import { describeReadBack, describeWrite, describeWriteResult } from '@/i18n/des
 import { moveToUnit, newUnitAfter, otherFunctionAfter } from '@/services/write/write-offers';
 import { OtherDevice } from '@/session/errors';
 import { toast } from '@/stores/overlays.store';
+import type { WriteReport } from '@/types/write.types';
 import { Notice } from '../Notice';
 import { OtherDeviceNotice } from '../OtherDeviceNotice';
 import { Text } from '../Text';

@@ -19,12 +19,10 @@ import { writeValue } from '@/services/write/write.service';
 import { toast } from '@/stores/overlays.store';
 import { switchedOnBy } from '@/sunspec/setpoints';
 import type { Device, WriteFunction } from '@/types/device.types';
-import type { ConfirmPlan, WriteResult, WriteStep, WriteSubject } from '@/types/write.types';
+import type { ConfirmPlan, WriteReport, WriteStep, WriteSubject } from '@/types/write.types';
 import { useTask } from '../useTask';
 import { askToWrite } from '../write/askToWrite';
 import { useSetpoint, type Setpoint } from './useSetpoint';
-
-export type WriteReport = Extract<WriteResult, { kind: 'failed' | 'logged' }>;
 
 export interface WriteForm {
   /** The latest reading of the point from before the write. */

@@ -9,6 +9,7 @@ export { findings } from './findings';
 export { guides } from './guides';
 export { events, recording, visit } from './history';
 export { home } from './home';
+export { limit } from './limit';
 export { maps } from './maps';
 export { model } from './model';
 export { models } from './models';

@@ -92,8 +92,10 @@ export const write = {
     row: (point: string, value: string): string => `${point}: ${value}`,
     watts: (power: string, rating: string): string => `That is ${power} of ${rating}.`,
     aboveRating: 'This is above 100%. The device may refuse it, or take it as no limit.',
-    duration: (seconds: number): string =>
-      seconds % 60 === 0 ? count(seconds / 60, 'minute') : count(seconds, 'second'),
+    duration: (seconds: number): string => {
+      if (seconds % 3600 === 0) return count(seconds / 3600, 'hour');
+      return seconds % 60 === 0 ? count(seconds / 60, 'minute') : count(seconds, 'second');
+    },
   },
   newUnit: {
     hint: (unitId: number): string => `The device may answer on unit ${unitId} from now on.`,

@@ -13,12 +13,13 @@ import { loadCustomModels } from '../library/models.service';
 import { pool } from './network.service';
 import { stopScan } from '../scan/scan.service';
 import { loadSite } from '../site/sites.service';
+import { loadLimits } from '../write/stored-limits.service';
 import { loadPreferences } from './settings.service';
 import { openStorage } from './storage.service';
 
 export async function loadStoredData(): Promise<void> {
   await openStorage();
-  await Promise.all([loadSite(), loadPreferences(), loadCustomModels(), loadMaps()]);
+  await Promise.all([loadSite(), loadPreferences(), loadCustomModels(), loadMaps(), loadLimits()]);
 }
 
 function breakOff(reason: 'background' | 'network', change: Partial<Environment>): void {

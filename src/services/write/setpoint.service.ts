@@ -1,7 +1,7 @@
 import type { PointReading } from '@/points/decode';
 import type { PointSource } from '@/points/source';
 import type { ModelRef } from '@/sunspec/definition';
-import { ratingSources, type SetpointRule } from '@/sunspec/setpoints';
+import { ratingSources, readFullWatts, type SetpointRule } from '@/sunspec/setpoints';
 import { readPoints, requireDevice, sessionOf } from '../device/session.service';
 
 /** The watts that 100% of a setpoint stands for, or null where the device does not say. */
@@ -12,12 +12,9 @@ export async function readRating(
   signal: AbortSignal
 ): Promise<number | null> {
   const { models } = requireDevice(deviceId).listing;
-  for (const { source, path } of ratingSources(rule, model, models)) {
-    const readings = await readPoints(deviceId, source, signal);
-    const value = readings.find(({ slot }) => slot.path === path)?.value;
-    if (value?.kind === 'present' && Number(value.exact) > 0) return Number(value.exact);
-  }
-  return null;
+  return readFullWatts(ratingSources(rule, model, models), (source) =>
+    readPoints(deviceId, source, signal)
+  );
 }
 
 /** The other points of the read that a write's confirmation rests on. */
