@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { openDevice } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { describeSummary } from '@/i18n/describe-summary';
-import { equipmentOf, type Equipment } from '@/overview/equipment';
+import { equipmentOf } from '@/overview/equipment';
 import { nameOf } from '@/services/device/devices.service';
 import { useLiveState } from '@/services/device/monitors.service';
 import { failureOf } from '@/services/device/summaries.service';
@@ -12,20 +12,12 @@ import type { Device } from '@/types/device.types';
 import { roughTimeAgo } from '@/utils/time';
 import { Badge } from '../Badge';
 import { CardSlice, type SliceEdges } from '../Card';
-import { IconTile, type IconName } from '../Icon';
+import { EQUIPMENT_ICONS } from '../DeviceRow';
+import { IconTile } from '../Icon';
 import { HEALTH_TONES } from '../overview/health';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-
-const ICONS: Record<Equipment, IconName> = {
-  inverter: 'solar-power',
-  meter: 'electric-meter',
-  battery: 'battery-charging-full',
-  weather: 'thermostat',
-  combiner: 'account-tree',
-  other: 'memory',
-};
 
 interface Props extends SliceEdges {
   device: Device;
@@ -66,7 +58,7 @@ export const SavedDeviceRow = memo(function SavedDeviceRow({
         onPress={() => openDevice(device.id)}
         style={styles.row}
       >
-        <IconTile name={ICONS[kept.summary?.role ?? equipmentOf(device)]} tone={tone} />
+        <IconTile name={EQUIPMENT_ICONS[kept.summary?.role ?? equipmentOf(device)]} tone={tone} />
         <Column fill gap="none">
           <Row wrap gap="none" style={styles.head}>
             <Text variant="strong" style={styles.name}>

@@ -22,7 +22,7 @@ export type SiteFinding = Trouble & { deviceId: string; isOld: boolean };
 
 const MOST_URGENT_FIRST: SiteFinding['id'][] = ['alarm', 'below-peers', 'limited', 'no-answer'];
 
-const byUrgency = (a: SiteFinding, b: SiteFinding): number =>
+export const byUrgency = (a: SiteFinding, b: SiteFinding): number =>
   MOST_URGENT_FIRST.indexOf(a.id) - MOST_URGENT_FIRST.indexOf(b.id);
 
 function ownTrouble(device: SiteDevice): Trouble | null {

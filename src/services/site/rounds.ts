@@ -1,0 +1,39 @@
+import { isRecent } from '@/overview/freshness';
+import type { Overview } from '@/overview/reader';
+import { afterRound, findingsOf, type SteadyFindings } from '@/overview/site/findings';
+import { useMonitors } from '../device/monitors.service';
+import { seedOverview } from '../device/overview.service';
+import { glanceAt } from './glance';
+import { siteStore } from './runtime';
+
+/** Inverters are compared only when they were read together: by a survey, a report or a watch. */
+export interface Round extends SteadyFindings {
+  at: number;
+}
+
+export const useLastRound = siteStore<Round>(() => ({ findings: [], at: 0 }));
+
+function roundAt(at: number): Round {
+  const monitors = [...useMonitors.current().getState().values()];
+  return { findings: findingsOf(monitors.map((monitor) => glanceAt(monitor, at))), at };
+}
+
+/** The site has been read once, and what that shows holds at once. */
+export function noteRound(at = Date.now()): void {
+  useLastRound.current().setState(roundAt(at), true);
+}
+
+export function noteWatchedRound(): void {
+  const { findings, at } = roundAt(Date.now());
+  useLastRound.current().setState((before) => ({
+    ...afterRound(isRecent(before.at, at) ? before : { findings: [] }, findings),
+    at,
+  }));
+}
+
+/** Takes over what a survey read of the devices that have just been saved. Nothing is sent. */
+export function adoptRound(readings: readonly { id: string; overview: Overview }[]): void {
+  for (const { id, overview } of readings) seedOverview(id, overview);
+  if (readings.length > 1)
+    noteRound(Math.max(...readings.map(({ overview }) => overview.readAt ?? 0)));
+}
