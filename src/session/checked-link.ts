@@ -4,11 +4,14 @@ import { IDLE_RELEASE_MS } from '@/modbus/pool';
 import type { ReadWords } from '@/modbus/tables';
 
 const MAX_TRIES_BEFORE_WRITE = 3;
+/** Behind a gateway a device can be swapped between two polls, with no failure to show it. */
+const CHECK_AGAIN_MS = 20000;
 
 /** What outlives a job. */
 export interface Trust {
   /** The TCP connection on which the device was last identified. */
   connectionId: number | null;
+  checkedAt: number;
   repliedAt: number;
 }
 
@@ -80,9 +83,10 @@ export class CheckedLink {
   }
 
   private get isTrusted(): boolean {
-    const { connectionId, repliedAt } = this.trust;
+    const { connectionId, checkedAt, repliedAt } = this.trust;
     // Other units can keep a gateway's connection open while this one is swapped unseen.
-    const isRecent = Date.now() - repliedAt <= IDLE_RELEASE_MS;
+    const isRecent =
+      Date.now() - repliedAt <= IDLE_RELEASE_MS && Date.now() - checkedAt < CHECK_AGAIN_MS;
     return this.client.isOpen && this.client.connectionId === connectionId && isRecent;
   }
 
@@ -92,7 +96,7 @@ export class CheckedLink {
       throw new CheckFailed(error);
     });
     if (isIdentified) this.trust.connectionId = this.client.connectionId;
-    this.trust.repliedAt = Date.now();
+    this.trust.checkedAt = this.trust.repliedAt = Date.now();
     this.wasJustChecked = true;
   }
 }

@@ -1,20 +1,21 @@
+import { inspect } from '@/discovery/identify/inspect';
 import { familyOf } from '@/maps/families';
 import { mapSource } from '@/maps/map-source';
-import { NO_IDENTITY } from '@/sunspec/identity';
 import { huawei, namedValue } from '@testing/maps';
 import { finish, inverter, siteWith, TARGET, withFakeTimers } from '@testing/protocol';
 import * as quirks from '@tools/stand-in/quirks';
 import { DeviceSession } from './device-session';
 import { OtherDevice } from './errors';
+import { factsFrom } from './facts';
 
 withFakeTimers();
 
 test('a Huawei is left 50 ms between requests, also those for named values', async () => {
   const times = [];
   const site = siteWith(huawei(), [{ answer: (_, next) => (times.push(Date.now()), next()) }]);
-  const identity = { ...NO_IDENTITY, serial: 'HV2100000001' };
-  const listing = { kind: 'modbus', map: 'huawei-sun2000' };
-  const session = new DeviceSession(site.pool, () => ({ connection: TARGET, identity, listing }));
+  const facts = factsFrom(await finish(inspect(site.pool, TARGET, { depth: 'full' })));
+  const session = new DeviceSession(site.pool, () => ({ connection: TARGET, ...facts }));
+  times.length = 0;
   const rows = [namedValue('Power', 32081), namedValue('Charge', 37760)];
   for (const map of [familyOf('huawei-sun2000'), { rows }])
     await finish(session.read(mapSource(map)));
@@ -24,8 +25,7 @@ test('a Huawei is left 50 ms between requests, also those for named values', asy
 
 test('a swap between two requests of the identity check is caught, with one placeholder serial', async () => {
   const site = siteWith(inverter({ SN: '0000' }), [quirks.shortReads(40)]);
-  const { identity, ...listing } = await site.inspect();
-  const device = { connection: TARGET, identity, listing };
+  const device = { connection: TARGET, ...factsFrom(await site.inspect()) };
   const session = new DeviceSession(site.pool, () => device, site.limit);
   const swapAt = site.device.requests.length + 2;
   const swaps = () => {

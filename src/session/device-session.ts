@@ -1,5 +1,6 @@
 import { watchForBreaks } from '@/discovery/identify/breaks';
-import { unitReader } from '@/discovery/identify/probe';
+import type { Fingerprint } from '@/discovery/identify/fingerprint';
+import { unitLink } from '@/discovery/identify/link';
 import type { ModbusClient } from '@/modbus/client';
 import { familyOf } from '@/maps/families';
 import type { ConnectionPool } from '@/modbus/pool';
@@ -11,7 +12,7 @@ import type { KnownDevice } from '@/types/device.types';
 import { CheckedLink, CheckFailed, type Trust } from './checked-link';
 import { deviceKeyOf } from './compare';
 import { NotReady, OtherDevice } from './errors';
-import { checkIdentity, type CheckContext } from './identity-check';
+import { checkIdentity } from './identity-check';
 
 /** More than any screen polls. The Register Browser makes a new source for each request. */
 const MAX_SOURCES = 64;
@@ -43,13 +44,15 @@ function isUnchanged(before: PointReading, now: PointReading): boolean {
 
 /** The one owner of a device: it checks who answers, and keeps what the device has shown. */
 export class DeviceSession {
-  private readonly trust: Trust = { connectionId: null, repliedAt: 0 };
-  private readonly silentBases = new Set<number>();
+  private readonly trust: Trust = { connectionId: null, checkedAt: 0, repliedAt: 0 };
+  private readonly silences = new Map<number, unknown>();
   private readonly readers = new Map<string, PointReader>();
   /** The source that was read longest ago comes first. */
   private readonly readings = new Map<string, LatestReadings>();
   private key: string;
   private checkFailure: unknown;
+  /** The other device that was last seen at its address. */
+  stranger?: Fingerprint;
   /** When the user last connected to it, and in which spell on one network. */
   connected: { at: number; epoch: number } | null = null;
 
@@ -63,10 +66,7 @@ export class DeviceSession {
   }
 
   /** Runs `job` with no other request in between. Rejects with `OtherDevice` after a swap. */
-  async run<T>(
-    { isForWrite = false, ...options }: RunOptions,
-    job: (link: DeviceLink) => Promise<T>
-  ): Promise<T> {
+  async run<T>(options: RunOptions, job: (link: DeviceLink) => Promise<T>): Promise<T> {
     const device = this.describe();
     const { unitId } = device.connection;
     const restMs = familyOf(device.listing.map)?.restMs;
@@ -74,9 +74,10 @@ export class DeviceSession {
       return await this.pool.run(device.connection, { ...options, restMs }, (client) => {
         this.follow(device);
         const link = new CheckedLink(client, unitId, this.trust, (followsReply) =>
-          this.check(device, client, { followsReply, isForWrite })
+          this.check(device, client, followsReply)
         );
-        const readPoints: DeviceLink['readPoints'] = (source) => this.readPoints(source, link.read);
+        const readPoints: DeviceLink['readPoints'] = (source) =>
+          this.readPoints(source, link.read, client);
         return job(Object.assign(link, { readPoints }));
       });
     } catch (error) {
@@ -110,19 +111,20 @@ export class DeviceSession {
 
   /** For a caller that has itself just read the device's identity on this connection. */
   noteIdentified(connectionId: number): void {
-    Object.assign(this.trust, { connectionId, repliedAt: Date.now() });
+    Object.assign(this.trust, { connectionId, checkedAt: Date.now(), repliedAt: Date.now() });
   }
 
-  /** The next read checks who answers, even on the connection that is open. */
-  distrust(): void {
+  /** The next read checks who answers, even on the connection that is open, and looks for `stranger`. */
+  distrust(stranger?: Fingerprint): void {
+    this.stranger = stranger;
     this.trust.connectionId = null;
   }
 
   /** Drops the trust, and the limits and holes that were learnt. */
   forget(): void {
-    this.distrust();
+    this.trust.connectionId = null;
     this.limit = new ReadLimit();
-    this.silentBases.clear();
+    this.silences.clear();
     this.readers.clear();
   }
 
@@ -138,15 +140,14 @@ export class DeviceSession {
   private async check(
     device: KnownDevice,
     client: ModbusClient,
-    moment: Pick<CheckContext, 'followsReply' | 'isForWrite'>
+    followsReply: boolean
   ): Promise<boolean> {
-    const { limit, silentBases } = this;
-    const { read, spansBreak } = watchForBreaks(
-      unitReader(client, device.connection.unitId),
-      client
-    );
+    const { limit, silences, stranger } = this;
+    const link = unitLink(client, device.connection.unitId);
+    const { read, spansBreak } = watchForBreaks(link.read, client);
     try {
-      const isIdentified = await checkIdentity(device, read, { ...moment, limit, silentBases });
+      const context = { followsReply, limit, silences, stranger };
+      const isIdentified = await checkIdentity(device, { ...link, read }, context);
       // Where the identity takes two requests, the make could be one device's and the serial another's.
       return isIdentified && !spansBreak();
     } catch (error) {
@@ -156,10 +157,14 @@ export class DeviceSession {
     }
   }
 
-  private async readPoints(source: PointSource, read: ReadWords): Promise<PointReading[]> {
+  private async readPoints(
+    source: PointSource,
+    read: ReadWords,
+    client: ModbusClient
+  ): Promise<PointReading[]> {
     const { key } = source;
     const reader = this.readers.get(key) ?? source.open(this.limit);
-    const fresh = await reader.read(read);
+    const fresh = await client.undisturbed(() => reader.read(read), source.isSelfChecking);
     // A reading that has not changed stays the same object, so that its row is not drawn again.
     const earlier = this.readings.get(key)?.readings ?? [];
     const readings = fresh.map((now, index) => {

@@ -1,6 +1,20 @@
-import type { Finding, GenericFinding, SunSpecFinding } from '@/discovery/identify/inspect';
+import {
+  foundIn,
+  identityBy,
+  isUndecided,
+  UNASKED,
+  withEvidence,
+} from '@/discovery/identify/fingerprint';
+import {
+  findingOf,
+  fingerprintOf,
+  type Finding,
+  type SunSpecFinding,
+} from '@/discovery/identify/inspect';
 import { NO_IDENTITY } from '@/sunspec/identity';
-import type { Device, Listing } from '@/types/device.types';
+import type { Device, KnownDevice, Listing } from '@/types/device.types';
+
+export type Facts = Omit<KnownDevice, 'connection'>;
 
 /** A list that may have been cut short gives way to a fuller stored one that begins the same. */
 function keepsStoredList(stored: Listing, found: SunSpecFinding): boolean {
@@ -14,32 +28,25 @@ function keepsStoredList(stored: Listing, found: SunSpecFinding): boolean {
   return isLonger || stored.partial === null || found.partial.kind === 'not-listed';
 }
 
-type Facts = Pick<Device, 'identity' | 'listing'>;
-
-type SavedFacts = Facts & Partial<Pick<Device, 'recognition'>>;
-
-function genericFacts({ recognised, isCertain }: GenericFinding, saved?: SavedFacts): Facts {
-  const earlier = saved?.listing.kind === 'modbus' ? saved : undefined;
-  const isSettled = isCertain || earlier?.listing.partial === null;
-  const partial = isSettled ? null : ({ kind: 'not-listed' } as const);
-  const listing: Listing = { kind: 'modbus', base: null, models: [], partial };
-  if (recognised && saved?.recognition !== 'off') {
-    const { map, identity } = recognised;
-    const firmware = identity.firmware ?? earlier?.identity.firmware ?? null;
-    return { identity: { ...identity, firmware }, listing: { ...listing, map } };
-  }
-  if (!earlier || (earlier.listing.map && recognised === null))
-    return { identity: NO_IDENTITY, listing };
-  return { identity: earlier.identity, listing: { ...earlier.listing, partial } };
+function sunSpecListing(found: SunSpecFinding, stored?: Listing): Listing {
+  const { kind, base, models, partial } = found;
+  return stored && keepsStoredList(stored, found) ? stored : { kind, base, models, partial };
 }
 
-/** What a finding says of a device, beside what was stored of the same device. */
-export function factsFrom(finding: Finding, saved?: SavedFacts): Facts {
-  if (finding.kind === 'modbus') return genericFacts(finding, saved);
-  const { kind, base, models, partial } = finding;
-  const keepsList = saved !== undefined && keepsStoredList(saved.listing, finding);
+/** What a finding says of a device, added to what was stored of the same device. */
+export function factsFrom(finding: Finding, saved: Partial<Device> = {}): Facts {
+  const fingerprint = withEvidence(saved.fingerprint ?? UNASKED, fingerprintOf(finding));
+  if (saved.isMapOff) fingerprint.map = 'unasked';
+  const partial = isUndecided(fingerprint) ? ({ kind: 'not-listed' } as const) : null;
+  // A finding that did not ask for SunSpec leaves the stored models as they are.
+  const whole = finding.kind === 'sunspec' ? finding : findingOf(fingerprint);
+  const listing: Listing =
+    whole.kind === 'sunspec'
+      ? sunSpecListing(whole, saved.listing)
+      : { kind: 'modbus', base: null, models: [], partial };
   return {
-    identity: finding.identity ?? saved?.identity ?? NO_IDENTITY,
-    listing: keepsList ? saved.listing : { kind, base, models, partial },
+    fingerprint,
+    identity: identityBy(fingerprint) ?? NO_IDENTITY,
+    listing: { ...listing, map: foundIn(fingerprint.map)?.map },
   };
 }

@@ -1,74 +1,46 @@
-import { identify } from '@/discovery/identify/inspect';
-import { askBase, BASES, mayBeTheAddress, probe, USUAL_BASE } from '@/discovery/identify/probe';
-import { readMapIdentity, recognise, type Recognition } from '@/maps/recognise';
-import { isOwnException, ModbusError } from '@/modbus/errors';
+import { compare } from '@/discovery/identify/compare';
+import { isFound, namedBy, type Fingerprint } from '@/discovery/identify/fingerprint';
+import { identify } from '@/discovery/identify/identify';
+import type { UnitLink } from '@/discovery/identify/link';
+import { mayBeTheAddress } from '@/discovery/identify/probe';
+import { faultOf, isOwnException } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 import type { ReadLimit } from '@/points/read-limit';
 import { ownCommonModel } from '@/sunspec/model-sets';
-import { ModelMoved } from '@/sunspec/header';
-import { readIdentity, type Identity } from '@/sunspec/identity';
-import type { KnownDevice, Listing } from '@/types/device.types';
-import { compareIdentities } from './compare';
+import type { KnownDevice } from '@/types/device.types';
 import { NotReady, OtherDevice } from './errors';
-import { recognitionOf } from './recognition';
 
 export interface CheckContext {
   limit: ReadLimit;
-  /** Bases at which a generic device gives no answer. Asking there again would cost a timeout. */
-  silentBases: Set<number>;
+  /** How a generic device turned down each address. Asking there again would cost a timeout. */
+  silences: Map<number, unknown>;
   /** Whether the unit has just answered, so that silence now is no outage. */
   followsReply: boolean;
-  isForWrite: boolean;
+  /** Another device that was seen at this address, which a generic one's own check cannot see. */
+  stranger?: Fingerprint;
 }
 
-/** One request while the Common model is where it was. Null when the device does not say. */
-async function readSunSpecIdentity(
-  { models }: Listing,
-  read: ReadWords,
-  limit: ReadLimit
-): Promise<Identity | null> {
-  const common = ownCommonModel(models);
-  try {
-    if (common) return await readIdentity(read, common, limit);
-  } catch (error) {
-    if (!(error instanceof ModelMoved)) throw error;
+/** Carries a failure past `identify`, which would go on to the next base. */
+class Unanswered extends Error {
+  constructor(readonly reason?: unknown) {
+    super('unanswered');
   }
-  const found = await identify(read, await probe(read));
-  if (found.kind === 'failed') throw new ModbusError(found.fault);
-  return found.kind === 'sunspec' ? found.identity : null;
 }
 
-/** One request while the device is of its family. Null when nothing says who it is. */
-async function readRecognisedIdentity(
-  saved: Recognition,
-  read: ReadWords
-): Promise<Identity | null> {
-  try {
-    const identity = await readMapIdentity(read, saved);
-    if (identity) return identity;
-  } catch (error) {
-    if (!isOwnException(error)) throw error;
-  }
-  const other = await recognise(read);
-  if (other) return other.identity;
-  const found = await identify(read, await probe(read));
-  return found.kind === 'sunspec' ? found.identity : null;
-}
-
-/** A generic device has no identity. All that can be seen is that no SunSpec device took its place. */
-async function checkStillGeneric(read: ReadWords, context: CheckContext): Promise<boolean> {
-  const { silentBases, followsReply, isForWrite } = context;
-  for (const base of isForWrite ? BASES : [USUAL_BASE]) {
-    if (silentBases.has(base)) continue;
-    const verdict = await askBase(read, base);
-    if (verdict.kind === 'sunspec') throw new OtherDevice();
-    if (verdict.kind === 'modbus') continue;
-    const { fault } = verdict;
-    if (!mayBeTheAddress(fault) && fault.kind !== 'dropped') throw new ModbusError(fault);
-    if (!followsReply) return false;
-    silentBases.add(base);
-  }
-  return true;
+function sparingTimeouts(read: ReadWords, { silences, followsReply }: CheckContext): ReadWords {
+  return async (address, ...rest) => {
+    if (silences.has(address)) throw silences.get(address);
+    try {
+      return await read(address, ...rest);
+    } catch (error) {
+      if (isOwnException(error)) throw error;
+      const fault = faultOf(error);
+      if (!mayBeTheAddress(fault) && fault.kind !== 'dropped') throw new Unanswered(error);
+      if (!followsReply) throw new Unanswered();
+      silences.set(address, error);
+      throw error;
+    }
+  };
 }
 
 /**
@@ -76,17 +48,30 @@ async function checkStillGeneric(read: ReadWords, context: CheckContext): Promis
  * was silent, which says nothing until it has answered something else.
  */
 export async function checkIdentity(
-  device: KnownDevice,
-  read: ReadWords,
+  { fingerprint, listing }: KnownDevice,
+  link: UnitLink,
   context: CheckContext
 ): Promise<boolean> {
-  const recognised = recognitionOf(device);
-  if (device.listing.kind === 'modbus' && !recognised) return checkStillGeneric(read, context);
-  const found = recognised
-    ? await readRecognisedIdentity(recognised, read)
-    : await readSunSpecIdentity(device.listing, read, context.limit);
-  const likeness = found ? compareIdentities(device.identity, found) : 'unknown';
-  if (likeness === 'other') throw new OtherDevice();
-  if (likeness === 'unknown') throw new NotReady();
-  return true;
+  const { limit, stranger } = context;
+  const isGeneric = !isFound(fingerprint.sunspec) && !isFound(fingerprint.map);
+  const read = isGeneric ? sparingTimeouts(link.read, context) : link.read;
+  const common = ownCommonModel(listing.models);
+  if (isGeneric && stranger && namedBy(stranger)) {
+    const found = await identify(link, { depth: 'confirm', known: stranger }).catch(
+      (error: unknown) => void faultOf(error)
+    );
+    if (found && compare(stranger, found) === 'same') throw new OtherDevice();
+  }
+  try {
+    const options = { depth: 'confirm', known: fingerprint, common, limit } as const;
+    const found = await identify({ ...link, read }, options);
+    // An undecided device becomes a SunSpec one by being listed, not by being read.
+    const likeness = compare({ ...fingerprint, gaveData: true }, found);
+    if (likeness === 'same') return true;
+    throw likeness === 'other' ? new OtherDevice() : new NotReady();
+  } catch (error) {
+    if (!(error instanceof Unanswered)) throw error;
+    if (error.reason) throw error.reason;
+    return false;
+  }
 }

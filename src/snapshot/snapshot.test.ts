@@ -19,9 +19,8 @@ import { parseMapFile } from '@/maps/map-file';
 import { ConnectionPool } from '@/modbus/pool';
 import { bytesToWords, wordsToBytes } from '@/modbus/requests';
 import { withExchange } from '@/modbus/traffic';
-import { factsFrom } from '@/services/device/matching';
 import { DeviceSession } from '@/session/device-session';
-import { recogniseDevice } from '@/session/recognition';
+import { factsFrom } from '@/session/facts';
 import { builtInDefinition } from '@/sunspec/catalog';
 import { readDevice } from './read-device';
 import { snapshotOf } from './snapshot';
@@ -37,13 +36,9 @@ async function connected(registers, oddities = [], walk = undefined) {
     site.network.openSocket,
     (each) => (log = withExchange(log, each))
   );
-  const found = await finish(inspect(pool, TARGET, { record: walk?.record }));
-  let device = { connection: TARGET, name: 'Barn', ...factsFrom(found) };
+  const found = await finish(inspect(pool, TARGET, { depth: 'full', record: walk?.record }));
+  const device = { connection: TARGET, name: 'Barn', ...factsFrom(found) };
   const session = new DeviceSession(pool, () => device);
-  if (found.kind === 'modbus') {
-    const recognised = await finish(recogniseDevice((job) => session.run({}, job)));
-    device = { ...device, ...factsFrom({ ...found, recognised }) };
-  }
   site.device.requests.length = 0;
   const take = async ({ isAnonymous = false, namedRows = [] } = {}) => {
     const plan = { ...device, definitionOf: builtInDefinition, namedRows, walk };

@@ -1,3 +1,4 @@
+import type { Fingerprint } from '@/discovery/identify/fingerprint';
 import type { Target } from '@/modbus/target';
 import type { WordOrder } from '@/points/slot';
 import type { ModelRef } from '@/sunspec/definition';
@@ -11,13 +12,15 @@ export interface Listing {
   base: number | null;
   models: ModelRef[];
   partial: PartialReason | null;
-  /** The built-in map that recognised a device without SunSpec. */
+  /** The built-in map that recognised the device, alone or beside SunSpec. */
   map?: string;
 }
 
 export interface KnownDevice {
   /** Only the user changes this. */
   connection: Target;
+  /** All that it has said of who it is. `identity` is the most telling part. */
+  fingerprint: Fingerprint;
   identity: Identity;
   listing: Listing;
 }
@@ -28,8 +31,8 @@ export interface Device extends KnownDevice {
   name: string | null;
   /** The function that writes a single register. Some devices take only 16. */
   writeFunction: WriteFunction;
-  /** `asked` once function 43 has been tried; `off` after the user took its map off. */
-  recognition: 'new' | 'asked' | 'off';
+  /** The user has taken its built-in map off. */
+  isMapOff: boolean;
   /** What the Register Browser was last set to. */
   wordOrder: WordOrder | null;
   lastRequest: string | null;

@@ -1,6 +1,12 @@
 import { causeOf, kindOf } from '@/discovery/checks/causes';
 import { followUp } from '@/discovery/checks/follow-up';
-import { inspect, type Finding, type Inspection } from '@/discovery/identify/inspect';
+import { isUndecided } from '@/discovery/identify/fingerprint';
+import {
+  fingerprintOf,
+  inspect,
+  type Finding,
+  type Inspection,
+} from '@/discovery/identify/inspect';
 import { landmarkOfRows } from '@/discovery/units/landmarks';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
@@ -13,14 +19,14 @@ import { fitting } from '@/sunspec/fit';
 import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
 import { exactValuesOf } from '@/points/exact-values';
 import { modelSource } from '@/sunspec/model-source';
-import { factsFrom } from '@/services/device/matching';
 import { DeviceSession } from '@/session/device-session';
+import { factsFrom } from '@/session/facts';
 import { ReadAcross } from '@/snapshot/read-across';
 import { WalkReplies } from '@/snapshot/walk-replies';
 import { ReadLimit } from '@/points/read-limit';
 import { allFeedsOf } from '@/overview/map-feeds';
 import { loadMap } from './map';
-import { identityOutput, learnIdentity, mapOutput } from './map-reading';
+import { identityOutput, mapOutput } from './map-reading';
 import { adding, type Print } from './output';
 import { overviewOutput } from './overview';
 import { readingLines } from './points';
@@ -97,7 +103,7 @@ async function printFollowUp(
   }));
   const offerLines = offers.map((offer) => t.explanation.offer(offer, target));
   if (inspection.kind === 'modbus') {
-    const message = inspection.isCertain ? undefined : t.device.undecided;
+    const message = isUndecided(fingerprintOf(inspection)) ? t.device.undecided : undefined;
     return print({ kind: 'modbus', message, suggestions }, () => [
       t.device.generic,
       ...(message ? [message] : []),
@@ -125,12 +131,17 @@ export async function connectCommand(
   const limit = new ReadLimit();
   const walk = new WalkReplies();
   const landmark = landmarkOfRows(file?.rows ?? []);
-  const inspection = await inspect(pool, target, { limit, landmark, record: walk.record });
+  const inspection = await inspect(pool, target, {
+    depth: 'full',
+    limit,
+    landmark,
+    record: walk.record,
+  });
   if (inspection.kind === 'failed') return printFollowUp(pool, target, inspection, print);
-  let facts = factsFrom(inspection);
+  const facts = factsFrom(inspection);
   const session = new DeviceSession(pool, () => ({ connection: target, ...facts }), limit);
-  if (inspection.kind === 'modbus') facts = await learnIdentity(session, facts);
-  else if (walk.trusted) session.noteIdentified(walk.trusted.connectionId);
+  if (inspection.kind === 'sunspec' && walk.trusted)
+    session.noteIdentified(walk.trusted.connectionId);
 
   const listing = file ? { ...facts.listing, map: undefined } : facts.listing;
   const feeds = allFeedsOf({ ...facts, listing }, file?.rows ?? []);

@@ -4,28 +4,12 @@ import { familyOf } from '@/maps/families';
 import type { RegisterMap } from '@/maps/family';
 import { mapSource, wholeMapOf } from '@/maps/map-source';
 import { exactValuesOf } from '@/points/exact-values';
-import { factsFrom } from '@/services/device/matching';
 import type { DeviceSession } from '@/session/device-session';
-import { askIdentification, recogniseDevice, type RunJob } from '@/session/recognition';
+import type { Facts } from '@/session/facts';
 import { titleOf } from '@/sunspec/identity';
-import type { KnownDevice } from '@/types/device.types';
 import type { FileMap } from './map';
 import type { Addition } from './output';
 import { readingLines } from './points';
-
-type Facts = Pick<KnownDevice, 'identity' | 'listing'>;
-
-/** What the app learns of a generic device once it is saved. A failure leaves it generic. */
-export async function learnIdentity(session: DeviceSession, facts: Facts): Promise<Facts> {
-  const run: RunJob = (job) => session.run({}, job);
-  try {
-    const recognised = await recogniseDevice(run);
-    if (recognised) return factsFrom({ kind: 'modbus', isCertain: false, recognised }, facts);
-    return { ...facts, identity: await askIdentification(run) };
-  } catch {
-    return facts;
-  }
-}
 
 export function identityOutput({ identity }: Facts): Addition | null {
   if (Object.values(identity).every((field) => field === null)) return null;

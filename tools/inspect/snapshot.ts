@@ -1,20 +1,18 @@
 import { kindOf } from '@/discovery/checks/causes';
-import { inspect, type Finding } from '@/discovery/identify/inspect';
+import { UNASKED } from '@/discovery/identify/fingerprint';
+import { findingOf, inspect } from '@/discovery/identify/inspect';
 import { t } from '@/i18n';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { NO_TRAFFIC, type Traffic } from '@/modbus/traffic';
 import { ReadLimit } from '@/points/read-limit';
-import { factsFrom } from '@/services/device/matching';
 import { DeviceSession } from '@/session/device-session';
-import { recogniseDevice } from '@/session/recognition';
+import { factsFrom } from '@/session/facts';
 import { readDevice } from '@/snapshot/read-device';
 import { snapshotOf } from '@/snapshot/snapshot';
 import { WalkReplies } from '@/snapshot/walk-replies';
 import { builtInDefinition } from '@/sunspec/catalog';
 import type { Print } from './output';
-
-const NOTHING_FOUND: Finding = { kind: 'modbus', isCertain: false };
 
 interface SnapshotOptions {
   isAnonymous: boolean;
@@ -32,14 +30,10 @@ export async function snapshotCommand(
   const takenAt = Date.now();
   const limit = new ReadLimit();
   const walk = new WalkReplies();
-  const inspection = await inspect(pool, target, { limit, record: walk.record });
-  const finding = inspection.kind === 'failed' ? NOTHING_FOUND : inspection;
-  let device = { connection: target, ...factsFrom(finding) };
+  const inspection = await inspect(pool, target, { depth: 'full', limit, record: walk.record });
+  const finding = inspection.kind === 'failed' ? findingOf(UNASKED) : inspection;
+  const device = { connection: target, ...factsFrom(finding) };
   const session = new DeviceSession(pool, () => device, limit);
-  if (inspection.kind === 'modbus') {
-    const recognised = await recogniseDevice((job) => session.run({}, job)).catch(() => null);
-    device = { connection: target, ...factsFrom({ ...inspection, recognised }) };
-  }
 
   const reading = await readDevice(session, { ...device, definitionOf: builtInDefinition, walk });
   const facts = { device, traffic: traffic().get(target.host) ?? NO_TRAFFIC, takenAt, isAnonymous };

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { askWhoMovesAlong } from '@/hooks/connect/conflictQuestions';
 import { openDevice } from '@/hooks/routes';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
-import { nameOf } from '@/services/device/devices.service';
-import { earlierEntryOf, moveEntry } from '@/services/device/recognition.service';
+import { changeConnection } from '@/services/device/connection.service';
+import { deleteDevice, nameOf } from '@/services/device/devices.service';
+import { earlierEntryOf } from '@/services/device/recognition.service';
 import { useDevices } from '@/stores/devices.store';
 import { confirm } from '@/stores/overlays.store';
 import type { Device } from '@/types/device.types';
@@ -13,12 +15,14 @@ import { Notice } from '../Notice';
 async function moveAfterAsking(earlier: Device, later: Device): Promise<void> {
   const { moved } = t.conflict;
   if (!(await confirm(moved.title(nameOf(earlier)), t.maps.twin.body, moved.move))) return;
+  const neighbours = await askWhoMovesAlong(earlier.connection, later.connection);
   router.dismissAll();
-  await moveEntry(earlier, later);
+  await changeConnection(earlier.id, later.connection, neighbours);
+  await deleteDevice(later.id);
   openDevice(earlier.id);
 }
 
-/** A device is recognised after it is saved, so one that has a new address is saved twice. */
+/** An inverter that was asleep when it was saved at its new address is recognised only later. */
 export function TwinNotice({ device }: { device: Device }): ReactNode {
   const earlier = useDevices(({ devices }) => earlierEntryOf(device, devices));
   if (!earlier) return null;

@@ -7,10 +7,8 @@ import { isDenial } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import { checkFailure } from '@/services/device/checks.service';
 import { withSavedSettings } from '@/services/device/connect.service';
-import { deleteIfEmpty } from '@/services/device/connection.service';
 import { keepTrying } from '@/services/device/retry.service';
 import { saveFinding } from '@/services/device/saving.service';
-import { findDevice } from '@/stores/devices.store';
 import { setFailedConnect, type FailedConnect } from '@/stores/drafts.store';
 import type { Device } from '@/types/device.types';
 import { useKeepAwakeWhile } from '../useKeepAwakeWhile';
@@ -43,9 +41,6 @@ async function leaveFor(
 ): Promise<void> {
   const { id } = device;
   if (id === deviceId) return isOverDevice ? router.back() : router.replace(`/device/${id}`);
-  await deleteIfEmpty(deviceId, device);
-  // The screen beneath has lost its device.
-  if (isOverDevice && !findDevice(deviceId)) router.dismiss();
   router.replace(`/device/${id}`);
 }
 

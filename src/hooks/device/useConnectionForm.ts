@@ -6,6 +6,7 @@ import type { Target } from '@/modbus/target';
 import { changeConnection } from '@/services/device/connection.service';
 import { toast } from '@/stores/overlays.store';
 import type { Device } from '@/types/device.types';
+import { askWhoMovesAlong } from '../connect/conflictQuestions';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useForm, type FieldBinding } from '../useForm';
 import { useTask } from '../useTask';
@@ -38,7 +39,7 @@ export function useConnectionForm({ id, connection }: Device): ConnectionForm {
       setShowsProblems(!target.ok);
       if (!target.ok) return;
       run(async () => {
-        await changeConnection(id, target.value);
+        await changeConnection(id, target.value, await askWhoMovesAlong(connection, target.value));
         toast('success', t.connection.saved);
         leave();
       });

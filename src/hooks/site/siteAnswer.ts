@@ -1,8 +1,8 @@
+import type { FoundDevice } from '@/discovery/checks/checks';
 import { t } from '@/i18n';
-import type { Conflict } from '@/services/device/saving.service';
 import { siteName, siteOf, startSite, switchSite } from '@/services/site/sites.service';
 import { toast } from '@/stores/overlays.store';
-import { currentSite } from '@/stores/sites.store';
+import { currentSite, type Site } from '@/stores/sites.store';
 
 export interface SiteAnswer {
   value: 'other-site';
@@ -12,8 +12,9 @@ export interface SiteAnswer {
 }
 
 /** The answer to "another device" that says: I am somewhere else, at a new site or a saved one. */
-export async function siteAnswerTo({ target, finding }: Conflict): Promise<SiteAnswer> {
-  const known = await siteOf(target, finding);
+export async function siteAnswerTo(found: readonly FoundDevice[]): Promise<SiteAnswer> {
+  let known: Site | undefined;
+  for (const { target, finding } of found) known ??= await siteOf(target, finding);
   return {
     value: 'other-site',
     label: known ? t.sites.knownAt(siteName(known)) : t.sites.newSite,

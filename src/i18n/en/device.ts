@@ -3,10 +3,11 @@ export const device = {
   kinds: { sunspec: 'SunSpec', modbus: 'Modbus' },
   generic: 'Generic Modbus',
   unnamed: (host: string): string => `Device at ${host}`,
+  onUnit: (unitId: number): string => `unit ${unitId}`,
   genericHint:
     'This unit speaks Modbus without SunSpec. Read it under Raw registers, with the maker’s register list, and save the rows that you need as named values.',
   undecided:
-    'The device has not said whether it speaks SunSpec. It may be busy, so try again in a moment.',
+    'The device has not said whether it speaks SunSpec. It may be busy or slow: try again, or set a longer timeout.',
   manufacturer: 'Manufacturer',
   modelName: 'Model',
   serial: 'Serial number',

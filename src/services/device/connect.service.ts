@@ -1,48 +1,42 @@
+import type { FoundDevice } from '@/discovery/checks/checks';
+import { namedBy } from '@/discovery/identify/fingerprint';
 import {
   asFailure,
+  fingerprintOf,
   inspect,
+  type Finding,
   type Inspection,
   type InspectOptions,
 } from '@/discovery/identify/inspect';
-import { UNASKED } from '@/discovery/identify/fingerprint';
-import type { Recognition } from '@/maps/recognise';
 import { isDenial, type Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import { ReadLimit } from '@/points/read-limit';
-import { recognitionOf } from '@/session/recognition';
 import { useDevices } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
-import { useScanJob } from '@/stores/scan.store';
-import { useSweepJob } from '@/stores/sweep.store';
 import { Cancelled, ignoreCancelled, throwIfCancelled } from '@/utils/async';
 import { denial, onLocalNetwork, pool, until, withinEpoch } from '../app/network.service';
+import { siteRuntime } from '../site/runtime';
+import type { Conflict } from './conflicts';
 import { landmarkOf } from './landmark';
 import { isOnPort, isSavedAt, likenessOf, type MatchHints } from './matching';
-import { saveFinding, type Saving } from './saving.service';
+import { recogniseSoon } from './recognition.service';
+import { saveAll, saveFinding, type Saving } from './saving.service';
 import { sessionOf } from './session.service';
 
 export type ConnectOutcome = Saving | { kind: 'failed'; target: Target; fault: Fault };
 
-/** The recognised device that is saved at this address, or that a scan or a sweep has listed there. */
-function expectedAt(target: Target): Recognition | undefined {
-  const saved = useDevices.getState().devices.filter((device) => isSavedAt(device, target));
-  const listed = [
-    ...useScanJob.getState().results.map((row) => ({ ...row, finding: row.inspection })),
-    ...(useSweepJob.getState().job?.found ?? []),
-  ].filter((row) => isSavedAt({ connection: row.target }, target));
-  return [
-    ...saved.map(recognitionOf),
-    ...listed.map(({ finding }) => (finding.kind === 'modbus' ? finding.recognised : null)),
-  ].find((each): each is Recognition => !!each);
-}
-
-/** Where a sweep has had its answer at this address, or else where the device saved there answers. */
-function registersAt(target: Target): { base?: number } & Pick<InspectOptions, 'landmark'> {
-  const { found = [] } = useSweepJob.getState().job ?? {};
-  const swept = found.find((unit) => isSavedAt({ connection: unit.target }, target));
-  if (swept) return { base: swept.traits[0].finding?.base, landmark: swept.traits[0].landmark };
-  const saved = useDevices.getState().devices.find((device) => isSavedAt(device, target));
-  return saved ? { base: saved.listing.base ?? undefined, landmark: landmarkOf(saved) } : {};
+/** What to ask at `target`, going by the device that is saved there or that a survey has listed. */
+function expectationAt(target: Target, listed?: Finding): InspectOptions {
+  const { devices } = useDevices.getState();
+  const saved = devices.find((device) => isSavedAt(device, target));
+  const landmark = (listed?.kind === 'modbus' && listed.landmark) || (saved && landmarkOf(saved));
+  const seen = listed ? fingerprintOf(listed) : saved && sessionOf(saved.id).stranger;
+  if (saved) return { landmark, known: namedBy(saved.fingerprint) ? saved.fingerprint : seen };
+  // Connect waits for the maps and function 43 only where they can show that a device has moved.
+  const mayHaveMoved = devices.some(
+    ({ listing, fingerprint }) => listing.kind === 'modbus' && namedBy(fingerprint)
+  );
+  return { landmark, known: seen, depth: mayHaveMoved ? 'full' : 'quick' };
 }
 
 /** An attempt that the background or a network change cuts is repeated; offline it is cancelled. */
@@ -50,15 +44,13 @@ export async function inspectFromPhone(
   target: Target,
   options: InspectOptions
 ): Promise<Inspection> {
-  const [map, { base, landmark }] = [expectedAt(target), registersAt(target)];
-  const known = {
-    ...UNASKED,
-    ...(map
-      ? { map: { found: map } }
-      : base !== undefined && { sunspec: { found: { base, identity: null } } }),
-  };
+  const site = siteRuntime();
   const attempt = async (signal: AbortSignal): Promise<Inspection> => {
-    const inspection = await inspect(pool, target, { known, landmark, ...options, signal });
+    const inspection = await inspect(pool, target, {
+      ...expectationAt(target),
+      ...options,
+      signal,
+    });
     if (inspection.kind === 'failed' && isDenial(inspection.fault)) throw denial();
     return inspection;
   };
@@ -69,6 +61,7 @@ export async function inspectFromPhone(
       onLocalNetwork(() => attempt(signal), signal).catch(asFailure)
     ).catch(ignoreCancelled);
     throwIfCancelled(options.signal);
+    throwIfCancelled(site.signal);
     if (inspection) return inspection;
   }
 }
@@ -90,18 +83,59 @@ export function withSavedSettings(target: Target): Target {
   };
 }
 
+/**
+ * Where the saved device would answer if the one that seems to have moved is only its like: units
+ * can share a serial number, and inverters of one model can lack one.
+ */
+function placeOfLookalike({ saved: { connection, identity }, target }: Conflict): Target | null {
+  if (connection.unitId !== target.unitId) return { ...target, unitId: connection.unitId };
+  return identity.serial === null || connection.host === target.host ? connection : null;
+}
+
+async function saveAfterLookingAround(found: FoundDevice, signal?: AbortSignal): Promise<Saving> {
+  const others: FoundDevice[] = [];
+  const lookedFor = new Set<string>();
+  for (;;) {
+    const saving = await saveFinding(found.target, found.finding, others);
+    if (saving.kind !== 'conflict' || saving.conflict.kind !== 'moved') return saving;
+    const { id, fingerprint: known } = saving.conflict.saved;
+    const target = placeOfLookalike(saving.conflict);
+    if (!target || lookedFor.has(id)) return saving;
+    lookedFor.add(id);
+    const finding = await inspectFromPhone(target, { signal, known });
+    if (finding.kind !== 'failed') others.push({ target, finding });
+  }
+}
+
 /** Inspects `target` and saves what answers. */
 export async function connect(
   target: Target,
   options: InspectOptions,
-  hints?: MatchHints
+  { listed, cures }: MatchHints = {}
 ): Promise<ConnectOutcome> {
   const limit = new ReadLimit();
-  const inspection = await inspectFromPhone(target, { ...options, limit });
-  if (inspection.kind === 'failed') return { ...inspection, target };
-  const saving = await saveFinding(target, inspection, hints);
-  if (saving.kind === 'connected' && likenessOf(saving.device, inspection) === 'same') {
+  const finding = await inspectFromPhone(target, {
+    ...expectationAt(target, listed),
+    ...options,
+    limit,
+  });
+  if (finding.kind === 'failed') return { ...finding, target };
+  let saving = await saveAfterLookingAround({ target, finding }, options.signal);
+  if (saving.kind === 'conflict') {
+    const { kind, saved } = saving.conflict;
+    const isCure = kind === 'moved' && saved.id === cures && saved.identity.serial !== null;
+    if (
+      !isCure ||
+      saved.connection.unitId !== target.unitId ||
+      saving.conflict.neighbours.length > 0
+    )
+      return saving;
+    const [device = saved] = await saveAll([saving.conflict], new Map([[saving.conflict, 'same']]));
+    saving = { kind: 'connected', device };
+  }
+  if (likenessOf(saving.device, finding) === 'same') {
     sessionOf(saving.device.id).noteConnected(limit, useEnvironment.getState().epoch);
+    recogniseSoon(saving.device.id);
   }
   return saving;
 }

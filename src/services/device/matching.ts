@@ -1,43 +1,42 @@
-import type { Finding } from '@/discovery/identify/inspect';
+import type { FoundDevice } from '@/discovery/checks/checks';
+import { compare, type Likeness } from '@/discovery/identify/compare';
+import { identityBy, isFound, namedBy } from '@/discovery/identify/fingerprint';
+import { fingerprintOf, type Finding } from '@/discovery/identify/inspect';
 import type { Endpoint } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
-import { compareIdentities, type Likeness } from '@/session/compare';
-import { NO_IDENTITY, type Identity } from '@/sunspec/identity';
+import { namedValuesOf } from '@/stores/maps.store';
+import { titleOf, type Identity } from '@/sunspec/identity';
 import type { Device } from '@/types/device.types';
+
+export { factsFrom } from '@/session/facts';
 
 /** Who a finding says that the device is. */
 export function identityIn(finding: Finding): Identity | null {
-  return finding.kind === 'sunspec' ? finding.identity : (finding.recognised?.identity ?? null);
+  return identityBy(fingerprintOf(finding));
 }
 
-function likenessOfRecognised(saved: Identity, finding: Finding): Likeness {
-  // A probe that finds no SunSpec says nothing against a map. The session checks before any read.
-  if (finding.kind === 'modbus' && finding.recognised === undefined) return 'same';
-  const found = identityIn(finding) ?? NO_IDENTITY;
-  // SunSpec has been switched on, and it spells the make and model in its own way.
-  const keepsSerial = saved.serial !== null && found.serial === saved.serial;
-  return finding.kind === 'sunspec' && keepsSerial ? 'same' : compareIdentities(saved, found);
-}
-
-/** Whether what answered at a saved device's address is that device. */
-export function likenessOf({ identity, listing }: Device, finding: Finding): Likeness {
-  if (listing.map) return likenessOfRecognised(identity, finding);
-  // An inverter that is waking up answers zeros or an exception for its "SunS" marker.
-  if (finding.kind === 'modbus') return listing.kind === 'modbus' ? 'same' : 'unknown';
-  // A device that was too busy to answer when it was saved has not been called generic.
-  if (listing.kind === 'modbus') return listing.partial ? 'same' : 'other';
-  return compareIdentities(identity, finding.identity ?? NO_IDENTITY);
+/** Whether what answered is a saved device. */
+export function likenessOf(device: Device, finding: Finding): Likeness {
+  const saved = device.fingerprint;
+  const found = { ...fingerprintOf(finding), ...(device.isMapOff && { map: saved.map }) };
+  // Once the user has worked with a nameless device's registers, only the user may say who it is.
+  const isInUse = device.lastRequest !== null || namedValuesOf(device.id).length > 0;
+  if (!isInUse || namedBy(saved)) return compare(saved, found);
+  if (saved.map !== 'unasked' && isFound(found.map)) return 'other';
+  return compare({ ...saved, gaveData: true }, found);
 }
 
 export interface MatchHints {
-  /** The unit or port was not the user's choice, so a serial number saved on that host counts. */
+  /** What a survey has found at the address. */
+  listed?: Finding;
+  /** The saved device that the user is looking for on other ports and units of its host. */
+  cures?: string;
   anyUnit?: boolean;
-  /** A generic device whose SunSpec unit this is. */
   upgrades?: Device;
 }
 
 export type Match =
-  | { kind: 'new' }
+  | { kind: 'new'; saved?: undefined }
   | { kind: 'same'; saved: Device }
   /** `saved` is at this address, and another identity or none answered. */
   | { kind: 'other' | 'unknown'; saved: Device }
@@ -55,35 +54,83 @@ export function isSavedAt(device: Pick<Device, 'connection'>, target: Target): b
   return isOnPort(device, target) && device.connection.unitId === target.unitId;
 }
 
+const isNamed = ({ identity }: Device): boolean =>
+  identity.serial !== null || titleOf(identity) !== '';
+
+/** Of the devices saved at one address, the one seen last is asked about unless a name decides. */
+function matchByAddress(saved: Device | undefined, finding: Finding): Match {
+  if (!saved) return { kind: 'new' };
+  const kind = likenessOf(saved, finding);
+  const naming = namedBy(saved.fingerprint);
+  // A row that has not been asked for its name yet says nothing against it.
+  const isUnasked = naming !== undefined && fingerprintOf(finding)[naming] === 'unasked';
+  return { kind: kind === 'unknown' && isUnasked ? 'same' : kind, saved };
+}
+
+/** What each finding is to `devices`, which has the last seen first. No two are the same saved one. */
+export function matchAll(devices: readonly Device[], found: readonly FoundDevice[]): Match[] {
+  const serials = found.map(({ finding }) => identityIn(finding)?.serial);
+  const matches: (Match | undefined)[] = [];
+  let unmatched = devices;
+  const matchByName = (
+    kind: 'same' | 'moved',
+    mayBe: (saved: Device, target: Target, serial?: string | null) => boolean
+  ): void =>
+    found.forEach(({ target, finding }, index) => {
+      const isIt = (saved: Device): boolean =>
+        mayBe(saved, target, serials[index]) &&
+        isNamed(saved) &&
+        likenessOf(saved, finding) === 'same';
+      const saved = matches[index] ? undefined : unmatched.find(isIt);
+      if (!saved) return;
+      matches[index] = { kind, saved };
+      unmatched = unmatched.filter((each) => each !== saved);
+    });
+  // Some gateways give every unit behind them their own serial number, so the unit tells them apart.
+  const isUnique = (serial: string): boolean =>
+    serials.filter((each) => each === serial).length === 1 &&
+    devices.filter(({ identity }) => identity.serial === serial).length === 1;
+
+  matchByName('same', isSavedAt);
+  matchByName('moved', ({ connection }, { unitId }) => connection.unitId === unitId);
+  matchByName(
+    'moved',
+    ({ identity }, _, serial) => !!serial && identity.serial === serial && isUnique(serial)
+  );
+  return found.map(
+    ({ target, finding }, index) =>
+      matches[index] ??
+      matchByAddress(
+        unmatched.find((saved) => isSavedAt(saved, target)),
+        finding
+      )
+  );
+}
+
+/** The saved device that each finding is, at that address or an earlier one. */
+export function savedAs(
+  devices: readonly Device[],
+  found: readonly FoundDevice[]
+): (Device | undefined)[] {
+  return matchAll(devices, found).map(({ kind, saved }) =>
+    kind === 'same' || kind === 'moved' ? saved : undefined
+  );
+}
+
+/** The other units of a host that has a new address, where nothing is saved in their new place. */
+export function neighboursOf(devices: readonly Device[], from: Target, to: Target): Device[] {
+  if (isOnPort({ connection: from }, to) || from.unitId !== to.unitId) return [];
+  const isFree = (unitId: number): boolean =>
+    unitId !== to.unitId && !devices.some((device) => isSavedAt(device, { ...to, unitId }));
+  return devices.filter((device) => isOnPort(device, from) && isFree(device.connection.unitId));
+}
+
 export function matchDevice(
   devices: Device[],
   target: Target,
   finding: Finding,
-  hints: MatchHints = {}
+  hints?: MatchHints
 ): Match {
-  const here = devices.filter((device) => isSavedAt(device, target));
-  const namesakes = devices.filter(
-    (device) =>
-      identityIn(finding) !== null &&
-      device.identity.serial !== null &&
-      likenessOf(device, finding) === 'same'
-  );
-  const isOnHost = ({ connection }: Device): boolean => connection.host === target.host;
-  const isOnUnit = ({ connection }: Device): boolean => connection.unitId === target.unitId;
-  const same =
-    here.find((device) => namesakes.includes(device)) ??
-    (hints.anyUnit ? namesakes.filter(isOnHost).find(isOnUnit) : undefined) ??
-    here.find((device) => likenessOf(device, finding) === 'same') ??
-    hints.upgrades;
-  if (same) return { kind: 'same', saved: same };
-
-  // Some gateways give every unit behind them their own serial number, so the unit tells them apart.
-  const elsewhere = namesakes.filter((device) => hints.anyUnit || !isOnHost(device));
-  const moved = elsewhere.find(isOnUnit) ?? (namesakes.length === 1 ? elsewhere[0] : undefined);
-  if (moved) return { kind: 'moved', saved: moved };
-  const unknown = here.find((device) => likenessOf(device, finding) === 'unknown');
-  if (unknown) return { kind: 'unknown', saved: unknown };
-  return here[0] ? { kind: 'other', saved: here[0] } : { kind: 'new' };
+  void hints;
+  return matchAll(devices, [{ target, finding }])[0] ?? { kind: 'new' };
 }
-
-export { factsFrom } from '@/session/facts';

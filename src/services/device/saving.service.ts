@@ -1,53 +1,58 @@
 import { randomUUID } from 'expo-crypto';
-import type { Finding } from '@/discovery/identify/inspect';
+import type { FoundDevice } from '@/discovery/checks/checks';
+import { UNASKED } from '@/discovery/identify/fingerprint';
+import { fingerprintOf, type Finding } from '@/discovery/identify/inspect';
+import type { Endpoint } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
+import { factsFrom } from '@/session/facts';
 import { useDevices } from '@/stores/devices.store';
 import { useSettings } from '@/stores/settings.store';
 import type { Device } from '@/types/device.types';
-import { Cancelled } from '@/utils/async';
+import { Cancelled, throwIfCancelled } from '@/utils/async';
+import { JobQueue } from '@/utils/queue';
+import { perSite, siteRuntime } from '../site/runtime';
+import { conflictsAmong, type Conflict, type ConflictAnswer } from './conflicts';
+import { defaultNameOf } from './default-names';
 import { addDevice, deleteDevice, updateDevice } from './devices.service';
-import { factsFrom, isSavedAt, matchDevice, type Match, type MatchHints } from './matching';
-import { recogniseSoon } from './recognition.service';
+import { isSavedAt, likenessOf, savedAs } from './matching';
 import { storedRequest } from './registers.service';
-import { sessionOf } from './session.service';
-
-/** What answered cannot be saved without a word from the user. */
-export interface Conflict {
-  kind: Exclude<Match['kind'], 'new' | 'same'>;
-  saved: Device;
-  target: Target;
-  finding: Finding;
-}
-
-/** `same` also moves the saved device to where it answered. */
-export type ConflictAnswer = 'keep-both' | 'replace' | 'same';
+import { requireDevice, sessionOf } from './session.service';
 
 export type Saving =
   { kind: 'connected'; device: Device } | { kind: 'conflict'; conflict: Conflict };
 
-async function saveAsNew(target: Target, finding: Finding): Promise<Device> {
+/** One save at a time, so that a tap on a row during Save all does not save its device twice. */
+const saves = perSite(() => new JobQueue());
+
+const savedAt = (target: Target): Device[] =>
+  useDevices.getState().devices.filter((device) => isSavedAt(device, target));
+
+function saveAsNew({ target, finding }: FoundDevice, name: string | null): Promise<Device> {
   // A scan's short timeout was chosen for absent hosts, not for this device.
   const timeoutMs = Math.max(target.timeoutMs, useSettings.getState().timeoutMs);
   const landmark = finding.kind === 'modbus' ? finding.landmark : undefined;
-  const device = await addDevice({
+  return addDevice({
     id: randomUUID(),
-    name: null,
+    name,
     connection: { ...target, timeoutMs },
     ...factsFrom(finding),
     writeFunction: 6,
-    recognition: 'new',
+    isMapOff: false,
     wordOrder: null,
     lastRequest: landmark ? storedRequest(landmark) : null,
     lastSeen: Date.now(),
     createdAt: Date.now(),
   });
-  recogniseSoon(device.id);
-  return device;
 }
 
-async function saveInto({ id }: Device, target: Target, finding: Finding): Promise<Device> {
+/** With `overrules`, the finding takes the place of the stored evidence that it contradicts. */
+async function saveInto(
+  { id }: Device,
+  { target, finding }: FoundDevice,
+  overrules = false
+): Promise<Device> {
   const device = await updateDevice(id, (saved) => ({
-    ...factsFrom(finding, saved),
+    ...factsFrom(finding, overrules ? { ...saved, fingerprint: UNASKED } : saved),
     connection: {
       ...target,
       timeoutMs: Math.max(target.timeoutMs, saved.connection.timeoutMs),
@@ -56,35 +61,90 @@ async function saveInto({ id }: Device, target: Target, finding: Finding): Promi
     lastSeen: Date.now(),
   }));
   if (!device) throw new Cancelled();
-  recogniseSoon(id);
   return device;
 }
 
-/** Saves what answered at `target`, as a new device or into the saved one that it is. */
+/** Each keeps its unit and its settings. */
+export async function moveToHost(devices: Device[], { host, port }: Endpoint): Promise<void> {
+  for (const { id } of devices) {
+    await updateDevice(id, ({ connection }) => ({ connection: { ...connection, host, port } }));
+  }
+}
+
+/** Into the device at that address that it is, or else beside those that it is not. */
+function saveHere(found: FoundDevice, name: string | null): Promise<Device> {
+  const own = savedAt(found.target).find((saved) => conflictsAmong([saved], [found]).length === 0);
+  const [best = own] = savedAs(savedAt(found.target), [found]);
+  return best ? saveInto(best, found) : saveAsNew(found, name);
+}
+
+async function follow(
+  conflict: Conflict,
+  answer: ConflictAnswer,
+  name: string | null
+): Promise<Device> {
+  // It is gone if it was deleted, or its site left, while the question was open.
+  const saved = requireDevice(conflict.saved.id);
+  if (answer === 'keep-saved') return saved;
+  if (answer === 'keep-both' || answer === 'replace') {
+    const device = await saveHere(conflict, name);
+    if (answer === 'replace' && device.id !== saved.id) await deleteDevice(saved.id);
+    return device;
+  }
+  if (answer === 'move-all') await moveToHost(conflict.neighbours, conflict.target);
+  return saveInto(saved, conflict, conflict.kind !== 'moved');
+}
+
+/** What the user has to be asked before `found` can be saved. */
+export function conflictsOf(found: readonly FoundDevice[]): Conflict[] {
+  // Behind a gateway a newcomer answers on the very connection that the saved device trusts.
+  for (const { target, finding } of found) {
+    for (const saved of savedAt(target)) {
+      const likeness = likenessOf(saved, finding);
+      sessionOf(saved.id).distrust(likeness === 'other' ? fingerprintOf(finding) : undefined);
+    }
+  }
+  return conflictsAmong(useDevices.getState().devices, found);
+}
+
+/** `others` answer too, so the saved devices among them have not moved. */
 export async function saveFinding(
   target: Target,
   finding: Finding,
-  hints?: MatchHints
+  others: readonly FoundDevice[] = []
 ): Promise<Saving> {
-  const { devices } = useDevices.getState();
-  // Behind a gateway the newcomer answers on the very connection that the saved device trusts.
-  for (const device of devices) if (isSavedAt(device, target)) sessionOf(device.id).distrust();
-  const match = matchDevice(devices, target, finding, hints);
-  if (match.kind === 'new') return { kind: 'connected', device: await saveAsNew(target, finding) };
-  // Its identity could not be read, so there is nothing to ask about, and nothing to store.
-  if (match.kind === 'unknown' && finding.kind === 'sunspec' && !finding.identity) {
-    return { kind: 'connected', device: match.saved };
+  const found = { target, finding };
+  const conflict = conflictsOf([found, ...others]).find((each) => each.target === target);
+  if (!conflict) {
+    const device = await saves().run(() => saveHere(found, null), siteRuntime().signal);
+    return { kind: 'connected', device };
   }
-  if (match.kind !== 'same') return { kind: 'conflict', conflict: { ...match, target, finding } };
-  return { kind: 'connected', device: await saveInto(match.saved, target, finding) };
+  // Its identity could not be read, so there is nothing to ask about, and nothing to store.
+  const isUnread = conflict.kind === 'unknown' && finding.kind === 'sunspec' && !finding.identity;
+  return isUnread ? { kind: 'connected', device: conflict.saved } : { kind: 'conflict', conflict };
 }
 
-export async function resolveConflict(
-  { saved, target, finding }: Conflict,
-  answer: ConflictAnswer
-): Promise<Device> {
-  if (answer === 'same') return saveInto(saved, target, finding);
-  const device = await saveAsNew(target, finding);
-  if (answer === 'replace') await deleteDevice(saved.id);
-  return device;
+export function resolveConflict(conflict: Conflict, answer: ConflictAnswer): Promise<unknown> {
+  return saveAll([conflict], new Map([[conflict, answer]]));
+}
+
+/** Saves what a survey has found, without a request. The devices come in the order of `found`. */
+export function saveAll(
+  found: readonly FoundDevice[],
+  answers: ReadonlyMap<Conflict, ConflictAnswer>
+): Promise<Device[]> {
+  const { signal } = siteRuntime();
+  return saves().run(async () => {
+    const settled = new Map<Target, Device>();
+    // Moves go first, so that a nameless unit that follows its host is not saved a second time.
+    for (const [conflict, answer] of answers) {
+      settled.set(conflict.target, await follow(conflict, answer, defaultNameOf(conflict, found)));
+    }
+    const devices: Device[] = [];
+    for (const each of found) {
+      throwIfCancelled(signal);
+      devices.push(settled.get(each.target) ?? (await saveHere(each, defaultNameOf(each, found))));
+    }
+    return devices;
+  }, signal);
 }
