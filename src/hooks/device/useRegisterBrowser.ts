@@ -27,7 +27,7 @@ export interface RegisterBrowser {
   source: PointSource | null;
   poll: Poll<PointReading[]>;
   isFolded: boolean;
-  /** What a manual would mean by the address, once the form or the device has refused it. */
+  /** What a manual would mean by the address, while it is typed or once it is refused. */
   manualAddress: ReturnType<typeof manualAddressOf>;
   toggleForm(): void;
   change(changes: Partial<RegisterRequest>): void;
@@ -93,13 +93,15 @@ export function useRegisterBrowser(device: Device): RegisterBrowser {
   };
 
   const isAddressRefused = range.ok ? wasRefused : range.problem.address !== undefined;
+  // SunSpec's own registers really lie above 40000.
+  const mayBeManual = isAddressRefused || (form !== 'folded' && device.listing.kind !== 'sunspec');
   return {
     request,
     range,
     source,
     poll,
     isFolded: form === 'folded',
-    manualAddress: isAddressRefused ? manualAddressOf(request.address) : null,
+    manualAddress: mayBeManual ? manualAddressOf(request.address) : null,
     toggleForm: () => setForm(form === 'folded' ? 'open' : 'folded'),
     change,
     read,
