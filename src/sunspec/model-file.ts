@@ -18,6 +18,7 @@ export interface ModelFileProblem {
     | 'xml'
     | 'not-json'
     | 'duplicate-key'
+    | 'unknown-key'
     | 'missing-id'
     | 'bad-id'
     | 'missing-group'
@@ -79,6 +80,21 @@ function withLowerCaseKeys(fields: Fields, place: string): Fields {
   return Object.fromEntries(byKey);
 }
 
+const DESCRIBING_KEYS = 'name label desc description detail notes comment comments'.split(' ');
+const KEYS = {
+  model: 'id group $schema version vendor manufacturer author'.split(' '),
+  group: 'type count points groups'.split(' '),
+  point: 'type size count sf units access symbols value mandatory static standards'.split(' '),
+};
+
+/** A key that SunSpec does not define, such as "scale_factor", could be meant to change a value. */
+function checkKeys(fields: Fields, known: string[], place: string): void {
+  for (const [key, value] of Object.entries(fields)) {
+    const isKnown = known.includes(key) || DESCRIBING_KEYS.includes(key);
+    if (!isKnown && !isMissing(value) && value !== '') reject('unknown-key', place, key);
+  }
+}
+
 function listOf(value: unknown, place: string): Fields[] {
   if (isMissing(value)) return [];
   if (!Array.isArray(value)) reject('wrong-shape', place, value);
@@ -116,6 +132,8 @@ function parsePoint(fields: Fields, name: string, place: string): PointDefinitio
 
   const access = isMissing(fields.access) ? 'R' : textOf(fields.access)?.toUpperCase();
   if (access !== 'R' && access !== 'RW') reject('bad-access', place, fields.access);
+
+  checkKeys(fields, KEYS.point, place);
 
   return {
     name,
@@ -170,6 +188,7 @@ class ModelParser {
 
     const groups = this.parseSubgroups(fields, place, scopes);
     if (places.size + groups.length === 0) reject('missing-points', place);
+    checkKeys(fields, KEYS.group, place);
     return { points: [...places.keys()], groups };
   }
 
@@ -211,6 +230,7 @@ function parseModel(json: unknown): ModelDefinition {
   if (isMissing(id)) reject('missing-id');
   if (!isWhole(id, 1, MAX_MODEL_ID)) reject('bad-id', 'id', id);
   if (!isFields(file.group)) reject('missing-group');
+  checkKeys(file, KEYS.model, '');
   const group = withLowerCaseKeys(file.group, 'group');
   const { points, groups } = new ModelParser().parseGroup(group, 'group', []);
   const name = textOf(group.name) ?? `model_${id}`;

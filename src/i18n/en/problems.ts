@@ -154,6 +154,8 @@ const MODEL_FILE: Record<ModelFileProblem['kind'], (value: string) => string> = 
   xml: () => 'The file is XML, such as SMDX, which is not supported. Use the model’s JSON file',
   'not-json': (detail) => `The file is not valid JSON: ${detail}`,
   'duplicate-key': (key) => `The key ${key} is given twice, in different letter case`,
+  'unknown-key': (key) =>
+    `Unknown key ${key}, which could change a value. SunSpec names a scale factor "sf" and a unit "units"`,
   'missing-id': () => 'Missing model id',
   'bad-id': (id) => `The model id must be a whole number from 1 to 65534, not ${id}`,
   'missing-group': () => 'Missing group',
