@@ -115,7 +115,10 @@ export class ModbusClient {
   }
 
   /** Runs `reads`, once more if a reply of theirs may have been meant for another client. */
-  undisturbed<T>(reads: () => Promise<T>, isSelfChecking = false): Promise<T> {
+  undisturbed<T>(
+    reads: () => Promise<T>,
+    isSelfChecking: (result: T) => boolean = () => false
+  ): Promise<T> {
     return undisturbed(this.openLink, reads, isSelfChecking);
   }
 

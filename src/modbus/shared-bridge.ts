@@ -75,13 +75,13 @@ export async function ownReply(link: Link, ask: () => Promise<Reply>): Promise<R
 export async function undisturbed<T>(
   link: Link,
   reads: () => Promise<T>,
-  isSelfChecking: boolean
+  isSelfChecking: (result: T) => boolean
 ): Promise<T> {
   const { otherClients } = link.channel;
   if (otherClients.isShared) return reads();
   const attempt = reads();
   const mayBeStrangers = await attempt.then(
-    () => !isSelfChecking,
+    (result) => !isSelfChecking(result),
     (error: unknown) => isOwnException(error) || !(error instanceof ModbusError)
   );
   if (mayBeStrangers) await listenForRival(link);

@@ -10,7 +10,6 @@ import { ReadLimit } from '@/points/read-limit';
 import type { PointReader, PointSource } from '@/points/source';
 import type { KnownDevice } from '@/types/device.types';
 import { CheckedLink, CheckFailed, type Trust } from './checked-link';
-import { deviceKeyOf } from './compare';
 import { NotReady, OtherDevice } from './errors';
 import { checkIdentity } from './identity-check';
 
@@ -49,21 +48,18 @@ export class DeviceSession {
   private readonly readers = new Map<string, PointReader>();
   /** The source that was read longest ago comes first. */
   private readonly readings = new Map<string, LatestReadings>();
-  private key: string;
   private checkFailure: unknown;
   /** The other device that was last seen at its address. */
   stranger?: Fingerprint;
   /** When the user last connected to it, and in which spell on one network. */
   connected: { at: number; epoch: number } | null = null;
 
-  /** `describe` gives the device as it stands, since the user can edit it. */
+  /** `describe` gives the device with its latest settings. Another address or identity needs another session. */
   constructor(
     private readonly pool: ConnectionPool,
     private readonly describe: () => KnownDevice,
     public limit = new ReadLimit()
-  ) {
-    this.key = deviceKeyOf(describe());
-  }
+  ) {}
 
   /** Runs `job` with no other request in between. Rejects with `OtherDevice` after a swap. */
   async run<T>(options: RunOptions, job: (link: DeviceLink) => Promise<T>): Promise<T> {
@@ -72,7 +68,6 @@ export class DeviceSession {
     const restMs = familyOf(device.listing.map)?.restMs;
     try {
       return await this.pool.run(device.connection, { ...options, restMs }, (client) => {
-        this.follow(device);
         const link = new CheckedLink(client, unitId, this.trust, (followsReply) =>
           this.check(device, client, followsReply)
         );
@@ -97,13 +92,11 @@ export class DeviceSession {
   }
 
   latest(source: PointSource): LatestReadings | undefined {
-    this.follow(this.describe());
     return this.readings.get(source.key);
   }
 
   /** Takes over the limits that Connect's walk has learnt. */
   noteConnected(limit: ReadLimit, epoch: number): void {
-    this.follow(this.describe());
     this.forget();
     this.limit = limit;
     this.connected = { at: Date.now(), epoch };
@@ -126,15 +119,6 @@ export class DeviceSession {
     this.limit = new ReadLimit();
     this.silences.clear();
     this.readers.clear();
-  }
-
-  /** Under another address or identity, nothing that was learnt or read is known to be its own. */
-  private follow(device: KnownDevice): void {
-    const key = deviceKeyOf(device);
-    if (key === this.key) return;
-    this.key = key;
-    this.forget();
-    this.readings.clear();
   }
 
   private async check(
@@ -164,7 +148,10 @@ export class DeviceSession {
   ): Promise<PointReading[]> {
     const { key } = source;
     const reader = this.readers.get(key) ?? source.open(this.limit);
-    const fresh = await client.undisturbed(() => reader.read(read), source.isSelfChecking);
+    const fresh = await client.undisturbed(
+      () => reader.read(read),
+      () => !!source.isSelfChecking
+    );
     // A reading that has not changed stays the same object, so that its row is not drawn again.
     const earlier = this.readings.get(key)?.readings ?? [];
     const readings = fresh.map((now, index) => {

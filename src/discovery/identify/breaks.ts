@@ -2,13 +2,15 @@ import type { ModbusClient } from '@/modbus/client';
 import { isOwnException } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 
+export type Connected = Pick<ModbusClient, 'connectionId'>;
+
 export interface WatchedReads {
   read: ReadWords;
   /** Whether a reconnect or a gateway's refusal lay between two replies. Either can hide a swap. */
   spansBreak(): boolean;
 }
 
-export function watchForBreaks(source: ReadWords, client: ModbusClient): WatchedReads {
+export function watchForBreaks(source: ReadWords, client: Connected): WatchedReads {
   let firstConnectionId: number | undefined;
   let hasFailed = false;
   let spansBreak = false;

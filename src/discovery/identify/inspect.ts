@@ -7,7 +7,7 @@ import type { ReadWords } from '@/modbus/tables';
 import { ReadLimit } from '@/points/read-limit';
 import { walkModels, type ModelList } from '@/sunspec/walk';
 import { isAmong, MARKERS, type Landmark } from '../units/landmarks';
-import { foundIn, UNASKED, type Fingerprint } from './fingerprint';
+import { foundIn, isFound, UNASKED, type Fingerprint } from './fingerprint';
 import { identify as identifyUnit } from './identify';
 import { unitLink } from './link';
 import { listModels } from './list-models';
@@ -110,8 +110,11 @@ function inspectOnce(
       return (list = await listModels(read, client, base, limit));
     };
     onStage?.('identifying');
-    let found = await identifyUnit(link, { depth: 'quick', known, landmark, walk });
-    if (options.depth === 'full') found = await identifyUnit(link, { depth: 'full', known: found });
+    const ask = async (): Promise<Fingerprint> => {
+      const first = await identifyUnit(link, { depth: 'quick', known, landmark, walk });
+      return options.depth === 'full' ? identifyUnit(link, { depth: 'full', known: first }) : first;
+    };
+    const found = await client.undisturbed(ask, ({ sunspec }) => isFound(sunspec));
     const finding = findingOf(found, list);
     return finding.kind === 'modbus' && landmark && found.sunspec === 'silent'
       ? { ...finding, landmark }

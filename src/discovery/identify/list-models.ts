@@ -1,17 +1,16 @@
-import type { ModbusClient } from '@/modbus/client';
 import type { ReadWords } from '@/modbus/tables';
 import type { ReadLimit } from '@/points/read-limit';
 import { ownCommonModel } from '@/sunspec/model-sets';
 import { readIdentity } from '@/sunspec/identity';
 import { partialReasonOf, walkModels, type ModelList } from '@/sunspec/walk';
-import { watchForBreaks } from './breaks';
+import { watchForBreaks, type Connected } from './breaks';
 
 const MAX_WALKS = 3;
 const UNSETTLED: ModelList = { models: [], identity: null, partial: { kind: 'unsettled' } };
 
 async function walkAndConfirm(
   read: ReadWords,
-  client: ModbusClient,
+  client: Connected,
   base: number,
   limit: ReadLimit
 ): Promise<ModelList> {
@@ -34,7 +33,7 @@ async function walkAndConfirm(
 /** A walk whose models are those of the device that it names. It starts again if another took over. */
 export async function listModels(
   read: ReadWords,
-  client: ModbusClient,
+  client: Connected,
   base: number,
   limit: ReadLimit
 ): Promise<ModelList> {

@@ -91,6 +91,7 @@ export const MIGRATIONS = [
   );`,
   `ALTER TABLE writeLog ADD oldWords TEXT;
   ALTER TABLE writeLog ADD planId TEXT;
+  ALTER TABLE devices ADD fingerprint TEXT;
   CREATE TABLE powerLimits (
     id TEXT PRIMARY KEY REFERENCES devices (id) ON DELETE CASCADE,
     limits TEXT NOT NULL

@@ -13,6 +13,7 @@ import type { Target } from '@/modbus/target';
 import { ReadLimit } from '@/points/read-limit';
 import { useDevices } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
+import type { Device } from '@/types/device.types';
 import { Cancelled, ignoreCancelled, throwIfCancelled } from '@/utils/async';
 import { denial, onLocalNetwork, pool, until, withinEpoch } from '../app/network.service';
 import { siteRuntime } from '../site/runtime';
@@ -25,18 +26,24 @@ import { sessionOf } from './session.service';
 
 export type ConnectOutcome = Saving | { kind: 'failed'; target: Target; fault: Fault };
 
+/** What to ask where a saved device should answer. */
+export function expectationOf(device: Device): InspectOptions {
+  const known = namedBy(device.fingerprint) ? device.fingerprint : sessionOf(device.id).stranger;
+  return { known, landmark: landmarkOf(device) };
+}
+
 /** What to ask at `target`, going by the device that is saved there or that a survey has listed. */
 function expectationAt(target: Target, listed?: Finding): InspectOptions {
   const { devices } = useDevices.getState();
   const saved = devices.find((device) => isSavedAt(device, target));
-  const landmark = (listed?.kind === 'modbus' && listed.landmark) || (saved && landmarkOf(saved));
-  const seen = listed ? fingerprintOf(listed) : saved && sessionOf(saved.id).stranger;
-  if (saved) return { landmark, known: namedBy(saved.fingerprint) ? saved.fingerprint : seen };
+  const own = saved && expectationOf(saved);
+  const known = own?.known ?? (listed && fingerprintOf(listed));
+  const landmark = (listed?.kind === 'modbus' && listed.landmark) || own?.landmark;
   // Connect waits for the maps and function 43 only where they can show that a device has moved.
   const mayHaveMoved = devices.some(
     ({ listing, fingerprint }) => listing.kind === 'modbus' && namedBy(fingerprint)
   );
-  return { landmark, known: seen, depth: mayHaveMoved ? 'full' : 'quick' };
+  return { landmark, known, depth: mayHaveMoved && !saved ? 'full' : 'quick' };
 }
 
 /** An attempt that the background or a network change cuts is repeated; offline it is cancelled. */

@@ -15,6 +15,7 @@ interface DeviceRow extends Omit<Device, keyof KnownDevice | 'isMapOff'>, Target
   partial: string;
   map: string | null;
   recognition: Cells['recognition'];
+  fingerprint: string;
 }
 
 export function toRow(device: Device): DeviceRow {
@@ -29,6 +30,7 @@ export function toRow(device: Device): DeviceRow {
     partial: JSON.stringify(listing.partial),
     map: listing.map ?? null,
     recognition: isMapOff ? 'off' : fingerprint.fc43 === 'unasked' ? 'new' : 'asked',
+    fingerprint: JSON.stringify(fingerprint),
   };
 }
 

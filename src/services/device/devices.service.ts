@@ -6,6 +6,7 @@ import type { Device } from '@/types/device.types';
 import { JobQueue } from '@/utils/queue';
 import { readRows } from '../app/rows.service';
 import { deleteRow, putRow } from '../app/storage.service';
+import { siteRuntime } from '../site/runtime';
 import { DEVICE_SPARES, deviceRow, toRow } from './device-row';
 
 // One change at a time, so that a late refresh neither undoes a rename nor revives a deleted device.
@@ -25,8 +26,9 @@ export function readDevices(siteId: string): Promise<Device[]> {
   return readRows('devices', deviceRow, query);
 }
 
+/** Cancelled if the site is left before its turn comes. */
 export function addDevice(device: Device): Promise<Device> {
-  return deviceChanges.run(() => store(device));
+  return deviceChanges.run(() => store(device), siteRuntime().signal);
 }
 
 /** Undefined when the device has been deleted meanwhile. */

@@ -117,6 +117,16 @@ export function savedAs(
   );
 }
 
+/** As `likenessOf`, but a nameless device does not take the name of one of `others`. */
+export function likenessAmong(
+  others: readonly Device[],
+  device: Device,
+  finding: Finding
+): Likeness {
+  const [owner = device] = savedAs([device, ...others], [{ target: device.connection, finding }]);
+  return owner === device ? likenessOf(device, finding) : 'other';
+}
+
 /** The other units of a host that has a new address, where nothing is saved in their new place. */
 export function neighboursOf(devices: readonly Device[], from: Target, to: Target): Device[] {
   if (isOnPort({ connection: from }, to) || from.unitId !== to.unitId) return [];

@@ -13,7 +13,8 @@ import { cancellable } from '@/utils/async';
 import { withinEpoch } from '../app/network.service';
 import { perSite } from '../site/runtime';
 import { updateDevice } from './devices.service';
-import { isSavedAt, savedAs } from './matching';
+import { isSavedAt, likenessAmong } from './matching';
+import { noteFailure } from './monitors.service';
 import { requireDevice, sessionOf, withDevice } from './session.service';
 
 /** An inverter that gave zeros at night is recognised by day, without five reads at each opening. */
@@ -35,11 +36,11 @@ async function completeFingerprint(
   const finding = findingOf(await identify(link, { depth: 'full', known }));
   await updateDevice(id, (saved) => {
     if (deviceKeyOf(saved) !== deviceKeyOf(before)) return {};
-    const target = saved.connection;
-    const others = useDevices.getState().devices.filter((each) => isSavedAt(each, target));
-    const [owner] = savedAs([saved, ...others], [{ target, finding }]);
-    if (isByUser || owner === saved) return factsFrom(finding, saved);
+    const here = useDevices.getState().devices.filter((each) => isSavedAt(each, saved.connection));
+    if (isByUser || likenessAmong(here, saved, finding) === 'same')
+      return factsFrom(finding, saved);
     sessionOf(id).distrust(fingerprintOf(finding));
+    noteFailure(id, 'other-device');
     return {};
   });
 }
