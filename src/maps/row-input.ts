@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import { MAX_READ_REGISTERS } from '@/modbus/requests';
+import { ADDRESS_SPACE, MAX_READ_REGISTERS } from '@/modbus/requests';
 import { holdsBits, type Table } from '@/modbus/tables';
-import type { Adjustments, WordOrder } from '@/points/slot';
 import { fail, ok, type Result } from '@/utils/result';
+import { parseAddress, parseDecimal, parseMarkers, type DecimalMark } from './cell-numbers';
 import {
   exponentOf,
   isNumberType,
@@ -15,110 +15,112 @@ import {
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_UNIT_LENGTH = 24;
-const LAST_ADDRESS = 0xffff;
-const MAX_MULTIPLIER_LENGTH = 48;
 const MAX_MULTIPLIER_EXPONENT = 18;
 
-export type RowField = Exclude<keyof MapRow, keyof Adjustments | 'markers'>;
+export const LIMIT_FIELDS = ['atLeast', 'atMost', 'zeroWithin'] as const;
+
+/** The type names a row's bit, and the order says whether its bytes are swapped. */
+export type RowField = Exclude<keyof MapRow, 'bit' | 'swapsBytes'>;
 /** A row as text, from a form or a file. */
 export type RowText = Record<RowField, string>;
-export type DecimalMark = '.' | ',';
 
 export type RowProblem = { field: RowField; found: string } & (
   | { kind: 'missing' | 'too-long' | 'name-taken' | 'unknown' | 'ambiguous' | 'past-last-address' }
-  | { kind: 'not-for-text' | 'not-for-bits' }
+  | { kind: 'not-for-text' | 'not-for-bits' | 'unclear-factor' }
   | { kind: 'unit-misfit'; units: string[] }
 );
 
-const spellings = <Value extends string>(table: Record<Value, string>): Map<string, Value> =>
+export const spellings = <Value extends string>(table: Record<Value, string>): Map<string, Value> =>
   new Map(
     (Object.entries(table) as [Value, string][]).flatMap(([value, words]) =>
-      words.split(' ').map((word) => [word, value] as const)
+      words.split(/\s+/).map((word) => [word, value] as const)
     )
   );
 
 /** Lower case, without spaces, hyphens and underscores. */
 export const folded = (text: string): string => text.toLowerCase().replace(/[\s_-]/g, '');
 
+export const oneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+
 const TABLE_NAMES = spellings<Table>({
-  holding: 'holding holdingregister holdingregisters',
-  input: 'input inputregister inputregisters',
-  coil: 'coil coils',
-  discrete: 'discrete discreteinput discreteinputs',
+  holding: 'holding holdingregister holdingregisters 4x',
+  input: 'input inputregister inputregisters 3x',
+  coil: 'coil coils 0x',
+  discrete: 'discrete discreteinput discreteinputs 1x',
 });
-const ORDER_NAMES = spellings<WordOrder>({
-  'high-first': 'highfirst highwordfirst abcd',
+const ORDERS = {
+  'high-first': { order: 'high-first', swapsBytes: false },
+  'low-first': { order: 'low-first', swapsBytes: false },
+  BADC: { order: 'high-first', swapsBytes: true },
+  DCBA: { order: 'low-first', swapsBytes: true },
+} as const;
+export type OrderName = keyof typeof ORDERS;
+const ORDER_NAMES = spellings<OrderName>({
+  'high-first': 'highfirst highwordfirst abcd ab bigendian',
   'low-first': 'lowfirst lowwordfirst cdab',
+  BADC: 'badc ba',
+  DCBA: 'dcba',
 });
 const TYPE_NAMES = spellings({
-  uint16: 'uint16 u16',
-  int16: 'int16 s16 i16 sint16',
-  uint32: 'uint32 u32',
-  int32: 'int32 s32 i32 sint32',
-  uint64: 'uint64 u64',
-  int64: 'int64 s64 i64 sint64',
-  float32: 'float32 f32 float',
+  uint16: 'uint16 u16 unsigned16 ushort word',
+  int16: 'int16 s16 i16 sint16 signed16 short',
+  uint32: 'uint32 u32 unsigned32 udint dword',
+  int32: 'int32 s32 i32 sint32 signed32 dint',
+  uint64: 'uint64 u64 unsigned64',
+  int64: 'int64 s64 i64 sint64 signed64',
+  float32: 'float32 f32 float real',
   float64: 'float64 f64 double',
 });
 const BIT_NAMES = ['', 'bit', 'bool', 'boolean', 'uint16', 'u16'];
 
-function parseType(text: string): RowType | undefined {
-  const size = Number(/^str(?:ing)?:(\d{1,3})$/.exec(folded(text))?.[1]);
-  return size >= 1 && size <= MAX_READ_REGISTERS ? `string:${size}` : TYPE_NAMES.get(folded(text));
+export const parseTable = (text: string): Table | undefined =>
+  TABLE_NAMES.get(folded(text).replace(/^modbus/, ''));
+
+export const parseOrder = (text: string): OrderName | undefined => ORDER_NAMES.get(folded(text));
+
+export function parseType(text: string): { type: RowType; bit?: number } | undefined {
+  const name = folded(text);
+  const bit = /^bit:(\d|1[0-5])$/.exec(name)?.[1];
+  if (bit) return { type: 'uint16', bit: Number(bit) };
+  const size = Number(/^str(?:ing)?:(\d{1,3})$/.exec(name)?.[1]);
+  if (size >= 1 && size <= MAX_READ_REGISTERS) return { type: `string:${size}` };
+  const type = TYPE_NAMES.get(name);
+  return type && { type };
 }
 
-/** "1,250" and "1.250" are one and a quarter to some, and over a thousand to others. */
-const TWO_READINGS = /^[-−+]?[1-9]\d{0,2}([.,])\d{3}$/;
+const FACTOR_THEN_UNIT = /^(\d*[.,]?\d+(?:e-?\d+)?) ?([\p{L}°%℃€$][^\d]*\d?)?$/iu;
+/** As in "V/10" and "°C x 10", which multiply at one maker and divide at another. */
+const OTHER_FACTOR = /[x×*/÷^] ?-?10+\b|\b10+ ?[×*^]|\b0[.,]\d/i;
 
-/** The mark in a number that can only be a decimal one. */
-export function decimalMarkOf(text: string): DecimalMark | null {
-  if (TWO_READINGS.test(text)) return null;
-  return (/^[-−+]?\d*([.,])\d+(e[-+]?\d+)?$/i.exec(text)?.[1] as DecimalMark | undefined) ?? null;
+/** Manuals give "0.1V" as a unit. Beside the same multiplier, it says one thing twice. */
+function scaleOf(
+  multiplier: Big,
+  unit: string,
+  mark: DecimalMark | null
+): { multiplier: Big; unit: string } | null {
+  const [, number, rest = ''] = (unit !== '1' && FACTOR_THEN_UNIT.exec(unit)) || [];
+  if (!number) return OTHER_FACTOR.test(unit) ? null : { multiplier, unit };
+  const factor = parseDecimal(number, mark);
+  if (typeof factor === 'string' || !canMultiply(factor) || /^x/i.test(rest)) return null;
+  if (factor.eq(1)) return { multiplier, unit: rest };
+  return multiplier.eq(1) || multiplier.eq(factor) ? { multiplier: factor, unit: rest } : null;
 }
 
-function parseAddress(text: string, mark: DecimalMark | null): number | 'ambiguous' | 'unknown' {
-  const [, prefixed, suffixed] = /^(?:0x([\da-f]+)|([\da-f]+)h)$/i.exec(text) ?? [];
-  const hex = prefixed ?? suffixed;
-  if (hex) return parseInt(hex, 16);
-  const separator = TWO_READINGS.exec(text)?.[1];
-  if (separator && text.endsWith('000')) {
-    if (!mark) return 'ambiguous';
-    if (separator === mark) return parseInt(text, 10);
-  }
-  // A spreadsheet may group the digits, and add decimals that are all 0.
-  const digits = /^([1-9]\d{0,2}[\s'’.,]\d{3}|\d+)(?:[.,]0+)?$/.exec(text)?.[1];
-  return digits ? Number(digits.replace(/\D/, '')) : 'unknown';
-}
-
-function parseMultiplier(text: string, mark: DecimalMark | null): Big | 'ambiguous' | 'unknown' {
-  const separator = TWO_READINGS.exec(text)?.[1];
-  if (separator && separator !== mark) return 'ambiguous';
-  const plain = text.replace(',', '.').replace('−', '-').replace(/^\+/, '');
-  const isNumber =
-    text.length <= MAX_MULTIPLIER_LENGTH && /^-?(\d+\.?\d*|\.\d+)(e[-+]?\d{1,3})?$/i.test(plain);
-  if (!isNumber) return 'unknown';
-  const number = new Big(plain);
-  const isUsable =
-    !number.eq(0) &&
-    Math.abs(number.e) <= MAX_MULTIPLIER_EXPONENT &&
-    number.toFixed().length <= MAX_MULTIPLIER_LENGTH;
-  return isUsable ? number : 'unknown';
-}
-
-const oneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+const canMultiply = (number: Big): boolean =>
+  !number.eq(0) && Math.abs(number.e) <= MAX_MULTIPLIER_EXPONENT;
 
 export interface RowContext {
-  isTaken(name: string): boolean;
+  isTaken?(name: string): boolean;
   /** Null where the writer's custom is not known. */
   decimalMark: DecimalMark | null;
 }
 
 /** The rules for a named value, the same in the form and in a file. Gives the first problem. */
 export function parseRow(
-  given: RowText,
+  given: Partial<RowText>,
   { isTaken, decimalMark }: RowContext
 ): Result<MapRow, RowProblem> {
-  const text = (field: RowField): string => oneLine(given[field]);
+  const text = (field: RowField): string => (given[field] ? oneLine(given[field]) : '');
   const refuse = (
     field: RowField,
     kind: Exclude<RowProblem['kind'], 'unit-misfit'>
@@ -129,27 +131,35 @@ export function parseRow(
 
   const name = text('name').normalize();
   if (name === '' || name.length > MAX_NAME_LENGTH) return refuse('name', 'too-long');
-  if (isTaken(name)) return refuse('name', 'name-taken');
+  if (isTaken?.(name)) return refuse('name', 'name-taken');
 
-  const table = TABLE_NAMES.get(folded(text('table')));
+  const table = parseTable(text('table'));
   if (!table) return refuse('table', 'unknown');
   const isBit = holdsBits(table);
   if (isBit && !BIT_NAMES.includes(folded(text('type')))) return refuse('type', 'not-for-bits');
-  const type = isBit ? 'uint16' : parseType(text('type'));
-  if (!type) return refuse('type', 'unknown');
+  const typed = parseType(isBit ? 'uint16' : text('type'));
+  if (!typed) return refuse('type', 'unknown');
+  const { type } = typed;
 
   const address = parseAddress(text('address'), decimalMark);
   if (typeof address === 'string') return refuse('address', address);
-  if (address + sizeOfType(type) - 1 > LAST_ADDRESS) return refuse('address', 'past-last-address');
+  if (address + sizeOfType(type) > ADDRESS_SPACE) return refuse('address', 'past-last-address');
 
-  const order = ORDER_NAMES.get(folded(text('order')) || 'highfirst');
-  if (!order) return refuse('order', 'unknown');
-  const multiplier = parseMultiplier(text('multiplier') || '1', decimalMark);
-  if (typeof multiplier === 'string') return refuse('multiplier', multiplier);
-  if (!isNumberType(type) && !multiplier.eq(1)) return refuse('multiplier', 'not-for-text');
+  const orderName = parseOrder(text('order') || 'high-first');
+  if (!orderName) return refuse('order', 'unknown');
+  const { order, swapsBytes } = ORDERS[orderName];
 
-  const unit = text('unit');
-  if (unit.length > MAX_UNIT_LENGTH) return refuse('unit', 'too-long');
+  const stated = parseDecimal(text('multiplier') || '1', decimalMark);
+  if (typeof stated === 'string') return refuse('multiplier', stated);
+  if (!canMultiply(stated)) return refuse('multiplier', 'unknown');
+  if (text('unit').length > MAX_UNIT_LENGTH) return refuse('unit', 'too-long');
+  const scale = scaleOf(stated, text('unit'), decimalMark);
+  if (!scale) return refuse('unit', 'unclear-factor');
+  const { multiplier, unit } = scale;
+  if (!isNumberType(type) && !multiplier.eq(1)) {
+    return refuse(stated.eq(1) ? 'unit' : 'multiplier', 'not-for-text');
+  }
+
   const role = text('role').toLowerCase().replace(/[ _]/g, '-') || null;
   if (role !== null && !isRowRole(role)) return refuse('role', 'unknown');
   if (role !== null && !isNumberType(type)) return refuse('role', 'not-for-text');
@@ -158,27 +168,55 @@ export function parseRow(
   }
 
   const hasOrder = isNumberType(type) && sizeOfType(type) > 1;
-  return ok({
+  const row: MapRow = {
     name,
     table,
     address,
-    type,
+    ...typed,
     order: hasOrder ? order : 'high-first',
+    ...(swapsBytes && !isBit && { swapsBytes }),
     multiplier: multiplier.toFixed(),
     unit,
     role,
     notes: text('notes'),
-  });
+  };
+  for (const field of ['offset', ...LIMIT_FIELDS] as const) {
+    if (text(field) === '') continue;
+    const number = parseDecimal(text(field), decimalMark);
+    if (typeof number === 'string') return refuse(field, number);
+    if (field === 'offset' && number.eq(0)) continue;
+    if (!isNumberType(type)) return refuse(field, 'not-for-text');
+    row[field] = number.toFixed();
+  }
+  if (text('markers') === '') return ok(row);
+  if (!isNumberType(type)) return refuse('markers', 'not-for-text');
+  const markers = parseMarkers(text('markers'), type);
+  if (!markers) return refuse('markers', 'unknown');
+  return ok(markers.length > 0 ? { ...row, markers } : row);
+}
+
+function orderNameOf({ type, order, swapsBytes }: MapRow): OrderName | '' {
+  if (swapsBytes) return order === 'low-first' ? 'DCBA' : 'BADC';
+  return isNumberType(type) && sizeOfType(type) > 1 ? order : '';
 }
 
 export function textOfRow(row: MapRow): RowText {
-  const isNumber = isNumberType(row.type);
+  const { name, table, unit, notes, offset = '', atLeast = '', atMost = '', zeroWithin = '' } = row;
+  const type = row.bit === undefined ? row.type : `bit:${row.bit}`;
   return {
-    ...row,
+    name,
+    table,
     address: String(row.address),
-    type: holdsBits(row.table) ? 'bit' : row.type,
-    order: isNumber && sizeOfType(row.type) > 1 ? row.order : '',
-    multiplier: isNumber ? row.multiplier : '',
+    type: holdsBits(table) ? 'bit' : type,
+    order: orderNameOf(row),
+    multiplier: isNumberType(row.type) ? row.multiplier : '',
+    offset,
+    markers: row.markers?.join(' ') ?? '',
+    atLeast,
+    atMost,
+    zeroWithin,
+    unit,
     role: row.role ?? '',
+    notes,
   };
 }

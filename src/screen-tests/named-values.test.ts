@@ -158,6 +158,7 @@ test('values are used on another device, exported, and deleted with their device
   await waitToSee('20.0 °C');
 
   await tap(t.maps.export);
+  await answer(t.lists.export.csv);
   expect(phone.savedFiles[0].text.split('\r\n')[1]).toBe('Tank,holding,10,uint16,,0.1,°C,,');
   await goBack();
   await tap(t.device.deleteDevice);

@@ -15,7 +15,7 @@ import * as quirks from '@tools/stand-in/quirks';
 import { RegisterMap } from '@tools/stand-in/registers';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
 import { inspect } from '@/discovery/identify/inspect';
-import { parseMapFile } from '@/maps/map-file';
+import { imported } from '@testing/lists';
 import { ConnectionPool } from '@/modbus/pool';
 import { bytesToWords, wordsToBytes } from '@/modbus/requests';
 import { withExchange } from '@/modbus/traffic';
@@ -211,7 +211,7 @@ describe('a device without SunSpec', () => {
     expect(snapshot.namedValues).toEqual(expected);
     expect((await servedAgain(snapshot, { namedRows })).namedValues).toEqual(expected);
     const { mapFile } = deviceFromSnapshot(JSON.stringify(snapshot));
-    expect(parseMapFile(Buffer.from(mapFile))).toEqual({ ok: true, value: namedRows });
+    expect(imported(mapFile).rows).toEqual(namedRows);
   });
 });
 

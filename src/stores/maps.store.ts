@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { RegisterList } from '@/maps/lists/list';
 import type { MapRow } from '@/maps/map-row';
 
 /** A map from a file. Its name is its id. */
@@ -6,6 +7,14 @@ export interface CustomMap {
   id: string;
   rows: readonly MapRow[];
   importedAt: number;
+}
+
+/** A file on its way to becoming a map. */
+export interface PickedList {
+  name: string;
+  list: RegisterList;
+  /** The device that gets its values too. */
+  deviceId?: string;
 }
 
 /** What the form for a named value starts from. */
@@ -22,6 +31,7 @@ interface Maps {
   namedValues: Readonly<Record<string, readonly MapRow[]>>;
   /** In the order of their names. */
   customMaps: CustomMap[];
+  picked: PickedList | null;
   draft: ValueDraft | null;
   setDraft(draft: ValueDraft): void;
   setAll(namedValues: Maps['namedValues'], customMaps: CustomMap[]): void;
@@ -40,6 +50,7 @@ export const useMaps = create<Maps>((set, get) => {
   return {
     namedValues: {},
     customMaps: [],
+    picked: null,
     draft: null,
     setDraft: (draft) => set({ draft }),
     setAll: (namedValues, customMaps) => set({ namedValues, customMaps: byName(customMaps) }),

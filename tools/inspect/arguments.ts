@@ -5,13 +5,14 @@ import { ALL_UNITS, formatUnitList } from '@/discovery/units/unit-list';
 import { InvalidInput } from './output';
 
 export const USAGE = `Usage: npm run -s inspect -- COMMAND
-  connect HOST [LINK] [--unit N] [--values] [--overview] [--map FILE] [--json]
+  connect HOST [LINK] [--unit N] [--values] [--overview] [--map FILE [ANSWERS]] [--json]
   units HOST [LINK] [--units 1-12,31] [--table NAME] [--address N] [--count N] [--json]
   snapshot HOST [LINK] [--unit N] [--anonymous] [--json]
   scan START END [--port N] [--unit N] [--timeout MS] [--concurrency N] [--json]
   model FILE [--json]
-  map FILE [--json]
-LINK is any of --port N, --timeout MS, --pause MS and --framing tcp|rtu`;
+  map FILE [ANSWERS] [--json]
+LINK is any of --port N, --timeout MS, --pause MS and --framing tcp|rtu
+ANSWERS is an --answer QUESTION=OPTION for each question that the file leaves open`;
 
 const OPTIONS = {
   port: { type: 'string', default: String(DEFAULTS.port) },
@@ -27,6 +28,7 @@ const OPTIONS = {
   values: { type: 'boolean', default: false },
   overview: { type: 'boolean', default: false },
   map: { type: 'string' },
+  answer: { type: 'string', multiple: true },
   anonymous: { type: 'boolean', default: false },
   json: { type: 'boolean', default: false },
   help: { type: 'boolean', short: 'h', default: false },
@@ -37,12 +39,16 @@ type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values
 const LINK = ['port', 'timeout', 'pause', 'framing'] as const;
 
 const COMMANDS = [
-  { name: 'connect', operands: 1, takes: [...LINK, 'unit', 'values', 'overview', 'map', 'json'] },
+  {
+    name: 'connect',
+    operands: 1,
+    takes: [...LINK, 'unit', 'values', 'overview', 'map', 'answer', 'json'],
+  },
   { name: 'units', operands: 1, takes: [...LINK, 'units', 'table', 'address', 'count', 'json'] },
   { name: 'snapshot', operands: 1, takes: [...LINK, 'unit', 'anonymous', 'json'] },
   { name: 'scan', operands: 2, takes: ['port', 'unit', 'timeout', 'concurrency', 'json'] },
   { name: 'model', operands: 1, takes: ['json'] },
-  { name: 'map', operands: 1, takes: ['json'] },
+  { name: 'map', operands: 1, takes: ['answer', 'json'] },
 ] as const;
 
 export interface CommandLine {

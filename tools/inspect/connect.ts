@@ -124,10 +124,10 @@ async function printFollowUp(
 export async function connectCommand(
   pool: ConnectionPool,
   target: Target,
-  wanted: { values: boolean; overview: boolean; map?: string },
+  wanted: { values: boolean; overview: boolean; map?: string; answer?: string[] },
   print: Print
 ): Promise<void> {
-  const file = wanted.map === undefined ? null : loadMap(wanted.map);
+  const file = wanted.map === undefined ? null : loadMap(wanted.map, wanted.answer);
   const limit = new ReadLimit();
   const walk = new WalkReplies();
   const landmark = landmarkOfRows(file?.rows ?? []);

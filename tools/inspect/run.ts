@@ -60,7 +60,7 @@ async function dispatch(
     case 'model':
       return modelCommand(first, print);
     case 'map':
-      return mapCommand(first, print);
+      return mapCommand(first, options.answer, print);
   }
 }
 

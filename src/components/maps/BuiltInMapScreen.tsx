@@ -5,6 +5,7 @@ import { wholeMapOf } from '@/maps/map-source';
 import type { Device } from '@/types/device.types';
 import { GoneScreen } from '../GoneScreen';
 import { Text } from '../Text';
+import { ExportButton } from './ExportButton';
 import { MapTable } from './MapTable';
 
 export function BuiltInMapScreen({ device }: { device: Device }): ReactNode {
@@ -17,6 +18,7 @@ export function BuiltInMapScreen({ device }: { device: Device }): ReactNode {
           {t.maps.signs(family)}
         </Text>
       )}
+      <ExportButton device={device} map={wholeMapOf(family)} />
     </MapTable>
   );
 }

@@ -5,11 +5,14 @@ import { t } from '@/i18n';
 import type { RegisterMap } from '@/maps/family';
 import { meaningfulSource } from '@/maps/map-source';
 import type { PointReading } from '@/points/decode';
+import type { Slot } from '@/points/slot';
 import { nameOf } from '@/services/device/devices.service';
 import type { Device } from '@/types/device.types';
+import { Fact } from '../Fact';
 import { Field } from '../Field';
 import { PointTable } from '../points/PointTable';
 import { PollControls } from '../Polling';
+import { Column } from '../Stack';
 
 interface Props {
   title: string;
@@ -17,6 +20,15 @@ interface Props {
   map: RegisterMap;
   renderMore?(reading: PointReading): ReactNode;
   children?: ReactNode;
+}
+
+function RowFacts({ slot: { table, offset } }: { slot: Slot }): ReactNode {
+  return (
+    <Column gap="xs">
+      {offset && <Fact variant="mono" label={t.maps.form.offset} value={offset} />}
+      <Fact variant="mono" label={t.registers.table} value={t.registers.tables[table]} />
+    </Column>
+  );
 }
 
 /** Every row of a map, built in or the user's own. */
@@ -32,7 +44,12 @@ export function MapTable({ title, device, map, renderMore, children }: Props): R
       source={source}
       poll={poll}
       filter={{ search }}
-      renderMore={renderMore}
+      renderMore={(reading) => (
+        <>
+          <RowFacts slot={reading.slot} />
+          {renderMore?.(reading)}
+        </>
+      )}
     >
       {children}
       <PollControls

@@ -2,22 +2,18 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
-import type { MapRow } from '@/maps/map-row';
 import { nameOf } from '@/services/device/devices.service';
-import { exportMap, removeAllValues } from '@/services/library/maps.service';
+import { removeAllValues } from '@/services/library/maps.service';
 import { useNamedValues } from '@/stores/maps.store';
-import { confirm, toast } from '@/stores/overlays.store';
+import { confirm } from '@/stores/overlays.store';
 import type { Device } from '@/types/device.types';
 import { Button, IconButton } from '../Button';
 import { EmptyCard } from '../Card';
 import { Screen } from '../Screen';
 import { Row } from '../Stack';
+import { ExportButton } from './ExportButton';
 import { MapTable } from './MapTable';
 import { ValueActions } from './ValueActions';
-
-async function exportValues(device: Device, rows: readonly MapRow[]): Promise<void> {
-  if ((await exportMap(nameOf(device), rows)) === 'saved') toast('success', t.maps.exported);
-}
 
 async function removeAllAfterAsking(device: Device, amount: number): Promise<void> {
   if (await confirm(t.maps.removeAllTitle(amount), t.maps.removeAllBody, t.maps.removeAll)) {
@@ -50,12 +46,7 @@ export function NamedValuesScreen({ device }: { device: Device }): ReactNode {
     >
       <Row wrap spread>
         <Button kind="plain" icon="playlist-add" label={t.maps.use} onPress={chooseMap} />
-        <Button
-          kind="plain"
-          icon="file-download"
-          label={t.maps.export}
-          onPress={() => void exportValues(device, rows).catch(reportError)}
-        />
+        <ExportButton device={device} map={{ rows }} ownRows={rows} />
         <IconButton
           tone="error"
           icon="delete-outline"

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { openPlusFeature } from '@/hooks/routes';
+import { addAfterAsking, importMap } from '@/hooks/maps/importMap';
+import { useImport } from '@/hooks/settings/useImport';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import type { MapRow } from '@/maps/map-row';
 import { nameOf } from '@/services/device/devices.service';
-import { addValues } from '@/services/library/maps.service';
 import { useDevices } from '@/stores/devices.store';
 import { namedValuesOf, useMaps } from '@/stores/maps.store';
-import { confirm, toast } from '@/stores/overlays.store';
 import type { Device } from '@/types/device.types';
 import { Button } from '../Button';
 import { EmptyCard, SectionTitle } from '../Card';
 import { Menu, MenuRow } from '../Menu';
+import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Column } from '../Stack';
 import { Text } from '../Text';
@@ -24,19 +24,12 @@ interface Offer {
   rows: readonly MapRow[];
 }
 
-async function mayReplace(deviceId: string, rows: readonly MapRow[]): Promise<boolean> {
-  const own = new Set(namedValuesOf(deviceId).map(({ name }) => name));
-  const clashes = rows.filter(({ name }) => own.has(name));
-  if (!clashes[0]) return true;
-  const { replaceTitle, replaceBody, replace } = t.maps;
-  return confirm(replaceTitle(clashes.length), replaceBody(clashes[0].name), replace);
-}
-
 export function UseMapScreen({ device }: { device: Device }): ReactNode {
   const maps = useMaps();
   const devices = useDevices((state) => state.devices);
   const { run } = useTask();
   const goBack = useGoBack();
+  const { isRunning, rejection, start } = useImport(() => importMap(device.id));
 
   const fromDevices = devices.flatMap((other): Offer[] => {
     const rows = namedValuesOf(other.id, maps);
@@ -52,10 +45,7 @@ export function UseMapScreen({ device }: { device: Device }): ReactNode {
   }));
   const take = ({ rows }: Offer): void =>
     run(async () => {
-      if (!(await mayReplace(device.id, rows))) return;
-      await addValues(device.id, rows);
-      toast('success', t.maps.added(rows.length));
-      goBack();
+      if (await addAfterAsking(device.id, rows)) goBack();
     });
   const section = (title: string, icon: 'memory' | 'description', offers: Offer[]): ReactNode =>
     offers.length > 0 && (
@@ -79,7 +69,7 @@ export function UseMapScreen({ device }: { device: Device }): ReactNode {
   return (
     <Screen title={t.maps.use} subtitle={nameOf(device)}>
       {fromDevices.length + fromFiles.length === 0 ? (
-        <EmptyCard text={t.maps.nothingToUse} />
+        <EmptyCard text={t.maps.noMaps} />
       ) : (
         <Text variant="small" tone="muted" centered>
           {t.maps.useHint}
@@ -91,8 +81,10 @@ export function UseMapScreen({ device }: { device: Device }): ReactNode {
         kind="secondary"
         icon="file-upload"
         label={t.maps.import}
-        onPress={() => openPlusFeature('/models')}
+        isBusy={isRunning}
+        onPress={start}
       />
+      {rejection !== null && <Notice tone="error" title={t.models.rejected} text={rejection} />}
     </Screen>
   );
 }

@@ -1,12 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { useLiveSamples } from '@/hooks/maps/useLiveSamples';
 import { useValueForm, type ValueForm } from '@/hooks/maps/useValueForm';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
-import { wordingOfValue } from '@/i18n/describe-readings';
-import { isNumberType, isRowRole, sizeOfType, type MapRow, type RowRole } from '@/maps/map-row';
-import { holdsBits } from '@/modbus/tables';
+import { isRowRole, type MapRow, type RowRole } from '@/maps/map-row';
 import { unitOfRole } from '@/points/roles';
-import { WORD_ORDERS } from '@/points/slot';
 import { nameOf } from '@/services/device/devices.service';
 import { removeValue } from '@/services/library/maps.service';
 import { useMaps, type ValueDraft } from '@/stores/maps.store';
@@ -17,12 +15,12 @@ import { Button } from '../Button';
 import { Card, Disclosure } from '../Card';
 import { Choices } from '../Choices';
 import { Fact } from '../Fact';
-import { Field, FieldRow } from '../Field';
+import { Field } from '../Field';
 import { GoneScreen } from '../GoneScreen';
 import { Menu, MenuRow } from '../Menu';
 import { Screen } from '../Screen';
 import { Column } from '../Stack';
-import { Text } from '../Text';
+import { isNumberForm, NumberFields, RegisterFields } from './ValueFields';
 
 /** A file can give a value any role. The form offers those that a card leads with. */
 const MAIN_ROLES: readonly RowRole[] = [
@@ -33,45 +31,6 @@ const MAIN_ROLES: readonly RowRole[] = [
   'energy',
   'temperature',
 ];
-
-function NumberFields({ form, row }: { form: ValueForm; row: MapRow }): ReactNode {
-  const { fields, change, errorOf } = form;
-  return (
-    <>
-      <Column gap="xs">
-        <FieldRow minWidths={[110, 110]}>
-          <Field
-            label={t.maps.form.multiplier}
-            // The decimal pad has no minus sign.
-            keyboardType="numbers-and-punctuation"
-            selectTextOnFocus
-            value={fields.multiplier}
-            onChangeText={(multiplier) => change({ multiplier })}
-            error={errorOf('multiplier')}
-          />
-          <Field
-            label={t.maps.form.unit}
-            value={fields.unit}
-            onChangeText={(unit) => change({ unit })}
-            error={errorOf('unit')}
-          />
-        </FieldRow>
-        <Text variant="caption" tone="muted">
-          {t.maps.form.multiplierHint}
-        </Text>
-      </Column>
-      {sizeOfType(row.type) > 1 && (
-        <Choices
-          label={t.registers.order}
-          options={WORD_ORDERS}
-          labelOf={(order) => t.registers.orders[order]}
-          chosen={WORD_ORDERS.find((order) => order === fields.order) ?? null}
-          onChoose={(order) => change({ order })}
-        />
-      )}
-    </>
-  );
-}
 
 function RoleChoices({
   form: { fields, change },
@@ -106,7 +65,9 @@ function RoleChoices({
 function ValueFormBody({ device, draft }: { device: Device; draft: ValueDraft }): ReactNode {
   const { row, isNew } = draft;
   const form = useValueForm(draft);
-  const isNumber = isNumberType(row.type) && !holdsBits(row.table);
+  const isNumber = isNumberForm(form);
+  const { sample } = form;
+  const textOf = useLiveSamples(device.id, sample ? [sample] : [], draft);
   const remove = async (): Promise<void> => {
     if (await confirm(t.maps.removeTitle(row.name), t.maps.removeBody, t.maps.remove)) {
       form.finish(() => removeValue(device.id, row.name));
@@ -115,15 +76,7 @@ function ValueFormBody({ device, draft }: { device: Device; draft: ValueDraft })
   return (
     <Screen title={isNew ? t.maps.form.newTitle : t.maps.form.editTitle} subtitle={nameOf(device)}>
       <Card>
-        <Column gap="xs">
-          <Fact variant="strong" label={t.maps.form.register} value={t.maps.form.place(row)} />
-          {draft.words && (
-            <Fact
-              label={t.maps.form.preview}
-              value={form.preview && wordingOfValue(form.preview).plain}
-            />
-          )}
-        </Column>
+        <Fact label={t.maps.form.preview} value={sample && textOf(sample)} />
         <Field
           autoFocus={isNew}
           label={t.maps.form.name}
@@ -135,6 +88,7 @@ function ValueFormBody({ device, draft }: { device: Device; draft: ValueDraft })
         />
         {isNumber && <NumberFields form={form} row={row} />}
       </Card>
+      <RegisterFields form={form} row={row} />
       {isNumber && <RoleChoices form={form} row={row} />}
       <Button label={t.common.save} onPress={form.save} />
       {!isNew && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { importMap, useImport } from '@/hooks/settings/useImport';
+import { importMap } from '@/hooks/maps/importMap';
+import { useImport } from '@/hooks/settings/useImport';
 import { t } from '@/i18n';
 import { deleteCustomMap } from '@/services/library/maps.service';
 import { useMaps } from '@/stores/maps.store';
@@ -25,7 +26,7 @@ export function CustomMaps({ now }: { now: number }): ReactNode {
       <SectionTitle isFlush text={t.maps.custom} />
       <Button icon="file-upload" label={t.maps.import} isBusy={isRunning} onPress={start} />
       {rejection !== null && <Notice tone="error" title={t.models.rejected} text={rejection} />}
-      {maps.length === 0 && <EmptyCard text={t.maps.customEmpty} />}
+      {maps.length === 0 && <EmptyCard text={t.maps.noMaps} />}
       <Menu>
         {maps.map(({ id, rows, importedAt }) => (
           <ImportedEntry

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { t } from '@/i18n';
-import { slotOf } from '@/maps/map-source';
+import type { MapRow } from '@/maps/map-row';
 import { parseRow, textOfRow, type RowField, type RowText } from '@/maps/row-input';
-import { readingOf, type PointReading } from '@/points/decode';
 import { addValues, replaceValue } from '@/services/library/maps.service';
 import { useMaps, useNamedValues, type ValueDraft } from '@/stores/maps.store';
 import { toast } from '@/stores/overlays.store';
@@ -20,14 +19,14 @@ export interface ValueForm {
   fields: RowText;
   change(changes: Partial<RowText>): void;
   errorOf(field: RowField): string | undefined;
-  /** The words that were last read, as the form would show them. */
-  preview: PointReading | null;
+  /** What the fields describe so far, whatever its name. */
+  sample: MapRow | null;
   save(): void;
   /** Runs a change that ends the form, and leaves without asking about what was typed. */
   finish(change: () => Promise<void>): void;
 }
 
-export function useValueForm({ deviceId, row, words, isNew }: ValueDraft): ValueForm {
+export function useValueForm({ deviceId, row, isNew }: ValueDraft): ValueForm {
   const { fields, typed, change } = useForm<RowField>(textOfRow(row));
   const rows = useNamedValues(deviceId);
   const [showsProblem, setShowsProblem] = useState(false);
@@ -44,14 +43,12 @@ export function useValueForm({ deviceId, row, words, isNew }: ValueDraft): Value
     });
 
   // The app writes decimal points, but a typed 1.000 may be a thousand.
-  const decimalMark = typed.multiplier === undefined ? '.' : null;
+  const decimalMark =
+    (typed.multiplier ?? typed.offset ?? typed.address) === undefined ? '.' : null;
   const isTaken = (name: string): boolean =>
     name !== row.name && rows.some((each) => each.name === name);
   const parsed = parseRow(fields, { isTaken, decimalMark });
-  const unnamed = parseRow(
-    { ...fields, name: '-', role: '' },
-    { isTaken: () => false, decimalMark }
-  );
+  const unnamed = parseRow({ ...fields, name: '-', role: '' }, { decimalMark });
 
   return {
     fields,
@@ -60,7 +57,7 @@ export function useValueForm({ deviceId, row, words, isNew }: ValueDraft): Value
       showsProblem && !parsed.ok && parsed.problem.field === field
         ? t.problems.mapRow(parsed.problem)
         : undefined,
-    preview: words && unnamed.ok ? readingOf(slotOf(unnamed.value), words) : null,
+    sample: unnamed.ok ? unnamed.value : null,
     finish,
     save: () => {
       setShowsProblem(!parsed.ok);

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
-import { pickMap, saveCustomMap } from '@/services/library/maps.service';
 import { conflictOf, pickModel, saveCustomModel } from '@/services/library/models.service';
-import { useMaps } from '@/stores/maps.store';
 import { confirm, toast } from '@/stores/overlays.store';
 import { useTask } from '../useTask';
 
@@ -31,18 +29,6 @@ export const importModel: ImportFile = async () => {
   if (!(await mayReplace(parsed.value.id))) return;
   await saveCustomModel(parsed.value);
   toast('success', t.models.imported(parsed.value.id));
-};
-
-export const importMap: ImportFile = async () => {
-  const parsed = await pickMap();
-  if (!parsed) return;
-  if (!parsed.ok) return t.problems.mapFile(parsed.problem);
-  const { id } = parsed.value;
-  const { title, body } = t.maps.replaceImported;
-  const isTaken = useMaps.getState().customMaps.some((map) => map.id === id);
-  if (isTaken && !(await confirm(title(id), body, t.models.replace))) return;
-  await saveCustomMap(parsed.value);
-  toast('success', t.maps.imported(id));
 };
 
 export function useImport(importFile: ImportFile): Import {

@@ -10,6 +10,7 @@ export { guides } from './guides';
 export { events, recording, visit } from './history';
 export { home } from './home';
 export { limit } from './limit';
+export { lists } from './lists';
 export { maps } from './maps';
 export { model } from './model';
 export { models } from './models';

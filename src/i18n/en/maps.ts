@@ -1,5 +1,5 @@
 import type { RegisterMap } from '@/maps/family';
-import type { MapRow, RowRole } from '@/maps/map-row';
+import type { RowRole } from '@/maps/map-row';
 import { count } from './plural';
 
 const ROLES: Partial<Record<RowRole, string>> = {
@@ -54,21 +54,26 @@ export const maps = {
   removeAllTitle: (amount: number): string => `Remove ${count(amount, 'named value')}?`,
   removeAllBody: 'Export them first to keep a copy. The device is not changed.',
   export: 'Export',
-  exported: 'Saved as a CSV file',
   form: {
     newTitle: 'Save as value',
     editTitle: 'Edit value',
-    place: ({ table, address, type }: MapRow): string =>
-      table === 'coil' || table === 'discrete'
-        ? `${table} ${address}`
-        : `${table} ${address} · ${type}`,
-    register: 'Register',
+    address: 'Address (0-based)',
+    addressHint: 'One less than in a manual that counts from 1.',
+    useManual: (meant: string): string => `Use ${meant}`,
+    type: 'Type',
+    length: 'Length in registers',
     name: 'Name',
     nameExample: 'e.g. Tank temperature',
     multiplier: 'Multiplier',
-    multiplierHint: 'Value = raw × multiplier. For a gain of 10 that divides, enter 0.1.',
+    multiplierHint: 'Value = raw × multiplier + offset. For a gain of 10 that divides, enter 0.1.',
+    offset: 'Offset',
+    markers: 'Not available at',
+    markersExample: 'e.g. 0xFFFF',
+    atLeast: 'At least',
+    atMost: 'At most',
+    zeroWithin: 'Zero within',
     unit: 'Unit',
-    preview: 'Last read as',
+    preview: 'Reads as',
     overview: 'Use in the overview',
     role: 'Show it as',
     noRole: 'Nothing',
@@ -86,8 +91,7 @@ export const maps = {
   useHint: 'Its values are copied to this device, where you can edit them.',
   fromDevices: 'From another device',
   fromFiles: 'Imported',
-  nothingToUse:
-    'No other device at this site has named values, and no map has been imported. Import one as a CSV file.',
+  noMaps: 'No maps yet. Import Home Assistant’s Modbus YAML, or a register list as CSV.',
   replaceTitle: (amount: number): string => `Replace ${count(amount, 'value')}?`,
   replaceBody: (first: string): string =>
     `The map has names that this device uses already, such as “${first}”. Its own take their place.`,
@@ -97,8 +101,6 @@ export const maps = {
   // Imported maps
   custom: 'Register maps',
   import: 'Import a map',
-  customEmpty:
-    'No register maps yet. Import a CSV file with the columns name, table, address and type, and optionally order, multiplier, unit, role and notes.',
   imported: (name: string): string => `${name} imported. Use it from a device’s Named values`,
   facts: (amount: number, when: string): string => `${count(amount, 'value')} · imported ${when}`,
   replaceImported: {

@@ -1,16 +1,15 @@
 import { t } from '@/i18n';
-import {
-  checkMapFileSize,
-  mapNameOf,
-  parseMapFile,
-  writeMapFile,
-  type MapFileProblem,
-} from '@/maps/map-file';
+import type { ListProblem } from '@/maps/lists/list';
+import { checkMapFileSize, mapNameOf, parseMapFile } from '@/maps/map-file';
 import { MAX_MAP_ROWS, mergeRows, type MapRow } from '@/maps/map-row';
 import { mapSource } from '@/maps/map-source';
-import { pickFile, saveFile } from '@/platform/files';
+import { faultOf } from '@/modbus/errors';
+import type { RegisterRange } from '@/modbus/tables';
+import { pickFile } from '@/platform/files';
 import type { PointReading } from '@/points/decode';
-import { namedValuesOf, useMaps, type CustomMap } from '@/stores/maps.store';
+import { rangeSource } from '@/points/range-source';
+import { refusalOf } from '@/points/refusal';
+import { namedValuesOf, useMaps, type CustomMap, type PickedList } from '@/stores/maps.store';
 import { useEntitlement } from '@/stores/settings.store';
 import { JobQueue } from '@/utils/queue';
 import { ok, type Result } from '@/utils/result';
@@ -60,19 +59,28 @@ export async function readNamedValues(id: string, signal: AbortSignal): Promise<
   return rows.length === 0 ? [] : readPoints(id, mapSource({ rows }), signal);
 }
 
-export function exportMap(name: string, rows: readonly MapRow[]): Promise<'saved' | 'cancelled'> {
-  return saveFile({ name: `${name}.csv`, mimeType: 'text/csv', text: writeMapFile(rows) });
+/** One request. Null where the device says that it has no such registers. */
+export async function readWords(
+  id: string,
+  range: RegisterRange,
+  signal: AbortSignal
+): Promise<number[] | null> {
+  try {
+    const readings = await readPoints(id, rangeSource(range, 'hex'), signal);
+    return readings.flatMap(({ words }) => words ?? []);
+  } catch (error) {
+    if (refusalOf(faultOf(error)) === 'stated') return null;
+    throw error;
+  }
 }
 
 /** Lets the user choose a file, and checks it. Null when they back out. */
-export async function pickMap(): Promise<Result<CustomMap, MapFileProblem> | null> {
+export async function pickList(): Promise<Result<PickedList, ListProblem> | null> {
   const file = useEntitlement.getState().plus ? await pickFile() : null;
   if (!file) return null;
   const size = checkMapFileSize(file.size);
-  const rows = size.ok ? parseMapFile(await file.bytes()) : size;
-  return rows.ok
-    ? ok({ id: mapNameOf(file.name), rows: rows.value, importedAt: Date.now() })
-    : rows;
+  const list = size.ok ? parseMapFile(await file.bytes(), file.name) : size;
+  return list.ok ? ok({ name: mapNameOf(file.name), list: list.value }) : list;
 }
 
 export async function saveCustomMap(map: CustomMap): Promise<void> {

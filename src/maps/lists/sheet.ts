@@ -1,0 +1,246 @@
+import type { Table } from '@/modbus/tables';
+import { manualAddressOf } from '@/points/manual-address';
+import { WORD_ORDERS } from '@/points/slot';
+import { fail, ok, type Result } from '@/utils/result';
+import { decimalMarkOf, type DecimalMark } from '../cell-numbers';
+import { MAX_MAP_ROWS, type MapRow } from '../map-row';
+import { LIMIT_FIELDS, parseRow, parseTable } from '../row-input';
+import type { Answers, Entry, ListProblem, Question, RegisterList, SkipReason } from './list';
+import { addressColumnOf, type AddressColumn } from './sheet-addresses';
+import { isBitsType, isBlank, sheetTypeOf, tableOfFunction, type SheetType } from './sheet-cells';
+import { cellOf, layoutOf, type Column, type Layout, type Topic } from './sheet-columns';
+import { sheetLinesOf, type Line, type SheetLines } from './sheet-lines';
+import { scalingColumnsOf, scalingOf, type ScalingColumn } from './sheet-scaling';
+import { statedOrder, statedTable } from './sheet-statements';
+
+const EXAMPLE_LENGTH = 24;
+const TOTAL = /^((sub|grand )?totals?|sum|summe|gesamt):?$/i;
+const NUMBER_TOPICS: (Topic | undefined)[] = ['multiplier', 'divisor', 'factor', 'offset'];
+
+interface SheetEntry extends Entry {
+  source: Line;
+  /** Its own cell, or else what its section or the file says. Undefined where that is open. */
+  table: string | undefined;
+  type: SheetType | undefined;
+}
+
+class Sheet implements RegisterList {
+  readonly entries: SheetEntry[] = [];
+  private readonly byTopic = new Map<Topic | undefined, Column[]>();
+  private readonly mark: DecimalMark | null;
+  private readonly addresses: AddressColumn;
+  private readonly scaling: ScalingColumn[];
+  private readonly order: string | undefined;
+  /** What the length column gives for one register: it may count bytes or bits. */
+  private readonly lengthStep: number;
+  private readonly sharedPlaces = new Set<string>();
+
+  constructor(
+    { title, delimiter, lines }: SheetLines,
+    private readonly layout: Layout,
+    fileName: string
+  ) {
+    const { columns, isOwn } = layout;
+    for (const each of columns) this.byTopic.set(each.topic, [...this.all(each.topic), each]);
+    const remarks = [title, ...this.collect(lines, title, statedTable(fileName))].join('\n');
+    const sources = this.entries.map(({ source }) => source);
+
+    const numbers = columns.filter(({ topic }) => NUMBER_TOPICS.includes(topic));
+    const marks = new Set(
+      sources.flatMap((line) => numbers.flatMap((each) => decimalMarkOf(cellOf(line, each)) ?? []))
+    );
+    const [usedMark = delimiter === ',' ? '.' : null] = marks;
+    this.mark = marks.size > 1 ? null : usedMark;
+
+    const [first, ...others] = this.all('address') as [Column, ...Column[]];
+    const context = { lines: sources, remarks, mark: this.mark, isOwn };
+    this.addresses = addressColumnOf(first, others, context);
+    this.scaling = scalingColumnsOf(layout, sources, title);
+    this.order = statedOrder(title) ?? (isOwn ? 'high-first' : undefined);
+
+    const steps = this.entries.map(
+      ({ source, type }) => Number(this.cell(source, 'length')) / (type?.size ?? NaN)
+    );
+    const [step = 1, ...otherSteps] = new Set(steps.filter(Boolean));
+    this.lengthStep = otherSteps.length === 0 && [2, 16].includes(step) ? step : 1;
+
+    const places = new Set<string>();
+    for (const place of this.entries.map((entry) => this.placeKeyOf(entry))) {
+      (places.has(place) ? this.sharedPlaces : places).add(place);
+    }
+  }
+
+  private all(topic: Topic | undefined): Column[] {
+    return this.byTopic.get(topic) ?? [];
+  }
+
+  /** The first that is filled, of a topic that has several columns. */
+  private cell(line: Line, topic: Topic): string {
+    return cellOf(
+      line,
+      this.byTopic.get(topic)?.find((column) => cellOf(line, column))
+    );
+  }
+
+  private placeKeyOf({ table, source }: SheetEntry): string {
+    return `${table} ${this.addresses.listed(source)}`;
+  }
+
+  /** Takes the entries, and gives the text of the other lines: sections, totals and units. */
+  private collect(lines: Line[], title: string, ofFile: Table | undefined): string[] {
+    const hasTables = this.byTopic.has('table') || this.byTopic.has('function');
+    const remarks: string[] = [];
+    let ofSection = statedTable(title);
+    for (const source of lines) {
+      const cell = (topic: Topic): string => this.cell(source, topic);
+      const filled = source.cells.filter(Boolean);
+      const ownTable = cell('table') || (tableOfFunction(cell('function')) ?? cell('function'));
+      const type = sheetTypeOf(cell('type'));
+      const isTotal = filled.some((each) => TOTAL.test(each));
+      const hasAddress = /^([^([\d]*\d|x?[a-f]{2,4}h?$)/i.test(cell('address')) && !isTotal;
+      if (filled.length === 1 || !(hasAddress || type || parseTable(ownTable))) {
+        remarks.push(filled.join(' '));
+        const stated = statedTable(filled.join(' '));
+        if (stated || filled.length === 1) ofSection = stated;
+        continue;
+      }
+      const entry: SheetEntry = {
+        name: cell('name') || cell('description'),
+        line: source.number,
+        unitId: cell('unitId') || undefined,
+        source,
+        table: hasTables ? ownTable : (ofSection ?? ofFile),
+        type: cell('type') === '' && !this.layout.isOwn ? sheetTypeOf('uint16') : type,
+        rowFor: (answers) => this.rowOf(entry, answers),
+      };
+      this.entries.push(entry);
+    }
+    return remarks;
+  }
+
+  private orderOf({ source, type }: SheetEntry): string | undefined {
+    return this.cell(source, 'order') || (type?.order ?? this.order);
+  }
+
+  questionsFor(answers: Answers): Question[] {
+    const { entries, addresses } = this;
+    const typed = entries.filter(({ type }) => type);
+    const hasTableDigits = addresses.numberingFor(answers) === '40001';
+    const listed = ({ source }: SheetEntry): number => Number(addresses.listed(source, answers));
+    const isManual = (entry: SheetEntry): unknown => manualAddressOf(String(listed(entry)));
+    const example = entries.find(addresses.numberings.includes('40001') ? isManual : listed);
+    const questions: Question[] = [
+      {
+        id: 'digits',
+        kind: 'digits',
+        options: ['hex', 'decimal'],
+        concerns: addresses.mayBeHex ? entries : [],
+      },
+      {
+        id: 'addresses',
+        kind: 'addresses',
+        options: addresses.numberings,
+        example: example ? listed(example) : 0,
+        concerns: example ? entries : [],
+      },
+      {
+        id: 'table',
+        kind: 'table',
+        options: ['holding', 'input'],
+        concerns: hasTableDigits ? [] : typed.filter(({ table }) => table === undefined),
+      },
+      ...this.scaling.map((column): Question => {
+        const { id, heading, meanings: options } = column;
+        const concerns = typed.filter(({ source }) => !isBlank(cellOf(source, column)));
+        // Under most answers, a 0 or a 1 gives the same value.
+        const isTelling = ({ source }: SheetEntry): boolean =>
+          !/^[01]$/.test(cellOf(source, column));
+        const telling = concerns.some(isTelling) ? concerns.filter(isTelling) : concerns;
+        const example = telling[0]
+          ? cellOf(telling[0].source, column).slice(0, EXAMPLE_LENGTH)
+          : '';
+        return { id, kind: 'column', heading, options, example, concerns: telling };
+      }),
+      {
+        id: 'order',
+        kind: 'order',
+        options: WORD_ORDERS,
+        concerns: typed.filter((entry) => (entry.type?.size ?? 1) > 1 && !this.orderOf(entry)),
+      },
+    ];
+    const open = questions.filter(
+      ({ options, concerns }) => options.length > 1 && concerns.length > 0
+    );
+    return open.filter((question) => question === open.find(({ id }) => id === question.id));
+  }
+
+  /** In the app's own columns a bad cell is a slip of the hand, which the user can mend. */
+  isFatal(reason: SkipReason): boolean {
+    const isSlip = 'field' in reason ? reason.field !== 'type' : reason.kind === 'extra-cells';
+    return this.layout.isOwn && isSlip;
+  }
+
+  private rowOf(entry: SheetEntry, answers: Answers): Result<MapRow, SkipReason> {
+    const { name, source, type, table = answers.table ?? '' } = entry;
+    const { mark } = this;
+    const cell = (topic: Topic): string => this.cell(source, topic);
+    const optional = (topic: Topic): string =>
+      !this.layout.isOwn && isBlank(cell(topic)) ? '' : cell(topic);
+    // An unquoted 0,1 between commas pushes its 1 into the unit, and the rest to the right.
+    const extra = source.cells.slice(this.layout.columns.length);
+    if (extra.some(Boolean) || (extra.length > 0 && /^\d+$/.test(cell('unit')))) {
+      return fail({ kind: 'extra-cells' });
+    }
+    if (!isBlank(cell('formula'))) return fail({ kind: 'formula' });
+    const isHalf = type?.isByte && this.sharedPlaces.has(this.placeKeyOf(entry));
+    const isInRegister = ['holding', 'input'].includes(parseTable(table) ?? '');
+    if (isHalf || !isBlank(cell('bit')) || (isInRegister && isBitsType(cell('type')))) {
+      return fail({ kind: 'bit-field' });
+    }
+
+    const stated = { table: parseTable(table), lastCell: cell('lastAddress') };
+    const hasTableDigits = this.addresses.numberingFor(answers) === '40001';
+    if (hasTableDigits && entry.table === undefined) stated.table = undefined;
+    const place = this.addresses.locate(source, stated, answers);
+    if (!place.ok) return place;
+    const length = place.value.length ?? (Number(cell('length')) / this.lengthStep || undefined);
+    if (type?.size && (length ?? type.size) !== type.size) {
+      return fail({ kind: 'length-misfit', found: String(length) });
+    }
+
+    const unit = optional('unit');
+    const scaling = scalingOf(source, this.scaling, answers, { mark, unit });
+    if (!scaling.ok) return scaling;
+    const description = cell('description') === name ? '' : cell('description');
+    return parseRow(
+      {
+        name,
+        table: place.value.table ?? table,
+        address: String(place.value.address),
+        type: type?.name === 'string' && length ? `string:${length}` : (type?.name ?? cell('type')),
+        order: this.orderOf(entry) ?? answers.order,
+        ...scaling.value,
+        markers: optional('markers'),
+        ...Object.fromEntries(LIMIT_FIELDS.map((field) => [field, optional(field)])),
+        unit,
+        role: cell('role'),
+        notes: cell('notes') || description,
+      },
+      { decimalMark: mark }
+    );
+  }
+}
+
+/** A register list from CSV, in the app's own columns or a maker's. */
+export function parseSheet(text: string, fileName: string): Result<RegisterList, ListProblem> {
+  const sheet = sheetLinesOf(text);
+  if (!sheet.ok) return sheet;
+  const { header, lines } = sheet.value;
+  if (lines.length === 0) return fail({ kind: 'no-rows' });
+  const layout = layoutOf(header, lines);
+  if (!layout.ok) return layout;
+
+  const list = new Sheet(sheet.value, layout.value, fileName);
+  if (list.entries.length > MAX_MAP_ROWS) return fail({ kind: 'too-many-rows' });
+  return list.entries.length > 0 ? ok(list) : fail({ kind: 'no-rows' });
+}
