@@ -1,7 +1,7 @@
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as fc from 'fast-check';
 
-import { saveFile } from './files';
+import { pickFile, saveFile } from './files';
 import { safeFileName } from './outgoingFile';
 
 // jest-expo backs it with the file system in memory that the package ships.
@@ -41,9 +41,43 @@ it.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])(
   '%s is no failure',
   async (code) => {
     native.pickDirectoryAsync = () => Promise.reject(failure(code));
+    native.pickFileAsync = () => Promise.reject(failure(code));
     expect(await saveFile(list)).toBe('cancelled');
+    expect(await pickFile()).toBeNull();
   }
 );
+
+it('a picker that fails does not pass for Cancel', async () => {
+  native.pickFileAsync = jest.fn(() => Promise.reject(failure('ERR_PICKING_IN_PROGRESS')));
+  await expect(pickFile()).rejects.toThrow('ERR_PICKING_IN_PROGRESS');
+  expect(native.pickFileAsync).toHaveBeenCalledWith({ mimeTypes: ['*/*'], multipleFiles: false });
+});
+
+describe('an Android document', () => {
+  const uri = 'content://downloads/document/msf%3A1234';
+  const pickDocument = async (text) => {
+    await new File(uri).write(text);
+    native.pickFileAsync = async () => ({ uri });
+    // As CopyMoveStrategy.kt does, which names a copy by the document's display name.
+    const copy = jest
+      .spyOn(native.FileSystemFile.prototype, 'copy')
+      .mockImplementation((folder) => new File(folder, 'Wärme pumpe.csv').write(text));
+    return { file: await pickFile(), copy };
+  };
+
+  it('goes by its name and not its ID, and leaves no copy behind', async () => {
+    const { file } = await pickDocument('name');
+    expect(file).toMatchObject({ name: 'Wärme pumpe.csv', size: 4 });
+    expect(Buffer.from(await file.bytes()).toString()).toBe('name');
+    expect(Paths.cache.list()).toEqual([]);
+  });
+
+  it('is not copied where it is too large to import', async () => {
+    const { file, copy } = await pickDocument('x'.repeat(3_000_000));
+    expect(file.size).toBe(3_000_000);
+    expect(copy).not.toHaveBeenCalled();
+  });
+});
 
 it('reports a full disk, and leaves no empty file that could pass for the real one', async () => {
   jest

@@ -12,6 +12,7 @@ import { space } from '@/theme';
 import type { Device } from '@/types/device.types';
 import { Button } from '../Button';
 import { Card, EmptyCard } from '../Card';
+import { FolderAdvice } from '../FolderAdvice';
 import { Icon, IconTile, type IconName } from '../Icon';
 import { Menu } from '../Menu';
 import { NetworkNotice } from '../NetworkNotice';
@@ -71,6 +72,7 @@ function Destinations({
   return (
     <>
       <Button icon="save-alt" label={t.share.save} disabled={isBusy} onPress={() => send('save')} />
+      <FolderAdvice />
       <Button
         kind="secondary"
         icon="mail-outline"
