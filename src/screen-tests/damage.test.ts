@@ -16,10 +16,19 @@ import { readFileSync } from 'node:fs';
 import { t } from '@/i18n';
 import { loadStoredData } from '@/services/app/lifecycle.service';
 import { saveModelView } from '@/services/app/settings.service';
+import { noteReading, siteHistory } from '@/services/history/history.service';
+import {
+  loadChart,
+  loadEventLog,
+  loadSamples,
+  loadVisits,
+} from '@/services/history/look-back.service';
+import { loadVisitNote, saveVisitNote } from '@/services/history/visit-note.service';
 import { loadWriteLog } from '@/services/write/write-log.service';
 import { addValues, saveCustomMap } from '@/services/library/maps.service';
 import { useDamage } from '@/stores/damage.store';
 import { useDevices } from '@/stores/devices.store';
+import { useSites } from '@/stores/sites.store';
 import {
   controllable,
   goHome,
@@ -30,6 +39,7 @@ import {
   savedDevices,
   typedIn,
 } from '@testing/journeys';
+import { partWith } from '@testing/parts';
 import { SqliteFile } from '@testing/sqlite';
 
 const RELEASE_0_1 = readFileSync('testing/databases/0.1.0.sql', 'utf8');
@@ -119,6 +129,20 @@ test('a full disk, on which no copy can be kept, does not stop the rest either',
   expect(shown()).toMatch(holding(`device “${OTHER}”`, BARN));
 });
 
+test('a damaged page among the last readings blocks no saved device', async () => {
+  await launchWith();
+  await quit();
+  phone.database.query(
+    `INSERT INTO summaries (id, summary, isPaused) SELECT id, 'null', 0 FROM devices`
+  );
+  const [{ rootpage }] = phone.database.query(
+    `SELECT * FROM sqlite_master WHERE name = 'summaries'`
+  );
+  phone.database = await phone.database.withDamagedPages((_, number) => number === rootpage);
+  await launch();
+  expect(shown()).toMatch(holding(`the last reading of “${BARN}”`, `${OTHER}:`));
+});
+
 describe('in every table', () => {
   /** Every column of the barn's row in each table, and of each preference. */
   async function fillEveryTable() {
@@ -131,6 +155,13 @@ describe('in every table', () => {
     const [{ id }] = savedDevices();
     await addValues(id, [VALUE]);
     await saveCustomMap({ id: 'Pump', rows: [VALUE], importedAt: 1 });
+    ['producing', 'fault'].forEach((state, index) => {
+      const parts = [partWith({ power: 1, energy: 1 }, { state })];
+      noteReading({ id, identity: {} }, { at: Date.now() + index, parts, failure: null });
+    });
+    await siteHistory().store();
+    phone.database.query(`INSERT INTO powerLimits VALUES (?, '[]')`, [id]);
+    await saveVisitNote('Fuse changed');
     await saveModelView({ searches: { 103: 'W' } });
     phone.database.query(`UPDATE writeLog SET fault = '{"kind":"connect","reason":"refused"}'`);
     phone.database.query(`UPDATE devices SET partial = ? WHERE id = ?`, [
@@ -162,8 +193,17 @@ describe('in every table', () => {
     put(cell, value);
     const before = phone.database.rows(cell.table);
     useDamage.getState().remove(useDamage.getState().rows);
+    useSites.setState(useSites.getInitialState());
     await loadStoredData();
-    await loadWriteLog(savedDevices()[0].id, 10, 0);
+    const [{ id }] = savedDevices();
+    await loadWriteLog(id, 10, 0);
+    await Promise.all([
+      loadEventLog([id]),
+      loadChart(id, [], 1),
+      loadSamples(id),
+      loadVisits([id]),
+      loadVisitNote(),
+    ]);
     expect(useDevices.getState().devices.map(({ connection }) => connection.host)).toContain(OTHER);
     expect(phone.database.rows(cell.table)).toEqual(before);
     put(cell, cell.value);

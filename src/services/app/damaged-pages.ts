@@ -18,8 +18,28 @@ async function isDamaged(database: Database, table: string): Promise<boolean> {
   return row !== undefined && row.quick_check !== 'ok';
 }
 
+/** Copies all the rows where only an index is damaged, and else each device's that are whole. */
+async function rescue(database: Database, table: string, owner: string): Promise<void> {
+  await database.execAsync(`DROP TABLE IF EXISTS temp.rescued;
+    CREATE TEMP TABLE rescued AS SELECT * FROM ${table} WHERE 0`);
+  const copies = (clause: string, params: string[]): Promise<boolean> =>
+    database.runAsync(`INSERT INTO rescued SELECT * FROM ${table} ${clause}`, params).then(
+      () => true,
+      () => false
+    );
+  if (await copies('NOT INDEXED', [])) return;
+  for (const { id } of await database.getAllAsync<{ id: string }>('SELECT id FROM devices', [])) {
+    if (await copies(`WHERE ${owner} = ?`, [id])) continue;
+    const cells = JSON.stringify({ lostFrom: table, deviceId: id, at: Date.now() });
+    await database.runAsync('INSERT OR IGNORE INTO damagedRows ("table", cells) VALUES (?, ?)', [
+      table,
+      cells,
+    ]);
+  }
+}
+
 /**
- * Makes a table anew, with the rows of each device that can still be read. SQLite cannot drop a
+ * Makes a table anew, with the rows that can still be read. SQLite cannot drop a
  * table that has a damaged page, so it is taken out of the schema, and its pages stay in the file.
  */
 async function rebuild(database: Database, table: string, owner: string): Promise<void> {
@@ -27,18 +47,7 @@ async function rebuild(database: Database, table: string, owner: string): Promis
     `SELECT sql FROM sqlite_master WHERE tbl_name = ? AND sql IS NOT NULL ORDER BY type DESC`,
     [table]
   );
-  await database.execAsync(`DROP TABLE IF EXISTS temp.rescued;
-    CREATE TEMP TABLE rescued AS SELECT * FROM ${table} WHERE 0`);
-  for (const { id } of await database.getAllAsync<{ id: string }>('SELECT id FROM devices', [])) {
-    await database
-      .runAsync(`INSERT INTO rescued SELECT * FROM ${table} WHERE ${owner} = ?`, [id])
-      .catch(() =>
-        database.runAsync('INSERT OR IGNORE INTO damagedRows ("table", cells) VALUES (?, ?)', [
-          table,
-          JSON.stringify({ lostFrom: table, deviceId: id, at: Date.now() }),
-        ])
-      );
-  }
+  await rescue(database, table, owner);
   try {
     await database.execAsync(`BEGIN; PRAGMA writable_schema = ON;
       DELETE FROM sqlite_master WHERE tbl_name = '${table}';

@@ -1,12 +1,15 @@
+import { wattsOf } from '@/limit/proof';
 import type { DeviceEvent } from '@/overview/history/events';
 import {
   recordingChartOf,
+  type Ceiling,
   type Curve,
   type RecordedSample,
   type RecordingChart,
 } from '@/overview/history/recording';
 import type { EventLog } from '@/overview/history/timeline';
 import { sinceLastVisit, type SinceVisit, type Visit } from '@/overview/history/visits';
+import { limitsOf } from '@/stores/limits.store';
 import { sortableDate } from '@/utils/time';
 import { readRows } from '../app/rows.service';
 import { findMonitor } from '../device/monitors.service';
@@ -49,6 +52,12 @@ const OLDEST_FIRST = 'WHERE deviceId = ? ORDER BY endedAt';
 /** A shorter recording in which nothing happened proves nothing. */
 const SHORTEST_CALM_CHART_MS = 60000;
 
+const ceilingsOf = (deviceId: string): Ceiling[] =>
+  limitsOf(deviceId).flatMap((limit) => {
+    const value = limit.proof.kind === 'unconfirmed' ? null : wattsOf(limit);
+    return value === null ? [] : { from: limit.setAt, to: limit.end?.at ?? null, value };
+  });
+
 export async function loadChart(
   deviceId: string,
   events: readonly DeviceEvent[],
@@ -60,7 +69,7 @@ export async function loadChart(
     params: [deviceId],
   };
   const curves = await readRows('recordings', curveRow, query);
-  const chart = recordingChartOf(curves, { barCount, events });
+  const chart = recordingChartOf(curves, { barCount, events, ceilings: ceilingsOf(deviceId) });
   if (!chart) return null;
   const isCalm = chart.bars.every(({ mark, ceiling }) => !mark && ceiling === null);
   return isCalm && chart.to - chart.from < SHORTEST_CALM_CHART_MS ? null : chart;
