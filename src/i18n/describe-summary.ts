@@ -1,11 +1,10 @@
+import { isRecent } from '@/overview/freshness';
 import { healthOf, type Health, type ReadFailure, type Summary } from '@/overview/health';
 import type { State } from '@/points/roles';
 import { formatQuantity, quantityText } from '@/utils/quantity';
 import { t } from '.';
 import { describeAlarmId } from './describe-overview';
 
-/** After this a figure is grey, and a good state no longer green. An alarm stays red. */
-const OLD_MS = 15 * 60000;
 /** A hybrid's row gives its battery's charge, unless it is in one of these states. */
 const STATES_BEFORE_CHARGE: State[] = ['fault', 'limited', 'off'];
 
@@ -14,6 +13,7 @@ export interface SummaryText {
   status: string | null;
   /** Null where the device says nothing of its health, as most meters. */
   health: Health | null;
+  /** The figure is then grey, and a good state no longer green. An alarm stays red. */
   isOld: boolean;
 }
 
@@ -37,7 +37,7 @@ export function describeSummary(
   const failed = failure && { status: t.overview.failures[failure], health: 'reduced' as const };
   if (!summary) return { figure: null, status: null, health: null, isOld: false, ...failed };
 
-  const isOld = failure !== null || now - summary.readAt > OLD_MS;
+  const isOld = failure !== null || !isRecent(summary.readAt, now);
   const unit = summary.role === 'battery' ? '%' : 'W';
   const status = statusOf(summary);
   const health = status === null ? null : healthOf(summary);

@@ -1,5 +1,13 @@
 import type { State } from '@/points/roles';
-import { chargeOf, liveAlarmsOf, mainFigureOf, numberOf, type Part, type PartRole } from './part';
+import {
+  chargeOf,
+  liveAlarmsOf,
+  mainFigureOf,
+  numberOf,
+  type Note,
+  type Part,
+  type PartRole,
+} from './part';
 
 /** `idle` is neither good nor bad, as an inverter at night. */
 export type Health = 'good' | 'idle' | 'reduced' | 'bad';
@@ -37,6 +45,8 @@ export interface Summary {
   hasOldAlarms?: boolean;
   /** Of the battery that an inverter has, in %. */
   charge?: number;
+  /** The first of any part. */
+  note?: Note;
   readAt: number;
 }
 
@@ -51,6 +61,7 @@ export function summaryOf(parts: readonly Part[], readAt: number): Summary | nul
   const hasFault = parts.some(({ state, isOld }) => state === 'fault' && !isOld);
   const hasOldAlarms = parts.some((part) => part.alarms.some(({ isOld }) => isOld));
   const charge = first.role === 'battery' ? undefined : chargeOf(parts);
+  const [note] = parts.flatMap(({ notes, isOld }) => (isOld ? [] : notes));
   const state = first.isOld ? null : first.state;
   return {
     role: first.role,
@@ -59,6 +70,7 @@ export function summaryOf(parts: readonly Part[], readAt: number): Summary | nul
     alarms,
     ...(hasOldAlarms && { hasOldAlarms }),
     ...(charge && !charge.isOld && { charge: Number(charge.exact) }),
+    ...(note && { note }),
     readAt,
   };
 }

@@ -19,6 +19,9 @@ const light = {
   success: '#09694A',
   warning: '#805205',
   error: '#B81010',
+  /** Bars that stand side by side, too many for the colours of text. */
+  bar: '#5B84E0',
+  warningBar: '#B87408',
   primaryFill: '#1450D5',
   onFill: '#FFFFFF',
 };
@@ -46,6 +49,8 @@ const dark: Palette = {
   success: '#32D74B',
   warning: '#FF9F0A',
   error: '#FF8179',
+  bar: '#5B8AD6',
+  warningBar: '#FF9F0A',
   primaryFill: '#1E6FF5',
   onFill: '#FFFFFF',
 };

@@ -18,7 +18,7 @@ export async function repeat<T>(
 }
 
 /** As many sockets as a scan opens by default. */
-const MAX_HOSTS_AT_ONCE = 32;
+export const MAX_HOSTS_AT_ONCE = 32;
 
 export interface Progress {
   done: number;

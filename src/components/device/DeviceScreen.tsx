@@ -10,6 +10,7 @@ import type { Device } from '@/types/device.types';
 import { Card, SectionTitle } from '../Card';
 import { ConnectProgress } from '../ConnectProgress';
 import { OfferCard } from '../explanation/OfferCard';
+import { DeviceHistory } from '../history/DeviceHistory';
 import { NamedValuesCard } from '../maps/NamedValuesCard';
 import { TwinNotice } from '../maps/TwinNotice';
 import { Notice } from '../Notice';
@@ -18,6 +19,7 @@ import { SkeletonRows } from '../Pulse';
 import { ListScreen } from '../Screen';
 import { ShareButton } from '../share/ShareButton';
 import { Column } from '../Stack';
+import { OtherClientNotice } from '../traffic/OtherClientNotice';
 import { DeviceProblem } from './DeviceProblem';
 import { DeviceTools } from './DeviceTools';
 import { IdentityCard } from './IdentityCard';
@@ -48,7 +50,9 @@ function DeviceDetail({ device }: { device: Device }): ReactNode {
       <DeviceProblem device={device} live={live} refresh={refresh} />
       <TwinNotice device={device} />
       <OverviewCards live={live} />
+      <OtherClientNotice endpoint={device.connection} />
       <NamedValuesCard live={live} />
+      <DeviceHistory device={device} />
       <Column gap="none">
         {(hasParts || hasValues) && <SectionTitle isFlush text={t.device.title} />}
         <IdentityCard device={device} refresh={refresh} />

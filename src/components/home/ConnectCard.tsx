@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { ConnectForm } from '@/hooks/connect/useConnectForm';
 import { t } from '@/i18n';
@@ -7,17 +8,30 @@ import { Button } from '../Button';
 import { cardSurface } from '../Card';
 import { ConnectProgress } from '../ConnectProgress';
 import { FieldError, NumberField } from '../Field';
+import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { TargetFields } from '../TargetFields';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 /** Holds the longest address. */
 const ADDRESS_WIDTH = 160;
 
-export function ConnectCard({ form }: { form: ConnectForm }): ReactNode {
+interface Props {
+  form: ConnectForm;
+  /** Folds port, unit and timeout into one line, which leaves room for the site below. */
+  isCompact: boolean;
+}
+
+export function ConnectCard({ form, isCompact }: Props): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { bind, submit, stage } = form;
-  const host = bind('host');
+  const [host, port, unitId] = [bind('host'), bind('port'), bind('unitId')];
+  const [isUnfolded, setUnfolded] = useState(false);
+  if (!isUnfolded && (port.problem ?? unitId.problem ?? bind('timeoutMs').problem))
+    setUnfolded(true);
+  const settings = t.home.settings(port.value, unitId.value);
   return (
     <Column gap="sm" role="group" aria-label={t.home.connectTitle} style={styles.card}>
       <Row wrap top>
@@ -42,13 +56,38 @@ export function ConnectCard({ form }: { form: ConnectForm }): ReactNode {
         />
       </Row>
       {host.problem && <FieldError text={t.problems.input(host.problem)} />}
-      <TargetFields isInset bind={bind} />
+      {(isUnfolded || !isCompact) && <TargetFields isInset bind={bind} />}
       <ConnectProgress stage={stage} cancel={form.cancel} />
+      <Row wrap spread gap="none" style={styles.foot}>
+        {isCompact && (
+          <Touchable
+            aria-label={settings}
+            aria-expanded={isUnfolded}
+            onPress={() => setUnfolded(!isUnfolded)}
+            style={styles.fold}
+          >
+            <Text variant="caption" tone="muted">
+              {settings}
+            </Text>
+            <Icon name={isUnfolded ? 'expand-less' : 'expand-more'} size={20} />
+          </Touchable>
+        )}
+        <Button
+          kind="plain"
+          icon="radar"
+          label={t.home.scan}
+          disabled={!form.canConnect}
+          onPress={() => router.navigate('/scan')}
+        />
+      </Row>
     </Column>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { ...cardSurface(colors), padding: space.md },
+  card: { ...cardSurface(colors), padding: space.md, paddingBottom: 0 },
+  // Its touch targets bring their own room.
+  foot: { marginTop: -space.sm },
+  fold: { flexDirection: 'row', alignItems: 'center' },
   address: { flexGrow: 2, flexShrink: 1 },
 }));

@@ -1,113 +1,73 @@
+import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { openDevice } from '@/hooks/routes';
+import type { DeviceListRow } from '@/hooks/site/homeRows';
 import { t } from '@/i18n';
+import { describeFinding, describeNoteBriefly } from '@/i18n/describe-findings';
+import { describeLimitBriefly } from '@/i18n/describe-limit';
 import { describeSummary } from '@/i18n/describe-summary';
 import { equipmentOf } from '@/overview/equipment';
-import { nameOf } from '@/services/device/devices.service';
-import { useLiveState } from '@/services/device/monitors.service';
-import { failureOf } from '@/services/device/summaries.service';
-import { space, type Tone } from '@/theme';
-import type { Device } from '@/types/device.types';
+import type { SiteGlance } from '@/services/site/glance';
 import { roughTimeAgo } from '@/utils/time';
-import { Badge } from '../Badge';
-import { CardSlice, type SliceEdges } from '../Card';
-import { EQUIPMENT_ICONS } from '../DeviceRow';
-import { IconTile } from '../Icon';
+import { DeviceRow, EQUIPMENT_ICONS, type DeviceRowProps } from '../DeviceRow';
 import { HEALTH_TONES } from '../overview/health';
-import { Column, Row } from '../Stack';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
-interface Props extends SliceEdges {
-  device: Device;
-  now: number;
+type Words = Omit<DeviceRowProps, 'onPress' | 'isFirst' | 'isLast'>;
+
+const joined = (words: unknown[], separator = ' · '): string =>
+  words.filter(Boolean).join(separator);
+
+function wordsOf({ glance, finding }: DeviceListRow, { names, at, roundAt }: SiteGlance): Words {
+  const { device, summary, failure, limit } = glance;
+  const own = describeSummary(summary, failure, at);
+  const trouble = finding && describeFinding(finding);
+  const limitWords = limit && describeLimitBriefly(limit);
+  const status = (finding?.id === 'limited' && limitWords) || (trouble ?? own).status;
+  const { health } = trouble ?? own;
+  const title = names.get(device.id) ?? '';
+  const [address, badge] = [
+    t.common.address(device.connection),
+    t.device.kinds[device.listing.kind],
+  ];
+  const reason =
+    trouble?.detail && joined([trouble.detail, finding?.isOld && roughTimeAgo(roundAt, at)]);
+  const note = joined([
+    limitWords !== status && limitWords,
+    !failure && summary?.note && describeNoteBriefly(summary.note),
+  ]);
+  const seen = roughTimeAgo(Math.max(device.lastSeen, summary?.readAt ?? 0), at);
+  const read = summary && roughTimeAgo(summary.readAt, at);
+  // One age serves both, unless the device has been seen since it was last read.
+  const age = read && read !== seen && t.polling.read(read);
+  return {
+    icon: EQUIPMENT_ICONS[summary?.role ?? equipmentOf(device)],
+    tone: health ? HEALTH_TONES[health] : 'primary',
+    title,
+    figure: own.figure,
+    isOld: own.isOld,
+    status,
+    detail: reason || address,
+    badge,
+    footnote: joined(reason ? [address, seen] : [t.device.seen(seen), age]),
+    note,
+    label: joined(
+      [title, own.figure, status, reason, note, age, address, badge, t.device.seen(seen)],
+      ', '
+    ),
+  };
 }
 
-export const SavedDeviceRow = memo(function SavedDeviceRow({
-  device,
-  now,
-  ...edges
-}: Props): ReactNode {
-  const kept = useLiveState(device.id, (state) => state);
-  const { figure, status, health, isOld } = describeSummary(
-    kept.summary,
-    failureOf(device, kept),
-    now
-  );
-  const tone: Tone = health ? HEALTH_TONES[health] : 'primary';
-  const [name, address] = [nameOf(device), t.common.address(device.connection)];
-  const kind = t.device.kinds[device.listing.kind];
-  const seen = roughTimeAgo(Math.max(device.lastSeen, kept.summary?.readAt ?? 0), now);
-  const read = kept.summary && roughTimeAgo(kept.summary.readAt, now);
-  // One age serves both, unless the device has been seen since it was last read.
-  const age = read && read !== seen ? read : null;
-  const spoken = [
-    name,
-    figure,
-    status,
-    age && t.polling.read(age),
-    address,
-    kind,
-    t.device.seen(seen),
-  ];
-  return (
-    <CardSlice {...edges}>
-      <Touchable
-        aria-label={spoken.filter(Boolean).join(', ')}
-        onPress={() => openDevice(device.id)}
-        style={styles.row}
-      >
-        <IconTile name={EQUIPMENT_ICONS[kept.summary?.role ?? equipmentOf(device)]} tone={tone} />
-        <Column fill gap="none">
-          <Row wrap gap="none" style={styles.head}>
-            <Text variant="strong" style={styles.name}>
-              {name}
-            </Text>
-            {figure !== null && (
-              <Text variant="value" tone={isOld ? 'muted' : 'text'}>
-                {figure}
-              </Text>
-            )}
-          </Row>
-          <Row wrap spread gap="none" style={styles.line}>
-            <Text variant="caption" tone="muted">
-              {address}
-            </Text>
-            {status !== null && (
-              <Text variant="status" tone={tone}>
-                {status}
-              </Text>
-            )}
-          </Row>
-          <Row wrap gap="none" style={styles.line}>
-            <Badge isQuiet text={kind} />
-            <Text variant="caption" tone="muted">
-              {t.device.seen(seen)}
-            </Text>
-            {age !== null && (
-              <Text variant="caption" tone="muted" style={styles.age}>
-                {t.polling.read(age)}
-              </Text>
-            )}
-          </Row>
-        </Column>
-      </Touchable>
-    </CardSlice>
-  );
+/** All its props are plain, so a row is drawn again only when its words change. */
+const LinkedRow = memo(function LinkedRow({
+  href,
+  ...row
+}: Omit<DeviceRowProps, 'onPress'> & { href: string }): ReactNode {
+  return <DeviceRow {...row} onPress={() => router.navigate(href)} />;
 });
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-  },
-  head: { columnGap: space.sm, alignItems: 'baseline' },
-  // Where that leaves no room for the figure, as with large text, the figure takes the next line.
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
-  line: { columnGap: 6, paddingTop: 2 },
-  age: { marginLeft: 'auto' },
-});
+/** It opens the evidence: for a low inverter its peer beside it, and else the device's own screen. */
+export function SavedDeviceRow({ row, site }: { row: DeviceListRow; site: SiteGlance }): ReactNode {
+  const href = `/device/${row.glance.id}${row.finding?.id === 'below-peers' ? '/peers' : ''}`;
+  return (
+    <LinkedRow {...wordsOf(row, site)} href={href} isFirst={row.isFirst} isLast={row.isLast} />
+  );
+}

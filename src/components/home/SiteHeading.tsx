@@ -1,50 +1,49 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { needsAttention, useCheckAll } from '@/hooks/site/useCheckAll';
 import { t } from '@/i18n';
-import { useDevices } from '@/stores/devices.store';
-import { useEnvironment } from '@/stores/environment.store';
-import { useMonitors } from '@/services/device/monitors.service';
 import { space } from '@/theme';
-import { Button } from '../Button';
 import { SectionTitle } from '../Card';
-import { ReadingProgress } from '../site/ReadingProgress';
-import { Column, Row } from '../Stack';
+import { EventsLink } from '../history/EventsLink';
+import { VisitCard } from '../history/VisitCard';
+import { Row } from '../Stack';
+import { WatchBadge, WatchButton } from './WatchControls';
 
-/** Heads the saved devices with their number, how many of them are in trouble, and Check all. */
-export function SiteHeading(): ReactNode {
-  const devices = useDevices((state) => state.devices);
-  const monitors = useMonitors((all) => all);
-  const troubled = useSyncExternalStore(
-    (onChange) => {
-      const stops = [...monitors.values()].map(({ store }) => store.subscribe(onChange));
-      return () => stops.forEach((stop) => stop());
-    },
-    () => devices.filter(needsAttention).length
-  );
-  const online = useEnvironment((environment) => environment.online);
-  const { progress, start, stop } = useCheckAll();
-  if (devices.length === 0) return <SectionTitle text={t.home.saved} isFlush />;
+export function FindingsHeading({ troubled }: { troubled: number }): ReactNode {
   return (
-    <View style={styles.heading}>
-      {progress ? (
-        <View style={styles.progress}>
-          <ReadingProgress progress={progress} onStop={stop} />
-        </View>
-      ) : (
-        <Row>
-          <Column fill>
-            <SectionTitle text={t.overview.site(devices.length, troubled)} isFlush />
-          </Column>
-          <Button kind="plain" label={t.checkAll.start} disabled={!online} onPress={start} />
-        </Row>
-      )}
+    <View style={styles.findings}>
+      <SectionTitle text={t.findings.heading(troubled)} isFlush />
     </View>
   );
 }
 
+interface OthersProps {
+  all: number;
+  troubled: number;
+  /** Watch stands here where the site has no total. */
+  hasWatch: boolean;
+}
+
+export function OthersHeading({ all, troubled, hasWatch }: OthersProps): ReactNode {
+  const title = troubled === 0 ? t.sites.devices(all) : t.home.others(all - troubled);
+  return (
+    <>
+      <VisitCard />
+      <Row wrap gap="none" style={styles.others}>
+        <View style={styles.title}>{troubled < all && <SectionTitle text={title} isFlush />}</View>
+        <EventsLink />
+        {hasWatch && (
+          <Row gap="none">
+            <WatchBadge />
+            <WatchButton />
+          </Row>
+        )}
+      </Row>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  // The button's own height stands in for the gap above, so that no device is pushed off the screen.
-  heading: { marginTop: -space.sm, paddingRight: space.xs },
-  progress: { paddingLeft: space.xs },
+  findings: { paddingTop: space.sm },
+  others: { columnGap: space.lg, justifyContent: 'flex-end', paddingRight: space.xs },
+  title: { flexGrow: 1, paddingTop: space.xs },
 });

@@ -5,6 +5,8 @@ import type { LiveOverview } from '@/hooks/device/useLiveOverview';
 import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
 import { useOverview } from '@/services/device/monitors.service';
+import { useIsWatching } from '@/services/site/watch.service';
+import { TOUCH_SIZE } from '@/theme';
 import { timeAgo } from '@/utils/time';
 import { IconButton } from '../Button';
 import { Row } from '../Stack';
@@ -12,12 +14,13 @@ import { Text } from '../Text';
 
 const LATE_POLLS = 3;
 
-/** Whether the figures are live and how old they are, with the pause button. */
+/** Whether the figures are live and how old they are. A watch of the site is paused on Home. */
 export function LiveStatus({ live: { poll, setLive } }: { live: LiveOverview }): ReactNode {
   const state = useStore(poll.store, (now) => now.state);
   const intervalMs = useStore(poll.store, (now) => now.intervalMs);
   const hasFailed = useStore(poll.store, ({ lastError }) => lastError !== null);
   const isOn = state === 'running' || state === 'paused';
+  const isSiteWatched = useIsWatching();
   const now = useNow(1000);
   // Between two polls the age would only count up and start again.
   const age = useOverview(poll.deviceId, ({ readAt, parts }) => {
@@ -32,16 +35,18 @@ export function LiveStatus({ live: { poll, setLive } }: { live: LiveOverview }):
       <Text variant="caption" tone={isWarning ? 'warning' : 'muted'} style={styles.text}>
         {age ? `${word} · ${age}` : word}
       </Text>
-      <IconButton
-        icon={isOn ? 'pause' : 'play-arrow'}
-        label={isOn ? t.overview.pause : t.overview.resume}
-        onPress={() => setLive(!isOn)}
-      />
+      {!isSiteWatched && (
+        <IconButton
+          icon={isOn ? 'pause' : 'play-arrow'}
+          label={isOn ? t.overview.pause : t.overview.resume}
+          onPress={() => setLive(!isOn)}
+        />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { marginLeft: 'auto', maxWidth: '100%' },
+  status: { marginLeft: 'auto', maxWidth: '100%', minHeight: TOUCH_SIZE },
   text: { flexShrink: 1 },
 });

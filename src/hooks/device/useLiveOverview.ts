@@ -5,6 +5,7 @@ import type { Overview } from '@/overview/reader';
 import { useMonitors } from '@/services/device/monitors.service';
 import { followOverview } from '@/services/device/screen-polls';
 import type { Poll } from '@/services/device/poll';
+import { useIsWatching } from '@/services/site/watch.service';
 import { useNamedValues } from '@/stores/maps.store';
 import type { Device } from '@/types/device.types';
 import { useKeepAwakeWhile } from '../useKeepAwakeWhile';
@@ -28,13 +29,14 @@ export function useLiveOverview(device: Device): LiveOverview {
   const { id } = device;
   const poll = usePoll<Overview>(id);
   const monitor = useMonitors((monitors) => monitors.get(id));
+  const isSiteWatched = useIsWatching();
   const feedKeys = allFeedsOf(device, useNamedValues(id))
     .map(({ source }) => source.key)
     .join('\n');
   useEffect(() => {
-    if (monitor && feedKeys) return followOverview(monitor, poll);
+    if (monitor && feedKeys) return followOverview(monitor, poll, isSiteWatched);
     monitor?.forgetFigures();
-  }, [monitor, poll, feedKeys]);
+  }, [monitor, poll, feedKeys, isSiteWatched]);
 
   // Polling that failures stopped gets another try on another network, or on a return to the screen.
   const epoch = useLiveEpoch();

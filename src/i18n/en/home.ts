@@ -1,4 +1,5 @@
 import type { Stage } from '@/discovery/identify/inspect';
+import { count } from './plural';
 
 const stages: Record<Stage, string> = {
   connecting: 'Connecting…',
@@ -11,7 +12,8 @@ export const home = {
   connect: 'Connect',
   stages,
   scan: 'Scan network',
-  saved: 'Saved devices',
+  settings: (port: string, unitId: string): string => `Port ${port} · unit ${unitId}`,
+  others: (devices: number): string => count(devices, 'other'),
   showAddresses: 'Addresses to try',
   hideAddresses: 'Hide addresses',
   empty: 'No devices yet. Connect to an IP or scan your network.',

@@ -22,6 +22,7 @@ export { scan } from './scan';
 export { settings, upgrade } from './settings';
 export { report, share } from './share';
 export { checkAll, sites } from './sites';
+export { peers, watch } from './watch';
 export { startUp } from './start-up';
 export { sweep } from './sweep';
 export { traffic } from './traffic';

@@ -38,14 +38,8 @@ export const sites = {
 };
 
 export const checkAll = {
-  start: 'Check all',
   stop: 'Stop',
   progress: 'Progress of the reading',
   reading: 'Reading…',
-  done: (devices: number, troubled: number): string =>
-    `Checked ${count(devices, 'device')}. ` +
-    (troubled === 0
-      ? 'None needs attention.'
-      : `${troubled} ${troubled === 1 ? 'needs' : 'need'} attention.`),
   interrupted: 'Reading stopped, because the network changed or the app left the screen.',
 };

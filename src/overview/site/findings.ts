@@ -31,7 +31,7 @@ function ownTrouble(device: SiteDevice): Trouble | null {
   const alarms = [...new Set(parts.flatMap((part) => part.alarms.map(({ id }) => id)))];
   const states = parts.map(({ state }) => state);
   if (alarms.length > 0 || states.includes('fault')) return { id: 'alarm', alarms };
-  return states.includes('limited') ? { id: 'limited' } : null;
+  return device.isLimited || states.includes('limited') ? { id: 'limited' } : null;
 }
 
 /** A hybrid's AC power follows its battery and the house, not the sun. */

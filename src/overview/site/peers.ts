@@ -4,6 +4,8 @@ import type { SiteDevice } from './site-device';
 const MIN_PEERS = 4;
 const LOW_SHARE = 0.75;
 
+export const isLowBeside = (value: number, typical: number): boolean => value < LOW_SHARE * typical;
+
 /** An inverter with the figure to compare: its power, or its yield. */
 export interface Peer extends Pick<SiteDevice, 'id' | 'identity'> {
   value: number;
@@ -42,7 +44,7 @@ export function standingsOf(peers: readonly Peer[]): Map<string, Standing> {
     const shared = { median, others: group.length - 1, typicalId: above.id };
     return group.map(({ id, value }) => [
       id,
-      { ...shared, value, isLow: value < LOW_SHARE * median },
+      { ...shared, value, isLow: isLowBeside(value, median) },
     ]);
   });
   return new Map(entries);

@@ -16,6 +16,8 @@ export interface SiteDevice {
   isOld?: boolean;
   /** Known to be an inverter without a reading, so that the total can say that it is missing. */
   isInverter?: boolean;
+  /** A power limit that was set from this phone is in force, whatever its state says. */
+  isLimited?: boolean;
 }
 
 export const invertersOf = (parts: readonly Part[]): Part[] =>

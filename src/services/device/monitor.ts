@@ -1,11 +1,13 @@
 import { createStore } from 'zustand';
 import { summaryOf, type ReadFailure } from '@/overview/health';
+import type { Reading } from '@/overview/history/reading';
 import type { Part } from '@/overview/part';
 import { NOTHING_READ, OverviewReader, type Overview } from '@/overview/reader';
 import { withSamples, type Trends } from '@/overview/trend';
 import { DeviceSession } from '@/session/device-session';
 import type { Device } from '@/types/device.types';
 import { pool } from '../app/network.service';
+import { noteLookingEnded, noteReading } from '../history/history.service';
 import { failureOf, NO_SUMMARY, SummaryKeeper, type DeviceSummary } from './summaries.service';
 
 export interface LiveState extends DeviceSummary {
@@ -48,6 +50,7 @@ export class DeviceMonitor {
     return () => {
       if (--this.watchers > 0 || this.isDisposed) return;
       this.expire();
+      noteLookingEnded(this.device.id);
       void this.keeper.flush();
     };
   }
@@ -64,10 +67,12 @@ export class DeviceMonitor {
 
   noteReading(parts: Part[], at: number): void {
     this.change({ reading: { at, parts }, summary: summaryOf(parts, at), failure: null });
+    this.record({ at, parts, failure: null });
   }
 
   noteFailure(kind: ReadFailure): void {
     if (this.failure !== kind) this.change({ failure: { kind, at: Date.now() } });
+    this.record({ at: Date.now(), parts: [], failure: kind });
   }
 
   /** For a device that has lost its map or its last named value. */
@@ -91,6 +96,11 @@ export class DeviceMonitor {
 
   dispose(): void {
     this.isDisposed = true;
+    noteLookingEnded(this.device.id);
+  }
+
+  private record(reading: Reading): void {
+    if (this.watchers > 0 && !this.isDisposed) noteReading(this.device, reading);
   }
 
   private change(change: Partial<LiveState>): void {

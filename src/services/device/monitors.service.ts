@@ -30,6 +30,8 @@ useDevices.subscribe(({ devices }) => {
   if (gone.length > 0 || now.size !== before.size) store.setState(now, true);
 });
 
+export const allMonitors = (): DeviceMonitor[] => [...useMonitors.current().getState().values()];
+
 export const findMonitor = (id: string): DeviceMonitor | undefined =>
   useMonitors.current().getState().get(id);
 

@@ -15,7 +15,7 @@ import { wasDenied } from '../app/network.service';
 import type { DeviceMonitor } from './monitor';
 import { findMonitor, monitorOf } from './monitors.service';
 import { untilRecognised } from './recognition.service';
-import { refreshDevice, relistingIfMoved } from './refresh.service';
+import { pingDevice, refreshDevice, relistingIfMoved } from './refresh.service';
 import { requireDevice, withDevice } from './session.service';
 
 export const feedsOfSaved = (id: string): Feed[] =>
@@ -31,9 +31,11 @@ function recordFigures(monitor: DeviceMonitor): void {
   monitor.recordTrends([...parts.map((part) => [part.key, figureOf(part)] as const), ...named]);
 }
 
+const wasLost = (error: unknown): boolean => error instanceof ModbusError && !isOwnException(error);
+
 function failureAfter(error: unknown): ReadFailure {
   if (error instanceof OtherDevice) return 'other-device';
-  return error instanceof ModbusError && !isOwnException(error) ? 'no-answer' : 'unreadable';
+  return wasLost(error) ? 'no-answer' : 'unreadable';
 }
 
 /** Home must show neither a meter's power nor night in the place of an inverter that gave no figure. */
@@ -50,9 +52,6 @@ function takeIn(monitor: DeviceMonitor, feeds: Feed[], overview: Overview): void
   else monitor.noteReading(overview.parts, overview.readAt ?? Date.now());
 }
 
-const wasLost = (error: unknown): boolean =>
-  error instanceof ModbusError && error.fault.kind !== 'exception';
-
 export interface OverviewOptions {
   /** Nobody waits for it, so it lets other work pass, and asks twice before a device counts as silent. */
   isBackground?: boolean;
@@ -67,17 +66,20 @@ export async function pollOverview(
   const [monitor, feeds] = [monitorOf(id), feedsOfSaved(id)];
   const { reader, session, store } = monitor;
   let mayRepeat = isBackground && !monitor.failure;
-  const readSource = async (source: PointSource): Promise<PointReading[]> => {
+  const ask = async <T>(question: () => Promise<T>): Promise<T> => {
     if (monitor.isDisposed) throw new Cancelled();
     try {
-      return await withDevice(id, { signal, isBackground }, (link) => link.readPoints(source));
+      return await question();
     } catch (error) {
       if (!mayRepeat || !wasLost(error)) throw error;
       mayRepeat = false;
-      return readSource(source);
+      return ask(question);
     }
   };
+  const readSource = (source: PointSource): Promise<PointReading[]> =>
+    ask(() => withDevice(id, { signal, isBackground }, (link) => link.readPoints(source)));
   try {
+    if (feeds.length === 0) await ask(() => pingDevice(id, signal));
     const overview = await relistingIfMoved(id, signal, () =>
       reader.read(feeds, readSource, {
         // The main figure shows, or turns grey, without waiting for any other model.
@@ -119,10 +121,6 @@ async function relist(id: string, signal: AbortSignal): Promise<void> {
   if (refresh.kind === 'not-ready') throw new NotReady();
 }
 
-/** Whether there may be more to read than is known, or else nothing but who the device is. */
-export const needsListing = (id: string): boolean =>
-  requireDevice(id).listing.partial !== null || feedsOfSaved(id).length === 0;
-
 /**
  * Reads a saved device's overview afresh, and with `relists` its models first. Rejects when it does
  * not answer, or another does.
@@ -130,12 +128,13 @@ export const needsListing = (id: string): boolean =>
 export async function readOverview(
   id: string,
   signal: AbortSignal,
-  { relists = needsListing(id), ...options }: OverviewOptions & { relists?: boolean } = {}
+  {
+    relists = requireDevice(id).listing.partial !== null,
+    ...options
+  }: OverviewOptions & { relists?: boolean } = {}
 ): Promise<Overview> {
-  if (relists) {
-    await relist(id, signal);
-    await untilRecognised(id, signal);
-  }
+  if (relists) await relist(id, signal);
+  if (!options.isBackground) await untilRecognised(id, signal);
   const leave = monitorOf(id).watch();
   try {
     return await pollOverview(id, signal, options).catch((error: unknown) => {

@@ -28,7 +28,11 @@ export function pointsReader(monitor: DeviceMonitor, source: PointSource): Reade
 }
 
 /** Makes a screen's poll a watcher of the monitor, whenever it reads. Returns the way to end that. */
-export function followOverview(monitor: DeviceMonitor, poll: Poll<Overview>): () => void {
+export function followOverview(
+  monitor: DeviceMonitor,
+  poll: Poll<Overview>,
+  isSiteWatched: boolean
+): () => void {
   let leave: (() => void) | undefined;
   const stopFollowingPoll = poll.store.subscribe(({ state, isReading }) => {
     if (isReading || state === 'running') return void (leave ??= monitor.watch());
@@ -41,7 +45,7 @@ export function followOverview(monitor: DeviceMonitor, poll: Poll<Overview>): ()
     if (now.reading !== before.reading && state === 'error' && !isReading) poll.setPolling(true);
   });
   poll.setReader((signal) => pollOverview(monitor.device.id, signal));
-  poll.setPolling(!monitor.store.getState().isPaused);
+  poll.setPolling(isSiteWatched || !monitor.store.getState().isPaused);
   return () => {
     poll.setReader(null);
     poll.setPolling(false);

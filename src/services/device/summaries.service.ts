@@ -34,6 +34,12 @@ const summaryCell: z.ZodType<Summary> = z.object({
   alarms: z.array(z.string()),
   hasOldAlarms: z.boolean().optional(),
   charge: z.number().optional(),
+  note: z
+    .union([
+      z.object({ id: z.literal('phase-opposed'), phase: z.int() }),
+      z.object({ id: z.literal('input-idle'), inputs: z.array(z.int()) }),
+    ])
+    .optional(),
   readAt: instant,
 });
 const failureCell = z.object({

@@ -1,17 +1,43 @@
+import { openLimitIn, type PowerLimit } from '@/limit/record';
 import { equipmentOf } from '@/overview/equipment';
 import { isRecent } from '@/overview/freshness';
 import type { ReadFailure, Summary } from '@/overview/health';
-import type { Part } from '@/overview/part';
-import { byUrgency, findingsOf, type SiteFinding } from '@/overview/site/findings';
-import type { SiteDevice } from '@/overview/site/site-device';
+import { freshPartsOf, type Part } from '@/overview/part';
+import {
+  byUrgency,
+  findingsOf,
+  type SiteFinding,
+  type SteadyFindings,
+} from '@/overview/site/findings';
+import { isLowBeside } from '@/overview/site/peers';
+import { inverterSum, type SiteDevice } from '@/overview/site/site-device';
+import { totalsOf, type SiteTotals } from '@/overview/site/totals';
+import { limitsOf } from '@/stores/limits.store';
 import type { Device } from '@/types/device.types';
+import { distinctNamesOf } from '../device/distinct-names';
 import type { DeviceMonitor } from '../device/monitor';
+import { allMonitors, liveStateOf, monitorOf } from '../device/monitors.service';
+import { inSiteOrder } from '../device/site-order';
 
 /** A saved device as it stands at one moment. */
 export interface DeviceGlance extends SiteDevice {
   device: Device;
   summary: Summary | null;
   failure: ReadFailure | null;
+  limit: PowerLimit | null;
+}
+
+export interface SiteGlance {
+  at: number;
+  /** By address and unit. */
+  devices: DeviceGlance[];
+  names: ReadonlyMap<string, string>;
+  totals: SiteTotals;
+  /** When the oldest figure in the total was read. */
+  totalAt: number;
+  findings: SiteFinding[];
+  /** When the inverters were last compared. */
+  roundAt: number;
 }
 
 /** After a restart only the summary is left, and its alarms must not be forgotten. */
@@ -25,25 +51,59 @@ function partsFrom(summary: Summary | null): Part[] {
 
 export function glanceAt({ device, store, failure }: DeviceMonitor, now: number): DeviceGlance {
   const { summary, reading } = store.getState();
+  const limit = openLimitIn(limitsOf(device.id));
   return {
     id: device.id,
     identity: device.identity,
     device,
     summary,
     failure,
+    limit,
+    isLimited: limit !== null,
     parts: reading?.parts ?? partsFrom(summary),
     isOld: !reading || !isRecent(reading.at, now),
     isInverter: equipmentOf(device) === 'inverter',
   };
 }
 
-/** Each device's own trouble as it stands, and else what the last round found beside its peers. */
-export function findingsWith(
-  devices: readonly SiteDevice[],
-  round: readonly SiteFinding[]
-): SiteFinding[] {
-  const isLow = ({ id }: SiteFinding): boolean => id === 'below-peers';
-  const all = [...round.filter(isLow), ...findingsOf(devices).filter((each) => !isLow(each))];
+/** Inverters are compared only when they were read together: by a survey, a report or a watch. */
+export interface Round extends SteadyFindings {
+  at: number;
+  /** More rounds follow, and they alone decide who is low. */
+  isWatched?: boolean;
+}
+
+const isLow = ({ id }: SiteFinding): boolean => id === 'below-peers';
+
+/** What the round found low, but for an inverter that has been read since and has caught up. */
+function lowsOf(round: Round, now: number): SiteFinding[] {
+  return round.findings.flatMap((finding) => {
+    if (finding.id !== 'below-peers') return [];
+    const { reading } = liveStateOf(finding.deviceId);
+    const power = reading && inverterSum(freshPartsOf(reading.parts), 'power');
+    const hasCaughtUp = !round.isWatched && !!power && !isLowBeside(Number(power), finding.median);
+    return !reading || hasCaughtUp ? [] : { ...finding, isOld: !isRecent(round.at, now) };
+  });
+}
+
+export function glanceAtSite(round: Round, at: number): SiteGlance {
+  const saved = inSiteOrder(allMonitors().map(({ device }) => device));
+  const devices = saved.map(({ id }) => glanceAt(monitorOf(id), at));
+  // A device's own trouble comes last, and so takes the place of being low.
+  const all = [...lowsOf(round, at), ...findingsOf(devices).filter((each) => !isLow(each))];
   const byDevice = new Map(all.map((each) => [each.deviceId, each]));
-  return devices.flatMap(({ id }) => byDevice.get(id) ?? []).sort(byUrgency);
+  const totals = totalsOf(devices);
+  const counted = totals.bars.filter(({ power }) => power !== null);
+  return {
+    at,
+    devices,
+    names: distinctNamesOf(saved),
+    totals,
+    totalAt: Math.min(
+      at,
+      ...counted.map(({ deviceId }) => liveStateOf(deviceId).reading?.at ?? at)
+    ),
+    findings: saved.flatMap(({ id }) => byDevice.get(id) ?? []).sort(byUrgency),
+    roundAt: round.at,
+  };
 }

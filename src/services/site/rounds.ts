@@ -1,21 +1,15 @@
 import { isRecent } from '@/overview/freshness';
 import type { Overview } from '@/overview/reader';
-import { afterRound, findingsOf, type SteadyFindings } from '@/overview/site/findings';
-import { useMonitors } from '../device/monitors.service';
+import { afterRound, findingsOf } from '@/overview/site/findings';
+import { allMonitors } from '../device/monitors.service';
 import { seedOverview } from '../device/overview.service';
-import { glanceAt } from './glance';
+import { glanceAt, type Round } from './glance';
 import { siteStore } from './runtime';
-
-/** Inverters are compared only when they were read together: by a survey, a report or a watch. */
-export interface Round extends SteadyFindings {
-  at: number;
-}
 
 export const useLastRound = siteStore<Round>(() => ({ findings: [], at: 0 }));
 
 function roundAt(at: number): Round {
-  const monitors = [...useMonitors.current().getState().values()];
-  return { findings: findingsOf(monitors.map((monitor) => glanceAt(monitor, at))), at };
+  return { findings: findingsOf(allMonitors().map((monitor) => glanceAt(monitor, at))), at };
 }
 
 /** The site has been read once, and what that shows holds at once. */
@@ -28,7 +22,12 @@ export function noteWatchedRound(): void {
   useLastRound.current().setState((before) => ({
     ...afterRound(isRecent(before.at, at) ? before : { findings: [] }, findings),
     at,
+    isWatched: true,
   }));
+}
+
+export function endWatchedRounds(): void {
+  useLastRound.current().setState({ isWatched: false });
 }
 
 /** Takes over what a survey read of the devices that have just been saved. Nothing is sent. */
