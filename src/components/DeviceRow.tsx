@@ -13,6 +13,7 @@ export const EQUIPMENT_ICONS: Record<Equipment, IconName> = {
   inverter: 'solar-power',
   meter: 'electric-meter',
   battery: 'battery-charging-full',
+  system: 'hub',
   weather: 'thermostat',
   combiner: 'account-tree',
   other: 'memory',

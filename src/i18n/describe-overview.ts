@@ -1,3 +1,4 @@
+import { dischargeOf } from '@/overview/flow';
 import {
   inputNumbersOf,
   mainFigureOf,
@@ -5,10 +6,9 @@ import {
   numberOf,
   type Note,
   type Part,
-  type PartFigure,
 } from '@/overview/part';
 import type { FeedFailure } from '@/overview/reader';
-import { unitOfRole, type Role } from '@/points/roles';
+import { unitOfRole, type Figure, type Role } from '@/points/roles';
 import {
   decimalsOf,
   formatAlike,
@@ -25,7 +25,7 @@ export interface FigureText extends Quantity {
   label: string;
   /** The number with its unit. */
   text: string;
-  figure: PartFigure;
+  figure: Figure;
 }
 
 export interface TableText {
@@ -38,39 +38,34 @@ export interface TableText {
 
 const FACT_ROLES: Role[] = [
   'energy',
+  'solar-energy',
   'energy-exported',
   'battery-power',
   'battery-volts',
   'battery-health',
+  'battery-capacity',
   'frequency',
   'temperature',
 ];
 const PHASES = [1, 2, 3];
 
-const resolutionOf = ({ shown }: PartFigure): number => (shown ? decimalsOf(shown) : Infinity);
+const resolutionOf = ({ shown }: Figure): number => (shown ? decimalsOf(shown) : Infinity);
 
-function figureText(role: Role, figure: PartFigure, label: string): FigureText {
+export function figureText(role: Role, figure: Figure, label: string): FigureText {
   const quantity = formatQuantity(Number(figure.exact), unitOfRole(role), resolutionOf(figure));
   return { ...quantity, role, label, text: quantityText(quantity), figure };
 }
 
-export function describePartTitle({ role, title, values }: Part): string {
-  const kind = values['grid-power'] ? t.overview.gridMeter : t.overview.parts[role];
+export function describePartTitle({ role, title, isAtGrid }: Part): string {
+  const kind = isAtGrid ? t.overview.gridMeter : t.overview.parts[role];
   return title ? `${kind} · ${title}` : kind;
 }
 
-const OPPOSITE_FLOWS = {
-  import: 'export',
-  export: 'import',
-  charging: 'discharging',
-  discharging: 'charging',
-} as const;
+export const gridDirection = (imported: number | null): string | null =>
+  imported ? t.overview.flows[imported > 0 ? 'import' : 'export'] : null;
 
-/** Only a register map says which way a sign points: SunSpec's makers disagree. */
-function flowOf(watts: number | null, positive?: keyof typeof OPPOSITE_FLOWS): string | null {
-  if (!watts || !positive) return null;
-  return t.overview.flows[watts > 0 ? positive : OPPOSITE_FLOWS[positive]];
-}
+export const batteryDirection = (discharge: number | null): string | null =>
+  discharge ? t.overview.flows[discharge > 0 ? 'discharging' : 'charging'] : null;
 
 /** Null where the device gives none, as an inverter at night. */
 export function describeMain(part: Part): FigureText | null {
@@ -82,7 +77,7 @@ export function describeMain(part: Part): FigureText | null {
   const label = [
     t.overview.mains[part.role],
     rating > 0 && t.overview.ofRating(Math.abs(Math.round((100 * value) / rating)), ratingText),
-    flowOf(value, part.positiveGrid),
+    part.positiveGrid && gridDirection(part.positiveGrid === 'import' ? value : -value),
   ];
   return figureText(mainRoleOf(part), figure, label.filter(Boolean).join(' · '));
 }
@@ -94,11 +89,12 @@ export function describeMissing({ role, state, isOld }: Part): string | null {
   return mayBeNight ? t.overview.missingAtNight : null;
 }
 
-function factLabel(part: Part, role: Role, figure: PartFigure): string {
+function factLabel(part: Part, role: Role, figure: Figure): string {
   const special =
     (role === 'energy' && part.role === 'meter' && t.overview.imported) ||
     (role === 'temperature' && t.overview.temperatures[figure.origin?.path ?? '']) ||
-    (role === 'battery-power' && flowOf(Number(figure.exact), part.positiveBattery));
+    (role === 'energy' && part.values['solar-energy'] && t.overview.lifetimeOutput) ||
+    (role === 'battery-power' && batteryDirection(numberOf(dischargeOf(part))));
   return special || (t.overview.facts[role] ?? role);
 }
 
@@ -216,14 +212,16 @@ const isSymbol = (id: string): boolean => /^\w+$/.test(id);
 export function describeAlarmId(id: string): string {
   const bit = /^BIT_(\d+)$/.exec(id)?.[1];
   if (bit) return t.overview.unnamedAlarm(bit);
-  return isSymbol(id) ? t.model.symbol(id) : id;
+  return isSymbol(id) ? (t.overview.outOfRange[id] ?? t.model.symbol(id)) : id;
 }
 
 /** Each kind of alarm once, with whatever reports it. */
 export function describeAlarms(part: Part): { title: string; detail: string }[] {
   return [...new Set(part.alarms.map(({ id }) => id))].map((id) => {
     const raised = part.alarms.filter((alarm) => alarm.id === id);
-    const inputs = raised.flatMap(({ input }) => (input ? inputName(part, input) : []));
+    const numbers = raised.flatMap(({ input }) => input ?? []);
+    const areMany = numbers.length > 2 && !numbers.some((input) => part.inputNames[input]);
+    const inputs = areMany ? t.overview.inputs(numbers) : numbers.map((n) => inputName(part, n));
     const reporters = inputs.length > 0 ? inputs : [part.title ?? t.overview.reporters[part.role]];
     const what = isSymbol(id) ? id : t.overview.this;
     const detail = t.overview.reportedBy(reporters, what);

@@ -2,11 +2,11 @@ import { faultOf } from '@/modbus/errors';
 import type { ReadWords, RegisterRange, Table } from '@/modbus/tables';
 import type { WordOrder } from '@/points/slot';
 import { POINT_TYPES } from '@/points/point-types';
-import type { RoleReading, State } from '@/points/roles';
+import type { Role, RoleReading, State } from '@/points/roles';
 import type { Identity } from '@/sunspec/identity';
 import type { MapRow, NumberType, RowRole, RowType } from './map-row';
 
-/** Another row's number in the same reading, by name; null where the device gave none. */
+/** Another row's number in the same reading, by name. Null is "not available", and NaN could not be read. */
 export type ValueOf = (name: string) => number | null;
 
 export interface StateCode {
@@ -25,8 +25,17 @@ export type RoleRule = (valueOf: ValueOf) => FamilyRole | 'meaningless';
 export interface FamilyRow extends Omit<MapRow, 'role'> {
   role: FamilyRole | RoleRule;
   states?: readonly StateCode[];
-  /** An alarm that is one number, and not a set of bits. */
-  isCode?: boolean;
+  /** The words for an alarm that is one number, and not a set of bits. */
+  alarmOfCode?(code: number): string;
+  alarmOfBit?(bit: number): string;
+  /** It only repeats other rows, so nothing is unknown where it is refused. */
+  isSpare?: boolean;
+  /** It changes only when an installer changes the plant, so it is not read in every poll. */
+  isFixed?: boolean;
+  /** It is asked for only where other rows show that the device has it. */
+  isFitted?(valueOf: ValueOf): boolean;
+  /** Which of several like parts it describes, counted from 0. */
+  group?: number;
   /** A raw number above `above` takes this multiplier. */
   finer?: { above: number; multiplier: string };
 }
@@ -36,10 +45,15 @@ export interface RegisterMap extends Pick<RoleReading, 'positiveGrid' | 'positiv
   rows: readonly FamilyRow[];
   kind?: RoleReading['kind'];
   /** The raw numbers that mean "not available". */
-  markers?: Partial<Record<NumberType, readonly number[]>>;
+  markers?: Partial<Record<NumberType, MapRow['markers']>>;
   /** No request leaves the block that it starts in. */
   blocks?: readonly RegisterRange[];
   maxCount?: number;
+  /** Figures that are worked out from several rows. A row with the same role comes first. */
+  derive?(valueOf: ValueOf): Partial<Record<Role, number | null>>;
+  /** Whether a reading is only a dongle's filler, with no device behind it. */
+  isBlank?(valueOf: ValueOf): boolean;
+  titleOfGroup?(textOf: (name: string) => string, group: number): string;
 }
 
 /** A built-in map. A new one is a file in `families`, and a line in that folder's index. */
@@ -54,8 +68,8 @@ export interface Family extends RegisterMap {
   nameplate: readonly FamilyRow[];
   /** Who the device is, or null unless it is surely of this family. Gateways limit reads, so its own are short. */
   recognise(read: ReadWords): Promise<Identity | null>;
-  /** Whether this model gives the current of two parallel strings on the first of their inputs. */
-  pairsInputs?(identity: Identity): boolean;
+  /** Whether inputs share a tracker, so that one with voltage and no current is normal. */
+  pairsInputs?(identity: Identity, valueOf: ValueOf): boolean;
   /** Who answers, in one request, for a family whose `recognise` takes several. */
   recheck?(read: ReadWords, saved: Identity): Promise<Identity | null>;
 }
@@ -68,7 +82,7 @@ export const HIGHEST_IS_MARKER: RegisterMap['markers'] = {
   int32: [0x7fffffff],
 };
 
-type Extras = Pick<FamilyRow, 'markers' | 'states' | 'isCode' | 'finer'>;
+type Extras = Omit<FamilyRow, Exclude<keyof MapRow, 'markers'>>;
 type Entry = [
   address: number,
   name: string,
@@ -97,6 +111,15 @@ export function rowsIn(table: Table, order: WordOrder, entries: Entry[]): Family
 export function when(holds: (valueOf: ValueOf) => boolean, role: FamilyRole = null): RoleRule {
   return (valueOf) => (holds(valueOf) ? role : 'meaningless');
 }
+
+/** A row that is not available counts as 0, unless all are. One that could not be read gives NaN. */
+export function sumOf(names: readonly string[], valueOf: ValueOf): number | null {
+  const values = names.flatMap((name) => valueOf(name) ?? []);
+  return values.length === 0 ? null : values.reduce((sum, value) => sum + value);
+}
+
+/** The maker's support asks for the code. */
+export const alarmWithCode = (words: string, code: number): string => `${words} (code ${code})`;
 
 export function blocksIn(
   table: Table,

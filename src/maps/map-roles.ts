@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { PointReading } from '@/points/decode';
-import { POINT_TYPES } from '@/points/point-types';
+import { hexWord, POINT_TYPES } from '@/points/point-types';
 import {
   isUnread,
   type Figure,
@@ -26,15 +26,20 @@ function stateOf({ states = [] }: FamilyRow, code: number): State | null {
   return found?.state ?? null;
 }
 
-/** Such as "Fault code 17" or "Alarm word 1, bit 3", which the maker's manual explains. */
+/** A built-in map has words for its alarms. A user's gives "Errors, bit 3", for the maker's manual. */
 function alarmsOf(row: FamilyRow, { slot, words }: PointReading, exact: string): string[] {
   if (exact === '0') return [];
-  const isFloat = POINT_TYPES[slot.point.type].family === 'float';
-  if (row.isCode || isFloat) return [`${row.name} ${exact}`];
+  if (row.alarmOfCode) return [row.alarmOfCode(Number(exact))];
+  if (slot.bit !== undefined) return [`${row.name}, bit ${slot.bit}`];
+  if (POINT_TYPES[slot.point.type].family === 'float') return [`${row.name} ${exact}`];
   const bits = reorder(slot, words ?? []).flatMap((word) => [
     ...word.toString(2).padStart(16, '0'),
   ]);
-  return bits.reverse().flatMap((digit, bit) => (digit === '1' ? `${row.name}, bit ${bit}` : []));
+  return bits
+    .reverse()
+    .flatMap((digit, bit) =>
+      digit === '1' ? (row.alarmOfBit?.(bit) ?? `${row.name}, bit ${bit}`) : []
+    );
 }
 
 /** A file does not say what it describes. Only a meter has power for each phase and no inside. */
@@ -52,40 +57,81 @@ function batteryStateOf({ positiveBattery }: RegisterMap, values: Figures): Stat
   return watts > 0 === (positiveBattery === 'charging') ? 'charging' : 'discharging';
 }
 
-function numberIn(reading: PointReading | undefined): Present | null {
-  const value = reading?.value;
-  return value?.kind === 'present' && Number.isFinite(Number(value.exact)) ? value : null;
+/** High word first: all ones, or the highest or lowest signed number, or the largest float. */
+const USUAL_MARKERS: [type: RegExp, words: RegExp][] = [
+  [/^uint16$/, /^f+$/],
+  [/^uint/, /^(f+|7f+|80+)$/],
+  [/^int/, /^(7f+|80+)$/],
+  [/^float/, /^[7f]f[7e]f+$/],
+];
+
+/** Whether makers send these words for "not available", though the map may not say so. */
+function isUsualMarker({ slot, words }: PointReading): boolean {
+  const [, marker] = USUAL_MARKERS.find(([type]) => type.test(slot.point.type)) ?? [];
+  return !!marker?.test(
+    reorder(slot, words ?? [])
+      .map(hexWord)
+      .join('')
+  );
+}
+
+function numberIn(reading: PointReading): Present | null {
+  const { value } = reading;
+  const isNumber = value.kind === 'present' && Number.isFinite(Number(value.exact));
+  return isNumber && !isUsualMarker(reading) ? value : null;
+}
+
+export function valuesIn(readings: readonly PointReading[]): ValueOf {
+  const byName = new Map(readings.map((reading) => [reading.slot.path, reading]));
+  return (name) => {
+    const reading = byName.get(name);
+    if (!reading || isUnread(reading)) return NaN;
+    const value = numberIn(reading);
+    return value && Number(value.exact);
+  };
 }
 
 /** Each row's role in these readings, which come in the rows' order. */
 export function rowRolesOf(
-  { rows }: RegisterMap,
+  map: RegisterMap,
   readings: readonly PointReading[]
 ): ReturnType<RoleRule>[] {
-  const valueOf: ValueOf = (name) => {
-    const value = numberIn(readings.find(({ slot }) => slot.path === name));
-    return value && Number(value.exact);
-  };
-  return rows.map(({ role }) => (typeof role === 'function' ? role(valueOf) : role));
+  const valueOf = valuesIn(readings);
+  if (map.isBlank?.(valueOf)) return map.rows.map(({ role }) => role && 'meaningless');
+  return map.rows.map(({ role }) => (typeof role === 'function' ? role(valueOf) : role));
+}
+
+function derivedFigures(map: RegisterMap, readings: readonly PointReading[]): Figures {
+  return Object.fromEntries(
+    Object.entries(map.derive?.(valuesIn(readings)) ?? {})
+      .filter(([, value]) => Number.isFinite(value))
+      .map(([role, value]) => [role, { exact: String(value) }])
+  );
 }
 
 /** What a map's readings mean to the overview. Of two rows with one role, the first that has a value. */
-export function rolesOf(map: RegisterMap, readings: readonly PointReading[]): RoleReading {
-  const values: Figures = {};
+export function rolesOf(
+  map: RegisterMap,
+  readings: readonly PointReading[],
+  group = 0
+): RoleReading {
+  const given: Figures = {};
   const states: Partial<Record<'state' | 'battery-state', State | null>> = {};
   const alarms: string[] = [];
   const unread: RoleReading['unread'] = [];
   for (const [index, role] of rowRolesOf(map, readings).entries()) {
     const [row, reading] = [map.rows[index], readings[index]];
-    const value = numberIn(reading);
     if (role === null || role === 'meaningless' || !row || !reading) continue;
-    if (isUnread(reading) && role !== 'state' && role !== 'battery-state') unread.push(role);
-    if (!value) continue;
-    if (role === 'alarm') alarms.push(...alarmsOf(row, reading, value.exact));
-    else if (role === 'state' || role === 'battery-state') {
-      states[role] ??= stateOf(row, Number(value.exact));
-    } else values[role] ??= figureOf(value, row.unit, role);
+    if ((row.group ?? 0) !== group) continue;
+    const value = numberIn(reading);
+    if (role === 'state' || role === 'battery-state') {
+      states[role] ??= value && stateOf(row, Number(value.exact));
+    } else if (!value) {
+      if (isUnread(reading) && !row.isSpare) unread.push(role);
+    } else if (role === 'alarm') alarms.push(...alarmsOf(row, reading, value.exact));
+    else given[role] ??= figureOf(value, row.unit, role);
   }
+  const values = { ...derivedFigures(map, readings), ...given };
   return {
     kind: map.kind ?? kindOf(map),
     values,

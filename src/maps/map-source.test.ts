@@ -24,10 +24,14 @@ async function read(map, registers, quirks = []) {
 const readFamily = (id, ...rest) => read(familyOf(id), ...rest);
 
 test.each([
-  ['huawei-sun2000', huawei(), ['32008+3', '32016+4', '32064+52', '37100+15', '37760+7']],
-  ['sungrow-sh', sungrowSh(), ['5001+35', '5213+29', '12999+52']],
-  ['sungrow-sg', sungrowSg(), ['5001+37', '5044+40']],
-  ['goodwe-et', goodwe(), ['35103+92', '36025+2', '37007+1']],
+  [
+    'huawei-sun2000',
+    huawei(),
+    ['30071+2', '32008+3', '32016+4', '32064+52', '37100+15', '37760+7'],
+  ],
+  ['sungrow-sh', sungrowSh(), ['5001+35', '5114+2', '5213+29', '5452+1', '12999+80']],
+  ['sungrow-sg', sungrowSg(), ['5001+37', '5044+56', '5114+23']],
+  ['goodwe-et', goodwe(), ['35103+92', '36004+23', '37006+8']],
   ['eastron-sdm630', eastron(), ['0+18', '52+24']],
 ])('%s takes one request for each block', async (id, registers, requests) => {
   expect((await readFamily(id, registers)).requests).toEqual(requests);
@@ -77,7 +81,7 @@ describe('a Huawei', () => {
       'AC power': 0x7fffffff,
       State: 0x0999,
     });
-    expect(alarms).toEqual(['Alarm word 2, bit 0', 'Alarm word 2, bit 3']);
+    expect(alarms).toEqual(['Leakage current too high (code 2051)', 'Too hot (code 2063)']);
     expect([values.power, state]).toEqual([undefined, null]);
   });
 });
@@ -101,7 +105,10 @@ describe('a Sungrow', () => {
   test('has a fault code only in a fault', async () => {
     const alarmsIn = async (State) =>
       (await readFamily('sungrow-sg', sungrowSg({ 'Fault code': 17, State }))).alarms;
-    expect([await alarmsIn(0), await alarmsIn(0x5500)]).toEqual([[], ['Fault code 17']]);
+    expect([await alarmsIn(0), await alarmsIn(0x5500)]).toEqual([
+      [],
+      ['Uneven grid voltages (code 17)'],
+    ]);
   });
 
   test('without a neutral gives line voltages', async () => {

@@ -2,10 +2,10 @@ import Big from 'big.js';
 import { readingOf, type PointReading } from '@/points/decode';
 import { plainPoint, type PointDefinition } from '@/points/point';
 import { adjustmentsOf, slotAt, type Slot } from '@/points/slot';
-import { slotSource } from '@/points/slot-source';
 import type { PointSource } from '@/points/source';
 import type { Family, FamilyRow, RegisterMap, StateCode } from './family';
-import { rowRolesOf } from './map-roles';
+import { fittedSource } from './fitted-source';
+import { rowRolesOf, valuesIn } from './map-roles';
 import { isNumberType, sizeOfType } from './map-row';
 
 function labelsOf(states: readonly StateCode[]): Record<string, string> {
@@ -65,11 +65,11 @@ let sourceCount = 0;
 
 /** A map's rows, read in as few requests as the device allows. Readings come in the rows' order. */
 export function mapSource(map: RegisterMap): PointSource {
-  const { rows, blocks, maxCount } = map;
+  const { rows } = map;
   const known = sources.get(rows);
   if (known) return known;
   const slots = rows.map((row) => slotOf(row, map.markers));
-  const plain = slotSource(`map ${++sourceCount}`, slots, { blocks, maxCount });
+  const plain = fittedSource(`map ${++sourceCount}`, slots, map);
   const source = revised(plain, 'rescaled', (readings) =>
     readings.map((reading, index) => rescaled(reading, rows[index]?.finer))
   );
@@ -77,13 +77,18 @@ export function mapSource(map: RegisterMap): PointSource {
   return source;
 }
 
-/** As `mapSource`, but with no value where the device's other rows say that it means nothing. */
+/** As `mapSource`, but only what is fitted, and no value where other rows say that it means nothing. */
 export function meaningfulSource(map: RegisterMap): PointSource {
   return revised(mapSource(map), 'meaningful', (readings) => {
     const roles = rowRolesOf(map, readings);
-    return readings.map((reading, index) =>
-      roles[index] === 'meaningless' ? { ...reading, value: { kind: 'not-implemented' } } : reading
-    );
+    const valueOf = valuesIn(readings);
+    return readings
+      .map((reading, index): PointReading =>
+        roles[index] === 'meaningless'
+          ? { ...reading, value: { kind: 'not-implemented' } }
+          : reading
+      )
+      .filter((_, index) => map.rows[index]?.isFitted?.(valueOf) ?? true);
   });
 }
 

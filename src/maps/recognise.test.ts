@@ -82,7 +82,7 @@ test('zeros, all ones, counters and noise stay generic', async () => {
 test('a device that no map fits costs one request for each maker', async () => {
   const read = readerOf(new RegisterMap());
   expect(await recognise(read)).toBeNull();
-  expect(read).toHaveBeenCalledTimes(4);
+  expect(read).toHaveBeenCalledTimes(5);
 });
 
 test('one lost reply leaves no device generic, and a silent one is not asked twice', async () => {
@@ -90,7 +90,7 @@ test('one lost reply leaves no device generic, and a silent one is not asked twi
   expect((await finish(recognise(lossy))).map).toBe('huawei-sun2000');
   const silent = readerOf(new RegisterMap(), { kind: 'timeout' });
   expect(await recognise(silent)).toBeNull();
-  expect(silent).toHaveBeenCalledTimes(4);
+  expect(silent).toHaveBeenCalledTimes(5);
 });
 
 test.each(DEVICES)('%s, also behind a gateway that gives 16 registers a read', async (who, all) => {

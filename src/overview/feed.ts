@@ -10,23 +10,38 @@ export interface DcInput {
   amps?: Figure;
   watts?: Figure;
   alarms?: string[];
+  /** Left out for a string of panels. */
+  use?: 'battery' | 'other';
+  /** Its power could not be read. */
+  isUnread?: boolean;
 }
 
 /** What one source says about one part. Several sources may describe the same part. */
 export interface PartFacts
   extends
     Pick<Part, 'key' | 'role' | 'title'>,
-    Partial<Pick<Part, 'state' | 'values' | 'isSinglePhase' | 'positiveGrid' | 'positiveBattery'>> {
+    Partial<Pick<Part, 'state' | 'values' | 'isSinglePhase' | 'positiveGrid' | 'positiveBattery'>>,
+    Pick<Part, 'isAtGrid' | 'hasBatteryOnDcSide' | 'runsAllNight'> {
   /** False for ratings and inputs, and for a storage model that reports no battery. */
   provesPart: boolean;
+  /** The source was read, and says that there is no such part. */
+  isAbsent?: boolean;
+  /** Its values count before those of earlier sources. */
+  comesFirst?: boolean;
   alarms?: string[];
   unread?: RoleReading['unread'];
   /** Each input by itself. */
   inputs?: DcInput[];
+  /** In their place, on a device that turns out to have no battery. */
+  inputsWithoutBattery?: DcInput[];
   /** All inputs as one, which is shown where none is given by itself. */
   dcTotal?: DcInput;
+  /** Inputs share a tracker, so one with voltage and no current is normal. */
   hasPairedInputs?: boolean;
 }
+
+export type ModelFacts = Omit<PartFacts, 'key' | 'role' | 'title'>;
+export type DatedFacts = PartFacts & { modelId?: number; isOld: boolean };
 
 /** Something that the overview reads, and what its readings mean. */
 export interface Feed {

@@ -1,12 +1,14 @@
 import { familyOf } from '@/maps/families';
-import type { RegisterMap } from '@/maps/family';
-import { rolesOf } from '@/maps/map-roles';
+import type { Family } from '@/maps/family';
+import { rolesOf, valuesIn } from '@/maps/map-roles';
 import type { MapRow } from '@/maps/map-row';
 import { mapSource } from '@/maps/map-source';
 import type { Device } from '@/types/device.types';
 import type { Feed } from './feed';
-import { feedsOf } from './feeds';
+import { feedsOf, partKeyOf } from './feeds';
+import { makeOf } from './makes';
 import { mapFacts } from './map-facts';
+import type { PartRole } from './part';
 
 /** Device Detail draws each with a trend, in no virtual list. A longer map has its own screen. */
 export const SHOWN_VALUES = 48;
@@ -21,25 +23,49 @@ export function leadingValuesOf(rows: readonly MapRow[]): readonly MapRow[] {
   return kept;
 }
 
-function feedOf(name: string, map: RegisterMap, hasPairedInputs = false): Feed {
-  return {
-    source: mapSource(map),
-    model: null,
-    isFixed: false,
-    describe: (readings) => mapFacts(name, { ...rolesOf(map, readings), hasPairedInputs }),
+type Subject = Pick<Device, 'identity' | 'listing'>;
+
+/** A map describes the same inverter and batteries as the device's models. Its meter may be another. */
+const keyOf = (role: PartRole, { listing }: Subject, mapName: string, nth = 0): string =>
+  role === 'meter' ? `meter ${mapName}` : partKeyOf(role, listing.models, nth);
+
+function familyFeed(family: Family, device: Subject): Feed {
+  const groups = [...new Set(family.rows.map(({ group = 0 }) => group))];
+  const describe: Feed['describe'] = (readings) => {
+    const hasPairedInputs = family.pairsInputs?.(device.identity, valuesIn(readings));
+    const textOf = (name: string): string => {
+      const value = readings.find(({ slot }) => slot.path === name)?.value;
+      return value?.kind === 'present' ? value.exact : '';
+    };
+    return groups.flatMap((group) =>
+      mapFacts(rolesOf(family, readings, group), true).map((facts) => ({
+        ...facts,
+        key: keyOf(facts.role, device, family.id, group),
+        title: family.titleOfGroup?.(textOf, group) || null,
+        hasPairedInputs,
+      }))
+    );
   };
+  return { source: mapSource(family), model: null, isFixed: false, describe };
 }
 
-/** A device's SunSpec models or its built-in map, and then its named values. */
-export function allFeedsOf(
-  { identity, listing }: Pick<Device, 'identity' | 'listing'>,
-  namedValues: readonly MapRow[]
-): Feed[] {
-  const family = familyOf(listing.map);
-  const named = feedOf('named', { rows: leadingValuesOf(namedValues) });
+function namedFeed(namedValues: readonly MapRow[], device: Subject): Feed {
+  const map = { rows: leadingValuesOf(namedValues) };
+  const describe: Feed['describe'] = (readings) =>
+    mapFacts(rolesOf(map, readings), false).map((facts) => ({
+      ...facts,
+      key: keyOf(facts.role, device, 'named'),
+      title: null,
+    }));
+  return { source: mapSource(map), model: null, isFixed: false, hasTrends: true, describe };
+}
+
+/** A device's SunSpec models, its built-in map, and then its named values. */
+export function allFeedsOf(device: Subject, namedValues: readonly MapRow[]): Feed[] {
+  const family = familyOf(device.listing.map);
   return [
-    ...feedsOf({ listing }),
-    ...(family ? [feedOf(family.id, family, family.pairsInputs?.(identity))] : []),
-    ...(namedValues.length > 0 ? [{ ...named, hasTrends: true }] : []),
+    ...feedsOf(device, makeOf(device.identity)),
+    ...(family ? [familyFeed(family, device)] : []),
+    ...(namedValues.length > 0 ? [namedFeed(namedValues, device)] : []),
   ];
 }

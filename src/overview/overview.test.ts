@@ -126,7 +126,10 @@ describe('parts', () => {
 
   test('a 714 without ports gives its total', async () => {
     const total = { id: 714, length: 18, values: { NPrt: 0, DCW: 2000, DCW_SF: 0 } };
-    expect(exact((await partsOf({ id: 701 }, total))[0])).toEqual({ 'dc1-watts': '2000' });
+    expect(exact((await partsOf({ id: 701 }, total))[0])).toEqual({
+      'dc-power': '2000',
+      'dc1-watts': '2000',
+    });
   });
 
   test('a single-phase meter’s totals are its phase', async () => {
@@ -162,10 +165,16 @@ describe('parts', () => {
       state: 'producing',
       batteryState: 'full',
       alarms: ['Fault code 7'],
+      unread: [],
       positiveGrid: 'export',
     };
     const parts = overviewOf([
-      { feed: { describe: () => mapFacts('map', reading) }, readings: [] },
+      {
+        feed: {
+          describe: () => mapFacts(reading, true).map((facts) => ({ ...facts, key: facts.role })),
+        },
+        readings: [],
+      },
     ]);
     expect(parts.map(exact)).toEqual([{ power: '1' }, { 'grid-power': '2' }, { charge: '3' }]);
     expect(parts).toMatchObject([

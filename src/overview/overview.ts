@@ -1,51 +1,9 @@
-import type { Figure, Figures } from '@/points/roles';
-import type { DcInput, FeedReading, PartFacts } from './feed';
+import type { State } from '@/points/roles';
+import type { DatedFacts, FeedReading } from './feed';
+import { runningStateOf } from './flow';
+import { inputsOf, withInputsNumbered } from './inputs';
 import { idleInputs, opposedPhase } from './notes';
-import { mainRoleOf, type Alarm, type Part, type PartFigures } from './part';
-
-type DatedFacts = PartFacts & { modelId?: number; isOld: boolean };
-
-const DC_QUANTITIES = ['volts', 'amps', 'watts'] as const;
-
-const hasValue = (input: DcInput): boolean => DC_QUANTITIES.some((quantity) => input[quantity]);
-
-function dated(values: Figures, isOld: boolean): PartFigures {
-  if (!isOld) return values;
-  return Object.fromEntries(
-    Object.entries(values).map(([role, figure]) => [role, figure && { ...figure, isOld }])
-  );
-}
-
-function inputFigures(inputs: DcInput[]): Figures {
-  return Object.fromEntries(
-    inputs.flatMap((input, index) =>
-      DC_QUANTITIES.flatMap((quantity): [string, Figure][] => {
-        const figure = input[quantity];
-        return figure ? [[`dc${index + 1}-${quantity}`, figure]] : [];
-      })
-    )
-  );
-}
-
-/** Inputs are counted on through all models with one ID. */
-function withInputsCountedOn(described: DatedFacts[]): DatedFacts[] {
-  return described.map((facts, index) => {
-    if (!facts.inputs) return facts;
-    const earlier = described
-      .slice(0, index)
-      .filter(({ key, modelId }) => key === facts.key && modelId === facts.modelId)
-      .flatMap(({ inputs = [] }) => inputs.map(() => ({})));
-    return { ...facts, inputs: [...earlier, ...facts.inputs] };
-  });
-}
-
-/** The inputs of the first model that gives any, or else the total of all inputs. */
-function inputsOf(all: DatedFacts[]): Pick<DatedFacts, 'inputs' | 'isOld'>[] {
-  const first = all.find(({ inputs }) => inputs?.some(hasValue));
-  if (first) return all.filter(({ modelId }) => modelId === first.modelId);
-  const totals = all.map(({ dcTotal = {}, isOld }) => ({ inputs: [dcTotal], isOld }));
-  return totals.filter(({ inputs }) => inputs.some(hasValue)).slice(0, 1);
-}
+import { dated, mainRoleOf, type Alarm, type Part } from './part';
 
 /** An alarm counts whichever model raises it, and once. */
 function alarmsOf(all: DatedFacts[]): Alarm[] {
@@ -63,47 +21,55 @@ function alarmsOf(all: DatedFacts[]): Alarm[] {
   return alarms.filter((alarm, index) => names.indexOf(nameOf(alarm)) === index);
 }
 
+/** A fault counts whichever source reports it. */
+function stateOf(all: DatedFacts[]): State | null {
+  const states = all.flatMap(({ state }) => state ?? []);
+  return states.includes('fault') ? 'fault' : (states[0] ?? null);
+}
+
+const rankOf = ({ isOld, comesFirst }: DatedFacts): number =>
+  2 * Number(isOld) + Number(!comesFirst);
+
 function partOf(described: DatedFacts[]): Part[] {
-  const all = [
-    ...described.filter(({ isOld }) => !isOld),
-    ...described.filter(({ isOld }) => isOld),
-  ];
+  const all = [0, 1, 2, 3].flatMap((rank) => described.filter((facts) => rankOf(facts) === rank));
   const main = all.find(({ provesPart }) => provesPart);
   if (!main) return [];
 
-  const { key, role, title, positiveGrid, positiveBattery } = main;
-  const dc = inputsOf(all);
-  const values = [
-    ...dc.map(({ inputs = [], isOld }) => dated(inputFigures(inputs), isOld)),
-    ...all.map((facts) => dated(facts.values ?? {}, facts.isOld)),
-  ].reduce((earlier, later) => ({ ...later, ...earlier }));
+  const { key, role, title } = main;
+  const inputs = inputsOf(all);
+  const values = all.reduce(
+    (earlier, facts) => ({ ...dated(facts.values ?? {}, facts.isOld), ...earlier }),
+    inputs.values
+  );
   const mainRole = mainRoleOf({ role, values });
   const unread = all.flatMap((facts) => facts.unread ?? []);
   const figure = values[mainRole];
   const isOld = figure ? !!figure.isOld : main.isOld || unread.includes(mainRole);
+  const stated = <Key extends keyof DatedFacts>(name: Key): DatedFacts[Key] | undefined =>
+    all.find((facts) => facts[name])?.[name];
   const notes = [
     ...(role === 'meter' ? opposedPhase(values) : []),
-    ...(main.hasPairedInputs ? [] : idleInputs(values)),
+    ...(stated('hasPairedInputs') ? [] : idleInputs(values)),
   ];
   return [
     {
       key,
       role,
       title,
-      state: all.find((facts) => facts.state && (isOld || !facts.isOld))?.state ?? null,
+      state: stateOf(all.filter((facts) => isOld || !facts.isOld)),
       alarms: alarmsOf(all),
       notes,
       values,
-      inputNames: Object.fromEntries(
-        dc.flatMap(({ inputs = [] }) =>
-          inputs.flatMap(({ name }, index) => (name ? [[index + 1, name]] : []))
-        )
-      ),
+      inputNames: inputs.inputNames,
       isSinglePhase: main.isSinglePhase ?? false,
       isOld,
       ...(unread.includes('alarm') && { hasUnreadAlarms: true }),
-      positiveGrid,
-      positiveBattery,
+      isAtGrid: stated('isAtGrid'),
+      hasBatteryOnDcSide: stated('hasBatteryOnDcSide'),
+      runsAllNight: stated('runsAllNight'),
+      positiveGrid: stated('positiveGrid'),
+      // A sign holds only for the source that gave the figure.
+      positiveBattery: all.find((facts) => facts.values?.['battery-power'])?.positiveBattery,
     },
   ];
 }
@@ -122,7 +88,10 @@ export function overviewOf(reads: readonly FeedReading[]): Part[] {
   const described = [
     reads,
     reads.some(({ lastKnown }) => lastKnown) ? reads.map(asLastKnown) : [],
-  ].flatMap((each) => withInputsCountedOn(each.flatMap(factsOf)));
-  const keys = new Set(described.map(({ key }) => key));
-  return [...keys].flatMap((key) => partOf(described.filter((facts) => facts.key === key)));
+  ].flatMap((each) => withInputsNumbered(each.flatMap(factsOf)));
+  const keys = new Set(described.filter(({ provesPart }) => provesPart).map(({ key }) => key));
+  const parts = [...keys].flatMap((key) => partOf(described.filter((facts) => facts.key === key)));
+  return parts.map((part) =>
+    part.state === 'producing' ? { ...part, state: runningStateOf(part, parts) } : part
+  );
 }

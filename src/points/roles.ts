@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import type { PointReading } from './decode';
 
 /** What a value means to the overview, whether a SunSpec model or a register map gives it. */
@@ -9,7 +10,14 @@ export type Role =
   | 'temperature'
   | 'rating'
   | 'grid-power'
+  | 'solar-power'
+  | 'solar-energy'
+  | 'house-power'
+  // All of the DC side, which may hold a battery.
+  | 'dc-power'
+  | 'dc-amps'
   | 'charge'
+  | 'battery-capacity'
   | 'battery-power'
   | 'battery-volts'
   | 'battery-health'
@@ -29,6 +37,27 @@ export interface Figure {
   shown?: string;
   /** The SunSpec point that gave it. */
   origin?: { modelId: number; address: number; path: string };
+  /** The latest read failed to give it. */
+  isOld?: boolean;
+}
+
+/** Exact, and as old as its oldest term. There is no sum of no terms, or with an unknown one. */
+export function sumOfFigures(
+  added: readonly (Figure | undefined)[],
+  subtracted: readonly (Figure | undefined)[] = []
+): Figure | undefined {
+  const terms = [...added, ...subtracted];
+  if (added.length <= 1 && subtracted.length === 0) return added[0];
+  if (!terms.every((term) => term !== undefined)) return undefined;
+  const sum = terms.reduce(
+    (total, { exact }, index) => (index < added.length ? total.plus(exact) : total.minus(exact)),
+    new Big(0)
+  );
+  return {
+    exact: sum.toFixed(),
+    ...(terms.length === 1 && { origin: terms[0]?.origin }),
+    ...(terms.some(({ isOld }) => isOld) && { isOld: true }),
+  };
 }
 
 /** A role that the device does not give is left out. */
@@ -37,19 +66,17 @@ export type Figures = Partial<Record<Role, Figure>>;
 /** What one reading of a register map says. */
 export interface RoleReading {
   /** What `power`, the phases and `energy` belong to. */
-  kind: 'inverter' | 'meter';
+  kind: 'inverter' | 'system' | 'meter' | 'battery';
   values: Figures;
   state: State | null;
   batteryState: State | null;
-  /** In words, such as "Fault code 17". */
+  /** In words, such as "Grid lost (code 10)". */
   alarms: string[];
   /** What the device would not give. */
   unread: (Role | 'alarm')[];
   /** What a meter's `power` or an inverter's `grid-power` means above zero, where the map says. */
   positiveGrid?: 'import' | 'export';
   positiveBattery?: 'charging' | 'discharging';
-  /** Strings in parallel report their joint current on one input, so 0 A on the other is normal. */
-  hasPairedInputs?: boolean;
 }
 
 /** Unlike a point that is not implemented, this one may well have a value. */
@@ -59,6 +86,7 @@ export const isUnread = ({ value }: PointReading): boolean =>
 const UNIT_BY_LAST_WORD: Record<string, string> = {
   energy: 'Wh',
   exported: 'Wh',
+  capacity: 'Wh',
   frequency: 'Hz',
   temperature: '°C',
   charge: '%',

@@ -72,7 +72,9 @@ export function symbolsOf(point: PointDefinition, exact: string): (string | numb
   const { family } = POINT_TYPES[point.type];
   const { symbols } = point;
   if (!symbols) return null;
-  if (family === 'enum') return symbols[exact] === undefined ? null : [symbols[exact]];
+  // Model 122 types this as a bitfield, yet its symbols are values: a producing SMA sends 1.
+  const isEnum = family === 'enum' || point.name === 'ECPConn';
+  if (isEnum) return symbols[exact] === undefined ? null : [symbols[exact]];
   if (family !== 'bitfield') return null;
   const bits = [...BigInt(exact).toString(2)].reverse();
   return bits.flatMap((digit, bit) => (digit === '1' ? [symbols[bit] ?? bit] : []));

@@ -82,7 +82,9 @@ const REAL = {
   ],
   'fronius-ig-plus-v3': [[{ ...producing, values: { power: '37', energy: '139' } }, 1]],
   'measurlogic-dts-dc': [],
-  'mersen-hmmc6a-combiner': [],
+  'mersen-hmmc6a-combiner': [
+    [{ role: 'combiner', alarms: ['DISCONNECTED', 'FUSE_FAULT', 'TEMP'] }, 0],
+  ],
   'outback-axs-port': [
     [{ ...producing, state: 'asleep', values: { power: '0', temperature: '24' } }, 1],
   ],

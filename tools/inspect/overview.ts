@@ -1,5 +1,6 @@
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
+import { describeFlow } from '@/i18n/describe-flow';
 import {
   describeAlarms,
   describeFacts,
@@ -10,10 +11,22 @@ import {
   type FigureText,
 } from '@/i18n/describe-overview';
 import type { Feed } from '@/overview/feed';
+import { flowOf } from '@/overview/flow';
 import type { Part } from '@/overview/part';
 import { OverviewReader } from '@/overview/reader';
+import type { Figure } from '@/points/roles';
 import type { DeviceSession } from '@/session/device-session';
 import type { Addition } from './output';
+
+/** These only go into the flow. */
+const FLOW_ROLES = ['solar-power', 'house-power', 'dc-power'];
+
+function exactOf(figures: object): Record<string, string> {
+  const entries: [string, Figure][] = Object.entries(figures);
+  return Object.fromEntries(
+    entries.filter(([name]) => !FLOW_ROLES.includes(name)).map(([name, { exact }]) => [name, exact])
+  );
+}
 
 function partData({ role, title, state, alarms, notes, values }: Part): object {
   return {
@@ -22,9 +35,7 @@ function partData({ role, title, state, alarms, notes, values }: Part): object {
     state,
     alarms: [...new Set(alarms.map(({ id }) => id))],
     notes: notes.map(({ id }) => id),
-    values: Object.fromEntries(
-      Object.entries(values).map(([name, figure]) => [name, figure?.exact])
-    ),
+    values: exactOf(values),
   };
 }
 
@@ -54,8 +65,13 @@ export async function overviewOutput(session: DeviceSession, feeds: Feed[]): Pro
       ({ parts, failures }) => ({ parts, errors: failures.map(describeFailure) }),
       (error: unknown) => ({ parts: [], errors: [describeError(error)] })
     );
+  const flow = exactOf(flowOf(parts, { isPartial: errors.length > 0 }));
   return {
-    data: { overview: parts.map(partData), ...(errors.length > 0 && { overviewErrors: errors }) },
-    lines: [...parts.flatMap(partLines), ...errors],
+    data: {
+      overview: parts.map(partData),
+      flow,
+      ...(errors.length > 0 && { overviewErrors: errors }),
+    },
+    lines: [...describeFlow(parts).map(figureLine), ...parts.flatMap(partLines), ...errors],
   };
 }

@@ -22,10 +22,14 @@ const parts: Record<PartRole, string> = {
   inverter: 'Inverter',
   meter: 'Meter',
   battery: 'Battery',
+  system: 'System',
+  combiner: 'String combiner',
 };
 
 const facts: Partial<Record<Role, string>> = {
   energy: 'Lifetime',
+  'solar-energy': 'Lifetime solar',
+  'battery-capacity': 'Capacity',
   'energy-exported': 'Exported',
   frequency: 'Frequency',
   temperature: 'Temperature',
@@ -43,6 +47,15 @@ const temperatures: Record<string, string> = {
   TmpAmb: 'Ambient',
 };
 
+/** A string combiner's alarms that name only a quantity. */
+const outOfRange: Record<string, string> = {
+  CURRENT: 'Current out of range',
+  VOLTAGE: 'Voltage out of range',
+  POWER: 'Power out of range',
+  PR: 'Performance out of range',
+  TEMP: 'Temperature out of range',
+};
+
 const list = (names: string[]): string =>
   names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
 
@@ -52,12 +65,21 @@ export const overview = {
   facts,
   temperatures,
   gridMeter: 'Grid meter',
+  lifetimeOutput: 'Lifetime with battery',
   imported: 'Imported',
-  mains: { inverter: 'AC power', meter: 'Power', battery: 'Charge' },
+  mains: {
+    inverter: 'AC power',
+    meter: 'Power',
+    battery: 'Charge',
+    system: 'Solar',
+    combiner: 'DC current',
+  },
   missing: {
     inverter: 'No power reading',
     meter: 'No power reading',
     battery: 'No charge reading',
+    system: 'No solar reading',
+    combiner: 'No current reading',
   },
   missingAtNight: 'Many inverters give none at night.',
   missingUnread: 'It could not be read.',
@@ -71,18 +93,29 @@ export const overview = {
     charging: 'Charging',
     discharging: 'Discharging',
   },
+  flowNames: { solar: 'Solar', house: 'House', battery: 'Battery', grid: 'Grid' },
+  flowAt: (direction: string, power: string): string => `${direction} at ${power}`,
   ac: 'AC',
   dc: 'DC',
   phase: (phase: number): string => `L${phase}`,
   input: (input: number): string => `Input ${input}`,
+  inputs: (inputs: number[]): string[] =>
+    inputs.map((input, index) => `${index === 0 ? 'Inputs ' : ''}${input}`),
   allInputs: 'Input',
   quantities: { volts: 'voltage', 'line-volts': 'line voltage', amps: 'current', watts: 'power' },
   lineVolts: 'V L–L',
+  outOfRange,
   unnamedAlarm: (bit: string): string => `Alarm flag ${bit}`,
   reportedBy: (names: string[], symbol: string): string =>
     `${list(names)} ${names.length === 1 ? 'reports' : 'report'} ${symbol}.`,
   this: 'this',
-  reporters: { inverter: 'The inverter', meter: 'The meter', battery: 'The battery' },
+  reporters: {
+    inverter: 'The inverter',
+    meter: 'The meter',
+    battery: 'The battery',
+    system: 'The system',
+    combiner: 'The combiner',
+  },
   opposed: (phase: string, others: string[]): string =>
     `${phase} flows the other way from ${list(others)}. A single-phase load or inverter can do that, and so can a reversed current sensor.`,
   idle: (inputs: string[]): string =>

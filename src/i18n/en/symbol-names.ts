@@ -62,6 +62,8 @@ const WORDS = new Map([
     CONTACTOR_ERROR: 'Contactor fault',
     FAN_ERROR: 'Fan fault',
     OPEN_DOOR_ERROR: 'Door open',
+    GROUNDFAULT: 'Ground fault',
+    COMM_ERROR: 'Link fault',
 
     // Limits and controls
     WMAX: 'Maximum power',

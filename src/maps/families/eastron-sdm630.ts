@@ -2,9 +2,11 @@ import type { ReadWords } from '@/modbus/tables';
 import { POINT_TYPES } from '@/points/point-types';
 import { blocksIn, rowsIn, unlessRefused, when, type Family, type ValueOf } from '../family';
 
-const SDM120 = 0x0020;
+/** The SDM120 and the first SDM72. */
+const CODES_OF_OTHER_MAPS = [0x0020, 0x0084];
 const MODELS = new Map([
   [0x0070, 'SDM630'],
+  [0x0079, 'SDM630-MCT'],
   [0x0089, 'SDM72D-M V2'],
 ]);
 const WIRINGS = [1, 2, 3];
@@ -39,7 +41,8 @@ export const eastronSdm630: Family = {
   async recognise(read) {
     if (!(await measuresMains(read))) return null;
     const [code = 0] = (await unlessRefused(read(64514, 1))) ?? [];
-    if (code === SDM120 || !WIRINGS.includes(floatOf(await read(10, 2)))) return null;
+    if (CODES_OF_OTHER_MAPS.includes(code) || !WIRINGS.includes(floatOf(await read(10, 2))))
+      return null;
     // Other makers copy this map, and neither they nor old SDM630s give a code.
     const modelName = MODELS.get(code);
     return {

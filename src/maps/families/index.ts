@@ -6,6 +6,7 @@ import { huaweiSun2000 } from './huawei-sun2000';
 import { solaredgeBattery } from './solaredge-battery';
 import { sungrowSg } from './sungrow-sg';
 import { sungrowSh } from './sungrow-sh';
+import { victronGx } from './victron-gx';
 
 /** The maps of whole devices, in the order in which they are tried: the weakest test comes last. */
 export const FAMILIES: readonly Family[] = [
@@ -13,6 +14,7 @@ export const FAMILIES: readonly Family[] = [
   sungrowSh,
   sungrowSg,
   goodweEt,
+  victronGx,
   eastronSdm630,
 ];
 

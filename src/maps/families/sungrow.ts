@@ -1,11 +1,19 @@
 import type { ReadWords } from '@/modbus/tables';
 import type { Identity } from '@/sunspec/identity';
-import { rowsIn, textIn, type RoleRule, type StateCode, type ValueOf } from '../family';
+import {
+  rowsIn,
+  textIn,
+  when,
+  type FamilyRow,
+  type RoleRule,
+  type StateCode,
+  type ValueOf,
+} from '../family';
 
 // What Sungrow's string inverters and hybrids share. Their manuals count addresses from 1.
 
 export const SUNGROW_STATES: StateCode[] = [
-  { codes: [0x0000], label: 'Producing', state: 'producing' },
+  { codes: [0x0000], label: 'Running', state: 'producing' },
   { codes: [0x1200], label: 'Waiting', state: 'standby' },
   { codes: [0x1300], label: 'Stopped', state: 'off' },
   { codes: [0x1400], label: 'Waiting', state: 'standby' },
@@ -39,7 +47,7 @@ const volts =
 export const FINER_FREQUENCY = { finer: { above: 4000, multiplier: '0.01' } };
 
 export const SUNGROW_STRINGS = rowsIn('input', 'low-first', [
-  [5016, 'Solar power', 'uint32', 1, 'W'],
+  [5016, 'Solar power', 'uint32', 1, 'W', 'solar-power'],
   [5010, 'String 1 voltage', 'uint16', 0.1, 'V', 'dc1-volts'],
   [5011, 'String 1 current', 'uint16', 0.1, 'A', 'dc1-amps'],
   [5012, 'String 2 voltage', 'uint16', 0.1, 'V', 'dc2-volts'],
@@ -47,6 +55,29 @@ export const SUNGROW_STRINGS = rowsIn('input', 'low-first', [
   [5014, 'String 3 voltage', 'uint16', 0.1, 'V', 'dc3-volts'],
   [5015, 'String 3 current', 'uint16', 0.1, 'A', 'dc3-amps'],
 ]);
+
+/** The trackers from the fourth on, which lie far from the first three. */
+export function furtherStrings(...addresses: number[]): FamilyRow[] {
+  const voltages = addresses.map((_, index) => `String ${index + 4} voltage`);
+  return addresses.flatMap((address, index) => {
+    const n = index + 4;
+    // A WiNet-S gives zeros where it serves nothing. A later voltage or marker shows a true 0.
+    const isServed = (valueOf: ValueOf): boolean =>
+      voltages.slice(index).some((name) => valueOf(name) ?? true);
+    return rowsIn('input', 'low-first', [
+      [address, `String ${n} voltage`, 'uint16', 0.1, 'V', when(isServed, `dc${n}-volts`)],
+      [address + 1, `String ${n} current`, 'uint16', 0.1, 'A', when(isServed, `dc${n}-amps`)],
+    ]);
+  });
+}
+
+/** Without a meter, grid power reads 0 like a true reading, but nothing has ever been counted. */
+export const hasMeter = (valueOf: ValueOf): boolean =>
+  ['Grid power', 'Energy imported', 'Energy exported'].some(valueOf);
+
+/** A dongle that has lost its inverter gives zeros, and state 0 means "running". */
+export const isAllZeros = (valueOf: ValueOf): boolean =>
+  ['State', 'AC power', 'Energy total', 'Voltage L1'].every((name) => valueOf(name) === 0);
 
 export const SUNGROW_VOLTAGES = rowsIn('input', 'low-first', [
   [5001, 'Wiring', 'uint16', 1, '', null, { states: WIRINGS }],

@@ -1,0 +1,27 @@
+import type { PointReading } from '@/points/decode';
+import type { RoleReading } from '@/points/roles';
+import type { DcInput } from '../feed';
+
+/**
+ * How a DC input stands for the battery. It carries one direction, `either` without a sign, or is
+ * `unmeasured`. The last two are ordinary inputs where no battery is fitted.
+ */
+export type BatteryInput = 'charging' | 'discharging' | 'either' | 'unmeasured';
+
+/** What a make's SunSpec models mean beyond the standard. A new one is a file here, and a line in the index. */
+export interface Make extends Pick<RoleReading, 'positiveBattery'> {
+  /** Matches the device's make and model. */
+  title: RegExp;
+  /** The reading that the device meant. Model View keeps the one that the standard gives. */
+  correct?(reading: PointReading): PointReading;
+  /** `number` counts from 1. */
+  batteryInputOf?(input: DcInput, number: number): BatteryInput | null;
+  /** The inverter's total DC power is solar power plus the battery's discharge. */
+  hasBatteryOnDcSide?: boolean;
+  /** Without a battery, model 713 gives a charge of 0 and nothing else. */
+  listsAbsentBattery?: boolean;
+  /** It lists a single-phase model, whatever its phases. */
+  listsOnePhase?: boolean;
+  /** With `option`, only the meter whose Common model says that is at the grid. */
+  gridMeter?: { positive: RoleReading['positiveGrid']; option?: RegExp };
+}
