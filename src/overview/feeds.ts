@@ -16,7 +16,7 @@ export const partKeyOf = (role: PartRole, [first]: readonly ModelRef[], nth = 0)
   `${role} ${first?.address ?? 'map'} ${nth}`;
 
 /** Different models describe one part. The same model twice is two parts. */
-function partCountOf(set: ModelRef[], role: PartRole): number {
+export function partCountOf(set: ModelRef[], role: PartRole): number {
   const mainIds = MODEL_KINDS.flatMap((kind) =>
     kind.role === role && kind.use === 'main' ? kind.ids : []
   );

@@ -5,9 +5,10 @@ import type { MapRow } from '@/maps/map-row';
 import { mapSource } from '@/maps/map-source';
 import type { Device } from '@/types/device.types';
 import type { Feed } from './feed';
-import { feedsOf, partKeyOf } from './feeds';
+import { feedsOf, partCountOf, partKeyOf } from './feeds';
 import { makeOf } from './makes';
 import { mapFacts } from './map-facts';
+import { otherUnitFeed } from './other-unit-feed';
 import type { PartRole } from './part';
 
 /** Device Detail draws each with a trend, in no virtual list. A longer map has its own screen. */
@@ -60,12 +61,15 @@ function namedFeed(namedValues: readonly MapRow[], device: Subject): Feed {
   return { source: mapSource(map), model: null, isFixed: false, hasTrends: true, describe };
 }
 
-/** A device's SunSpec models, its built-in map, and then its named values. */
+/** A device's SunSpec models, its built-in map, its named values, and then its other units. */
 export function allFeedsOf(device: Subject, namedValues: readonly MapRow[]): Feed[] {
   const family = familyOf(device.listing.map);
+  const make = makeOf(device.identity);
+  const otherUnits = (partCountOf(device.listing.models, 'battery') > 0 && make.otherUnits) || [];
   return [
-    ...feedsOf(device, makeOf(device.identity)),
+    ...feedsOf(device, make),
     ...(family ? [familyFeed(family, device)] : []),
     ...(namedValues.length > 0 ? [namedFeed(namedValues, device)] : []),
+    ...otherUnits.map((unit) => otherUnitFeed(unit, (role) => keyOf(role, device, 'other unit'))),
   ];
 }

@@ -99,7 +99,9 @@ export class OverviewReader {
     const failed: Omit<FeedFailure, 'count'>[] = [];
     let hasAnswered = false;
     for (const feed of feeds) {
-      if (!this.isDue(feed) || (feed.isFixed && !hasAnswered)) continue;
+      // Neither of these shows that the device itself is live.
+      const isAside = feed.isFixed || feed.source.unitIdBeside;
+      if (!this.isDue(feed) || (isAside && !hasAnswered)) continue;
       const { key } = feed.source;
       try {
         const readings = await readSource(feed.source);

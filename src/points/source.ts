@@ -12,6 +12,8 @@ export interface PointSource {
   key: string;
   /** Its replies show what they answer, as a SunSpec model's header does. */
   isSelfChecking?: boolean;
+  /** For points that the device serves on another unit than the one it was saved with. */
+  unitIdBeside?(ownUnitId: number): number;
   /** A reader that is used again for each poll, so that it keeps what it has learnt. */
   open(limit: ReadLimit): PointReader;
 }

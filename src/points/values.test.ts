@@ -160,3 +160,8 @@ test('all 112 official models are built in, and no others', () => {
   expect(ids.map((id) => builtInDefinition(id).id)).toEqual(ids);
   expect([builtInDefinition(64110), builtInLabel(64110)]).toEqual([null, null]);
 });
+
+test('model 122 gives its link to the grid as a value, though its type is a bitfield', () => {
+  const point = pointOf(122, 'ECPConn');
+  expect([symbolsOf(point, '0'), symbolsOf(point, '1')]).toEqual([['DISCONNECTED'], ['CONNECTED']]);
+});

@@ -63,7 +63,7 @@ export function loadCaptures(): Capture[] {
 }
 
 /** An address that the capture lacks is refused. */
-export function registersOfCapture(capture: Capture): RegisterMap {
+export function registersOfCapture(capture: Pick<Capture, 'holding' | 'input'>): RegisterMap {
   const registers = new RegisterMap();
   for (const table of ['holding', 'input'] as const) {
     for (const [address, hex] of Object.entries(capture[table])) {

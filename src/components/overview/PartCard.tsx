@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { LiveOverview } from '@/hooks/device/useLiveOverview';
 import { t } from '@/i18n';
+import type { FlowText } from '@/i18n/describe-flow';
 import {
   describeFacts,
   describeMain,
@@ -20,11 +21,10 @@ import { Text } from '../Text';
 import { Trend } from '../Trend';
 import { FigureLink, isSameFigure } from './FigureLink';
 import { FigureTable, inCommonColumns } from './FigureTable';
+import { FlowGrid } from './FlowGrid';
 import { HEALTH_TONES, STATE_ICONS } from './health';
+import { LargeNumber, MAX_FIGURE_SCALE } from './LargeNumber';
 import { LiveStatus } from './LiveStatus';
-
-/** The main figure is large already, and must stay on one line. */
-const MAX_FIGURE_SCALE = 1.2;
 
 interface FigureProps {
   deviceId: string;
@@ -39,22 +39,7 @@ function MainFigure({
   const styles = useStyles();
   return (
     <FigureLink deviceId={deviceId} text={text} style={styles.main}>
-      <Row gap="xs" wrap style={styles.baseline}>
-        <Text
-          variant={isLeading ? 'hero' : 'figure'}
-          tone={text.figure.isOld ? 'muted' : 'text'}
-          maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-        >
-          {text.number}
-        </Text>
-        <Text
-          variant={isLeading ? 'title' : 'lead'}
-          tone="muted"
-          maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-        >
-          {text.unit}
-        </Text>
-      </Row>
+      <LargeNumber text={text} isHero={isLeading} />
       <Text variant="small" tone="muted">
         {text.label}
       </Text>
@@ -101,10 +86,20 @@ interface Props {
   part: Part;
   /** Given to the part that leads the screen. */
   live?: LiveOverview;
+  /** A hybrid leads with these, and its main figure only names the trend. */
+  flow?: FlowText[];
+  /** Stands under the trend. */
+  footer?: ReactNode;
 }
 
 /** One inverter, meter or battery: is it working, and how much? */
-export const PartCard = memo(function PartCard({ deviceId, part, live }: Props): ReactNode {
+export const PartCard = memo(function PartCard({
+  deviceId,
+  part,
+  live,
+  flow,
+  footer,
+}: Props): ReactNode {
   const styles = useStyles();
   const { state, isOld } = part;
   const [main, facts, tables] = [describeMain(part), describeFacts(part), describeTables(part)];
@@ -135,14 +130,23 @@ export const PartCard = memo(function PartCard({ deviceId, part, live }: Props):
               <LiveStatus live={live} />
             </Row>
           )}
-          <Row wrap spread top>
-            {main ? (
-              <MainFigure deviceId={deviceId} text={main} isLeading={isLeading} />
-            ) : (
-              <NoFigure part={part} />
-            )}
-            {!isLeading && badge}
-          </Row>
+          {flow ? (
+            <FlowGrid deviceId={deviceId} flow={flow} />
+          ) : (
+            <Row wrap spread top>
+              {main ? (
+                <MainFigure deviceId={deviceId} text={main} isLeading={isLeading} />
+              ) : (
+                <NoFigure part={part} />
+              )}
+              {!isLeading && badge}
+            </Row>
+          )}
+          {flow && main && (
+            <View style={[styles.facts, styles.underFlow]}>
+              <SmallFigure deviceId={deviceId} text={main} />
+            </View>
+          )}
         </View>
         <Trend
           deviceId={deviceId}
@@ -151,6 +155,7 @@ export const PartCard = memo(function PartCard({ deviceId, part, live }: Props):
           isOld={isOld}
           isLow={!isLeading}
         />
+        {footer}
         {facts.length > 0 && (
           <Row wrap spread style={styles.facts}>
             {facts.map((text) => (
@@ -174,8 +179,8 @@ const useStyles = themedStyles((colors) => ({
   leading: { paddingTop: space.sm },
   tables: { paddingBottom: space.xs },
   main: { flexShrink: 1 },
-  baseline: { alignItems: 'baseline' },
   facts: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.rule },
+  underFlow: { marginTop: space.md, marginBottom: -space.sm },
   fact: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
   ruled: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.rule },
 }));

@@ -2,11 +2,19 @@ import { titleOf, type Identity } from '@/sunspec/identity';
 import { fronius, froniusSymoHybrid } from './fronius';
 import { kostal } from './kostal';
 import type { Make } from './make';
+import { smaSmartEnergy } from './sma';
 import { solaredge } from './solaredge';
 import { sungrow } from './sungrow';
 
 /** The first that matches counts. */
-const MAKES: readonly Make[] = [froniusSymoHybrid, fronius, kostal, solaredge, sungrow];
+const MAKES: readonly Make[] = [
+  froniusSymoHybrid,
+  fronius,
+  kostal,
+  smaSmartEnergy,
+  solaredge,
+  sungrow,
+];
 
 export const STANDARD_MAKE: Make = { title: /^/ };
 

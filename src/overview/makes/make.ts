@@ -1,5 +1,8 @@
+import type { RegisterMap } from '@/maps/family';
+import type { ReadWords } from '@/modbus/tables';
 import type { PointReading } from '@/points/decode';
 import type { RoleReading } from '@/points/roles';
+import type { PointSource } from '@/points/source';
 import type { DcInput } from '../feed';
 
 /**
@@ -7,6 +10,16 @@ import type { DcInput } from '../feed';
  * `unmeasured`. The last two are ordinary inputs where no battery is fitted.
  */
 export type BatteryInput = 'charging' | 'discharging' | 'either' | 'unmeasured';
+
+/** Another unit at a hybrid's address, which holds some of its flow. */
+export interface OtherUnit {
+  name: string;
+  unitIdBeside(ownUnitId: number): number;
+  /** What to read there. Null where something else answers. */
+  find(read: ReadWords): Promise<PointSource | null>;
+  /** What its readings mean. */
+  map: RegisterMap;
+}
 
 /** What a make's SunSpec models mean beyond the standard. A new one is a file here, and a line in the index. */
 export interface Make extends Pick<RoleReading, 'positiveBattery'> {
@@ -24,4 +37,6 @@ export interface Make extends Pick<RoleReading, 'positiveBattery'> {
   listsOnePhase?: boolean;
   /** With `option`, only the meter whose Common model says that is at the grid. */
   gridMeter?: { positive: RoleReading['positiveGrid']; option?: RegExp };
+  /** Asked only where the device lists a storage model. */
+  otherUnits?: OtherUnit[];
 }

@@ -12,6 +12,8 @@ export function hybrid(): Equipment {
     Firmware: 'SIMULATED_V1',
     Wiring: 1,
     State: 0x0040,
+    'Energy imported': 2210.4,
+    'Energy exported': 7032.9,
     'String 3 voltage': 6553.5,
     'String 3 current': 6553.5,
   });
