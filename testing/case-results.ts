@@ -90,7 +90,7 @@ export const CASE_RESULTS = {
     parts: [inverter()],
     flow: flow('4264'),
     says: ['4.20 kW'],
-    omits: ['Battery'],
+    omits: ['%'],
   },
   'solaredge-713-with-battery': {
     parts: [inverter(), battery('57')],

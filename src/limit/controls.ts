@@ -2,7 +2,7 @@ import { familyOf } from '@/maps/families';
 import type { Family, FamilyRow } from '@/maps/family';
 import { slotOf } from '@/maps/map-source';
 import { MAP_LIMITS } from '@/maps/power-limit';
-import { MODEL_KINDS } from '@/overview/model-facts';
+import { MODEL_KINDS } from '@/overview/model-kinds';
 import { slotSource } from '@/points/slot-source';
 import type { PointSource } from '@/points/source';
 import { builtInDefinition } from '@/sunspec/catalog';

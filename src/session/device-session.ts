@@ -41,6 +41,12 @@ function isUnchanged(before: PointReading, now: PointReading): boolean {
   );
 }
 
+function readerFor({ unitIdBeside }: PointSource, link: CheckedLink): ReadWords {
+  if (!unitIdBeside) return link.read;
+  return (address, count, table = 'holding', manner) =>
+    link.ask((client, own) => client.read(unitIdBeside(own), { table, address, count }, manner));
+}
+
 /** The one owner of a device: it checks who answers, and keeps what the device has shown. */
 export class DeviceSession {
   private readonly trust: Trust = { connectionId: null, checkedAt: 0, repliedAt: 0 };
@@ -72,7 +78,7 @@ export class DeviceSession {
           this.check(device, client, followsReply)
         );
         const readPoints: DeviceLink['readPoints'] = (source) =>
-          this.readPoints(source, link.read, client);
+          this.readPoints(source, readerFor(source, link), client);
         return job(Object.assign(link, { readPoints }));
       });
     } catch (error) {

@@ -3,6 +3,7 @@ import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
 import {
   blocksIn,
   rowsIn,
+  when,
   type Family,
   type FamilyRow,
   type StateCode,
@@ -50,7 +51,7 @@ function rowsOf(start: number, battery: number): FamilyRow[] {
     [start + 122, 'Energy charged', 'uint64', 1, 'Wh'],
     [start + 126, 'Full capacity', 'float32', 1, 'Wh'],
     [start + 128, 'Usable capacity', 'float32', 1, 'Wh'],
-    [start + 66, 'Rated energy', 'float32', 1, 'Wh', 'battery-capacity', fixed],
+    [start + 66, 'Rated energy', 'float32', 1, 'Wh', when(isFitted, 'battery-capacity'), fixed],
     [start, 'Maker', 'string:16', 1, '', null, fixed],
     [start + 16, 'Model', 'string:16', 1, '', null, fixed],
     [start + 32, 'Firmware', 'string:16', 1, '', null, fixed],
@@ -59,7 +60,7 @@ function rowsOf(start: number, battery: number): FamilyRow[] {
     ...row,
     name: nameOf(row.name, battery),
     group: battery,
-    ...(row.role !== 'battery-capacity' && { isFitted }),
+    ...(row.name !== 'Rated energy' && { isFitted }),
   }));
 }
 
