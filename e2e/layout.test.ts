@@ -94,7 +94,9 @@ test('Home, a device, its models, registers and writes fit a small phone', async
   await user.tap(t.model.edit('Conn_WinTms'));
   await seeTitle(t.upgrade.title);
   await sweep('Upgrade');
-  await user.buyPlus();
+  await user.tap(t.upgrade.buy);
+  await seeTitle(t.write.title);
+  await user.back();
   await user.tap(t.model.edit('Conn'));
   await seeTitle(t.write.title);
   await sweep('Write, an enum');
@@ -284,7 +286,8 @@ test('Settings and the screens behind it fit a small phone', async () => {
   await user.back();
 
   await user.tap(t.upgrade.name);
-  await user.buyPlus();
+  await user.tap(t.upgrade.buy);
+  await user.tap(t.upgrade.proceed);
   await user.tap(t.models.title);
   const points = [{ name: 'W', type: 'int16' }];
   await user.importModel({ id: 64900, group: { name: 'long', label: LONG_NAME, points } });

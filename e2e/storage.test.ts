@@ -21,9 +21,8 @@ test('Plus, a write and an imported model are all there after a reload', async (
   await user.tap(t.registers.read);
 
   await user.tap(t.model.edit('40100'));
-  await user.buyPlus();
+  await user.tap(t.upgrade.buy);
   expect(device.writes).toEqual([]);
-  await user.tap(t.model.edit('40100'));
   await user.askToWrite('7');
   await user.see(`Write 1 register to ${host} unit 1?`);
   await user.answer(t.write.write);

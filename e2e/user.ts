@@ -77,12 +77,6 @@ export class User {
     return this.tap(startingWith(modelLabel(id)));
   }
 
-  /** Leaves the Upgrade screen with Plus unlocked. */
-  async buyPlus(): Promise<void> {
-    await this.tap(t.upgrade.buy);
-    await this.tap(t.upgrade.proceed);
-  }
-
   /** Fills in the write dialog, as far as its question. */
   async askToWrite(value: string): Promise<void> {
     await this.fill(startingWith(t.write.newValue('')), value);

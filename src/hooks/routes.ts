@@ -1,7 +1,12 @@
 import { router } from 'expo-router';
 import { isSavedAt } from '@/services/device/matching';
 import { useDevices } from '@/stores/devices.store';
-import { draftWrite, setFailedConnect, type FailedConnect } from '@/stores/drafts.store';
+import {
+  draftWrite,
+  setAfterUpgrade,
+  setFailedConnect,
+  type FailedConnect,
+} from '@/stores/drafts.store';
 import { useEntitlement } from '@/stores/settings.store';
 import type { WriteSubject } from '@/types/write.types';
 import type { SettledOutcome } from './connect/askAboutConflict';
@@ -24,9 +29,15 @@ export function openOutcome(outcome: SettledOutcome): void {
   else openExplanation(outcome);
 }
 
-/** The free version gets the Upgrade screen in its place. */
+/** The free version gets the Upgrade screen first, and `proceed` runs once Plus is bought there. */
+export function withPlus(proceed: () => void): void {
+  if (useEntitlement.getState().plus) return proceed();
+  setAfterUpgrade(proceed);
+  router.navigate('/upgrade');
+}
+
 export function openPlusFeature(path: '/write' | '/models'): void {
-  router.navigate(useEntitlement.getState().plus ? path : '/upgrade');
+  withPlus(() => router.navigate(path));
 }
 
 export function openWrite(write: WriteSubject): void {

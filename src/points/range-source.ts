@@ -1,3 +1,4 @@
+import { isOwnException } from '@/modbus/errors';
 import { holdsBits, type RegisterRange } from '@/modbus/tables';
 import { readingOf, type PointReading } from './decode';
 import { plainPoint, type PointDefinition } from './point';
@@ -74,4 +75,29 @@ export function rangeSource(
     key: `range ${table} ${address} ${count} ${format} ${wordOrder}`,
     open: () => ({ read: async (read) => decode(await read(address, count, table)) }),
   };
+}
+
+/** A range's first value as a point that the device may refuse to give, as it does a write-only one. */
+export function unreadPoint(
+  range: RegisterRange,
+  format: Format,
+  wordOrder: WordOrder
+): { source: PointSource; reading: PointReading } | null {
+  const [slot] = slotsOf(range, format, wordOrder);
+  if (!slot?.isWritable) return null;
+  const source: PointSource = {
+    key: `unread ${slot.table} ${slot.start} ${slot.point.size} ${format} ${wordOrder}`,
+    open: () => ({
+      read: async (read) => {
+        const words = await read(slot.start, slot.point.size, slot.table).catch(
+          (error: unknown) => {
+            if (isOwnException(error)) return null;
+            throw error;
+          }
+        );
+        return [readingOf(slot, words)];
+      },
+    }),
+  };
+  return { source, reading: readingOf(slot, null) };
 }

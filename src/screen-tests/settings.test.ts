@@ -113,7 +113,7 @@ describe('Upgrade', () => {
     phone.database.rows('preferences').find(({ id }) => id === 'entitlement')?.value;
   const openUpgrade = () => openTab('settings').then(() => tap(t.upgrade.name));
 
-  test('says that no payment is taken, and Buy unlocks writing for good', async () => {
+  test('says that no payment is taken, and Buy leads on to the write and unlocks it for good', async () => {
     await launchConnected(controllable());
     await openModel(123);
     await tap(t.model.edit('WMaxLimPct'));
@@ -125,6 +125,9 @@ describe('Upgrade', () => {
       unlockToken: expect.any(String),
       verifiedAt: expect.any(Number),
     });
+    expect(pathname()).toBe('/write');
+    await tap(t.common.back);
+    expect(pathname()).toMatch(/\/model$/);
 
     await relaunch();
     await openSaved();

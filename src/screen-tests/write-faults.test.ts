@@ -24,6 +24,7 @@ import {
   openModel,
   plainRegisters,
   proposeWrite,
+  readRegisters,
   savedDevices,
   writeLog,
 } from '@testing/journeys';
@@ -145,6 +146,19 @@ test('write-only: an acknowledged write that cannot be read back is no mismatch'
   await write('OutPFSet', '0.9');
   expect(shown()).toMatch(holding(t.write.acknowledged, outcomes['write-only']));
   expect([image.get('holding', start), writeLog()[0].result]).toEqual([[900], 'ok']);
+});
+
+test('write-only: a raw register that cannot be read can still be written', async () => {
+  const device = await openRegister();
+  device.quirks = [quirks.writeOnly(1)];
+  await readRegisters(1, 1);
+  await tap(t.write.unread(1));
+  await enter(NEW_VALUE, 7);
+  await tap(t.write.write);
+  await confirmWrite();
+  await outcome();
+  expect(device.writes).toMatchObject([{ address: 1, values: [7] }]);
+  expect(writeLog()).toMatchObject([{ outcome: 'write-only', oldWords: null }]);
 });
 
 test.each([1, 'silence'])(

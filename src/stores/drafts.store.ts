@@ -21,6 +21,8 @@ export interface Feedback {
 interface Drafts {
   failedConnect: FailedConnect | null;
   write: WriteSubject | null;
+  /** What the user was about to do when Upgrade opened. */
+  afterUpgrade: (() => void) | null;
   feedback: Feedback;
 }
 
@@ -28,11 +30,16 @@ interface Drafts {
 export const useDrafts = create<Drafts>(() => ({
   failedConnect: null,
   write: null,
+  afterUpgrade: null,
   feedback: { category: 'bug', message: '', withDevices: false, withAddresses: false },
 }));
 
 export function setFailedConnect(failedConnect: FailedConnect): void {
   useDrafts.setState({ failedConnect });
+}
+
+export function setAfterUpgrade(afterUpgrade: Drafts['afterUpgrade']): void {
+  useDrafts.setState({ afterUpgrade });
 }
 
 export function draftWrite(write: WriteSubject): void {

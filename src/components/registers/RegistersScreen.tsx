@@ -11,6 +11,7 @@ import { SaveAsValue } from '../maps/SaveAsValue';
 import { PointTable } from '../points/PointTable';
 import { PollControls } from '../Polling';
 import { Text } from '../Text';
+import { UnreadWrite } from '../write/UnreadWrite';
 import { RequestCard } from './RequestCard';
 import { TypeChooser } from './TypeChooser';
 
@@ -56,6 +57,7 @@ export function RegistersScreen({ device }: { device: Device }): ReactNode {
       )}
     >
       <RequestCard browser={browser} />
+      <UnreadWrite deviceId={deviceId} browser={browser} />
       <PollControls poll={poll} onToggle={(isOn) => poll.setPolling(isOn && read())} />
       {!source && (
         <Text variant="small" tone="muted" centered>

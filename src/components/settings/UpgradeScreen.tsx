@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { usePurchase } from '@/hooks/settings/usePurchase';
+import { useReturnAfterUpgrade } from '@/hooks/settings/useReturnAfterUpgrade';
 import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 import { useEntitlement } from '@/stores/settings.store';
@@ -15,6 +16,7 @@ export function UpgradeScreen(): ReactNode {
   const goBack = useGoBack();
   const hasPlus = useEntitlement(({ plus }) => plus);
   const { isBusy, unlock } = usePurchase();
+  useReturnAfterUpgrade(hasPlus);
   return (
     <Screen title={t.upgrade.title}>
       <Card title={t.upgrade.name}>
