@@ -5,7 +5,7 @@ import { fail, ok, type Result } from '@/utils/result';
 import { NO_LIMIT, type LimitState } from './state';
 
 export type LimitUnit = '%' | 'kW';
-export type LimitProblem = 'empty' | 'not-a-number' | 'out-of-range' | 'no-rating';
+export type LimitProblem = 'not-a-number' | 'out-of-range' | 'no-rating';
 
 /**
  * The percentage that was typed in a field of `unit`, or with a unit of its own. It is rounded down
@@ -18,7 +18,6 @@ export function parseLimit(
   fullWatts: number | null
 ): Result<number, LimitProblem> {
   const text = typed.trim().toLowerCase();
-  if (text === '') return fail('empty');
   const suffix = ['%', 'kw', 'w'].find((each) => text.endsWith(each));
   const number = parseNumber(suffix ? text.slice(0, -suffix.length).trimEnd() : text);
   if (!number) return fail('not-a-number');

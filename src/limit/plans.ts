@@ -37,7 +37,7 @@ function fallbackFor(state: LimitState, found: LimitValues): LimitValues {
 }
 
 /**
- * What the registers must hold for a limit that lasts `seconds`, or for good at 0. `found` is what
+ * What the registers must hold for a limit that lasts `seconds`, or for good at 0. 100% lifts any. `found` is what
  * they held before this phone's first limit.
  */
 export function limitTarget(
@@ -46,6 +46,7 @@ export function limitTarget(
   found = state.values
 ): LimitValues {
   const { control, values } = state;
+  if (percent === NO_LIMIT) return liftTarget(state, found);
   // A timer that is running may outlast its reset, and Victron leaves one that falls back to 0%.
   const setsFallback = seconds > 0 || (Boolean(values.timer) && fallbackStops(state, values));
   return {
@@ -56,13 +57,15 @@ export function limitTarget(
 }
 
 /** What the registers must hold for no limit at all. */
-export function liftTarget({ control, values }: LimitState, found = values): LimitValues {
+function liftTarget({ control }: LimitState, found: LimitValues): LimitValues {
   const staysOn = control.habits.sparesSwitch && found.switch !== OFF;
   return { percent: NO_LIMIT, ...(control.paths.switch && !staysOn && { switch: OFF }) };
 }
 
 export interface Removal {
   target: LimitValues;
+  /** The limit that the device is left with. */
+  leaves: number | null;
   /** Why the device is not left just as it was found. */
   departures: ('was-unknown' | 'would-stop' | 'fallback-would-stop')[];
 }
@@ -97,7 +100,7 @@ export function removalOf(state: LimitState, limit: PowerLimit): Removal {
     if (!fallbackStops(state, state.values)) departures.push('fallback-would-stop');
   }
   if (target.timer && fallbackStops(state, { ...state.values, ...target })) delete target.timer;
-  return { target, departures };
+  return { target, departures, leaves: limitIn({ ...state, values: target }) };
 }
 
 /** The switch comes last, unless the device would pass through 0% and on before it. */

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { openLimitIn, type PowerLimit, type PowerLimits } from '@/limit/record';
 import type { LimitState } from '@/limit/state';
 import { siteStore } from '@/services/site/runtime';
+import type { WriteFunction } from '@/types/device.types';
 import type { WriteReport, WriteStep } from '@/types/write.types';
 
 const NONE: PowerLimits = [];
@@ -17,6 +18,13 @@ export function useOpenLimit(deviceId: string): PowerLimit | null {
   return useLimits((all) => openLimitIn(limitsOf(deviceId, all)));
 }
 
+/** What the limit's form starts with. */
+export interface LimitDraft {
+  percent?: number;
+  seconds?: number;
+  writeFunction?: WriteFunction;
+}
+
 /** What this visit has learnt of a device's limit registers. */
 export interface LiveLimit {
   /** As last read. Null where the device implements none, and undefined until it has been asked. */
@@ -24,8 +32,10 @@ export interface LiveLimit {
   /** A write that may or may not have arrived since. */
   inDoubt?: WriteStep;
   isWriting?: boolean;
-  /** Why the latest change stopped. */
-  setback?: { result: WriteReport; isRemoval: boolean };
+  /** Set while the form is open. */
+  form?: LimitDraft;
+  /** Why the latest change stopped, and what it was meant to set, unless it was a removal. */
+  setback?: { result: WriteReport; draft?: LimitDraft };
 }
 
 const UNASKED: LiveLimit = {};
@@ -34,4 +44,11 @@ export const useLiveLimits = siteStore<Partial<Record<string, LiveLimit>>>(() =>
 
 export function useLiveLimit(deviceId: string): LiveLimit {
   return useLiveLimits((all) => all[deviceId] ?? UNASKED);
+}
+
+export const liveLimitOf = (deviceId: string): LiveLimit =>
+  useLiveLimits.current().getState()[deviceId] ?? UNASKED;
+
+export function showLiveLimit(deviceId: string, changes: LiveLimit): void {
+  useLiveLimits.current().setState({ [deviceId]: { ...liveLimitOf(deviceId), ...changes } });
 }

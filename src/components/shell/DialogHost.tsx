@@ -12,15 +12,28 @@ const ARMING_MS = 500;
 /** For Android's screen reader, and for a browser's Tab key. */
 const OUT_OF_REACH = { importantForAccessibility: 'no-hide-descendants', inert: true } as const;
 
+/** What lies under a dialog or a sheet. */
+export function Covered({
+  isCovered,
+  children,
+}: {
+  isCovered: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View collapsable={false} style={styles.covered} {...(isCovered && OUT_OF_REACH)}>
+      {children}
+    </View>
+  );
+}
+
 /** Draws a dialog over `children` as a plain view. iOS can lose a Modal that follows another. */
 export function DialogHost({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
   const dialog = useOverlays((overlays) => overlays.dialog);
   return (
     <>
-      <View collapsable={false} style={styles.covered} {...(dialog && OUT_OF_REACH)}>
-        {children}
-      </View>
+      <Covered isCovered={dialog !== null}>{children}</Covered>
       {dialog && <Dialog key={dialog.id} dialog={dialog} />}
     </>
   );

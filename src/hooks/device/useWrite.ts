@@ -14,8 +14,8 @@ import {
 import { readingOf, type PointReading } from '@/points/decode';
 import { POINT_TYPES } from '@/points/point-types';
 import { nameOf } from '@/services/device/devices.service';
+import { writeNotingLimit } from '@/services/write/limit.service';
 import { lastReadingsOf } from '@/services/write/setpoint.service';
-import { writeValue } from '@/services/write/write.service';
 import { toast } from '@/stores/overlays.store';
 import { switchedOnBy } from '@/sunspec/setpoints';
 import type { Device, WriteFunction } from '@/types/device.types';
@@ -101,7 +101,7 @@ export function useWrite(device: Device, subject: WriteSubject): WriteForm {
       Keyboard.dismiss();
       setStage('checking');
       const options = { signal, confirm, writeFunction };
-      const result = await writeValue({ ...subject, reading: current }, typed, options);
+      const result = await writeNotingLimit({ ...subject, reading: current }, typed, options);
       setStage(null);
       if (result.kind === 'cancelled') return;
       if (result.kind === 'needs-plus') return router.replace('/upgrade');

@@ -39,7 +39,8 @@ export const limit = {
   brief: (percent: string): string => `Limit ${percent}`,
   briefMaybe: 'Check limit',
   foreign: (percent: string): string => `Limited to ${percent}`,
-  notOurs: 'Not set from this phone',
+  notOurs: 'Another controller may have set it',
+  otherCause: 'No limit is set here. Heat, the grid or an export limit may be the cause.',
   origin: (at: string, ending: string): string => `From this phone ${at} · ${ending}`,
   at: (time: string, day: string | null): string => (day ? `on ${day} at ${time}` : `at ${time}`),
   noTimer: 'no timer',
@@ -51,10 +52,14 @@ export const limit = {
     `Limit of ${amount}, set from this phone ${at}, ${ending}`,
   notRemoved: 'not removed',
   holds: (values: string[]): string => `The device holds:\n${values.join('\n')}`,
-  mayHold: (name: string, before: string, after: string): string =>
-    `${name}: ${before} or ${after}`,
-  stopped: (step: number, steps: number): string => `Stopped at write ${step} of ${steps}`,
+  either: (values: string[]): string => values.join(' or '),
+  unreadable: 'cannot be read',
+  stopped: (step: number, steps: number, name: string): string =>
+    `Stopped at write ${step} of ${steps}: ${name}`,
+  retry: 'Try it again',
+  set: 'Set limit',
   removed: (device: string): string => `${device}: limit removed`,
+  notDone: (device: string): string => `${device}: the change of limit did not finish`,
   isGone: 'This phone’s limit is no longer in the device, so nothing was written.',
   unsupported: 'This device does not give its power limit’s registers.',
   now: {
@@ -64,7 +69,6 @@ export const limit = {
   },
   fields: { '%': 'Limit (%)', kW: 'Limit (kW)' } satisfies Record<LimitUnit, string>,
   problems: {
-    empty: () => 'Enter a limit',
     'not-a-number': () => 'Enter a number, such as 70',
     'out-of-range': (full) => `A limit is 0 to 100%${full ? `, which is ${full}` : ''}`,
     'no-rating': () => 'The device does not give its full power, so enter a percentage',

@@ -12,6 +12,7 @@ import { namedValuesOf } from '@/stores/maps.store';
 import { ModelMoved } from '@/sunspec/header';
 import { Cancelled } from '@/utils/async';
 import { wasDenied } from '../app/network.service';
+import { followLimit } from '../write/limit-reading.service';
 import type { DeviceMonitor } from './monitor';
 import { findMonitor, monitorOf } from './monitors.service';
 import { untilRecognised } from './recognition.service';
@@ -91,6 +92,7 @@ export async function pollOverview(
     if (overview.failures.some(({ error, count }) => error instanceof ModelMoved && count === 1)) {
       await refreshDevice(id, signal);
     }
+    await followLimit(id, signal);
     return overview;
   } catch (error) {
     if (error instanceof Cancelled) throw error;

@@ -1,6 +1,5 @@
 import { limitControlsOf } from '@/limit/controls';
 import { removalOf, stepsTo, type Removal } from '@/limit/plans';
-import { isInForce } from '@/limit/proof';
 import {
   beginRemoving,
   beginSetting,
@@ -8,173 +7,133 @@ import {
   finish,
   follow,
   openLimitIn,
-  prove,
   type PowerLimits,
 } from '@/limit/record';
 import {
   isSameState,
+  limitIn,
   NO_LIMIT,
-  readLimitState,
-  readWitness,
   stateAfter,
+  stateOf,
   type LimitState,
   type LimitValues,
 } from '@/limit/state';
-import { numberOf, type Part } from '@/overview/part';
-import { limitsOf, useLiveLimits, type LiveLimit } from '@/stores/limits.store';
-import { readFullWatts, type ReadPoints } from '@/sunspec/setpoints';
-import type { ConfirmPlan, WritePlan, WriteResult } from '@/types/write.types';
-import { requireDevice, withDevice } from '../device/session.service';
-import { saveLimits } from './stored-limits.service';
-import { planOf, readForPlan, runPlan, unsentAfter, type WriteOptions } from './write.service';
+import { numberOf } from '@/overview/part';
+import { limitsOf, showLiveLimit } from '@/stores/limits.store';
+import type { ConfirmPlan, WritePlan, WriteResult, WriteSubject } from '@/types/write.types';
+import { requireDevice } from '../device/session.service';
+import {
+  liveInverterOf,
+  readLimitSetup,
+  readState,
+  type LimitSetup,
+} from './limit-reading.service';
+import { lastReadingsOf } from './setpoint.service';
+import { noteLimits, saveLimits } from './stored-limits.service';
+import {
+  planOf,
+  readForPlan,
+  runPlan,
+  unsentAfter,
+  writeValue,
+  type WriteOptions,
+} from './write.service';
 
-const liveLimitOf = (id: string): LiveLimit => useLiveLimits.current().getState()[id] ?? {};
-
-function showLive(id: string, changes: LiveLimit): void {
-  useLiveLimits.current().setState({ [id]: { ...liveLimitOf(id), ...changes } });
-}
-
-export const dismissSetback = (id: string): void => showLive(id, { setback: undefined });
-
-/** A full disk must not spoil a reading, or hide what became of a write. */
-const note = (id: string, change: (limits: PowerLimits) => PowerLimits): Promise<void> =>
-  saveLimits(id, change(limitsOf(id))).catch(() => {});
-
-/** Reads the registers that hold this phone's limit, or would, and notes what has become of it. */
-async function readState(id: string, read: ReadPoints): Promise<LimitState | null> {
-  const open = openLimitIn(limitsOf(id));
-  const controls = limitControlsOf(requireDevice(id)).filter(
-    ({ key }) => !open || key === open.control
-  );
-  const state = await readLimitState(controls, read);
-  // A poll can come between two writes, when the registers are neither as they were nor as they will be.
-  if (liveLimitOf(id).isWriting) return state;
-  showLive(id, { state, inDoubt: undefined });
-  if (state) await note(id, (limits) => follow(limits, state, Date.now()));
-  return state;
-}
-
-const freshInverterIn = (parts: readonly Part[]): Part | undefined =>
-  parts.filter(({ role }) => role === 'inverter').find(({ isOld }, index) => index === 0 && !isOld);
-
-/** Looks at a device's limit, and at what the power in `parts`, just read, proves about it. */
-export function lookAtLimit(
-  id: string,
-  parts: readonly Part[],
-  signal: AbortSignal
-): Promise<void> {
-  return withDevice(id, { signal, isBackground: true }, async ({ readPoints }) => {
-    const state = await readState(id, readPoints);
-    const [open, inverter] = [openLimitIn(limitsOf(id)), freshInverterIn(parts)];
-    if (!state || !open || !inverter) return;
-    const sighting = {
-      watts: numberOf(inverter.values.power),
-      isThrottled: inverter.state === 'limited',
-      namesLimit: !isInForce(open.proof) && (await readWitness(state.control, readPoints)),
-      at: Date.now(),
-    };
-    await note(id, (limits) => prove(limits, state, sighting));
-  });
-}
-
-/** Follows a limit from this phone after a poll. If it cannot be read, it stands as last known. */
-export async function followLimit(
-  id: string,
-  parts: readonly Part[],
-  signal: AbortSignal
-): Promise<void> {
-  if (openLimitIn(limitsOf(id))) await lookAtLimit(id, parts, signal).catch(() => {});
-}
-
-/** What a limit is planned from. */
-export interface LimitSetup {
+/** The registers before a change, and the device's limits as they must be stored before its first write. */
+interface Beginning {
   state: LimitState;
-  fullWatts: number | null;
+  limits: PowerLimits;
 }
 
-/** Null where the device implements no limit. */
-export function readLimitSetup(id: string, signal?: AbortSignal): Promise<LimitSetup | null> {
-  return readForPlan(id, signal, async ({ readPoints }) => {
-    const state = await readState(id, readPoints);
-    return state && { state, fullWatts: await readFullWatts(state.control.ratings, readPoints) };
+async function conclude(id: string, before: Beginning, result: WriteResult): Promise<void> {
+  const tried = result.kind === 'logged' ? result.tried : [];
+  const state = stateAfter(before.state, tried);
+  const isDone = result.kind === 'logged' && result.entry.result === 'ok';
+  const isUntouched = tried.every(({ entry }) => ['refused', 'not-sent'].includes(entry.outcome));
+  await noteLimits(id, (limits) => {
+    if (isDone) return finish(limits, state.values, Date.now());
+    return isUntouched ? before.limits : breakOff(limits, state.values);
   });
+  const inDoubt = tried.find(({ entry }) => entry.outcome === 'unknown')?.step;
+  showLiveLimit(id, { state, inDoubt, isWriting: false });
 }
 
-/** Takes the registers to `target`. `begin`'s record is stored first, in case the app ends half-way. */
-async function writeLimit(
+/** Runs writes that may change a limit. Its record is stored first, in case the app ends half-way. */
+async function recorded(
+  id: string,
+  options: WriteOptions,
+  begin: (plan: WritePlan) => Beginning | null,
+  write: (options: WriteOptions) => Promise<WriteResult>
+): Promise<WriteResult> {
+  let before: Beginning | undefined;
+  const confirm: ConfirmPlan = async (plan, change) => {
+    if (!(await options.confirm(plan, change))) return false;
+    const beginning = !change && begin(plan);
+    if (!beginning) return true;
+    before = { state: beginning.state, limits: limitsOf(id) };
+    showLiveLimit(id, { isWriting: true, setback: undefined });
+    await saveLimits(id, beginning.limits);
+    return true;
+  };
+  const result = await write({ ...options, confirm });
+  if (before) await conclude(id, before, result);
+  return result;
+}
+
+async function writeTarget(
   id: string,
   state: LimitState,
   target: LimitValues,
-  begin: (limits: PowerLimits) => PowerLimits,
+  begin: () => PowerLimits,
   options: WriteOptions
 ): Promise<WriteResult> {
   const device = requireDevice(id);
   const steps = stepsTo(state, target, options.writeFunction ?? device.writeFunction);
   if (!steps.ok) return { kind: 'invalid', problem: steps.problem };
   if (steps.value.length === 0) {
-    await note(id, (limits) => finish(begin(limits), state.values, Date.now()));
+    await noteLimits(id, () => finish(begin(), state.values, Date.now()));
     return { kind: 'cancelled' };
   }
-
-  let earlier: PowerLimits | undefined;
-  const confirm: ConfirmPlan = async (plan, change) => {
-    if (!(await options.confirm(plan, change))) return false;
-    if (earlier) return true;
-    earlier = limitsOf(id);
-    showLive(id, { isWriting: true, setback: undefined });
-    await saveLimits(id, begin(earlier));
-    return true;
-  };
-  const result = await runPlan(planOf(device, steps.value), { ...options, confirm });
-  if (earlier) await conclude(id, state, earlier, result);
-  return result;
+  const plan = planOf(device, steps.value);
+  return recorded(
+    id,
+    options,
+    () => ({ state, limits: begin() }),
+    (each) => runPlan(plan, each)
+  );
 }
 
-async function conclude(
+/** The limits as a change to `target` begins, which sets a limit or else lifts one. */
+function beginChange(
   id: string,
-  before: LimitState,
-  earlier: PowerLimits,
-  result: WriteResult
-): Promise<void> {
-  const tried = result.kind === 'logged' ? result.tried : [];
-  const state = stateAfter(before, tried);
-  const isDone = result.kind === 'logged' && result.entry.result === 'ok';
-  const isUntouched = tried.every(({ entry }) => ['refused', 'not-sent'].includes(entry.outcome));
-  const isRemoval = openLimitIn(limitsOf(id))?.stage === 'removing';
-  await note(id, (limits) => {
-    if (isDone) return finish(limits, state.values, Date.now());
-    return isUntouched ? earlier : breakOff(limits, state.values);
-  });
-  const hasStopped = !isDone && (result.kind === 'logged' || result.kind === 'failed');
-  showLive(id, {
-    state,
-    isWriting: false,
-    inDoubt: tried.find(({ entry }) => entry.outcome === 'unknown')?.step,
-    setback: hasStopped ? { result, isRemoval } : undefined,
-  });
+  { state, fullWatts }: LimitSetup,
+  target: LimitValues
+): PowerLimits {
+  const setAt = Date.now();
+  const limits = follow(limitsOf(id), state, setAt);
+  if (limitIn({ ...state, values: target }) === NO_LIMIT)
+    return beginRemoving(limits, state, target);
+  const wattsBefore = numberOf(liveInverterOf(id)?.values.power);
+  return beginSetting(limits, state, target, { fullWatts, wattsBefore, setAt });
 }
+
+const readAfresh = (id: string, signal?: AbortSignal): Promise<LimitState | null> =>
+  readForPlan(id, signal, ({ readPoints }) => readState(id, readPoints));
 
 /**
- * Sets the limit that was planned from `shown`, or at 100% lifts any. If the registers have changed
- * since, nothing is written, and the result has them as they are now.
+ * Writes the `target` that was planned from `shown`. If the registers have changed since, nothing is
+ * written, and the result has them as they are now.
  */
 export async function setLimit(
   id: string,
-  { state: shown, fullWatts }: LimitSetup,
+  shown: LimitSetup,
   target: LimitValues,
-  { parts, ...options }: WriteOptions & { parts: readonly Part[] }
+  options: WriteOptions
 ): Promise<WriteResult | { kind: 'changed'; state: LimitState | null }> {
   try {
-    const state = await readForPlan(id, options.signal, ({ readPoints }) =>
-      readState(id, readPoints)
-    );
-    if (!state || !isSameState(state, shown)) return { kind: 'changed', state };
-    const wattsBefore = numberOf(freshInverterIn(parts)?.values.power);
-    const begin = (limits: PowerLimits): PowerLimits =>
-      target.percent === NO_LIMIT
-        ? beginRemoving(limits, state, target)
-        : beginSetting(limits, state, target, { fullWatts, wattsBefore, setAt: Date.now() });
-    return await writeLimit(id, state, target, begin, options);
+    const state = await readAfresh(id, options.signal);
+    if (!state || !isSameState(state, shown.state)) return { kind: 'changed', state };
+    return await writeTarget(id, state, target, () => beginChange(id, shown, target), options);
   } catch (error) {
     return unsentAfter(error);
   }
@@ -182,27 +141,61 @@ export async function setLimit(
 
 interface RemovalOptions extends WriteOptions {
   /** The first question. `confirm` is left with those about a value that has changed since. */
-  confirmRemoval(plan: WritePlan, removal: Removal, state: LimitState): Promise<boolean>;
+  confirmRemoval(plan: WritePlan, removal: Removal): Promise<boolean>;
 }
 
 /** Puts back what this phone's limit replaced. `gone` if the registers no longer hold that limit. */
 export async function removeLimit(
   id: string,
   { confirmRemoval, ...options }: RemovalOptions
-): Promise<WriteResult | { kind: 'gone' | 'unreadable' }> {
+): Promise<WriteResult | { kind: 'gone' } | { kind: 'unreadable' }> {
   try {
-    const state = await readForPlan(id, options.signal, ({ readPoints }) =>
-      readState(id, readPoints)
-    );
+    const state = await readAfresh(id, options.signal);
     const limit = openLimitIn(limitsOf(id));
     if (!limit || !state) return { kind: limit ? 'unreadable' : 'gone' };
     const removal = removalOf(state, limit);
-    const begin = (limits: PowerLimits): PowerLimits =>
-      beginRemoving(limits, state, removal.target);
-    const confirm: ConfirmPlan = (plan, change) =>
-      change ? options.confirm(plan, change) : confirmRemoval(plan, removal, state);
-    return await writeLimit(id, state, removal.target, begin, { ...options, confirm });
+    const begin = (): PowerLimits => beginRemoving(limitsOf(id), state, removal.target);
+    let isGone = false;
+    const confirm: ConfirmPlan = async (plan, change) => {
+      if (change) return options.confirm(plan, change);
+      if (!(await confirmRemoval(plan, removal))) return false;
+      // Another controller may have taken the registers over while the question was open.
+      await readAfresh(id);
+      isGone = !openLimitIn(limitsOf(id));
+      return !isGone;
+    };
+    const result = await writeTarget(id, state, removal.target, begin, { ...options, confirm });
+    return isGone ? { kind: 'gone' } : result;
   } catch (error) {
     return unsentAfter(error);
   }
+}
+
+/** Writes one point. A limit that this sets or lifts, as in Model View, is recorded like any other. */
+export async function writeNotingLimit(
+  subject: WriteSubject,
+  typed: string,
+  options: WriteOptions
+): Promise<WriteResult> {
+  const { deviceId: id, model, source, reading } = subject;
+  const control = limitControlsOf(requireDevice(id)).find(
+    (each) =>
+      each.model?.address === model?.address &&
+      [each.paths.percent, each.paths.switch].includes(reading.slot.path)
+  );
+  if (!control) return writeValue(subject, typed, options);
+
+  const setup = await readLimitSetup(id, options.signal).catch(() => null);
+  const begin = ({ steps }: WritePlan): Beginning | null => {
+    const readings = lastReadingsOf(id, source);
+    const state = stateOf(control, readings);
+    const after = stateOf(control, [...steps.map(({ wanted }) => wanted), ...readings]);
+    const open = openLimitIn(limitsOf(id));
+    if (limitIn(after) === null || (open && open.control !== control.key)) return null;
+    return {
+      state,
+      limits: beginChange(id, { state, fullWatts: setup?.fullWatts ?? null }, after.values),
+    };
+  };
+  return recorded(id, options, begin, (each) => writeValue(subject, typed, each));
 }

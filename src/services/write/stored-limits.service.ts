@@ -40,3 +40,11 @@ export async function saveLimits(id: string, limits: PowerLimits): Promise<void>
   useLimits.setState({ [id]: kept });
   await putRow('powerLimits', { id, limits: JSON.stringify(kept) });
 }
+
+/** For news of a limit. A full disk must not spoil a reading, or hide what became of a write. */
+export function noteLimits(
+  id: string,
+  change: (limits: PowerLimits) => PowerLimits
+): Promise<void> {
+  return saveLimits(id, change(limitsOf(id))).catch(() => {});
+}
