@@ -179,6 +179,16 @@ test.each([1, 'silence'])(
   }
 );
 
+test('only-function-16: it is also a setting of the connection', async () => {
+  const device = await connectWithPlus(controllable());
+  await tap(t.connection.edit);
+  await choose(t.connection.function('16'));
+  await tap(t.common.save);
+  await openModel(123);
+  await write('OutPFSet', '0.9');
+  expect(device.writes).toMatchObject([{ functionCode: 16, values: [900] }]);
+});
+
 test('an exception followed by the new value is not a refusal', async () => {
   const device = await openRegister();
   device.quirks = [quirks.storesButRefuses(4)];

@@ -28,6 +28,7 @@ export function ConnectionScreen({ device }: { device: Device }): ReactNode {
   const { bind, tidy, save } = useConnectionForm(device);
   const words = t.connection;
   const framing = bind('framing');
+  const writeFunction = bind('writeFunction');
   return (
     <Screen title={words.title}>
       <Card title={nameOf(device)}>
@@ -50,6 +51,13 @@ export function ConnectionScreen({ device }: { device: Device }): ReactNode {
             onChoose={framing.onChangeText}
           />
         </Hinted>
+        <Choices
+          label={words.writeFunction}
+          options={['6', '16']}
+          chosen={writeFunction.value}
+          labelOf={words.function}
+          onChoose={writeFunction.onChangeText}
+        />
       </Card>
       <Hinted hint={words.keeps}>
         <Button label={t.common.save} onPress={save} />

@@ -11,6 +11,8 @@ import { Card, SectionTitle } from '../Card';
 import { ConnectProgress } from '../ConnectProgress';
 import { OfferCard } from '../explanation/OfferCard';
 import { DeviceHistory } from '../history/DeviceHistory';
+import { LimitCard } from '../limit/LimitRow';
+import { LimitSheetHost } from '../limit/LimitSheet';
 import { NamedValuesCard } from '../maps/NamedValuesCard';
 import { TwinNotice } from '../maps/TwinNotice';
 import { Notice } from '../Notice';
@@ -49,6 +51,7 @@ function DeviceDetail({ device }: { device: Device }): ReactNode {
     >
       <DeviceProblem device={device} live={live} refresh={refresh} />
       <TwinNotice device={device} />
+      {!hasParts && <LimitCard device={device} />}
       <OverviewCards live={live} />
       <OtherClientNotice endpoint={device.connection} />
       <NamedValuesCard live={live} />
@@ -73,5 +76,9 @@ function DeviceDetail({ device }: { device: Device }): ReactNode {
 
 /** What was read, or failed, over one connection says nothing once it has been edited. */
 export function DeviceScreen({ device }: { device: Device }): ReactNode {
-  return <DeviceDetail key={JSON.stringify(device.connection)} device={device} />;
+  return (
+    <LimitSheetHost key={JSON.stringify(device.connection)} device={device}>
+      <DeviceDetail device={device} />
+    </LimitSheetHost>
+  );
 }

@@ -4,6 +4,7 @@ import { parseAddress, parseTarget } from '@/discovery/input';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
 import { changeConnection } from '@/services/device/connection.service';
+import { setWriteFunction } from '@/services/write/write.service';
 import { toast } from '@/stores/overlays.store';
 import type { Device } from '@/types/device.types';
 import { askWhoMovesAlong } from '../connect/conflictQuestions';
@@ -11,20 +12,24 @@ import { useDiscardGuard } from '../useDiscardGuard';
 import { useForm, type FieldBinding } from '../useForm';
 import { useTask } from '../useTask';
 
+type Field = keyof Target | 'writeFunction';
+
 export interface ConnectionForm {
-  bind(field: keyof Target): FieldBinding;
+  bind(field: Field): FieldBinding;
   /** Shows the address as it will be used, and moves a pasted port to its own field. */
   tidy(): void;
   save(): void;
 }
 
-export function useConnectionForm({ id, connection }: Device): ConnectionForm {
-  const form = useForm<keyof Target>(connection);
+export function useConnectionForm({ id, connection, writeFunction }: Device): ConnectionForm {
+  const form = useForm<Field>({ ...connection, writeFunction });
   const [showsProblems, setShowsProblems] = useState(false);
   const { run } = useTask();
   const target = parseTarget(form.fields);
+  const chosenFunction = form.fields.writeFunction === '16' ? 16 : 6;
 
-  const isChanged = !(target.ok && isSameTarget(target.value, connection));
+  const isChanged =
+    chosenFunction !== writeFunction || !(target.ok && isSameTarget(target.value, connection));
   const leave = useDiscardGuard(isChanged, t.connection.discard);
 
   return {
@@ -40,6 +45,7 @@ export function useConnectionForm({ id, connection }: Device): ConnectionForm {
       if (!target.ok) return;
       run(async () => {
         await changeConnection(id, target.value, await askWhoMovesAlong(connection, target.value));
+        await setWriteFunction(id, chosenFunction);
         toast('success', t.connection.saved);
         leave();
       });

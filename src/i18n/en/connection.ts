@@ -10,6 +10,8 @@ export const connection = {
   framing: 'Framing',
   framings: { tcp: 'Modbus TCP', rtu: 'RTU over TCP' } satisfies Record<FramingName, string>,
   framingHint: 'RTU over TCP is for an RS-485 bridge in transparent mode.',
+  writeFunction: 'Write a single register with',
+  function: (code: string): string => `Function ${code}`,
   saved: 'Connection saved',
   discard: {
     title: 'Discard the changes?',
