@@ -1,8 +1,8 @@
 import { BROADCAST_UNIT } from '@/discovery/usual';
+import { makeOf } from '@/overview/makes';
 import type { PointReading } from '@/points/decode';
 import { isNumeric } from '@/points/point-types';
 import type { Slot } from '@/points/slot';
-import { controlHabitsOf } from '@/sunspec/control-habits';
 import type { Identity } from '@/sunspec/identity';
 import type { SetpointState } from '@/sunspec/setpoints';
 import type { ValueChange, WriteLogEntry, WritePlan, WriteStep } from '@/types/write.types';
@@ -110,7 +110,7 @@ export function describeTimer(state: SetpointState, identity: Identity): string 
     state.fallback.length > 0
       ? words.fallsBack(after, state.fallback.map(describeHeld))
       : words.reverts(after);
-  return controlHabitsOf(identity).pollingProlongsTimer
+  return makeOf(identity).controls?.pollingProlongsTimer
     ? `${ending} ${words.pollingProlongs}`
     : ending;
 }

@@ -1,12 +1,12 @@
 import { familyOf } from '@/maps/families';
 import type { Family, FamilyRow } from '@/maps/family';
 import { slotOf } from '@/maps/map-source';
-import { MAP_LIMITS } from '@/maps/power-limit';
+import { makeOf } from '@/overview/makes';
+import type { ControlHabits } from '@/overview/makes/make';
 import { MODEL_KINDS } from '@/overview/model-kinds';
 import { slotSource } from '@/points/slot-source';
 import type { PointSource } from '@/points/source';
 import { builtInDefinition } from '@/sunspec/catalog';
-import { controlHabitsOf, type ControlHabits } from '@/sunspec/control-habits';
 import type { ModelRef } from '@/sunspec/definition';
 import { setsOf } from '@/sunspec/model-sets';
 import { modelSource } from '@/sunspec/model-source';
@@ -108,8 +108,7 @@ function modelControls(set: readonly ModelRef[], habits: ControlHabits): LimitCo
   );
 }
 
-function mapControls({ id, markers }: Family): LimitControl[] {
-  const powerLimit = MAP_LIMITS[id];
+function mapControls({ id, markers, powerLimit }: Family): LimitControl[] {
   const [percent, onOff] = powerLimit?.rows ?? [];
   if (!powerLimit || !percent) return [];
   const sourceOf = (name: string, rows: readonly FamilyRow[], isWritable = false): PointSource =>
@@ -149,5 +148,8 @@ export function limitControlsOf({
 }: Pick<KnownDevice, 'identity' | 'listing'>): LimitControl[] {
   const set = setsOf(listing.models).find((models) => models.some(isInverterModel)) ?? [];
   const family = familyOf(listing.map);
-  return [...modelControls(set, controlHabitsOf(identity)), ...(family ? mapControls(family) : [])];
+  return [
+    ...modelControls(set, makeOf(identity).controls ?? {}),
+    ...(family ? mapControls(family) : []),
+  ];
 }

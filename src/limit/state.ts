@@ -61,9 +61,13 @@ export const changedRoles = (before: LimitState, now: LimitState): LimitRole[] =
 export const isSameState = (a: LimitState, b: LimitState): boolean =>
   a.control.key === b.control.key && changedRoles(a, b).length === 0;
 
-/** A SunSpec percentage may be write-only, but without its scale factor nothing can be written. */
+/**
+ * A SunSpec percentage may be write-only, but it needs its scale factor. A map's registers must all
+ * make sense, which the zeros of a Sungrow's dongle without its inverter do not.
+ */
 function isUsable({ control, readings, values }: LimitState): boolean {
-  return control.model ? typeof readings.percent?.sf === 'number' : values.percent !== undefined;
+  if (control.model) return typeof readings.percent?.sf === 'number';
+  return rolesIn(control.paths).every((role) => role in values);
 }
 
 /** Without the percentage, where that may be a write-only point's blank. */

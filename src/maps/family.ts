@@ -56,6 +56,14 @@ export interface RegisterMap extends Pick<RoleReading, 'positiveGrid' | 'positiv
   titleOfGroup?(textOf: (name: string) => string, group: number): string;
 }
 
+/** Where a family keeps its power limit. */
+export interface MapLimit {
+  /** The percentage, and then its switch if it has one, whose first state is off and second on. */
+  rows: readonly FamilyRow[];
+  /** The watts that 100% stands for. */
+  fullPower: readonly FamilyRow[];
+}
+
 /** A built-in map. A new one is a file in `families`, and a line in that folder's index. */
 export interface Family extends RegisterMap {
   id: string;
@@ -66,6 +74,8 @@ export interface Family extends RegisterMap {
   restMs?: number;
   /** Rows that never change, which the overview does not poll. A sweep asks for the first. */
   nameplate: readonly FamilyRow[];
+  /** Only where writing it is well attested. */
+  powerLimit?: MapLimit;
   /** Who the device is, or null unless it is surely of this family. Gateways limit reads, so its own are short. */
   recognise(read: ReadWords): Promise<Identity | null>;
   /** Whether inputs share a tracker, so that one with voltage and no current is normal. */

@@ -11,7 +11,7 @@ import { Card, SectionTitle } from '../Card';
 import { ConnectProgress } from '../ConnectProgress';
 import { OfferCard } from '../explanation/OfferCard';
 import { DeviceHistory } from '../history/DeviceHistory';
-import { LimitCard } from '../limit/LimitRow';
+import { LimitCard, LimitRow } from '../limit/LimitRow';
 import { LimitSheetHost } from '../limit/LimitSheet';
 import { NamedValuesCard } from '../maps/NamedValuesCard';
 import { TwinNotice } from '../maps/TwinNotice';
@@ -52,7 +52,7 @@ function DeviceDetail({ device }: { device: Device }): ReactNode {
       <DeviceProblem device={device} live={live} refresh={refresh} />
       <TwinNotice device={device} />
       {!hasParts && <LimitCard device={device} />}
-      <OverviewCards live={live} />
+      <OverviewCards live={live} footer={<LimitRow device={device} />} />
       <OtherClientNotice endpoint={device.connection} />
       <NamedValuesCard live={live} />
       <DeviceHistory device={device} />

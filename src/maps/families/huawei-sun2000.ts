@@ -152,6 +152,11 @@ export const huaweiSun2000: Family = {
     ]),
     ...ALARM_WORDS,
   ],
+  powerLimit: {
+    rows: rowsIn('holding', 'high-first', [[40125, 'Power limit', 'int16', 0.1, '%']]),
+    // Not the rated power at 30073, which is about a tenth lower.
+    fullPower: rowsIn('holding', 'high-first', [[30075, 'Maximum power', 'uint32', 1, 'W']]),
+  },
   nameplate: rowsIn('holding', 'high-first', [
     [30000, 'Model', 'string:15'],
     [30015, 'Serial number', 'string:10'],

@@ -1,4 +1,12 @@
-import { blocksIn, HIGHEST_IS_MARKER, rowsIn, when, type Family, type ValueOf } from '../family';
+import {
+  blocksIn,
+  HIGHEST_IS_MARKER,
+  rowsIn,
+  when,
+  type Family,
+  type StateCode,
+  type ValueOf,
+} from '../family';
 import {
   FINER_FREQUENCY,
   furtherStrings,
@@ -42,6 +50,11 @@ const MODELS = modelCodes(
   [0x2c22, 'SG75CX']
 );
 
+const LIMIT_SWITCH: StateCode[] = [
+  { codes: [0x55], label: 'Disabled' },
+  { codes: [0xaa], label: 'Enabled' },
+];
+
 // The currents can be negative, yet a missing phase gives FFFF.
 const current = { markers: [0x7fff, -1] };
 // In any other state the register keeps an old code.
@@ -81,5 +94,12 @@ export const sungrowSg: Family = {
       [5044, 'Fault code', 'uint16', 1, '', when(hasFault, 'alarm'), { alarmOfCode: sungrowFault }],
     ]),
   ],
+  powerLimit: {
+    rows: rowsIn('holding', 'low-first', [
+      [5007, 'Power limit', 'uint16', 0.1, '%'],
+      [5006, 'Power limit on/off', 'uint16', 1, '', null, { states: LIMIT_SWITCH }],
+    ]),
+    fullPower: rowsIn('input', 'low-first', [[5000, 'Rated power', 'uint16', 100, 'W']]),
+  },
   nameplate: SUNGROW_NAMEPLATE,
 };

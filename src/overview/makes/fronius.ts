@@ -36,6 +36,7 @@ const mainMeterOn = (unitId: number): OtherUnit => ({
 
 export const fronius: Make = {
   title: /^Fronius/i,
+  controls: { pollingProlongsTimer: true, standbyBelow: 10 },
   otherUnits: [mainMeterOn(200)],
   // They are modules 3 and 4 on a GEN24 and 4 and 5 on a Verto Plus, so only the names tell.
   batteryInputOf({ name = '' }) {

@@ -2,7 +2,7 @@ import { titleOf, type Identity } from '@/sunspec/identity';
 import { fronius, froniusSymoHybrid } from './fronius';
 import { kostal } from './kostal';
 import type { Make } from './make';
-import { smaSmartEnergy } from './sma';
+import { sma, smaSmartEnergy } from './sma';
 import { solaredge } from './solaredge';
 import { sungrow } from './sungrow';
 
@@ -12,6 +12,7 @@ const MAKES: readonly Make[] = [
   fronius,
   kostal,
   smaSmartEnergy,
+  sma,
   solaredge,
   sungrow,
 ];

@@ -3,6 +3,7 @@ import type { ReadWords } from '@/modbus/tables';
 import type { PointReading } from '@/points/decode';
 import type { RoleReading } from '@/points/roles';
 import type { PointSource } from '@/points/source';
+import type { WriteFunction } from '@/types/device.types';
 import type { DcInput } from '../feed';
 
 /**
@@ -19,6 +20,20 @@ export interface OtherUnit {
   find(read: ReadWords): Promise<PointSource | null>;
   /** What its readings mean. */
   map: RegisterMap;
+}
+
+/** How a make's SunSpec controls differ from the standard. */
+export interface ControlHabits {
+  /** Any Modbus request restarts a revert timer. */
+  pollingProlongsTimer?: boolean;
+  /** A power limit under this percentage may send the inverter to standby. */
+  standbyBelow?: number;
+  /** The only function that the power limit is known to take. */
+  writeFunction?: WriteFunction;
+  /** The limit's switch is a setting in flash, so it is written only where it is not on. */
+  sparesSwitch?: boolean;
+  /** What the limit's percentage reads as on models where it is write-only. */
+  blankPercent?: number;
 }
 
 /** What a make's SunSpec models mean beyond the standard. A new one is a file here, and a line in the index. */
@@ -39,4 +54,5 @@ export interface Make extends Pick<RoleReading, 'positiveBattery'> {
   gridMeter?: { positive: RoleReading['positiveGrid']; option?: RegExp };
   /** Asked only where the device lists a storage model. */
   otherUnits?: OtherUnit[];
+  controls?: ControlHabits;
 }

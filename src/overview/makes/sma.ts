@@ -26,8 +26,15 @@ const OWN_MAP: RegisterMap = {
   }),
 };
 
+export const sma: Make = {
+  title: /^SMA\b/i,
+  // A Sunny Boy's limit reads 0% and enabled while it gives its full power.
+  controls: { writeFunction: 16, sparesSwitch: true, blankPercent: 0 },
+};
+
 /** Such as the STP10.0-3SE-40 and the SBSE5.0-50. */
 export const smaSmartEnergy: Make = {
+  ...sma,
   title: /^SMA.* (S(TP|B)[ \d.-]*SE|.*Smart Energy)/i,
   otherUnits: [
     {
