@@ -25,7 +25,7 @@ import {
   startScan,
 } from '@testing/journeys';
 import { eastron, goodwe, sungrowSh } from '@testing/maps';
-import { hangUpWhen, identifies, silentAddress, slow } from '@tools/stand-in/quirks';
+import { hangUpWhen, identifies, silentAddress, slow, wakingUp } from '@tools/stand-in/quirks';
 
 const hybrid = (values = {}) =>
   sungrowSh({ 'Battery charge': 61.5, 'Battery power': -900, 'Grid power': 2000, ...values });
@@ -171,12 +171,15 @@ test('a map that is taken off stays off, until the user looks for one', async ()
   await waitToSee('5.08');
 });
 
-test('a recognised device at a new address can take over its earlier entry', async () => {
+test('an inverter that was asleep at its new address can take over its earlier entry', async () => {
   await launchRecognised();
   await rename('Garage');
   await goHome();
-  install(hybrid(), [], { host: '10.0.0.6' });
+  const moved = install(hybrid(), [wakingUp('zeros')], { host: '10.0.0.6' });
   await connect('10.0.0.6');
+  await waitToSee(t.maps.look);
+  moved.quirks = [];
+  await tap(t.maps.look);
   await waitToSee('Garage has the same serial number');
   await tap(t.conflict.moved.move);
   await answer(t.conflict.moved.move);
@@ -187,7 +190,7 @@ test('a recognised device at a new address can take over its earlier entry', asy
 describe('a device that no map fits', () => {
   const asked = ({ requests }) => requests.filter(({ functionCode }) => functionCode === 43);
 
-  test('shows its identification, which a later Connect keeps', async () => {
+  test('shows its identification, which a later Connect confirms', async () => {
     const says = identifies({ vendor: 'Acme', product: 'Heater 3', revision: 'r12' });
     const device = await launchConnected(plainRegisters(), [says]);
     await waitToSee('r12');
@@ -195,7 +198,7 @@ describe('a device that no map fits', () => {
     await connect();
     expect(shown()).toContain('Acme Heater 3');
     expect(shown()).toContain(t.device.generic);
-    expect(asked(device)).toHaveLength(1);
+    expect(asked(device)).toHaveLength(2);
   });
 
   test('is asked once, though the user looks for a map meanwhile', async () => {
@@ -211,6 +214,8 @@ describe('a device that no map fits', () => {
   test('is not asked again after it hung up on the question', async () => {
     const hangsUp = hangUpWhen(({ request }) => request.functionCode === 43);
     const device = await launchConnected(plainRegisters(), [hangsUp]);
+    await waitToSee(t.maps.look);
+    await pass(1000);
     await relaunch();
     await openSaved();
     await tap(t.maps.look);

@@ -20,7 +20,8 @@ export interface RunOptions {
   signal?: AbortSignal;
   /** Work that the user did not ask for, which waits for theirs. */
   isBackground?: boolean;
-  isForWrite?: boolean;
+  /** Gets what the device has said of itself, whenever the job checks who answers. */
+  onIdentified?(found: Fingerprint): void;
 }
 
 export type DeviceLink = CheckedLink & {
@@ -75,7 +76,7 @@ export class DeviceSession {
     try {
       return await this.pool.run(device.connection, { ...options, restMs }, (client) => {
         const link = new CheckedLink(client, unitId, this.trust, (followsReply) =>
-          this.check(device, client, followsReply)
+          this.check(device, client, followsReply, options)
         );
         const readPoints: DeviceLink['readPoints'] = (source) =>
           this.readPoints(source, readerFor(source, link), client);
@@ -130,16 +131,19 @@ export class DeviceSession {
   private async check(
     device: KnownDevice,
     client: ModbusClient,
-    followsReply: boolean
+    followsReply: boolean,
+    { onIdentified }: RunOptions
   ): Promise<boolean> {
     const { limit, silences, stranger } = this;
     const link = unitLink(client, device.connection.unitId);
     const { read, spansBreak } = watchForBreaks(link.read, client);
     try {
       const context = { followsReply, limit, silences, stranger };
-      const isIdentified = await checkIdentity(device, { ...link, read }, context);
+      const found = await checkIdentity(device, { ...link, read }, context);
       // Where the identity takes two requests, the make could be one device's and the serial another's.
-      return isIdentified && !spansBreak();
+      if (!found || spansBreak()) return false;
+      onIdentified?.(found);
+      return true;
     } catch (error) {
       // Refusals by another device, or by one that is waking up, say nothing of this one's map.
       if (error instanceof OtherDevice || error instanceof NotReady) this.forget();

@@ -44,14 +44,14 @@ function sparingTimeouts(read: ReadWords, { silences, followsReply }: CheckConte
 }
 
 /**
- * Throws `OtherDevice` or `NotReady` unless `device` is what answers. False when a generic device
+ * Throws `OtherDevice` or `NotReady` unless `device` is what answers. Null when a generic device
  * was silent, which says nothing until it has answered something else.
  */
 export async function checkIdentity(
   { fingerprint, listing }: KnownDevice,
   link: UnitLink,
   context: CheckContext
-): Promise<boolean> {
+): Promise<Fingerprint | null> {
   const { limit, stranger } = context;
   const isGeneric = !isFound(fingerprint.sunspec) && !isFound(fingerprint.map);
   const read = isGeneric ? sparingTimeouts(link.read, context) : link.read;
@@ -67,11 +67,11 @@ export async function checkIdentity(
     const found = await identify({ ...link, read }, options);
     // An undecided device becomes a SunSpec one by being listed, not by being read.
     const likeness = compare({ ...fingerprint, gaveData: true }, found);
-    if (likeness === 'same') return true;
+    if (likeness === 'same') return found;
     throw likeness === 'other' ? new OtherDevice() : new NotReady();
   } catch (error) {
     if (!(error instanceof Unanswered)) throw error;
     if (error.reason) throw error.reason;
-    return false;
+    return null;
   }
 }

@@ -1,6 +1,9 @@
+import { identityBy, type Fingerprint } from '@/discovery/identify/fingerprint';
+import { findingOf } from '@/discovery/identify/inspect';
 import type { PointReading } from '@/points/decode';
 import type { PointSource } from '@/points/source';
 import type { DeviceLink, DeviceSession, RunOptions } from '@/session/device-session';
+import { factsFrom } from '@/session/facts';
 import type { Device } from '@/types/device.types';
 import { onLocalNetwork } from '../app/network.service';
 import { updateDevice } from './devices.service';
@@ -20,11 +23,22 @@ export async function withDevice<T>(
   options: RunOptions,
   job: (link: DeviceLink) => Promise<T>
 ): Promise<T> {
-  const { lastSeen } = requireDevice(id);
-  const result = await onLocalNetwork(() => sessionOf(id).run(options, job), options.signal);
-  if (Date.now() - lastSeen > LAST_SEEN_STEP_MS) {
+  const { lastSeen, identity } = requireDevice(id);
+  const session = sessionOf(id);
+  let updated: Fingerprint | undefined;
+  const onIdentified = (found: Fingerprint): void => {
+    const firmware = identityBy(found)?.firmware;
+    if (firmware && firmware !== identity.firmware) updated = found;
+  };
+  const run = (): Promise<T> => session.run({ ...options, onIdentified }, job);
+  const result = await onLocalNetwork(run, options.signal);
+  if (updated || Date.now() - lastSeen > LAST_SEEN_STEP_MS) {
+    const news = (saved: Device): Partial<Device> => ({
+      ...(updated && sessionOf(id) === session && factsFrom(findingOf(updated), saved)),
+      lastSeen: Date.now(),
+    });
     // A full disk must not turn a good reading, or a sent write, into a failure.
-    await updateDevice(id, () => ({ lastSeen: Date.now() })).catch(() => {});
+    await updateDevice(id, news).catch(() => {});
   }
   return result;
 }

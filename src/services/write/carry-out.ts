@@ -140,7 +140,7 @@ export async function carryOut(
     seen = null,
     replaced = step.reading,
     ...conclusion
-  } = await withDevice(pending.deviceId, { signal, isForWrite: true }, (link) =>
+  } = await withDevice(pending.deviceId, { signal }, (link) =>
     sendAndReadBack(step, mayHaveChanged, link, signal)
   ).catch((error: unknown): Conclusion => ({
     outcome: 'not-sent',

@@ -41,9 +41,7 @@ export function readForPlan<T>(
   reads: (link: DeviceLink) => Promise<T>
 ): Promise<T> {
   return withinEpoch(signal, (reading) =>
-    withDevice(deviceId, { signal: reading, isForWrite: true }, (link) =>
-      link.beforeWrite(() => reads(link))
-    )
+    withDevice(deviceId, { signal: reading }, (link) => link.beforeWrite(() => reads(link)))
   );
 }
 
