@@ -48,7 +48,7 @@ export async function saveFile(outgoing: OutgoingFile): Promise<'saved' | 'cance
   if (!folder) return 'cancelled';
   const file = createIn(folder, outgoing);
   try {
-    await file.write(outgoing.text);
+    await file.write(outgoing.text, { encoding: outgoing.encoding ?? 'utf8' });
   } catch (error) {
     file.delete();
     throw error;

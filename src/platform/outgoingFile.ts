@@ -3,6 +3,8 @@ export interface OutgoingFile {
   name: string;
   mimeType: string;
   text: string;
+  /** For a file that is not text. Only a phone's `saveFile` takes one. */
+  encoding?: 'base64';
 }
 
 /** At four bytes a character, this stays within the 255 bytes that file systems allow. */
