@@ -101,6 +101,8 @@ export type ChartKey = keyof typeof t.recording.key;
 export interface ChartText {
   heading: string;
   range: string;
+  /** The values at the upper and the lower edge. */
+  scale: string[];
   /** The start, the middle and the end. */
   times: [string, string, string];
   /** What the chart shows besides its bars. */
@@ -124,6 +126,9 @@ export function describeChart(chart: RecordingChart, now: number): ChartText {
   return {
     heading,
     range,
+    scale: [...chart.edges]
+      .reverse()
+      .map((edge) => quantityText(formatQuantity(edge, unitOfRole(role)))),
     times: [timeOf(from), timeOf((from + to) / 2), timeOf(to)],
     keys: (Object.keys(t.recording.key) as ChartKey[]).filter((key) => shown.includes(key)),
     spoken: t.recording.spoken(heading, timeOf(from), timeOf(to), range),

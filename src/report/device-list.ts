@@ -10,6 +10,8 @@ export interface ListedDevice {
   device: Device;
   name: string;
   summary: Summary | null;
+  /** An inverter's lifetime energy at its last visit, exact and in Wh. */
+  energy: string | null;
   /** Why its latest read failed, if it did. */
   failure: ReadFailure | null;
 }
@@ -18,7 +20,7 @@ type Column = keyof typeof t.share.columns;
 
 function cellsOf(
   site: string,
-  { device, name, summary, failure }: ListedDevice
+  { device, name, summary, energy, failure }: ListedDevice
 ): Record<Column, Cell> {
   const { connection, identity, listing } = device;
   const isBattery = summary?.role === 'battery';
@@ -35,6 +37,7 @@ function cellsOf(
     state: failure ? t.overview.failures[failure] : state,
     alarms: summary?.alarms.map(describeAlarmId).join(', ') ?? null,
     readAt: summary && sortableTime(summary.readAt),
+    energy,
     lastSeen: sortableTime(lastSeenOf(device, summary)),
   };
 }

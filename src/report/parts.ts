@@ -10,6 +10,14 @@ import {
 import type { Health } from '@/overview/health';
 import type { Part } from '@/overview/part';
 import { html, type Content, type Html } from './html';
+import type { DeviceReport } from './report';
+
+export const percent = (share: number): string => `${Math.round(1000 * share) / 10}%`;
+
+export const anchorOf = ({ device }: DeviceReport): string => `device-${device.id}`;
+
+export const linkTo = (entry: DeviceReport): Html =>
+  html`<a href="#${anchorOf(entry)}">${entry.name}</a>`;
 
 export const pill = (health: Health, text: string): Html =>
   html`<span class="pill ${health}">${text}</span>`;

@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 import { t } from '@/i18n';
+import { recordingChartOf } from '@/overview/history/recording';
+import { totalsOf } from '@/overview/site/totals';
 import { unguarded } from '@/utils/csv';
 import { SEEDED, TARGET } from '@testing/protocol';
 import { deviceListCsv } from './device-list';
@@ -24,7 +26,23 @@ function entryWith(text: string): DeviceReport {
     },
     name: text,
     at: NOW,
-    failure: null,
+    hasAnswered: true,
+    finding: null,
+    flow: [],
+    limits: [],
+    chart: null,
+    log: {
+      deviceIds: ['one'],
+      events: [
+        {
+          condition: { kind: 'alarm', name: `${text}!` },
+          startedAt: NOW,
+          endedAt: NOW,
+          before: {},
+        },
+      ],
+      spells: [],
+    },
     summary: {
       role: 'inverter',
       figure: 7580,
@@ -66,12 +84,22 @@ const reportOf = (siteName: string | null, ...devices: DeviceReport[]): Report =
   siteName,
   at: NOW,
   app: 'App 1',
+  note: `Seen: ${siteName}`,
+  totals: totalsOf([]),
+  since: {
+    day: '2027-06-19',
+    yields: [],
+    changes: [{ deviceId: 'one', kind: 'firmware', from: '1', to: siteName }],
+  },
+  silentHosts: [],
+  missing: [{ table: 'devices', name: siteName }],
   devices,
 });
+const SILENT = { hasAnswered: false, finding: { id: 'no-answer', failure: 'no-answer' } };
 const reportWith = (text: string) =>
   reportOf(text, entryWith(text), {
     ...entryWith(text),
-    failure: { kind: 'no-answer', reason: text },
+    ...SILENT,
   });
 
 const hostileText = fc
@@ -115,7 +143,7 @@ test('no name adds a cell or a formula to the device list', () => {
         newline: '\r\n',
         skipEmptyLines: true,
       });
-      expect(data.map((cells) => cells.length)).toEqual([18, 18]);
+      expect(data.map((cells) => cells.length)).toEqual([19, 19]);
       expect(data[1].filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);
       expect(unguarded(data[1][1])).toBe(text);
     }),
@@ -130,8 +158,13 @@ test('the page needs no other file', () => {
 });
 
 test('what is known of a silent device has its age, and is never given as its reading', () => {
-  const failure = { kind: 'no-answer', reason: 'No response' } as const;
-  const report = reportOf(null, { ...entryWith('Roof'), failure, parts: [], gaps: [], writes: [] });
+  const report = reportOf(null, {
+    ...entryWith('Roof'),
+    ...SILENT,
+    parts: [],
+    gaps: [],
+    writes: [],
+  });
   const page = textOf(reportPage(report));
   expect(page.match(/7\.58/g)).toHaveLength(1);
   expect(page).toContain(
@@ -142,6 +175,51 @@ test('what is known of a silent device has its age, and is never given as its re
 
 test('a device that answered only in part is not reported as well', () => {
   expect(reportText(reportOf(null, entryWith('Roof')))).toContain(t.report.partlyRead);
+});
+
+test('a limit from this phone needs attention, and is drawn across the recorded power', () => {
+  const setAt = NOW - 30000;
+  const limit = {
+    percent: 70,
+    fullWatts: 10000,
+    seconds: 0,
+    setAt,
+    stage: 'set',
+    proof: { kind: 'power-fell', at: NOW - 28000 },
+    end: null,
+  };
+  const points = [
+    [NOW - 60000, 10000],
+    [setAt, 7000],
+    [NOW, 7000],
+  ];
+  const chart = recordingChartOf([{ watchedFrom: 0, role: 'power', points }], {
+    barCount: 4,
+    events: [],
+    ceilings: [{ from: setAt, to: null, value: 7000 }],
+  });
+  const page = reportPage(
+    reportOf(null, { ...entryWith('Roof'), gaps: [], limits: [limit], chart })
+  );
+  expect(textOf(page)).toMatch(
+    /1 needs attention[^]*70% \(7.00\skW\)[^]*12:29:30[^]*Power limits[^]*12:29:00[^]*12:30:00/
+  );
+  expect(page.match(/(?<=height:|<b style="bottom:)\d+%/g)).toEqual([
+    '100%',
+    '100%',
+    ...Array(4).fill('70%'),
+  ]);
+});
+
+test('the hosts that gave no Modbus answer are listed by what they did', () => {
+  const refused = { kind: 'connect', reason: 'refused' };
+  const silentHosts = [refused, { kind: 'timeout' }, refused].map((fault, index) => ({
+    target: { host: `10.0.0.${index + 1}` },
+    fault,
+  }));
+  expect(textOf(reportPage({ ...reportOf(null, entryWith('Roof')), silentHosts }))).toMatch(
+    /Refused the connection:\s+10.0.0.1, 10.0.0.3\s+Gave no answer:\s+10.0.0.2/
+  );
 });
 
 test('a battery’s charge and a meter’s negative power are numbers, each in its own column', () => {

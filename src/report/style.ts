@@ -31,6 +31,7 @@ export const REPORT_STYLE = html`<style>
     background: ${base};
   }
   a {
+    font-weight: 600;
     color: inherit;
     text-decoration: none;
   }
@@ -153,8 +154,7 @@ export const REPORT_STYLE = html`<style>
     --tone: ${error};
     --tint: ${tint(error)};
   }
-  .figures tr,
-  .totals dd {
+  .figures tr {
     color: var(--tone, ${text});
   }
   .pill {
@@ -182,25 +182,10 @@ export const REPORT_STYLE = html`<style>
     color: var(--tone);
   }
 
-  .totals {
-    display: grid;
-    grid-template-columns: repeat(4, auto);
-    gap: 0.75rem;
-    padding-bottom: 0.75rem;
-  }
-  .totals div,
   .facts div {
     display: flex;
     flex-direction: column-reverse;
     justify-content: flex-end;
-  }
-  .totals dd {
-    font-size: 1.75rem;
-    line-height: 1.15;
-    font-weight: 700;
-  }
-  .index a {
-    font-weight: 600;
   }
   .identity {
     display: grid;
@@ -243,8 +228,5 @@ export const REPORT_STYLE = html`<style>
     gap: 0.75rem 2.5rem;
     align-items: start;
     margin-top: 0.5rem;
-  }
-  .none {
-    margin-top: 1rem;
   }
 </style>`;

@@ -1,8 +1,16 @@
 import { t } from '@/i18n';
-import { describeAlarms, describeNote } from '@/i18n/describe-overview';
+import { describeTotals } from '@/i18n/describe-findings';
 import { describeWriteResult } from '@/i18n/describe-writes';
+import { quantityText } from '@/utils/quantity';
 import { roughSpan, zonedTime } from '@/utils/time';
-import { lastSeenOf, verdictOf, type DeviceReport, type Report } from './report';
+import {
+  lastSeenOf,
+  notesOf,
+  troubledIn,
+  verdictOf,
+  type DeviceReport,
+  type Report,
+} from './report';
 
 const joined = (...pieces: (string | null | false)[]): string => pieces.filter(Boolean).join(' · ');
 
@@ -19,11 +27,10 @@ function writesLine({ writes }: DeviceReport): string | false {
 }
 
 function deviceLines(entry: DeviceReport): (string | false)[] {
-  const { device, name, failure, summary, parts, at } = entry;
+  const { device, name, hasAnswered, summary, at } = entry;
   const { serial, firmware } = device.identity;
-  const { figure, status } = verdictOf(entry);
-  const age = failure && t.report.seenBefore(roughSpan(lastSeenOf(device, summary), at));
-  const alarms = parts.flatMap(describeAlarms).map(({ title }) => title);
+  const { figure, status, reasons } = verdictOf(entry);
+  const age = !hasAnswered && t.report.seenBefore(roughSpan(lastSeenOf(device, summary), at));
   return [
     `${name}: ${joined(figure, status, age)}`,
     joined(
@@ -31,21 +38,30 @@ function deviceLines(entry: DeviceReport): (string | false)[] {
       serial && t.report.serial(serial),
       firmware && t.report.firmware(firmware)
     ),
-    alarms.length > 1 && t.overview.spokenAlarms(alarms),
-    ...parts.flatMap((part) => part.notes.map((note) => describeNote(part, note))),
+    entry.flow.length > 0 && entry.flow.map(({ label, text }) => `${label} ${text}`).join(', '),
+    ...reasons,
+    ...notesOf(entry),
     writesLine(entry),
   ];
 }
 
 /** The report in a few lines for each device, for a message. */
-export function reportText({ scope, siteName, at, devices }: Report): string {
-  const troubled = devices.filter((entry) => verdictOf(entry).needsAttention).length;
-  const heading = [
+export function reportText(report: Report): string {
+  const { scope, siteName, at, devices, missing, note, wasOffline } = report;
+  const troubled = troubledIn(report);
+  const { figure, label } = describeTotals(report.totals);
+  const heading: (string | false)[] = [
     joined(t.report[scope], siteName),
     zonedTime(at),
-    scope === 'site' && t.overview.site(devices.length, troubled),
+    devices.length > 1 && figure !== null && `${label}: ${quantityText(figure)}`,
+    wasOffline
+      ? t.report.offline
+      : scope === 'site' &&
+        joined(t.sites.devices(devices.length), t.findings.heading(troubled.length)),
+    missing.length > 0 && t.damage.missing(missing),
+    note.trim() || false,
   ];
-  return [heading, ...devices.map(deviceLines)]
+  return [heading, ...[...new Set([...troubled, ...devices])].map(deviceLines)]
     .map((lines) =>
       lines
         .filter((line) => line !== false)

@@ -10,6 +10,7 @@ import { Menu } from '../Menu';
 import { Column } from '../Stack';
 import { EventRow } from './EventRow';
 import { LinkedTitle } from './LinkedTitle';
+import { LossNotice } from './LossNotice';
 import { RecordingCard } from './RecordingCard';
 
 const SHOWN_EVENTS = 3;
@@ -30,6 +31,7 @@ export function DeviceHistory({ device }: { device: Device }): ReactNode {
   const { events, chart } = loaded.value;
   return (
     <>
+      <LossNotice />
       {events.length > 0 && (
         <Column gap="none">
           <LinkedTitle

@@ -14,6 +14,7 @@ import { DamageNotice } from '../DamageNotice';
 import { ListScreen } from '../Screen';
 import { Text } from '../Text';
 import { EventRow, GapRow } from './EventRow';
+import { LossNotice } from './LossNotice';
 
 /** Of one device, or without one, of the site. */
 export function EventsScreen({ device }: { device?: Device }): ReactNode {
@@ -48,6 +49,7 @@ export function EventsScreen({ device }: { device?: Device }): ReactNode {
         </Text>
       }
     >
+      <LossNotice />
       <DamageNotice
         about={({ table, ownerId }) =>
           table === 'events' && (device ? ownerId === device.id : names.has(ownerId))

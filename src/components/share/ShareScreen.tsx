@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useShare, type ShareForm } from '@/hooks/share/useShare';
 import { t } from '@/i18n';
 import { nameOf } from '@/services/device/devices.service';
-import type { ExportKind } from '@/services/share/exports.service';
+import { MAX_NOTE_LENGTH } from '@/services/history/visit-note.service';
+import type { ExportKind } from '@/services/share/missing';
 import { useDevices } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
 import { useSites } from '@/stores/sites.store';
@@ -13,6 +14,7 @@ import type { Device } from '@/types/device.types';
 import { Button } from '../Button';
 import { Card, EmptyCard } from '../Card';
 import { FolderAdvice } from '../FolderAdvice';
+import { Field } from '../Field';
 import { Icon, IconTile, type IconName } from '../Icon';
 import { Menu } from '../Menu';
 import { NetworkNotice } from '../NetworkNotice';
@@ -27,6 +29,7 @@ import { Touchable } from '../Touchable';
 const ICONS: Record<ExportKind, IconName> = {
   report: 'description',
   list: 'table-chart',
+  recording: 'show-chart',
   snapshot: 'data-object',
 };
 
@@ -71,7 +74,21 @@ function Destinations({
   }
   return (
     <>
-      <Button icon="save-alt" label={t.share.save} disabled={isBusy} onPress={() => send('save')} />
+      {kind === 'report' && (
+        <Button
+          icon="picture-as-pdf"
+          label={t.share.pdf}
+          disabled={isBusy}
+          onPress={() => send('pdf')}
+        />
+      )}
+      <Button
+        kind={kind === 'report' ? 'secondary' : 'primary'}
+        icon="save-alt"
+        label={t.share.save}
+        disabled={isBusy}
+        onPress={() => send('save')}
+      />
       <FolderAdvice />
       <Button
         kind="secondary"
@@ -119,6 +136,18 @@ export function ShareScreen({ device }: { device?: Device }): ReactNode {
           ))}
         </Menu>
       </View>
+      {form.kind === 'report' && (
+        <Field
+          {...form.note}
+          label={t.share.note}
+          placeholder={t.share.noteExample}
+          multiline
+          autoCapitalize="sentences"
+          autoCorrect
+          maxLength={MAX_NOTE_LENGTH}
+          readOnly={form.isBusy}
+        />
+      )}
       {form.kind === 'snapshot' && (
         <Card isTight>
           <Toggle

@@ -3,21 +3,24 @@ import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
 import { saveFile } from '@/platform/files';
 import { composeMail } from '@/platform/mail';
+import { savePdf } from '@/platform/pdf';
 import { openShareSheet } from '@/platform/share';
 import { copyText } from '@/services/app/clipboard.service';
 import {
   exportDeviceList,
+  exportRecording,
   exportReport,
   exportSnapshot,
   type Export,
-  type ExportKind,
 } from '@/services/share/exports.service';
+import type { ExportKind } from '@/services/share/missing';
 import type { Progress, ReadOptions } from '@/services/site/read-each';
 import type { Device } from '@/types/device.types';
 import { Cancelled, throwIfCancelled } from '@/utils/async';
 import { useReading } from '../site/useReading';
+import { useVisitNote, type NoteField } from './useVisitNote';
 
-export type Destination = 'save' | 'mail' | 'text';
+export type Destination = 'pdf' | 'save' | 'mail' | 'text';
 
 export interface Outcome {
   tone: 'success' | 'warning' | 'error';
@@ -29,6 +32,7 @@ export interface ShareForm {
   kinds: ExportKind[];
   kind: ExportKind;
   choose(kind: ExportKind): void;
+  note: NoteField;
   isAnonymous: boolean;
   setAnonymous(isAnonymous: boolean): void;
   isBusy: boolean;
@@ -45,8 +49,9 @@ async function deliver(
   destination: Destination,
   onLateFailure: (error: unknown) => void
 ): Promise<Outcome | null> {
-  if (destination === 'save') {
-    if ((await saveFile(file)) === 'cancelled') return null;
+  if (destination === 'save' || destination === 'pdf') {
+    const saving = destination === 'pdf' ? savePdf(title, file.text) : saveFile(file);
+    if ((await saving) !== 'saved') return null;
     return { tone: warning ? 'warning' : 'success', title: t.share.saved, text: warning ?? title };
   }
   if (destination === 'mail') {
@@ -65,10 +70,12 @@ export function useShare(device?: Device): ShareForm {
   const [kind, setKind] = useState<ExportKind>('report');
   const [isAnonymous, setAnonymous] = useState(false);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const note = useVisitNote();
   const reading = useReading();
 
   const build = async (options: ReadOptions): Promise<Export> => {
-    if (kind === 'report') return exportReport(device, options);
+    if (kind === 'report') return exportReport(device, note.value, options);
+    if (kind === 'recording') return exportRecording(device);
     return device ? exportSnapshot(device, isAnonymous, options) : exportDeviceList();
   };
   const showFailure = (error: unknown): void => {
@@ -88,12 +95,13 @@ export function useShare(device?: Device): ShareForm {
     });
 
   return {
-    kinds: ['report', device ? 'snapshot' : 'list'],
+    kinds: ['report', device ? 'snapshot' : 'list', 'recording'],
     kind,
     choose: (chosen) => {
       setKind(chosen);
       setOutcome(null);
     },
+    note,
     isAnonymous,
     setAnonymous,
     isBusy: reading.isRunning,

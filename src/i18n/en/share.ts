@@ -1,3 +1,4 @@
+import type { Cause } from '@/discovery/checks/causes';
 import { count } from './plural';
 
 export const share = {
@@ -5,13 +6,17 @@ export const share = {
   site: 'Share this site',
   device: 'Share this device',
   choose: 'What to share',
-  kinds: { report: 'Report', list: 'Device list', snapshot: 'Snapshot' },
+  kinds: { report: 'Report', list: 'Device list', recording: 'Recording', snapshot: 'Snapshot' },
   hints: {
-    report: 'A page to keep or print, with fresh readings, alarms and writes',
+    report: 'Fresh readings, findings and events, for the customer',
+    recording: 'A spreadsheet (CSV) of the readings taken while watching',
     list: 'A spreadsheet (CSV) with a row for each device',
     snapshot: 'Every register and the recent traffic, for support (JSON)',
   },
   anonymous: 'Leave out serial numbers and addresses',
+  note: 'Note on the visit',
+  noteExample: 'What you found and did',
+  pdf: 'Save as PDF',
   save: 'Save as a file',
   mail: 'Attach to a mail',
   text: 'Share as short text',
@@ -28,6 +33,8 @@ export const share = {
       : `${silent} of ${count(devices, 'device')} could not be read. The report says which.`,
   unreadParts: (unread: number, parts: number): string =>
     `${unread} of ${count(parts, 'part')} could not be read. The snapshot marks what is missing.`,
+  withheld: (words: number): string =>
+    `${count(words, 'register')} of unknown meaning ${words === 1 ? 'is' : 'are'} left out too, since they may hold anything.`,
   columns: {
     site: 'Site',
     name: 'Name',
@@ -47,15 +54,39 @@ export const share = {
     alarms: 'Alarms',
     readAt: 'Last read',
     lastSeen: 'Last seen',
+    energy: 'Lifetime energy (Wh)',
   },
 };
 
 export const report = {
   site: 'Site report',
   device: 'Device report',
-  devices: 'Devices',
   answered: 'Answered',
-  attention: 'Need attention',
+  allWell: (devices: number): string =>
+    devices === 1
+      ? 'The device answered, and reports no trouble at present.'
+      : `All ${devices} devices answered, and none needs attention at present.`,
+  otherDevice: (address: string): string => `Another device answers in its place, at ${address}.`,
+  someUnread: 'Some of its values could not be read.',
+  alarmsUnread: 'Some alarms could not be read, so it is not known whether they are on.',
+  incomplete: 'This report is not complete',
+  notes: 'Worth a look',
+  events: 'Events while watching',
+  happened: (times: number, when: string, evidence: string | null): string =>
+    `${times > 1 ? `${times} times. Latest: ` : ''}${when}${evidence ? `. ${evidence} just before` : ''}.`,
+  moreEvents: 'The other events are listed with their devices.',
+  yields: (since: string): string => `${since}: energy produced`,
+  otherHosts: 'On the network, with no Modbus answer',
+  otherHostsHint:
+    'These may be routers or computers. An inverter or meter among them needs Modbus TCP enabled.',
+  hostCauses: {
+    refused: 'Refused the connection',
+    dropped: 'Hung up',
+    'not-modbus': 'Answered in another protocol',
+  } as Partial<Record<Cause, string>>,
+  silentHost: 'Gave no answer',
+  flow: 'Where the power goes',
+  limits: 'Power limits',
   writes: 'Writes',
   columns: { device: 'Device', reading: 'Reading', state: 'State' },
   writeColumns: { time: 'Time', point: 'Setting', change: 'Change', result: 'Result' },
@@ -65,13 +96,11 @@ export const report = {
   framings: { tcp: 'Modbus TCP', rtu: 'RTU over TCP' },
   registers: 'Registers',
   readAt: (when: string): string => `Read ${when}`,
-  triedAt: (when: string): string => `Tried ${when}`,
   namedValues: 'Named values',
   namedValuesFailed: (reason: string): string => `The named values could not be read: ${reason}`,
-  noWrites: 'No writes are logged for this device.',
   notRead: 'Not read',
   partlyRead: 'Partly read',
-  offline: 'The phone was offline.',
+  offline: 'The phone was offline, so this report has only what was known before.',
   lastSeen: (when: string, age: string): string => `Last seen ${age} before this report (${when}).`,
   lastKnown: (reading: string, when: string, age: string): string =>
     `Last reading: ${reading}, ${age} before this report (${when}).`,

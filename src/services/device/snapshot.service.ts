@@ -23,6 +23,8 @@ export interface TakenSnapshot {
   /** How many of the device's models and maps could not be read. The file marks them. */
   unreadCount: number;
   partCount: number;
+  /** How many words an anonymous one withholds because their meaning is unknown. */
+  unknownWords: number;
 }
 
 const hasMet = (kind: PartProblem['kind'], reading: DeviceReading): boolean =>
@@ -61,8 +63,10 @@ export async function takeSnapshot(
   const device = requireDevice(id);
   const traffic = trafficWith(device.connection.host);
   const parts = partsOf(reading);
+  const snapshot = snapshotOf(reading, { device, traffic, takenAt, isAnonymous });
   return {
-    json: JSON.stringify(snapshotOf(reading, { device, traffic, takenAt, isAnonymous }), null, 1),
+    json: JSON.stringify(snapshot, null, 1),
+    unknownWords: snapshot.unknownWordsWithheld ?? 0,
     unreadCount: parts.filter(({ problem }) => problem).length,
     partCount: parts.length,
   };

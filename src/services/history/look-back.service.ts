@@ -9,10 +9,12 @@ import {
 } from '@/overview/history/recording';
 import type { EventLog } from '@/overview/history/timeline';
 import { sinceLastVisit, type SinceVisit, type Visit } from '@/overview/history/visits';
+import { useDevices } from '@/stores/devices.store';
 import { limitsOf } from '@/stores/limits.store';
 import { sortableDate } from '@/utils/time';
 import { readRows } from '../app/rows.service';
 import { findMonitor } from '../device/monitors.service';
+import { inSiteOrder } from '../device/site-order';
 import { curveRow, eventRow, samplesRow, spellRow, visitRow } from './history-rows';
 import { OF_DEVICES, PLACED_EVENTS } from './history-storage';
 import { siteHistory } from './history.service';
@@ -96,17 +98,14 @@ export async function loadVisits(deviceIds: string[]): Promise<Map<string, Visit
 }
 
 export async function loadSinceLastVisit(deviceIds: string[]): Promise<SinceVisit | null> {
-  const visited = [...(await loadVisits(deviceIds))].flatMap(([id, visits]) => {
-    const monitor = findMonitor(id);
-    if (!monitor) return [];
-    const { device, failure } = monitor;
-    return {
-      id,
-      identity: device.identity,
-      failure,
-      savedOn: sortableDate(device.createdAt),
-      visits,
-    };
-  });
+  const visits = await loadVisits(deviceIds);
+  const devices = inSiteOrder(useDevices.getState().devices.filter(({ id }) => visits.has(id)));
+  const visited = devices.map(({ id, identity, createdAt }) => ({
+    id,
+    identity,
+    failure: findMonitor(id)?.failure,
+    savedOn: sortableDate(createdAt),
+    visits: visits.get(id) ?? [],
+  }));
   return sinceLastVisit(visited, sortableDate(Date.now()));
 }
