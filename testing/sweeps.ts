@@ -11,7 +11,14 @@ export const everywhere = (registers) => on(range(256), () => registers);
 
 export function sweepOf(
   site,
-  { units = ALL_UNITS, landmark = USUAL_MARKER, ownLandmark, known, ...changes } = {}
+  {
+    units = ALL_UNITS,
+    landmark = USUAL_MARKER,
+    ownLandmark,
+    neighbourLandmarks,
+    known,
+    ...changes
+  } = {}
 ) {
   const startedAt = Date.now();
   const found = [];
@@ -23,15 +30,17 @@ export function sweepOf(
   const sweep = new Sweep(
     site.pool,
     { ...TARGET, ...changes },
-    { units, landmark, ownLandmark, found: known, onFound, onProgress }
+    { units, landmark, ownLandmark, neighbourLandmarks, found: known, onFound, onProgress }
   );
   const ids = () => [...new Set(found.map(({ target }) => target.unitId))].sort((a, b) => a - b);
   return { sweep, found, ids, recognised };
 }
 
-export async function swept(site, options) {
+/** `allPasses` takes the passes that a sweep offers at its end. */
+export async function swept(site, { allPasses = false, ...options } = {}) {
   const { sweep, found, ids, recognised } = sweepOf(site, options);
   const [, elapsedMs] = await clocked(sweep.run());
+  while (allPasses && sweep.progress.passesLeft > 0) await clocked(sweep.run());
   expect(site.device.writes).toEqual([]);
   expect(site.device.counts.mostAtOnce).toBe(1);
   return { found, ids: ids(), elapsedMs, recognisedAtMs: recognised.atMs, ...sweep.progress };

@@ -2,6 +2,8 @@ import type { FramingName, Target } from '@/modbus/target';
 
 /** What makers use, the likeliest first. */
 export const USUAL_PORTS = [502, 1502, 6607];
+/** Where RS-485 bridges by USR and Elfin pass serial frames through, as they leave the factory. */
+export const BRIDGE = { port: 8899, framing: 'rtu' } as const;
 export const WEB_PORTS = [80, 443];
 export const USUAL_UNITS = [1, 126, 71, 3, 2, 247, 100, 200, 240, 254, 255, 0];
 /** Asked first, since each absent unit before them can hold a gateway's bus for seconds. */
@@ -14,6 +16,8 @@ export const BROADCAST_UNIT = 0;
 export const LAST_SERIAL_UNIT = 247;
 /** The longest that a gateway holds its serial bus for a unit that does not reply. */
 export const SLOWEST_BUS_MS = 3000;
+/** How long a network or a gateway that falls silent is waited for. A phone roams in less. */
+export const OUTAGE_PATIENCE_MS = 8000;
 /** Outlasts the one to two seconds in which Huawei's dongle discards requests. */
 export const USUAL_PAUSE_MS = 2500;
 /** SolarEdge, Kostal, SMA, and Huawei on the inverter's own Wi-Fi. */

@@ -3,8 +3,8 @@ import type { ConnectionPool } from '@/modbus/pool';
 import type { FramingName, Target } from '@/modbus/target';
 import { Checker, type CheckOptions, type CheckReport, type FoundDevice } from './checks';
 import type { Inspection } from '../identify/inspect';
-import { longerTimeout } from '../units/unit-bus';
 import { searchUnits, tryFraming } from './unit-search';
+import { longerTimeout } from '../longer-timeout';
 import { otherFraming, SUNSPEC_UNITS, USUAL_COMBINATIONS, USUAL_PORTS, WEB_PORTS } from '../usual';
 
 /** A transparent bridge ignores Modbus TCP or echoes it. A Modbus TCP server may hang up on RTU. */

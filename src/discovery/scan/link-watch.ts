@@ -2,12 +2,11 @@ import { faultOf } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { ConnectFailure } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
+import { OUTAGE_PATIENCE_MS } from '../usual';
 import { LinkEstimate } from './link-estimate';
 import type { ScannedPort } from './scanned-port';
 
 export const CHECK_EVERY_MS = 500;
-/** How long a silent network is waited for. A phone needs some seconds to change access point. */
-export const LOSS_PATIENCE_MS = 8000;
 /** A host that fails a check may have left the network, so this many others stand in for it. */
 const SPARE_WITNESSES = 2;
 
@@ -66,7 +65,7 @@ export class LinkWatch {
 
   /** Whether the network is there, or comes back soon. True if no host has ever answered. */
   async holds(signal?: AbortSignal): Promise<boolean> {
-    const until = Date.now() + LOSS_PATIENCE_MS;
+    const until = Date.now() + OUTAGE_PATIENCE_MS;
     do {
       const all = [...this.witnessesThat('refused'), ...this.witnessesThat('open')];
       if (all.length === 0 || (await this.check(all, signal))) return true;

@@ -9,7 +9,8 @@ import {
   type SweptUnit,
   type Trait,
 } from './examiner';
-import type { Question, UnitBus } from './unit-bus';
+import type { Question } from './question';
+import type { UnitBus } from './unit-bus';
 
 /** Units that no maker uses. A host that answers alike on two of them does so for any unit. */
 const UNLIKELY_UNITS = [233, 59, 181] as const;

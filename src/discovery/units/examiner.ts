@@ -1,24 +1,17 @@
-import { EXCEPTION, faultOf, isException } from '@/modbus/errors';
+import { EXCEPTION, faultOf, isException, ModbusError } from '@/modbus/errors';
+import { AS_PROBE } from '@/modbus/manner';
 import type { ConnectionPool } from '@/modbus/pool';
+import type { ReadWords } from '@/modbus/tables';
 import type { Target } from '@/modbus/target';
 import type { FoundDevice } from '../checks/checks';
-import { identifyAt, type SunSpecFinding } from '../identify/inspect';
-import {
-  distinct,
-  isAmong,
-  isSameLandmark,
-  MARKERS,
-  USUAL_MARKER,
-  type Landmark,
-} from './landmarks';
-import { isMarker, unitReader } from '../identify/probe';
-import {
-  QUICK_WAIT_MS,
-  type Question,
-  type UnitAnswer,
-  type UnitBus,
-  type UnitReply,
-} from './unit-bus';
+import { identityBy, isFound, UNASKED, type Fingerprint } from '../identify/fingerprint';
+import { identify } from '../identify/identify';
+import { findingOf, fingerprintOf } from '../identify/inspect';
+import { backgroundLink } from '../identify/link';
+import { isMarker } from '../identify/probe';
+import { distinct, isAmong, isSameLandmark, MARKERS, type Landmark } from './landmarks';
+import type { Question, UnitAnswer, UnitReply } from './question';
+import { QUICK_WAIT_MS, type UnitBus } from './unit-bus';
 
 /** What a unit says at one landmark. Live values differ from one reply to the next, so none is kept. */
 export interface Trait {
@@ -27,7 +20,6 @@ export interface Trait {
   kind: 'sunspec' | 'data' | 'refusal' | 'failure' | 'none';
   /** An exception's code, or who a SunSpec device is. */
   detail?: number | string;
-  finding?: SunSpecFinding;
 }
 
 const MOST_TELLING_FIRST: Trait['kind'][] = ['sunspec', 'data', 'refusal', 'failure', 'none'];
@@ -54,8 +46,8 @@ export const hasAnswered = ({ traits }: SweptUnit, landmark: Landmark): boolean 
   (traitAt(traits, landmark)?.kind ?? 'none') !== 'none';
 
 /** Whether a unit that passes for generic has been asked at every base. */
-export const isExamined = ({ finding, traits }: SweptUnit): boolean =>
-  finding.kind === 'sunspec' || MARKERS.every((marker) => traitAt(traits, marker));
+export const isExamined = ({ finding }: SweptUnit): boolean =>
+  fingerprintOf(finding).sunspec !== 'unasked';
 
 /** Enough for another reply like the unit's first. One that comes later is still heard. */
 export const shortWaitFor = ({ latencyMs }: SweptUnit): number => latencyMs + QUICK_WAIT_MS;
@@ -71,7 +63,18 @@ export function glance(landmark: Landmark, reply: UnitReply): Trait {
   return { landmark, kind: isAmong(landmark, MARKERS) && isMarker(words) ? 'sunspec' : 'data' };
 }
 
-/** Finds out what a unit is that has answered a sweep. */
+/** What a reply has shown `identify` already: the marker, or else nothing. */
+function knownFrom({ kind, landmark }: Trait): Fingerprint {
+  if (kind !== 'sunspec') return UNASKED;
+  return { ...UNASKED, sunspec: { found: { base: landmark.address, identity: null } } };
+}
+
+function withName(trait: Trait, fingerprint: Fingerprint): Trait {
+  const identity = trait.kind === 'sunspec' && identityBy(fingerprint, 'sunspec');
+  return identity ? { ...trait, detail: JSON.stringify(identity) } : trait;
+}
+
+/** Puts `identify`'s questions to a unit that has answered a sweep, at the pace of its bus. */
 export class Examiner {
   /** Landmarks that a unit has ignored, as the others of its make will. */
   private ignored: Landmark[] = [];
@@ -87,80 +90,108 @@ export class Examiner {
    * Each base that a unit ignores holds a gateway's bus. Where units do that, one that has given data
    * is left for `complete`, so that the rows of a whole park come first.
    */
-  async examine(question: Question, answer: UnitAnswer, signal?: AbortSignal): Promise<SweptUnit> {
+  async examine(
+    { landmark }: Question,
+    answer: UnitAnswer,
+    signal?: AbortSignal
+  ): Promise<SweptUnit> {
     const { target, latencyMs } = answer;
-    const first = await this.traitOf(question.landmark, answer, signal);
-    const finding = { kind: 'modbus', isCertain: false } as const;
-    const wasSilent = this.bus.isUnheard({ unitId: target.unitId, landmark: USUAL_MARKER });
-    const mayWait = (): boolean => wasSilent || this.ignored.length > 0;
-    return this.askOn({ target, latencyMs, finding, traits: [first] }, mayWait, signal);
+    const first = glance(landmark, answer);
+    const unit = this.judged({ target, latencyMs, traits: [first] }, UNASKED);
+    const mayWait = first.kind === 'data' && this.ignored.length > 0;
+    return mayWait ? unit : this.complete({ ...unit, target }, signal, answer);
   }
 
-  complete(unit: SweptUnit, signal?: AbortSignal): Promise<SweptUnit> {
-    return this.askOn(unit, () => false, signal);
+  /** `answer` is the reply that the unit's first trait came from. */
+  async complete(unit: SweptUnit, signal?: AbortSignal, answer?: UnitAnswer): Promise<SweptUnit> {
+    const [first] = unit.traits;
+    const heard: { trait: Trait; reply?: UnitReply }[] = [{ trait: first, reply: answer }];
+    // The bus makes sure of a silence itself, so only a 04 or 06 is worth asking again.
+    const replyAt = async (landmark: Landmark): Promise<UnitReply> => {
+      const before = heard.find(({ trait }) => isSameLandmark(trait.landmark, landmark));
+      if (before?.reply && before.trait.kind !== 'failure') return before.reply;
+      const reply = await this.ask(unit, landmark, signal);
+      const news = { trait: glance(landmark, reply), reply };
+      if (!before) heard.push(news);
+      else if (reply.kind === 'answered') Object.assign(before, news);
+      return reply;
+    };
+    const link = backgroundLink(this.pool, unit.target, signal);
+    const read: ReadWords = async (address, count, table = 'holding', manner) => {
+      const landmark = { table, address, count };
+      if (!isAmong(landmark, [first.landmark, ...MARKERS]))
+        return link.read(address, count, table, manner);
+      const reply = await replyAt(landmark);
+      if (reply.kind === 'answered' && reply.words) return reply.words;
+      throw new ModbusError(reply.fault ?? { kind: 'timeout' });
+    };
+
+    const options = { depth: 'quick', known: knownFrom(first), landmark: first.landmark } as const;
+    const fingerprint = await this.named(
+      unit.target,
+      await identify({ ...link, read }, options),
+      signal
+    );
+    for (const landmark of this.landmarks) {
+      if (heard.some(({ trait }) => trait.kind === 'sunspec' || trait.kind === 'data')) break;
+      await replyAt(landmark);
+    }
+    const [telling = first, ...others] = heard
+      .map(({ trait }) => withName(trait, fingerprint))
+      .sort((a, b) => MOST_TELLING_FIRST.indexOf(a.kind) - MOST_TELLING_FIRST.indexOf(b.kind));
+    return this.judged({ ...unit, traits: [telling, ...others] }, fingerprint);
   }
 
   gets02ForIdentification(target: Target, signal?: AbortSignal): Promise<boolean> {
-    return this.pool.run(target, { signal, isBackground: true }, (client) =>
-      client.readIdentification(target.unitId).then(
+    return backgroundLink(this.pool, target, signal)
+      .readIdentification(AS_PROBE)
+      .then(
         () => false,
         (error: unknown) => isException(faultOf(error), EXCEPTION.illegalAddress)
-      )
-    );
+      );
   }
 
   /** Adds who a SunSpec device is to what its reply shows. */
-  async traitOf(landmark: Landmark, reply: UnitReply, signal?: AbortSignal): Promise<Trait> {
-    const trait = glance(landmark, reply);
-    if (reply.kind === 'failed' || trait.kind !== 'sunspec') return trait;
-    const read = (): Promise<SunSpecFinding> =>
-      this.pool.run(reply.target, { signal, isBackground: true }, (client) =>
-        identifyAt(unitReader(client, reply.target.unitId), landmark.address)
-      );
-    let finding = await read();
-    // Without its identity, a host that ignores the unit ID would pass for one more device.
-    if (!finding.identity) finding = await read();
-    return { ...trait, detail: JSON.stringify(finding.identity), finding };
+  async traitOf(landmark: Landmark, answer: UnitAnswer, signal?: AbortSignal): Promise<Trait> {
+    const trait = glance(landmark, answer);
+    return withName(trait, await this.named(answer.target, knownFrom(trait), signal));
   }
 
-  private async askOn(
-    unit: SweptUnit,
-    mayWait: () => boolean,
+  /** Without its identity, a host that ignores the unit ID would pass for one more device. */
+  private async named(
+    target: Target,
+    found: Fingerprint,
     signal?: AbortSignal
-  ): Promise<SweptUnit> {
-    const traits: SweptUnit['traits'] = [...unit.traits];
-    const has = (...kinds: Trait['kind'][]): boolean =>
-      traits.some(({ kind }) => kinds.includes(kind));
-    for (const landmark of [...MARKERS, ...this.landmarks]) {
-      if (has('sunspec') || (has('data') && (mayWait() || !isAmong(landmark, MARKERS)))) break;
-      if (!traitAt(traits, landmark)) traits.push(await this.ask(unit, landmark, signal));
+  ): Promise<Fingerprint> {
+    const link = backgroundLink(this.pool, { ...target, timeoutMs: this.bus.longWaitMs }, signal);
+    let known = found;
+    for (let tries = 0; tries < 2 && isFound(known.sunspec) && !identityBy(known); tries++) {
+      known = await identify(link, { depth: 'full', known });
     }
-    for (const [index, { kind, landmark }] of traits.entries()) {
-      const mayHaveWoken = kind === 'failure' && has('data', 'refusal') && !has('sunspec');
-      if (mayHaveWoken) traits[index] = await this.ask(unit, landmark, signal);
-    }
-    traits.sort((a, b) => MOST_TELLING_FIRST.indexOf(a.kind) - MOST_TELLING_FIRST.indexOf(b.kind));
-    return this.judged({ ...unit, traits });
+    return known;
   }
 
-  private judged(unit: SweptUnit): SweptUnit {
-    const { target, traits } = unit;
-    if (traits[0].finding) return { ...unit, finding: traits[0].finding };
+  private judged(seen: Omit<SweptUnit, 'finding'>, fingerprint: Fingerprint): SweptUnit {
+    const { target, traits } = seen;
+    const unit = { ...seen, finding: findingOf(fingerprint) };
+    if (unit.finding.kind === 'sunspec' || MARKERS.every((marker) => hasAnswered(unit, marker)))
+      return unit;
     // Connect asks a generic device at every base, and its next request would time out behind that.
-    const needsLonger =
-      this.bus.outwaitsTimeout &&
-      target.timeoutMs < this.bus.longWaitMs &&
-      !MARKERS.every((marker) => hasAnswered(unit, marker));
-    return needsLonger ? { ...unit, target: { ...target, timeoutMs: this.bus.longWaitMs } } : unit;
+    const timeoutMs = Math.max(
+      target.timeoutMs,
+      this.bus.outwaitsTimeout ? this.bus.longWaitMs : 0
+    );
+    const finding = { ...unit.finding, landmark: traits[0].landmark };
+    return { ...unit, finding, target: { ...target, timeoutMs } };
   }
 
   /** A silence that is expected is not waited out. */
-  private async ask(unit: SweptUnit, landmark: Landmark, signal?: AbortSignal): Promise<Trait> {
+  private async ask(unit: SweptUnit, landmark: Landmark, signal?: AbortSignal): Promise<UnitReply> {
     const question = { unitId: unit.target.unitId, landmark };
     const isExpected = isAmong(landmark, this.ignored) || this.bus.isUnheard(question);
     const waitMs = isExpected ? shortWaitFor(unit) : unit.target.timeoutMs;
     const reply = await this.bus.askPatiently({ ...question, waitMs }, signal);
     if (reply.kind === 'failed') this.ignored = distinct([...this.ignored, landmark]);
-    return this.traitOf(landmark, reply, signal);
+    return reply;
   }
 }

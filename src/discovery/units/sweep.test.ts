@@ -256,6 +256,62 @@ describe('a sweep that cannot go on says why, and is not done', () => {
     expect(ids()).toEqual(PARK);
   });
 
+  describe.each([
+    ['hangs up', () => quirks.hangUpWhen(() => true)],
+    ['hangs up and refuses', () => ({ ...quirks.hangUpWhen(() => true), ...quirks.switchedOff() })],
+    ['goes mute', quirks.mute],
+    ['answers 0B for everything', () => quirks.refuseWhen(() => true, 0x0b)],
+  ])('a gateway that %s as a device is asked', (_, failure) => {
+    /** The failure begins with the first request to unit 31. */
+    function failingSite(refusal, forMs) {
+      const site = siteWith(on(PARK), [quirks.slowGateway({ absentMs: 100, refusal })]);
+      const healthy = site.device.quirks;
+      const heal = () => void (site.device.quirks = healthy);
+      const trap = {
+        answer: (exchange, next) => {
+          if (exchange.request.unitId !== 31) return next();
+          site.device.quirks = [failure()];
+          if (forMs) setTimeout(heal, forMs);
+          return failure().answer(exchange, next);
+        },
+      };
+      site.device.quirks = [trap, ...healthy];
+      return { ...sweepOf(site, { units: range(50, 1) }), heal };
+    }
+
+    test.each([0x0b, 'silence'])('for good: Continue misses none (absent: %s)', async (refusal) => {
+      const { sweep, ids, heal } = failingSite(refusal);
+      expect(await faultOfSweep(sweep)).toBeDefined();
+      expect(await faultOfSweep(sweep)).toBeDefined();
+      expect(sweep.unitsLeft).toEqual(expect.arrayContaining(range(20, 31)));
+      heal();
+      await finish(sweep.run());
+      expect([ids(), sweep.progress.asked]).toEqual([PARK, 50]);
+    });
+
+    test.each([0x0b, 'silence'])('for 3 s: none is missed (absent: %s)', async (refusal) => {
+      const { sweep, ids } = failingSite(refusal, 3000);
+      await finish(sweep.run());
+      expect(ids()).toEqual(PARK);
+    });
+  });
+
+  test('a gateway goes mute before any unit has answered', async () => {
+    const site = siteWith(on([45]), [quirks.slowGateway({ absentMs: 100 })]);
+    const { sweep, ids } = sweepOf(site);
+    setTimeout(() => site.setQuirks(quirks.mute()), 5000);
+    expect(await faultOfSweep(sweep)).toEqual({ kind: 'timeout' });
+    site.setQuirks();
+    await finish(sweep.run());
+    expect(ids()).toEqual([45]);
+  });
+
+  test('but one device that is switched off half-way stops nothing', async () => {
+    const site = siteWith(on(PARK), [quirks.slowGateway({ absentMs: 100 })]);
+    setTimeout(() => delete site.device.units[1], 2000);
+    expect((await swept(site)).ids).toEqual(PARK);
+  });
+
   test('the host has gone', async () => {
     const site = siteWith(on(PARK));
     site.network.remove(HOST);

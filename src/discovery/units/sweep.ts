@@ -1,11 +1,19 @@
-import { ModbusError, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { CatchAll } from './catch-all';
-import { answeredBy, Examiner, glance, isExamined, isSameTrait, type SweptUnit } from './examiner';
-import { distinct, type Landmark } from './landmarks';
-import { SweepOrder } from './sweep-order';
-import { UnitBus, type Question, type UnitAnswer } from './unit-bus';
+import {
+  answeredBy,
+  Examiner,
+  glance,
+  hasAnswered,
+  isExamined,
+  isSameTrait,
+  type SweptUnit,
+} from './examiner';
+import { distinct, isAmong, MARKERS, type Landmark } from './landmarks';
+import { Passes } from './passes';
+import type { Question } from './question';
+import { UnitBus } from './unit-bus';
 
 /** How long a host that ignores the unit ID is searched for a unit that differs. */
 const ALIKE_SEARCH_MS = 3000;
@@ -14,12 +22,14 @@ const SLOW_HOST_MS = 400;
 /** Where nothing has replied, a gateway's queue may be this many times as long as the asking was. */
 const QUEUE_IN_ASKINGS = 2;
 const LEAST_QUEUE_MS = 30000;
-/** More than the usual units, so that a device which hangs up on a wrong unit is found first. */
-const MAX_FAULTS_IN_A_ROW = 16;
+/** On a host that has never replied, each unit costs a whole timeout. */
+const FEW_UNITS = 16;
 
 export interface SweepProgress {
   asked: number;
   total: number;
+  /** Passes at the other bases, for devices that are silent outside their own map. */
+  passesLeft: number;
   /** The host answers alike on units that cannot all be devices, so those count as one. */
   ignoresUnitId: boolean;
   /** While nothing is listed, the unit that stands for such a host unless another is found. */
@@ -37,15 +47,21 @@ export interface SweepScope {
 export interface SweepOptions extends SweepScope {
   /** What an earlier sweep of this address found. Those units are not examined again. */
   found?: readonly SweptUnit[];
-  /** Called again for a unit when more is known. */
-  onFound(unit: SweptUnit): void;
+  /** Units that are expected, and what each answers. They are asked first. */
+  expected?: readonly Question[];
+  /** What the unit after a device is asked for as well, where an absent unit costs little. */
+  neighbourLandmarks?: readonly Landmark[];
+  /** Called again for a unit when more is known. The sweep waits for it. */
+  onFound(unit: SweptUnit): unknown;
   onProgress?(progress: SweepProgress): void;
 }
 
 /** Finds every device behind one address. */
 export class Sweep {
   private readonly bus: UnitBus;
-  private readonly order: SweepOrder;
+  private readonly passes: Passes;
+  /** Asked until one is answered, even outside the list, since a witness lets the sweep hurry. */
+  private readonly opening: Question[];
   private readonly examiner: Examiner;
   private readonly catchAll: CatchAll;
   private readonly listed = new Map<number, SweptUnit>();
@@ -54,19 +70,23 @@ export class Sweep {
   /** Questions whose unit has not been dealt with, since a Stop or a lost host came between. */
   private readonly unfinished = new Set<Question>();
   private hasEnded = false;
-  private faultsInARow = 0;
+  private isPastFirstPass = false;
 
   constructor(
     pool: ConnectionPool,
     private readonly target: Target,
     private readonly options: SweepOptions
   ) {
-    const { units, landmark, ownLandmark, found = [] } = options;
-    const own = ownLandmark && { unitId: target.unitId, landmark: ownLandmark };
-    const lead = found[0] ? answeredBy(found[0]) : own;
-    const landmarks = distinct([landmark, ownLandmark]);
+    const { units, landmark, ownLandmark, found = [], expected = [] } = options;
+    const landmarks = distinct([ownLandmark, landmark]);
+    const ofOwnUnit = (each: Landmark): Question => ({ unitId: target.unitId, landmark: each });
+    this.opening = [
+      ...found.slice(0, 1).map(answeredBy),
+      ...distinct([...landmarks, ...MARKERS]).map(ofOwnUnit),
+    ];
     this.bus = new UnitBus(pool, target, Math.max(...landmarks.map(({ restMs = 0 }) => restMs)));
-    this.order = new SweepOrder(this.bus, { units, ownUnit: target.unitId, landmark, lead });
+    this.passes = new Passes(units, expected);
+    this.passes.add(landmark);
     this.examiner = new Examiner(pool, this.bus, landmarks);
     this.catchAll = new CatchAll(this.bus, this.examiner);
     found.forEach((unit) => this.remember(unit));
@@ -75,25 +95,67 @@ export class Sweep {
   get progress(): SweepProgress {
     const total = this.options.units.length;
     const ignoresUnitId = this.candidates.some((unit) => this.catchAll.matches(unit));
-    return { asked: total - this.order.unitsLeft, total, ignoresUnitId, standIn: this.standIn };
+    const [asked, passesLeft] = [total - this.unitsLeft.length, this.laterPasses.length];
+    return { asked, total, passesLeft, ignoresUnitId, standIn: this.standIn };
+  }
+
+  /** The units that the first pass has not brought to a verdict, ascending. */
+  get unitsLeft(): number[] {
+    const { passes } = this;
+    const inDoubt = [...this.unfinished].map(({ unitId }) => unitId).concat(this.bus.unitsInDoubt);
+    const left = this.isPastFirstPass ? [] : inDoubt.filter((unitId) => passes.isSilent(unitId));
+    return [...new Set([...left, ...passes.unitsDueFor(this.options.landmark)])].sort(
+      (a, b) => a - b
+    );
+  }
+
+  /** Whether this unit has only said what the host says for any unit, while another is a device. */
+  isEcho(unitId: number): boolean {
+    return (
+      this.listed.size > 0 &&
+      !this.listed.has(unitId) &&
+      this.alike.some(({ target }) => target.unitId === unitId)
+    );
   }
 
   /**
-   * Rejects when it is cancelled or the host is lost, and ends early on a host that ignores the
-   * unit ID. Another call carries on from there.
+   * Ends after a pass with which something is found, or early on a host that ignores the unit ID.
+   * Rejects when it is cancelled or the host is lost. Another call carries on from there.
    */
   async run(signal?: AbortSignal): Promise<void> {
-    await this.askAll(this.hasEnded ? Infinity : Date.now() + ALIKE_SEARCH_MS, signal);
-    if (this.standIn) this.list(this.standIn);
+    const alikeUntil = this.hasEnded ? Infinity : Date.now() + ALIKE_SEARCH_MS;
+    if (this.hasEnded && !this.next()) this.beginNextPass();
+    do await this.askAll(alikeUntil, signal);
+    while (this.isWorthAnotherPass && this.beginNextPass());
+    if (this.standIn) await this.list(this.standIn);
     await this.completeListed(signal);
     this.hasEnded = true;
   }
 
+  private get laterPasses(): Landmark[] {
+    return MARKERS.filter((marker) => !isAmong(marker, this.passes.landmarks));
+  }
+
+  private get isWorthAnotherPass(): boolean {
+    const isCheap = this.bus.hasReplied || this.options.units.length <= FEW_UNITS;
+    return this.candidates.length === 0 && isCheap;
+  }
+
+  private beginNextPass(): boolean {
+    const [landmark] = this.laterPasses;
+    if (landmark) this.passes.add(landmark);
+    this.isPastFirstPass = true;
+    return landmark !== undefined;
+  }
+
+  private next(): Question | undefined {
+    const opening = this.bus.hasAnswered ? undefined : this.opening[0];
+    return [...this.unfinished][0] ?? this.bus.nextRepeat ?? opening ?? this.passes.next();
+  }
+
   private async completeListed(signal?: AbortSignal): Promise<void> {
     for (const unit of [...this.listed.values()].filter((each) => !isExamined(each))) {
-      const full = await this.examiner.complete(unit, signal);
-      if (full.finding === unit.finding && full.target === unit.target) this.remember(full);
-      else this.list(full);
+      await this.list(await this.examiner.complete(unit, signal));
     }
   }
 
@@ -108,19 +170,28 @@ export class Sweep {
 
   private async askAll(alikeUntil: number, signal?: AbortSignal): Promise<void> {
     const startedAt = Date.now();
-    const next = (): Question | undefined =>
-      [...this.unfinished][0] ?? this.bus.nextRepeat ?? this.order.next();
     do {
-      for (let question = next(); question; question = next()) {
+      for (let question = this.next(); question; question = this.next()) {
         const askedAt = Date.now();
         await this.sweepUnit(question, signal);
-        this.order.noteAsked(question);
+        this.noteAsked(question, Date.now() - askedAt);
+        this.bus.requireHost();
         this.options.onProgress?.(this.progress);
         const nextEndsAt = Date.now() + (Date.now() - askedAt);
         if (nextEndsAt > alikeUntil && (await this.isOneDevice(signal))) return;
       }
       await this.bus.listen(signal, LEAST_QUEUE_MS + QUEUE_IN_ASKINGS * (Date.now() - startedAt));
+      await this.bus.settle(signal);
     } while (this.bus.nextRepeat);
+  }
+
+  private noteAsked(question: Question, spentMs: number): void {
+    const { landmark, neighbourLandmarks = [] } = this.options;
+    if (question === this.opening[0]) this.opening.shift();
+    this.passes.noteAsked(question);
+    if (question.isLikely && question.landmark === landmark && spentMs <= SLOW_HOST_MS) {
+      this.passes.addFor(question.unitId, neighbourLandmarks);
+    }
   }
 
   private async isOneDevice(signal?: AbortSignal): Promise<boolean> {
@@ -136,8 +207,8 @@ export class Sweep {
   }
 
   private async judgeUnit(question: Question, signal?: AbortSignal): Promise<void> {
-    const answer = await this.ask(question, signal);
-    if (!answer || !this.order.isOpen(question.unitId)) return;
+    const answer = await this.bus.ask(question, signal);
+    if (answer.kind === 'failed' || !this.passes.isSilent(question.unitId)) return;
     if (this.catchAll.isRefusal(glance(question.landmark, answer))) return;
     // Of units that are one device, the user's own stands for it, though its reply came late.
     const late = this.bus.nextRepeat;
@@ -151,34 +222,24 @@ export class Sweep {
     const isSlowHost = this.candidates.length === 0 && answer.latencyMs > SLOW_HOST_MS;
     if (isDoubtful || isSlowHost) await this.catchAll.learn(unit, this.alike[0], signal);
 
-    this.order.noteAnswered(unit);
+    const { passes } = this;
+    passes.noteAnswered(question.unitId);
+    // The others of its make would be missed as well.
+    if (!passes.landmarks.some((each) => hasAnswered(unit, each)))
+      passes.add(unit.traits[0].landmark);
     if (isDoubtful) this.alike.push(unit);
-    else this.list(unit);
     const differing = this.alike.filter((each) => !this.catchAll.matches(each));
     this.alike = this.alike.filter((each) => !differing.includes(each));
-    differing.forEach((each) => this.list(each));
+    await this.list(...(isDoubtful ? [] : [unit]), ...differing);
   }
 
   private remember(unit: SweptUnit): void {
     this.listed.set(unit.target.unitId, unit);
-    this.order.noteHit(unit);
+    this.passes.noteDevice(unit.target.unitId);
   }
 
-  private list(unit: SweptUnit): void {
-    this.remember(unit);
-    this.options.onFound(unit);
-  }
-
-  private async ask(question: Question, signal?: AbortSignal): Promise<UnitAnswer | null> {
-    const reply = await this.bus.ask(question, signal);
-    this.countFaults(reply.kind === 'failed' ? reply.fault : null);
-    return reply.kind === 'answered' ? reply : null;
-  }
-
-  /** Another protocol, or a host that another client holds, must not pass for an empty bus. */
-  private countFaults(fault: Fault | null): void {
-    const isAboutHost = fault?.kind === 'dropped' || fault?.kind === 'bad-reply';
-    this.faultsInARow = isAboutHost && !this.bus.hasAnswered ? this.faultsInARow + 1 : 0;
-    if (fault && this.faultsInARow >= MAX_FAULTS_IN_A_ROW) throw new ModbusError(fault);
+  private async list(...units: SweptUnit[]): Promise<void> {
+    units.forEach((unit) => this.remember(unit));
+    await Promise.all(units.map((unit) => this.options.onFound(unit)));
   }
 }

@@ -1,13 +1,23 @@
 import type { ModbusClient } from '@/modbus/client';
-import { EXCEPTION, faultOf, isException, isGatewayRefusal, type Fault } from '@/modbus/errors';
+import {
+  EXCEPTION,
+  faultOf,
+  isException,
+  isDenial,
+  isGatewayRefusal,
+  ModbusError,
+  type Fault,
+} from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { QUEUED_REPLY_MS } from '@/modbus/unanswered';
 import { sleep } from '@/utils/async';
-import { LIMITS } from '../input';
-import { isSameLandmark, type Landmark } from './landmarks';
+import { asFailure } from '../identify/inspect';
 import { BASES } from '../identify/probe';
-import { SLOWEST_BUS_MS } from '../usual';
+import { longerTimeout } from '../longer-timeout';
+import { OUTAGE_PATIENCE_MS, SLOWEST_BUS_MS } from '../usual';
+import { isAnswer, isSameQuestion, type Outcome, type Question, type UnitReply } from './question';
+import { Witnesses, type Miss } from './witnesses';
 
 /** Enough for a prompt device. A slower one is noticed by its late reply. */
 export const QUICK_WAIT_MS = 180;
@@ -16,42 +26,15 @@ const MIN_LISTEN_MS = 1000;
 const LISTEN_STEP_MS = 100;
 /** A device that needs more than this share of the timeout is given a longer one. */
 const TIMEOUT_SHARE = 2 / 3;
-const LONGER_TIMEOUT_MS = 5000;
 /** On poor Wi-Fi, a reply takes up to this many times as long as the quickest. */
 const JITTER = 3;
-
-/** The timeout for a device that has proved too slow for `timeoutMs`. */
-export const longerTimeout = (timeoutMs: number): number =>
-  Math.min(Math.max(LONGER_TIMEOUT_MS, timeoutMs * 2), LIMITS.timeoutMs.max);
-
-export interface Question {
-  unitId: number;
-  landmark: Landmark;
-  /** In place of the bus's own choice. A gateway that is known to be slow still gets longer. */
-  waitMs?: number;
-  /** A device is expected there, so on a slow link it is not hurried. */
-  isLikely?: boolean;
-}
+const RECOVERY_STEP_MS = 1000;
+/** Enough for the quick wait to double until it outlasts the slowest bus. */
+const MAX_DOUBTS_IN_A_ROW = 6;
+/** More than the usual units, so that a device which hangs up on a wrong unit is found first. */
+const MAX_UNREPLIED = 16;
 
 type Repeat = Question & { waitMs: number };
-
-const isSameQuestion = (a: Question, b: Question): boolean =>
-  a.unitId === b.unitId && isSameLandmark(a.landmark, b.landmark);
-
-/** The words that came, or else why none did. */
-interface Outcome {
-  words?: number[];
-  fault?: Fault;
-}
-
-/** `target` has a timeout that leaves the unit room. */
-export type UnitAnswer = Outcome & { kind: 'answered'; target: Target; latencyMs: number };
-/** `heldBus` is whether a gateway was seen to keep its bus for the unit. */
-export type UnitReply = UnitAnswer | { kind: 'failed'; fault: Fault; heldBus: boolean };
-
-/** Any exception but a gateway's refusal comes from a device. */
-const isAnswer = (fault?: Fault): boolean =>
-  !fault || (fault.kind === 'exception' && !isGatewayRefusal(fault));
 
 /**
  * Asks the units behind one address one by one, without waiting out each silence.
@@ -76,7 +59,10 @@ export class UnitBus {
   private queueEndsAt = 0;
   /** Requests that have had no reply of any kind, early or late. */
   private unheard: Question[] = [];
-  private quickest?: Question & { latencyMs: number };
+  private readonly witnesses = new Witnesses();
+  /** Set while no witness answers. */
+  private outage?: Fault;
+  private doubtsInARow = 0;
   private quickWaitMs = QUICK_WAIT_MS;
   private refusesSlowly = false;
   private readonly listenMs: number;
@@ -96,7 +82,12 @@ export class UnitBus {
   }
 
   get hasAnswered(): boolean {
-    return this.quickest !== undefined;
+    return this.witnesses.quickest !== undefined;
+  }
+
+  /** The units that will be asked once more. */
+  get unitsInDoubt(): number[] {
+    return this.repeats.map(({ unitId }) => unitId);
   }
 
   /** Whether a unit has answered, or a gateway on its behalf. */
@@ -108,11 +99,12 @@ export class UnitBus {
     return this.unheard.some((each) => isSameQuestion(each, question));
   }
 
-  /** Rejects when no connection opens. */
-  ask(question: Question, signal?: AbortSignal): Promise<UnitReply> {
+  /** Rejects when no connection opens, or the host no longer serves its units. */
+  async ask(question: Question, signal?: AbortSignal): Promise<UnitReply> {
     const { unitId } = question;
+    const { witnesses } = this;
+    await this.outwaitOutage(signal);
     return this.run(signal, async (client) => {
-      await this.rest(signal);
       const repeatWaitMs = this.repeatOf(question)?.waitMs ?? 0;
       const waitMs = Math.max(this.waitFor(question), repeatWaitMs);
       const [askedAt, { connectionId }] = [Date.now(), client];
@@ -121,6 +113,8 @@ export class UnitBus {
       const outcome = await this.send(client, question, waitMs, repeatWaitMs < this.listenMs);
       const latencyMs = Date.now() - askedAt;
       const { fault } = outcome;
+      // The host may have been deaf or away until now.
+      if (isAnswer(fault) && !this.hasAnswered) this.doubt(witnesses.unreplied);
       // A unit that has answered needs no other repeat.
       this.repeats = this.repeats.filter((each) =>
         isAnswer(fault) ? each.unitId !== unitId : !isSameQuestion(each, question)
@@ -130,23 +124,30 @@ export class UnitBus {
         this.unheard.push(question);
         const until = askedAt + this.listenMs;
         if (until > Date.now()) this.awaited.push({ ...question, until, connectionId });
-        if (this.quickest) await this.drain(client, this.quickest, question, signal);
-        else this.noteUnpaced(question, askedAt);
+        if (!this.hasAnswered) this.noteUnpaced(question, askedAt);
       } else if (fault && isGatewayRefusal(fault)) {
         this.isGateway = true;
         this.refusesSlowly = latencyMs > QUICK_WAIT_MS / 2;
         this.unpaced = [];
       }
       if (fault && !isAnswer(fault)) {
-        const heldBus = this.noteHold(Date.now() - askedAt, fault.kind === 'timeout' ? waitMs : 0);
+        witnesses.noteMiss(question, fault);
+        if (witnesses.isProofDue) await this.prove(client, signal);
+        // A gateway that refuses absent units owes a reply to every request.
+        const isOwed = this.isGateway && (fault.kind === 'dropped' || this.isUnheard(question));
+        if (isOwed && repeatWaitMs < this.listenMs) this.repeat(question, this.listenMs);
+        const heldBus =
+          fault.kind === 'timeout'
+            ? this.noteHold(Date.now() - askedAt, waitMs)
+            : this.noteHold(latencyMs, 0);
         return { kind: 'failed', fault, heldBus };
       }
 
       this.unpaced = [];
       const isBusy = fault !== undefined && isException(fault, EXCEPTION.busy);
-      const ownMs = await this.timeOf(client, question, latencyMs, signal);
-      if (!isBusy && ownMs < (this.quickest?.latencyMs ?? Infinity))
-        this.quickest = { ...question, latencyMs: ownMs };
+      const ownMs = await this.timeOf(client, question, latencyMs);
+      if (!this.hasAnswered) witnesses.takeMisses();
+      if (!isBusy) witnesses.add(question, ownMs);
       const timeoutMs = this.isSlow(ownMs) ? this.longWaitMs : this.target.timeoutMs;
       const target = { ...this.target, unitId, timeoutMs };
       return { ...outcome, kind: 'answered', target, latencyMs: ownMs };
@@ -173,6 +174,30 @@ export class UnitBus {
     }
   }
 
+  /** Makes sure of the units that seemed absent last. Those in doubt become repeats. */
+  async settle(signal?: AbortSignal): Promise<void> {
+    const { witnesses } = this;
+    if (!witnesses.hasMisses) return;
+    if (this.hasAnswered) return this.run(signal, (client) => this.prove(client, signal));
+    const [miss] = witnesses.unreplied;
+    if (miss && this.isGateway) this.doubtAgain(witnesses.unreplied, miss.fault);
+  }
+
+  /**
+   * With no witness, throws once too many requests went wrong. Another protocol, a host that another
+   * client holds or a gateway that has stopped refusing must not pass for an empty bus.
+   */
+  requireHost(): void {
+    const odd = this.witnesses.unreplied.filter(
+      ({ fault }) => this.isGateway || fault.kind !== 'timeout'
+    );
+    const last = odd[MAX_UNREPLIED - 1];
+    if (!last) return;
+    this.witnesses.takeMisses();
+    this.doubt(odd);
+    throw new ModbusError(last.fault);
+  }
+
   private get queueMs(): number {
     return this.unpaced.length > 0 ? Math.max(0, this.queueEndsAt - Date.now()) : 0;
   }
@@ -186,35 +211,43 @@ export class UnitBus {
   }
 
   private noteHold(spentMs: number, ownWaitMs: number): boolean {
-    const heldMs = spentMs - (this.quickest?.latencyMs ?? 0);
+    const heldMs = spentMs - (this.witnesses.quickest?.latencyMs ?? 0);
     if (heldMs < ownWaitMs + QUICK_WAIT_MS) return false;
     this.outwaitsTimeout ||= heldMs > this.target.timeoutMs;
     return true;
   }
 
   private waitFor({ waitMs, isLikely }: Question): number {
-    const { quickest, target } = this;
+    const { target } = this;
+    const { quickest } = this.witnesses;
     if (this.refusesSlowly) return this.longWaitMs + this.queueMs;
     if (waitMs !== undefined || !quickest) return waitMs ?? target.timeoutMs;
     const likelyMs = isLikely ? Math.min(JITTER * quickest.latencyMs, target.timeoutMs) : 0;
     return Math.max(this.quickWaitMs, likelyMs);
   }
 
-  private run<T>(
+  private async run<T>(
     signal: AbortSignal | undefined,
     job: (client: ModbusClient) => Promise<T>
   ): Promise<T> {
     // The longer timeout lets TCP resend a connect that poor Wi-Fi lost.
     const target = { ...this.target, timeoutMs: this.longWaitMs };
-    return this.pool.run(target, { signal, isBackground: true }, (client) => {
-      for (const request of this.awaited) {
-        if (request.connectionId !== client.connectionId) this.repeat(request, this.listenMs);
-      }
-      this.awaited = this.awaited.filter(
-        ({ until, connectionId }) => until > Date.now() && connectionId === client.connectionId
-      );
-      return job(client);
-    });
+    const options = { signal, isBackground: true, purpose: 'probe', restMs: this.restMs } as const;
+    try {
+      return await this.pool.run(target, options, (client) => {
+        for (const request of this.awaited) {
+          if (request.connectionId !== client.connectionId) this.repeat(request, this.listenMs);
+        }
+        this.awaited = this.awaited.filter(
+          ({ until, connectionId }) => until > Date.now() && connectionId === client.connectionId
+        );
+        return job(client);
+      });
+    } catch (error) {
+      // A witness that answers after a break says nothing of the time before it.
+      if (this.hasAnswered) this.doubt(this.witnesses.takeMisses());
+      throw error;
+    }
   }
 
   private async send(
@@ -240,52 +273,70 @@ export class UnitBus {
     }
   }
 
-  private async rest(signal?: AbortSignal): Promise<void> {
-    if (this.restMs > 0) await sleep(this.restMs, signal);
-  }
-
   private isSlow(latencyMs: number): boolean {
     return latencyMs > this.target.timeoutMs * TIMEOUT_SHARE;
   }
 
   /** A lost packet or a queue can delay one reply, which must not earn a unit a long timeout. */
-  private async timeOf(
-    client: ModbusClient,
-    question: Question,
-    firstMs: number,
-    signal?: AbortSignal
-  ): Promise<number> {
+  private async timeOf(client: ModbusClient, question: Question, firstMs: number): Promise<number> {
     // A unit that is given its own wait has seemed slow before.
     if (!this.isSlow(firstMs) || question.waitMs !== undefined) return firstMs;
-    await this.rest(signal);
     const askedAt = Date.now();
     const { fault } = await this.send(client, question, this.longWaitMs);
     return isAnswer(fault) ? Date.now() - askedAt : firstMs;
   }
 
-  /** Waits until a unit that is known has had its turn behind the request that met silence. */
-  private async drain(
-    client: ModbusClient,
-    known: Question,
-    unanswered: Question,
-    signal?: AbortSignal
-  ): Promise<void> {
-    const hasTurn = async (): Promise<boolean> => {
-      const { fault } = await this.send(client, known, this.longWaitMs);
-      if (!fault || !isException(fault, EXCEPTION.busy)) return isAnswer(fault);
-      await sleep(SLOWEST_BUS_MS, signal);
-      return false;
-    };
-    if (await hasTurn()) return;
-    if (await hasTurn()) {
-      // Some gateways have no queue, and turn a request down while their bus is held.
-      this.quickWaitMs = Math.min(this.quickWaitMs * 2, this.longWaitMs);
-      return;
+  /** Waits until a witness has had its turn behind the requests that no unit answered. */
+  private async prove(client: ModbusClient, signal?: AbortSignal): Promise<void> {
+    const { witnesses } = this;
+    if (!this.hasAnswered) return;
+    const fault = await this.askWitness(client, signal);
+    const misses = witnesses.takeMisses();
+    if (!fault) return void (this.doubtsInARow = 0);
+    this.doubtAgain(misses, fault);
+    this.outage = await this.askWitness(client, signal);
+    if (this.outage?.kind === 'timeout') await client.close();
+    // Some gateways have no queue, and turn a request down while their bus is held.
+    if (!this.outage) this.quickWaitMs = Math.min(this.quickWaitMs * 2, this.longWaitMs);
+  }
+
+  /** Why the quickest witness did not answer, if it did not. */
+  private async askWitness(client: ModbusClient, signal?: AbortSignal): Promise<Fault | undefined> {
+    const { quickest } = this.witnesses;
+    const { fault } = quickest
+      ? await this.send(client, quickest, this.longWaitMs).catch(asFailure)
+      : {};
+    if (!fault || !isException(fault, EXCEPTION.busy)) return isAnswer(fault) ? undefined : fault;
+    await sleep(SLOWEST_BUS_MS, signal);
+    return fault;
+  }
+
+  /** Asks each witness in turn until one answers again, and rejects if none does in time. */
+  private async outwaitOutage(signal?: AbortSignal): Promise<void> {
+    const until = Date.now() + OUTAGE_PATIENCE_MS;
+    for (let tries = 1; this.outage; tries++) {
+      this.witnesses.rotate();
+      const fault = await this.run(signal, (client) => this.askWitness(client, signal)).catch(
+        faultOf
+      );
+      this.outage = fault;
+      if (!fault) return;
+      const isOver = tries >= this.witnesses.all.length && Date.now() >= until;
+      if (isOver || isDenial(fault)) throw new ModbusError(fault);
+      await sleep(RECOVERY_STEP_MS, signal);
     }
-    // The unit has gone, or the link has: the next connect tells which.
-    this.quickest = undefined;
-    this.repeat(unanswered, this.listenMs);
-    await client.close();
+  }
+
+  private doubt(misses: Miss[]): void {
+    misses.forEach((miss) => this.repeat(miss, 0));
+  }
+
+  /** Throws where asking again has not helped, so that no sweep goes on for ever. */
+  private doubtAgain(misses: Miss[], fault: Fault): void {
+    this.doubt(misses);
+    if (++this.doubtsInARow <= MAX_DOUBTS_IN_A_ROW) return;
+    this.doubtsInARow = 0;
+    throw new ModbusError(fault);
   }
 
   private noteLate(question: Question, fault?: Fault): void {
@@ -294,6 +345,7 @@ export class UnitBus {
     this.unheard = this.unheard.filter((each) => !isSameQuestion(each, question));
     if (fault && isGatewayRefusal(fault)) {
       this.isGateway = this.refusesSlowly = true;
+      this.witnesses.noteMiss(question, fault);
       this.unpaced.splice(0, this.unpaced.findIndex(isSame) + 1);
     }
     if (!isAnswer(fault)) return;
