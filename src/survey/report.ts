@@ -32,6 +32,8 @@ export interface SurveyedHost {
   speaksModbus: boolean;
   /** The attempt that came nearest, where there is no device; else what cut its search short. */
   failure: FailedAttempt | null;
+  /** It stopped answering before it was finished. */
+  wasCutShort: boolean;
   /** The units that have not been asked, ascending. Empty unless it speaks Modbus. */
   unitsLeft: readonly number[];
 }

@@ -1,17 +1,15 @@
-import { countHosts, fallbackPortsOf, targetsOf, type ScanSettings } from '@/discovery/scan/range';
-import { scan, type ScanEnd, type ScanProgress } from '@/discovery/scan/scan';
-import { speaksModbus, type ScanResult } from '@/discovery/scan/scan-result';
-import { addressToNumber } from '@/discovery/subnet';
-import type { Landmark } from '@/discovery/units/landmarks';
+import { CHECK_EVERY_MS, LinkWatch } from '@/discovery/scan/link-watch';
+import { targetsOf, type ScanSettings } from '@/discovery/scan/range';
+import { isComplete, scan, type ScanEnd, type ScanProgress } from '@/discovery/scan/scan';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
-import { keyOf, type SurveyedDevice, type SurveyedHost, type SurveyReport } from './report';
+import { ignoreCancelled, sleep, throwIfCancelled, withController } from '@/utils/async';
+import { firstTarget, HostSurvey, savedAt, type HostContext } from './host-survey';
+import type { SavedUnit } from './port-survey';
+import type { SurveyReport } from './report';
+import { Sockets } from './sockets';
 
-/** Where a device of the site was last reached, and what it answers if it has no SunSpec. */
-export interface SavedUnit {
-  target: Target;
-  landmark?: Landmark;
-}
+export type { SavedUnit };
 
 export interface SurveyOptions {
   /** Asked first, with the timeout, pause and framing that they are known to need. */
@@ -24,70 +22,117 @@ export interface SurveyOptions {
 
 /** Finds every device in a range of addresses, and reads its overview. It only reads. */
 export class Survey {
+  private readonly context: HostContext;
+  /** What was typed, for each address of the range in order. */
+  private readonly targets: Map<string, Target>;
+  private readonly hosts = new Map<string, HostSurvey>();
   private addresses: ScanProgress;
-  private readonly hosts = new Map<string, SurveyedHost>();
-  private readonly devices = new Map<string, SurveyedDevice>();
 
   constructor(
-    private readonly pool: ConnectionPool,
+    pool: ConnectionPool,
     private readonly settings: ScanSettings,
     private readonly options: SurveyOptions
   ) {
-    this.addresses = { total: countHosts(settings), reached: 0, probed: 0, repeat: null };
+    const { saved = [], ownHost, onChange } = options;
+    const [link, sockets] = [new LinkWatch(pool, ownHost), new Sockets(settings.concurrency)];
+    this.context = { pool, link, sockets, saved, onChange };
+    this.targets = new Map(targetsOf(settings).map((target) => [target.host, target]));
+    this.addresses = { total: this.targets.size, reached: 0, probed: 0, repeat: null };
   }
 
   get report(): SurveyReport {
-    const hosts = [...this.hosts.values()].sort(
-      (a, b) => addressToNumber(a.host) - addressToNumber(b.host)
-    );
-    const devices = hosts.flatMap(({ host }) => this.devices.get(host) ?? []);
-    return { addresses: this.addresses, hosts, devices };
+    const hosts = [...this.targets.keys()].flatMap((host) => this.hosts.get(host) ?? []);
+    return {
+      addresses: this.addresses,
+      hosts: hosts.map(({ report }) => report),
+      devices: hosts.flatMap(({ devices }) => devices.listed),
+    };
   }
 
   /** Resolves once every socket is closed, also when it is cancelled. */
-  run(signal?: AbortSignal): Promise<ScanEnd> {
-    return this.scan(targetsOf(this.settings), signal);
+  async run(signal?: AbortSignal): Promise<ScanEnd> {
+    const end = await withController(signal, async (controller) => {
+      const jobs: Promise<unknown>[] = [];
+      const begin = (host: HostSurvey): void => {
+        // A signal for each host keeps a crowded range from piling listeners on one.
+        const job = withController(controller.signal, (own) => host.run(own.signal));
+        jobs.push(job.catch(ignoreCancelled));
+      };
+      try {
+        const scanEnd = await this.scanAddresses(begin, controller.signal);
+        if (!isComplete(scanEnd)) return scanEnd;
+        const hostsDone = Promise.all(jobs);
+        jobs.push(this.watchLink(controller.signal).catch(ignoreCancelled));
+        await hostsDone;
+        return await this.conclusion([...this.hosts.values()], scanEnd, controller.signal);
+      } finally {
+        controller.abort();
+        await Promise.all(jobs);
+        for (const host of this.hosts.values()) if (!host.hasBegun) host.end();
+      }
+    }).catch(ignoreCancelled);
+    return end ?? 'cancelled';
   }
 
-  /** Carries on with an `unfinished` host, to its end. It may run beside `run`. */
-  keepSearching(host: string, signal?: AbortSignal): Promise<ScanEnd> {
-    return this.scan(targetsOf({ ...this.settings, start: host, end: host }), signal);
+  /** Carries on with an `unfinished` host, until every unit is asked. It may run beside `run`. */
+  async keepSearching(address: string, signal?: AbortSignal): Promise<ScanEnd> {
+    const host = this.hosts.get(address);
+    if (host?.report.state !== 'unfinished') return 'done';
+    const end = host
+      .run(signal, { asksEveryUnit: true })
+      .then(() => this.conclusion([host], 'done', signal));
+    return (await end.catch(ignoreCancelled)) ?? 'cancelled';
   }
 
-  private scan(targets: Target[], signal?: AbortSignal): Promise<ScanEnd> {
-    const { saved = [], onChange } = this.options;
-    const refusal = { kind: 'failed', fault: { kind: 'connect', reason: 'refused' } } as const;
-    return scan(this.pool, targets, {
+  private scanAddresses(begin: (host: HostSurvey) => void, signal: AbortSignal): Promise<ScanEnd> {
+    const { pool, link, sockets, saved, onChange } = this.context;
+    // Once a host's closer look has begun, it makes up for a lost network itself.
+    const withHost = ({ host: address }: Target, note: (host: HostSurvey) => void): void => {
+      const typed = this.targets.get(address);
+      const host = this.hosts.get(address) ?? (typed && new HostSurvey(this.context, typed));
+      if (!host || host.hasBegun) return;
+      this.hosts.set(address, host);
+      note(host);
+      host.onChange();
+    };
+    return scan(pool, [...this.targets.values()], {
       concurrency: this.settings.concurrency,
-      otherPorts: fallbackPortsOf(this.settings.port),
-      adjust: (target) =>
-        saved.find((unit) => keyOf(unit.target) === keyOf(target))?.target ?? target,
+      link,
       signal,
-      onResult: (result) => this.note(result),
-      onRefused: (target) => this.note({ target, latencyMs: null, inspection: refusal }),
+      adjust: (target) => firstTarget(saved, target),
+      landmarkOf: (target) => savedAt(saved, target)[0]?.landmark,
+      inTurn: (job, isShort) =>
+        sockets.run(isShort ? 'short-connect' : 'long-connect', signal, job),
+      onResult: (result) => withHost(result.target, ({ ownPort }) => ownPort.noteResult(result)),
+      onExamined: (target) => withHost(target, begin),
+      onRefused: (target) => {
+        if (target.host === this.options.ownHost) return;
+        withHost(target, ({ ownPort }) => ownPort.noteRefused());
+        withHost(target, begin);
+      },
       onProgress: (progress) => {
         this.addresses = progress;
         onChange();
       },
-    });
+    }).finally(() => sockets.noteAddressesDone());
   }
 
-  private note(result: ScanResult): void {
-    const { target, inspection, latencyMs } = result;
-    const { host } = target;
-    const failure = inspection.kind === 'failed' ? { target, fault: inspection.fault } : null;
-    const state = 'done';
-    this.hosts.set(host, {
-      host,
-      state,
-      speaksModbus: speaksModbus(result),
-      failure,
-      unitsLeft: [],
-    });
-    if (inspection.kind !== 'failed') {
-      const found = { key: keyOf(target), target, finding: inspection, latencyMs };
-      this.devices.set(host, { ...found, seenAt: Date.now(), state: 'unread', overview: null });
+  /** The checks of a mute host cannot tell a lost network by themselves. A sweep can. */
+  private async watchLink(signal: AbortSignal): Promise<void> {
+    const { link, sockets } = this.context;
+    while ([...this.hosts.values()].some(({ isLooking }) => isLooking)) {
+      await sockets.run('short-connect', signal, () => link.checkIfDue(signal));
+      await sleep(CHECK_EVERY_MS, signal);
     }
-    this.options.onChange();
+  }
+
+  private async conclusion(
+    hosts: HostSurvey[],
+    end: ScanEnd,
+    signal?: AbortSignal
+  ): Promise<ScanEnd> {
+    throwIfCancelled(signal);
+    const isInDoubt = hosts.some(({ report }) => report.state === 'unfinished');
+    return isInDoubt && !(await this.context.link.holds(signal)) ? 'no-route' : end;
   }
 }

@@ -9,6 +9,7 @@ export const USAGE = `Usage: npm run -s inspect -- COMMAND
   units HOST [LINK] [--units 1-12,31] [--table NAME] [--address N] [--count N] [--json]
   snapshot HOST [LINK] [--unit N] [--anonymous] [--json]
   scan START END [--port N] [--unit N] [--timeout MS] [--concurrency N] [--json]
+  survey START END [--port N] [--unit N] [--timeout MS] [--concurrency N] [--json]
   model FILE [--json]
   map FILE [ANSWERS] [--json]
 LINK is any of --port N, --timeout MS, --pause MS and --framing tcp|rtu
@@ -37,6 +38,7 @@ const OPTIONS = {
 type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values'];
 
 const LINK = ['port', 'timeout', 'pause', 'framing'] as const;
+const RANGE = ['port', 'unit', 'timeout', 'concurrency', 'json'] as const;
 
 const COMMANDS = [
   {
@@ -46,7 +48,8 @@ const COMMANDS = [
   },
   { name: 'units', operands: 1, takes: [...LINK, 'units', 'table', 'address', 'count', 'json'] },
   { name: 'snapshot', operands: 1, takes: [...LINK, 'unit', 'anonymous', 'json'] },
-  { name: 'scan', operands: 2, takes: ['port', 'unit', 'timeout', 'concurrency', 'json'] },
+  { name: 'scan', operands: 2, takes: RANGE },
+  { name: 'survey', operands: 2, takes: RANGE },
   { name: 'model', operands: 1, takes: ['json'] },
   { name: 'map', operands: 1, takes: ['answer', 'json'] },
 ] as const;

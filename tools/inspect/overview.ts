@@ -28,7 +28,7 @@ function exactOf(figures: object): Record<string, string> {
   );
 }
 
-function partData({ role, title, state, alarms, notes, values }: Part): object {
+export function partData({ role, title, state, alarms, notes, values }: Part): object {
   return {
     role,
     ...(title && { title }),

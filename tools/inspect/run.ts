@@ -20,6 +20,7 @@ import {
 } from './output';
 import { scanCommand } from './scan';
 import { snapshotCommand } from './snapshot';
+import { surveyCommand } from './survey';
 import { unitsCommand } from './units';
 
 const INVALID_INPUT_STATUS = 2;
@@ -53,9 +54,14 @@ async function dispatch(
       return unitsCommand(pool, target(), options, print);
     case 'snapshot':
       return snapshotCommand(pool, target(), { isAnonymous: options.anonymous, traffic }, print);
-    case 'scan': {
+    case 'scan':
+    case 'survey': {
       const fields = { ...shared, start: first, end: second, concurrency: options.concurrency };
-      return scanCommand(pool, valid(parseScan(fields)), print);
+      return (command === 'scan' ? scanCommand : surveyCommand)(
+        pool,
+        valid(parseScan(fields)),
+        print
+      );
     }
     case 'model':
       return modelCommand(first, print);

@@ -1,6 +1,6 @@
 import { causeOf, kindOf } from '@/discovery/checks/causes';
 import { fallbackPortsOf, targetsOf, type ScanSettings } from '@/discovery/scan/range';
-import { recogniseListed } from '@/discovery/identify/recognise-listed';
+import { nameFound } from '@/discovery/name-found';
 import { isComplete, scan } from '@/discovery/scan/scan';
 import type { ScanResult } from '@/discovery/scan/scan-result';
 import { addressToNumber } from '@/discovery/subnet';
@@ -58,8 +58,9 @@ export async function scanCommand(
   const endMs = atMs();
   await Promise.all(
     [...listed.values()].map(async (result) => {
-      const inspection = await recogniseListed(pool, result.target, result.inspection);
-      if (inspection) onResult({ ...result, inspection });
+      const { target, inspection: finding } = result;
+      if (finding.kind !== 'modbus') return;
+      onResult({ ...result, inspection: (await nameFound(pool, { target, finding })).finding });
     })
   );
 

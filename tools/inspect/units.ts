@@ -1,7 +1,7 @@
 import { causeOf } from '@/discovery/checks/causes';
 import type { FoundDevice } from '@/discovery/checks/checks';
 import { parseRange } from '@/discovery/input';
-import { recogniseListed } from '@/discovery/identify/recognise-listed';
+import { nameFound } from '@/discovery/name-found';
 import { Sweep } from '@/discovery/units/sweep';
 import { parseUnitList } from '@/discovery/units/unit-list';
 import { t } from '@/i18n';
@@ -34,17 +34,17 @@ export async function unitsCommand(
         .trimEnd(),
     ]);
   };
-  const found: FoundDevice[] = [];
+  const found = new Map<number, FoundDevice>();
   const onFound = (unit: FoundDevice): void => {
-    found.push(unit);
-    printUnit(unit);
+    if (found.get(unit.target.unitId)?.finding.kind !== unit.finding.kind) printUnit(unit);
+    found.set(unit.target.unitId, unit);
   };
   const sweep = new Sweep(pool, target, { units: units.value, landmark, onFound });
   const fault = await sweep.run().then(() => undefined, faultOf);
   const endMs = atMs();
-  for (const unit of found) {
-    const finding = await recogniseListed(pool, unit.target, unit.finding);
-    if (finding) printUnit({ ...unit, finding });
+  for (const unit of found.values()) {
+    const named = unit.finding.kind === 'modbus' && (await nameFound(pool, unit));
+    if (named && identityIn(named.finding)) printUnit(named);
   }
 
   const { asked, total, ignoresUnitId } = sweep.progress;

@@ -1,31 +1,15 @@
 // A simulated site in a network namespace. It has no way out, so no packet leaves.
 import { spawnSync } from 'node:child_process';
 import type { Endpoint } from '@/modbus/socket';
+import type { PlannedDevice } from '../stand-in/planned-device';
 import type { PoorLink } from '../stand-in/poor-link';
-import type * as quirks from '../stand-in/quirks';
 import { acrossLink, inNamespaceOf } from './delayed-link';
 import { jsonLines, runChecked, scriptCommand, startServer } from './process';
 import type { Command, Finished, Server } from './process';
 
-type Quirks = typeof quirks;
-/** A quirk by name and arguments, since the devices run in another process. */
-export type QuirkCall = {
-  [Name in keyof Quirks]: [Name, ...Parameters<Quirks[Name]>];
-}[keyof Quirks];
-
-/** A SunSpec inverter whose serial number is its address. */
-export interface SiteDevice extends Endpoint {
-  unitId?: number;
-  /** The models after its Common model. */
-  modelIds?: number[];
-  /** Further units, which speak Modbus without SunSpec. */
-  plainUnitIds?: number[];
-  quirks?: QuirkCall[];
-}
-
 /** Addresses lie in 127.0.0.0/8, or with a `link` in `FAR_SUBNET`. A port that is not named here is refused. */
 export interface SitePlan {
-  devices: SiteDevice[];
+  devices: PlannedDevice[];
   /** Hosts that drop every packet, except on their devices' ports. */
   silentHosts?: string[];
   silentPorts?: Endpoint[];

@@ -1,9 +1,11 @@
 import { isGatewayRefusal, isPortRefusal, type Fault } from '@/modbus/errors';
+import { AS_PROBE } from '@/modbus/manner';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { ignoreCancelled, throwIfCancelled, withController } from '@/utils/async';
-import { asFailure, identify, type Finding, type Inspection } from '../identify/inspect';
-import { askBase, unitReader, USUAL_BASE } from '../identify/probe';
+import { identify } from '../identify/identify';
+import { asFailure, findingOf, type Finding, type Inspection } from '../identify/inspect';
+import { unitLink } from '../identify/link';
 
 const MIN_BUDGET_MS = 25000;
 const BUDGET_IN_TIMEOUTS = 25;
@@ -143,24 +145,25 @@ export class Checker {
   /** One request at the usual base. Null when it finds no device. */
   async ask(target: Target): Promise<FoundDevice | null> {
     const result = await this.record({ target }, () =>
-      this.pool.run(target, { signal: this.signal, isBackground: true }, async (client) => {
-        const read = unitReader(client, target.unitId);
-        return identify(read, await askBase(read, USUAL_BASE));
-      })
+      this.pool.run(target, { signal: this.signal, isBackground: true, ...AS_PROBE }, (client) =>
+        identify(unitLink(client, target.unitId), { depth: 'glance' }).then(findingOf)
+      )
     );
     return result.kind === 'failed' ? null : { target, finding: result };
   }
 
   async knock(target: Target): Promise<void> {
-    const options = { signal: this.signal, isBackground: true, closeAfter: true };
+    const options = { signal: this.signal, isBackground: true, closeAfter: true, ...AS_PROBE };
     await this.record({ target, isHostCheck: true }, () =>
       this.pool.run(target, options, async () => ({ kind: 'answered' }) as const)
     );
   }
 
+  /** Takes the place of an earlier offer of the same unit. */
   offer(offer: FoundDevice): void {
     const isBetter = ({ finding }: FoundDevice): number => Number(finding.kind === 'sunspec');
-    this.offers = [...this.offers, offer].sort((a, b) => isBetter(b) - isBetter(a));
+    const others = this.offers.filter(({ target }) => target.unitId !== offer.target.unitId);
+    this.offers = [...others, offer].sort((a, b) => isBetter(b) - isBetter(a));
     this.report();
   }
 

@@ -1,11 +1,14 @@
 import { isDenial, isGatewayRefusal, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { FramingName, Target } from '@/modbus/target';
+import type { FailedAttempt } from './causes';
 import { Checker, type CheckOptions, type CheckReport, type FoundDevice } from './checks';
-import type { Inspection } from '../identify/inspect';
+import { isUndecided } from '../identify/fingerprint';
+import { fingerprintOf, type Inspection } from '../identify/inspect';
+import { nameFound } from '../name-found';
 import { searchUnits, tryFraming } from './unit-search';
 import { longerTimeout } from '../longer-timeout';
-import { otherFraming, SUNSPEC_UNITS, USUAL_COMBINATIONS, USUAL_PORTS, WEB_PORTS } from '../usual';
+import { BRIDGE, otherFraming, SUNSPEC_UNITS, USUAL_COMBINATIONS, WEB_PORTS } from '../usual';
 
 /** A transparent bridge ignores Modbus TCP or echoes it. A Modbus TCP server may hang up on RTU. */
 const WRONG_FRAMING: Record<FramingName, Fault['kind'][]> = {
@@ -13,10 +16,19 @@ const WRONG_FRAMING: Record<FramingName, Fault['kind'][]> = {
   rtu: ['timeout', 'bad-reply', 'dropped'],
 };
 
+type OtherPort = Partial<Target> & { port: number };
+/** The user's own unit goes first, so that a wrong port alone is cured without changing it. */
+const OTHER_PORTS: OtherPort[] = [{ port: 502 }, { port: 1502 }, ...USUAL_COMBINATIONS, BRIDGE];
+
 /** Tries one thing. A step is made only when its turn comes, so it sees what the others found. */
 type Step = Promise<FoundDevice | null | void>;
 
-function* stepsAfter(checker: Checker, target: Target, fault: Fault): Generator<Step> {
+/** `others` are the settings to try on other ports. */
+function* stepsAfter(
+  checker: Checker,
+  { target, fault }: FailedAttempt,
+  others: OtherPort[]
+): Generator<Step> {
   if (isGatewayRefusal(fault)) {
     yield searchUnits(checker, target);
     return;
@@ -36,11 +48,10 @@ function* stepsAfter(checker: Checker, target: Target, fault: Fault): Generator<
     if (!checker.hasTried(next)) yield checker.ask(next);
   }
   const framing = otherFraming(target);
-  const ports = [...new Set([target.port, ...USUAL_PORTS])];
+  const ports = [...new Set([target, ...others].map(({ port }) => port))];
 
   if (mayBeFraming(target.port)) yield tryFraming(checker, { ...target, framing });
-  // The user's own unit goes first, so that a wrong port alone is cured without changing it.
-  for (const next of [{ port: 502 }, { port: 1502 }, ...USUAL_COMBINATIONS]) {
+  for (const next of others) {
     const isNew = faultOn(next.port) === undefined;
     if (isNew || (next.port !== target.port && mayBeUnit(next.port))) yield* once(next);
   }
@@ -68,6 +79,14 @@ async function offerSunSpecUnit(checker: Checker, target: Target): Promise<void>
   }
 }
 
+async function firstCure(steps: Iterable<Step>): Promise<FoundDevice | null> {
+  for (const step of steps) {
+    const found = await step;
+    if (found) return found;
+  }
+  return null;
+}
+
 /** Looks for settings that get a better answer than `inspection`, and ends at the first cure. */
 export function followUp(
   pool: ConnectionPool,
@@ -76,14 +95,49 @@ export function followUp(
   options: CheckOptions = {}
 ): Promise<CheckReport> {
   return Checker.run(pool, { target, result: inspection }, options, async (checker) => {
-    if (inspection.kind === 'modbus') return offerSunSpecUnit(checker, target);
-    if (inspection.kind === 'sunspec' || isDenial(inspection.fault)) return;
-    for (const step of stepsAfter(checker, target, inspection.fault)) {
-      const found = await step;
-      if (!found) continue;
-      checker.offer(found);
-      if (found.finding.kind === 'modbus') await offerSunSpecUnit(checker, found.target);
-      return;
+    if (inspection.kind === 'modbus') {
+      // A SunSpec device can be slow with its data and quick with its refusals.
+      const slow = isUndecided(fingerprintOf(inspection)) && (await retrySlowly(checker, target));
+      const isSunSpec = slow && slow.finding.kind === 'sunspec';
+      return isSunSpec ? checker.offer(slow) : offerSunSpecUnit(checker, target);
     }
+    if (inspection.kind === 'sunspec' || isDenial(inspection.fault)) return;
+    const cure = await firstCure(
+      stepsAfter(checker, { target, fault: inspection.fault }, OTHER_PORTS)
+    );
+    if (!cure) return;
+    if (cure.finding.kind === 'sunspec') return checker.offer(cure);
+    checker.extendBudget();
+    // Naming takes a dozen requests, which nobody should wait for on a slow device.
+    if (cure.target.timeoutMs > target.timeoutMs) checker.offer(cure);
+    let named = cure;
+    try {
+      await offerSunSpecUnit(checker, cure.target);
+      named = await nameFound(pool, cure, checker.signal);
+    } finally {
+      checker.offer(named);
+    }
+  });
+}
+
+/** The same checks on the attempt's port alone, after those of `likely`. The cure is not named. */
+export function followUpPort(
+  pool: ConnectionPool,
+  attempt: FailedAttempt,
+  likely: readonly Target[],
+  signal?: AbortSignal
+): Promise<CheckReport> {
+  const first = {
+    target: attempt.target,
+    result: { kind: 'failed', fault: attempt.fault },
+  } as const;
+  function* steps(checker: Checker): Generator<Step> {
+    for (const target of likely) if (!checker.hasTried(target)) yield checker.ask(target);
+    yield* stepsAfter(checker, attempt, []);
+  }
+  return Checker.run(pool, first, { signal }, async (checker) => {
+    checker.extendBudget();
+    const cure = await firstCure(steps(checker));
+    if (cure) checker.offer(cure);
   });
 }

@@ -54,7 +54,7 @@ class UnitSearch {
       if (units.length === 0) await bus.listen(checker.signal, restMs).catch(asFailure);
       const unitId = bus.nextRepeat?.unitId ?? units.shift();
       if (unitId === undefined) return null;
-      if (unitId === BROADCAST_UNIT && bus.isGateway) continue;
+      if (unitId === BROADCAST_UNIT && (bus.isGateway || this.target.framing === 'rtu')) continue;
       const found = await this.ask(unitId, waitMs);
       if (found) return found;
     }

@@ -2,9 +2,12 @@ import type { ModbusClient } from '@/modbus/client';
 import { isGatewayRefusal } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 import type { Target } from '@/modbus/target';
-import { identify, type Inspection } from '../identify/inspect';
-import { askBase, probe, unitReader, USUAL_BASE } from '../identify/probe';
+import type { Fingerprint } from '../identify/fingerprint';
+import { identify } from '../identify/identify';
+import { asFailure, findingOf, type Inspection } from '../identify/inspect';
+import { unitLink } from '../identify/link';
 import { repeatingOnSlowLink } from '../identify/repeating-reader';
+import type { Landmark } from '../units/landmarks';
 import { SUNSPEC_UNITS } from '../usual';
 
 /** A host whose port is open. */
@@ -32,46 +35,50 @@ function outcomeOf(inspection: Inspection): LookOutcome {
     : 'nameless';
 }
 
+interface OpenPort {
+  target: Target;
+  connectMs: number;
+  landmark?: Landmark;
+}
+
 /** Finds out what is behind an open port. `onResult` is called again whenever more is known. */
 export async function examine(
   client: ModbusClient,
-  target: Target,
-  connectMs: number,
+  { target, connectMs, landmark }: OpenPort,
   onResult: (result: ScanResult) => void
 ): Promise<LookOutcome> {
   let latencyMs: number | undefined;
-  let { unitId } = target;
-  const report = (inspection: Inspection): void =>
-    onResult({ target: { ...target, unitId }, latencyMs: latencyMs ?? connectMs, inspection });
-
-  let askedAt = 0;
-  const readerOf = (unit: number): ReadWords => {
-    const timedRead: ReadWords = (...range) => {
+  const ask = async (unitId: number, depth: 'quick' | 'glance'): Promise<ScanResult> => {
+    const resultOf = (inspection: Inspection): ScanResult => ({
+      target: { ...target, unitId },
+      latencyMs: latencyMs ?? connectMs,
+      inspection:
+        inspection.kind === 'modbus' && landmark ? { ...inspection, landmark } : inspection,
+    });
+    let askedAt = 0;
+    const link = unitLink(client, unitId);
+    const timedRead: ReadWords = (...request) => {
       askedAt = Date.now();
-      return unitReader(client, unit)(...range);
+      return link.read(...request);
     };
-    return repeatingOnSlowLink(timedRead, connectMs, target.timeoutMs);
+    const onNews = (soFar: Fingerprint): void => {
+      latencyMs ??= Date.now() - askedAt;
+      onResult(resultOf(findingOf(soFar)));
+    };
+    const read = repeatingOnSlowLink(timedRead, connectMs, target.timeoutMs);
+    return resultOf(
+      await identify({ ...link, read }, { depth, landmark, onNews }).then(findingOf, asFailure)
+    );
   };
-  let verdict = await probe(readerOf(unitId), () => {
-    latencyMs = Date.now() - askedAt;
-    report({ kind: 'modbus', isCertain: false });
-  });
-  if (verdict.kind === 'sunspec') latencyMs ??= Date.now() - askedAt;
 
-  const hasNoUnit = verdict.kind === 'failed' && isGatewayRefusal(verdict.fault);
-  if (verdict.kind === 'failed' && hasNoUnit) report(verdict);
-  if (verdict.kind === 'modbus' || hasNoUnit) {
-    for (const other of SUNSPEC_UNITS.filter((each) => each !== target.unitId)) {
-      const answer = await askBase(readerOf(other), USUAL_BASE);
-      if (answer.kind !== 'sunspec') continue;
-      [verdict, unitId] = [answer, other];
-      break;
-    }
+  const own = await ask(target.unitId, 'quick');
+  onResult(own);
+  if (own.inspection.kind === 'sunspec' || !speaksModbus(own)) return outcomeOf(own.inspection);
+  for (const unitId of SUNSPEC_UNITS.filter((each) => each !== target.unitId)) {
+    const other = await ask(unitId, 'glance');
+    if (other.inspection.kind !== 'sunspec') continue;
+    onResult(other);
+    return outcomeOf(other.inspection);
   }
-  if (verdict.kind === 'sunspec') {
-    report({ ...verdict, models: [], partial: { kind: 'not-listed' }, identity: null });
-  }
-  const inspection = await identify(readerOf(unitId), verdict);
-  report(inspection);
-  return outcomeOf(inspection);
+  return outcomeOf(own.inspection);
 }

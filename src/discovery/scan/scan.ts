@@ -2,6 +2,7 @@ import { SLOT_WAIT_MS } from '@/modbus/channel';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { ignoreCancelled, sleep, throwIfCancelled } from '@/utils/async';
+import type { Landmark } from '../units/landmarks';
 import { connectFailureOf, LinkWatch } from './link-watch';
 import { examine, speaksModbus, type ScanResult } from './scan-result';
 import { ScannedPort } from './scanned-port';
@@ -27,16 +28,20 @@ export interface ScanOptions {
   otherPorts?: readonly number[];
   /** Gives a target the timeout, pause and framing that its address is known to need. */
   adjust?(target: Target): Target;
+  /** What a target is asked for if it is silent at every base. */
+  landmarkOf?(target: Target): Landmark | undefined;
   /** What is known of the network, where several scans share it. */
   link?: LinkWatch;
-  /** Makes a job wait for a socket that other work has too. `isQuick` is for a host's first try. */
-  inTurn?<T>(job: () => Promise<T>, isQuick: boolean): Promise<T>;
+  /** Makes a job wait for a socket that other work has too. `isShort` is for a brief connect. */
+  inTurn?<T>(job: () => Promise<T>, isShort: boolean): Promise<T>;
   signal?: AbortSignal;
   /** Called again for the same host and port whenever more is known. */
   onResult(result: ScanResult): void;
+  /** After a port's last result, once its connection is closed. */
+  onExamined?(target: Target): void;
   /** The host refused its target's port. */
   onRefused(target: Target): void;
-  onProgress(progress: ScanProgress): void;
+  onProgress?(progress: ScanProgress): void;
 }
 
 /**
@@ -142,8 +147,8 @@ class Scanner {
     return false;
   }
 
-  private inTurn<T>(job: () => Promise<T>, isQuick: boolean): Promise<T> {
-    return this.options.inTurn?.(job, isQuick) ?? job();
+  private inTurn<T>(job: () => Promise<T>, isShort: boolean): Promise<T> {
+    return this.options.inTurn?.(job, isShort) ?? job();
   }
 
   /** Empties `queues`, the first one first. Settles once every socket is closed, however it ends. */
@@ -168,7 +173,7 @@ class Scanner {
       await this.inTurn(async () => {
         await this.link.checkIfDue(signal);
         await this.tryPort(port, waitMs);
-      }, port.waits.length === 0);
+      }, waitMs < port.target.timeoutMs);
       if (port !== ports[0] || port.state !== 'refused') continue;
       onRefused(target);
       ports.push(...otherPorts.map((other) => this.portOf({ ...target, port: other })));
@@ -183,21 +188,25 @@ class Scanner {
     const startedAt = Date.now();
     // Time beyond the wait was the phone's own, busy with other sockets or with the screen.
     const elapsedMs = (pauseMs = 0): number => Math.min(waitMs, Date.now() - startedAt - pauseMs);
-    const { signal, onResult } = this.options;
+    const { signal, landmarkOf, onResult, onExamined } = this.options;
     const job = { signal, connectTimeoutMs: waitMs, closeAfter: true, purpose: 'probe' } as const;
     const failure = await this.pool
       .run(target, job, async (client) => {
         const connectMs = elapsedMs(target.pauseMs);
         port.state = 'open';
         this.link.noteAnswer(port, connectMs);
-        const outcome = await examine(client, target, connectMs, (result) => {
-          this.hasFoundDevice ||= speaksModbus(result);
-          onResult(result);
-        });
+        const outcome = await examine(
+          client,
+          { target, connectMs, landmark: landmarkOf?.(target) },
+          (result) => {
+            this.hasFoundDevice ||= speaksModbus(result);
+            onResult(result);
+          }
+        );
         port.looks.push({ from: startedAt, until: Date.now(), outcome });
       })
       .catch(connectFailureOf);
-    if (!failure) return;
+    if (!failure) return onExamined?.(target);
     if (failure !== 'refused') return port.noteUnanswered(failure, waitMs, startedAt);
 
     this.link.noteAnswer(port, elapsedMs());
@@ -223,7 +232,8 @@ class Scanner {
   }
 
   private report(change: Partial<ScanProgress> = {}): void {
-    this.options.onProgress({ ...Object.assign(this.progress, change) });
+    Object.assign(this.progress, change);
+    this.options.onProgress?.({ ...this.progress });
   }
 }
 

@@ -51,8 +51,10 @@ export interface SweepOptions extends SweepScope {
   expected?: readonly Question[];
   /** What the unit after a device is asked for as well, where an absent unit costs little. */
   neighbourLandmarks?: readonly Landmark[];
-  /** Called again for a unit when more is known. The sweep waits for it. */
-  onFound(unit: SweptUnit): unknown;
+  /** Called again for a unit when more is known. */
+  onFound(unit: SweptUnit): void;
+  /** Has the bus to itself before the sweep goes on. */
+  afterFound?(): Promise<void>;
   onProgress?(progress: SweepProgress): void;
 }
 
@@ -69,7 +71,8 @@ export class Sweep {
   private alike: SweptUnit[] = [];
   /** Questions whose unit has not been dealt with, since a Stop or a lost host came between. */
   private readonly unfinished = new Set<Question>();
-  private hasEnded = false;
+  /** Whether `run` has come to its end, after which more is only offered. */
+  hasEnded = false;
   private isPastFirstPass = false;
 
   constructor(
@@ -240,6 +243,7 @@ export class Sweep {
 
   private async list(...units: SweptUnit[]): Promise<void> {
     units.forEach((unit) => this.remember(unit));
-    await Promise.all(units.map((unit) => this.options.onFound(unit)));
+    units.forEach((unit) => this.options.onFound(unit));
+    if (units.length > 0) await this.options.afterFound?.();
   }
 }

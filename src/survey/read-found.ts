@@ -1,0 +1,92 @@
+import type { FoundDevice } from '@/discovery/checks/checks';
+import { findingOf, fingerprintOf } from '@/discovery/identify/inspect';
+import { linkOver } from '@/discovery/identify/link';
+import { listModels } from '@/discovery/identify/list-models';
+import { longerTimeout } from '@/discovery/longer-timeout';
+import { nameFound } from '@/discovery/name-found';
+import { isAnswer } from '@/discovery/units/question';
+import type { ConnectionPool } from '@/modbus/pool';
+import { allFeedsOf } from '@/overview/map-feeds';
+import { OverviewReader, type Overview } from '@/overview/reader';
+import { ReadLimit } from '@/points/read-limit';
+import { DeviceSession } from '@/session/device-session';
+import { factsFrom } from '@/session/facts';
+import { throwIfCancelled } from '@/utils/async';
+
+/** The overview is null where the device no longer answered. */
+export type ReadDevice = FoundDevice & { overview: Overview | null };
+
+interface Reading {
+  pool: ConnectionPool;
+  limit: ReadLimit;
+  signal?: AbortSignal;
+}
+
+async function withModels(
+  found: FoundDevice,
+  { pool, limit, signal }: Reading
+): Promise<FoundDevice> {
+  const { target, finding } = found;
+  if (finding.kind !== 'sunspec' || !finding.partial) return found;
+  const latest = { connectionId: 0 };
+  const { read } = linkOver((request) =>
+    pool.run(target, { signal, isBackground: true, purpose: 'identify' }, (client) =>
+      request(client, target.unitId).finally(() => (latest.connectionId = client.connectionId))
+    )
+  );
+  const list = await listModels(read, latest, finding.base, limit);
+  if (!list.identity || list.models.length < finding.models.length) return found;
+  // The models and the name above them come from one walk.
+  const sunspec = { found: { base: finding.base, identity: list.identity } };
+  return { target, finding: findingOf({ ...fingerprintOf(finding), sunspec }, list) };
+}
+
+async function readOnce(named: FoundDevice, reading: Reading): Promise<ReadDevice> {
+  const { pool, limit, signal } = reading;
+  const found = await withModels(named, reading);
+  const device = { connection: found.target, ...factsFrom(found.finding) };
+  if (device.listing.kind === 'sunspec' && device.listing.models.length === 0) {
+    return { ...found, overview: null };
+  }
+  const session = new DeviceSession(pool, () => device, limit);
+  const overview = await new OverviewReader()
+    .read(
+      allFeedsOf(device, []),
+      (source) => session.read(source, { signal, isBackground: true }),
+      {
+        concernsDevice: (error) => session.isCheckFailure(error),
+      }
+    )
+    .catch(() => null);
+  throwIfCancelled(signal);
+  return { ...found, overview };
+}
+
+/** Names a device that was found, lists its models and reads its overview, as background work. */
+export async function readFound(
+  pool: ConnectionPool,
+  found: FoundDevice,
+  signal?: AbortSignal
+): Promise<ReadDevice> {
+  const read = (device: FoundDevice): Promise<ReadDevice> =>
+    readOnce(device, { pool, limit: new ReadLimit(), signal });
+  const first = await read(await nameFound(pool, found, signal));
+  if (first.overview?.failures.length === 0 && !wasListCutOff(first)) return first;
+
+  // A long read takes a slow bus longer than the marker did, and poor Wi-Fi needs time to resend.
+  const target = { ...first.target, timeoutMs: longerTimeout(first.target.timeoutMs) };
+  const second = await read({ ...first, target });
+  return sizeOf(second) > sizeOf(first) ? second : first;
+}
+
+/** An exception is how some devices end their list. */
+function wasListCutOff({ finding }: FoundDevice): boolean {
+  const partial = finding.kind === 'sunspec' ? finding.partial : null;
+  return partial?.kind === 'read-failed' && !isAnswer(partial.fault);
+}
+
+/** How much of a device was read. */
+function sizeOf({ finding, overview }: ReadDevice): number {
+  const models = finding.kind === 'sunspec' ? finding.models.length + Number(!finding.partial) : 0;
+  return overview ? 1 + models + Object.keys(overview.reads).length : 0;
+}
