@@ -158,11 +158,18 @@ export async function openCustomModels(): Promise<void> {
 
 export async function startScan(start?: string, end?: string, settings = {}): Promise<void> {
   if (pathname() !== '/scan') await openTab('scan');
+  if (controls(t.scan.begin).length === 0) await tap(t.scan.range);
   if (start) await enter(t.scan.start, start);
   if (end) await enter(t.scan.end, end);
   for (const [name, value] of Object.entries(settings)) await enter(t.fields[name], value);
   await tap(t.scan.begin);
 }
+
+export const SAVE_ALL = /^Save( all \d+| \d+ more)?$/;
+
+/** The Scan row of the device at this address, such as `10.0.0.5` or `10.0.0.5:1502`. */
+export const foundAt = (address = HOST, unitId = 1) =>
+  new RegExp(`, ${address}${unitId === 1 ? '' : ` · unit.${unitId}`}( · saved)?(,|$)`);
 
 export const typedIn = (...labels: string[]) => labels.map((label) => field(label).props.value);
 

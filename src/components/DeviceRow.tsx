@@ -4,7 +4,7 @@ import type { Equipment } from '@/overview/equipment';
 import { space, type Tone } from '@/theme';
 import { Badge } from './Badge';
 import { CardSlice, type SliceEdges } from './Card';
-import { IconTile, type IconName } from './Icon';
+import { Icon, IconTile, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -37,6 +37,12 @@ export interface DeviceRowProps extends SliceEdges {
   note?: string | null;
   /** What a screen reader says, in place of the row's words in their order. */
   label?: string;
+  /** Says where a tap leads, at the right end. */
+  link?: string;
+  /** Of a row that opens to more rows. */
+  isOpen?: boolean;
+  /** One of those rows. */
+  isInner?: boolean;
   onPress(): void;
   /** Stands below the row, outside its touch target. */
   children?: ReactNode;
@@ -45,13 +51,15 @@ export interface DeviceRowProps extends SliceEdges {
 /** A device or a host in a list, with its main figure and its state. */
 export function DeviceRow(props: DeviceRowProps): ReactNode {
   const { tone = 'primary', title, detail, figure, status, badge, footnote, note } = props;
+  const { link, isOpen } = props;
   const words = [title, figure, status, detail, badge, footnote, note];
   return (
     <CardSlice isFirst={props.isFirst} isLast={props.isLast}>
       <Touchable
         aria-label={props.label ?? words.filter(Boolean).join(', ')}
+        aria-expanded={isOpen}
         onPress={props.onPress}
-        style={styles.row}
+        style={[styles.row, props.isInner && styles.inner]}
       >
         <IconTile name={props.icon} tone={tone} size={40} />
         <Column fill gap="none">
@@ -89,6 +97,14 @@ export function DeviceRow(props: DeviceRowProps): ReactNode {
             </Text>
           )}
         </Column>
+        {!!link && (
+          <Text variant="status" tone="primary">
+            {link}
+          </Text>
+        )}
+        {isOpen !== undefined && (
+          <Icon name={isOpen ? 'expand-less' : 'expand-more'} tone="muted" />
+        )}
       </Touchable>
       {props.children}
     </CardSlice>
@@ -103,6 +119,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  inner: { paddingLeft: space.md + space.lg },
   head: { columnGap: space.sm, alignItems: 'baseline' },
   // Where that leaves no room for the figure, as with large text, the figure takes the next line.
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },

@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
-import { MAX_CONTENT_WIDTH, space, TOUCH_SIZE, usePalette } from '@/theme';
+import { CONTROL_HEIGHT, MAX_CONTENT_WIDTH, space, TOUCH_SIZE, usePalette } from '@/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
@@ -130,11 +130,11 @@ function FormScroll(props: KeyboardAwareScrollViewProps): ReactNode {
   );
 }
 
-function useContentPadding(isTab?: boolean): ViewStyle {
+function useContentPadding(isTab?: boolean, dockHeight = 0): ViewStyle {
   const { bottom } = useSafeAreaInsets();
   return {
     paddingHorizontal: space.lg,
-    paddingBottom: bottom + (isTab ? TAB_BAR_CLEARANCE : space.xl),
+    paddingBottom: bottom + dockHeight + (isTab ? TAB_BAR_CLEARANCE : space.xl),
   };
 }
 
@@ -176,12 +176,20 @@ interface ListScreenProps<Item> extends Frame, ListProps<Item> {
   /** Stays under the top bar while the rows scroll. */
   pinned?: ReactNode;
   footer?: ReactElement | null;
+  /** A button that stays at the bottom, however the rows grow. */
+  docked?: ReactNode;
 }
 
 // Rows that arrive above the fold must not move the form out from under the user's thumb.
 const FIXED_SCROLL_POSITION = { disabled: true };
 /** What FlashList draws ahead on a phone; on the web it would draw twice as far. */
 const DRAW_DISTANCE = 250;
+
+function Dock({ isTab, children }: { isTab?: boolean; children: ReactNode }): ReactNode {
+  const bottom =
+    Math.max(useSafeAreaInsets().bottom, space.md) + (isTab ? TAB_BAR_CLEARANCE - space.xl : 0);
+  return <View style={[styles.dock, { bottom }]}>{children}</View>;
+}
 
 /** A screen whose rows are virtualised, however many there are. */
 export function ListScreen<Item>({
@@ -193,6 +201,7 @@ export function ListScreen<Item>({
   children,
   pinned,
   footer,
+  docked,
   ...list
 }: ListScreenProps<Item>): ReactNode {
   const frame = { title, subtitle, isTab, titleButton, action };
@@ -204,10 +213,11 @@ export function ListScreen<Item>({
         drawDistance={DRAW_DISTANCE}
         renderScrollComponent={FormScroll}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-        contentContainerStyle={useContentPadding(isTab)}
+        contentContainerStyle={useContentPadding(isTab, docked ? CONTROL_HEIGHT : 0)}
         ListHeaderComponent={<Body {...frame}>{children}</Body>}
         ListFooterComponent={footer}
       />
+      {docked && <Dock isTab={isTab}>{docked}</Dock>}
     </Page>
   );
 }
@@ -216,6 +226,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   bar: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  dock: { position: 'absolute', left: space.lg, right: space.lg },
   slot: { width: TOUCH_SIZE },
   title: {
     minHeight: TOUCH_SIZE,

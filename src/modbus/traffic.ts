@@ -82,6 +82,13 @@ function ratingOf(exchange: Exchange): Rating {
 export const rateExchanges = (exchanges: HostTraffic): RatedExchange[] =>
   exchanges.map((exchange) => ({ ...exchange, rating: ratingOf(exchange) }));
 
+/** Each time that a unit of the host has answered Modbus. */
+export function answersIn(exchanges: HostTraffic): { port: number; unitId: number; at: number }[] {
+  return exchanges
+    .filter(isAnswered)
+    .flatMap(({ port, request, at }) => (request ? { port, unitId: request.unitId, at } : []));
+}
+
 /** Whether another client was heard on this port when the app last talked to it. */
 export function hasOtherClient(exchanges: HostTraffic, port: number): boolean {
   return exchanges.filter((each) => each.port === port).at(-1)?.isShared ?? false;

@@ -64,12 +64,12 @@ test('Connect does not wait for recognition, after which the device has its name
   expect(controls(holding('Sungrow SH10RT', '5.08'))).toHaveLength(1);
 });
 
-test('a scan ends without waiting for recognition, and then its row has a make', async () => {
+test('a scan lists a device before it is recognised, and then its row has a make', async () => {
   install(hybrid(), [slow(100)]);
   await launch();
   await startScan('10.0.0.5', '10.0.0.5');
-  await waitToSee(t.scan.states.done);
-  expect(shown()).toContain(t.device.generic);
+  await waitToSee(t.scan.soFar(1));
+  expect(shown()).toContain('Modbus device');
   await waitToSee('Sungrow SH10RT');
   expect(savedDevices()).toEqual([]);
 });
@@ -92,7 +92,7 @@ test('a scan’s row for a recognised device at a new address asks before saving
   await startScan('10.0.0.6', '10.0.0.6');
   await waitToSee('Sungrow SH10RT');
   await pass(1000);
-  await tap(/^10\.0\.0\.6,/);
+  await tap(holding('10.0.0.6'));
   await waitToSee(t.conflict.moved.move);
   expect(savedDevices()).toHaveLength(1);
   await answer(t.conflict.moved.move);

@@ -1,6 +1,8 @@
 import {
+  answer,
   control,
   controls,
+  enter,
   goBack,
   holding,
   launch,
@@ -38,6 +40,7 @@ import {
   startScan,
   typedIn,
 } from '@testing/journeys';
+import { eastron, goodwe } from '@testing/maps';
 import * as quirks from '@tools/stand-in/quirks';
 import { RegisterMap } from '@tools/stand-in/registers';
 
@@ -45,7 +48,7 @@ const words = t.explanation;
 const OFFER = /answers on .*Connect$/;
 const TARGET = { host: HOST, port: 502, unitId: 1, timeoutMs: 1000, pauseMs: 0, framing: 'tcp' };
 const causeText = (cause: string, fault = { kind: 'timeout' }, context = {}) =>
-  words.causes[cause]({ target: TARGET, fault, phoneElsewhere: null, hasWifi: true, ...context });
+  words.cause(cause, { target: TARGET, fault, phoneElsewhere: null, hasWifi: true, ...context });
 const unitsAsked = (device) => [...new Set(device.requests.map(({ unitId }) => unitId))];
 const badReply = (reason: string) => ({ kind: 'bad-reply', reason });
 
@@ -247,44 +250,91 @@ describe('the follow-up checks', () => {
   });
 });
 
-describe('a device that is silent at all three bases', () => {
-  const ownRegisters = () => new RegisterMap().set('holding', 300, [4711]);
+test.each([
+  ['silence', quirks.silentAddress()],
+  ['a gateway’s 0B', quirks.refuseWhen(({ request }) => request.address !== 300, 0x0b)],
+])('a device that meets all three bases with %s is found by its own register', async (_, quirk) => {
+  install(new RegisterMap().set('holding', 300, [4711, 0]), [quirk]);
+  await launch();
+  await connect();
+  await waitToSee(t.sweep.open);
+  await tap(t.sweep.open);
+  await enter(t.sweep.list, '1');
+  await tap(/^Asking for /);
+  await enter(t.registers.address, '300');
+  await tap(t.sweep.start);
+  await waitToSee(t.sweep.states.done);
+  await tap(holding('Unit 1'));
+  expect(savedDevices()).toMatchObject([{ host: HOST, unitId: 1, kind: 'modbus' }]);
+  await tap(t.device.registers);
+  await readRegisters(300, 1);
+  await waitToSee('4711');
+});
 
-  async function saveAnyway(ways) {
-    const device = install(ownRegisters(), ways);
-    await launch();
-    await connect();
-    await waitToSee(words.saveAnyway);
-    await tap(words.saveAnyway);
-    await waitToSee(words.savedUnanswered);
-    return device;
-  }
+test('offline, a tap on an offer says why nothing happens', async () => {
+  install(inverter(), [], { port: 1502 });
+  await launch();
+  await connect();
+  await waitToSee(words.found);
+  await setNetwork(OFFLINE);
+  phone.spoken.length = 0;
+  await tap(OFFER);
+  expect([phone.spoken, savedDevices()]).toEqual([[t.network.offline], []]);
+});
 
+test.each([
+  [
+    'a GoodWe on 247',
+    { 247: goodwe() },
+    [quirks.silentUnit()],
+    { port: 502, unitId: 247 },
+    'GoodWe',
+  ],
+  [
+    'a meter behind a bridge',
+    { 1: eastron() },
+    [quirks.rtuBridge()],
+    { port: 8899, framing: 'rtu' },
+    'Eastron',
+  ],
+])('the offer names %s, and works', async (_, units, ways, cure, make) => {
+  install(units, ways, { port: cure.port });
+  await launch();
+  await connect();
+  await waitToSee(make);
+  await takeOffer();
+  expect(savedDevices()).toMatchObject([{ ...cure, manufacturer: make }]);
+});
+
+describe('a device that answered a moment ago', () => {
   test.each([
-    ['silence', quirks.silentAddress()],
-    ['a gateway’s 0B', quirks.refuseWhen(({ request }) => request.address !== 300, 0x0b)],
-  ])('with %s, is saved anyway and read', async (_, quirk) => {
-    await saveAnyway([quirk]);
+    ['is mute', quirks.mute()],
+    ['refuses', quirks.switchedOff()],
+  ])('and now %s is not told to enable Modbus', async (_, quirk) => {
+    const device = await launchConnected(inverter());
+    await goBack();
+    device.quirks = [quirk];
+    device.hangUpAll();
+    await connect();
+    await waitToSee('It has stopped answering');
     expect(shown()).not.toContain(MUST_ENABLE);
-    expect(savedDevices()).toMatchObject([{ host: HOST, unitId: 1, kind: 'modbus' }]);
-    await tap(t.device.registers);
-    await readRegisters(300, 1);
-    await waitToSee('4711');
   });
 
-  test.each([
-    ['goes when an offer for another unit is taken', null, [3]],
-    ['stays if it has been named', 'Pump', [1, 3]],
-  ])('%s', async (_, name, units) => {
-    await saveAnyway([quirks.mute()]);
-    if (name) await rename(name);
-    install({ 3: inverter() });
+  test('is not offered its neighbour as the cure, and is found at its new address', async () => {
+    const gateway = await launchConnected({ 1: inverter(), 2: inverter({ SN: 'B2002' }) });
+    await rename('Barn roof');
     await goBack();
+    delete gateway.units[1];
+    install(inverter(), [], { host: '10.0.0.9' });
     await connect();
-    await waitToSee(words.found);
-    await tap(OFFER);
-    await waitToSee('A1001');
-    expect(savedDevices().map(({ unitId }) => unitId)).toEqual(units);
+    await waitToSee('Acme S5 (B2002) answers on port 502, unit 2. That is not Barn roof (A1001).');
+    expect([controls(OFFER), shown().includes(words.found)]).toEqual([[], false]);
+
+    await tap(words.lookForIt);
+    await waitToSee(t.scan.movedFrom(HOST));
+    await tap(holding('Barn roof', '10.0.0.9'));
+    await answer(t.conflict.moved.move);
+    expect(savedDevices()).toMatchObject([{ name: 'Barn roof', host: '10.0.0.9' }]);
   });
 });
 

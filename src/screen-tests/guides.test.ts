@@ -113,6 +113,15 @@ describe('Keep trying', () => {
     expect(pathname()).toBe('/');
   });
 
+  test('finds a device that comes on at port 1502, with no guide open', async () => {
+    const device = await switchedOffDevice(1, 1502);
+    await tap(words.keepTrying);
+    await pass(4000);
+    device.quirks = [];
+    await waitToSee('A1001', 5000);
+    expect(savedDevices()).toMatchObject([{ port: 1502, unitId: 1 }]);
+  });
+
   test('keeps the user’s own settings beside a guide’s', async () => {
     const device = install({ 9: inverter() }, [quirks.switchedOff()], { port: 5020 });
     await launch();

@@ -33,7 +33,7 @@ import {
 } from '@testing/journeys';
 import * as quirks from '@tools/stand-in/quirks';
 
-const DENIED = t.explanation.causes.denied().headline;
+const DENIED = t.explanation.headlines.denied;
 
 describe('the network', () => {
   test('offline, a banner shows and Connect and Scan are disabled', async () => {

@@ -36,6 +36,7 @@ import {
   proposeWrite,
   readRegisters,
   rename,
+  SAVE_ALL,
   savedDevices,
   startScan,
   switchTo,
@@ -156,7 +157,7 @@ test('Save all asks about a new site once, and leaves nothing in the old one', a
   await tap(holding('unit\u00a01,'));
   await tap(t.sweep.open);
   await waitToSee(t.sweep.states.done);
-  await tap(t.sweep.saveAll);
+  await tap(SAVE_ALL);
   await answer(t.sites.newSite);
   await pass(100);
 
@@ -164,7 +165,6 @@ test('Save all asks about a new site once, and leaves nothing in the old one', a
     ...['A2', 'A3', null].map((serial) => `${FIRST} ${serial}`),
     ...['B2', 'B3', 'B4', null].map((serial) => `${SECOND} ${serial}`),
   ]);
-  await goBack();
   expect(pathname()).toBe('/');
 });
 

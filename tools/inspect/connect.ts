@@ -112,7 +112,7 @@ async function printFollowUp(
   }
   const { fault } = inspection;
   const cause = causeOf(fault, hostIsThere);
-  const text = t.explanation.causes[cause]({ target, fault, phoneElsewhere: null, hasWifi: true });
+  const text = t.explanation.cause(cause, { target, fault, phoneElsewhere: null, hasWifi: true });
   const lines = [`${text.title}. ${text.seen}`, `${text.headline}. ${text.likely}`];
   print({ kind: kindOf(fault), cause, message: lines.join(' '), suggestions }, () => [
     ...lines,

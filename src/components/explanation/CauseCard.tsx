@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CauseText } from '@/i18n/en/explanation';
+import type { CauseText } from '@/i18n/en/causes';
 import { Card } from '../Card';
 import { IconTile } from '../Icon';
 import { Column, Row } from '../Stack';
@@ -20,7 +20,7 @@ export function Bullet({ mark = '•', text }: { mark?: string; text: string }):
 }
 
 interface Props {
-  text: CauseText;
+  text: Omit<CauseText, 'title'>;
   /** Heads the card where the screen's own title does not name the failure. */
   title?: string;
   /** Says more than the likeliest cause can, for a device that has answered before. */

@@ -3,12 +3,13 @@ import { causeOf } from '@/discovery/checks/causes';
 import { useCauseText } from '@/hooks/connect/useCauseText';
 import { useExplanation } from '@/hooks/connect/useExplanation';
 import { useGuideChoice } from '@/hooks/connect/useGuideChoice';
+import { lookFor } from '@/hooks/scan/openSurvey';
 import { openSweep } from '@/hooks/sweep/openSweep';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { copyText } from '@/services/app/clipboard.service';
-import { failureReport } from '@/services/device/checks.service';
+import { failureReport, isCure } from '@/services/device/checks.service';
 import { findDevice } from '@/stores/devices.store';
 import { useDrafts, type FailedConnect } from '@/stores/drafts.store';
 import { useEnvironment } from '@/stores/environment.store';
@@ -27,6 +28,7 @@ import { CauseCard } from './CauseCard';
 import { ChecksCard, ChecksStatus } from './ChecksCard';
 import { GuideCard } from './GuideCard';
 import { KeepTrying } from './KeepTrying';
+import { NeighbourNotice } from './NeighbourNotice';
 import { OfferCard } from './OfferCard';
 import { OtherWays } from './OtherWays';
 
@@ -45,7 +47,9 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
     if (explanation.retrying) explanation.startRetrying(guide.settings);
   });
   const isBlocked = cause === 'denied';
-  const offers = isBlocked ? [] : (report?.offers ?? []);
+  const answers = isBlocked ? [] : (report?.offers ?? []);
+  const offers = answers.filter((answer) => isCure(answer, deviceId));
+  const neighbour = offers.length === 0 ? answers[0] : undefined;
   const isCured = offers.length > 0;
   // The phone can report a lost network seconds after the connect that failed for it.
   const isExcused = !online && cause === 'unreachable';
@@ -60,7 +64,6 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
   const isGateway = cause === 'no-unit';
   // An offer for another unit may be another device than the one that the user is after.
   const needsMore = !isBlocked && !offers.some((offer) => offer.target.unitId === target.unitId);
-  const isPortOpen = cause === 'no-reply' || isGateway;
 
   return (
     // The key scrolls an offer into view.
@@ -71,7 +74,7 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
           key={JSON.stringify(offer.target)}
           offer={offer}
           before={target}
-          onTake={() => connectTo(offer.target)}
+          onTake={() => connectTo(offer.target, offer.finding)}
         />
       ))}
       {isCured && <ConnectProgress {...connecting} />}
@@ -87,7 +90,8 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
       )}
       {!isCured && !isExcused && (
         <CauseCard text={text} lead={lead}>
-          {checks && <ChecksStatus report={checks} onStop={explanation.stopChecks} />}
+          {device && neighbour && <NeighbourNotice neighbour={neighbour} missing={device} />}
+          {checks && !neighbour && <ChecksStatus report={checks} onStop={explanation.stopChecks} />}
         </CauseCard>
       )}
       {isGateway && (
@@ -114,8 +118,8 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
         <OtherWays
           target={target}
           deviceId={device?.id}
-          onFindUnits={!isGateway && (isCured || cause === 'no-reply') ? findUnits : undefined}
-          onSaveAnyway={isPortOpen && needsMore ? explanation.saveAnyway : undefined}
+          onFindUnits={cause === 'no-reply' && needsMore ? findUnits : undefined}
+          onLookFor={device && answers.length === 0 ? () => lookFor(device) : undefined}
         />
       )}
       {checks && <ChecksCard report={checks} before={target} />}

@@ -11,13 +11,21 @@ interface Props {
   deviceId?: string;
   /** Each is left out where it cannot help. */
   onFindUnits?(): void;
-  onSaveAnyway?(): void;
+  onLookFor?(): void;
 }
 
 /** What is left to do when no check finds the device. */
-export function OtherWays({ target, deviceId, onFindUnits, onSaveAnyway }: Props): ReactNode {
+export function OtherWays({ target, deviceId, onFindUnits, onLookFor }: Props): ReactNode {
   return (
     <Menu>
+      {onLookFor && (
+        <MenuRow
+          leading="radar"
+          title={t.explanation.lookForIt}
+          hint={t.explanation.lookForItHint}
+          onPress={onLookFor}
+        />
+      )}
       {onFindUnits && (
         <MenuRow
           leading="account-tree"
@@ -33,14 +41,6 @@ export function OtherWays({ target, deviceId, onFindUnits, onSaveAnyway }: Props
           hint={t.connection.editHint}
           // What is explained here no longer holds once the connection has changed.
           onPress={() => router.replace(`/device/${deviceId}/connection`)}
-        />
-      )}
-      {onSaveAnyway && !deviceId && (
-        <MenuRow
-          leading="bookmark-border"
-          title={t.explanation.saveAnyway}
-          hint={t.explanation.saveAnywayHint}
-          onPress={onSaveAnyway}
         />
       )}
       <TrafficRow target={target} />

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { ScanForm } from '@/hooks/scan/useScanForm';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKeepAwakeWhile } from '@/hooks/useKeepAwakeWhile';
 import { t } from '@/i18n';
-import { stopScan } from '@/services/scan/scan.service';
-import { isScanning, useScanJob } from '@/stores/scan.store';
+import { stopSurvey } from '@/services/scan/survey.service';
+import { isSurveying, useSurvey, type SurveyState } from '@/stores/survey.store';
+import { space, TOUCH_SIZE } from '@/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
@@ -11,34 +14,56 @@ import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
-export function ProgressCard(): ReactNode {
-  const job = useScanJob();
-  useKeepAwakeWhile(isScanning(job));
-  const { state, interruption } = job;
+function activityOf({ addresses: { repeat }, hosts }: SurveyState): string | null {
+  if (repeat) return t.scan.repeating[repeat.reason];
+  const busy = hosts.filter(({ state }) => state === 'looking' || state === 'searching');
+  return busy.length > 0 ? t.scan.lookingCloserAt(busy.length) : null;
+}
+
+/** It keeps its height from Start to Done, so that the rows below it stay where they are. */
+export function ProgressCard({ form }: { form: ScanForm }): ReactNode {
+  const survey = useSurvey((all) => all);
+  const { state, interruption, devices } = survey;
+  const { total, reached, probed } = survey.addresses;
+  const isRunning = isSurveying(survey);
+  const headline = (isRunning ? t.scan.soFar : t.scan.found)(devices.length);
+  const ending = (state === 'done' || state === 'cancelled') && t.scan.states[state];
+  const activity = isRunning && activityOf(survey);
+  useKeepAwakeWhile(isRunning);
+  useAnnouncement(ending ? `${ending}. ${headline}` : null);
   if (state === 'idle') return null;
-  const { total, reached, probed, repeat } = job.progress;
   return (
-    <Card>
-      <Row wrap gap="md">
-        <Column gap="sm" style={styles.meter}>
-          <Row wrap spread>
-            <Text variant="headline">{t.scan.states[state]}</Text>
-            <Text variant="value">{`${probed}/${total}`}</Text>
-          </Row>
-          <ProgressBar label={t.scan.progress} done={probed} begun={reached} total={total} />
-        </Column>
-        {isScanning(job) && (
-          <Button kind="secondary" icon="stop" label={t.scan.stop} onPress={() => stopScan()} />
+    <Card isTight>
+      <Row wrap spread gap="none" style={styles.head}>
+        <Text variant="headline" role="heading">
+          {headline}
+        </Text>
+        {isRunning && <Button kind="plain" label={t.scan.stop} onPress={stopSurvey} />}
+        {!isRunning && !form.isOpen && (
+          <Button
+            kind="plain"
+            label={t.scan.again}
+            disabled={!form.canStart}
+            onPress={form.start}
+          />
         )}
       </Row>
-      {isScanning(job) && repeat && (
-        <Text variant="small" tone="muted">
-          {t.scan.repeating[repeat.reason](repeat.left)}
+      <Column gap="sm" style={styles.body}>
+        <ProgressBar label={t.scan.progress} done={probed} begun={reached} total={total} />
+        <Text variant="caption" tone="muted">
+          {ending && <Text variant="status">{ending}</Text>}
+          {ending && ' · '}
+          <Text variant="caption" tone="muted">{`${probed}/${total}`}</Text>
+          {` ${t.scan.addresses}`}
+          {activity && ` · ${activity}`}
         </Text>
-      )}
-      {interruption && <Notice text={t.scan.interrupted[interruption]} />}
+        {interruption && <Notice text={t.scan.interrupted[interruption]} />}
+      </Column>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ meter: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });
+const styles = StyleSheet.create({
+  head: { minHeight: TOUCH_SIZE, columnGap: space.md },
+  body: { paddingBottom: space.md },
+});

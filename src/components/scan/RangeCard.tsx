@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ScanForm } from '@/hooks/scan/useScanForm';
 import { t } from '@/i18n';
+import { useSurvey } from '@/stores/survey.store';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { FieldRow, NumberField } from '../Field';
@@ -9,13 +10,14 @@ import { Column, Row } from '../Stack';
 import { TargetFields } from '../TargetFields';
 import { Text } from '../Text';
 
-export function RangeCard({
-  form,
-  isScanning,
-}: {
-  form: ScanForm;
-  isScanning: boolean;
-}): ReactNode {
+export function RangeButton(): ReactNode {
+  const hasStarted = useSurvey(({ state }) => state !== 'idle');
+  const toggle = (): void =>
+    useSurvey.current().setState(({ isRangeOpen }) => ({ isRangeOpen: !isRangeOpen }));
+  return hasStarted && <Button kind="plain" icon="tune" label={t.scan.range} onPress={toggle} />;
+}
+
+export function RangeCard({ form }: { form: ScanForm }): ReactNode {
   const { bind, hostCount, hint } = form;
   return (
     <>
@@ -34,7 +36,7 @@ export function RangeCard({
               grows
               icon="radar"
               label={t.scan.begin}
-              disabled={!form.canStart || isScanning}
+              disabled={!form.canStart}
               onPress={form.start}
             />
           </Row>

@@ -8,15 +8,17 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Field, FieldError } from '../Field';
 import { ProgressBar } from '../ProgressBar';
+import { RangeFields } from '../registers/RangeFields';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { LandmarkChooser, LandmarkLink } from './LandmarkChooser';
 
 const ICONS = { start: 'search', resume: 'play-arrow', stop: 'stop' } as const;
 
 /** How far the sweep has come, the units that it asks, and its one button. */
-export function SweepCard({ job }: { job: SweepJob }): ReactNode {
-  const { text, setText, problem, lookingFor, action, act, switchFraming } = useSweepForm(job);
+export function SweepCard({ job, isEmpty }: { job: SweepJob; isEmpty: boolean }): ReactNode {
+  const form = useSweepForm(job);
+  const { text, setText, problem, action, act, switchFraming } = form;
+  const { table, address } = job.scope.landmark;
   const online = useEnvironment((environment) => environment.online);
   const { asked, total } = job.progress;
   const isFinishing = job.status.state === 'running' && asked === total;
@@ -32,7 +34,12 @@ export function SweepCard({ job }: { job: SweepJob }): ReactNode {
         </Row>
         <ProgressBar label={t.sweep.progress} done={asked} total={total} />
       </Column>
-      {lookingFor.isOpen && <LandmarkChooser {...lookingFor} />}
+      {form.showsRegister && (
+        <>
+          <Text variant="small">{t.sweep.register.why}</Text>
+          <RangeFields text={form.register} onChange={form.typeRegister} />
+        </>
+      )}
       <Column gap="xs">
         <Text variant="small" tone="muted">
           {t.sweep.list}
@@ -62,8 +69,14 @@ export function SweepCard({ job }: { job: SweepJob }): ReactNode {
           />
         </Row>
         {error !== undefined && <FieldError text={error} />}
-        {!lookingFor.isOpen && <LandmarkLink {...lookingFor} />}
-        {job.found.length === 0 && (
+        {!form.showsRegister && (
+          <Button
+            kind="plain"
+            label={t.sweep.register.change(t.registers.place(table, address))}
+            onPress={form.showRegister}
+          />
+        )}
+        {isEmpty && (
           <Button
             kind="plain"
             label={t.sweep.otherFraming[job.target.framing]}

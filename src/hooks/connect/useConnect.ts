@@ -5,6 +5,7 @@ import { connect } from '@/services/device/connect.service';
 import type { MatchHints } from '@/services/device/matching';
 import { useTask } from '../useTask';
 import { settled, type SettledOutcome } from './askAboutConflict';
+import { whenOnline } from './whenOnline';
 
 export interface Connecting {
   /** Null while no attempt runs. */
@@ -20,10 +21,12 @@ export function useConnect(onOutcome: (outcome: SettledOutcome) => void): Connec
     stage: task.isRunning ? stage : null,
     cancel: task.cancel,
     start: (target, hints) =>
-      task.run(async (signal) => {
-        setStage('connecting');
-        const outcome = await connect(target, { signal, onStage: setStage }, hints);
-        if (!signal.aborted) onOutcome(await settled(outcome));
-      }),
+      whenOnline(() =>
+        task.run(async (signal) => {
+          setStage('connecting');
+          const outcome = await connect(target, { signal, onStage: setStage }, hints);
+          if (!signal.aborted) onOutcome(await settled(outcome));
+        })
+      ),
   };
 }

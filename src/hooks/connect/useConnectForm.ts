@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { parseAddress, parseTarget } from '@/discovery/input';
+import { hostRangeIn, parseAddress, parseTarget } from '@/discovery/input';
+import { parseScan } from '@/discovery/scan/range';
 import type { Target } from '@/modbus/target';
 import { withSavedSettings } from '@/services/device/connect.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { useSettings } from '@/stores/settings.store';
 import { pastedPortIn, withoutPort } from '../pastedPort';
 import { openOutcome } from '../routes';
+import { openSurvey } from '../scan/openSurvey';
 import { useForm, type FieldBinding } from '../useForm';
 import { useConnect, type Connecting } from './useConnect';
 
@@ -21,7 +23,7 @@ export interface ConnectForm extends Omit<Connecting, 'start'> {
 }
 
 export function useConnectForm(): ConnectForm {
-  const { port, unitId, timeoutMs } = useSettings();
+  const { port, unitId, timeoutMs, concurrency } = useSettings();
   const canConnect = useEnvironment(({ online }) => online);
   const form = useForm<keyof Target>({
     host: '',
@@ -34,6 +36,13 @@ export function useConnectForm(): ConnectForm {
   const [showsProblems, setShowsProblems] = useState(false);
   const { start, ...connecting } = useConnect(openOutcome);
   const target = parseTarget(form.fields);
+  // A whole range in the address field is surveyed.
+  const range = hostRangeIn(form.fields.host);
+  const scan = range && parseScan({ ...form.fields, ...range, concurrency: String(concurrency) });
+  const rangeProblem = scan && !scan.ok && scan.problem.end;
+  const problems = target.ok
+    ? undefined
+    : { ...target.problem, ...(scan && { host: rangeProblem || undefined }) };
 
   const tidy = (text: string): void => {
     const address = parseAddress(text);
@@ -43,7 +52,7 @@ export function useConnectForm(): ConnectForm {
   };
 
   const bind: ConnectForm['bind'] = (field) => {
-    const binding = form.bind(field, showsProblems && !target.ok ? target.problem : undefined);
+    const binding = form.bind(field, showsProblems ? problems : undefined);
     if (field !== 'port') return binding;
     return {
       ...binding,
@@ -62,11 +71,12 @@ export function useConnectForm(): ConnectForm {
     },
     tidy: () => tidy(form.fields.host),
     submit: () => {
-      setShowsProblems(!target.ok);
-      if (!target.ok || !canConnect) return;
+      setShowsProblems(!target.ok && !scan?.ok);
+      if (!target.ok && !scan?.ok) return;
       tidy(form.fields.host);
       Keyboard.dismiss();
-      start(withSavedSettings(target.value));
+      if (scan?.ok) openSurvey(scan.value);
+      if (target.ok) start(withSavedSettings(target.value));
     },
   };
 }

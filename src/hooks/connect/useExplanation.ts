@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { causeOf, type FailedAttempt } from '@/discovery/checks/causes';
 import { isSameTarget, type CheckReport } from '@/discovery/checks/checks';
+import type { Finding } from '@/discovery/identify/inspect';
 import type { GuideSettings } from '@/i18n/en/guides';
 import { isDenial } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
-import { checkFailure } from '@/services/device/checks.service';
+import { checkFailure, isCure } from '@/services/device/checks.service';
 import { withSavedSettings } from '@/services/device/connect.service';
 import { keepTrying } from '@/services/device/retry.service';
-import { saveFinding } from '@/services/device/saving.service';
 import { setFailedConnect, type FailedConnect } from '@/stores/drafts.store';
 import type { Device } from '@/types/device.types';
 import { useKeepAwakeWhile } from '../useKeepAwakeWhile';
-import { reportError, useIsLive, useTask } from '../useTask';
+import { useIsLive, useTask } from '../useTask';
 import { settled, type SettledOutcome } from './askAboutConflict';
 import { useChecks } from './useChecks';
 import { useConnect, type Connecting } from './useConnect';
@@ -21,10 +21,9 @@ export interface Explanation {
   report: CheckReport | null;
   stopChecks(): void;
   connecting: Connecting;
-  connectTo(target: Target): void;
+  /** `listed` is what the checks found there. */
+  connectTo(target: Target, listed?: Finding): void;
   connectWith(settings: GuideSettings): void;
-  /** For a device that answers only at its own addresses. */
-  saveAnyway(): void;
   /** The targets of "Keep trying" while it runs. */
   retrying: Target[] | null;
   hasGivenUp: boolean;
@@ -35,20 +34,15 @@ export interface Explanation {
 
 const answerOf = ({ target, fault }: FailedAttempt): string => `${target.port} ${causeOf(fault)}`;
 
-async function leaveFor(
-  device: Device,
-  { deviceId = '', isOverDevice }: FailedConnect
-): Promise<void> {
-  const { id } = device;
-  if (id === deviceId) return isOverDevice ? router.back() : router.replace(`/device/${id}`);
-  router.replace(`/device/${id}`);
+function leaveFor({ id }: Device, { deviceId, isOverDevice }: FailedConnect): void {
+  if (id === deviceId && isOverDevice) router.back();
+  else router.replace(`/device/${id}`);
 }
 
 export function useExplanation(failure: FailedConnect): Explanation {
   const [ownTarget] = useState(failure.target);
   const { report, start: startChecks, stop: stopChecks } = useChecks();
   const retry = useTask();
-  const saving = useTask();
   const [retryTargets, setRetryTargets] = useState<Target[]>([]);
   const [hasGivenUp, setGivenUp] = useState(false);
   useKeepAwakeWhile(retry.isRunning);
@@ -71,7 +65,7 @@ export function useExplanation(failure: FailedConnect): Explanation {
   });
   const conclude = (outcome: SettledOutcome): void => {
     if (outcome.kind === 'failed') setFailedConnect(failureAfter(outcome));
-    else leaveFor(outcome.device, failure).catch(reportError);
+    else leaveFor(outcome.device, failure);
   };
   const connecting = useConnect(conclude);
 
@@ -80,9 +74,9 @@ export function useExplanation(failure: FailedConnect): Explanation {
     retry.cancel();
     connecting.cancel();
   };
-  const connectTo = (target: Target): void => {
+  const connectTo = (target: Target, listed?: Finding): void => {
     stopAll();
-    connecting.start(target, { anyUnit: true });
+    connecting.start(target, { listed, cures: failure.deviceId });
   };
   const targetWith = ({ port, unitId, timeoutMs = 0, pauseMs, framing }: GuideSettings): Target => {
     const target = withSavedSettings({ ...ownTarget, port, unitId });
@@ -102,9 +96,11 @@ export function useExplanation(failure: FailedConnect): Explanation {
       const next = failureAfter(nearest);
       const checks = check(next);
       setFailedConnect(next);
-      if ((await checks).offers.length > 0 && !signal.aborted) retry.cancel();
+      const { offers } = await checks;
+      if (offers.some((offer) => isCure(offer, failure.deviceId)) && !signal.aborted)
+        retry.cancel();
     };
-    const outcome = await keepTrying(targets, { signal, onRound });
+    const outcome = await keepTrying(targets, { signal, onRound, deviceId: failure.deviceId });
     if (signal.aborted) return;
     if (outcome) conclude(await settled(outcome));
     else setGivenUp(true);
@@ -116,11 +112,6 @@ export function useExplanation(failure: FailedConnect): Explanation {
     connecting,
     connectTo,
     connectWith: (settings) => connectTo(targetWith(settings)),
-    saveAnyway: () => {
-      stopAll();
-      const finding = { kind: 'modbus', isCertain: false } as const;
-      saving.run(async () => conclude(await settled(await saveFinding(failure.target, finding))));
-    },
     retrying: retry.isRunning ? retryTargets : null,
     hasGivenUp,
     startRetrying: (settings) => {

@@ -1,33 +1,66 @@
 import { useState } from 'react';
 import type { Stage } from '@/discovery/identify/inspect';
-import { isGateway } from '@/discovery/scan/scan-result';
-import { connectionFor, noteFailure, type ResultRow } from '@/services/scan/scan-rows';
-import { useConnect } from '../connect/useConnect';
+import { targetsOf } from '@/discovery/scan/range';
+import { connect, type ConnectOutcome } from '@/services/device/connect.service';
+import { saveFinding } from '@/services/device/saving.service';
+import { handOverFigures } from '@/services/scan/findings.service';
+import type { ListedDevice } from '@/services/scan/survey-rows';
+import { takingSurveyAlong } from '@/services/scan/survey.service';
+import { useSurvey } from '@/stores/survey.store';
+import type { SurveyedHost } from '@/survey/report';
+import { settled } from '../connect/askAboutConflict';
+import { whenOnline } from '../connect/whenOnline';
 import { openExplanation, openOutcome } from '../routes';
-import { openSweep } from '../sweep/openSweep';
+import { useTask } from '../useTask';
+
+/** An older finding is not saved as it is: the device may have gone, or been swapped. */
+const FRESH_MS = 2 * 60 * 1000;
 
 export interface RowOpener {
   /** How far the tapped row's attempt has come; null for the others. */
   stageOf(key: string): Stage | null;
-  open(row: ResultRow): void;
+  openFound(device: ListedDevice): void;
+  openHost(host: SurveyedHost): void;
 }
 
-/** A tapped device is asked again, as Connect would: it may have gone since the scan. */
 export function useOpenRow(): RowOpener {
+  const task = useTask();
+  const settings = useSurvey((survey) => survey.settings);
   const [tappedKey, setTappedKey] = useState<string | null>(null);
-  const { stage, start, cancel } = useConnect((outcome) => {
-    if (outcome.kind === 'failed') noteFailure(outcome);
-    openOutcome(outcome);
-  });
-  return {
-    stageOf: (key) => (key === tappedKey ? stage : null),
-    open: (row) => {
-      const { key, target, inspection } = row;
-      if (isGateway(row)) return openSweep(target);
-      if (inspection.kind === 'failed') return openExplanation({ target, fault: inspection.fault });
-      if (key !== tappedKey && stage) cancel();
+  const [stage, onStage] = useState<Stage>('connecting');
+
+  const open = (key: string, reach: (signal: AbortSignal) => Promise<ConnectOutcome>): void => {
+    if (key !== tappedKey && task.isRunning) task.cancel();
+    task.run(async (signal) => {
       setTappedKey(key);
-      start(...connectionFor(row));
+      onStage('connecting');
+      const reached = await reach(signal);
+      if (signal.aborted) return;
+      const outcome = await takingSurveyAlong(() => settled(reached));
+      handOverFigures();
+      openOutcome(outcome);
+    });
+  };
+
+  return {
+    stageOf: (key) => (task.isRunning && key === tappedKey ? stage : null),
+    openFound: ({ found: { key, target, finding, state, seenAt } }) => {
+      const others = useSurvey
+        .current()
+        .getState()
+        .devices.filter((each) => each.key !== key);
+      if (state === 'read' && Date.now() - seenAt < FRESH_MS) {
+        open(key, () => saveFinding(target, finding, others));
+      } else {
+        whenOnline(() =>
+          open(key, (signal) => connect(target, { signal, onStage }, { listed: finding }))
+        );
+      }
+    },
+    openHost: ({ host, failure }) => {
+      if (failure) return openExplanation(failure);
+      const [target] = settings ? targetsOf({ ...settings, start: host, end: host }) : [];
+      if (target) whenOnline(() => open(host, (signal) => connect(target, { signal, onStage })));
     },
   };
 }

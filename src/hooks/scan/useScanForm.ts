@@ -1,8 +1,12 @@
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { hostRangeIn } from '@/discovery/input';
 import { countHosts, parseScan, suggestRange, type ScanSettings } from '@/discovery/scan/range';
-import { startScan } from '@/services/scan/scan.service';
+import { startSurvey } from '@/services/scan/survey.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { useSettings } from '@/stores/settings.store';
+import { isSurveying, useSurvey } from '@/stores/survey.store';
 import { pastedPortIn, withoutPort } from '../pastedPort';
 import { useForm, type FieldBinding, type Form } from '../useForm';
 import { reportError } from '../useTask';
@@ -15,8 +19,8 @@ export interface ScanForm {
   hostCount: number | null;
   hint: 'no-wifi' | 'narrowed' | null;
   canStart: boolean;
-  /** Starts a scan, after making `changes` to the form. */
-  start(changes?: ScanChanges): void;
+  isOpen: boolean;
+  start(): void;
 }
 
 export function useScanForm(): ScanForm {
@@ -29,6 +33,23 @@ export function useScanForm(): ScanForm {
   const parsed = parseScan(form.fields);
   const isRangeTyped = form.typed.start !== undefined;
   const pastedPort = pastedPortIn(form.fields.start, form.fields.end);
+  const isBusy = useSurvey(isSurveying);
+  const isOpen = useSurvey(({ state, isRangeOpen }) => state === 'idle' || isRangeOpen);
+
+  // Connect, a guide and the explanation start surveys too, and the form shows their settings.
+  const started = useSurvey((survey) => survey.settings);
+  const [followed, setFollowed] = useState<ScanSettings | null>(null);
+  if (started && started !== followed) {
+    setFollowed(started);
+    if (!parsed.ok || !shallow(parsed.value, started)) {
+      const changes = Object.entries(started).map(([field, value]) => [field, String(value)]);
+      form.change(
+        Object.fromEntries(
+          changes.filter(([field, text]) => text !== form.fields[field as keyof ScanSettings])
+        )
+      );
+    }
+  }
 
   /** A port that is chosen now replaces one that was pasted into the range. */
   const withRange = (changes: ScanChanges): ScanChanges =>
@@ -44,23 +65,21 @@ export function useScanForm(): ScanForm {
         return { ...binding, value: pastedPort ?? binding.value, onChangeText };
       }
       if (field !== 'start' && field !== 'end') return binding;
+      const range = hostRangeIn(form.fields.start) ?? form.fields;
       return {
-        value: binding.value,
+        value: field === 'end' ? range.end : binding.value,
         problem: isRangeTyped ? binding.problem : undefined,
         // The range is one thing: once either end is typed, a network change moves neither.
-        onChangeText: (text) =>
-          form.change({ start: form.fields.start, end: form.fields.end, [field]: text }),
+        onChangeText: (text) => form.change({ start: range.start, end: range.end, [field]: text }),
       };
     },
     hostCount: parsed.ok ? countHosts(parsed.value) : null,
     hint: lacksWifi ? 'no-wifi' : isNarrowed && !isRangeTyped ? 'narrowed' : null,
-    canStart: parsed.ok && online,
-    start: (changes = {}) => {
-      form.change(withRange(changes));
-      const settings = parseScan({ ...form.fields, ...withRange(changes) });
-      if (!settings.ok || !online) return;
+    canStart: parsed.ok && online && !isBusy,
+    isOpen,
+    start: () => {
       Keyboard.dismiss();
-      startScan(settings.value).catch(reportError);
+      if (parsed.ok) startSurvey(parsed.value).catch(reportError);
     },
   };
 }

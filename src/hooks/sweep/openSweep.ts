@@ -4,7 +4,7 @@ import { USUAL_BASE } from '@/discovery/identify/probe';
 import { ALL_UNITS } from '@/discovery/units/unit-list';
 import type { Target } from '@/modbus/target';
 import { landmarkOf } from '@/services/device/landmark';
-import { startSweep } from '@/services/sweep/sweep.service';
+import { startSweep } from '@/services/scan/sweep.service';
 import type { Device } from '@/types/device.types';
 import { reportError } from '../useTask';
 

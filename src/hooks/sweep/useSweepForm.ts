@@ -1,19 +1,23 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { hasAnswered, type SweptUnit } from '@/discovery/units/examiner';
+import { parseRange, type RangeText } from '@/discovery/input';
 import { isSameLandmark } from '@/discovery/units/landmarks';
 import { formatUnitList, parseUnitList, type UnitListProblem } from '@/discovery/units/unit-list';
 import { otherFraming } from '@/discovery/usual';
-import { resumeSweep, startSweep, stopSweep } from '@/services/sweep/sweep.service';
+import { resumeSweep, startSweep, stopSweep } from '@/services/scan/sweep.service';
 import type { SweepJob } from '@/stores/sweep.store';
 import { reportError } from '../useTask';
-import { useLandmarkChoice, type LandmarkChoice } from './useLandmarkChoice';
 
 export interface SweepForm {
   text: string;
   setText(text: string): void;
   problem?: UnitListProblem;
-  lookingFor: LandmarkChoice;
+  /** What every unit is asked for. */
+  register: RangeText;
+  typeRegister(changes: Partial<RangeText>): void;
+  /** Its fields fill a small screen, so they show only until the search starts. */
+  showsRegister: boolean;
+  showRegister(): void;
   /** What the one button does now. */
   action: 'start' | 'resume' | 'stop';
   act(): void;
@@ -21,29 +25,30 @@ export interface SweepForm {
   switchFraming(): void;
 }
 
-export function useSweepForm({ target, scope, status, progress, found }: SweepJob): SweepForm {
-  const [typed, setText] = useState<string>();
+export function useSweepForm({ target, scope, status, progress }: SweepJob): SweepForm {
+  const [text, setText] = useState(() => formatUnitList(scope.units));
+  const [register, setRegister] = useState((): RangeText => {
+    const { table, address, count } = scope.landmark;
+    return { table, address: String(address), count: String(count) };
+  });
   const [showsProblem, setShowsProblem] = useState(false);
-  const lookingFor = useLandmarkChoice(scope.landmark);
-  const { landmark } = lookingFor;
-  const text = typed ?? formatUnitList(scope.units);
-  const list = parseUnitList(text);
+  const [showsRegister, setShowsRegister] = useState(false);
+  const [list, landmark] = [parseUnitList(text), parseRange(register)];
   const isSameList = list.ok && formatUnitList(list.value) === formatUnitList(scope.units);
-  const asksTheSame = landmark !== undefined && isSameLandmark(landmark, scope.landmark);
-  const isUnchanged = isSameList && asksTheSame;
-  const isUnfinished = isUnchanged && (status.state !== 'done' || progress.asked < progress.total);
-  const action = !isUnfinished ? 'start' : status.state === 'running' ? 'stop' : 'resume';
+  const isUnchanged = isSameList && landmark.ok && isSameLandmark(landmark.value, scope.landmark);
+  const hasMore = status.state !== 'done' || progress.asked < progress.total;
+  const action = !(isUnchanged && hasMore)
+    ? 'start'
+    : status.state === 'running'
+      ? 'stop'
+      : 'resume';
 
   const start = async (): Promise<void> => {
     setShowsProblem(!list.ok);
-    if (!list.ok || !landmark) return;
+    if (!list.ok || !landmark.ok) return;
     Keyboard.dismiss();
-    lookingFor.setOpen(false);
-    const units = list.value;
-    const willBeFoundAgain = (unit: SweptUnit): boolean =>
-      asksTheSame && units.includes(unit.target.unitId) && hasAnswered(unit, landmark);
-    const kept = found.filter((unit) => !willBeFoundAgain(unit));
-    await startSweep(target, { ...scope, units, landmark }, kept);
+    setShowsRegister(false);
+    await startSweep(target, { ...scope, units: list.value, landmark: landmark.value });
   };
   const actions = { start, resume: resumeSweep, stop: async () => stopSweep() };
 
@@ -51,7 +56,10 @@ export function useSweepForm({ target, scope, status, progress, found }: SweepJo
     text,
     setText,
     problem: showsProblem && !list.ok ? list.problem : undefined,
-    lookingFor,
+    register,
+    typeRegister: (changes) => setRegister({ ...register, ...changes }),
+    showsRegister,
+    showRegister: () => setShowsRegister(true),
     action,
     switchFraming: () => {
       const framing = otherFraming(target);

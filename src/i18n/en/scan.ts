@@ -9,39 +9,57 @@ export const scan = {
   hosts: (hosts: number): string => count(hosts, 'host'),
   narrowed: `This network has over ${MAX_SCAN_HOSTS} hosts, so the range is the phone’s own /24.`,
   begin: 'Start',
+  again: 'Start again',
   stop: 'Stop',
+  range: 'Range',
   readOnly:
     'A scan only reads, but a device that allows a single client may briefly drop its other one.',
   progress: 'Scan progress',
-  states: { running: 'Scanning', done: 'Done', cancelled: 'Stopped' },
-  repeating: {
-    'poor-link': (left: number): string =>
-      `The Wi-Fi is slow or loses packets, so silent hosts are tried again: ${left} left.`,
-    'nothing-found': (left: number): string =>
-      `No device has answered yet, so silent hosts are tried again: ${left} left.`,
-  },
+  states: { done: 'Done', cancelled: 'Stopped' },
+  soFar: (devices: number): string =>
+    devices === 0 ? 'Scanning' : `${count(devices, 'device')} so far`,
+  found: (devices: number): string =>
+    devices === 0 ? 'No devices found' : `Found ${count(devices, 'device')}`,
+  addresses: 'addresses',
+  lookingCloserAt: (hosts: number): string => `looking closer at ${hosts}`,
+  repeating: { 'poor-link': 'poor Wi-Fi, retrying', 'nothing-found': 'asking again' },
   interrupted: {
     'no-route':
-      'Incomplete: there was no route to some hosts. Check the Wi-Fi, then start again to cover every host.',
+      'Incomplete: the network stopped answering. Check the Wi-Fi, then start again to cover every host.',
     denied: 'Incomplete: the phone blocked the scan.',
     background:
       'Incomplete: the scan stopped when the app left the screen. Start again to cover every host.',
     network:
       'Incomplete: the scan stopped when the network changed. Start again to cover every host.',
   },
-  found: (devices: number): string => `Found ${count(devices, 'device')}`,
-  mute: 'No Modbus answer',
+  sections: { found: 'Found', silent: 'There, but no Modbus' },
+  unit: (unitId: number): string => `unit\u00a0${unitId}`,
+  reading: { reading: 'Reading…', unread: 'Not read', read: null },
+  isSaved: 'saved',
+  movedFrom: (place: string): string => `Moved here from ${place}`,
+  gateway: (devices: number): string => `Gateway, ${count(devices, 'device')}`,
+  unitsToGo: (units: number): string => `${count(units, 'unit')} to go`,
+  low: (devices: number): string => `${devices} ${devices === 1 ? 'is' : 'are'} low`,
+  lookingCloser: 'Open, looking closer…',
+  emptyGateway: {
+    searching: 'Gateway, looking for its devices…',
+    ended: 'Gateway, no device found',
+  },
+  notChecked: 'Not fully checked',
+  how: 'How',
+  why: 'Why',
+  closed: (hosts: number): string => `${count(hosts, 'host')} with closed ports`,
+  closedHint: 'An inverter may be among them',
+  unitsLeft: (units: string): string => `Not asked: units ${units}`,
+  manyUnitsLeft: (units: number): string => `${count(units, 'unit')} not asked`,
+  cutShort: 'The search was cut short',
+  keepSearching: 'Keep searching',
   address: ({ host, port }: Endpoint, scannedPort: number): string =>
     port === scannedPort ? host : `${host}:${port}`,
   refused: (hosts: number, port: number): string => `${count(hosts, 'host')} refused port ${port}`,
-  refusedBadge: 'Refused',
-  tryPorts: (ports: readonly number[]): string => `Scan again, with ${ports.join(' and ')} too`,
-  triedPorts: (ports: readonly number[]): string =>
-    `Also tried on ${ports.join(' and ')}, which some makers use.`,
-  refusedPort: (port: number): string => `Port ${port} is closed`,
   sunspecOn: (unitId: number): string => `SunSpec, unit ${unitId}`,
   noUnit: (unitId: number): string => `Gateway, no device on unit ${unitId}`,
-  latency: (latencyMs: number): string => `${latencyMs} ms`,
-  saved: (name: string | null): string => (name ? `Saved as ${name}` : 'Saved'),
-  savedBehind: (devices: number): string => `${devices} saved`,
+  saveAll: (devices: number): string => (devices === 1 ? 'Save' : `Save all ${devices}`),
+  saveMore: (devices: number): string => `Save ${devices} more`,
+  saved: (devices: number): string => `Saved ${count(devices, 'device')}`,
 };

@@ -1,6 +1,5 @@
 import { SWEEP_LIMITS, type UnitListProblem } from '@/discovery/units/unit-list';
 import type { Target } from '@/modbus/target';
-import { count } from './plural';
 
 function listProblem(problem: UnitListProblem): string {
   switch (problem.kind) {
@@ -16,24 +15,20 @@ function listProblem(problem: UnitListProblem): string {
 }
 
 export const sweep = {
-  open: 'Find all units',
-  openHint: 'Every device behind this address',
+  open: 'Search units',
+  openHint: 'By unit ID, or by a register of their own',
   title: 'Units',
   where: ({ host, port, framing }: Target): string =>
     `${host}:${port}${framing === 'rtu' ? ' · RTU over TCP' : ''}`,
   list: 'Unit IDs, such as 1-12,31',
   listProblem,
   start: 'Search',
-  resume: 'Continue',
+  resume: 'Keep searching',
   stop: 'Stop',
   otherFraming: { tcp: 'Search with RTU over TCP', rtu: 'Search with Modbus TCP' },
-  missing: {
-    open: 'Missing a device?',
-    why: 'Some devices answer only their own registers, and look absent. Choose what to ask for, and search again. The rows stay.',
-    chosen: (what: string): string => `Looking for ${what}. Change`,
-    lookFor: 'Look for',
-    sunspec: 'SunSpec',
-    typed: 'Another register',
+  register: {
+    change: (place: string): string => `Asking for ${place.toLowerCase()}. Change`,
+    why: 'Some devices answer only their own registers. Enter one from the maker’s list.',
   },
   progress: 'Units asked',
   states: {
@@ -50,18 +45,5 @@ export const sweep = {
   mayDiffer: 'The other units are being asked, in case one differs.',
   nothingFound:
     'No unit answered. Check the devices’ power, wiring and baud rate, and that Modbus is enabled.',
-  found: (devices: number): string => `${devices} found`,
   unit: (unitId: number): string => `Unit ${unitId}`,
-  isSaved: 'Saved',
-  saveAll: 'Save all',
-  saving: (done: number, total: number): string => `Saving ${done} of ${total}…`,
-  saved: (devices: number): string => `Saved ${count(devices, 'device')}`,
-  notSaved: (units: string): string =>
-    `Not saved, since there was no answer this time: unit ${units}.`,
-  moved: {
-    title: (devices: number): string => `Have ${devices} devices moved?`,
-    body: (host: string): string =>
-      `They are saved at another address, and now answer at ${host}. Moving keeps their names and write logs.`,
-    move: 'Move them here',
-  },
 };

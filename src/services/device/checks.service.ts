@@ -1,18 +1,26 @@
 import type { FailedAttempt } from '@/discovery/checks/causes';
-import type { CheckOptions, CheckReport } from '@/discovery/checks/checks';
+import type { CheckOptions, CheckReport, FoundDevice } from '@/discovery/checks/checks';
 import { followUp } from '@/discovery/checks/follow-up';
 import { t } from '@/i18n';
 import { appInfo } from '@/platform/appInfo';
+import { findDevice } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
 import type { Device } from '@/types/device.types';
 import { timestamp } from '@/utils/time';
 import { pool } from '../app/network.service';
+import { likenessOf } from './matching';
 
 export function checkFailure(
   { target, fault }: FailedAttempt,
   options: CheckOptions
 ): Promise<CheckReport> {
   return followUp(pool, target, { kind: 'failed', fault }, options);
+}
+
+/** Whether an offer reaches the device that the user is after, and not a neighbour of a saved one. */
+export function isCure({ finding }: FoundDevice, deviceId = ''): boolean {
+  const device = findDevice(deviceId);
+  return !device || likenessOf(device, finding) === 'same';
 }
 
 export function checkForSunSpec(device: Device, options: CheckOptions): Promise<CheckReport> {
