@@ -53,7 +53,7 @@ export const eastron = (values = {}) =>
   }).set('holding', 10, FLOAT_THREE);
 
 /** A named value, as the form or a file would give it. */
-export const namedValue = (name, address, more = {}) => ({
+export const namedValue = (name: string, address: number, more = {}) => ({
   name,
   table: 'holding',
   address,

@@ -183,6 +183,7 @@ function phaseTable(part: Part): TableText {
 
 function inputTable(part: Part): TableText {
   const inputs = inputNumbersOf(part.values);
+  const totalName = part.hasBatteryOnDcSide ? t.overview.solarAndBattery : t.overview.allInputs;
   const plans = inputs.map((input): RowPlan => {
     const hasAlarm = part.alarms.some((alarm) => alarm.input === input);
     const isIdle = part.notes.some(
@@ -191,7 +192,7 @@ function inputTable(part: Part): TableText {
     const isOnlyOne = inputs.length === 1 && input === 1 && !part.inputNames[input];
     return {
       prefix: `dc${input}`,
-      name: isOnlyOne ? t.overview.allInputs : inputName(part, input),
+      name: isOnlyOne ? totalName : inputName(part, input),
       flag: hasAlarm ? 'alarm' : isIdle ? 'note' : null,
     };
   });

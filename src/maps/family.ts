@@ -80,6 +80,8 @@ export interface Family extends RegisterMap {
   recognise(read: ReadWords): Promise<Identity | null>;
   /** Whether inputs share a tracker, so that one with voltage and no current is normal. */
   pairsInputs?(identity: Identity, valueOf: ValueOf): boolean;
+  /** For a row "Firmware" that is not text. */
+  firmwareIn?(words: number[]): string | null;
   /** Who answers, in one request, for a family whose `recognise` takes several. */
   recheck?(read: ReadWords, saved: Identity): Promise<Identity | null>;
 }

@@ -29,13 +29,16 @@ test.each([
     huawei(),
     ['30071+2', '32008+3', '32016+4', '32064+52', '37100+15', '37760+7'],
   ],
-  ['sungrow-sh', sungrowSh(), ['5001+35', '5114+2', '5213+29', '5452+1', '12999+80']],
-  ['sungrow-sg', sungrowSg(), ['5001+37', '5044+56', '5114+23']],
+  ['sungrow-sh', sungrowSh(), ['5001+35', '5213+29', '5452+1', '12999+80', '5114+2']],
+  ['sungrow-sg', sungrowSg(), ['5001+37', '5044+56', '5114+2', '5116+21']],
   ['goodwe-et', goodwe(), ['35103+92', '36004+23', '37006+8']],
   ['eastron-sdm630', eastron(), ['0+18', '52+24']],
-])('%s takes one request for each block', async (id, registers, requests) => {
-  expect((await readFamily(id, registers)).requests).toEqual(requests);
-});
+])(
+  '%s takes one request for each block, and then asks for what it has found fitted',
+  async (id, registers, requests) => {
+    expect((await readFamily(id, registers)).requests).toEqual(requests);
+  }
+);
 
 describe('a Huawei', () => {
   const roles = (values) => readFamily('huawei-sun2000', huawei(values));

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { ModbusError } from '@/modbus/errors';
+import { victron } from '@testing/hybrids';
 import { eastron, goodwe, huawei, sungrowSg, sungrowSh } from '@testing/maps';
 import { finish, range, SEEDED, withFakeTimers } from '@testing/protocol';
 import { RegisterMap } from '@tools/stand-in/registers';
@@ -33,6 +34,9 @@ const DEVICES = [
     'goodwe-et | GoodWe | ETU 8 kW | 98000ETU000W0001 | 02041-17-S00',
     goodwe().set('holding', 35011, [0]),
   ],
+  ['victron-gx | Victron | GX | c0619ab00001 | v3.50', victron({ Firmware: 0x03500000 })],
+  ['huawei-sun2000 | Huawei | EDF ESS 6 | HV2100000001 | V100R001', huawei({ Model: 'EDF ESS 6' })],
+  ['sungrow-sh | Sungrow | MG10RL | A2200000001 | ', sungrowSh({ 'Model code': 0x0d2a })],
   ['eastron-sdm630 | Eastron | SDM630 | 21000001 | ', eastron()],
   ['eastron-sdm630 |  | SDM-type meter |  | ', eastron({ 'Model code': 0, 'Serial number': 0 })],
 ];
@@ -57,6 +61,8 @@ test.each([
   ['a Sungrow code with no such wiring', sungrowSh({ Wiring: 3 })],
   ['a GoodWe string inverter', goodwe({ 'Serial number': '58000DTU000W0001' })],
   ['a GoodWe without a rating', goodwe({ 'Rated power': 0 })],
+  ['a Victron with no such source', victron({ 'AC source': 4 })],
+  ['the first SDM72', eastron({ 'Model code': 0x0084 })],
   ['an SDM120', eastron({ 'Model code': 0x0020 })],
   ['a meter with no such wiring', eastron().set('holding', 10, [0x4080, 0])],
   ['a meter with no frequency', eastron({ Frequency: 0 })],

@@ -51,7 +51,8 @@ export async function withFirmware(found: Recognition, read: ReadWords): Promise
   if (!family || !row) return found;
   const rested = readAs(read, { restMs: family.restMs });
   const words = await unlessRefused(rested(row.address, sizeOfType(row.type), row.table));
-  const firmware = words && textIn(words, 0, words.length);
+  const firmware =
+    words && (family.firmwareIn ? family.firmwareIn(words) : textIn(words, 0, words.length));
   return { ...found, identity: { ...found.identity, firmware } };
 }
 

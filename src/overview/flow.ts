@@ -88,7 +88,7 @@ export function runningStateOf(inverter: Part, parts: readonly Part[]): State {
   const flow = flowOf(parts);
   const [power, discharge] = [numberOf(inverter.values.power) ?? 0, numberOf(flow.battery)];
   if ((numberOf(flow.solar) ?? power - (discharge ?? 0)) > DARK_WATTS) return 'producing';
-  const fromBattery = hasBattery ? (discharge ?? power) : 0;
+  const fromBattery = discharge ?? (hasBattery && flow.solar ? power : 0);
   if (fromBattery > 0) return 'discharging';
   if (power > 0) return 'producing';
   return fromBattery < 0 ? 'charging' : 'standby';

@@ -65,7 +65,7 @@ export function summaryOf(parts: readonly Part[], readAt: number): Summary | nul
   const state = first.isOld ? null : first.state;
   return {
     role: first.role,
-    figure: first.isOld ? null : numberOf(mainFigureOf(first)),
+    figure: first.isOld || first.role === 'combiner' ? null : numberOf(mainFigureOf(first)),
     state: hasFault ? 'fault' : state,
     alarms,
     ...(hasOldAlarms && { hasOldAlarms }),

@@ -196,6 +196,17 @@ describe('a Fronius', () => {
     expect((await read(registers)).flow).toEqual(flow);
   });
 
+  test('Symo Hybrid may give a current below zero', async () => {
+    const registers = sunSpecOf(
+      'Fronius',
+      'Symo Hybrid 4.0',
+      acModel({}),
+      inputsModel(['String 1', 90, 0])
+    );
+    registers.write(160, { 'module[0].DCA': -3 });
+    expect((await read(registers)).values['dc1-amps']).toBe(-0.03);
+  });
+
   test('gives an old solar power, not a smaller one, where an input is refused', async () => {
     const units = froniusGen24();
     const refused = hole(units[1].slot(160, 'module[1].DCW').start);

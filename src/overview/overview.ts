@@ -30,7 +30,7 @@ function stateOf(all: DatedFacts[]): State | null {
 const rankOf = ({ isOld, comesFirst }: DatedFacts): number =>
   2 * Number(isOld) + Number(!comesFirst);
 
-function partOf(described: DatedFacts[]): Part[] {
+function partOf(described: DatedFacts[], hasBattery: boolean): Part[] {
   const all = [0, 1, 2, 3].flatMap((rank) => described.filter((facts) => rankOf(facts) === rank));
   const main = all.find(({ provesPart }) => provesPart);
   if (!main) return [];
@@ -65,7 +65,7 @@ function partOf(described: DatedFacts[]): Part[] {
       isOld,
       ...(unread.includes('alarm') && { hasUnreadAlarms: true }),
       isAtGrid: stated('isAtGrid'),
-      hasBatteryOnDcSide: stated('hasBatteryOnDcSide'),
+      hasBatteryOnDcSide: hasBattery && stated('hasBatteryOnDcSide'),
       runsAllNight: stated('runsAllNight'),
       positiveGrid: stated('positiveGrid'),
       // A sign holds only for the source that gave the figure.
@@ -90,7 +90,13 @@ export function overviewOf(reads: readonly FeedReading[]): Part[] {
     reads.some(({ lastKnown }) => lastKnown) ? reads.map(asLastKnown) : [],
   ].flatMap((each) => withInputsNumbered(each.flatMap(factsOf)));
   const keys = new Set(described.filter(({ provesPart }) => provesPart).map(({ key }) => key));
-  const parts = [...keys].flatMap((key) => partOf(described.filter((facts) => facts.key === key)));
+  const hasBattery = described.some(({ role, provesPart }) => role === 'battery' && provesPart);
+  const parts = [...keys].flatMap((key) =>
+    partOf(
+      described.filter((facts) => facts.key === key),
+      hasBattery
+    )
+  );
   return parts.map((part) =>
     part.state === 'producing' ? { ...part, state: runningStateOf(part, parts) } : part
   );

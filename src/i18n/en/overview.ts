@@ -102,6 +102,7 @@ export const overview = {
   inputs: (inputs: number[]): string[] =>
     inputs.map((input, index) => `${index === 0 ? 'Inputs ' : ''}${input}`),
   allInputs: 'Input',
+  solarAndBattery: 'Solar and battery',
   quantities: { volts: 'voltage', 'line-volts': 'line voltage', amps: 'current', watts: 'power' },
   lineVolts: 'V L–L',
   outOfRange,

@@ -64,9 +64,28 @@ export function furtherStrings(...addresses: number[]): FamilyRow[] {
     // A WiNet-S gives zeros where it serves nothing. A later voltage or marker shows a true 0.
     const isServed = (valueOf: ValueOf): boolean =>
       voltages.slice(index).some((name) => valueOf(name) ?? true);
+    // Most models mark the third as absent, which saves this block's request.
+    const isFitted = (valueOf: ValueOf): boolean =>
+      Number.isFinite(valueOf(`String ${Math.min(n - 1, 4)} voltage`));
     return rowsIn('input', 'low-first', [
-      [address, `String ${n} voltage`, 'uint16', 0.1, 'V', when(isServed, `dc${n}-volts`)],
-      [address + 1, `String ${n} current`, 'uint16', 0.1, 'A', when(isServed, `dc${n}-amps`)],
+      [
+        address,
+        `String ${n} voltage`,
+        'uint16',
+        0.1,
+        'V',
+        when(isServed, `dc${n}-volts`),
+        { isFitted },
+      ],
+      [
+        address + 1,
+        `String ${n} current`,
+        'uint16',
+        0.1,
+        'A',
+        when(isServed, `dc${n}-amps`),
+        { isFitted },
+      ],
     ]);
   });
 }

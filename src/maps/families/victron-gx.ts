@@ -70,6 +70,13 @@ export const victronGx: Family = {
     return serial === null ? null : { ...saved, serial };
   },
 
+  // 0x0350 is v3.50. The second word counts its test builds.
+  firmwareIn([version = 0, build = 0]) {
+    if (version === 0) return null;
+    const release = `v${version.toString(16).replace(/..$/, '.$&')}`;
+    return build === 0 ? release : `${release}~${build.toString(16)}`;
+  },
+
   derive: (valueOf) => ({
     'solar-power': sumOf(SOLAR, valueOf),
     'house-power': sumOf(phasesOf('Load'), valueOf),
@@ -104,11 +111,10 @@ export const victronGx: Family = {
     [820, 'Grid power L1', 'int16', 1, 'W', when(hasGrid, 'l1-watts')],
     [821, 'Grid power L2', 'int16', 1, 'W', when(hasMorePhases, 'l2-watts')],
     [822, 'Grid power L3', 'int16', 1, 'W', when(hasMorePhases, 'l3-watts')],
-    [826, 'AC source', 'int16', 1, '', null, { states: SOURCES }],
+    [826, 'AC source', 'uint16', 1, '', null, { states: SOURCES }],
   ]),
   nameplate: rowsIn('holding', 'high-first', [
     [800, 'Serial number', 'string:6'],
-    [834, 'Firmware version', 'uint16'],
-    [835, 'Firmware beta', 'uint16'],
+    [834, 'Firmware', 'uint32'],
   ]),
 };

@@ -2,12 +2,13 @@ import { builtInDefinition } from '@/sunspec/catalog';
 import { HEADER_WORDS } from '@/sunspec/definition';
 import { modelSource } from '@/sunspec/model-source';
 import { MODEL_KINDS } from '../model-kinds';
-import type { Make, OtherUnit } from './make';
+import { retyped, type Make, type OtherUnit } from './make';
 
 const METER_IDS = MODEL_KINDS.flatMap(({ role, ids }) => (role === 'meter' ? ids : []));
 /** A meter's model follows its Common model. */
 const COMMON_ADDRESS = 40002;
 const MAX_COMMON_LENGTH = 66;
+const MAX_SYMO_AMPS = 50;
 
 const mainMeterOn = (unitId: number): OtherUnit => ({
   name: `fronius meter ${unitId}`,
@@ -51,4 +52,12 @@ export const froniusSymoHybrid: Make = {
   otherUnits: [mainMeterOn(240), mainMeterOn(200)],
   // It calls its battery "String 2".
   batteryInputOf: (_, number) => (number === 2 ? 'either' : null),
+
+  // A current may fall below zero, in a register that has no sign.
+  correct(reading) {
+    const { slot, value } = reading;
+    const hasWrapped =
+      slot.point.name === 'DCA' && value.kind === 'present' && Number(value.exact) > MAX_SYMO_AMPS;
+    return hasWrapped ? retyped(reading, 'int16') : reading;
+  },
 };

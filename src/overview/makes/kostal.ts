@@ -1,5 +1,4 @@
-import { readingOf } from '@/points/decode';
-import type { Make } from './make';
+import { retyped, type Make } from './make';
 
 export const kostal: Make = {
   title: /^Kostal/i,
@@ -12,13 +11,9 @@ export const kostal: Make = {
 
   // Before firmware 2.6 its meter counts export below zero, and sends 8000 0000 for no value.
   correct(reading) {
-    const { slot, words, sf } = reading;
+    const { slot, words } = reading;
     if (!slot.path.startsWith('TotWh') || slot.point.type !== 'acc32') return reading;
     if ((words?.[0] ?? 0) < 0x8000) return reading;
-    return readingOf(
-      { ...slot, point: { ...slot.point, type: 'int32' }, multiplier: '-1' },
-      words,
-      sf
-    );
+    return retyped(reading, 'int32', '-1');
   },
 };

@@ -1,6 +1,7 @@
 import type { RegisterMap } from '@/maps/family';
 import type { ReadWords } from '@/modbus/tables';
-import type { PointReading } from '@/points/decode';
+import { readingOf, type PointReading } from '@/points/decode';
+import type { PointTypeName } from '@/points/point-types';
 import type { RoleReading } from '@/points/roles';
 import type { PointSource } from '@/points/source';
 import type { WriteFunction } from '@/types/device.types';
@@ -55,4 +56,13 @@ export interface Make extends Pick<RoleReading, 'positiveBattery'> {
   /** Asked only where the device lists a storage model. */
   otherUnits?: OtherUnit[];
   controls?: ControlHabits;
+}
+
+/** The same words, read as another type of the same size. */
+export function retyped(
+  { slot, words, sf }: PointReading,
+  type: PointTypeName,
+  multiplier = '1'
+): PointReading {
+  return readingOf({ ...slot, point: { ...slot.point, type }, multiplier }, words, sf);
 }

@@ -1,5 +1,4 @@
-import { readingOf } from '@/points/decode';
-import type { Make } from './make';
+import { retyped, type Make } from './make';
 
 export const solaredge: Make = {
   title: /^SolarEdge/i,
@@ -9,9 +8,9 @@ export const solaredge: Make = {
 
   // Its meters count hundredths of a volt in an int16, which 400 V overflows.
   correct(reading) {
-    const { slot, words, sf, value } = reading;
+    const { slot, value } = reading;
     const isAcVolts = /^(PhV|PPV)/.test(slot.path) && slot.point.type === 'int16';
     if (!isAcVolts || value.kind !== 'present') return reading;
-    return readingOf({ ...slot, point: { ...slot.point, type: 'uint16' } }, words, sf);
+    return retyped(reading, 'uint16');
   },
 };

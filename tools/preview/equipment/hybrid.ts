@@ -3,6 +3,8 @@ import { drift, gridAt, type Equipment } from './simulation';
 
 const BATTERY_WH = 9600;
 const STRING_VOLTS = [412, 371];
+/** It stands still between the requests of one poll, so that their figures add up. */
+const ONE_POLL_SECONDS = 0.25;
 
 /** A hybrid inverter without SunSpec. It serves Sungrow's SH map, low word first. */
 export function hybrid(): Equipment {
@@ -19,8 +21,12 @@ export function hybrid(): Equipment {
   });
   let charge = 64;
   let kilowattHours = 0;
+  let movedAt: number | undefined;
 
-  function advance(seconds: number, elapsed: number): void {
+  function advance(seconds: number, sinceRequest: number): void {
+    if (movedAt !== undefined && sinceRequest < ONE_POLL_SECONDS) return;
+    const elapsed = seconds - (movedAt ?? seconds);
+    movedAt = seconds;
     const solar = Math.round(6600 + 700 * drift(seconds, 83));
     const load = Math.round(900 + 250 * drift(seconds, 37));
     const charging = charge < 100 ? Math.round(1500 + 200 * drift(seconds, 59)) : 0;
