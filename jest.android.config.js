@@ -2,7 +2,7 @@
 const { projects, ...shared } = require('./jest.config');
 
 const app = projects.find(({ displayName }) => displayName === 'app');
-const [[pattern, [transformer, { caller }]]] = Object.entries(app.transform);
+const [[pattern, [transformer]]] = Object.entries(app.transform);
 
 module.exports = {
   ...shared,
@@ -10,5 +10,5 @@ module.exports = {
   displayName: 'android',
   preset: 'jest-expo/android',
   testMatch: ['<rootDir>/src/screen-tests/*.test.ts'],
-  transform: { [pattern]: [transformer, { caller: { ...caller, platform: 'android' } }] },
+  transform: { [pattern]: [transformer, { platform: 'android' }] },
 };

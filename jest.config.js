@@ -5,6 +5,11 @@ const moduleNameMapper = {
   '^@tools/(.*)$': '<rootDir>/tools/$1',
   '^@testing/(.*)$': '<rootDir>/testing/$1',
 };
+const transform = { '\\.[jt]sx?$': ['<rootDir>/testing/transformer.js', { platform: 'ios' }] };
+// Each look-up of a global leaves Jest's sandbox, which is slow. Fake timers replace none of these.
+const sandboxInjectedGlobals =
+  'Array BigInt Boolean Error JSON Map Math Number Object Set String Symbol Uint8Array'.split(' ');
+const ES_MODULES_ONLY = 'ensure-string|@exodus/bytes';
 const portableFolders = portable.map((folder) => `<rootDir>/src/${folder}/`);
 
 const onNode = (displayName, testMatch) => ({
@@ -12,8 +17,9 @@ const onNode = (displayName, testMatch) => ({
   testMatch,
   testEnvironment: 'node',
   moduleNameMapper,
-  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
-  transformIgnorePatterns: ['/node_modules/(?!expo/)'],
+  transform,
+  sandboxInjectedGlobals,
+  transformIgnorePatterns: [`/node_modules/(?!expo/|${ES_MODULES_ONLY})`],
 });
 
 module.exports = {
@@ -31,23 +37,10 @@ module.exports = {
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: portableFolders,
       moduleNameMapper,
-      // The app ships compiled by the React Compiler, so it is tested that way.
-      transform: {
-        '\\.[jt]sx?$': [
-          'babel-jest',
-          {
-            caller: {
-              name: 'metro',
-              bundler: 'jest',
-              platform: 'ios',
-              supportsReactCompiler: true,
-            },
-          },
-        ],
-      },
-      resolver: 'react-native-reanimated/jest/resolver',
+      transform,
+      sandboxInjectedGlobals,
       transformIgnorePatterns: [
-        '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation))',
+        `/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|${ES_MODULES_ONLY}))`,
       ],
     },
     // These two need Debian packages; see docs/DEVELOPMENT.md.
