@@ -41,18 +41,18 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: '#1450D5',
     },
+    // Android grants the local network to an app that targets API 36 and does not ask for it.
     permissions: [
       'android.permission.INTERNET',
-      'android.permission.ACCESS_LOCAL_NETWORK',
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.VIBRATE',
     ],
     // Expo's template and the libraries ask for these; nothing in the app uses them.
     blockedPermissions: [
       'android.permission.CHANGE_NETWORK_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },

@@ -1,14 +1,6 @@
 // Stands in for everything native. Import this before the app, whose adapters it replaces.
 import './leanReact';
-import {
-  AccessibilityInfo,
-  AppState,
-  Linking,
-  PermissionsAndroid,
-  Platform,
-  Share,
-  type AppStateStatus,
-} from 'react-native';
+import { AccessibilityInfo, AppState, Linking, Share, type AppStateStatus } from 'react-native';
 import type { PickedFile } from '@/platform/files';
 import type { OutgoingFile } from '@/platform/outgoingFile';
 import { StandInNetwork } from '@tools/stand-in/network';
@@ -67,10 +59,6 @@ AppState.addEventListener = (_, listener) => {
 export function announceAppState(status: AppStateStatus): void {
   [...appStateListeners].forEach((listener) => listener(status));
 }
-
-// Android 17, with the local network allowed.
-if (Platform.OS === 'android') Platform.constants.Version = 37;
-PermissionsAndroid.check = async () => true;
 
 const speak = (text: string) => void mockPhone.spoken.push(text);
 AccessibilityInfo.announceForAccessibility = speak;

@@ -1,5 +1,4 @@
 import {
-  announceAppState,
   control,
   goBack,
   holding,
@@ -15,10 +14,8 @@ import {
   shown,
   SITE_WIFI,
   tap,
-  toggle,
   waitToSee,
 } from '@testing/app';
-import { PermissionsAndroid, Platform } from 'react-native';
 import { t } from '@/i18n';
 import {
   connect,
@@ -27,7 +24,6 @@ import {
   launchConnected,
   listedModels,
   MUST_ENABLE,
-  openModel,
   openSaved,
   startScan,
 } from '@testing/journeys';
@@ -93,77 +89,6 @@ describe('the network', () => {
   });
 });
 
-describe('Android’s permission', () => {
-  /** As on a phone, the prompt pauses the app, even where it closes again by itself. */
-  function promptAnswers(result: 'granted' | 'denied', afterMs = 500) {
-    let isGranted = false;
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(37);
-    jest.spyOn(PermissionsAndroid, 'check').mockImplementation(async () => isGranted);
-    return jest.spyOn(PermissionsAndroid, 'request').mockImplementation(async () => {
-      announceAppState('background');
-      await new Promise((resolve) => setTimeout(resolve, afterMs));
-      isGranted = result === 'granted';
-      announceAppState('active');
-      return result;
-    });
-  }
-
-  test('is asked for before the first connection', async () => {
-    const prompt = promptAnswers('granted');
-    await launchConnected(inverter());
-    expect([prompt.mock.calls.length, phone.network.attempts]).toEqual([1, []]);
-    await waitToSee('A1001');
-    expect(prompt).toHaveBeenCalledTimes(1);
-  });
-
-  test('when refused, is explained with the link to settings, and nothing is tried', async () => {
-    promptAnswers('denied');
-    await launchConnected(inverter());
-    await waitToSee(DENIED);
-    expect(shown()).not.toContain(MUST_ENABLE);
-    await tap(t.explanation.openSettings);
-    expect([phone.settingsOpened, phone.network.attempts]).toEqual([1, []]);
-  });
-
-  test('when refused, is not asked for again and again by a saved device', async () => {
-    await launchConnected(inverter());
-    await relaunch();
-    const prompt = promptAnswers('denied');
-    await openSaved();
-    await pass(10000);
-    expect(prompt).toHaveBeenCalledTimes(1);
-    expect(shown()).toContain(t.network.denied);
-  });
-
-  test('does not hide a real departure while it is being checked', async () => {
-    const device = await launchConnected(inverter());
-    await openModel(103);
-    await toggle(t.polling.poll);
-    promptAnswers('granted');
-    jest.mocked(PermissionsAndroid.check).mockImplementationOnce(async () => {
-      announceAppState('background');
-      return true;
-    });
-    await pass(2000);
-    device.requests.length = 0;
-    await pass(20000);
-    expect([device.requests, device.links.size]).toEqual([[], 0]);
-  });
-
-  test('holds a scan back until it is granted', async () => {
-    promptAnswers('granted', 20000);
-    install(inverter());
-    await launch();
-    await startScan('10.0.0.1', '10.0.0.9');
-    await pass(19000);
-    expect(shown()).not.toContain(MUST_ENABLE);
-    expect(phone.network.attempts).toEqual([]);
-    await waitToSee(t.scan.states.done);
-    expect(shown()).toContain(t.scan.found(1));
-  });
-});
-
 describe('iOS’s prompt', () => {
   async function showPrompt({ allow }: { allow: boolean }) {
     await pass(200);
@@ -205,6 +130,19 @@ describe('iOS’s prompt', () => {
     await setAppState('active');
     await tap(t.common.tryAgain);
     expect([phone.settingsOpened, listedModels()]).toEqual([1, [1, 103]]);
+  });
+
+  test('a saved device says so, and stops trying', async () => {
+    phone.network.isDenied = false;
+    await launchConnected(inverter());
+    await relaunch();
+    phone.network.isDenied = true;
+    await openSaved();
+    await pass(5000);
+    expect(shown()).toContain(t.network.denied);
+    phone.network.attempts.length = 0;
+    await pass(10000);
+    expect(phone.network.attempts).toEqual([]);
   });
 
   test('a refused scan says so, and never that nothing was found', async () => {

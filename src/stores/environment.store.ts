@@ -9,8 +9,6 @@ export interface Environment {
   isForeground: boolean;
   /** Whether the system covers the app, as its permission prompt does. */
   isCovered: boolean;
-  /** Whether the app waits for the answer to a permission request. */
-  isAsking: boolean;
   isDenied: boolean;
   /** Counts network changes and spells in the background: after either, any device may be another. */
   epoch: number;
@@ -22,7 +20,6 @@ export const useEnvironment = create<Environment>(() => ({
   isNetworkKnown: false,
   isForeground: true,
   isCovered: false,
-  isAsking: false,
   isDenied: false,
   epoch: 0,
 }));
@@ -42,10 +39,6 @@ export function beginEpoch(change: Partial<Environment>): void {
 
 export function setVisibility(visibility: Pick<Environment, 'isForeground' | 'isCovered'>): void {
   useEnvironment.setState(visibility);
-}
-
-export function setAsking(isAsking: boolean): void {
-  useEnvironment.setState({ isAsking });
 }
 
 export function setDenied(isDenied: boolean): void {

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const PROJECT = join(__dirname, '../..');
@@ -18,6 +19,13 @@ test('each release has a higher build number, the same on both platforms', () =>
 
 test.each(['0.2.0-beta.1', '0.1000.0'])('%s, which would share a number, is refused', (version) => {
   expect(() => configAt(version)).toThrow(version);
+});
+
+test('the app targets an Android below API 37, which would need ACCESS_LOCAL_NETWORK', () => {
+  const versions = join(PROJECT, 'node_modules/react-native/gradle/libs.versions.toml');
+  const [, target] = /^targetSdk = "(\d+)"/m.exec(readFileSync(versions, 'utf8'));
+  expect(Number(target)).toBeLessThan(37);
+  expect(JSON.stringify(configAt('1.0.0'))).not.toMatch(/targetSdk|ACCESS_LOCAL_NETWORK/);
 });
 
 test('Metro’s cache is not reused once the app’s config has changed', () => {

@@ -6,10 +6,10 @@ import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 import { runExpo } from './expo';
 
 const ANDROID_PERMISSIONS = [
-  'android.permission.ACCESS_LOCAL_NETWORK',
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.INTERNET',
+  'android.permission.VIBRATE',
 ];
 const IOS_PERMISSIONS = ['NSLocalNetworkUsageDescription'];
 

@@ -30,16 +30,8 @@ function breakOff(reason: 'background' | 'network', change: Partial<Environment>
 }
 
 function followAppState(status: AppStateStatus): void {
-  // Android reports its permission prompt as the background, even one that it closes unseen.
-  // Taken as such, each return would start the work again, and with it the prompt.
-  const { isAsking, isForeground } = useEnvironment.getState();
-  if (status !== 'background' || isAsking) {
-    setVisibility({
-      isForeground: isForeground || status !== 'background',
-      isCovered: status === 'inactive' || status === 'background',
-    });
-    return;
-  }
+  if (status !== 'background')
+    return setVisibility({ isForeground: true, isCovered: status === 'inactive' });
   // A question that was left open must not be answered at another site.
   answerDialog(null);
   breakOff('background', { isForeground: false, isCovered: false });
@@ -51,19 +43,9 @@ export function watchEnvironment(): () => void {
     if (useEnvironment.getState().isNetworkKnown) breakOff('network', { online, wifi });
     else setFirstNetwork({ online, wifi });
   });
-  let status: AppStateStatus = 'active';
-  const subscription = AppState.addEventListener('change', (next) => {
-    status = next;
-    followAppState(status);
-  });
-  const unsubscribe = useEnvironment.subscribe((now, before) => {
-    // A prompt's answer comes after the app's return, so an app that is still away has really left.
-    const hasLeft = before.isAsking && !now.isAsking && status === 'background' && now.isForeground;
-    if (hasLeft) followAppState(status);
-  });
+  const subscription = AppState.addEventListener('change', followAppState);
   return () => {
     stopWatching();
     subscription.remove();
-    unsubscribe();
   };
 }

@@ -1,8 +1,7 @@
 import { isDenial, ModbusError } from '@/modbus/errors';
 import { ConnectionPool } from '@/modbus/pool';
-import { requestLocalNetwork } from '@/platform/permission';
 import { openSocket } from '@/platform/socket';
-import { setAsking, setDenied, useEnvironment, type Environment } from '@/stores/environment.store';
+import { setDenied, useEnvironment, type Environment } from '@/stores/environment.store';
 import { recordExchange } from '@/stores/traffic.store';
 import { cancellable, sleep, throwIfCancelled, withController } from '@/utils/async';
 import { siteRuntime } from '../site/runtime';
@@ -62,18 +61,12 @@ async function onceMoreAfterPrompt<T>(attempt: () => Promise<T>, signal?: AbortS
   }
 }
 
-function askPermission(): Promise<boolean> {
-  setAsking(true);
-  return requestLocalNetwork().finally(() => setAsking(false));
-}
-
-/** Asks for Android's permission first, and repeats an attempt that failed under iOS's prompt. */
+/** Repeats an attempt that failed under iOS's permission prompt, and notes a refusal. */
 export async function onLocalNetwork<T>(
   attempt: () => Promise<T>,
   signal?: AbortSignal
 ): Promise<T> {
   try {
-    if (!(await askPermission())) throw denial();
     throwIfCancelled(signal);
     const result = await onceMoreAfterPrompt(attempt, signal);
     setDenied(false);
