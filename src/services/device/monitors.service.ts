@@ -8,6 +8,7 @@ import type { Device } from '@/types/device.types';
 import { Cancelled } from '@/utils/async';
 import { siteStore } from '../site/runtime';
 import { DeviceMonitor, NOTHING_KNOWN, type LiveState } from './monitor';
+import { inSiteOrder } from './site-order';
 
 /** By device. */
 export const useMonitors = siteStore<ReadonlyMap<string, DeviceMonitor>>(() => new Map());
@@ -24,12 +25,15 @@ function monitorFor(device: Device, kept: DeviceMonitor | undefined): DeviceMoni
 useDevices.subscribe(({ devices }) => {
   const store = useMonitors.current();
   const before = store.getState();
-  const now = new Map(devices.map((each) => [each.id, monitorFor(each, before.get(each.id))]));
+  const now = new Map(
+    inSiteOrder(devices).map((each) => [each.id, monitorFor(each, before.get(each.id))])
+  );
   const gone = [...before].filter(([id, monitor]) => now.get(id) !== monitor);
   for (const [, monitor] of gone) monitor.dispose();
   if (gone.length > 0 || now.size !== before.size) store.setState(now, true);
 });
 
+/** By address and unit. */
 export const allMonitors = (): DeviceMonitor[] => [...useMonitors.current().getState().values()];
 
 export const findMonitor = (id: string): DeviceMonitor | undefined =>

@@ -12,12 +12,12 @@ import {
 import { isLowBeside } from '@/overview/site/peers';
 import { inverterSum, type SiteDevice } from '@/overview/site/site-device';
 import { totalsOf, type SiteTotals } from '@/overview/site/totals';
+import { useDevices } from '@/stores/devices.store';
 import { limitsOf } from '@/stores/limits.store';
 import type { Device } from '@/types/device.types';
 import { distinctNamesOf } from '../device/distinct-names';
 import type { DeviceMonitor } from '../device/monitor';
-import { allMonitors, liveStateOf, monitorOf } from '../device/monitors.service';
-import { inSiteOrder } from '../device/site-order';
+import { allMonitors, liveStateOf } from '../device/monitors.service';
 
 /** A saved device as it stands at one moment. */
 export interface DeviceGlance extends SiteDevice {
@@ -87,8 +87,7 @@ function lowsOf(round: Round, now: number): SiteFinding[] {
 }
 
 export function glanceAtSite(round: Round, at: number): SiteGlance {
-  const saved = inSiteOrder(allMonitors().map(({ device }) => device));
-  const devices = saved.map(({ id }) => glanceAt(monitorOf(id), at));
+  const devices = allMonitors().map((monitor) => glanceAt(monitor, at));
   // A device's own trouble comes last, and so takes the place of being low.
   const all = [...lowsOf(round, at), ...findingsOf(devices).filter((each) => !isLow(each))];
   const byDevice = new Map(all.map((each) => [each.deviceId, each]));
@@ -97,13 +96,13 @@ export function glanceAtSite(round: Round, at: number): SiteGlance {
   return {
     at,
     devices,
-    names: distinctNamesOf(saved),
+    names: distinctNamesOf(useDevices.getState().devices),
     totals,
     totalAt: Math.min(
       at,
       ...counted.map(({ deviceId }) => liveStateOf(deviceId).reading?.at ?? at)
     ),
-    findings: saved.flatMap(({ id }) => byDevice.get(id) ?? []).sort(byUrgency),
+    findings: devices.flatMap(({ id }) => byDevice.get(id) ?? []).sort(byUrgency),
     roundAt: round.at,
   };
 }

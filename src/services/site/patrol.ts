@@ -1,6 +1,8 @@
+import { ModbusError } from '@/modbus/errors';
 import { ignoreCancelled, throwIfCancelled } from '@/utils/async';
 import { forEachTarget, MAX_HOSTS_AT_ONCE } from '@/utils/loops';
 import { pool } from '../app/network.service';
+import { isOnPort } from '../device/matching';
 import type { DeviceMonitor } from '../device/monitor';
 import { allMonitors } from '../device/monitors.service';
 import { feedsOfSaved, readOverview } from '../device/overview.service';
@@ -12,6 +14,16 @@ const SLOW_STEP_MS = 30000;
 const REST_PER_WAIT = 4;
 
 const isDead = ({ failure }: DeviceMonitor): boolean => failure === 'no-answer';
+
+/** A gateway that takes no connection has none for its other units, which need not each wait for it. */
+function shareOutage(first: DeviceMonitor, error: unknown): void {
+  if (!isDead(first) || !(error instanceof ModbusError) || error.fault.kind !== 'connect') return;
+  for (const monitor of allMonitors()) {
+    if (isDead(monitor) || !isOnPort(monitor.device, first.device.connection)) continue;
+    monitor.expire();
+    monitor.noteFailure('no-answer');
+  }
+}
 
 /** Goes round a site's hosts, each at its own pace, so that a slow or dead one holds up no other. */
 export class Patrol {
@@ -58,7 +70,7 @@ export class Patrol {
 
   private async visit(host: string, monitors: DeviceMonitor[]): Promise<void> {
     const dead = monitors.filter(isDead).sort((a, b) => this.askedAt(a) - this.askedAt(b));
-    for (const monitor of monitors.filter((each) => !isDead(each))) await this.read(monitor);
+    for (const monitor of monitors) if (!isDead(monitor)) await this.read(monitor);
     if (performance.now() < (this.nextRetryAt.get(host) ?? 0)) return;
     for (const monitor of dead) {
       const startedAt = performance.now();
@@ -80,8 +92,9 @@ export class Patrol {
     const isEarly = performance.now() - entry.askedAt < SLOW_STEP_MS;
     if (isEarly && !isDead(monitor) && feedsOfSaved(id).length === 0) return false;
     const relists = listing.partial?.kind === 'not-listed';
-    // The monitor keeps what went wrong.
-    await readOverview(id, this.signal, { relists, isBackground: true }).catch(() => {});
+    await readOverview(id, this.signal, { relists, isBackground: true }).catch((error: unknown) =>
+      shareOutage(monitor, error)
+    );
     throwIfCancelled(this.signal);
     entry.askedAt = performance.now();
     return true;

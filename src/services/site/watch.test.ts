@@ -2,7 +2,7 @@ import { phone, resetPhone } from '@testing/phone';
 import { useDevices } from '@/stores/devices.store';
 import { useSites } from '@/stores/sites.store';
 import { fleet } from '@testing/fleet';
-import { finish, plainRegisters, range, TARGET, withFakeTimers } from '@testing/protocol';
+import { finish, plainRegisters, range, TARGET } from '@testing/protocol';
 import { StandInDevice } from '@tools/stand-in/device';
 import * as quirks from '@tools/stand-in/quirks';
 import { loadStoredData } from '../app/lifecycle.service';
@@ -46,7 +46,7 @@ async function unitsAsked(device: StandInDevice, ms: number) {
   return device.requests.map(({ unitId }) => unitId);
 }
 
-withFakeTimers();
+beforeAll(() => jest.useFakeTimers());
 beforeEach(async () => {
   await resetPhone();
   useSites.setState(useSites.getInitialState());
@@ -114,11 +114,22 @@ test('dead units and a dead host leave the others their pace, and are picked up 
   expect([findings(), glance().totals.counted]).toEqual([[], 9]);
 });
 
+test('a gateway that cannot be reached takes all its units out of the total at once', async () => {
+  const gateway = await saved(fleet(14));
+  await watch();
+  phone.network.remove(TARGET.host);
+  await pass(6000);
+  expect([findings().length, glance().totals.power]).toEqual([14, null]);
+  phone.network.add(TARGET.host, 502, gateway);
+  await pass(10000);
+  expect(glance().totals.counted).toBe(14);
+});
+
 test('one lost reply is not "No answer"', async () => {
   const gateway = await saved(fleet(2));
   await watch();
   let lost = 0;
-  gateway.quirks = [quirks.ignoreWhen(() => lost++ === 0)];
+  gateway.quirks = [quirks.refuseWhen(() => lost++ === 0, 'silence')];
   for (let step = 0; step < 20; step++) {
     await pass(200);
     expect(findings()).toEqual([]);
