@@ -16,7 +16,7 @@ import { useEnvironment } from '@/stores/environment.store';
 import { answerDialog } from '@/stores/overlays.store';
 import { announceNetwork, type NativeNetwork } from './nativeNetInfo';
 
-export { screen };
+export { screen } from '@testing-library/react-native';
 export * from './phone';
 
 type Name = string | RegExp;
