@@ -1,4 +1,4 @@
-import { unitReader } from '@/discovery/identify/probe';
+import { unitLink } from '@/discovery/identify/link';
 import { ModbusClient } from '@/modbus/client';
 import { builtInDefinition } from '@/sunspec/catalog';
 import { encodeReading } from '@/points/encode';
@@ -100,7 +100,7 @@ describe('writes to pymodbus, read back by mbpoll', () => {
     ['float32', '49,75', 49.75],
   ])('a value of type %s', async (type, typed, stored) => {
     const source = rangeSource({ table: 'holding', address: 1010, count: 2 }, type);
-    const [reading] = await source.open(new ReadLimit()).read(unitReader(client, UNIT));
+    const [reading] = await source.open(new ReadLimit()).read(unitLink(client, UNIT).read);
     await client.writeRegisters(UNIT, 1010, encodeReading(typed, reading).value.words);
     expect(await mbpollRead(server, type, 1010)).toEqual([stored]);
   });
@@ -112,7 +112,7 @@ describe('writes to pymodbus, read back by mbpoll', () => {
   ])('the scaled point %s', async (path, typed, address, word) => {
     const reader = new ModelReader(image.model(123), builtInDefinition(123), new ReadLimit());
     const readPoint = async () =>
-      (await reader.read(unitReader(client, UNIT))).find(({ slot }) => slot.path === path);
+      (await reader.read(unitLink(client, UNIT).read)).find(({ slot }) => slot.path === path);
 
     const { slot, words } = encodeReading(typed, await readPoint()).value;
     await client.writeRegister(UNIT, slot.start, words[0]);

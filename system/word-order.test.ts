@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { unitReader } from '@/discovery/identify/probe';
+import { unitLink } from '@/discovery/identify/link';
 import { ModbusClient } from '@/modbus/client';
 import { encodeReading } from '@/points/encode';
 import { rangeSource } from '@/points/range-source';
@@ -42,7 +42,7 @@ test.each(CASES.map((each, index) => [...each, index]))(
   async (format, value, order, index) => {
     const range = { table: 'holding', address: index * STRIDE, count: payloads[index].length };
     const reader = rangeSource(range, format, order).open(new ReadLimit());
-    const [reading] = await reader.read(unitReader(client, 1));
+    const [reading] = await reader.read(unitLink(client, 1).read);
     expect(reading.value.exact).toBe(value);
     expect(encodeReading(value, reading).value.words).toEqual(payloads[index]);
   }

@@ -4,8 +4,8 @@ import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { allFeedsOf } from '@/overview/map-feeds';
 import { OverviewReader, type Overview } from '@/overview/reader';
-import { factsFrom } from '@/services/device/matching';
 import { DeviceSession } from '@/session/device-session';
+import { factsFrom } from '@/session/facts';
 
 /** Identifies a device in full, and gives a function that polls its overview once. */
 export async function openOverview(

@@ -1,5 +1,5 @@
 import { inspect } from '@/discovery/identify/inspect';
-import { unitReader } from '@/discovery/identify/probe';
+import { unitLink } from '@/discovery/identify/link';
 import { ModbusClient } from '@/modbus/client';
 import { faultOf, type Fault } from '@/modbus/errors';
 import { ConnectionPool } from '@/modbus/pool';
@@ -107,7 +107,7 @@ export function siteWith(
   /** A function that reads the model once for each call, as a screen that polls it does. */
   const poller = (model: ModelRef, definition = builtInDefinition(model.id)) => {
     const reader = new ModelReader(model, definition, limit);
-    return () => finish(pool.run(TARGET, {}, (client) => reader.read(unitReader(client, 1))));
+    return () => finish(pool.run(TARGET, {}, (client) => reader.read(unitLink(client, 1).read)));
   };
   return {
     network,

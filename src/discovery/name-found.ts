@@ -4,7 +4,7 @@ import type { Target } from '@/modbus/target';
 import type { FoundDevice } from './checks/checks';
 import { isUndecided, namedBy, UNASKED, type Fingerprint } from './identify/fingerprint';
 import { identify } from './identify/identify';
-import { findingOf, fingerprintOf } from './identify/inspect';
+import { findingOf } from './identify/inspect';
 import { backgroundLink } from './identify/link';
 import { longerTimeout } from './longer-timeout';
 
@@ -24,7 +24,7 @@ export async function nameFound(
     return { target: at, finding: named.kind === 'modbus' ? { ...named, landmark } : named };
   };
 
-  const first = await complete(target, fingerprintOf(finding));
+  const first = await complete(target, finding.fingerprint);
   if (namedBy(first) || (first.map !== 'silent' && !isUndecided(first)))
     return foundAt(target, first);
   // Poor Wi-Fi may have lost its replies. One that gave no data may be quick only with refusals.

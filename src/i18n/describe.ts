@@ -1,3 +1,4 @@
+import { identityIn } from '@/discovery/identify/inspect';
 import type { ScanResult } from '@/discovery/scan/scan-result';
 import { isGatewayRefusal, ModbusError } from '@/modbus/errors';
 import type { PointReading } from '@/points/decode';
@@ -50,7 +51,7 @@ export function describeScanResult(
     return { kind: t.explanation.brief(fault), detail: t.problems.fault(fault) };
   }
   if (inspection.kind === 'modbus') {
-    const identity = inspection.recognised?.identity ?? saved?.identity ?? NO_IDENTITY;
+    const identity = identityIn(inspection) ?? saved?.identity ?? NO_IDENTITY;
     const title = saved?.listing.kind === 'sunspec' ? '' : titleOf(identity);
     return { kind: t.device.kinds.modbus, detail: title || t.device.generic };
   }

@@ -1,4 +1,7 @@
 import * as fc from 'fast-check';
+import { foundIn } from '@/discovery/identify/fingerprint';
+import { Interview } from '@/discovery/identify/interview';
+import { findMap } from '@/discovery/identify/questions';
 import { ModbusError } from '@/modbus/errors';
 import { victron } from '@testing/hybrids';
 import { eastron, goodwe, huawei, sungrowSg, sungrowSh } from '@testing/maps';
@@ -6,9 +9,11 @@ import { finish, range, SEEDED, withFakeTimers } from '@testing/protocol';
 import { RegisterMap } from '@tools/stand-in/registers';
 import { FAMILIES } from './families';
 import { sizeOfType } from './map-row';
-import { readMapIdentity, recognise } from './recognise';
+import { readMapIdentity } from './recognise';
 
 withFakeTimers();
+
+const recognise = async (read) => foundIn(await findMap(new Interview(read), FAMILIES)) ?? null;
 
 function readerOf(registers, fault = { kind: 'exception', code: 2 }) {
   return jest.fn(async (address, count, table = 'holding') => {

@@ -5,12 +5,7 @@ import {
   UNASKED,
   withEvidence,
 } from '@/discovery/identify/fingerprint';
-import {
-  findingOf,
-  fingerprintOf,
-  type Finding,
-  type SunSpecFinding,
-} from '@/discovery/identify/inspect';
+import { findingOf, type Finding, type SunSpecFinding } from '@/discovery/identify/inspect';
 import { NO_IDENTITY } from '@/sunspec/identity';
 import type { Device, KnownDevice, Listing } from '@/types/device.types';
 
@@ -35,7 +30,7 @@ function sunSpecListing(found: SunSpecFinding, stored?: Listing): Listing {
 
 /** What a finding says of a device, added to what was stored of the same device. */
 export function factsFrom(finding: Finding, saved: Partial<Device> = {}): Facts {
-  const fingerprint = withEvidence(saved.fingerprint ?? UNASKED, fingerprintOf(finding));
+  const fingerprint = withEvidence(saved.fingerprint ?? UNASKED, finding.fingerprint);
   if (saved.isMapOff) fingerprint.map = 'unasked';
   const partial = isUndecided(fingerprint) ? ({ kind: 'not-listed' } as const) : null;
   // A finding that did not ask for SunSpec leaves the stored models as they are.

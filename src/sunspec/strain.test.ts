@@ -1,6 +1,6 @@
 import { getEventListeners } from 'node:events';
 import * as fc from 'fast-check';
-import { unitReader } from '@/discovery/identify/probe';
+import { unitLink } from '@/discovery/identify/link';
 import { ModbusError } from '@/modbus/errors';
 import { checkRequest } from '@/modbus/functions';
 import { misbehaving } from '@testing/misbehaviour';
@@ -118,7 +118,7 @@ test.each([
     const reader = new ModelReader(image.models[0], builtInDefinition(spec.id), limit);
     const { signal } = new AbortController();
     const poll = () =>
-      finish(pool.run(TARGET, { signal }, (client) => reader.read(unitReader(client, 1))));
+      finish(pool.run(TARGET, { signal }, (client) => reader.read(unitLink(client, 1).read)));
 
     const seen = new Map<string | null, number>();
     let mostTimers = 0;

@@ -1,12 +1,11 @@
 import type { FoundDevice } from '@/discovery/checks/checks';
 import { identityBy, namedBy } from '@/discovery/identify/fingerprint';
-import { fingerprintOf } from '@/discovery/identify/inspect';
 import type { ConnectionPool } from '@/modbus/pool';
 import { readFound } from './read-found';
 import { keyOf, type SurveyedDevice } from './report';
 
 const serialOf = ({ finding }: FoundDevice): string | null =>
-  identityBy(fingerprintOf(finding))?.serial ?? null;
+  identityBy(finding.fingerprint)?.serial ?? null;
 
 /** The devices that one host has shown. */
 export class HostDevices {
@@ -55,7 +54,7 @@ export class HostDevices {
   /** Takes back the nameless units of a port that turn out to be a gateway's way to refuse. */
   dropEchoes(port: number, isEcho: (unitId: number) => boolean): void {
     for (const { key, target, finding } of this.on(port)) {
-      if (!namedBy(fingerprintOf(finding)) && isEcho(target.unitId)) this.drop(key);
+      if (!namedBy(finding.fingerprint) && isEcho(target.unitId)) this.drop(key);
     }
   }
 

@@ -2,7 +2,6 @@ import type { FailedAttempt } from '@/discovery/checks/causes';
 import type { FoundDevice } from '@/discovery/checks/checks';
 import { followUpPort } from '@/discovery/checks/follow-up';
 import { foundIn } from '@/discovery/identify/fingerprint';
-import { fingerprintOf } from '@/discovery/identify/inspect';
 import type { LinkWatch } from '@/discovery/scan/link-watch';
 import { isComplete, scan } from '@/discovery/scan/scan';
 import type { ScanResult } from '@/discovery/scan/scan-result';
@@ -44,7 +43,7 @@ const RETRY_AFTER_MS = 3000;
 
 function landmarkOf({ finding }: FoundDevice): Landmark | undefined {
   if (finding.kind === 'sunspec') return markerAt(finding.base);
-  const family = familyOf(foundIn(fingerprintOf(finding).map)?.map);
+  const family = familyOf(foundIn(finding.fingerprint.map)?.map);
   return family ? landmarkOfFamily(family) : finding.landmark;
 }
 

@@ -1,5 +1,5 @@
 import type { FoundDevice } from '@/discovery/checks/checks';
-import { findingOf, fingerprintOf } from '@/discovery/identify/inspect';
+import { findingOf } from '@/discovery/identify/inspect';
 import { linkOver } from '@/discovery/identify/link';
 import { listModels } from '@/discovery/identify/list-models';
 import { longerTimeout } from '@/discovery/longer-timeout';
@@ -38,7 +38,7 @@ async function withModels(
   if (!list.identity || list.models.length < finding.models.length) return found;
   // The models and the name above them come from one walk.
   const sunspec = { found: { base: finding.base, identity: list.identity } };
-  return { target, finding: findingOf({ ...fingerprintOf(finding), sunspec }, list) };
+  return { target, finding: findingOf({ ...finding.fingerprint, sunspec }, list) };
 }
 
 async function readOnce(named: FoundDevice, reading: Reading): Promise<ReadDevice> {

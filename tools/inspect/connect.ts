@@ -1,12 +1,7 @@
 import { causeOf, kindOf } from '@/discovery/checks/causes';
 import { followUp } from '@/discovery/checks/follow-up';
 import { isUndecided } from '@/discovery/identify/fingerprint';
-import {
-  fingerprintOf,
-  inspect,
-  type Finding,
-  type Inspection,
-} from '@/discovery/identify/inspect';
+import { inspect, type Finding, type Inspection } from '@/discovery/identify/inspect';
 import { landmarkOfRows } from '@/discovery/units/landmarks';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
@@ -103,7 +98,7 @@ async function printFollowUp(
   }));
   const offerLines = offers.map((offer) => t.explanation.offer(offer, target));
   if (inspection.kind === 'modbus') {
-    const message = isUndecided(fingerprintOf(inspection)) ? t.device.undecided : undefined;
+    const message = isUndecided(inspection.fingerprint) ? t.device.undecided : undefined;
     return print({ kind: 'modbus', message, suggestions }, () => [
       t.device.generic,
       ...(message ? [message] : []),

@@ -1,4 +1,5 @@
 import { causeOf, kindOf } from '@/discovery/checks/causes';
+import { identityIn } from '@/discovery/identify/inspect';
 import { fallbackPortsOf, targetsOf, type ScanSettings } from '@/discovery/scan/range';
 import { nameFound } from '@/discovery/name-found';
 import { isComplete, scan } from '@/discovery/scan/scan';
@@ -7,7 +8,6 @@ import { addressToNumber } from '@/discovery/subnet';
 import { t } from '@/i18n';
 import { describeScanResult } from '@/i18n/describe';
 import type { ConnectionPool } from '@/modbus/pool';
-import { identityIn } from '@/services/device/matching';
 import type { Print } from './output';
 
 function rowOf({ target: { host, port, unitId }, latencyMs, inspection }: ScanResult): object {

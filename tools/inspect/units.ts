@@ -1,5 +1,6 @@
 import { causeOf } from '@/discovery/checks/causes';
 import type { FoundDevice } from '@/discovery/checks/checks';
+import { identityIn } from '@/discovery/identify/inspect';
 import { parseRange } from '@/discovery/input';
 import { nameFound } from '@/discovery/name-found';
 import { Sweep } from '@/discovery/units/sweep';
@@ -9,7 +10,6 @@ import { faultOf } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import { TABLES } from '@/modbus/tables';
 import type { Target } from '@/modbus/target';
-import { identityIn } from '@/services/device/matching';
 import { InvalidInput, valid, type Print } from './output';
 
 export async function unitsCommand(

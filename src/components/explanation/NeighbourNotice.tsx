@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { FoundDevice } from '@/discovery/checks/checks';
+import { identityIn } from '@/discovery/identify/inspect';
 import { lookFor } from '@/hooks/scan/openSurvey';
 import { t } from '@/i18n';
 import { nameOf } from '@/services/device/devices.service';
-import { identityIn, savedAs } from '@/services/device/matching';
+import { savedAs } from '@/services/device/matching';
 import { useDevices } from '@/stores/devices.store';
 import type { Device } from '@/types/device.types';
 import { Notice } from '../Notice';

@@ -337,7 +337,7 @@ describe('stopping', () => {
 
   test("the user's own read goes first, and the checks carry on", async () => {
     const { pool, device } = siteWith(plainRegisters(), [quirks.silentUnit(), quirks.slowSlot()]);
-    const checks = followUp(pool, TARGET, { kind: 'modbus', isCertain: true });
+    const checks = followUp(pool, TARGET, { kind: 'modbus', fingerprint: { sunspec: 'absent' } });
     await pass(500);
     expect(await finish(pool.run(TARGET, {}, (client) => client.readHolding(1, 0, 1)))).toEqual([
       1000,

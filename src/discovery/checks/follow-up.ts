@@ -4,7 +4,7 @@ import type { FramingName, Target } from '@/modbus/target';
 import type { FailedAttempt } from './causes';
 import { Checker, type CheckOptions, type CheckReport, type FoundDevice } from './checks';
 import { isUndecided } from '../identify/fingerprint';
-import { fingerprintOf, type Inspection } from '../identify/inspect';
+import type { Inspection } from '../identify/inspect';
 import { nameFound } from '../name-found';
 import { searchUnits, tryFraming } from './unit-search';
 import { longerTimeout } from '../longer-timeout';
@@ -97,7 +97,7 @@ export function followUp(
   return Checker.run(pool, { target, result: inspection }, options, async (checker) => {
     if (inspection.kind === 'modbus') {
       // A SunSpec device can be slow with its data and quick with its refusals.
-      const slow = isUndecided(fingerprintOf(inspection)) && (await retrySlowly(checker, target));
+      const slow = isUndecided(inspection.fingerprint) && (await retrySlowly(checker, target));
       const isSunSpec = slow && slow.finding.kind === 'sunspec';
       return isSunSpec ? checker.offer(slow) : offerSunSpecUnit(checker, target);
     }

@@ -1,17 +1,16 @@
-import type { Recognition } from '@/maps/recognise';
 import type { ModbusClient } from '@/modbus/client';
 import { faultOf, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import type { ReadWords } from '@/modbus/tables';
 import { ReadLimit } from '@/points/read-limit';
-import { walkModels, type ModelList } from '@/sunspec/walk';
+import type { Identity } from '@/sunspec/identity';
+import type { ModelList } from '@/sunspec/walk';
 import { isAmong, MARKERS, type Landmark } from '../units/landmarks';
-import { foundIn, isFound, UNASKED, type Fingerprint } from './fingerprint';
-import { identify as identifyUnit } from './identify';
+import { foundIn, identityBy, isFound, type Fingerprint } from './fingerprint';
+import { identify } from './identify';
 import { unitLink } from './link';
 import { listModels } from './list-models';
-import type { Verdict } from './probe';
 import { isConnectTimeout, repeatingOnSlowLink } from './repeating-reader';
 
 /** A connect that waits this long has had a lost packet resent by TCP itself. */
@@ -21,15 +20,13 @@ export type Stage = 'connecting' | 'identifying' | 'listing';
 
 export interface GenericFinding {
   kind: 'modbus';
-  fingerprint?: Fingerprint;
-  isCertain?: boolean;
-  recognised?: Recognition | null;
+  fingerprint: Fingerprint;
   /** What it is asked for, where a base gets no reply. */
   landmark?: Landmark;
 }
 export interface SunSpecFinding extends ModelList {
   kind: 'sunspec';
-  fingerprint?: Fingerprint;
+  fingerprint: Fingerprint;
   base: number;
 }
 export type Finding = SunSpecFinding | GenericFinding;
@@ -60,35 +57,11 @@ const UNLISTED: ModelList = { models: [], partial: { kind: 'not-listed' }, ident
 export function findingOf(fingerprint: Fingerprint, list = UNLISTED): Finding {
   const sunspec = foundIn(fingerprint.sunspec);
   if (sunspec) return { kind: 'sunspec', ...list, ...sunspec, fingerprint };
-  const isCertain = fingerprint.sunspec === 'absent' || fingerprint.gaveData;
-  const recognised = fingerprint.map === 'unasked' ? undefined : (foundIn(fingerprint.map) ?? null);
-  return { kind: 'modbus', fingerprint, isCertain, recognised };
+  return { kind: 'modbus', fingerprint };
 }
 
-export function fingerprintOf(finding: Finding): Fingerprint {
-  const own: Fingerprint = finding.fingerprint ?? {
-    ...UNASKED,
-    sunspec:
-      finding.kind === 'sunspec'
-        ? { found: { base: finding.base, identity: finding.identity } }
-        : finding.isCertain
-          ? 'absent'
-          : 'silent',
-  };
-  return finding.kind === 'modbus' && finding.recognised
-    ? { ...own, map: { found: finding.recognised } }
-    : own;
-}
-
-/** Who a SunSpec device is, without listing its other models. */
-export async function identifyAt(read: ReadWords, base: number): Promise<SunSpecFinding> {
-  const options = { limit: new ReadLimit(), identityOnly: true };
-  return { kind: 'sunspec', base, ...(await walkModels(read, base, options)) };
-}
-
-export async function identify(read: ReadWords, verdict: Verdict): Promise<Inspection> {
-  return verdict.kind === 'sunspec' ? identifyAt(read, verdict.base) : verdict;
-}
+/** Who a finding says that the device is. */
+export const identityIn = ({ fingerprint }: Finding): Identity | null => identityBy(fingerprint);
 
 function inspectOnce(
   pool: ConnectionPool,
@@ -111,8 +84,8 @@ function inspectOnce(
     };
     onStage?.('identifying');
     const ask = async (): Promise<Fingerprint> => {
-      const first = await identifyUnit(link, { depth: 'quick', known, landmark, walk });
-      return options.depth === 'full' ? identifyUnit(link, { depth: 'full', known: first }) : first;
+      const first = await identify(link, { depth: 'quick', known, landmark, walk });
+      return options.depth === 'full' ? identify(link, { depth: 'full', known: first }) : first;
     };
     const found = await client.undisturbed(ask, ({ sunspec }) => isFound(sunspec));
     const finding = findingOf(found, list);
@@ -139,3 +112,5 @@ export async function inspect(
     if (!wasLost || attempt === attempts) return inspection;
   }
 }
+
+export const fingerprintOf = (finding: Finding): Fingerprint => finding.fingerprint;

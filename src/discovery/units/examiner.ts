@@ -6,7 +6,7 @@ import type { Target } from '@/modbus/target';
 import type { FoundDevice } from '../checks/checks';
 import { identityBy, isFound, UNASKED, type Fingerprint } from '../identify/fingerprint';
 import { identify } from '../identify/identify';
-import { findingOf, fingerprintOf } from '../identify/inspect';
+import { findingOf } from '../identify/inspect';
 import { backgroundLink } from '../identify/link';
 import { isMarker } from '../identify/probe';
 import { distinct, isAmong, isSameLandmark, MARKERS, type Landmark } from './landmarks';
@@ -47,7 +47,7 @@ export const hasAnswered = ({ traits }: SweptUnit, landmark: Landmark): boolean 
 
 /** Whether a unit that passes for generic has been asked at every base. */
 export const isExamined = ({ finding }: SweptUnit): boolean =>
-  fingerprintOf(finding).sunspec !== 'unasked';
+  finding.fingerprint.sunspec !== 'unasked';
 
 /** Enough for another reply like the unit's first. One that comes later is still heard. */
 export const shortWaitFor = ({ latencyMs }: SweptUnit): number => latencyMs + QUICK_WAIT_MS;

@@ -1,5 +1,5 @@
 import type { Check, CheckReport, FoundDevice } from '@/discovery/checks/checks';
-import type { Finding } from '@/discovery/identify/inspect';
+import { identityIn, type Finding } from '@/discovery/identify/inspect';
 import { isGatewayRefusal, type Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import { titleOf } from '@/sunspec/identity';
@@ -28,10 +28,9 @@ function changes(target: Target, before: Target): string {
 }
 
 function who(finding: Finding): string {
-  if (finding.kind === 'modbus') {
-    return finding.recognised ? titleOf(finding.recognised.identity) : 'Modbus device';
-  }
-  return (finding.identity && titleOf(finding.identity)) || 'SunSpec device';
+  const identity = identityIn(finding);
+  const kind = finding.kind === 'modbus' ? 'Modbus device' : 'SunSpec device';
+  return (identity && titleOf(identity)) || kind;
 }
 
 function offer({ target, finding }: FoundDevice, before: Target): string {

@@ -1,6 +1,7 @@
 import type { FailedAttempt } from '@/discovery/checks/causes';
 import type { CheckOptions, CheckReport, FoundDevice } from '@/discovery/checks/checks';
 import { followUp } from '@/discovery/checks/follow-up';
+import { findingOf } from '@/discovery/identify/inspect';
 import { t } from '@/i18n';
 import { appInfo } from '@/platform/appInfo';
 import { findDevice } from '@/stores/devices.store';
@@ -24,7 +25,7 @@ export function isCure({ finding }: FoundDevice, deviceId = ''): boolean {
 }
 
 export function checkForSunSpec(device: Device, options: CheckOptions): Promise<CheckReport> {
-  return followUp(pool, device.connection, { kind: 'modbus', isCertain: true }, options);
+  return followUp(pool, device.connection, findingOf(device.fingerprint), options);
 }
 
 /** What was tried and seen, for a maker's support. */

@@ -2,7 +2,6 @@ import type { FoundDevice } from '@/discovery/checks/checks';
 import { namedBy } from '@/discovery/identify/fingerprint';
 import {
   asFailure,
-  fingerprintOf,
   inspect,
   type Finding,
   type Inspection,
@@ -37,7 +36,7 @@ function expectationAt(target: Target, listed?: Finding): InspectOptions {
   const { devices } = useDevices.getState();
   const saved = devices.find((device) => isSavedAt(device, target));
   const own = saved && expectationOf(saved);
-  const known = own?.known ?? (listed && fingerprintOf(listed));
+  const known = own?.known ?? (listed && listed.fingerprint);
   const landmark = (listed?.kind === 'modbus' && listed.landmark) || own?.landmark;
   // Connect waits for the maps and function 43 only where they can show that a device has moved.
   const mayHaveMoved = devices.some(

@@ -1,7 +1,7 @@
 import type { FoundDevice } from '@/discovery/checks/checks';
+import { identityIn } from '@/discovery/identify/inspect';
 import { t } from '@/i18n';
 import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
-import { identityIn } from './matching';
 
 const titleIn = ({ finding }: FoundDevice): string => titleOf(identityIn(finding) ?? NO_IDENTITY);
 

@@ -1,24 +1,17 @@
 import type { FoundDevice } from '@/discovery/checks/checks';
 import { compare, type Likeness } from '@/discovery/identify/compare';
 import { identityBy, isFound, namedBy } from '@/discovery/identify/fingerprint';
-import { fingerprintOf, type Finding } from '@/discovery/identify/inspect';
+import { identityIn, type Finding } from '@/discovery/identify/inspect';
 import type { Endpoint } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
 import { namedValuesOf } from '@/stores/maps.store';
-import { titleOf, type Identity } from '@/sunspec/identity';
+import { titleOf } from '@/sunspec/identity';
 import type { Device } from '@/types/device.types';
-
-export { factsFrom } from '@/session/facts';
-
-/** Who a finding says that the device is. */
-export function identityIn(finding: Finding): Identity | null {
-  return identityBy(fingerprintOf(finding));
-}
 
 /** Whether what answered is a saved device. */
 export function likenessOf(device: Device, finding: Finding): Likeness {
   const saved = device.fingerprint;
-  const found = { ...fingerprintOf(finding), ...(device.isMapOff && { map: saved.map }) };
+  const found = { ...finding.fingerprint, ...(device.isMapOff && { map: saved.map }) };
   // Once the user has worked with a nameless device's registers, only the user may say who it is.
   const isInUse = device.lastRequest !== null || namedValuesOf(device.id).length > 0;
   if (!isInUse || namedBy(saved)) return compare(saved, found);
@@ -31,8 +24,6 @@ export interface MatchHints {
   listed?: Finding;
   /** The saved device that the user is looking for on other ports and units of its host. */
   cures?: string;
-  anyUnit?: boolean;
-  upgrades?: Device;
 }
 
 export type Match =
@@ -63,7 +54,7 @@ function matchByAddress(saved: Device | undefined, finding: Finding): Match {
   const kind = likenessOf(saved, finding);
   const naming = namedBy(saved.fingerprint);
   // A row that has not been asked for its name yet says nothing against it.
-  const isUnasked = naming !== undefined && fingerprintOf(finding)[naming] === 'unasked';
+  const isUnasked = naming !== undefined && finding.fingerprint[naming] === 'unasked';
   return { kind: kind === 'unknown' && isUnasked ? 'same' : kind, saved };
 }
 
@@ -133,14 +124,4 @@ export function neighboursOf(devices: readonly Device[], from: Target, to: Targe
   const isFree = (unitId: number): boolean =>
     unitId !== to.unitId && !devices.some((device) => isSavedAt(device, { ...to, unitId }));
   return devices.filter((device) => isOnPort(device, from) && isFree(device.connection.unitId));
-}
-
-export function matchDevice(
-  devices: Device[],
-  target: Target,
-  finding: Finding,
-  hints?: MatchHints
-): Match {
-  void hints;
-  return matchAll(devices, [{ target, finding }])[0] ?? { kind: 'new' };
 }

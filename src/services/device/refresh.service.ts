@@ -1,4 +1,3 @@
-import { fingerprintOf } from '@/discovery/identify/inspect';
 import { markerAt } from '@/discovery/units/landmarks';
 import { isDenial, isOwnException, type Fault } from '@/modbus/errors';
 import { AS_PROBE } from '@/modbus/manner';
@@ -42,7 +41,7 @@ export async function refreshDevice(id: string, signal: AbortSignal): Promise<Re
     return { kind: 'refreshed' };
   }
   session.forget();
-  if (likeness === 'other') session.distrust(fingerprintOf(finding));
+  if (likeness === 'other') session.distrust(finding.fingerprint);
   noteFailure(id, likeness === 'other' ? 'other-device' : 'unreadable');
   return { kind: likeness === 'other' ? 'other-device' : 'not-ready' };
 }

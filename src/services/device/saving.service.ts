@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { FoundDevice } from '@/discovery/checks/checks';
 import { UNASKED } from '@/discovery/identify/fingerprint';
-import { fingerprintOf, type Finding } from '@/discovery/identify/inspect';
+import type { Finding } from '@/discovery/identify/inspect';
 import type { Endpoint } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';
 import { factsFrom } from '@/session/facts';
@@ -101,7 +101,7 @@ export function conflictsOf(found: readonly FoundDevice[]): Conflict[] {
   for (const { target, finding } of found) {
     for (const saved of savedAt(target)) {
       const likeness = likenessOf(saved, finding);
-      sessionOf(saved.id).distrust(likeness === 'other' ? fingerprintOf(finding) : undefined);
+      sessionOf(saved.id).distrust(likeness === 'other' ? finding.fingerprint : undefined);
     }
   }
   return conflictsAmong(useDevices.getState().devices, found);
@@ -122,10 +122,6 @@ export async function saveFinding(
   // Its identity could not be read, so there is nothing to ask about, and nothing to store.
   const isUnread = conflict.kind === 'unknown' && finding.kind === 'sunspec' && !finding.identity;
   return isUnread ? { kind: 'connected', device: conflict.saved } : { kind: 'conflict', conflict };
-}
-
-export function resolveConflict(conflict: Conflict, answer: ConflictAnswer): Promise<unknown> {
-  return saveAll([conflict], new Map([[conflict, answer]]));
 }
 
 /** Saves what a survey has found, without a request. The devices come in the order of `found`. */

@@ -1,4 +1,5 @@
 import { causeOf } from '@/discovery/checks/causes';
+import { identityIn } from '@/discovery/identify/inspect';
 import type { Endpoint } from '@/modbus/socket';
 import { findingsOf, type SiteFinding } from '@/overview/site/findings';
 import type { SiteDevice } from '@/overview/site/site-device';
@@ -6,7 +7,7 @@ import type { SurveyState } from '@/stores/survey.store';
 import { NO_IDENTITY, type Identity } from '@/sunspec/identity';
 import type { SurveyedDevice, SurveyedHost } from '@/survey/report';
 import type { Device } from '@/types/device.types';
-import { identityIn, isSavedAt, savedAs } from '../device/matching';
+import { isSavedAt, savedAs } from '../device/matching';
 
 /** An inverter with its meter and battery is no gateway, and each is worth a row. */
 const FEWEST_BEHIND_GATEWAY = 4;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
-import type { Finding } from '@/discovery/identify/inspect';
+import { identityIn, type Finding } from '@/discovery/identify/inspect';
 import { t } from '@/i18n';
 import type { Target } from '@/modbus/target';
 import { showDevices } from '@/stores/devices.store';
@@ -11,7 +11,7 @@ import { optionalText } from '../app/cells';
 import { readRows } from '../app/rows.service';
 import { deleteRow, putRow, storage } from '../app/storage.service';
 import { deviceChanges, readDevices } from '../device/devices.service';
-import { identityIn, isSavedAt, likenessOf } from '../device/matching';
+import { isSavedAt, likenessOf } from '../device/matching';
 import { findMonitor } from '../device/monitors.service';
 import { readSummaries } from '../device/summaries.service';
 import { leaveSite } from './runtime';
