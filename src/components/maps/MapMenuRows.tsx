@@ -49,7 +49,9 @@ export function MapSwitchRow({ device: { id, listing } }: Props): ReactNode {
   const family = familyOf(listing.map);
   const look = (): void =>
     run(async (signal) => {
-      if (!(await lookForMap(id, signal))) toast('error', t.maps.noneFits);
+      const outcome = await lookForMap(id, signal);
+      if (outcome !== 'found')
+        toast('error', outcome === 'silent' ? t.maps.silent : t.maps.noneFits);
     });
   return family ? (
     <MenuRow

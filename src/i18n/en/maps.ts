@@ -28,6 +28,7 @@ export const maps = {
   look: 'Look for a built-in map',
   looking: 'Looking…',
   noneFits: 'No built-in map fits this device',
+  silent: 'The device left some requests unanswered, so a map may still fit. Try again',
   twin: {
     text: (name: string, address: string): string =>
       `${name} has the same serial number, and is saved at ${address}.`,

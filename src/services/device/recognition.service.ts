@@ -1,5 +1,5 @@
 import { compare } from '@/discovery/identify/compare';
-import { isFound, namedBy } from '@/discovery/identify/fingerprint';
+import { isFound, namedBy, type Fingerprint } from '@/discovery/identify/fingerprint';
 import { identify } from '@/discovery/identify/identify';
 import { findingOf, fingerprintOf } from '@/discovery/identify/inspect';
 import { linkOver } from '@/discovery/identify/link';
@@ -27,13 +27,14 @@ async function completeFingerprint(
   id: string,
   signal: AbortSignal,
   isByUser = false
-): Promise<void> {
+): Promise<Fingerprint> {
   const before = requireDevice(id);
   const link = linkOver((request) =>
     withDevice(id, { signal, isBackground: true }, (checked) => checked.ask(request))
   );
   const known = { ...before.fingerprint, map: 'unasked' } as const;
-  const finding = findingOf(await identify(link, { depth: 'full', known }));
+  const found = await identify(link, { depth: 'full', known });
+  const finding = findingOf(found);
   await updateDevice(id, (saved) => {
     if (deviceKeyOf(saved) !== deviceKeyOf(before)) return {};
     const here = useDevices.getState().devices.filter((each) => isSavedAt(each, saved.connection));
@@ -43,6 +44,7 @@ async function completeFingerprint(
     noteFailure(id, 'other-device');
     return {};
   });
+  return found;
 }
 
 /** Looks for a saved device's map in the background. A failure leaves the device as it is. */
@@ -90,12 +92,16 @@ export function isMapTakenOff(target: Target): boolean {
   return devices.some((device) => isSavedAt(device, target) && device.isMapOff);
 }
 
-/** Undoes `takeMapOff`. Resolves to whether a map fits. */
-export async function lookForMap(id: string, signal: AbortSignal): Promise<boolean> {
+/** Undoes `takeMapOff`. Silence does not show that no map fits. */
+export async function lookForMap(
+  id: string,
+  signal: AbortSignal
+): Promise<'found' | 'absent' | 'silent'> {
   // Two attempts at once would both send function 43.
   await untilRecognised(id, signal);
   await updateDevice(id, () => ({ isMapOff: false }));
   sessionOf(id).distrust();
-  await completeFingerprint(id, signal, true);
-  return requireDevice(id).listing.map !== undefined;
+  const { map } = await completeFingerprint(id, signal, true);
+  if (isFound(map)) return 'found';
+  return map === 'silent' ? map : 'absent';
 }
