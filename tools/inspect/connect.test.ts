@@ -138,7 +138,7 @@ describe('causes', () => {
 
   it.concurrent('unreachable', async () => {
     const ports = Object.fromEntries(
-      [502, 1502, 6607, 80, 443].map((port) => [at(port), 'silent'])
+      [502, 1502, 6607, 8899, 80, 443].map((port) => [at(port), 'silent'])
     );
     expect(await connect(ports, '--timeout', '100')).toMatchObject({
       kind: 'none',
