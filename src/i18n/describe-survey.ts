@@ -3,6 +3,7 @@ import { formatUnitList } from '@/discovery/units/unit-list';
 import type { Target } from '@/modbus/target';
 import type { Health } from '@/overview/health';
 import type { SiteFinding } from '@/overview/site/findings';
+import type { SurveyedHost } from '@/survey/report';
 import { t } from '.';
 import { describeFinding } from './describe-findings';
 
@@ -19,12 +20,13 @@ export function describePlace({
   return unitId === DEFAULTS.unitId ? address : `${address} · ${t.scan.unit(unitId)}`;
 }
 
-export function describeUnitsLeft(units: readonly number[]): string {
-  if (units.length === 0) return t.scan.cutShort;
-  const list = formatUnitList(units).replaceAll(/, ?/g, ', ').replaceAll('-', '–');
-  return list.length > LONGEST_UNIT_LIST
-    ? t.scan.manyUnitsLeft(units.length)
-    : t.scan.unitsLeft(list);
+export function describeUnitsLeft({ unitsLeft, wasCutShort }: SurveyedHost): string {
+  const list = formatUnitList(unitsLeft).replaceAll(/, ?/g, ', ').replaceAll('-', '–');
+  const left =
+    list.length > LONGEST_UNIT_LIST
+      ? t.scan.manyUnitsLeft(unitsLeft.length)
+      : t.scan.unitsLeft(list);
+  return [wasCutShort && t.scan.cutShort, unitsLeft.length > 0 && left].filter(Boolean).join('. ');
 }
 
 /** What is wrong behind a gateway: "1 is low", "3 need attention". */

@@ -48,8 +48,8 @@ export function UnitsLeft({ search }: { search?: SurveyedHost }): ReactNode {
   if (search?.state !== 'unfinished') return null;
   return (
     <Row wrap gap="none" style={styles.unitsLeft}>
-      <Text variant="caption" tone="muted" style={styles.units}>
-        {describeUnitsLeft(search.unitsLeft)}
+      <Text variant="caption" tone={search.wasCutShort ? 'warning' : 'muted'} style={styles.units}>
+        {describeUnitsLeft(search)}
       </Text>
       <Button
         kind="plain"

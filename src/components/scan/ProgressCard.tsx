@@ -14,10 +14,16 @@ import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
-function activityOf({ addresses: { repeat }, hosts }: SurveyState): string | null {
-  if (repeat) return t.scan.repeating[repeat.reason];
+/** What is going on, or afterwards what has been left undone. */
+function remarkOn(survey: SurveyState): string | false {
+  const { addresses, hosts } = survey;
+  if (!isSurveying(survey)) {
+    const unfinished = hosts.filter(({ state }) => state === 'unfinished');
+    return survey.state === 'done' && unfinished.length > 0 && t.scan.unfinished(unfinished.length);
+  }
+  if (addresses.repeat) return t.scan.repeating[addresses.repeat.reason];
   const busy = hosts.filter(({ state }) => state === 'looking' || state === 'searching');
-  return busy.length > 0 ? t.scan.lookingCloserAt(busy.length) : null;
+  return busy.length > 0 && t.scan.lookingCloserAt(busy.length);
 }
 
 /** It keeps its height from Start to Done, so that the rows below it stay where they are. */
@@ -28,7 +34,7 @@ export function ProgressCard({ form }: { form: ScanForm }): ReactNode {
   const isRunning = isSurveying(survey);
   const headline = (isRunning ? t.scan.soFar : t.scan.found)(devices.length);
   const ending = (state === 'done' || state === 'cancelled') && t.scan.states[state];
-  const activity = isRunning && activityOf(survey);
+  const remark = remarkOn(survey);
   useKeepAwakeWhile(isRunning);
   useAnnouncement(ending ? `${ending}. ${headline}` : null);
   if (state === 'idle') return null;
@@ -55,7 +61,7 @@ export function ProgressCard({ form }: { form: ScanForm }): ReactNode {
           {ending && ' · '}
           <Text variant="caption" tone="muted">{`${probed}/${total}`}</Text>
           {` ${t.scan.addresses}`}
-          {activity && ` · ${activity}`}
+          {remark && ` · ${remark}`}
         </Text>
         {interruption && <Notice text={t.scan.interrupted[interruption]} />}
       </Column>

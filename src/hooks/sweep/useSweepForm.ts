@@ -36,7 +36,8 @@ export function useSweepForm({ target, scope, status, progress }: SweepJob): Swe
   const [list, landmark] = [parseUnitList(text), parseRange(register)];
   const isSameList = list.ok && formatUnitList(list.value) === formatUnitList(scope.units);
   const isUnchanged = isSameList && landmark.ok && isSameLandmark(landmark.value, scope.landmark);
-  const hasMore = status.state !== 'done' || progress.asked < progress.total;
+  const hasMore =
+    status.state !== 'done' || progress.asked < progress.total || progress.passesLeft > 0;
   const action = !(isUnchanged && hasMore)
     ? 'start'
     : status.state === 'running'

@@ -22,6 +22,7 @@ export const scan = {
     devices === 0 ? 'No devices found' : `Found ${count(devices, 'device')}`,
   addresses: 'addresses',
   lookingCloserAt: (hosts: number): string => `looking closer at ${hosts}`,
+  unfinished: (hosts: number): string => `${hosts} unfinished`,
   repeating: { 'poor-link': 'poor Wi-Fi, retrying', 'nothing-found': 'asking again' },
   interrupted: {
     'no-route':
@@ -52,7 +53,7 @@ export const scan = {
   closedHint: 'An inverter may be among them',
   unitsLeft: (units: string): string => `Not asked: units ${units}`,
   manyUnitsLeft: (units: number): string => `${count(units, 'unit')} not asked`,
-  cutShort: 'The search was cut short',
+  cutShort: 'It stopped answering',
   keepSearching: 'Keep searching',
   address: ({ host, port }: Endpoint, scannedPort: number): string =>
     port === scannedPort ? host : `${host}:${port}`,

@@ -1,11 +1,12 @@
 import { countHosts, type ScanSettings } from '@/discovery/scan/range';
-import type { ScanEnd } from '@/discovery/scan/scan';
+import { isComplete, type ScanEnd } from '@/discovery/scan/scan';
+import { markerAt } from '@/discovery/units/landmarks';
 import { useDevices } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
 import { isSurveying, useSurvey } from '@/stores/survey.store';
 import type { Interruption, SurveyState } from '@/stores/survey.store';
 import type { SurveyedDevice } from '@/survey/report';
-import { Survey } from '@/survey/survey';
+import { Survey, type SavedUnit } from '@/survey/survey';
 import { ignoreCancelled } from '@/utils/async';
 import { denial, onLocalNetwork, pool, wasDenied, withinEpoch } from '../app/network.service';
 import { landmarkOf } from '../device/landmark';
@@ -15,6 +16,14 @@ import { addFindings } from './findings.service';
 const UPDATE_INTERVAL_MS = 100;
 
 type Job = (signal: AbortSignal) => Promise<ScanEnd>;
+
+function savedUnitOf(device: Device): SavedUnit {
+  const { base } = device.listing;
+  return {
+    target: device.connection,
+    landmark: base === null ? landmarkOf(device) : markerAt(base),
+  };
+}
 
 /** Runs one survey on the phone, and hands its news to the store at most ten times a second. */
 class SurveyRun {
@@ -29,14 +38,12 @@ class SurveyRun {
   start(settings: ScanSettings): Promise<void> {
     return this.perform(async (signal) => {
       this.survey = new Survey(pool, settings, {
-        saved: useDevices
-          .getState()
-          .devices.map((device) => ({ target: device.connection, landmark: landmarkOf(device) })),
+        saved: useDevices.getState().devices.map(savedUnitOf),
         ownHost: useEnvironment.getState().wifi?.address,
         onChange: () => void (this.timer ??= setTimeout(() => this.publish(), UPDATE_INTERVAL_MS)),
       });
       const end = await this.survey.run(signal);
-      this.hasFinished = end === 'done' || end === 'unanswered';
+      this.hasFinished = isComplete(end);
       return end;
     });
   }

@@ -5,6 +5,7 @@ import type { Target } from '@/modbus/target';
 import { useEnvironment } from '@/stores/environment.store';
 import { useSurvey } from '@/stores/survey.store';
 import { useSweepJob, type SweepJob, type SweepStatus } from '@/stores/sweep.store';
+import { readFound } from '@/survey/read-found';
 import { keyOf, type SurveyedDevice } from '@/survey/report';
 import { Cancelled } from '@/utils/async';
 import { onLocalNetwork, pool, withinEpoch } from '../app/network.service';
@@ -27,12 +28,15 @@ class SweepRun {
   private readonly findings = useSurvey.current();
   private readonly store = useSweepJob.current();
   private readonly sweep: Sweep;
+  private readonly toRead = new Map<string, SurveyedDevice>();
   private running?: AbortController;
+  private spell?: AbortSignal;
 
   constructor(target: Target, scope: SweepScope) {
     this.sweep = new Sweep(pool, target, {
       ...scope,
-      onFound: (unit) => addFindings(this.findings, [unread(unit)]),
+      onFound: (unit) => this.list(unread(unit)),
+      afterFound: () => this.readListed(),
       onProgress: (progress) => this.running && this.change({ progress }),
     });
     const { progress } = this.sweep;
@@ -46,7 +50,7 @@ class SweepRun {
     let status: SweepStatus = { state: 'interrupted' };
     try {
       status = await onLocalNetwork(
-        () => withinEpoch(signal, (spell) => this.sweep.run(spell)),
+        () => withinEpoch(signal, (spell) => this.sweep.run((this.spell = spell))),
         signal
       ).then(() => ({ state: 'done' }) as const, statusAfter);
     } finally {
@@ -60,7 +64,33 @@ class SweepRun {
     this.running = undefined;
     const { progress } = this.sweep;
     this.change({ status, progress });
-    if (progress.standIn) addFindings(this.findings, [unread(progress.standIn)]);
+    const standIn = progress.standIn ? [unread(progress.standIn)] : [];
+    addFindings(
+      this.findings,
+      [...standIn, ...this.toRead.values()].filter((each) => !this.isRead(each))
+    );
+  }
+
+  /** A row that the survey has read stays as it is until this search has read it too. */
+  private list(device: SurveyedDevice): void {
+    this.toRead.set(device.key, device);
+    if (!this.isRead(device)) addFindings(this.findings, [{ ...device, state: 'reading' }]);
+  }
+
+  private isRead({ key }: SurveyedDevice): boolean {
+    return this.findings
+      .getState()
+      .devices.some((each) => each.key === key && each.state === 'read');
+  }
+
+  private async readListed(): Promise<void> {
+    for (const device of this.toRead.values()) {
+      const read = await readFound(pool, device, this.spell);
+      this.toRead.delete(device.key);
+      addFindings(this.findings, [
+        { ...device, ...read, state: read.overview ? 'read' : 'unread' },
+      ]);
+    }
   }
 
   private change(changes: Partial<SweepJob>): void {
