@@ -86,7 +86,8 @@ test('a scan that finds nothing is explained, and a guide scans again with its s
   await launch();
   await startScan('10.0.0.1', '10.0.0.9');
   expect(shown()).not.toContain(MUST_ENABLE);
-  await waitToSee(MUST_ENABLE);
+  await waitToSee(t.scan.states.done);
+  expect(shown()).toMatch(holding(t.scan.found(0), MUST_ENABLE, 'gave a Modbus answer'));
   await openGuide(/Kostal/);
   device.quirks = [];
   await tap(use(1502, 71));

@@ -1,5 +1,5 @@
 import { countHosts, type ScanSettings } from '@/discovery/scan/range';
-import { isComplete, type ScanEnd } from '@/discovery/scan/scan';
+import type { ScanEnd } from '@/discovery/scan/scan';
 import { markerAt } from '@/discovery/units/landmarks';
 import { useDevices } from '@/stores/devices.store';
 import { useEnvironment } from '@/stores/environment.store';
@@ -7,6 +7,7 @@ import { isSurveying, useSurvey } from '@/stores/survey.store';
 import type { Interruption, SurveyState } from '@/stores/survey.store';
 import type { SurveyedDevice } from '@/survey/report';
 import { Survey, type SavedUnit } from '@/survey/survey';
+import type { Device } from '@/types/device.types';
 import { ignoreCancelled } from '@/utils/async';
 import { denial, onLocalNetwork, pool, wasDenied, withinEpoch } from '../app/network.service';
 import { landmarkOf } from '../device/landmark';
@@ -31,20 +32,17 @@ class SurveyRun {
   private survey?: Survey;
   private controller = new AbortController();
   private jobs = 0;
-  private hasFinished = false;
   private timer?: ReturnType<typeof setTimeout>;
   private published = new Map<string, SurveyedDevice>();
 
   start(settings: ScanSettings): Promise<void> {
-    return this.perform(async (signal) => {
+    return this.perform((signal) => {
       this.survey = new Survey(pool, settings, {
         saved: useDevices.getState().devices.map(savedUnitOf),
         ownHost: useEnvironment.getState().wifi?.address,
         onChange: () => void (this.timer ??= setTimeout(() => this.publish(), UPDATE_INTERVAL_MS)),
       });
-      const end = await this.survey.run(signal);
-      this.hasFinished = isComplete(end);
-      return end;
+      return this.survey.run(signal);
     });
   }
 
@@ -85,7 +83,8 @@ class SurveyRun {
       const end = await onLocalNetwork(() => withinEpoch(signal, attempt), signal);
       if (end === 'no-route') stop(end);
       if (signal.aborted || --this.jobs > 0) return;
-      const state = this.hasFinished ? 'done' : 'cancelled';
+      const { probed, total } = this.survey?.report.addresses ?? {};
+      const state = probed === total ? 'done' : 'cancelled';
       this.publish({ state, isUnanswered: end === 'unanswered' });
     } catch (error) {
       stop(wasDenied(error) ? 'denied' : null);
