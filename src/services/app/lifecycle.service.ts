@@ -11,7 +11,6 @@ import { answerDialog } from '@/stores/overlays.store';
 import { loadMaps } from '../library/maps.service';
 import { loadCustomModels } from '../library/models.service';
 import { pool } from './network.service';
-import { stopScan } from '../scan/scan.service';
 import { loadSite } from '../site/sites.service';
 import { loadLimits } from '../write/stored-limits.service';
 import { loadPreferences } from './settings.service';
@@ -22,9 +21,8 @@ export async function loadStoredData(): Promise<void> {
   await Promise.all([loadSite(), loadPreferences(), loadCustomModels(), loadMaps(), loadLimits()]);
 }
 
-function breakOff(reason: 'background' | 'network', change: Partial<Environment>): void {
+function breakOff(change: Partial<Environment>): void {
   beginEpoch(change);
-  stopScan(reason);
   // Not after the jobs: one may be waiting on a timer, and Android stops those in the background.
   void pool.closeAllNow();
 }
@@ -34,13 +32,13 @@ function followAppState(status: AppStateStatus): void {
     return setVisibility({ isForeground: true, isCovered: status === 'inactive' });
   // A question that was left open must not be answered at another site.
   answerDialog(null);
-  breakOff('background', { isForeground: false, isCovered: false });
+  breakOff({ isForeground: false, isCovered: false });
 }
 
 /** Follows the phone's network and the app's place on screen. Returns the way to stop. */
 export function watchEnvironment(): () => void {
   const stopWatching = watchNetwork(({ online, wifi }) => {
-    if (useEnvironment.getState().isNetworkKnown) breakOff('network', { online, wifi });
+    if (useEnvironment.getState().isNetworkKnown) breakOff({ online, wifi });
     else setFirstNetwork({ online, wifi });
   });
   const subscription = AppState.addEventListener('change', followAppState);
