@@ -345,7 +345,7 @@ describe('on Device Detail', () => {
     expect(savedDevices()).toMatchObject([{ sunspecBase: 50000 }]);
   });
 
-  test('other-unit: Generic Modbus opens at once, gains the offer, and taking it updates it', async () => {
+  test('other-unit: Generic Modbus opens at once, gains the offer, and taking it saves that unit too', async () => {
     const slowOn126 = quirks.refuseWhen(({ request }) => request.unitId === 126, 'silence');
     const device = await launchConnected({ 1: plainRegisters(), 71: inverter() }, [slowOn126]);
     expect([shown().includes('\nGeneric Modbus\n'), controls(OFFER)]).toEqual([true, []]);
@@ -356,7 +356,10 @@ describe('on Device Detail', () => {
 
     await tap(OFFER);
     expect(listedModels()).toEqual([1, 103]);
-    expect(savedDevices()).toMatchObject([{ id, name: 'Barn roof', unitId: 71, kind: 'sunspec' }]);
+    expect(savedDevices()).toMatchObject([
+      { id, name: 'Barn roof', unitId: 1, kind: 'modbus' },
+      { name: null, unitId: 71, kind: 'sunspec' },
+    ]);
     await openModel(103);
     expect(shownValues().W).toBe('123.4 W');
   });
@@ -371,7 +374,7 @@ describe('on Device Detail', () => {
     expect(unitsAsked(device)).toEqual([1, 126]);
   });
 
-  test('an offer for a unit that is saved already leaves no empty device behind', async () => {
+  test('an offer for a unit that is saved already opens it, and deletes nothing', async () => {
     await launchConnected({ 1: plainRegisters(), 126: inverter() }, [], { unitId: 126 });
     const [{ id }] = savedDevices();
     await goBack();
@@ -379,7 +382,8 @@ describe('on Device Detail', () => {
     await pass(1000);
     await tap(OFFER);
     await pass(1000);
-    expect([savedDevices().map((each) => each.id), pathname()]).toEqual([[id], `/device/${id}`]);
+    expect(savedDevices()).toMatchObject([{ id }, { unitId: 1 }]);
+    expect(pathname()).toBe(`/device/${id}`);
     await goBack();
     expect(pathname()).toBe('/');
   });
