@@ -1,3 +1,4 @@
+import '@tools/text-decoder';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as fc from 'fast-check';

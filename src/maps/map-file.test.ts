@@ -53,6 +53,8 @@ test.each([
   ['hex addresses', CLEAN.replace('5030', '0x13A6').replace(',31,', ',1Fh,')],
   ['formatted addresses', CLEAN.replace('5030', '"5,030"').replace(',31,', ',31.0,')],
   ['a maker’s type names', CLEAN.replace(',int32', ',S32').replace('uint16', 'U16')],
+  ['Windows-1252', Buffer.from(CLEAN, 'latin1')],
+  ['UTF-16', Buffer.from(`\ufeff${withDelimiter('\t')}`, 'utf16le')],
   ['a section’s row', CLEAN.replace('\nHeat', '\n2. Temperatures,,,,,,,,\nHeat')],
   ['a row of totals', `${CLEAN}Total,,5061,,,1.1,,,`],
   ['a row of units', CLEAN.replace('\n', '\n,,(0-based),(type),,-,,,\n')],

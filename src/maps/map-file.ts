@@ -1,3 +1,4 @@
+import { ensureString } from 'ensure-string';
 import { writeCsv } from '@/utils/csv';
 import { fail, ok, type Result } from '@/utils/result';
 import { parseHomeAssistant } from './lists/home-assistant';
@@ -43,7 +44,7 @@ export function parseMapFile(
 ): Result<RegisterList, ListProblem> {
   const size = checkMapFileSize(bytes.length);
   if (!size.ok) return size;
-  const text = new TextDecoder().decode(bytes);
+  const text = ensureString(bytes);
   if (text.startsWith('PK\x03') || text.startsWith('ÐÏ\x11')) return fail({ kind: 'workbook' });
   return isYaml(text, fileName) ? parseHomeAssistant(text) : parseSheet(text, fileName);
 }

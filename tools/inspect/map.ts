@@ -1,3 +1,4 @@
+import '../text-decoder';
 import { basename } from 'node:path';
 import { t } from '@/i18n';
 import {
