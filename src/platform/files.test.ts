@@ -56,6 +56,7 @@ it('a picker that fails does not pass for Cancel', async () => {
 describe('an Android document', () => {
   const uri = 'content://downloads/document/msf%3A1234';
   const pickDocument = async (text) => {
+    new File(uri).create({ intermediates: true });
     await new File(uri).write(text);
     native.pickFileAsync = async () => ({ uri });
     // As CopyMoveStrategy.kt does, which names a copy by the document's display name.

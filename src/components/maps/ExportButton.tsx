@@ -8,6 +8,7 @@ import {
   exportSheet,
   exportYaml,
   homeAssistantFileOf,
+  readHomeAssistantFile,
 } from '@/services/library/map-export.service';
 import { ask, toast } from '@/stores/overlays.store';
 import type { Device } from '@/types/device.types';
@@ -20,12 +21,18 @@ interface Props {
   ownRows?: readonly MapRow[];
 }
 
-async function exportAfterAsking({ device, map, ownRows }: Props): Promise<void> {
+async function exportAfterAsking(
+  { device, map, ownRows }: Props,
+  signal: AbortSignal
+): Promise<void> {
   const words = t.lists.export;
-  const { text, leftOut } = homeAssistantFileOf(device, map);
+  const { text, leftOut } = ownRows
+    ? homeAssistantFileOf(device, map)
+    : await readHomeAssistantFile(device, map, signal);
+  const missed = leftOut.filter(({ misfit }) => misfit !== 'no-value' || !text);
   const notes = [
     text && words.body,
-    leftOut.length > 0 && words.leftOut(leftOut),
+    missed.length > 0 && words.leftOut(missed),
     hidesDownloadFolder() && t.lists.folderAdvice,
   ];
   const format = await ask({
@@ -43,13 +50,14 @@ async function exportAfterAsking({ device, map, ownRows }: Props): Promise<void>
 }
 
 export function ExportButton(props: Props): ReactNode {
-  const { run } = useTask();
+  const { isRunning, run } = useTask();
   return (
     <Button
       kind="plain"
       icon="file-download"
       label={t.maps.export}
-      onPress={() => run(() => exportAfterAsking(props))}
+      onPress={() => run((signal) => exportAfterAsking(props, signal))}
+      isBusy={isRunning}
     />
   );
 }

@@ -14,7 +14,7 @@ import { Notice } from '../Notice';
 import { ListScreen } from '../Screen';
 import { Column } from '../Stack';
 import { Text } from '../Text';
-import { QuestionCard } from './QuestionCard';
+import { Questions } from './Questions';
 
 function Review({ picked }: { picked: PickedList }): ReactNode {
   const { name, list, deviceId } = picked;
@@ -48,13 +48,12 @@ function Review({ picked }: { picked: PickedList }): ReactNode {
         </CardSlice>
       )}
     >
-      {questions.map((question) => (
-        <QuestionCard
-          key={question.id}
-          {...{ question, questions, answers, deviceId }}
-          onAnswer={(option) => setAnswers({ ...answers, [question.id]: option })}
-        />
-      ))}
+      <Questions
+        questions={questions}
+        answers={answers}
+        deviceId={deviceId}
+        onChange={setAnswers}
+      />
       {otherUnit !== null && <Notice text={t.lists.otherUnit(otherUnit)} />}
       {taken && !taken.ok ? (
         <Notice tone="error" title={t.models.rejected} text={t.problems.mapFile(taken.problem)} />

@@ -34,6 +34,9 @@ export const isNumberForm = (form: ValueForm): boolean =>
   typeNameOf(form.fields.type) !== 'string' && !holdsBits(tableOf(form));
 
 export function NumberFields({ form: { fields, change, errorOf }, row }: Props): ReactNode {
+  // Swapped bytes come only from files.
+  const swapped: OrderName[] = row.swapsBytes ? ['BADC', 'DCBA'] : [];
+  const hasWords = isNumberType(fields.type) && sizeOfType(fields.type) > 1;
   const field = (
     name: 'multiplier' | 'unit' | 'offset' | 'markers' | (typeof LIMIT_FIELDS)[number]
   ): ReactNode => (
@@ -59,6 +62,17 @@ export function NumberFields({ form: { fields, change, errorOf }, row }: Props):
       </Column>
       <FieldRow minWidths={[110, 110]}>{[field('unit'), field('markers')]}</FieldRow>
       {LIMIT_FIELDS.filter((name) => row[name]).map(field)}
+      {(hasWords || row.swapsBytes) && (
+        <Choices
+          label={t.registers.order}
+          options={[...WORD_ORDERS, ...swapped]}
+          labelOf={(order) =>
+            order === 'BADC' || order === 'DCBA' ? order : t.registers.orders[order]
+          }
+          chosen={parseOrder(fields.order) ?? 'high-first'}
+          onChoose={(order) => change({ order })}
+        />
+      )}
     </>
   );
 }
@@ -102,10 +116,8 @@ function inTable(table: Table, type: string): Partial<ValueForm['fields']> {
 
 function TypeFields({ form: { fields, change, errorOf }, row }: Props): ReactNode {
   const typeName = typeNameOf(fields.type);
-  // Single bits and swapped bytes come only from files.
+  // Single bits come only from files.
   const ownBit = row.bit === undefined ? [] : [textOfRow(row).type];
-  const swapped: OrderName[] = row.swapsBytes ? ['BADC', 'DCBA'] : [];
-  const hasWords = isNumberType(typeName) && sizeOfType(typeName) > 1;
   const choose = (type: string): void => {
     if (type !== typeName)
       change(type === 'string' ? { ...NO_NUMBER, type: USUAL_TEXT } : { type });
@@ -127,17 +139,6 @@ function TypeFields({ form: { fields, change, errorOf }, row }: Props): ReactNod
           error={
             errorOf('type') && t.problems.input({ kind: 'out-of-range', quantity: 'registerCount' })
           }
-        />
-      )}
-      {(hasWords || row.swapsBytes) && (
-        <Choices
-          label={t.registers.order}
-          options={[...WORD_ORDERS, ...swapped]}
-          labelOf={(order) =>
-            order === 'BADC' || order === 'DCBA' ? order : t.registers.orders[order]
-          }
-          chosen={parseOrder(fields.order) ?? 'high-first'}
-          onChoose={(order) => change({ order })}
         />
       )}
     </>

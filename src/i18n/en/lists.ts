@@ -24,6 +24,7 @@ const MEANINGS: Record<ColumnMeaning, string> = {
 const MISFITS: Record<Misfit, string> = {
   'moving-scale': 'its scale can change',
   markers: 'nan_value cannot hold its “not available” numbers',
+  'no-value': 'the device gives no value for it now',
   bit: 'a binary sensor gives only bit 0, unchanged',
 };
 
@@ -87,7 +88,7 @@ export const lists = {
     leftOut: (rows: LeftOut): string => {
       const names = rows.slice(0, NAMED_IN_DIALOG).map(({ name }) => name);
       const more = rows.length > names.length ? ` and ${rows.length - names.length} more` : '';
-      return `Left out, since Home Assistant would show wrong values: ${names.join(', ')}${more}.`;
+      return `Left out, since Home Assistant could show wrong values: ${names.join(', ')}${more}.`;
     },
     comment: ({ name, misfit }: LeftOut[number]): string =>
       `Left out: ${name} (${MISFITS[misfit]})`,

@@ -16,7 +16,7 @@ const USUAL_TIMEOUT_S = 3;
 const FLOAT_DECIMALS = 3;
 
 /** Why Home Assistant would show another value than the app does. */
-export type Misfit = 'moving-scale' | 'markers' | 'bit';
+export type Misfit = 'moving-scale' | 'markers' | 'bit' | 'no-value';
 
 export interface ExportedDevice {
   name: string;
@@ -25,6 +25,8 @@ export interface ExportedDevice {
   restMs?: number;
   /** Holding registers whose SunSpec scale factor can move. */
   movingSpans?: readonly Span[];
+  /** The rows that have no value now. A missing battery's charge would pass for 0%. */
+  valueless?: readonly string[];
 }
 
 export interface HomeAssistantFile {
@@ -85,6 +87,7 @@ function keysOf(row: FamilyRow, map: RegisterMap, device: ExportedDevice): Resul
   const isMoving =
     row.table === 'holding' && device.movingSpans?.some((span) => overlaps(span, slot));
   if (isMoving || row.finer) return fail('moving-scale');
+  if (device.valueless?.includes(row.name)) return fail('no-value');
   const markers = [...slot.markers].filter((marker) => /\d/.test(marker));
   if (!isBinary(row)) return sensorKeysOf(row, markers);
   const { bit, multiplier, offset, atLeast, atMost, zeroWithin } = row;

@@ -4,11 +4,13 @@ import type { RegisterMap } from '@/maps/family';
 import { writeHomeAssistant, type HomeAssistantFile } from '@/maps/lists/home-assistant-export';
 import { writeMapFile } from '@/maps/map-file';
 import type { MapRow } from '@/maps/map-row';
+import { meaningfulSource } from '@/maps/map-source';
 import { saveFile } from '@/platform/files';
 import { RAW_WORD, type Span } from '@/points/slot';
 import { layOut } from '@/sunspec/layout';
 import type { Device } from '@/types/device.types';
 import { nameOf } from '../device/devices.service';
+import { readPoints } from '../device/session.service';
 import { definitionOf } from './models.service';
 
 type Saving = ReturnType<typeof saveFile>;
@@ -22,13 +24,33 @@ function movingSpansOf({ listing }: Device): Span[] {
   });
 }
 
-export function homeAssistantFileOf(device: Device, map: RegisterMap): HomeAssistantFile {
+export function homeAssistantFileOf(
+  device: Device,
+  map: RegisterMap,
+  valueless?: string[]
+): HomeAssistantFile {
   return writeHomeAssistant(map, {
     name: nameOf(device),
     connection: device.connection,
     restMs: familyOf(device.listing.map)?.restMs,
     movingSpans: movingSpansOf(device),
+    valueless,
   });
+}
+
+/** A built-in map also has rows for parts that this device lacks, which only a reading shows. */
+export async function readHomeAssistantFile(
+  device: Device,
+  map: RegisterMap,
+  signal: AbortSignal
+): Promise<HomeAssistantFile> {
+  const readings = await readPoints(device.id, meaningfulSource(map), signal);
+  const fitted = new Set(readings.map(({ slot }) => slot.path));
+  const valueless = readings.flatMap(({ slot, value }) =>
+    value.kind === 'present' ? [] : slot.path
+  );
+  const rows = map.rows.filter(({ name }) => fitted.has(name));
+  return homeAssistantFileOf(device, { ...map, rows }, valueless);
 }
 
 export function exportYaml(

@@ -10,39 +10,25 @@ import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-interface Props {
+interface CardProps {
   question: Question;
-  questions: readonly Question[];
-  answers: Answers;
-  deviceId?: string;
+  options: { option: string; rows: MapRow[] }[];
+  chosen: string | undefined;
+  /** A row's live value in words, where there is a device to ask. */
+  textOf?(row: MapRow): string;
   onAnswer(option: string): void;
 }
 
-/** A question, with what the device's values would be under each answer. */
-export function QuestionCard({
-  question,
-  questions,
-  answers,
-  deviceId,
-  onAnswer,
-}: Props): ReactNode {
+function QuestionCard({ question, options, chosen, textOf, onAnswer }: CardProps): ReactNode {
   const styles = useStyles();
   const title = t.lists.question(question);
-  // Another unit's registers mean nothing on this device, so those answers show only names.
-  const isLive = deviceId !== undefined && question.kind !== 'unit';
-  const options = question.options.map((option) => ({
-    option,
-    rows:
-      isLive || question.kind === 'unit' ? sampleRowsOf(questions, answers, question, option) : [],
-  }));
-  const textOf = useLiveSamples(deviceId, isLive ? options.flatMap(({ rows }) => rows) : []);
-  const spoken = (row: MapRow): string => (isLive ? `${row.name}: ${textOf(row)}` : row.name);
+  const spoken = (row: MapRow): string => (textOf ? `${row.name}: ${textOf(row)}` : row.name);
 
   return (
     <Card title={title}>
       <Column gap="sm" role="radiogroup" aria-label={title}>
         {options.map(({ option, rows }) => {
-          const isChosen = answers[question.id] === option;
+          const isChosen = chosen === option;
           const label = t.lists.answer(question, option);
           return (
             <Touchable
@@ -67,7 +53,7 @@ export function QuestionCard({
                   <Text variant="small" tone="muted" numberOfLines={2} style={styles.fills}>
                     {row.name}
                   </Text>
-                  {isLive && (
+                  {textOf && (
                     <Text variant="value" style={styles.value}>
                       {textOf(row)}
                     </Text>
@@ -80,6 +66,43 @@ export function QuestionCard({
       </Column>
     </Card>
   );
+}
+
+interface Props {
+  questions: readonly Question[];
+  answers: Answers;
+  deviceId?: string;
+  onChange(answers: Answers): void;
+}
+
+/** A list's questions, with what the device's values would be under each answer. */
+export function Questions({ questions, answers, deviceId, onChange }: Props): ReactNode {
+  const cards = questions.map((question) => {
+    // Another unit's registers mean nothing on this device, so those answers show only names.
+    const isLive = deviceId !== undefined && question.kind !== 'unit';
+    const hasRows = isLive || question.kind === 'unit';
+    const options = question.options.map((option) => ({
+      option,
+      rows: hasRows ? sampleRowsOf(questions, answers, question, option) : [],
+    }));
+    return { question, options, isLive };
+  });
+  const liveOptions = cards.flatMap(({ options, isLive }) => (isLive ? options : []));
+  const textOf = useLiveSamples(
+    deviceId,
+    liveOptions.flatMap(({ rows }) => rows)
+  );
+
+  return cards.map(({ question, options, isLive }) => (
+    <QuestionCard
+      key={question.id}
+      question={question}
+      options={options}
+      chosen={answers[question.id]}
+      textOf={isLive ? textOf : undefined}
+      onAnswer={(option) => onChange({ ...answers, [question.id]: option })}
+    />
+  ));
 }
 
 const useStyles = themedStyles((colors) => ({
