@@ -14,7 +14,7 @@ test('a scan leads to a hybrid’s power and charge, and a raw row to a value th
   await user.fill(t.scan.end, host);
   await user.fill(t.fields.timeoutMs, PATIENT_TIMEOUT);
   await user.tap(t.scan.begin);
-  await user.tap(startingWith(`${host},`));
+  await user.tap(startingWith('Sungrow SH10RT,'));
 
   await user.control('Sungrow SH10RT', 'heading').waitFor();
   const power = page.getByLabel(/^[^:]+: [3-6]\.\d\d.kW$/).first();

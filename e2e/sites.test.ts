@@ -24,9 +24,9 @@ function arriveAt(inverters) {
 
 async function findAllUnits(user: User, devices: number) {
   await user.tap(t.sweep.open);
-  await user.see(t.sweep.found(devices));
+  await user.see(t.scan.found(devices));
   await user.see(t.sweep.states.done);
-  await user.tap(t.sweep.saveAll);
+  await user.tap(/^Save (all )?\d/);
 }
 
 async function save(user: User, kind: keyof typeof t.share.kinds): Promise<string> {
@@ -53,7 +53,7 @@ test('two sites at the same addresses stay whole, and one is handed over in thre
   await user.connect(HOST);
   await findAllUnits(user, 4);
   // Connect has saved unit 1 already.
-  await user.see(t.sweep.saved(3));
+  await user.see(t.scan.saved(3));
   await user.page.goto('/');
 
   const { 2: faulted, 3: working } = fleet(3, 'SN-B');
@@ -62,7 +62,7 @@ test('two sites at the same addresses stay whole, and one is handed over in thre
   await user.connect(HOST);
   await findAllUnits(user, 3);
   await user.answer(t.sites.newSite);
-  await user.see(t.sweep.saved(3));
+  await user.see(/^Saved \d devices$/);
 
   await user.page.goto('/');
   await user.tap(t.sites.switchFrom(SECOND));

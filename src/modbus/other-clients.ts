@@ -47,11 +47,11 @@ export class OtherClients {
     const first = (this.first ??= frame);
     if (isAnswer) this.answer = frame;
     // Some devices send a reply twice.
-    const isDoubled = !this.isShared && isCopy(frame, first);
-    if (this.hasAsked && (frame === first || isDoubled)) return;
+    const isDoubled = frame !== first && isCopy(frame, first);
+    if (this.hasAsked && (frame === first || (isDoubled && !this.isShared))) return;
 
     if (!this.isShared) this.shapes.clear();
-    this.heardAt = Date.now();
+    if (!isDoubled) this.heardAt = Date.now();
     this.surplus++;
     for (const each of [first, frame]) if (each !== this.answer) this.shapes.add(shapeOf(each));
     // Of an exception and a value for one function, either can be ours.

@@ -109,8 +109,8 @@ export class ReplyDecoder {
 
     const reply = awaited && isNewest && mayBeFrom(awaited) && decodePdu(awaited.request, pdu);
     const isAnswer = !!reply && fits(awaited.request, pdu);
-    const isEarlier = !isNewest && !!latest && isEarlierTransaction(transactionId, latest);
-    if (!late && !isEarlier) this.otherClients.noteFrame(frame, isAnswer);
+    // Under any other transaction ID, a reply cannot pass for ours.
+    if (!late && (isNewest || !latest)) this.otherClients.noteFrame(frame, isAnswer);
 
     if (isAnswer) {
       this.giveUp();
@@ -122,7 +122,12 @@ export class ReplyDecoder {
     else if (reply && !reply.ok && reply.problem.kind === 'bad-reply') {
       // It may be a logger's, with ours still to come.
       this.misfit = reply.problem.reason;
-    } else if (latest && !isNewest && !isEarlier && mayBeFrom(latest)) {
+    } else if (
+      latest &&
+      !isNewest &&
+      !isEarlierTransaction(transactionId, latest) &&
+      mayBeFrom(latest)
+    ) {
       this.oddities.add('wrong-transaction');
     }
     return null;

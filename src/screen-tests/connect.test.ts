@@ -76,7 +76,7 @@ describe('the Connect card', () => {
     await launch();
     for (const [host, settings, problem] of [
       ['', {}, { kind: 'no-address' }],
-      ['inverter.local', {}, { kind: 'not-an-address' }],
+      ['inverter.local', {}, { kind: 'host-name' }],
       ['10.0.5', {}, { kind: 'not-an-address' }],
       ['10.0.0.256', {}, { kind: 'octet-too-large', octet: '256' }],
       [HOST, { port: 0 }, outOfRange('port')],

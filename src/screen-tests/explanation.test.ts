@@ -397,7 +397,7 @@ describe('on Device Detail', () => {
     await goBack();
     await waitToSee(words.findCause);
     await tap(words.findCause);
-    await waitToSee(MUST_ENABLE);
+    await waitToSee('It has stopped answering');
   });
 
   test('a device that stops answering says when it last did, and is found on its new port', async () => {

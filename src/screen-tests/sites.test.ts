@@ -175,7 +175,7 @@ test('a scan, a link and the traffic log know nothing of another site’s device
   await goBack();
   await addSite('Mill Lane');
 
-  expect(trafficWith(HOST).exchanges).toEqual([]);
+  expect(trafficWith(HOST)).toEqual([]);
   const asked = device.requests.length;
   await act(() => router.navigate(path));
   await pass(3000);
