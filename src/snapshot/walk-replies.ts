@@ -1,4 +1,4 @@
-import type { ModbusClient } from '@/modbus/client';
+import type { Connected } from '@/discovery/identify/breaks';
 import { faultOf, isGatewayRefusal } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 import type { Block } from '@/points/decode';
@@ -12,7 +12,7 @@ export class WalkReplies {
   private isTrusted = true;
 
   readonly record =
-    (read: ReadWords, client: ModbusClient): ReadWords =>
+    (read: ReadWords, client: Connected): ReadWords =>
     async (start, count, table = 'holding') => {
       try {
         const words = await read(start, count, table);

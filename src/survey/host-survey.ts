@@ -10,8 +10,8 @@ import { PortSurvey, type SavedUnit } from './port-survey';
 import type { SurveyedHost } from './report';
 import type { Sockets } from './sockets';
 
-/** From the first closer look on, so that a site is surveyed within a minute. */
-const HOST_TIME_MS = 45000;
+/** From a host's closer look on. One that is seen late gets less, so that the survey ends in time. */
+const HOST_TIME_MS = { most: 45000, least: 30000 };
 /** Enough for the usual units, for a host whose time went on checks or on waiting for a socket. */
 const LEAST_SWEEP_MS = 8000;
 
@@ -76,21 +76,31 @@ export class HostSurvey {
     return (this.latest ??= this.describe());
   }
 
+  get isThere(): boolean {
+    return this.ports.some((port) => port.failure || port.speaksModbus);
+  }
+
   get isLooking(): boolean {
     return this.state === 'looking';
   }
 
   /** Carries on from where it was stopped. Rejects only when it is cancelled. */
-  async run(signal: AbortSignal | undefined, { asksEveryUnit = false } = {}): Promise<void> {
+  async run(
+    signal: AbortSignal | undefined,
+    { asksEveryUnit = false, endsBy = Infinity }
+  ): Promise<void> {
     const { sockets } = this.context;
-    let deadline = Date.now() + HOST_TIME_MS;
+    const { most, least } = HOST_TIME_MS;
+    const deadlineFromNow = (): number =>
+      Date.now() + Math.min(most, Math.max(least, endsBy - Date.now()));
+    let deadline = deadlineFromNow();
     this.hasBegun = true;
     this.cutShortBy = undefined;
     try {
       if (!this.hasLooked) {
         this.setState('looking');
         await sockets.run('look', signal, () => {
-          deadline = Date.now() + HOST_TIME_MS;
+          deadline = deadlineFromNow();
           return this.look(signal);
         });
       }

@@ -9,8 +9,12 @@ import type { ConnectionPool } from '@/modbus/pool';
 import { allFeedsOf } from '@/overview/map-feeds';
 import { OverviewReader, type Overview } from '@/overview/reader';
 import { ReadLimit } from '@/points/read-limit';
+import type { PointReading } from '@/points/decode';
+import type { PointSource } from '@/points/source';
 import { DeviceSession } from '@/session/device-session';
 import { factsFrom } from '@/session/facts';
+import { ReadAcross } from '@/snapshot/read-across';
+import { WalkReplies } from '@/snapshot/walk-replies';
 import { throwIfCancelled } from '@/utils/async';
 
 /** The overview is null where the device no longer answered. */
@@ -19,12 +23,13 @@ export type ReadDevice = FoundDevice & { overview: Overview | null };
 interface Reading {
   pool: ConnectionPool;
   limit: ReadLimit;
+  walk: WalkReplies;
   signal?: AbortSignal;
 }
 
 async function withModels(
   found: FoundDevice,
-  { pool, limit, signal }: Reading
+  { pool, limit, walk, signal }: Reading
 ): Promise<FoundDevice> {
   const { target, finding } = found;
   if (finding.kind !== 'sunspec' || !finding.partial) return found;
@@ -34,7 +39,7 @@ async function withModels(
       request(client, target.unitId).finally(() => (latest.connectionId = client.connectionId))
     )
   );
-  const list = await listModels(read, latest, finding.base, limit);
+  const list = await listModels(walk.record(read, latest), latest, finding.base, limit);
   if (!list.identity || list.models.length < finding.models.length) return found;
   // The models and the name above them come from one walk.
   const sunspec = { found: { base: finding.base, identity: list.identity } };
@@ -42,21 +47,27 @@ async function withModels(
 }
 
 async function readOnce(named: FoundDevice, reading: Reading): Promise<ReadDevice> {
-  const { pool, limit, signal } = reading;
+  const { pool, limit, walk, signal } = reading;
   const found = await withModels(named, reading);
   const device = { connection: found.target, ...factsFrom(found.finding) };
   if (device.listing.kind === 'sunspec' && device.listing.models.length === 0) {
     return { ...found, overview: null };
   }
   const session = new DeviceSession(pool, () => device, limit);
+  const feeds = allFeedsOf(device, []);
+  // The walk has read ahead, so most models need no request more. On a slow bus that halves the time.
+  const walked = found === named ? null : walk.trusted;
+  const across = new ReadAcross(device.listing.models, walked?.blocks);
+  if (walked) session.noteIdentified(walked.connectionId);
+  const readSource = (source: PointSource): Promise<PointReading[]> => {
+    const model = feeds.find((feed) => feed.source === source)?.model;
+    const open: PointSource['open'] = () => ({
+      read: (read) => source.open(limit).read(model ? across.readerOf(model, read, limit) : read),
+    });
+    return session.read({ ...source, open }, { signal, isBackground: true });
+  };
   const overview = await new OverviewReader()
-    .read(
-      allFeedsOf(device, []),
-      (source) => session.read(source, { signal, isBackground: true }),
-      {
-        concernsDevice: (error) => session.isCheckFailure(error),
-      }
-    )
+    .read(feeds, readSource, { concernsDevice: (error) => session.isCheckFailure(error) })
     .catch(() => null);
   throwIfCancelled(signal);
   return { ...found, overview };
@@ -69,7 +80,7 @@ export async function readFound(
   signal?: AbortSignal
 ): Promise<ReadDevice> {
   const read = (device: FoundDevice): Promise<ReadDevice> =>
-    readOnce(device, { pool, limit: new ReadLimit(), signal });
+    readOnce(device, { pool, limit: new ReadLimit(), walk: new WalkReplies(), signal });
   const first = await read(await nameFound(pool, found, signal));
   if (first.overview?.failures.length === 0 && !wasListCutOff(first)) return first;
 

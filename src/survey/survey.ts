@@ -11,6 +11,9 @@ import { Sockets } from './sockets';
 
 export type { SavedUnit };
 
+/** Leaves the last device that is found the time to be read within a minute. */
+const SURVEY_TIME_MS = 53000;
+
 export interface SurveyOptions {
   /** Asked first, with the timeout, pause and framing that they are known to need. */
   saved?: readonly SavedUnit[];
@@ -41,7 +44,9 @@ export class Survey {
   }
 
   get report(): SurveyReport {
-    const hosts = [...this.targets.keys()].flatMap((host) => this.hosts.get(host) ?? []);
+    const hosts = [...this.targets.keys()]
+      .flatMap((host) => this.hosts.get(host) ?? [])
+      .filter(({ isThere }) => isThere);
     return {
       addresses: this.addresses,
       hosts: hosts.map(({ report }) => report),
@@ -51,16 +56,18 @@ export class Survey {
 
   /** Resolves once every socket is closed, also when it is cancelled. */
   async run(signal?: AbortSignal): Promise<ScanEnd> {
+    const endsBy = Date.now() + SURVEY_TIME_MS;
     const end = await withController(signal, async (controller) => {
       const jobs: Promise<unknown>[] = [];
       const begin = (host: HostSurvey): void => {
         // A signal for each host keeps a crowded range from piling listeners on one.
-        const job = withController(controller.signal, (own) => host.run(own.signal));
+        const job = withController(controller.signal, (own) => host.run(own.signal, { endsBy }));
         jobs.push(job.catch(ignoreCancelled));
       };
       try {
         const scanEnd = await this.scanAddresses(begin, controller.signal);
         if (!isComplete(scanEnd)) return scanEnd;
+        this.silentHostsSavedOnOtherPorts().forEach(begin);
         const hostsDone = Promise.all(jobs);
         jobs.push(this.watchLink(controller.signal).catch(ignoreCancelled));
         await hostsDone;
@@ -84,14 +91,26 @@ export class Survey {
     return (await end.catch(ignoreCancelled)) ?? 'cancelled';
   }
 
+  private hostAt(address: string): HostSurvey | undefined {
+    const typed = this.targets.get(address);
+    if (typed && !this.hosts.has(address))
+      this.hosts.set(address, new HostSurvey(this.context, typed));
+    return this.hosts.get(address);
+  }
+
+  /** A firewall may drop the typed port, and leave open the one that a device was saved on. */
+  private silentHostsSavedOnOtherPorts(): HostSurvey[] {
+    return this.context.saved.flatMap(({ target: { host, port } }) =>
+      port === this.settings.port || this.hosts.has(host) ? [] : (this.hostAt(host) ?? [])
+    );
+  }
+
   private scanAddresses(begin: (host: HostSurvey) => void, signal: AbortSignal): Promise<ScanEnd> {
     const { pool, link, sockets, saved, onChange } = this.context;
     // Once a host's closer look has begun, it makes up for a lost network itself.
     const withHost = ({ host: address }: Target, note: (host: HostSurvey) => void): void => {
-      const typed = this.targets.get(address);
-      const host = this.hosts.get(address) ?? (typed && new HostSurvey(this.context, typed));
+      const host = this.hostAt(address);
       if (!host || host.hasBegun) return;
-      this.hosts.set(address, host);
       note(host);
       host.onChange();
     };

@@ -8,7 +8,14 @@ import type { Inspection } from '../identify/inspect';
 import { nameFound } from '../name-found';
 import { searchUnits, tryFraming } from './unit-search';
 import { longerTimeout } from '../longer-timeout';
-import { BRIDGE, otherFraming, SUNSPEC_UNITS, USUAL_COMBINATIONS, WEB_PORTS } from '../usual';
+import {
+  BRIDGE,
+  otherFraming,
+  SUNSPEC_UNITS,
+  USUAL_COMBINATIONS,
+  USUAL_UNITS,
+  WEB_PORTS,
+} from '../usual';
 
 /** A transparent bridge ignores Modbus TCP or echoes it. A Modbus TCP server may hang up on RTU. */
 const WRONG_FRAMING: Record<FramingName, Fault['kind'][]> = {
@@ -132,8 +139,11 @@ export function followUpPort(
     result: { kind: 'failed', fault: attempt.fault },
   } as const;
   function* steps(checker: Checker): Generator<Step> {
-    for (const target of likely) if (!checker.hasTried(target)) yield checker.ask(target);
+    for (const each of likely) if (!checker.hasTried(each)) yield checker.ask(each);
     yield* stepsAfter(checker, attempt, []);
+    const { target, fault } = attempt;
+    if (fault.kind !== 'timeout' || checker.isGateway(target.port)) return;
+    yield tryFraming(checker, { ...target, framing: otherFraming(target) }, USUAL_UNITS);
   }
   return Checker.run(pool, first, { signal }, async (checker) => {
     checker.extendBudget();

@@ -89,11 +89,15 @@ export async function searchUnits(checker: Checker, target: Target): Promise<Fou
 }
 
 /** Briefly asks the likeliest units in a framing that nothing has answered in so far. */
-export async function tryFraming(checker: Checker, target: Target): Promise<FoundDevice | null> {
+export async function tryFraming(
+  checker: Checker,
+  target: Target,
+  likely = BRIDGE_UNITS
+): Promise<FoundDevice | null> {
   const search = new UnitSearch(checker, target);
   const found = await search.ask(target.unitId, target.timeoutMs);
   // A host that hangs up on this framing, or sends junk, would do so for every unit.
   if (found || !search.hasMetSilence) return found;
-  const units = BRIDGE_UNITS.filter((each) => each !== target.unitId);
+  const units = likely.filter((each) => each !== target.unitId);
   return search.askEach(units, 0, BRIDGE_WAIT_MS);
 }

@@ -43,7 +43,9 @@ export class CatchAll {
       const other = traitAt(this.traits, trait.landmark);
       return !other || !contradicts(trait, other);
     };
-    return own !== undefined && isSameTrait(own, telling) && others.every(agrees);
+    // A name that could not be read is no sign of another device.
+    const isUnread = telling.kind === 'sunspec' && own?.kind === 'sunspec' && !telling.detail;
+    return own !== undefined && (isUnread || isSameTrait(own, telling)) && others.every(agrees);
   }
 
   /** Whether this is the 04 or 06 that some gateways answer in place of 0B. */
