@@ -13,6 +13,7 @@ import { ModelMoved } from '@/sunspec/header';
 import { Cancelled } from '@/utils/async';
 import { wasDenied } from '../app/network.service';
 import { followLimit } from '../write/limit-reading.service';
+import { knock } from './knock';
 import type { DeviceMonitor } from './monitor';
 import { findMonitor, monitorOf } from './monitors.service';
 import { untilRecognised } from './recognition.service';
@@ -67,25 +68,29 @@ export async function pollOverview(
   const [monitor, feeds] = [monitorOf(id), feedsOfSaved(id)];
   const { reader, session, store } = monitor;
   let mayRepeat = isBackground && !monitor.failure;
+  let isSilent = false;
   const ask = async <T>(question: () => Promise<T>): Promise<T> => {
     if (monitor.isDisposed) throw new Cancelled();
     try {
       return await question();
     } catch (error) {
       if (!mayRepeat || !wasLost(error)) throw error;
-      mayRepeat = false;
+      [mayRepeat, isSilent] = [false, true];
+      await knock(monitor.device, signal);
+      isSilent = false;
       return ask(question);
     }
   };
   const readSource = (source: PointSource): Promise<PointReading[]> =>
     ask(() => withDevice(id, { signal, isBackground }, (link) => link.readPoints(source)));
   try {
+    if (isBackground && monitor.failure === 'no-answer') await knock(monitor.device, signal);
     if (feeds.length === 0) await ask(() => pingDevice(id, signal));
     const overview = await relistingIfMoved(id, signal, () =>
       reader.read(feeds, readSource, {
         // The main figure shows, or turns grey, without waiting for any other model.
         onProgress: () => isBackground || store.setState({ overview: reader.overview() }),
-        concernsDevice: (error) => session.isCheckFailure(error),
+        concernsDevice: (error) => isSilent || session.isCheckFailure(error),
       })
     );
     takeIn(monitor, feeds, overview);
