@@ -61,6 +61,8 @@ export class User {
 
   async enterAddress(host: string): Promise<void> {
     await this.fill(t.fields.host, host);
+    if (!(await this.control(t.fields.timeoutMs, 'textbox').isVisible()))
+      await this.tap(new RegExp(t.home.settings('\\d+', '\\d+')));
     await this.fill(t.fields.timeoutMs, PATIENT_TIMEOUT);
   }
 

@@ -12,6 +12,7 @@ import {
   pass,
   pathname,
   phone,
+  shown,
   tap,
 } from './app';
 import { t } from '@/i18n';
@@ -49,6 +50,8 @@ export const controllable = (common = {}, before = []) =>
 /** Fills in the Connect card and taps Connect. */
 export async function connect(host = HOST, settings = {}): Promise<void> {
   await enter(t.fields.host, host);
+  if (!shown().includes(t.fields.unitId))
+    await tap(holding(...t.home.settings('\0', '').split('\0')));
   for (const [name, value] of Object.entries(settings)) await enter(t.fields[name], value);
   await tap(t.home.connect);
 }

@@ -103,3 +103,41 @@ test('still answers after a century, and has kept no history', async () => {
   expect(site.network.attempts).toEqual([]);
   expect(Object.values(site.devices).flatMap(({ requests }) => requests)).toEqual([]);
 });
+
+const readPark = (unitId, model, path) =>
+  run(90, async (client) => {
+    const { start } = site.devices.gateway.units[unitId].slot(model, path);
+    return (await client.readHolding(unitId, start, 1))[0];
+  });
+
+test('the park’s weak inverter has a dead string, and reports nothing', async () => {
+  const share = (await readPark(WEAK_UNIT, 103, 'W')) / (await readPark(2, 103, 'W'));
+  expect(share).toBeCloseTo(0.56, 1);
+  expect(await readPark(WEAK_UNIT, 160, 'module[1].DCA')).toBe(0);
+  expect([await readPark(WEAK_UNIT, 103, 'St'), await readPark(WEAK_UNIT, 103, 'Evt1')]).toEqual([
+    4, 0,
+  ]);
+});
+
+test('another trips for six seconds, after L2 has passed 253 V', async () => {
+  const startedAt = Date.now();
+  const image = site.devices.gateway.units[TRIPPING_UNIT];
+  const seen = [];
+  for (const second of [68, 70, 76]) {
+    await jest.advanceTimersByTimeAsync(startedAt + 1000 * second - Date.now());
+    void pool.run(at(90), { closeAfter: true }, (client) =>
+      client.readHolding(TRIPPING_UNIT, 40000, 2)
+    );
+    await jest.advanceTimersByTimeAsync(500);
+    const [volts, state, alarms] = ['PhVphB', 'St', 'Evt1'].map((path) => {
+      const { start, point } = image.slot(103, path);
+      return image.get('holding', start + point.size - 1)[0];
+    });
+    seen.push([volts > 2530, state, alarms]);
+  }
+  expect(seen).toEqual([
+    [true, 4, 0],
+    [false, 7, 1 << 10],
+    [false, 4, 0],
+  ]);
+});

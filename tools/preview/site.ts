@@ -6,12 +6,15 @@ import { SunSpecImage } from '../stand-in/sunspec-image';
 import { battery } from './equipment/battery';
 import { controller } from './equipment/controller';
 import { hybrid } from './equipment/hybrid';
-import { inverter } from './equipment/inverter';
+import { inverter, type Trouble } from './equipment/inverter';
 import { meter } from './equipment/meter';
 import type { Equipment } from './equipment/simulation';
 
 export const METER_UNIT = 200;
 const PARK_INVERTERS = 11;
+export const WEAK_UNIT = 5;
+export const TRIPPING_UNIT = 9;
+const PARK_TROUBLES: Record<number, Trouble> = { [WEAK_UNIT]: 'weak', [TRIPPING_UNIT]: 'tripping' };
 const PARK_METER_UNIT = 31;
 const LATENCY_MS = 4;
 const SLOW_REPLY_MS = 1500;
@@ -55,7 +58,11 @@ function park(): Record<number, Equipment> {
   };
   for (let DA = 2; DA < 2 + PARK_INVERTERS; DA++) {
     const SN = `SF5-${40210 + 37 * DA}`;
-    units[DA] = inverter({ Mn: 'Sample Power', Md: 'Field 5', SN, Vr: '2.4', DA }, 5000);
+    units[DA] = inverter(
+      { Mn: 'Sample Power', Md: 'Field 5', SN, Vr: '2.4', DA },
+      5000,
+      PARK_TROUBLES[DA]
+    );
   }
   return units;
 }
@@ -78,9 +85,7 @@ function createDevices(modbusSwitch: Quirk): Record<DeviceName, StandInDevice> {
     generic: deviceOf({ 1: controller() }),
     hybrid: deviceOf({ 1: hybrid() }),
     otherPort: deviceOf({
-      1: inverter({ Mn: 'Sample Power', Md: 'Roof 8', SN: 'SR8-7E1A44', Vr: '4.18' }, 8000, {
-        isTroubled: true,
-      }),
+      1: inverter({ Mn: 'Sample Power', Md: 'Roof 8', SN: 'SR8-7E1A44', Vr: '4.18' }, 8000, 'hot'),
     }),
     otherUnit: deviceOf({
       1: controller(),

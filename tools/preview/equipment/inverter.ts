@@ -4,8 +4,9 @@ import { addEnergy, drift, gridAt, PHASES, rounded, type Equipment } from './sim
 
 const EFFICIENCY = 0.975;
 const POWER_FACTOR = 0.998;
-const STATE = { mppt: 4, throttled: 5, standby: 8 };
+const STATE = { mppt: 4, throttled: 5, fault: 7, standby: 8 };
 const OVER_TEMP = 1 << 7;
+const AC_OVER_VOLT = 1 << 10;
 /** Of its rating, while it is too hot. */
 const HOT_SHARE = 0.4;
 const STRINGS = [
@@ -44,27 +45,40 @@ const modelsFor = (watts: number): ModelSpec[] => [
 ];
 
 /**
- * A three-phase inverter that obeys its power limit and its Conn point. A troubled one is too hot,
- * holds its power down, and gets no current from its second string.
+ * `hot` holds its power down, and gets no current from its second string. `weak` has lost that
+ * string and reports nothing. `tripping` stands at the end of a long line, where L2 runs high.
  */
-export function inverter(
-  identity: RawValues,
-  ratedWatts: number,
-  { isTroubled = false } = {}
-): Equipment {
+export type Trouble = 'hot' | 'weak' | 'tripping';
+
+const TRIP = { everySeconds: 75, forSeconds: 6, riseSeconds: 20, riseVolts: 25 };
+
+/** L2 climbs to the trip, and is back to normal once the inverter is off the grid. */
+function tripAt(seconds: number): { isTripped: boolean; extraVolts: number } {
+  const untilTrip = TRIP.everySeconds - TRIP.forSeconds - (seconds % TRIP.everySeconds);
+  const rise = Math.max(0, 1 - (untilTrip / TRIP.riseSeconds) ** 2);
+  return { isTripped: untilTrip <= 0, extraVolts: untilTrip > 0 ? TRIP.riseVolts * rise : 0 };
+}
+
+/** A three-phase inverter that obeys its power limit and its Conn point. */
+export function inverter(identity: RawValues, ratedWatts: number, trouble?: Trouble): Equipment {
+  const isHot = trouble === 'hot';
+  const strings = isHot || trouble === 'weak' ? STRINGS.slice(0, 1) : STRINGS;
+  const workingShare = strings.reduce((sum, { share }) => sum + share, 0);
+  const arrayWatts = ratedWatts * (trouble === 'weak' ? workingShare : 1);
   const image = new SunSpecImage([commonModel(identity), ...modelsFor(ratedWatts)]);
   const setting = (model: number, path: string): number =>
     image.get('holding', image.slot(model, path).start)?.[0] ?? 0;
   let wattHours = ratedWatts * 2184.7;
 
   function advance(seconds: number, elapsed: number): void {
-    const available = ratedWatts * (0.68 + 0.12 * drift(seconds, 90));
-    const safe = isTroubled ? ratedWatts * (HOT_SHARE + 0.02 * drift(seconds, 40)) : available;
+    const { isTripped, extraVolts } = tripAt(trouble === 'tripping' ? seconds : 0);
+    const available = arrayWatts * (0.68 + 0.12 * drift(seconds, 90));
+    const safe = isHot ? ratedWatts * (HOT_SHARE + 0.02 * drift(seconds, 40)) : available;
     const allowedShare = setting(123, 'WMaxLim_Ena') === 1 ? setting(123, 'WMaxLimPct') / 1000 : 1;
-    const isConnected = setting(123, 'Conn') === 1;
+    const isConnected = setting(123, 'Conn') === 1 && !isTripped;
     const watts = isConnected ? Math.min(safe, setting(121, 'WMax') * allowedShare) : 0;
     const runningState = watts < available ? STATE.throttled : STATE.mppt;
-    const state = isConnected ? runningState : STATE.standby;
+    const state = isConnected ? runningState : isTripped ? STATE.fault : STATE.standby;
     wattHours = addEnergy(wattHours, watts, elapsed);
 
     const grid = gridAt(seconds);
@@ -72,7 +86,8 @@ export function inverter(
     const dcWatts = watts / EFFICIENCY;
     const ac: Record<string, number> = {};
     let amps = 0;
-    grid.volts.forEach((volts, phase) => {
+    grid.volts.forEach((gridVolts, phase) => {
+      const volts = gridVolts + (phase === 1 ? extraVolts : 0);
       const [name, next] = [PHASES[phase], PHASES[(phase + 1) % 3]];
       amps += voltAmps / 3 / volts;
       ac[`Aph${name}`] = (voltAmps / 3 / volts) * 100;
@@ -91,15 +106,15 @@ export function inverter(
         PF: POWER_FACTOR * 1000,
         WH: wattHours,
         DCW: dcWatts,
-        TmpCab: ((isTroubled ? 78 : 41) + drift(seconds, 400)) * 10,
-        TmpSnk: ((isTroubled ? 94 : 52) + 2 * drift(seconds, 300)) * 10,
+        TmpCab: ((isHot ? 78 : 41) + drift(seconds, 400)) * 10,
+        TmpSnk: ((isHot ? 94 : 52) + 2 * drift(seconds, 300)) * 10,
         St: state,
-        Evt1: isTroubled ? OVER_TEMP : 0,
+        Evt1: isHot ? OVER_TEMP : isTripped ? AC_OVER_VOLT : 0,
       })
     );
 
     STRINGS.forEach(({ share: usualShare, volts: usualVolts }, index) => {
-      const share = isTroubled ? Number(index === 0) : usualShare;
+      const share = index < strings.length ? usualShare / workingShare : 0;
       const volts = usualVolts + 4 * drift(seconds, 70 + 11 * index);
       image.write(
         160,
