@@ -203,7 +203,7 @@ test('Scan and the explanation fit a small phone', async () => {
   expect([...faults]).toEqual([]);
 });
 
-test('Sites, Check all and Share fit a small phone', async () => {
+test('Sites, Watch and Share fit a small phone', async () => {
   const { host } = SITE_DEVICES.inverter;
   const siteName = LONG_NAME.slice(0, 60);
   await user.connect(host);
@@ -233,9 +233,9 @@ test('Sites, Check all and Share fit a small phone', async () => {
   await sweep('Sites');
   await user.back();
   preview.site.network.remove(host);
-  await user.tap(t.checkAll.start);
-  await user.control(t.checkAll.stop).waitFor();
-  await sweep('Home, checking', { isTab: true });
+  await user.tap(t.watch.start);
+  await user.control(t.watch.stop).waitFor();
+  await sweep('Home, watching', { isTab: true });
   await user.tap(t.share.site);
   await user.control(t.share.text).waitFor();
   await sweep('Share, a site');

@@ -21,7 +21,7 @@ test('an inverter’s alarm and idle input show, and its power follows an enable
     .waitFor();
 });
 
-test('Home shows four devices with their figures after a reload, without scrolling', async () => {
+test('after a reload Home has the figures, and the alarm without scrolling', async () => {
   const user = await preview.open({ insets: { top: 47, bottom: 34 } });
   for (const { host, port } of [troubled, battery, meter, inverter]) {
     await user.connect(`${host}:${port}`);
@@ -34,7 +34,7 @@ test('Home shows four devices with their figures after a reload, without scrolli
   await user.page.waitForURL('/');
   await user.page.reload();
 
-  await user.see(t.overview.site(4, 1));
+  await user.see(t.findings.heading(1));
   await user.control(/Trio 10K, \d\.\d\d\skW, Producing/).waitFor();
   const last = await user.control(containing(`Too hot, ${troubled.host}`)).boundingBox();
   const tabBar = await user.page.getByRole('tablist').boundingBox();

@@ -1,15 +1,19 @@
-import { Children, type ReactNode } from 'react';
+import { Children, createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CONTROL_HEIGHT, space, type Tone } from '@/theme';
+import { CONTROL_HEIGHT, space, TOUCH_SIZE, type Tone } from '@/theme';
 import { CardSlice } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const IsQuiet = createContext(false);
+
 interface Props {
   title: string;
   hint?: string;
+  /** Stands in the place of the hint, in a quiet menu too. */
+  status?: string;
   /** Stands at the right. */
   value?: string;
   /** An icon's name, or what stands in its place. */
@@ -24,6 +28,7 @@ interface Props {
 export function MenuRow({
   title,
   hint,
+  status,
   value,
   leading,
   label = title,
@@ -31,18 +36,29 @@ export function MenuRow({
   isAction,
   onPress,
 }: Props): ReactNode {
+  const isQuiet = use(IsQuiet);
+  const caption = status ?? (isQuiet ? undefined : hint);
   return (
-    <Touchable aria-label={label} accessibilityHint={hint} onPress={onPress} style={styles.row}>
-      {typeof leading === 'string' ? (
-        <IconTile name={leading as IconName} tone={tone} size={32} />
-      ) : (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={[styles.row, isQuiet && styles.quiet]}
+    >
+      {typeof leading !== 'string' ? (
         leading
+      ) : isQuiet ? (
+        <Icon name={leading as IconName} tone={tone ?? 'muted'} size={20} />
+      ) : (
+        <IconTile name={leading as IconName} tone={tone} size={32} />
       )}
       <Column fill gap="none">
-        <Text tone={tone}>{title}</Text>
-        {hint !== undefined && (
+        <Text variant={isQuiet ? 'small' : 'body'} tone={tone}>
+          {title}
+        </Text>
+        {caption !== undefined && (
           <Text variant="caption" tone="muted">
-            {hint}
+            {caption}
           </Text>
         )}
       </Column>
@@ -56,14 +72,20 @@ export function MenuRow({
   );
 }
 
-/** Rows in one card, with a rule between them. */
-export function Menu({ children }: { children: ReactNode }): ReactNode {
+/** Rows in one card, with a rule between them. A quiet one is small and grey, and only speaks its hints. */
+export function Menu({
+  isQuiet = false,
+  children,
+}: {
+  isQuiet?: boolean;
+  children: ReactNode;
+}): ReactNode {
   const rows = Children.toArray(children);
   return (
     <View>
       {rows.map((row, index) => (
         <CardSlice key={index} isFirst={index === 0} isLast={index === rows.length - 1}>
-          {row}
+          <IsQuiet value={isQuiet}>{row}</IsQuiet>
         </CardSlice>
       ))}
     </View>
@@ -71,6 +93,7 @@ export function Menu({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  quiet: { minHeight: TOUCH_SIZE, paddingVertical: space.xs },
   value: { maxWidth: '45%', textAlign: 'right' },
   row: {
     flexDirection: 'row',

@@ -235,12 +235,12 @@ test('nothing leaves after Stop, after Back, or after a spell in the background'
   gateway.quirks.push(quirks.slow(200));
   await tap(t.share.save);
   await waitToSee('1/3');
-  await tap(t.checkAll.stop);
+  await tap(t.reading.stop);
 
   await tap(t.share.save);
   await setAppState('background');
   await setAppState('active');
-  expect(shown()).toMatch(holding(t.share.failed, t.checkAll.interrupted));
+  expect(shown()).toMatch(holding(t.share.failed, t.reading.interrupted));
 
   await tap(t.share.save);
   await goBack();

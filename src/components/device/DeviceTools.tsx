@@ -6,6 +6,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 import { deleteDevice, nameOf } from '@/services/device/devices.service';
 import { confirm } from '@/stores/overlays.store';
+import { useSettings } from '@/stores/settings.store';
 import { useSites } from '@/stores/sites.store';
 import type { Device } from '@/types/device.types';
 import { SectionTitle } from '../Card';
@@ -24,44 +25,44 @@ async function deleteAfterAsking(device: Device, goBack: () => void): Promise<vo
 export function DeviceTools({ device }: { device: Device }): ReactNode {
   const goBack = useGoBack();
   const hasOtherSites = useSites(({ sites }) => sites.length > 1);
+  const { timeoutMs, pauseMs } = device.connection;
+  const usualTimeoutMs = useSettings((settings) => settings.timeoutMs);
+  const timing = [
+    timeoutMs !== usualTimeoutMs && `${t.device.timeout} ${t.device.milliseconds(timeoutMs)}`,
+    pauseMs > 0 && `${t.device.pause} ${t.device.milliseconds(pauseMs)}`,
+  ];
   return (
     <>
-      <SectionTitle text={t.device.registerTools} />
-      <Menu>
-        {device.listing.map && <BuiltInMapRow device={device} />}
-        <MenuRow
-          leading="grid-on"
-          title={t.device.registers}
-          hint={t.device.registersHint}
-          onPress={() => router.navigate(`/device/${device.id}/registers`)}
-        />
-        <NamedValuesRow device={device} />
-        <MenuRow
-          leading="history"
-          title={t.write.log}
-          hint={t.write.logHint}
-          onPress={() => router.navigate(`/device/${device.id}/log`)}
-        />
-        {device.listing.kind === 'modbus' && <MapSwitchRow device={device} />}
-      </Menu>
-      <SectionTitle text={t.connection.title} />
+      <SectionTitle text={t.device.tools} />
       <Column>
-        <Menu>
+        <Menu isQuiet>
+          {device.listing.map && <BuiltInMapRow device={device} />}
+          <MenuRow
+            leading="grid-on"
+            title={t.device.registers}
+            onPress={() => router.navigate(`/device/${device.id}/registers`)}
+          />
+          <NamedValuesRow device={device} />
+          <MenuRow
+            leading="history"
+            title={t.write.log}
+            onPress={() => router.navigate(`/device/${device.id}/log`)}
+          />
+          {device.listing.kind === 'modbus' && <MapSwitchRow device={device} />}
           <MenuRow
             leading="settings-ethernet"
             title={t.connection.edit}
-            hint={t.connection.editHint}
+            status={timing.filter(Boolean).join(' · ') || undefined}
             onPress={() => router.navigate(`/device/${device.id}/connection`)}
           />
           <MenuRow
             leading="account-tree"
             title={t.sweep.open}
-            hint={t.sweep.openHint}
             onPress={() => openSweep(device.connection, device)}
           />
           <TrafficRow target={device.connection} />
         </Menu>
-        <Menu>
+        <Menu isQuiet>
           {hasOtherSites && (
             <MenuRow
               leading="place"

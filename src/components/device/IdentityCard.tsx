@@ -6,7 +6,6 @@ import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { copyText } from '@/services/app/clipboard.service';
 import { nameOf, updateDevice } from '@/services/device/devices.service';
-import { useSettings } from '@/stores/settings.store';
 import { space } from '@/theme';
 import type { Device } from '@/types/device.types';
 import { roughTimeAgo } from '@/utils/time';
@@ -59,8 +58,6 @@ export function IdentityCard({
   const isGeneric = kind === 'modbus' && !map;
   const hasIdentity = !isGeneric || Object.values(device.identity).some(Boolean);
   const { serial } = device.identity;
-  const { timeoutMs, pauseMs } = device.connection;
-  const defaultTimeoutMs = useSettings((settings) => settings.timeoutMs);
   return (
     <Card>
       <Row gap="none" style={styles.head}>
@@ -102,10 +99,6 @@ export function IdentityCard({
           {partial ? t.device.undecided : t.device.genericHint}
         </Text>
       )}
-      {timeoutMs !== defaultTimeoutMs && (
-        <Fact label={t.device.timeout} value={t.device.milliseconds(timeoutMs)} />
-      )}
-      {pauseMs > 0 && <Fact label={t.device.pause} value={t.device.milliseconds(pauseMs)} />}
     </Card>
   );
 }

@@ -65,7 +65,8 @@ export function MapSwitchRow({ device: { id, listing } }: Props): ReactNode {
       isAction
       leading="manage-search"
       title={t.maps.look}
-      hint={isRunning ? t.maps.looking : FAMILIES.map(({ title }) => title).join(', ')}
+      status={isRunning ? t.maps.looking : undefined}
+      hint={FAMILIES.map(({ title }) => title).join(', ')}
       onPress={look}
     />
   );

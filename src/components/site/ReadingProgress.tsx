@@ -17,12 +17,12 @@ export function ReadingProgress({
     <Row gap="lg">
       <Column fill gap="xs">
         <Row wrap spread>
-          <Text variant="caption">{t.checkAll.reading}</Text>
+          <Text variant="caption">{t.reading.running}</Text>
           <Text variant="caption" tone="muted">{`${done}/${total}`}</Text>
         </Row>
-        <ProgressBar label={t.checkAll.progress} done={done} total={total} />
+        <ProgressBar label={t.reading.progress} done={done} total={total} />
       </Column>
-      <Button kind="plain" icon="stop" label={t.checkAll.stop} onPress={onStop} />
+      <Button kind="plain" icon="stop" label={t.reading.stop} onPress={onStop} />
     </Row>
   );
 }

@@ -32,9 +32,8 @@ export const device = {
   resolve: 'Review',
   withSerial: (name: string, serial: string | null): string =>
     serial ? `${name} (serial ${serial})` : name,
-  registerTools: 'Registers',
+  tools: 'Tools',
   registers: 'Raw registers',
-  registersHint: 'Coils, inputs and registers by address',
   rename: 'Rename',
   name: 'Name',
   deleteDevice: 'Delete device',

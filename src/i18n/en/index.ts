@@ -21,7 +21,7 @@ export { registers } from './registers';
 export { scan } from './scan';
 export { settings, upgrade } from './settings';
 export { report, share } from './share';
-export { checkAll, sites } from './sites';
+export { reading, sites } from './sites';
 export { peers, watch } from './watch';
 export { startUp } from './start-up';
 export { sweep } from './sweep';

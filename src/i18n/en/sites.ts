@@ -37,9 +37,9 @@ export const sites = {
   },
 };
 
-export const checkAll = {
+export const reading = {
   stop: 'Stop',
   progress: 'Progress of the reading',
-  reading: 'Reading…',
+  running: 'Reading…',
   interrupted: 'Reading stopped, because the network changed or the app left the screen.',
 };

@@ -112,6 +112,5 @@ export const write = {
   logged: (table: string, address: number, point: string | null): string =>
     `${table} ${address}${point ? ` (${point})` : ''}`,
   log: 'Write log',
-  logHint: 'Every write to this device from this phone',
   emptyLog: 'No writes yet. Each write to this device is listed here.',
 };

@@ -32,7 +32,7 @@ export async function onThisNetwork<T>(
     return await withinEpoch(signal, work);
   } catch (error) {
     const wasCutOff = error instanceof Cancelled && !signal.aborted;
-    throw wasCutOff ? new Error(t.checkAll.interrupted) : error;
+    throw wasCutOff ? new Error(t.reading.interrupted) : error;
   }
 }
 
