@@ -1,6 +1,6 @@
 import { inspect } from '@/discovery/identify/inspect';
 import { ConnectionPool } from '@/modbus/pool';
-import { Site } from './site';
+import { Site, TRIPPING_UNIT, WEAK_UNIT } from './site';
 
 let site;
 let pool;

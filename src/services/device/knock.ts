@@ -10,7 +10,8 @@ import { landmarkOf } from './landmark';
  */
 export async function knock(device: Device, signal: AbortSignal): Promise<void> {
   const { connection, listing } = device;
-  const landmark = listing.base === null ? listing.map && landmarkOf(device) : markerAt(listing.base);
+  const landmark =
+    listing.base === null ? listing.map && landmarkOf(device) : markerAt(listing.base);
   if (!landmark) return;
   const ask = (): Promise<unknown> =>
     pool.run(connection, { signal, isBackground: true, purpose: 'identify' }, (client) =>
