@@ -28,15 +28,19 @@ class Unanswered extends Error {
 }
 
 function sparingTimeouts(read: ReadWords, { silences, followsReply }: CheckContext): ReadWords {
+  let isThere = followsReply;
   return async (address, ...rest) => {
     if (silences.has(address)) throw silences.get(address);
     try {
-      return await read(address, ...rest);
+      const words = await read(address, ...rest);
+      isThere = true;
+      return words;
     } catch (error) {
+      isThere ||= isOwnException(error);
       if (isOwnException(error)) throw error;
       const fault = faultOf(error);
       if (!mayBeTheAddress(fault) && fault.kind !== 'dropped') throw new Unanswered(error);
-      if (!followsReply) throw new Unanswered();
+      if (!isThere) throw new Unanswered();
       silences.set(address, error);
       throw error;
     }

@@ -43,9 +43,9 @@ export function identityBy(fingerprint: Fingerprint, kind = namedBy(fingerprint)
   return foundIn<{ identity: Identity | null }>(fingerprint[kind])?.identity ?? null;
 }
 
-/** It speaks Modbus and has shown nothing else, like a SunSpec device that is slow or waking up. */
-export function isUndecided(fingerprint: Fingerprint): boolean {
-  return !namedBy(fingerprint) && fingerprint.sunspec !== 'absent' && !fingerprint.gaveData;
+/** It speaks Modbus and has shown no register, like a SunSpec device that is slow or waking up. */
+export function isUndecided({ sunspec, map, gaveData }: Fingerprint): boolean {
+  return (sunspec === 'silent' || sunspec === 'unasked') && !isFound(map) && !gaveData;
 }
 
 const WEAKEST_FIRST: unknown[] = ['unasked', 'silent', 'absent'];

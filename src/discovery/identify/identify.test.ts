@@ -1,3 +1,5 @@
+import { ConnectionPool } from '@/modbus/pool';
+import { rateExchanges, summarise } from '@/modbus/traffic';
 import { goodwe, huawei } from '@testing/maps';
 import {
   faultFrom,
@@ -64,6 +66,15 @@ test('a gateway’s own answer to function 43 makes no device of an absent unit'
   const refuses = quirks.refuseWhen(({ request }) => request.functionCode !== 43, 0x0b);
   const { start } = unitWith(plainRegisters(), [refuses, heater]);
   expect(await faultFrom(start({ depth: 'full' }))).toEqual({ kind: 'exception', code: 0x0b });
+});
+
+test('silence that leaves a device undecided counts as a failure in its traffic', async () => {
+  const ignores = quirks.refuseWhen(({ request }) => request.address === 40000, 'silence');
+  const exchanges = [];
+  const { network } = siteWith(inverter(), [ignores]);
+  const pool = new ConnectionPool(network.openSocket, (each) => exchanges.push(each));
+  const found = await finish(identify(backgroundLink(pool, TARGET), { depth: 'quick' }));
+  expect([isUndecided(found), summarise(rateExchanges(exchanges)).failed]).toEqual([true, 1]);
 });
 
 const images = loadImageFiles();

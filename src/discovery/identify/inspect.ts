@@ -112,5 +112,3 @@ export async function inspect(
     if (!wasLost || attempt === attempts) return inspection;
   }
 }
-
-export const fingerprintOf = (finding: Finding): Fingerprint => finding.fingerprint;

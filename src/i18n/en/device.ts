@@ -2,7 +2,8 @@ export const device = {
   title: 'Device',
   kinds: { sunspec: 'SunSpec', modbus: 'Modbus' },
   generic: 'Generic Modbus',
-  unnamed: (host: string): string => `Device at ${host}`,
+  unnamed: (host: string, unitId = 1): string =>
+    `Device at ${host}${unitId === 1 ? '' : ` unit ${unitId}`}`,
   onUnit: (unitId: number): string => `unit ${unitId}`,
   genericHint:
     'This unit speaks Modbus without SunSpec. Read it under Raw registers, with the maker’s register list, and save the rows that you need as named values.',

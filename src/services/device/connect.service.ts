@@ -36,7 +36,7 @@ function expectationAt(target: Target, listed?: Finding): InspectOptions {
   const { devices } = useDevices.getState();
   const saved = devices.find((device) => isSavedAt(device, target));
   const own = saved && expectationOf(saved);
-  const known = own?.known ?? (listed && listed.fingerprint);
+  const known = own?.known ?? listed?.fingerprint;
   const landmark = (listed?.kind === 'modbus' && listed.landmark) || own?.landmark;
   // Connect waits for the maps and function 43 only where they can show that a device has moved.
   const mayHaveMoved = devices.some(
@@ -113,6 +113,12 @@ async function saveAfterLookingAround(found: FoundDevice, signal?: AbortSignal):
   }
 }
 
+/** A user who was looking for this device has said all there is to ask by taking the offer. */
+function hasOnlyNewPort({ kind, saved, target, neighbours }: Conflict): boolean {
+  const isPlainMove = kind === 'moved' && saved.identity.serial !== null && neighbours.length === 0;
+  return isPlainMove && isSavedAt(saved, { ...target, port: saved.connection.port });
+}
+
 /** Inspects `target` and saves what answers. */
 export async function connect(
   target: Target,
@@ -128,15 +134,9 @@ export async function connect(
   if (finding.kind === 'failed') return { ...finding, target };
   let saving = await saveAfterLookingAround({ target, finding }, options.signal);
   if (saving.kind === 'conflict') {
-    const { kind, saved } = saving.conflict;
-    const isCure = kind === 'moved' && saved.id === cures && saved.identity.serial !== null;
-    if (
-      !isCure ||
-      saved.connection.unitId !== target.unitId ||
-      saving.conflict.neighbours.length > 0
-    )
-      return saving;
-    const [device = saved] = await saveAll([saving.conflict], new Map([[saving.conflict, 'same']]));
+    const { conflict } = saving;
+    if (conflict.saved.id !== cures || !hasOnlyNewPort(conflict)) return saving;
+    const [device = conflict.saved] = await saveAll([conflict], new Map([[conflict, 'same']]));
     saving = { kind: 'connected', device };
   }
   if (likenessOf(saving.device, finding) === 'same') {

@@ -50,6 +50,6 @@ export function deleteDevice(id: string): Promise<void> {
   });
 }
 
-export function nameOf(device: Device): string {
-  return device.name ?? (titleOf(device.identity) || t.device.unnamed(device.connection.host));
+export function nameOf({ name, identity, connection }: Device): string {
+  return name ?? (titleOf(identity) || t.device.unnamed(connection.host, connection.unitId));
 }

@@ -2,7 +2,7 @@ import { createStore, useStore } from 'zustand';
 import type { ReadFailure } from '@/overview/health';
 import type { Overview } from '@/overview/reader';
 import type { Sample } from '@/overview/trend';
-import { deviceKeyOf } from '@/session/compare';
+import { deviceKeyOf } from '@/session/device-key';
 import { useDevices } from '@/stores/devices.store';
 import type { Device } from '@/types/device.types';
 import { Cancelled } from '@/utils/async';

@@ -1,11 +1,10 @@
 import { compare } from '@/discovery/identify/compare';
 import { isFound, namedBy, type Fingerprint } from '@/discovery/identify/fingerprint';
 import { identify } from '@/discovery/identify/identify';
-import { findingOf, fingerprintOf } from '@/discovery/identify/inspect';
+import { findingOf } from '@/discovery/identify/inspect';
 import { linkOver } from '@/discovery/identify/link';
 import { familiesFor } from '@/discovery/identify/questions';
-import type { Target } from '@/modbus/target';
-import { deviceKeyOf } from '@/session/compare';
+import { deviceKeyOf } from '@/session/device-key';
 import { factsFrom } from '@/session/facts';
 import { findDevice, useDevices } from '@/stores/devices.store';
 import type { Device } from '@/types/device.types';
@@ -40,7 +39,7 @@ async function completeFingerprint(
     const here = useDevices.getState().devices.filter((each) => isSavedAt(each, saved.connection));
     if (isByUser || likenessAmong(here, saved, finding) === 'same')
       return factsFrom(finding, saved);
-    sessionOf(id).distrust(fingerprintOf(finding));
+    sessionOf(id).distrust(found);
     noteFailure(id, 'other-device');
     return {};
   });
@@ -85,11 +84,6 @@ export async function takeMapOff(id: string): Promise<void> {
     ...factsFrom(findingOf(saved.fingerprint), { ...saved, isMapOff: true }),
     isMapOff: true,
   }));
-}
-
-export function isMapTakenOff(target: Target): boolean {
-  const { devices } = useDevices.getState();
-  return devices.some((device) => isSavedAt(device, target) && device.isMapOff);
 }
 
 /** Undoes `takeMapOff`. Silence does not show that no map fits. */

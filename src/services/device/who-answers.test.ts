@@ -142,6 +142,28 @@ test('an inverter with slow data and quick refusals is undecided, and then the s
   expect(records()).toMatchObject([{ kind: 'sunspec', serial: 'A1001', timeoutMs: 5000 }]);
 });
 
+test('such an inverter stays undecided, though it is quick to answer function 43', async () => {
+  serve(inverter(), [
+    heater,
+    quirks.refuseWhen(({ request }) => request.address === 40000, 'silence'),
+  ]);
+  await connectTo();
+  expect(records()).toMatchObject([{ manufacturer: 'Acme', partial: '{"kind":"not-listed"}' }]);
+});
+
+test('a base that a generic device ignores costs its reads one timeout in all', async () => {
+  const device = serve(plainRegisters(), [
+    quirks.refuseWhen(({ request }) => request.address === 50000, 'silence'),
+  ]);
+  const { id } = await connectTo();
+  device.requests.length = 0;
+  for (const address of [0, 1, 2]) {
+    expect((await readRegister(id, address)).words).toEqual([1000 + address]);
+    await wait(6000);
+  }
+  expect(device.requests.filter(({ address }) => address === 50000)).toHaveLength(1);
+});
+
 test.each([
   ['SunSpec', inverter(), inverter({ SN: 'B2002' }), 40084],
   ['a map', huawei(), huawei({ 'Serial number': 'HV2200000002' }), 32080],
