@@ -102,7 +102,7 @@ export const CASE_RESULTS = {
     flow: { grid: '560', house: '560' },
     lacks: /battery-power/,
     says: ['Battery 6 %', '560 W Importing'],
-    omits: ['Solar '],
+    omits: ['Solar 0 W', 'ing at'],
   },
   'solaredge-meter-line-volts': {
     parts: [

@@ -1,4 +1,6 @@
-import type { PointReading } from '@/points/decode';
+import { faultOf } from '@/modbus/errors';
+import { readingOf, type PointReading } from '@/points/decode';
+import { refusalOf } from '@/points/refusal';
 import { isUnread } from '@/points/roles';
 import type { Slot } from '@/points/slot';
 import { slotSource } from '@/points/slot-source';
@@ -50,7 +52,16 @@ export function fittedSource(key: string, slots: readonly Slot[], map: RegisterM
                 .map(({ name }) => name)
             );
             if (due.size === 0) break;
-            for (const reading of await readerOf(due).read(read)) {
+            const readings = await readerOf(due)
+              .read(read)
+              .catch((error: unknown) => {
+                // A device that answered the first pass is silent only for these rows.
+                if (asked.size === 0 || !refusalOf(faultOf(error))) throw error;
+                return slots
+                  .filter(({ path }) => due.has(path))
+                  .map((slot) => readingOf(slot, null));
+              });
+            for (const reading of readings) {
               latest.set(reading.slot.path, reading);
               asked.add(reading.slot.path);
             }

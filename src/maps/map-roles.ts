@@ -75,10 +75,13 @@ function isUsualMarker({ slot, words }: PointReading): boolean {
   );
 }
 
-function numberIn(reading: PointReading): Present | null {
+/** In an alarm word, the top bit alone is an alarm. */
+const isAllOnes = ({ words }: PointReading): boolean => !!words?.every((word) => word === 0xffff);
+
+function numberIn(reading: PointReading, isMarker = isUsualMarker): Present | null {
   const { value } = reading;
   const isNumber = value.kind === 'present' && Number.isFinite(Number(value.exact));
-  return isNumber && !isUsualMarker(reading) ? value : null;
+  return isNumber && !isMarker(reading) ? value : null;
 }
 
 export function valuesIn(readings: readonly PointReading[]): ValueOf {
@@ -123,7 +126,7 @@ export function rolesOf(
     const [row, reading] = [map.rows[index], readings[index]];
     if (role === null || role === 'meaningless' || !row || !reading) continue;
     if ((row.group ?? 0) !== group) continue;
-    const value = numberIn(reading);
+    const value = numberIn(reading, role === 'alarm' ? isAllOnes : isUsualMarker);
     if (role === 'state' || role === 'battery-state') {
       states[role] ??= value && stateOf(row, Number(value.exact));
     } else if (!value) {

@@ -64,10 +64,13 @@ describe('a SolarEdge', () => {
     expect((await read(solarEdge({ 'Battery power': watts }))).flow).toMatchObject(flow);
   });
 
-  test.each([0xff7f, 0x7f7f, 0xffff])('makes no figure from the marker %i', async (high) => {
-    const registers = solarEdge().set('holding', 57716, [0xffff, high]);
-    expect((await read(registers)).flow).toEqual({ grid: 250, house: 930 });
-  });
+  test.each([0xff7f, 0x7f7f, 0xffff, 0x5000])(
+    'makes no figure from the high word %i',
+    async (high) => {
+      const registers = solarEdge().set('holding', 57716, [0xffff, high]);
+      expect((await read(registers)).flow).toEqual({ grid: 250, house: 930 });
+    }
+  );
 
   test('has no grid where its meter is elsewhere', async () => {
     expect((await read(solarEdge({}, 'Consumption'))).flow).toEqual({ solar: 0, battery: 700 });
@@ -315,6 +318,14 @@ describe('a Sungrow', () => {
     ]);
   });
 
+  test('that ignores a request for its fourth tracker gives the rest at once', async () => {
+    const quirks = [refuseWhen(({ request }) => [5114, 5115].includes(request.address), 'silence')];
+    expect(await read(sungrowSh(), { quirks })).toMatchObject({
+      values: { power: 5082 },
+      failures: [],
+    });
+  });
+
   test('shows every tracker up to its last, and none for a dongle’s zeros', async () => {
     expect((await read(sungrowSg())).values).not.toHaveProperty('dc4-volts');
     const { values } = await read(sungrowSg().set('input', 5135, [6100, 85]));
@@ -331,6 +342,12 @@ describe('a GoodWe', () => {
   test('has a meter only with a link to it', async () => {
     expect((await read(goodwe())).roles).toEqual(['inverter']);
     expect((await read(goodwe({ 'Meter link': 1 }))).flow).toEqual({ grid: 0, house: 831 });
+  });
+
+  test('raises the top bit of its fault word, which looks like a marker', async () => {
+    expect((await read(goodwe({ 'Fault word': 2 ** 31 }))).alarms).toEqual([
+      'Internal link fault (fault bit 31)',
+    ]);
   });
 
   test('counts a marked tracker as 0 W', async () => {

@@ -1,4 +1,5 @@
-import { controls, holding, pass, shown, waitToSee } from '@testing/app';
+import { t } from '@/i18n';
+import { controls, holding, pass, phone, shown, tap, waitToSee } from '@testing/app';
 import { CASE_RESULTS } from '@testing/case-results';
 import { solarEdge } from '@testing/hybrids';
 import { connect, goHome, install, inverter, launchConnected, openSaved } from '@testing/journeys';
@@ -7,13 +8,20 @@ import { loadCases, REFERENCE_CASES, unitsOfCase } from '@tools/stand-in/cases';
 /** The screen as one line, without its icons. */
 const line = () => shown().replace(/[\s\ue000-\uf8ff]+/g, ' ');
 
-test('a hybrid leads with its flow, gives Home its charge, and has no house beside another inverter', async () => {
+test('a hybrid leads with its flow, also in its report, gives Home its charge, and has no house beside another inverter', async () => {
   await launchConnected(solarEdge());
   await waitToSee('House');
   expect(line()).toContain(
     'Solar 0 W House 930 W Battery 80 % Discharging at 700 W Grid 250 W Importing'
   );
   expect(line()).toContain('Battery · Cellco Home 10');
+
+  await tap(t.share.device);
+  await tap(t.share.save);
+  await waitToSee(`\n${t.share.saved}\n`);
+  expect(phone.savedFiles.at(-1).text.replace(/(<[^>]*>|\s)+/g, ' ')).toContain(
+    'Solar 0 W House 930 W Battery 80% · Discharging at 700 W Grid 250 W · Importing'
+  );
 
   await goHome();
   expect(controls(holding('SolarEdge SE8K-RWS', '680', 'Battery 80%'))).toHaveLength(1);

@@ -32,7 +32,7 @@ export function FlowGrid({ deviceId, flow }: { deviceId: string; flow: FlowText[
             </Row>
             <LargeNumber text={text} />
             {text.direction && (
-              <Text variant="small" tone="muted">
+              <Text variant="caption" tone="muted">
                 {text.direction}
               </Text>
             )}
@@ -45,6 +45,6 @@ export function FlowGrid({ deviceId, flow }: { deviceId: string; flow: FlowText[
 
 const styles = StyleSheet.create({
   grid: { rowGap: space.md, paddingTop: space.sm },
-  tile: { width: '50%', paddingRight: space.xs },
+  tile: { width: '50%', paddingRight: space.sm },
   name: { flexShrink: 1 },
 });

@@ -14,6 +14,8 @@ import {
 
 const STARTS = [57600, 57856, 58368];
 const LARGEST_FLOAT = 3.4028235e38;
+/** An empty battery has been seen to send wild numbers that are no marker. */
+const MAX_WATTS = 50000;
 
 const STATES: StateCode[] = [
   { codes: [0], label: 'Off', state: 'off' },
@@ -37,10 +39,12 @@ function rowsOf(start: number, battery: number): FamilyRow[] {
     // The first was there when the map was recognised.
     return ratedWh > 0 || (battery === 0 && Number.isNaN(ratedWh));
   };
+  const isSane = (valueOf: ValueOf): boolean =>
+    Math.abs(valueOf(nameOf('Battery power', battery)) || 0) <= MAX_WATTS;
   const fixed = { isFixed: true };
   return rowsIn('holding', 'low-first', [
     [start + 132, 'Battery charge', 'float32', 1, '%', 'charge'],
-    [start + 116, 'Battery power', 'float32', 1, 'W', 'battery-power'],
+    [start + 116, 'Battery power', 'float32', 1, 'W', when(isSane, 'battery-power')],
     [start + 134, 'Battery state', 'uint32', 1, '', 'battery-state', { states: STATES }],
     [start + 112, 'Battery voltage', 'float32', 1, 'V', 'battery-volts'],
     [start + 114, 'Battery current', 'float32', 1, 'A'],
