@@ -191,7 +191,7 @@ describe('Device Detail', () => {
     phone.network.remove(HOST);
     await openSaved();
     await pass(1100);
-    expect(shown()).toContain('Modbus TCP must be enabled');
+    expect(shown()).toContain('It has stopped answering');
   });
 
   test('a model that fails is named and hides no other part', async () => {
