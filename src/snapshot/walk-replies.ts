@@ -13,9 +13,9 @@ export class WalkReplies {
 
   readonly record =
     (read: ReadWords, client: Connected): ReadWords =>
-    async (start, count, table = 'holding') => {
+    async (start, count, table = 'holding', manner) => {
       try {
-        const words = await read(start, count, table);
+        const words = await read(start, count, table, manner);
         this.connectionId ??= client.connectionId;
         this.isTrusted &&= this.connectionId === client.connectionId;
         if (table === 'holding') this.blocks.unshift({ start, words });

@@ -1,7 +1,8 @@
 import type { FoundDevice } from '@/discovery/checks/checks';
 import { identityBy, namedBy } from '@/discovery/identify/fingerprint';
+import type { LinkEstimate } from '@/discovery/scan/link-estimate';
 import type { ConnectionPool } from '@/modbus/pool';
-import { readFound } from './read-found';
+import { readFound, type ReadDevice } from './read-found';
 import { keyOf, type SurveyedDevice } from './report';
 
 const serialOf = ({ finding }: FoundDevice): string | null =>
@@ -15,6 +16,7 @@ export class HostDevices {
 
   constructor(
     private readonly pool: ConnectionPool,
+    private readonly link: LinkEstimate,
     private readonly onChange: () => void
   ) {}
 
@@ -61,7 +63,7 @@ export class HostDevices {
   /** Reads the devices of a port that are in `state`. */
   async read(port: number, state: SurveyedDevice['state'], signal?: AbortSignal): Promise<void> {
     for (const device of this.on(port).filter((each) => each.state === state)) {
-      const read = await readFound(this.pool, device, signal);
+      const read = await this.readPatiently(device, signal);
       const serial = serialOf(read);
       if (serial !== null && this.onOtherPorts(device).some((each) => serialOf(each) === serial)) {
         this.twinPorts.add(device.target.port);
@@ -77,6 +79,21 @@ export class HostDevices {
     for (const device of this.devices.values()) {
       if (device.state === 'reading') this.put({ ...device, state: 'unread' });
     }
+  }
+
+  /** On poor Wi-Fi a reply is given the time to be resent, which the device itself does not need. */
+  private async readPatiently(
+    { target, finding }: FoundDevice,
+    signal?: AbortSignal
+  ): Promise<ReadDevice> {
+    const patient = { ...target, timeoutMs: Math.max(target.timeoutMs, this.link.resendWaitMs) };
+    const read = await readFound(
+      this.pool,
+      { target: patient, finding },
+      signal,
+      this.on(target.port)
+    );
+    return read.target === patient ? { ...read, target } : read;
   }
 
   private onOtherPorts({ target: own }: FoundDevice): SurveyedDevice[] {

@@ -55,7 +55,7 @@ export class HostSurvey {
   ) {
     const { pool, link, saved } = context;
     const { onChange } = this;
-    const devices = (this.devices = new HostDevices(pool, onChange));
+    const devices = (this.devices = new HostDevices(pool, link.estimate, onChange));
     const portAt = (target: Target): PortSurvey =>
       new PortSurvey(
         { pool, link, devices, onChange },

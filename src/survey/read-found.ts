@@ -1,11 +1,12 @@
 import type { FoundDevice } from '@/discovery/checks/checks';
-import { findingOf } from '@/discovery/identify/inspect';
+import { findingOf, type SunSpecFinding } from '@/discovery/identify/inspect';
 import { linkOver } from '@/discovery/identify/link';
 import { listModels } from '@/discovery/identify/list-models';
 import { longerTimeout } from '@/discovery/longer-timeout';
 import { nameFound } from '@/discovery/name-found';
 import { isAnswer } from '@/discovery/units/question';
 import type { ConnectionPool } from '@/modbus/pool';
+import type { ReadWords } from '@/modbus/tables';
 import { allFeedsOf } from '@/overview/map-feeds';
 import { OverviewReader, type Overview } from '@/overview/reader';
 import { ReadLimit } from '@/points/read-limit';
@@ -15,6 +16,8 @@ import { DeviceSession } from '@/session/device-session';
 import { factsFrom } from '@/session/facts';
 import { ReadAcross } from '@/snapshot/read-across';
 import { WalkReplies } from '@/snapshot/walk-replies';
+import { HEADER_WORDS } from '@/sunspec/definition';
+import { spanOf } from '@/sunspec/layout';
 import { throwIfCancelled } from '@/utils/async';
 
 /** The overview is null where the device no longer answered. */
@@ -24,12 +27,34 @@ interface Reading {
   pool: ConnectionPool;
   limit: ReadLimit;
   walk: WalkReplies;
+  neighbours: readonly FoundDevice[];
   signal?: AbortSignal;
+}
+
+/**
+ * A read past the end of the map fails, and each model after it then costs a request. So a walk
+ * reads ahead no further than the map of a neighbour of the same model went.
+ */
+function withinMapOfTwin(
+  read: ReadWords,
+  own: SunSpecFinding,
+  neighbours: readonly FoundDevice[]
+): ReadWords {
+  const [last] = neighbours.flatMap(({ finding }) => {
+    const isTwin =
+      finding.kind === 'sunspec' && finding.identity?.modelName === own.identity?.modelName;
+    return isTwin && !finding.partial ? finding.models.slice(-1) : [];
+  });
+  const end = last ? spanOf(last).end + HEADER_WORDS : 0;
+  return (address, count, table, manner) => {
+    const isCut = manner?.purpose === 'probe' && address + HEADER_WORDS <= end;
+    return read(address, isCut ? Math.min(count, end - address) : count, table, manner);
+  };
 }
 
 async function withModels(
   found: FoundDevice,
-  { pool, limit, walk, signal }: Reading
+  { pool, limit, walk, neighbours, signal }: Reading
 ): Promise<FoundDevice> {
   const { target, finding } = found;
   if (finding.kind !== 'sunspec' || !finding.partial) return found;
@@ -39,7 +64,12 @@ async function withModels(
       request(client, target.unitId).finally(() => (latest.connectionId = client.connectionId))
     )
   );
-  const list = await listModels(walk.record(read, latest), latest, finding.base, limit);
+  const list = await listModels(
+    withinMapOfTwin(walk.record(read, latest), finding, neighbours),
+    latest,
+    finding.base,
+    limit
+  );
   if (!list.identity || list.models.length < finding.models.length) return found;
   // The models and the name above them come from one walk.
   const sunspec = { found: { base: finding.base, identity: list.identity } };
@@ -77,10 +107,11 @@ async function readOnce(named: FoundDevice, reading: Reading): Promise<ReadDevic
 export async function readFound(
   pool: ConnectionPool,
   found: FoundDevice,
-  signal?: AbortSignal
+  signal?: AbortSignal,
+  neighbours: readonly FoundDevice[] = []
 ): Promise<ReadDevice> {
   const read = (device: FoundDevice): Promise<ReadDevice> =>
-    readOnce(device, { pool, limit: new ReadLimit(), walk: new WalkReplies(), signal });
+    readOnce(device, { pool, limit: new ReadLimit(), walk: new WalkReplies(), neighbours, signal });
   const first = await read(await nameFound(pool, found, signal));
   if (first.overview?.failures.length === 0 && !wasListCutOff(first)) return first;
 

@@ -107,10 +107,9 @@ export class Survey {
 
   private scanAddresses(begin: (host: HostSurvey) => void, signal: AbortSignal): Promise<ScanEnd> {
     const { pool, link, sockets, saved, onChange } = this.context;
-    // Once a host's closer look has begun, it makes up for a lost network itself.
     const withHost = ({ host: address }: Target, note: (host: HostSurvey) => void): void => {
       const host = this.hostAt(address);
-      if (!host || host.hasBegun) return;
+      if (!host) return;
       note(host);
       host.onChange();
     };

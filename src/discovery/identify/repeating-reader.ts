@@ -2,7 +2,7 @@ import { faultOf, type Fault } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 
 /** TCP takes about four round trips to replace a lost packet, and as long again for a second. */
-const ROUND_TRIPS_TO_RECOVER = 16;
+export const ROUND_TRIPS_TO_RECOVER = 16;
 const REPEATS = 2;
 
 export const isConnectTimeout = (fault: Fault): boolean =>

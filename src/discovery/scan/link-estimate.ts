@@ -1,3 +1,6 @@
+import { ROUND_TRIPS_TO_RECOVER } from '../identify/repeating-reader';
+import { LIMITS } from '../input';
+
 /** Good Wi-Fi needs 80 ms for a connect; the rest covers a timer that fires early. */
 export const GOOD_CONNECT_MS = 82;
 const REMEMBERED_CONNECTS = 32;
@@ -42,6 +45,11 @@ export class LinkEstimate {
   /** A wait in which every host so far would have answered. */
   get safeWaitMs(): number {
     return Math.max(this.usualWaitMs, JITTER * this.slowestMs);
+  }
+
+  /** A wait in which TCP replaces a lost packet. */
+  get resendWaitMs(): number {
+    return Math.min(ROUND_TRIPS_TO_RECOVER * this.medianMs, LIMITS.timeoutMs.max);
   }
 
   /** Whether a host had a fair chance to answer within `waitMs`. */

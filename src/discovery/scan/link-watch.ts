@@ -23,6 +23,7 @@ export class LinkWatch {
   readonly estimate = new LinkEstimate();
   /** One port for each host, the one that failed a check last at the end. */
   private readonly witnesses = new Map<string, ScannedPort>();
+  private readonly hostsWithDevices = new Set<string>();
   private readonly losses: { from: number; until: number }[] = [];
   private heardAt = Date.now();
   /** Why a witness has failed since the last check that passed. */
@@ -47,6 +48,7 @@ export class LinkWatch {
   noteAnswer(port: ScannedPort, connectMs: number): void {
     const { host, timeoutMs } = port.target;
     this.estimate.note(connectMs, port.state === 'open', port.waits);
+    if (port.state === 'open') this.hostsWithDevices.add(host);
     if (host === this.ownHost || this.witnesses.get(host)?.state === 'refused') return;
     if (!this.hasWitness) this.noteLoss(Date.now() - timeoutMs);
     this.witnesses.set(host, port);
@@ -78,8 +80,13 @@ export class LinkWatch {
     return this.ownHost === undefined ? 2 : 1;
   }
 
+  /** A router goes before a device, which has other things to answer. */
   private witnessesThat(state: ScannedPort['state']): ScannedPort[] {
-    return [...this.witnesses.values()].filter((port) => port.state === state);
+    const rank = ({ target }: ScannedPort): number =>
+      Number(this.hostsWithDevices.has(target.host));
+    return [...this.witnesses.values()]
+      .filter((port) => port.state === state)
+      .sort((a, b) => rank(a) - rank(b));
   }
 
   private noteLoss(until: number): void {

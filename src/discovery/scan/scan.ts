@@ -37,7 +37,7 @@ export interface ScanOptions {
   signal?: AbortSignal;
   /** Called again for the same host and port whenever more is known. */
   onResult(result: ScanResult): void;
-  /** After a port's last result, once its connection is closed. */
+  /** Hands an open port over for good, once its connection is closed. */
   onExamined?(target: Target): void;
   /** The host refused its target's port. */
   onRefused(target: Target): void;
@@ -203,7 +203,7 @@ class Scanner {
             onResult(result);
           }
         );
-        port.looks.push({ from: startedAt, until: Date.now(), outcome });
+        if (!onExamined) port.looks.push({ from: startedAt, until: Date.now(), outcome });
       })
       .catch(connectFailureOf);
     if (!failure) return onExamined?.(target);
