@@ -129,6 +129,12 @@ function settle(
   return holds(wanted) && !mayWait ? finish(limits, state.values, at) : limits;
 }
 
+/** Whether a limit whose writes had stopped half-way has since been found set, or removed. */
+export function hasFinishedAfterAll({ stage, setAt }: PowerLimit, limits: PowerLimits): boolean {
+  const now = limits.find((limit) => limit.setAt === setAt);
+  return stage !== 'set' && (now?.stage === 'set' || now?.end?.kind === 'removed');
+}
+
 function endOf({ seconds, setAt, wanted }: PowerLimit, state: LimitState, at: number): LimitEnd {
   const now = limitIn(state);
   const isDue = seconds > 0 && at >= setAt + seconds * 1000;

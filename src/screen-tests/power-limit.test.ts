@@ -169,6 +169,8 @@ describe('another controller’s limit', () => {
     await propose(70);
     expect(shown()).toContain(words.warnings.raises('60%'));
     inverter.image.write(123, { WMaxLimPct: 3000 });
+    // The second half of a double tap must not answer the second question.
+    await tap('Limit to 70%');
     await tap('Limit to 70%');
     expect(shown()).toMatch(holding('was 60', 'is 30', words.warnings.raises('30%'), '30% → 70%'));
     expect(device.writes).toEqual([]);
@@ -250,6 +252,7 @@ describe('with the link cut', () => {
       const arrived = cut[0] - 1 + Number(cut[1]);
       expect(said).toEqual(arrived % 3 === 0 ? undefined : held);
       expect(shown().includes('Limit set to 70%')).toBe(arrived === 3);
+      expect(shown().includes('Stopped at')).toBe(arrived < 3);
       if (arrived > 0) await remove(arrived === 3 ? words.remove : words.undo);
       await waitToSee(words.title);
       expect(inverter.held()).toEqual([10000, 600, 0]);

@@ -25,6 +25,12 @@ export interface LimitDraft {
   writeFunction?: WriteFunction;
 }
 
+/** Why the latest change stopped, and what it was meant to set, unless it was a removal. */
+export interface Setback {
+  result: WriteReport;
+  draft?: LimitDraft;
+}
+
 /** What this visit has learnt of a device's limit registers. */
 export interface LiveLimit {
   /** As last read. Null where the device implements none, and undefined until it has been asked. */
@@ -34,8 +40,7 @@ export interface LiveLimit {
   isWriting?: boolean;
   /** Set while the form is open. */
   form?: LimitDraft;
-  /** Why the latest change stopped, and what it was meant to set, unless it was a removal. */
-  setback?: { result: WriteReport; draft?: LimitDraft };
+  setback?: Setback;
 }
 
 const UNASKED: LiveLimit = {};

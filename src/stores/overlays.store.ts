@@ -1,5 +1,8 @@
 import { create } from 'zustand';
 
+/** A question can open under the finger, so the second half of a double tap must not confirm it. */
+export const ARMING_MS = 500;
+
 export interface Question<Answer extends string = string> {
   title: string;
   body: string;

@@ -35,9 +35,9 @@ interface Props {
   device: Device;
 }
 
-function toneOf({ proof }: PowerLimit): Tone {
-  if (isInForce(proof)) return 'success';
-  return proof.kind === 'power-above' ? 'warning' : 'muted';
+function toneOf({ proof, stage }: PowerLimit): Tone {
+  if (stage !== 'set' || proof.kind === 'power-above') return 'warning';
+  return isInForce(proof) ? 'success' : 'muted';
 }
 
 const useIsOld = (deviceId: string): boolean =>
@@ -48,10 +48,10 @@ function OwnLimit({
   limit,
   onRemove,
 }: Props & { limit: PowerLimit; onRemove(): void }): ReactNode {
+  const styles = useStyles();
   const now = useNow(MINUTE_MS);
   const isOld = useIsOld(id);
   const { state, inDoubt } = useLiveLimit(id);
-  const isSet = limit.stage === 'set';
   return (
     <Column gap="none">
       <Row gap="xs">
@@ -65,14 +65,17 @@ function OwnLimit({
           onPress={onRemove}
         />
       </Row>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.remarks}>
         <Text variant="caption" tone="muted">
           {describeLimitOrigin(limit, now)}
         </Text>
-        <Text variant="status" tone={isSet ? (isOld ? 'muted' : toneOf(limit)) : 'warning'}>
-          {describeProof(limit)}
-        </Text>
-        {!isSet && state && <Text variant="small">{describeHolding(state, inDoubt)}</Text>}
+        {limit.stage !== 'set' && state ? (
+          <Text variant="small">{describeHolding(state, inDoubt)}</Text>
+        ) : (
+          <Text variant="status" tone={isOld ? 'muted' : toneOf(limit)}>
+            {describeProof(limit)}
+          </Text>
+        )}
       </Column>
     </Column>
   );
@@ -80,6 +83,7 @@ function OwnLimit({
 
 /** The way to a limit, with what is known of one that this phone did not set. */
 function LimitOffer({ device: { id } }: Props): ReactNode {
+  const styles = useStyles();
   const now = useNow(MINUTE_MS);
   const isOld = useIsOld(id);
   const isThrottled = useOverview(id, ({ parts }) => parts[0]?.state === 'limited');
@@ -106,7 +110,7 @@ function LimitOffer({ device: { id } }: Props): ReactNode {
         <Button kind="plain" icon="speed" label={t.limit.title} onPress={() => openLimitForm(id)} />
       </Row>
       {remark && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={styles.remarks}>
           {remark}
         </Text>
       )}
@@ -118,7 +122,7 @@ function Limit({ device }: Props): ReactNode {
   const styles = useStyles();
   const { run } = useTask();
   const limit = useOpenLimit(device.id);
-  const { isWriting } = useLiveLimit(device.id);
+  const { isWriting, setback } = useLiveLimit(device.id);
   const remove = (writeFunction?: WriteFunction): void =>
     run((signal) => askToRemoveLimit(device, signal, writeFunction));
   if (isWriting) {
@@ -130,13 +134,13 @@ function Limit({ device }: Props): ReactNode {
     );
   }
   return (
-    <Column gap="sm">
+    <Column gap="none" style={setback && styles.remarks}>
       {limit ? (
         <OwnLimit device={device} limit={limit} onRemove={() => remove()} />
       ) : (
         <LimitOffer device={device} />
       )}
-      <LimitSetback deviceId={device.id} onRemove={remove} />
+      {setback && <LimitSetback {...setback} deviceId={device.id} onRemove={remove} />}
     </Column>
   );
 }
@@ -170,6 +174,13 @@ export function LimitCard({ device }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  ruled: { paddingTop: space.xs, borderTopWidth: 1, borderTopColor: colors.rule },
+  // A button brings its own height, so the card's gap below it is taken back.
+  ruled: {
+    paddingTop: space.xs,
+    marginBottom: -space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
+  remarks: { paddingBottom: space.sm },
   busy: { minHeight: TOUCH_SIZE },
 }));

@@ -4,22 +4,20 @@ import { t } from '@/i18n';
 import { describeError } from '@/i18n/describe';
 import { describeName, describeWrite } from '@/i18n/describe-writes';
 import { otherFunctionAfter } from '@/services/write/write-offers';
-import { showLiveLimit, useLiveLimit } from '@/stores/limits.store';
+import { showLiveLimit, type Setback } from '@/stores/limits.store';
+import { space } from '@/theme';
 import type { WriteFunction } from '@/types/device.types';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Row } from '../Stack';
 
-interface Props {
+interface Props extends Setback {
   deviceId: string;
   onRemove(writeFunction?: WriteFunction): void;
 }
 
 /** Where and why the latest change of a limit stopped. */
-export function LimitSetback({ deviceId, onRemove }: Props): ReactNode {
-  const { setback } = useLiveLimit(deviceId);
-  if (!setback) return null;
-  const { result, draft } = setback;
+export function LimitSetback({ result, draft, deviceId, onRemove }: Props): ReactNode {
   const isLogged = result.kind === 'logged';
   const otherFunction = isLogged && otherFunctionAfter(result);
   const retry = (writeFunction?: WriteFunction): void =>
@@ -38,7 +36,7 @@ export function LimitSetback({ deviceId, onRemove }: Props): ReactNode {
       }
       text={isLogged ? describeWrite(result.entry) : t.write.notSent(describeError(result.error))}
     >
-      <Row wrap gap="lg">
+      <Row wrap gap="none" style={{ columnGap: space.lg }}>
         <Button kind="plain" label={t.limit.retry} onPress={() => retry()} />
         {otherFunction && (
           <Button

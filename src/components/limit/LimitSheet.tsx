@@ -26,8 +26,8 @@ import { Covered } from '../shell/DialogHost';
 import { Column } from '../Stack';
 import { Text } from '../Text';
 
-/** Seconds. A Fronius takes no more than eight hours. */
-const LIFETIMES = ['0', '900', '3600', '28800'];
+/** In seconds; 0 is until it is removed. */
+const LIFETIMES = ['0', '900', '3600'];
 
 function Amount({ form }: { form: LimitForm }): ReactNode {
   const units: LimitUnit[] = form.setup?.fullWatts === null ? ['%'] : ['%', 'kW'];
@@ -103,7 +103,7 @@ function LimitSheet({ device, draft }: { device: Device; draft: LimitDraft }): R
   return (
     <Sheet
       title={t.limit.title}
-      subtitle={setup ? `${name} · ${describeLimitNow(setup.state)}` : name}
+      subtitle={setup ? `${name}\n${describeLimitNow(setup.state)}` : name}
       onDismiss={close}
       buttons={buttons}
     >

@@ -2,13 +2,11 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View, type HostInstance } from 'react-native';
 import { t } from '@/i18n';
 import { focusDialog } from '@/platform/dialogFocus';
-import { answerDialog, useOverlays, type Question } from '@/stores/overlays.store';
+import { answerDialog, ARMING_MS, useOverlays, type Question } from '@/stores/overlays.store';
 import { CONTROL_HEIGHT, space, themedStyles } from '@/theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** A dialog can open under the finger, so the second half of a double tap must not confirm it. */
-const ARMING_MS = 500;
 /** For Android's screen reader, and for a browser's Tab key. */
 const OUT_OF_REACH = { importantForAccessibility: 'no-hide-descendants', inert: true } as const;
 

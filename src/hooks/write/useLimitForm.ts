@@ -10,9 +10,10 @@ import { readLimitSetup, type LimitSetup } from '@/services/write/limit-reading.
 import { setLimit } from '@/services/write/limit.service';
 import { planOf } from '@/services/write/write.service';
 import { liveLimitOf, useOpenLimit, type LimitDraft } from '@/stores/limits.store';
+import { ARMING_MS } from '@/stores/overlays.store';
 import type { Device } from '@/types/device.types';
 import type { ConfirmPlan, WritePlan } from '@/types/write.types';
-import { Cancelled } from '@/utils/async';
+import { Cancelled, sleep } from '@/utils/async';
 import { fail, ok, type Result } from '@/utils/result';
 import { useLiveEpoch, useTask } from '../useTask';
 import { askAboutChange, closeLimitForm, noteSetback } from './limitActions';
@@ -115,6 +116,7 @@ export function useLimitForm(device: Device, draft: LimitDraft): LimitForm {
         const { state } = result;
         setSetup(state && { ...shown, state });
         setProblem(state ? describeStateChange(shown.state, state) : t.limit.unsupported);
+        await sleep(ARMING_MS);
       } else if (result.kind === 'failed' && liveLimitOf(id).form) {
         setProblem(t.write.notSent(describeError(result.error)));
       } else noteSetback(device, result, { percent, seconds: entry.seconds });

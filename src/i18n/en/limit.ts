@@ -22,7 +22,8 @@ const ENDS: Record<LimitEnd, (at: string) => string> = {
 };
 
 const DEPARTURES: Record<Removal['departures'][number], string> = {
-  'was-unknown': 'What the device held before could not be read, so it is left with no limit.',
+  'was-unknown':
+    'Its earlier limit could not be read, so it is left with none. That lifts another controller’s too.',
   'would-stop': 'The limit that it held before would stop production, so it is left with none.',
   'fallback-would-stop': 'Its timer’s earlier fallback would stop production, and is not restored.',
 };
@@ -63,9 +64,9 @@ export const limit = {
   isGone: 'This phone’s limit is no longer in the device, so nothing was written.',
   unsupported: 'This device does not give its power limit’s registers.',
   now: {
-    none: 'no limit now',
-    unknown: 'its limit cannot be read',
-    at: (percent: string): string => `limited to ${percent} now`,
+    none: 'No limit now',
+    unknown: 'Its limit cannot be read',
+    at: (percent: string): string => `Limited to ${percent} now`,
   },
   fields: { '%': 'Limit (%)', kW: 'Limit (kW)' } satisfies Record<LimitUnit, string>,
   problems: {

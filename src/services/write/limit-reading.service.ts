@@ -1,6 +1,6 @@
 import { limitControlsOf } from '@/limit/controls';
 import { isInForce } from '@/limit/proof';
-import { follow, openLimitIn, prove } from '@/limit/record';
+import { follow, hasFinishedAfterAll, openLimitIn, prove } from '@/limit/record';
 import { readLimitState, readWitness, type LimitState } from '@/limit/state';
 import { numberOf, type Part } from '@/overview/part';
 import { limitsOf, liveLimitOf, showLiveLimit } from '@/stores/limits.store';
@@ -21,6 +21,7 @@ export async function readState(id: string, read: ReadPoints): Promise<LimitStat
   if (liveLimitOf(id).isWriting) return state;
   showLiveLimit(id, { state, inDoubt: undefined });
   if (state) await noteLimits(id, (limits) => follow(limits, state, Date.now()));
+  if (open && hasFinishedAfterAll(open, limitsOf(id))) showLiveLimit(id, { setback: undefined });
   return state;
 }
 

@@ -9,11 +9,11 @@ import { likenessOf } from '../device/matching';
 import { requireDevice } from '../device/session.service';
 
 /** EPC Power answers function 6 with exception 01, and APsystems does not answer it at all. */
-export function otherFunctionAfter({ entry, step }: LoggedPlan): WriteFunction | null {
+export function otherFunctionAfter({ entry, step, tried }: LoggedPlan): WriteFunction | null {
   const { fault, result, outcome } = entry;
   const { functionCode, wanted } = step;
   if (!fault || result === 'ok' || outcome === 'not-sent') return null;
-  if (functionCode === 5 || wanted.words.length > 1) return null;
+  if (functionCode === 5 || wanted.words.length > 1 || tried.length > 1) return null;
   if (isException(fault, EXCEPTION.illegalFunction)) return functionCode === 6 ? 16 : 6;
   return fault.kind === 'timeout' && functionCode === 6 ? 16 : null;
 }
