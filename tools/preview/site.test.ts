@@ -86,6 +86,16 @@ test('the inverter obeys its power limit, and refuses a write to a measurement',
   await expect(writeInverter(103, 'W', 1)).rejects.toMatchObject({ fault: { code: 2 } });
 });
 
+test('the inverter’s timer ends its limit', async () => {
+  await writeInverter(123, 'WMaxLimPct', 250);
+  await writeInverter(123, 'WMaxLimPct_RvrtTms', 60);
+  await writeInverter(123, 'WMaxLim_Ena', 1);
+  jest.advanceTimersByTime(55000);
+  expect(await readInverter(103, 'W')).toBe(2500);
+  jest.advanceTimersByTime(10000);
+  expect(await readInverter(103, 'W')).toBeGreaterThan(5000);
+});
+
 test('the generic device has all four tables', async () => {
   const tables = await run(40, async (client) => [
     await client.readCoils(1, 0, 2000),

@@ -69,8 +69,17 @@ export function inverter(identity: RawValues, ratedWatts: number, trouble?: Trou
   const setting = (model: number, path: string): number =>
     image.get('holding', image.slot(model, path).start)?.[0] ?? 0;
   let wattHours = ratedWatts * 2184.7;
+  let limitedFor = 0;
+
+  /** The timer runs while the limit is on and has one. */
+  function runTimer(elapsed: number): void {
+    const lifetime = setting(123, 'WMaxLim_Ena') === 1 ? setting(123, 'WMaxLimPct_RvrtTms') : 0;
+    limitedFor = lifetime > 0 ? limitedFor + elapsed : 0;
+    if (limitedFor > lifetime) image.write(123, { WMaxLim_Ena: 0 });
+  }
 
   function advance(seconds: number, elapsed: number): void {
+    runTimer(elapsed);
     const { isTripped, extraVolts } = tripAt(trouble === 'tripping' ? seconds : 0);
     const available = arrayWatts * (0.68 + 0.12 * drift(seconds, 90));
     const safe = isHot ? ratedWatts * (HOT_SHARE + 0.02 * drift(seconds, 40)) : available;
