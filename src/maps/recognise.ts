@@ -1,7 +1,7 @@
 import { readAs, type ReadWords } from '@/modbus/tables';
 import type { Identity } from '@/sunspec/identity';
 import { familyOf } from './families';
-import { textIn, unlessRefused, type Family } from './family';
+import { textIn, unlessRefused } from './family';
 import { sizeOfType } from './map-row';
 
 export interface Recognition {

@@ -1,6 +1,6 @@
 import type { FoundDevice } from '@/discovery/checks/checks';
 import { compare, type Likeness } from '@/discovery/identify/compare';
-import { identityBy, isFound, namedBy } from '@/discovery/identify/fingerprint';
+import { isFound, namedBy } from '@/discovery/identify/fingerprint';
 import { identityIn, type Finding } from '@/discovery/identify/inspect';
 import type { Endpoint } from '@/modbus/socket';
 import type { Target } from '@/modbus/target';

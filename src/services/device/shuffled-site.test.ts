@@ -25,7 +25,7 @@ import { startSite, switchSite } from '../site/sites.service';
 import { connect } from './connect.service';
 import { refreshDevice } from './refresh.service';
 
-const RUNS = Number(process.env.SHUFFLE_RUNS ?? 6);
+const RUNS = 6;
 const STEPS = 150;
 /** Each device holds its own number here, which tells whose value was read. */
 const TAG = 900;
@@ -113,7 +113,7 @@ test.each(range(RUNS))(
       swapUnseen: async () => {
         const polled = pick(openDevices());
         swapUnits();
-        for (const _ of range(7))
+        for (let polls = 0; polls < 7; polls++)
           await wait(4000).then(() => polled && readRegister(polled.id, TAG));
         await read(polled);
       },
@@ -190,9 +190,11 @@ test.each(range(RUNS))(
       for (const row of before) {
         const now = after.get(row.id);
         const mayMove = answers.some((label) => MOVES.test(label) || label === words.replace);
-        if (!now) answers.includes(words.replace) ? tally.replaced++ : blame(row, 'was deleted');
-        else if (addressOf(now) !== addressOf(row))
-          mayMove ? tally.moved++ : blame(row, 'was moved');
+        const hasMoved = now && addressOf(now) !== addressOf(row);
+        if (!now) tally.replaced++;
+        if (hasMoved) tally.moved++;
+        if (!now && !answers.includes(words.replace)) blame(row, 'was deleted');
+        if (hasMoved && !mayMove) blame(row, 'was moved');
         if (now && whoIs(row) && whoIs(now) !== whoIs(row)) blame(row, `became ${whoIs(now)}`);
         if (now && (now.name !== row.name || now.siteId !== row.siteId)) blame(row, 'was changed');
       }

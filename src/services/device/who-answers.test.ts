@@ -118,7 +118,7 @@ describe('a saved generic device does not become another', () => {
     expect(records()).toMatchObject([{ serial: 'HV2100000001' }, { serial: null, map: null }]);
     expect(await readRegister(used.id)).toBeInstanceOf(OtherDevice);
     expect((await connectTo({ unitId: 2 })).asked).toEqual([words.title]);
-    expect(await finish(lookForMap(used.id, signal))).toBe(true);
+    expect(await finish(lookForMap(used.id, signal))).toBe('found');
   });
 });
 
@@ -151,7 +151,7 @@ test('such an inverter stays undecided, though it is quick to answer function 43
   expect(records()).toMatchObject([{ manufacturer: 'Acme', partial: '{"kind":"not-listed"}' }]);
 });
 
-test('a base that a generic device ignores costs its reads one timeout in all', async () => {
+test('a base that a generic device ignores does not hold up its reads', async () => {
   const device = serve(plainRegisters(), [
     quirks.refuseWhen(({ request }) => request.address === 50000, 'silence'),
   ]);
@@ -161,7 +161,7 @@ test('a base that a generic device ignores costs its reads one timeout in all', 
     expect((await readRegister(id, address)).words).toEqual([1000 + address]);
     await wait(6000);
   }
-  expect(device.requests.filter(({ address }) => address === 50000)).toHaveLength(1);
+  expect(device.requests.filter(({ address }) => address === 50000)).toEqual([]);
 });
 
 test.each([
