@@ -23,7 +23,8 @@ test('a maker’s sheet is answered by its live values, and goes on to Home Assi
   await user.tap(t.maps.title);
   await user.tap(t.maps.use);
   await user.tap(t.maps.import);
-  await user.buyPlus();
+  await user.tap(t.upgrade.buy);
+  await user.tap(t.upgrade.proceed);
   const [picker] = await Promise.all([page.waitForEvent('filechooser'), user.tap(t.maps.import)]);
   await picker.setFiles({ name: 'Pump.csv', mimeType: 'text/csv', buffer: SHEET });
 

@@ -21,6 +21,8 @@ export function parseAddress(text: string, mark: DecimalMark | null): number | M
   const [, prefixed, suffixed] = /^(?:0?x([\da-f]+)|([\da-f]+)h)$/i.exec(text) ?? [];
   const hex = prefixed ?? suffixed;
   if (hex) return parseInt(hex, 16);
+  const scientific = /^\d([.,]\d+)?e\+0?\d$/i.test(text) ? Number(text.replace(',', '.')) : NaN;
+  if (Number.isInteger(scientific)) return scientific;
   const separator = TWO_READINGS.exec(text)?.[1];
   if (separator && text.endsWith('000')) {
     if (!mark) return 'ambiguous';

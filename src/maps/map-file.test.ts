@@ -61,6 +61,7 @@ test.each([
   ['a header on every page', CLEAN.replace('\nHeat', `\n${HEADER}\nHeat`)],
   ['a factor in the unit', CLEAN.replace('0.1,°C', ',0.1 °C')],
   ['a factor that the unit repeats', CLEAN.replace('°C', '0.1°C')],
+  ['addresses with an exponent', CLEAN.replace('5030', '5.03E+03')],
   ['an exponent', CLEAN.replace('0.1', '1E-01')],
   [
     'columns in another order and case, and one of the user’s own',
@@ -116,6 +117,10 @@ test.each([
     rows: [expect.anything()],
     skipped: [expect.stringContaining(reason)],
   });
+});
+
+test.each(['230V', '15 min', '1/min', 'l/100km', 'm3'])('the unit %s holds no factor', (unit) => {
+  expect(imported(CLEAN.replace('°C', unit)).rows[1]).toEqual({ ...ROWS[1], unit });
 });
 
 test('a repeated name is numbered, and takes no name that the file uses', () => {

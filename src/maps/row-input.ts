@@ -38,7 +38,11 @@ export const spellings = <Value extends string>(table: Record<Value, string>): M
   );
 
 /** Lower case, without spaces, hyphens and underscores. */
-export const folded = (text: string): string => text.toLowerCase().replace(/[\s_-]/g, '');
+export const folded = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s_-]/g, '');
 
 export const oneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
@@ -88,7 +92,8 @@ export function parseType(text: string): { type: RowType; bit?: number } | undef
   return type && { type };
 }
 
-const FACTOR_THEN_UNIT = /^(\d*[.,]?\d+(?:e-?\d+)?) ?([\p{L}°%℃€$][^\d]*\d?)?$/iu;
+/** A fraction or a power of ten. "15 min" is right as it stands, and "230V" may be a rating. */
+const FACTOR_THEN_UNIT = /^(0?[.,]\d+|10*|1e-?\d+) ?([\p{L}°%℃€$][^\d]*\d?)?$/iu;
 /** As in "V/10" and "°C x 10", which multiply at one maker and divide at another. */
 const OTHER_FACTOR = /[x×*/÷^] ?-?10+\b|\b10+ ?[×*^]|\b0[.,]\d/i;
 

@@ -40,10 +40,10 @@ test('a type’s usual marker leads no overview, though the row names none', asy
   const file = fileWith(`name,table,address,type,unit,role
 Output,input,0,U16,W,power
 Heat,input,1,S16,°C,temperature
-Yield,input,2,U16,Wh,energy`);
+Phase,input,2,U16,W,l1-watts`);
   const registers = new RegisterMap().set('input', 0, [0xffff, 0x8000, 12]);
   const { overview } = await connect(registers, 1, '--overview', '--map', file);
-  expect(overview[0].values).toEqual({ energy: '12' });
+  expect(overview[0].values).toEqual({ 'l1-watts': '12' });
 });
 
 const lists = referenceLists();

@@ -13,6 +13,7 @@ const HUB = '{ name: pump, host: !secret host, sensors: [{ name: Heat, address: 
 test.each([
   ['a configuration', `http: !include http.yaml\nmodbus:\n  - ${HUB}`],
   ['a hub that is in no list', `modbus: ${HUB}`],
+  ['a copy from a forum', `\`\`\`yaml\nmodbus:\u00a0${HUB}\n\`\`\``],
   ['a list of hubs', `- ${HUB}`],
   ['a list of sensors', '    - name: Heat\n      address: 5\n      scan_interval: *slow'],
   ['a named package', `pump:\n  modbus:\n    - ${HUB}`],

@@ -64,11 +64,12 @@ export class AddressColumn {
     const numbers = lines
       .map((line) => this.listed(line, { digits: 'decimal' }))
       .filter((each) => typeof each === 'number');
-    if (stated === '0' || numbers.includes(0) || (isOwn && !stated)) return ['0'];
+    if (stated === '0' || (isOwn && !stated)) return ['0'];
     const manual = numbers.filter((each) => !this.isHex && manualAddressOf(String(each)));
     if (manual.length > 0 && numbers.every((each) => each > ADDRESS_SPACE)) return ['40001'];
     // Above the app's own columns, a title may speak of the manual that they were copied from.
-    const plain: Numbering[] = stated && !isOwn ? [stated] : ['0', '1'];
+    const base = numbers.includes(0) ? '0' : !isOwn && stated;
+    const plain: Numbering[] = base ? [base] : ['0', '1'];
     return manual.length > numbers.length / 2 ? ['40001', ...plain] : plain;
   }
 

@@ -45,10 +45,10 @@ const TOPICS = spellings<Topic>({
   unit: 'unit units uom unitofmeasurement einheit',
   unitId: 'unitid slave slaveid slaveaddress deviceid deviceaddress',
   role: 'role',
-  notes: 'notes note comment comments remark remarks bemerkung kommentar',
+  notes: 'notes note bemerkung',
   aside: `access rw r/w read/write writable writeable zugriff min max minimum maximum minvalue
     maxvalue default defaultvalue initialvalue factorysetting range values no nr # group category
-    room poll readinterval wp cw isscale`,
+    comment comments remark remarks kommentar room poll readinterval wp cw isscale`,
 });
 
 /** Brackets may say more of an address, as in "Address (hex)". Elsewhere they may hold a factor. */

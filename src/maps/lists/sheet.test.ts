@@ -86,6 +86,7 @@ describe('a maker’s sheet', () => {
   test('40001 is asked about, and can name the table', () => {
     const text = 'Name,Address,Type\nA,40001,U16\nB,30011,U16';
     expect(imported(text).asks).toEqual({ addresses: ['40001', '0', '1'] });
+    expect(imported(`${text}\nC,0,U16`).asks).toEqual({ addresses: ['40001', '0'] });
     expect(places(imported(text, { addresses: '40001' }))).toEqual(['holding 0', 'input 10']);
     expect(places(imported(text, { addresses: '0', table: 'input' }))).toEqual([
       'input 40001',

@@ -59,7 +59,7 @@ class Sheet implements RegisterList {
     this.order = statedOrder(title) ?? (isOwn ? 'high-first' : undefined);
 
     const steps = this.entries.map(
-      ({ source, type }) => Number(this.cell(source, 'length')) / (type?.size ?? NaN)
+      ({ source, type }) => parseInt(this.cell(source, 'length'), 10) / (type?.size ?? NaN)
     );
     const [step = 1, ...otherSteps] = new Set(steps.filter(Boolean));
     this.lengthStep = otherSteps.length === 0 && [2, 16].includes(step) ? step : 1;
@@ -203,7 +203,8 @@ class Sheet implements RegisterList {
     if (hasTableDigits && entry.table === undefined) stated.table = undefined;
     const place = this.addresses.locate(source, stated, answers);
     if (!place.ok) return place;
-    const length = place.value.length ?? (Number(cell('length')) / this.lengthStep || undefined);
+    const length =
+      place.value.length ?? (parseInt(cell('length'), 10) / this.lengthStep || undefined);
     if (type?.size && (length ?? type.size) !== type.size) {
       return fail({ kind: 'length-misfit', found: String(length) });
     }

@@ -98,7 +98,9 @@ function withLooseAliasesTagged(events: Event[], text: string): Event[] {
 }
 
 /** The documents of a YAML file, read as Home Assistant reads them. */
-export function parseYaml(text: string): Result<unknown[], ListProblem> {
+export function parseYaml(given: string): Result<unknown[], ListProblem> {
+  // A copy from a forum has no-break spaces, and often its code fence.
+  const text = given.replace(/\u00a0/g, ' ').replace(/^```.*/gm, '');
   try {
     const events = parseEvents(text, { maxDepth: LIST_LIMITS.depth });
     const options = {
