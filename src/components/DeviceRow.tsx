@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: 7,
   },
   inner: { paddingLeft: space.md + space.lg },
   head: { columnGap: space.sm, alignItems: 'baseline' },

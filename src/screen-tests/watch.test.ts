@@ -93,7 +93,9 @@ test('a low inverter is found in three rounds, and opens its inputs beside a pee
   await pass(ROUND_MS + 1000);
   expect(text()).not.toContain('attention');
   await pass(ROUND_MS);
-  expect(rowOf(2)).toContain('24.00 kW, Low, 41% below the 3 like it, No current on input 2');
+  expect(rowOf(2)).toContain(
+    '24.00 kW, Low, 41% below the 3 like it · just now, No current on input 2'
+  );
 
   await tap(row(2));
   expect(text()).toMatch(
@@ -103,7 +105,7 @@ test('a low inverter is found in three rounds, and opens its inputs beside a pee
       'Input 2\nLow\n0.00 kW\n500 V · 0 A\n17.00 kW\n500 V · 34 A'
     )
   );
-  await tap('Acme S5 · unit\u00a02');
+  await tap(/^Acme S5.*unit\s2$/);
   expect(pathname()).toMatch(/^\/device\/[^/]+$/);
 });
 

@@ -32,6 +32,14 @@ export function ConnectCard({ form, isCompact }: Props): ReactNode {
   if (!isUnfolded && (port.problem ?? unitId.problem ?? bind('timeoutMs').problem))
     setUnfolded(true);
   const settings = t.home.settings(port.value, unitId.value);
+  const scan = (
+    <Button
+      {...(isCompact ? { kind: 'plain' } : { kind: 'secondary', icon: 'radar' })}
+      label={t.home.scan}
+      disabled={!form.canConnect}
+      onPress={() => router.navigate('/scan')}
+    />
+  );
   return (
     <Column gap="sm" role="group" aria-label={t.home.connectTitle} style={styles.card}>
       <Row wrap top>
@@ -58,8 +66,8 @@ export function ConnectCard({ form, isCompact }: Props): ReactNode {
       {host.problem && <FieldError text={t.problems.input(host.problem)} />}
       {(isUnfolded || !isCompact) && <TargetFields isInset bind={bind} />}
       <ConnectProgress stage={stage} cancel={form.cancel} />
-      <Row wrap spread gap="none" style={styles.foot}>
-        {isCompact && (
+      {isCompact ? (
+        <Row wrap spread gap="none" style={styles.foot}>
           <Touchable
             aria-label={settings}
             aria-expanded={isUnfolded}
@@ -71,23 +79,19 @@ export function ConnectCard({ form, isCompact }: Props): ReactNode {
             </Text>
             <Icon name={isUnfolded ? 'expand-less' : 'expand-more'} size={20} />
           </Touchable>
-        )}
-        <Button
-          kind="plain"
-          icon="radar"
-          label={t.home.scan}
-          disabled={!form.canConnect}
-          onPress={() => router.navigate('/scan')}
-        />
-      </Row>
+          {scan}
+        </Row>
+      ) : (
+        scan
+      )}
     </Column>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { ...cardSurface(colors), padding: space.md, paddingBottom: 0 },
+  card: { ...cardSurface(colors), padding: space.md },
   // Its touch targets bring their own room.
-  foot: { marginTop: -space.sm },
+  foot: { marginTop: -space.sm, marginBottom: -space.md },
   fold: { flexDirection: 'row', alignItems: 'center' },
   address: { flexGrow: 2, flexShrink: 1 },
 }));

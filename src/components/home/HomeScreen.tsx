@@ -23,7 +23,9 @@ function Actions({ isCompact }: { isCompact: boolean }): ReactNode {
   const form = useConnectForm();
   return (
     <>
-      {previewNotice && <SimulationCard notice={previewNotice} onPick={form.enter} />}
+      {previewNotice && (
+        <SimulationCard notice={previewNotice} isCompact={isCompact} onPick={form.enter} />
+      )}
       <NetworkNotice />
       <DamageNotice />
       <ConnectCard form={form} isCompact={isCompact} />

@@ -6,6 +6,8 @@ import { describeFinding, describeNoteBriefly } from '@/i18n/describe-findings';
 import { describeLimitBriefly } from '@/i18n/describe-limit';
 import { describeSummary } from '@/i18n/describe-summary';
 import { equipmentOf } from '@/overview/equipment';
+import { isRecent } from '@/overview/freshness';
+import { nameOf } from '@/services/device/devices.service';
 import type { SiteGlance } from '@/services/site/glance';
 import { roughTimeAgo } from '@/utils/time';
 import { DeviceRow, EQUIPMENT_ICONS, type DeviceRowProps } from '../DeviceRow';
@@ -16,43 +18,43 @@ type Words = Omit<DeviceRowProps, 'onPress' | 'isFirst' | 'isLast'>;
 const joined = (words: unknown[], separator = ' · '): string =>
   words.filter(Boolean).join(separator);
 
-function wordsOf({ glance, finding }: DeviceListRow, { names, at, roundAt }: SiteGlance): Words {
+function wordsOf({ glance, finding }: DeviceListRow, { at, roundAt }: SiteGlance): Words {
   const { device, summary, failure, limit } = glance;
   const own = describeSummary(summary, failure, at);
   const trouble = finding && describeFinding(finding);
   const limitWords = limit && describeLimitBriefly(limit);
   const status = (finding?.id === 'limited' && limitWords) || (trouble ?? own).status;
   const { health } = trouble ?? own;
-  const title = names.get(device.id) ?? '';
+  const title = nameOf(device);
   const [address, badge] = [
     t.common.address(device.connection),
     t.device.kinds[device.listing.kind],
   ];
-  const reason =
-    trouble?.detail && joined([trouble.detail, finding?.isOld && roughTimeAgo(roundAt, at)]);
+  const reason = trouble?.detail && joined([trouble.detail, roughTimeAgo(roundAt, at)]);
   const note = joined([
     limitWords !== status && limitWords,
     !failure && summary?.note && describeNoteBriefly(summary.note),
   ]);
-  const seen = roughTimeAgo(Math.max(device.lastSeen, summary?.readAt ?? 0), at);
-  const read = summary && roughTimeAgo(summary.readAt, at);
-  // One age serves both, unless the device has been seen since it was last read.
-  const age = read && read !== seen && t.polling.read(read);
+  const seenAt = Math.max(device.lastSeen, summary?.readAt ?? 0);
+  const seen = t.device.seen(roughTimeAgo(seenAt, at));
+  // One age serves both, unless the device has been seen long after it was last read.
+  const age =
+    summary &&
+    !isRecent(summary.readAt, seenAt) &&
+    t.polling.read(roughTimeAgo(summary.readAt, at));
+  const ages = joined([seen, age]);
   return {
     icon: EQUIPMENT_ICONS[summary?.role ?? equipmentOf(device)],
     tone: health ? HEALTH_TONES[health] : 'primary',
     title,
     figure: own.figure,
-    isOld: own.isOld,
+    isOld: own.isOld || glance.isOld,
     status,
-    detail: reason || address,
+    detail: trouble ? reason || ages : address,
     badge,
-    footnote: joined(reason ? [address, seen] : [t.device.seen(seen), age]),
+    footnote: trouble ? address : ages,
     note,
-    label: joined(
-      [title, own.figure, status, reason, note, age, address, badge, t.device.seen(seen)],
-      ', '
-    ),
+    label: joined([title, own.figure, status, reason, note, age, address, badge, seen], ', '),
   };
 }
 

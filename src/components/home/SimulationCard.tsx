@@ -11,9 +11,11 @@ import { Text } from '../Text';
 /** One line until it is opened, so that the preview's Home is laid out as a phone's is. */
 export function SimulationCard({
   notice,
+  isCompact,
   onPick,
 }: {
   notice: PreviewNotice;
+  isCompact: boolean;
   onPick(address: string): void;
 }): ReactNode {
   const styles = useStyles();
@@ -23,7 +25,7 @@ export function SimulationCard({
     onPick(address);
   };
   return (
-    <Column gap="none" style={styles.card}>
+    <Column gap="none" style={isCompact && !isOpen ? styles.bare : styles.card}>
       <Row wrap spread gap="none">
         <Row gap="xs" style={styles.title}>
           <Icon name="info-outline" size={18} />
@@ -56,5 +58,6 @@ export function SimulationCard({
 
 const useStyles = themedStyles((colors) => ({
   card: { ...cardSurface(colors), borderRadius: radius.control, paddingHorizontal: space.md },
+  bare: { marginVertical: -space.md, paddingHorizontal: space.xs },
   title: { paddingVertical: space.xs },
 }));

@@ -93,8 +93,8 @@ export function TotalCard({ site }: { site: SiteGlance }): ReactNode {
 const useStyles = themedStyles((colors) => ({
   card: { ...cardSurface(colors), paddingHorizontal: space.lg },
   // The button above brings its own room.
-  total: { marginTop: -space.sm, paddingBottom: space.md, pointerEvents: 'none' },
-  baseline: { alignItems: 'baseline' },
+  total: { marginTop: -space.sm, paddingBottom: space.sm, pointerEvents: 'none' },
+  baseline: { alignItems: 'baseline', marginBottom: -space.xs },
   chart: { height: CHART_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
   bar: { flex: 1, maxWidth: 48, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
 }));

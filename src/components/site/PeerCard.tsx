@@ -17,9 +17,18 @@ function Power({ label, part }: { label: string; part: Part | undefined }): Reac
   const text = main?.text ?? t.common.none;
   return (
     <Column fill gap="none" accessible aria-label={t.overview.spoken(label, text, part?.isOld)}>
-      <Text variant="title" tone={part?.isOld ? 'muted' : 'text'} maxFontSizeMultiplier={1}>
-        {text}
-      </Text>
+      <Row wrap gap="xs" style={useStyles().baseline}>
+        <Text
+          variant="title"
+          tone={part?.isOld ? 'muted' : 'text'}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {main?.number ?? text}
+        </Text>
+        <Text variant="strong" tone="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {main?.unit}
+        </Text>
+      </Row>
       <Text variant="caption" tone="muted">
         {label}
       </Text>

@@ -12,10 +12,8 @@ import {
 import { isLowBeside } from '@/overview/site/peers';
 import { inverterSum, type SiteDevice } from '@/overview/site/site-device';
 import { totalsOf, type SiteTotals } from '@/overview/site/totals';
-import { useDevices } from '@/stores/devices.store';
 import { limitsOf } from '@/stores/limits.store';
 import type { Device } from '@/types/device.types';
-import { distinctNamesOf } from '../device/distinct-names';
 import type { DeviceMonitor } from '../device/monitor';
 import { allMonitors, liveStateOf } from '../device/monitors.service';
 
@@ -31,7 +29,6 @@ export interface SiteGlance {
   at: number;
   /** By address and unit. */
   devices: DeviceGlance[];
-  names: ReadonlyMap<string, string>;
   totals: SiteTotals;
   /** When the oldest figure in the total was read. */
   totalAt: number;
@@ -96,7 +93,6 @@ export function glanceAtSite(round: Round, at: number): SiteGlance {
   return {
     at,
     devices,
-    names: distinctNamesOf(useDevices.getState().devices),
     totals,
     totalAt: Math.min(
       at,
