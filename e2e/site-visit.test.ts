@@ -6,7 +6,7 @@ import { previewForEachTest } from './preview';
 import { containing } from './user';
 
 const preview = previewForEachTest();
-const WEAK = `Sample Power Field 5 ${t.report.unit(WEAK_UNIT)}`;
+const WEAK = `Sample Power Field 5 unit\\s${WEAK_UNIT}`;
 const LOW_ROW = containing(`, ${t.findings.low}, `);
 const SURVEY_MS = 120_000;
 

@@ -231,7 +231,7 @@ describe('Home', () => {
     expect(control(holding('6.00', 'Producing', 'Seen 3 hours ago'))).toBeDefined();
   });
 
-  test('rows stand by address and unit, and those that need attention are counted', async () => {
+  test('rows stand by address and unit, below those that need attention', async () => {
     install({ 1: plant({ Evt1: 0b10000001 }, { SN: '1' }), 7: plant({}, { SN: '7' }) }, [], {
       host: '10.0.0.20',
     });
@@ -248,10 +248,11 @@ describe('Home', () => {
     }
     expect(text()).toMatch(
       holding(
-        '3 devices · 1 needs attention',
-        '10.0.0.3:502',
-        '10.0.0.20:502 · unit 1',
+        '1 needs attention',
         'Ground fault +1',
+        '10.0.0.20:502 · unit 1',
+        '2 others',
+        '10.0.0.3:502',
         '10.0.0.20:502 · unit 7',
         'Producing'
       )

@@ -61,8 +61,8 @@ test('those in trouble come first, stay out of the total, and are remembered', a
   expect(gateway.requests).toEqual([]);
 
   await readSite();
-  const findings = ['3 need attention', 'unit 4', 'Ground fault', 'unit 3', 'No answer'];
-  const list = [...findings, 'unit 5', 'Another device', '3 others', 'unit 1', '5.10 kW'];
+  const findings = ['3 need attention', 'Ground fault', 'unit 4', 'No answer', 'unit 3'];
+  const list = [...findings, 'Another device', 'unit 5', '3 others', 'unit 1', '5.10 kW'];
   expect(text()).toMatch(holding('\n15.90\nkW\nAC power of 4 of 6 inverters', ...list));
   expect(text()).not.toContain('4.44');
 
@@ -100,7 +100,7 @@ test('a low inverter is found in three rounds, and opens its inputs beside a pee
   await tap(row(2));
   expect(text()).toMatch(
     holding(
-      `24.00 kW\n${t.peers.own}\n41.00 kW\n${t.peers.typical}`,
+      `24.00\nkW\n${t.peers.own}\n41.00\nkW\n${t.peers.typical}`,
       'Input 1\n24.00 kW\n500 V · 48 A\n24.00 kW',
       'Input 2\nLow\n0.00 kW\n500 V · 0 A\n17.00 kW\n500 V · 34 A'
     )

@@ -1,4 +1,4 @@
-import { sleep, throwIfCancelled, withController } from './async';
+import { sleep, throwIfCancelled } from './async';
 
 /**
  * Runs `work` now and then every `everyMs`, until it gives a value. A turn that comes while it still
@@ -35,7 +35,7 @@ interface EachOptions<Item> {
  * Hosts go side by side, and the units of one host in turn, since they share its bus. The results
  * are in the order of `items`. The first rejection stops the rest.
  */
-export function forEachTarget<Item, T>(
+export async function forEachTarget<Item, T>(
   items: readonly Item[],
   work: (item: Item, signal: AbortSignal) => Promise<T>,
   { hostOf, signal: parent, onProgress }: EachOptions<Item>
@@ -44,23 +44,31 @@ export function forEachTarget<Item, T>(
   for (const [index, item] of items.entries()) {
     byHost.set(hostOf(item), [...(byHost.get(hostOf(item)) ?? []), [index, item]]);
   }
-  return withController(parent, async (controller) => {
-    const [waiting, results] = [[...byHost.values()], new Array<T>(items.length)];
-    let done = 0;
-    const takeHosts = async (): Promise<void> => {
-      for (let host = waiting.shift(); host; host = waiting.shift()) {
-        for (const [index, item] of host) {
-          results[index] = await work(item, controller.signal);
-          throwIfCancelled(controller.signal);
-          onProgress?.({ done: ++done, total: items.length });
-        }
+  const [waiting, results] = [[...byHost.values()], new Array<T>(items.length)];
+  let done = 0;
+  const takeHosts = async ({ signal }: AbortController): Promise<void> => {
+    for (let host = waiting.shift(); host; host = waiting.shift()) {
+      for (const [index, item] of host) {
+        results[index] = await work(item, signal);
+        throwIfCancelled(signal);
+        onProgress?.({ done: ++done, total: items.length });
       }
-    };
-    onProgress?.({ done, total: items.length });
-    await Promise.all(Array.from({ length: MAX_HOSTS_AT_ONCE }, takeHosts)).catch((error) => {
-      controller.abort();
-      throw error;
-    });
+    }
+  };
+
+  // A signal for each worker, since Node warns above ten listeners on one.
+  const workers = waiting.slice(0, MAX_HOSTS_AT_ONCE).map(() => new AbortController());
+  const stopAll = (): void => workers.forEach((worker) => worker.abort());
+  throwIfCancelled(parent);
+  parent.addEventListener('abort', stopAll);
+  onProgress?.({ done, total: items.length });
+  try {
+    await Promise.all(workers.map(takeHosts));
     return results;
-  });
+  } catch (error) {
+    stopAll();
+    throw error;
+  } finally {
+    parent.removeEventListener('abort', stopAll);
+  }
 }

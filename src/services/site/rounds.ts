@@ -12,9 +12,9 @@ function roundAt(at: number): Round {
   return { findings: findingsOf(allMonitors().map((monitor) => glanceAt(monitor, at))), at };
 }
 
-/** The site has been read once, and what that shows holds at once. */
+/** The site has been read once, and what that shows holds at once, unless it is being watched. */
 export function noteRound(at = Date.now()): void {
-  useLastRound.current().setState(roundAt(at), true);
+  useLastRound.current().setState((last) => (last.isWatched ? last : roundAt(at)), true);
 }
 
 export function noteWatchedRound(): void {
