@@ -1,6 +1,5 @@
 import {
   control,
-  controls,
   field,
   goBack,
   holding,

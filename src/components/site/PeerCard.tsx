@@ -105,6 +105,7 @@ export function PeerCard({ own, typical, children }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
+  baseline: { alignItems: 'baseline' },
   powers: { paddingBottom: space.md },
   section: { paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.rule },
   track: { borderRadius: radius.pill, backgroundColor: colors.skeleton },
