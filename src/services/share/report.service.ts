@@ -20,6 +20,7 @@ import { readOverview } from '../device/overview.service';
 import { siteHistory } from '../history/history.service';
 import { loadChart, loadEventLog, loadSinceLastVisit } from '../history/look-back.service';
 import { readNamedValues } from '../library/maps.service';
+import { silentHosts } from '../scan/silent-hosts';
 import { glanceAt } from '../site/glance';
 import { hasOtherInverter } from '../site/other-inverters';
 import { outcomeOf, readEach, type ReadOptions } from '../site/read-each';
@@ -130,7 +131,7 @@ export async function readReport(
     totals: totalsOf(all),
     since: await loadSinceLastVisit(ids),
     devices: entries,
-    silentHosts: [],
+    silentHosts: scope === 'site' ? silentHosts() : [],
     missing: missingFrom('report', scope === 'site' ? undefined : devices[0]),
   };
 }
