@@ -95,6 +95,8 @@ test('two sites at the same addresses stay whole, and one is handed over in thre
   await user.page.goto('/');
   await user.tap(t.share.site);
   const report = await save(user, 'report');
+  await user.tap(t.share.pdf);
+  expect(await user.page.frameLocator('iframe').locator('h1').textContent()).toBe(SECOND);
   await user.back();
   const list = await deviceList(user);
   expect(list.map(whoIs)).toEqual([`${SECOND},2,SN-B2`, `${SECOND},3,SN-B3`, `${SECOND},4,`]);
@@ -109,6 +111,7 @@ test('two sites at the same addresses stay whole, and one is handed over in thre
   await page.setContent(report);
   expect(await page.locator('h1, h2').allInnerTexts()).toEqual([
     SECOND,
+    t.sites.devices(3),
     'Acme S5',
     HOSTILE_NAME,
     t.device.unnamed(HOST),

@@ -58,6 +58,13 @@ export class SqliteFile implements Database {
     return values.map((row) => Object.fromEntries(columns.map((name, at) => [name, row[at]])));
   }
 
+  /** In bytes. */
+  size(): number {
+    return this.query(
+      'SELECT page_count * page_size AS size FROM pragma_page_count, pragma_page_size'
+    )[0].size;
+  }
+
   rows(table: string) {
     return this.query(`SELECT * FROM ${table} ORDER BY rowid`);
   }

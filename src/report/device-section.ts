@@ -119,13 +119,13 @@ function flowFacts({ flow }: DeviceReport): Content {
 }
 
 /** The limits stand with the recording, which shows the power against them. */
-function recording({ limits, chart }: DeviceReport, now: number): Content {
+function recording({ limits, charts }: DeviceReport, now: number): Content {
   return (
-    (limits.length > 0 || chart !== null) &&
+    (limits.length > 0 || charts.length > 0) &&
     html`<div class="part">
       <h3>${limits.length > 0 ? t.report.limits : t.recording.title}</h3>
       ${limits.map((limit) => callout(limit.end ? 'idle' : 'reduced', null, describeLimit(limit)))}
-      ${chart && recordingFigure(chart, now)}
+      ${charts.map((chart) => recordingFigure(chart, now))}
     </div>`
   );
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 import { t } from '@/i18n';
-import { recordingChartOf } from '@/overview/history/recording';
+import { recordingChartsOf } from '@/overview/history/recording';
 import { totalsOf } from '@/overview/site/totals';
 import { unguarded } from '@/utils/csv';
 import { SEEDED, TARGET } from '@testing/protocol';
@@ -30,7 +30,7 @@ function entryWith(text: string): DeviceReport {
     finding: null,
     flow: [],
     limits: [],
-    chart: null,
+    charts: [],
     log: {
       deviceIds: ['one'],
       events: [
@@ -193,13 +193,13 @@ test('a limit from this phone needs attention, and is drawn across the recorded 
     [setAt, 7000],
     [NOW, 7000],
   ];
-  const chart = recordingChartOf([{ watchedFrom: 0, role: 'power', points }], {
+  const charts = recordingChartsOf([{ watchedFrom: 0, role: 'power', points }], {
     barCount: 4,
     events: [],
     ceilings: [{ from: setAt, to: null, value: 7000 }],
   });
   const page = reportPage(
-    reportOf(null, { ...entryWith('Roof'), gaps: [], limits: [limit], chart })
+    reportOf(null, { ...entryWith('Roof'), gaps: [], limits: [limit], charts })
   );
   expect(textOf(page)).toMatch(
     /1 needs attention[^]*70% \(7.00\skW\)[^]*12:29:30[^]*Power limits[^]*12:29:00[^]*12:30:00/

@@ -33,7 +33,7 @@ export interface DeviceReport {
   /** What could not be read while the rest could, in words. */
   gaps: string[];
   limits: PowerLimits;
-  chart: RecordingChart | null;
+  charts: RecordingChart[];
   log: EventLog;
   writes: WriteLogEntry[];
 }

@@ -54,6 +54,7 @@ export const REPORT_STYLE = html`<style>
   h2 {
     font-size: 1.25rem;
     line-height: 1.25;
+    break-after: avoid;
   }
   h3,
   .kicker {

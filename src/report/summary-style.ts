@@ -48,23 +48,24 @@ export const SUMMARY_STYLE = html`<style>
     list-style: none;
   }
   .lines li {
-    display: flex;
-    gap: 1rem;
-    justify-content: space-between;
+    display: grid;
+    grid-template-columns: 1fr fit-content(50%);
+    column-gap: 1rem;
     padding: 0.4rem 0;
     border-top: 1px solid ${rule};
     break-inside: avoid;
   }
   .lines p {
+    grid-column: span 2;
     color: ${muted};
   }
   .verdict {
     display: flex;
-    flex: none;
-    flex-direction: column;
-    align-items: flex-end;
-    gap: 0.15rem;
-    max-width: 40%;
+    flex-wrap: wrap;
+    align-items: baseline;
+    align-content: start;
+    justify-content: flex-end;
+    gap: 0.15rem 0.6rem;
   }
   .note {
     white-space: pre-wrap;

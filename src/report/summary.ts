@@ -11,17 +11,18 @@ import { notesOf, troubledIn, verdictOf, type DeviceReport, type Report } from '
 const SHOWN_EVENTS = 6;
 
 interface Line {
-  entry: DeviceReport | undefined;
+  title: Content;
   texts: Content[];
   figure?: Content;
   status?: Content;
 }
 
 function lines(heading: string, all: Line[], footnote?: Content): Content {
-  const row = ({ entry, texts, figure, status }: Line): Html =>
+  const row = ({ title, texts, figure, status }: Line): Html =>
     html`<li>
-      <div>${entry && linkTo(entry)}${texts.map((text) => html`<p>${text}</p>`)}</div>
-      <div class="verdict"><b>${figure}</b>${status}</div>
+      <div>${title}</div>
+      <div class="verdict">${status}${figure && html`<b>${figure}</b>`}</div>
+      ${texts.map((text) => html`<p>${text}</p>`)}
     </li>`;
   return (
     all.length > 0 &&
@@ -59,7 +60,7 @@ function total({ totals, devices, wasOffline }: Report): Content {
 function findings(report: Report): Content {
   const troubled = troubledIn(report).map((entry): Line => {
     const { figure, status, health, reasons } = verdictOf(entry);
-    return { entry, texts: reasons, figure, status: pill(health, status) };
+    return { title: linkTo(entry), texts: reasons, figure, status: pill(health, status) };
   });
   return [
     report.wasOffline
@@ -72,16 +73,10 @@ function findings(report: Report): Content {
 /** Each kind of event once for each device: the alarms first, and among them the latest. */
 function events({ devices, at }: Report): Content {
   const kinds = devices.flatMap((entry) => {
-    const { events: all } = entry.log;
-    const alarmTimes = new Set(
-      all.flatMap(({ condition, startedAt }) => (condition.kind === 'alarm' ? startedAt : []))
-    );
     const byKind = new Map<string, { entry: DeviceReport; latest: LoggedEvent; count: number }>();
-    for (const event of all) {
+    for (const event of entry.log.events) {
       // What was only found there is among the findings while it lasts.
       if (!event.isStartSeen && !event.isEndSeen) continue;
-      // A trip is an alarm and a change of state at once, and the alarm says more.
-      if (event.condition.kind === 'state' && alarmTimes.has(event.startedAt)) continue;
       const { latest = event, count = 0 } = byKind.get(keyOf(event.condition)) ?? {};
       byKind.set(keyOf(event.condition), { entry, latest, count: count + 1 });
     }
@@ -94,7 +89,7 @@ function events({ devices, at }: Report): Content {
   const shown = kinds.slice(0, SHOWN_EVENTS).map(({ entry, latest, count }): Line => {
     const { title, when, evidence, health } = describeEvent(latest, at);
     return {
-      entry,
+      title: linkTo(entry),
       texts: [t.report.happened(count, when, evidence)],
       status: pill(health, title),
     };
@@ -105,19 +100,19 @@ function events({ devices, at }: Report): Content {
 function sinceLastVisit({ since, devices, at }: Report): Content {
   if (!since) return null;
   const { heading, total: sum, rows } = describeSince(since, at);
-  const entries = new Map(devices.map((entry) => [entry.device.id, entry]));
+  const links = new Map(devices.map((entry) => [entry.device.id, linkTo(entry)]));
   const all = rows.map(({ deviceId, figure, status, detail, needsLook }): Line => ({
-    entry: entries.get(deviceId),
+    title: links.get(deviceId),
     texts: status ? [detail] : [],
     figure,
     status: status && pill(needsLook ? 'reduced' : 'idle', status),
   }));
-  const totals = sum ? [{ entry: undefined, texts: [sum.label], figure: sum.figure }] : [];
+  const totals = sum ? [{ title: sum.label, texts: [], figure: sum.figure }] : [];
   return lines(since.yields.length > 0 ? t.report.yields(heading) : heading, [...totals, ...all]);
 }
 
 function notes({ devices }: Report): Content {
-  const all = devices.map((entry) => ({ entry, texts: notesOf(entry) }));
+  const all = devices.map((entry) => ({ title: linkTo(entry), texts: notesOf(entry) }));
   return lines(
     t.report.notes,
     all.filter(({ texts }) => texts.length > 0)

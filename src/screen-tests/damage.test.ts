@@ -18,7 +18,7 @@ import { loadStoredData } from '@/services/app/lifecycle.service';
 import { saveModelView } from '@/services/app/settings.service';
 import { noteReading, siteHistory } from '@/services/history/history.service';
 import {
-  loadChart,
+  loadCharts,
   loadEventLog,
   loadSamples,
   loadVisits,
@@ -199,7 +199,7 @@ describe('in every table', () => {
     await loadWriteLog(id, 10, 0);
     await Promise.all([
       loadEventLog([id]),
-      loadChart(id, [], 1),
+      loadCharts(id, [], 1),
       loadSamples(id),
       loadVisits([id]),
       loadVisitNote(),

@@ -3,7 +3,7 @@ import { useLookBack } from '@/hooks/history/useLookBack';
 import { t } from '@/i18n';
 import type { RecordingChart } from '@/overview/history/recording';
 import type { LoggedEvent } from '@/overview/history/timeline';
-import { loadChart, loadEventLog } from '@/services/history/look-back.service';
+import { loadCharts, loadEventLog } from '@/services/history/look-back.service';
 import type { Device } from '@/types/device.types';
 import { SectionTitle } from '../Card';
 import { Menu } from '../Menu';
@@ -18,10 +18,10 @@ const BARS = 60;
 
 async function loadHistory([id = '']: string[]): Promise<{
   events: LoggedEvent[];
-  chart: RecordingChart | null;
+  chart?: RecordingChart;
 }> {
   const { events } = await loadEventLog([id]);
-  return { events: events.slice(0, SHOWN_EVENTS), chart: await loadChart(id, events, BARS) };
+  return { events: events.slice(0, SHOWN_EVENTS), chart: (await loadCharts(id, events, BARS))[0] };
 }
 
 /** A device's latest events and its recording, where it has any. */

@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { timelineOf } from '@/overview/history/timeline';
 import { distinctNamesOf } from '@/services/device/distinct-names';
 import { KEPT_EVENTS } from '@/services/history/history-storage';
-import { LISTED_EVENTS, loadEventLog } from '@/services/history/look-back.service';
+import { loadEventLog } from '@/services/history/look-back.service';
 import { useDevices } from '@/stores/devices.store';
 import { space } from '@/theme';
 import type { Device } from '@/types/device.types';
@@ -22,7 +22,6 @@ export function EventsScreen({ device }: { device?: Device }): ReactNode {
   const log = useLookBack(loadEventLog, device ? [device] : all);
   const names = distinctNamesOf(all);
   const rows = log ? timelineOf(log.value, log.at) : [];
-  const isCut = log?.value.events.length === LISTED_EVENTS;
   return (
     <ListScreen
       title={t.events.title}
@@ -45,7 +44,7 @@ export function EventsScreen({ device }: { device?: Device }): ReactNode {
       )}
       footer={
         <Text variant="caption" tone="muted" centered style={styles.limit}>
-          {isCut ? t.events.listed(LISTED_EVENTS) : t.events.kept(KEPT_EVENTS)}
+          {log?.value.isCut ? t.events.cut : t.events.kept(KEPT_EVENTS)}
         </Text>
       }
     >

@@ -5,8 +5,7 @@ export const events = {
   empty: 'No events yet. Alarms, changes of state and silences are kept while you watch.',
   kept: (events: number): string =>
     `Each device keeps ${events} events. The commonest kind makes room first.`,
-  listed: (events: number): string =>
-    `${events} events are listed here. Each device has its own list.`,
+  cut: 'There are more events than fit here. Each device lists all of its own.',
   notStored: 'Some events and readings could not be saved. The phone’s storage may be full.',
   when: (time: string, isStartSeen: boolean): string => (isStartSeen ? time : `Before ${time}`),
   lasted: (length: string): string => `for ${length}`,

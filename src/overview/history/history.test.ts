@@ -1,7 +1,7 @@
 import { partWith } from '@testing/parts';
 import { afterLooking, eventsAfter, keyOf, NEVER_READ, ongoingIn } from './events';
-import { recordingChartOf } from './recording';
-import { timelineOf } from './timeline';
+import { recordingChartsOf } from './recording';
+import { timelineOf, withoutEchoes } from './timeline';
 import { sinceLastVisit } from './visits';
 
 describe('events', () => {
@@ -55,10 +55,12 @@ describe('events', () => {
 test('a chart has the latest recording, with silence, export and a limit in their places', () => {
   const [day, role] = [86400000, 'power'];
   const points = [100, null, -100, 50, 50].map((value, at) => [day + at, value]);
-  const chart = recordingChartOf(
+  const [chart] = recordingChartsOf(
     [
       { watchedFrom: 0, role, points: [[0, 9999]] },
       { watchedFrom: day, role, points },
+      // A short look on the way to Share.
+      { watchedFrom: 2 * day, role, points: [0, 2000].map((at) => [2 * day + at, 70]) },
     ],
     { barCount: 4, events: [], ceilings: [{ from: day + 3, to: null, value: 50 }] }
   );
@@ -69,6 +71,27 @@ test('a chart has the latest recording, with silence, export and a limit in thei
     { span: [0, 0.5], ceiling: null },
     { span: [0.5, 0.75], ceiling: 0.75 },
   ]);
+});
+
+test('a bar is the mean over time, however densely a trip was sampled', () => {
+  const points = [
+    [0, 100],
+    [90000, 0],
+    [92000, 0],
+    [94000, 0],
+    [100000, 100],
+  ];
+  const [{ bars }] = recordingChartsOf([{ watchedFrom: 0, role: 'power', points }], {
+    barCount: 1,
+    events: [],
+  });
+  expect(bars[0].span).toEqual([0, 0.9]);
+});
+
+test('a state that lasts as long as an alarm is not listed beside it', () => {
+  const event = (kind, endedAt) => ({ condition: { kind }, startedAt: 1, endedAt });
+  const events = [event('alarm', 5), event('state', 5), event('state', 9)];
+  expect(withoutEchoes(events)).toEqual([events[0], events[2]]);
 });
 
 describe('since the last visit', () => {

@@ -9,6 +9,8 @@ const SAMPLES_PER_SECOND = 10;
 const SHORTEST_STEP_MS = 900;
 /** A longer break begins a new chart. */
 const LONGEST_BREAK_MS = 3600000;
+/** A shorter recording in which nothing happened proves nothing. */
+const SHORTEST_CALM_CHART_MS = 60000;
 
 /** The least time between two samples. The readings on both sides of an event are kept anyway. */
 export const sampleStepMs = (watchedDevices: number): number =>
@@ -60,17 +62,19 @@ interface Stretch {
   value: number | null;
 }
 
-function latestStretches(curves: readonly Curve[]): Stretch[] {
+function recordingsIn(curves: readonly Curve[]): Stretch[][] {
   const points = curves.flatMap(({ watchedFrom, points }) =>
     points.map(([at, value]) => ({ watchedFrom, at, value }))
   );
-  let stretches: Stretch[] = [];
+  const recordings: Stretch[][] = [[]];
   points.forEach(({ watchedFrom, at, value }, index) => {
     const next = points[index + 1];
-    stretches.push({ from: at, to: next?.watchedFrom === watchedFrom ? next.at : at, value });
-    if (next && next.at - at > LONGEST_BREAK_MS) stretches = [];
+    recordings
+      .at(-1)
+      ?.push({ from: at, to: next?.watchedFrom === watchedFrom ? next.at : at, value });
+    if (next && next.at - at > LONGEST_BREAK_MS) recordings.push([]);
   });
-  return stretches;
+  return recordings;
 }
 
 interface ChartOptions {
@@ -79,19 +83,21 @@ interface ChartOptions {
   ceilings?: readonly Ceiling[];
 }
 
-/** The latest recording in curves that stand oldest first. Null until it has a value and a length. */
-export function recordingChartOf(
-  curves: readonly Curve[],
+function chartOf(
+  stretches: Stretch[],
+  role: Role,
   { barCount, events, ceilings = [] }: ChartOptions
 ): RecordingChart | null {
-  const stretches = latestStretches(curves);
   const values = stretches.flatMap(({ value }) => value ?? []);
-  const [from = 0, to = 0, role] = [stretches[0]?.from, stretches.at(-1)?.to, curves.at(-1)?.role];
-  if (!role || values.length === 0 || to <= from) return null;
+  const [from = 0, to = 0] = [stretches[0]?.from, stretches.at(-1)?.to];
+  if (values.length === 0 || to <= from) return null;
 
-  const bars = Array.from({ length: barCount }, () => ({
+  const barMs = (to - from) / barCount;
+  const bars = Array.from({ length: barCount }, (_, index) => ({
+    start: from + index * barMs,
     isWatched: false,
-    values: [] as number[],
+    sum: 0,
+    heldMs: 0,
     ceiling: null as number | null,
     mark: null as RecordingBar['mark'],
   }));
@@ -104,7 +110,12 @@ export function recordingChartOf(
   for (const stretch of stretches) {
     for (const bar of barsOver(stretch.from, stretch.to)) {
       bar.isWatched = true;
-      if (stretch.value !== null) bar.values.push(stretch.value);
+      if (stretch.value === null) continue;
+      const overlap = Math.min(stretch.to, bar.start + barMs) - Math.max(stretch.from, bar.start);
+      // A spell's last reading has no length, and may be all that a bar has.
+      const heldMs = Math.max(overlap, Number.EPSILON);
+      bar.heldMs += heldMs;
+      bar.sum += heldMs * stretch.value;
     }
   }
   for (const { condition, startedAt, endedAt } of events) {
@@ -120,11 +131,10 @@ export function recordingChartOf(
   const bottom = Math.min(0, lowest);
   const top = Math.max(0, highest, ...bars.map(({ ceiling }) => ceiling ?? 0));
   const levelOf = (value: number): number => (value - bottom) / (top - bottom || 1);
-  const spanOf = (all: number[]): RecordingBar['span'] => {
-    if (all.length === 0) return null;
-    const mean = all.reduce((sum, value) => sum + value) / all.length;
-    return [levelOf(Math.min(0, mean)), levelOf(Math.max(0, mean))];
-  };
+  const spanOf = (mean: number): RecordingBar['span'] => [
+    levelOf(Math.min(0, mean)),
+    levelOf(Math.max(0, mean)),
+  ];
   return {
     from,
     to,
@@ -132,10 +142,30 @@ export function recordingChartOf(
     lowest,
     highest,
     edges: [bottom, top],
-    bars: bars.map(({ values: all, ceiling, ...bar }) => ({
-      ...bar,
-      span: spanOf(all),
+    bars: bars.map(({ isWatched, mark, sum, heldMs, ceiling }) => ({
+      isWatched,
+      mark,
+      span: heldMs > 0 ? spanOf(sum / heldMs) : null,
       ceiling: ceiling === null ? null : levelOf(ceiling),
     })),
   };
+}
+
+const isTelling = ({ from, to, bars }: RecordingChart): boolean =>
+  to - from >= SHORTEST_CALM_CHART_MS ||
+  bars.some(({ mark, ceiling }) => mark || ceiling !== bars[0]?.ceiling);
+
+/** A chart for each recording in curves that stand oldest first. The newest comes first. */
+export function recordingChartsOf(
+  curves: readonly Curve[],
+  options: ChartOptions
+): RecordingChart[] {
+  // A device that never answered has no main figure, and another map can give it another one.
+  const hasValue = ({ points }: Curve): boolean => points.some(([, value]) => value !== null);
+  const role = curves.filter(hasValue).at(-1)?.role;
+  if (!role) return [];
+  return recordingsIn(curves.filter((curve) => curve.role === role || !hasValue(curve)))
+    .flatMap((stretches) => chartOf(stretches, role, options) ?? [])
+    .filter(isTelling)
+    .reverse();
 }

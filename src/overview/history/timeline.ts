@@ -40,6 +40,16 @@ export interface EventLog {
   /** The newest first. */
   events: LoggedEvent[];
   spells: Spell[];
+  /** There are more events than these. */
+  isCut?: boolean;
+}
+
+/** A trip is an alarm and a state for the very same time, and the alarm says more. */
+export function withoutEchoes(events: readonly LoggedEvent[]): LoggedEvent[] {
+  const spanOf = ({ deviceId, startedAt, endedAt }: LoggedEvent): string =>
+    `${deviceId} ${startedAt} ${endedAt}`;
+  const alarms = new Set(events.filter(({ condition }) => condition.kind === 'alarm').map(spanOf));
+  return events.filter((event) => event.condition.kind !== 'state' || !alarms.has(spanOf(event)));
 }
 
 /** The events from `now` backwards, with a gap wherever the calm between two is not known. */

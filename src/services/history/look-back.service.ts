@@ -1,13 +1,13 @@
 import { wattsOf } from '@/limit/proof';
 import type { DeviceEvent } from '@/overview/history/events';
 import {
-  recordingChartOf,
+  recordingChartsOf,
   type Ceiling,
   type Curve,
   type RecordedSample,
   type RecordingChart,
 } from '@/overview/history/recording';
-import type { EventLog } from '@/overview/history/timeline';
+import { withoutEchoes, type EventLog } from '@/overview/history/timeline';
 import { sinceLastVisit, type SinceVisit, type Visit } from '@/overview/history/visits';
 import { useDevices } from '@/stores/devices.store';
 import { limitsOf } from '@/stores/limits.store';
@@ -20,7 +20,7 @@ import { OF_DEVICES, PLACED_EVENTS } from './history-storage';
 import { siteHistory } from './history.service';
 
 /** Of a whole site. As in storage, those of the commonest kinds are left out first. */
-export const LISTED_EVENTS = 1000;
+const LISTED_EVENTS = 1000;
 
 export async function loadEventLog(deviceIds: string[]): Promise<EventLog> {
   const ids = JSON.stringify(deviceIds);
@@ -44,15 +44,13 @@ export async function loadEventLog(deviceIds: string[]): Promise<EventLog> {
   const over = stored.filter(({ deviceId, from }) => recorders.get(deviceId)?.watchedFrom !== from);
   return {
     deviceIds,
-    events: events.map((event) => ({ ...event, isOngoing: ongoing.has(event.id) })),
+    isCut: events.length === LISTED_EVENTS,
+    events: withoutEchoes(events).map((event) => ({ ...event, isOngoing: ongoing.has(event.id) })),
     spells: [...over, ...running],
   };
 }
 
 const OLDEST_FIRST = 'WHERE deviceId = ? ORDER BY endedAt';
-
-/** A shorter recording in which nothing happened proves nothing. */
-const SHORTEST_CALM_CHART_MS = 60000;
 
 const ceilingsOf = (deviceId: string): Ceiling[] =>
   limitsOf(deviceId).flatMap((limit) => {
@@ -60,21 +58,19 @@ const ceilingsOf = (deviceId: string): Ceiling[] =>
     return value === null ? [] : { from: limit.setAt, to: limit.end?.at ?? null, value };
   });
 
-export async function loadChart(
+/** The newest first. */
+export async function loadCharts(
   deviceId: string,
   events: readonly DeviceEvent[],
   barCount: number
-): Promise<RecordingChart | null> {
+): Promise<RecordingChart[]> {
   const query = {
     columns: 'deviceId, watchedFrom, role, points',
     clause: OLDEST_FIRST,
     params: [deviceId],
   };
   const curves = await readRows('recordings', curveRow, query);
-  const chart = recordingChartOf(curves, { barCount, events, ceilings: ceilingsOf(deviceId) });
-  if (!chart) return null;
-  const isCalm = chart.bars.every(({ mark, ceiling }) => !mark && ceiling === null);
-  return isCalm && chart.to - chart.from < SHORTEST_CALM_CHART_MS ? null : chart;
+  return recordingChartsOf(curves, { barCount, events, ceilings: ceilingsOf(deviceId) });
 }
 
 export async function loadSamples(

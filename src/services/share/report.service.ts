@@ -18,7 +18,7 @@ import { distinctNamesOf } from '../device/distinct-names';
 import { monitorOf } from '../device/monitors.service';
 import { readOverview } from '../device/overview.service';
 import { siteHistory } from '../history/history.service';
-import { loadChart, loadEventLog, loadSinceLastVisit } from '../history/look-back.service';
+import { loadCharts, loadEventLog, loadSinceLastVisit } from '../history/look-back.service';
 import { readNamedValues } from '../library/maps.service';
 import { silentHosts } from '../scan/silent-hosts';
 import { glanceAt } from '../site/glance';
@@ -31,6 +31,7 @@ import { missingFrom } from './missing';
 /** SQLite's word for no limit. */
 const ALL_ROWS = -1;
 const CHART_BARS = 90;
+const MOST_CHARTS = 3;
 
 type Scope = Report['scope'];
 type Readings = Pick<DeviceReport, 'hasAnswered' | 'parts' | 'flow' | 'namedValues' | 'gaps'>;
@@ -87,12 +88,12 @@ function withState(id: string, readings: Readings, wasOffline: boolean): ReadDev
 
 async function loadPast(
   id: string
-): Promise<Pick<DeviceReport, 'limits' | 'log' | 'chart' | 'writes'>> {
+): Promise<Pick<DeviceReport, 'limits' | 'log' | 'charts' | 'writes'>> {
   const log = await loadEventLog([id]);
   return {
     limits: limitsOf(id),
     log,
-    chart: await loadChart(id, log.events, CHART_BARS),
+    charts: (await loadCharts(id, log.events, CHART_BARS)).slice(0, MOST_CHARTS),
     writes: await loadWriteLog(id, ALL_ROWS, 0),
   };
 }
