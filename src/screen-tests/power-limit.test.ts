@@ -146,6 +146,23 @@ test('power that was lower proves nothing until the device says so, and a restar
   expect([inverter.held(), shown().includes('70%')]).toEqual([[10000, 0, 0], false]);
 });
 
+test('the report has the recorded power against the limit, and Delete warns of the limit', async () => {
+  await open(model123());
+  await pass(10000);
+  await limitTo(70);
+  await pass(20000);
+  await tap(t.device.deleteDevice);
+  expect(shown()).toContain(words.outlivesDevice);
+  await answer(t.common.cancel);
+
+  await tap(t.share.device);
+  await tap(t.share.save);
+  await waitToSee(`\n${t.share.saved}\n`);
+  const { text } = phone.savedFiles.at(-1);
+  expect(text).toMatch(/Limit of 70% \(7.00\skW\), set from this phone on .* at \d\d:\d\d:\d\d/);
+  expect(text).toMatch(holding(t.report.limits, 'not removed', FELL, '8.00'));
+});
+
 test('a timer that would fall back to 0% ends the limit and no more', async () => {
   const inverter = model704(FALLS_BACK_TO_ZERO);
   await open(inverter);

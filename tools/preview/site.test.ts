@@ -90,7 +90,7 @@ test('the inverter’s timer ends its limit', async () => {
   await writeInverter(123, 'WMaxLimPct', 250);
   await writeInverter(123, 'WMaxLimPct_RvrtTms', 60);
   await writeInverter(123, 'WMaxLim_Ena', 1);
-  jest.advanceTimersByTime(55000);
+  jest.advanceTimersByTime(50000);
   expect(await readInverter(103, 'W')).toBe(2500);
   jest.advanceTimersByTime(10000);
   expect(await readInverter(103, 'W')).toBeGreaterThan(5000);

@@ -4,7 +4,9 @@ import { openSweep } from '@/hooks/sweep/openSweep';
 import { reportError } from '@/hooks/useTask';
 import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
+import { openLimitIn } from '@/limit/record';
 import { deleteDevice, nameOf } from '@/services/device/devices.service';
+import { limitsOf } from '@/stores/limits.store';
 import { confirm } from '@/stores/overlays.store';
 import { useSettings } from '@/stores/settings.store';
 import { useSites } from '@/stores/sites.store';
@@ -16,8 +18,9 @@ import { Column } from '../Stack';
 import { TrafficRow } from '../traffic/TrafficRow';
 
 async function deleteAfterAsking(device: Device, goBack: () => void): Promise<void> {
-  if (!(await confirm(t.device.deleteTitle(nameOf(device)), t.device.deleteBody, t.common.delete)))
-    return;
+  const isLimited = openLimitIn(limitsOf(device.id)) !== null;
+  const body = isLimited ? `${t.limit.outlivesDevice} ${t.device.deleteBody}` : t.device.deleteBody;
+  if (!(await confirm(t.device.deleteTitle(nameOf(device)), body, t.common.delete))) return;
   goBack();
   await deleteDevice(device.id);
 }

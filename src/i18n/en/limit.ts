@@ -62,6 +62,7 @@ export const limit = {
   removed: (device: string): string => `${device}: limit removed`,
   notDone: (device: string): string => `${device}: the change of limit did not finish`,
   isGone: 'This phone’s limit is no longer in the device, so nothing was written.',
+  outlivesDevice: 'Its power limit stays in the inverter, so remove that first.',
   unsupported: 'This device does not give its power limit’s registers.',
   now: {
     none: 'No limit now',
