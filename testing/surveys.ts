@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { ConnectionPool } from '@/modbus/pool';
 import { Survey } from '@/survey/survey';
 import { StandInDevice } from '@tools/stand-in/device';
@@ -5,6 +6,8 @@ import { StandInNetwork } from '@tools/stand-in/network';
 import { standInFor } from '@tools/stand-in/planned-device';
 import { overPoorLink, POOR_WIFI } from '@tools/stand-in/poor-link';
 import { clocked } from './protocol';
+
+setMaxListeners(0);
 
 export const NETWORK = '10.0.0';
 export const at = (last: number) => `${NETWORK}.${last}`;

@@ -1,5 +1,6 @@
 import { faultOf } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
+import type { ReadWords } from '@/modbus/tables';
 import type { Target } from '@/modbus/target';
 import type { FoundDevice } from './checks/checks';
 import { isUndecided, namedBy, UNASKED, type Fingerprint } from './identify/fingerprint';
@@ -15,17 +16,27 @@ export async function nameFound(
   signal?: AbortSignal
 ): Promise<FoundDevice> {
   const landmark = finding.kind === 'modbus' ? finding.landmark : undefined;
-  const complete = (at: Target, known: Fingerprint): Promise<Fingerprint> =>
-    identify(backgroundLink(pool, at, signal), { depth: 'full', known, landmark }).catch(
+  const complete = async (at: Target, known: Fingerprint): Promise<Fingerprint> => {
+    const link = backgroundLink(pool, at, signal);
+    let wasCutOff = false;
+    const read: ReadWords = (...request) =>
+      link.read(...request).catch((error: unknown) => {
+        wasCutOff ||= faultOf(error).kind === 'connect';
+        throw error;
+      });
+    const found = await identify({ ...link, read }, { depth: 'full', known, landmark }).catch(
       (error: unknown) => faultOf(error) && known
     );
+    // The network's silence is not the device's.
+    return wasCutOff && !namedBy(found) ? { ...found, map: 'unasked' } : found;
+  };
   const foundAt = (at: Target, fingerprint: Fingerprint): FoundDevice => {
     const named = findingOf(fingerprint);
     return { target: at, finding: named.kind === 'modbus' ? { ...named, landmark } : named };
   };
 
   const first = await complete(target, finding.fingerprint);
-  if (namedBy(first) || (first.map !== 'silent' && !isUndecided(first)))
+  if (namedBy(first) || (first.map === 'absent' && !isUndecided(first)))
     return foundAt(target, first);
   // Poor Wi-Fi may have lost its replies. One that gave no data may be quick only with refusals.
   const patient = first.gaveData
@@ -35,5 +46,7 @@ export async function nameFound(
     patient,
     isUndecided(first) ? UNASKED : { ...first, map: 'unasked' }
   );
-  return namedBy(second) ? foundAt(patient, second) : foundAt(target, first);
+  return namedBy(second)
+    ? foundAt(patient, second)
+    : foundAt(target, { ...first, map: second.map });
 }

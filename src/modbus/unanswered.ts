@@ -41,7 +41,8 @@ export class Unanswered {
       each === found ? [] : { ...each, expiresAt }
     );
     // Where it could be the reply to several, whoever listens for one of them is told.
-    return candidates.find(({ onLateReply }) => onLateReply) ?? found;
+    const tellAll = (reply: Reply): void => candidates.forEach((each) => each.onLateReply?.(reply));
+    return { ...found, onLateReply: tellAll };
   }
 
   /** Once a unit has answered a later request, it will not answer these. */

@@ -56,7 +56,9 @@ export class HostDevices {
   /** Takes back the nameless units of a port that turn out to be a gateway's way to refuse. */
   dropEchoes(port: number, isEcho: (unitId: number) => boolean): void {
     for (const { key, target, finding } of this.on(port)) {
-      if (!namedBy(finding.fingerprint) && isEcho(target.unitId)) this.drop(key);
+      // A gateway may answer function 43 itself.
+      const isNameless = (namedBy(finding.fingerprint) ?? 'fc43') === 'fc43';
+      if (isNameless && isEcho(target.unitId)) this.drop(key);
     }
   }
 

@@ -12,7 +12,7 @@ import type { Sockets } from './sockets';
 
 /** From a host's closer look on. One that is seen late gets less, so that the survey ends in time. */
 const HOST_TIME_MS = { most: 45000, least: 30000 };
-/** Enough for the usual units, for a host whose time went on checks or on waiting for a socket. */
+/** Enough for the usual units, for a host whose time went on waiting for a socket. */
 const LEAST_SWEEP_MS = 8000;
 
 export interface HostContext {
@@ -106,9 +106,11 @@ export class HostSurvey {
       }
       if (!this.ports.some(({ isWorthSweeping }) => isWorthSweeping)) return;
       this.setState('searching');
-      await sockets.run('sweep', signal, () =>
-        this.search(Math.max(deadline, Date.now() + LEAST_SWEEP_MS), asksEveryUnit, signal)
-      );
+      const queuedAt = Date.now();
+      await sockets.run('sweep', signal, () => {
+        const leastMs = Math.min(LEAST_SWEEP_MS, Date.now() - queuedAt);
+        return this.search(Math.max(deadline, Date.now() + leastMs), asksEveryUnit, signal);
+      });
     } finally {
       this.end();
     }

@@ -148,15 +148,19 @@ export class PortSurvey {
     this.readSignal = signal;
     await this.read('unread', signal);
     const sweep = (this.sweep ??= this.newSweep());
-    const fault = await sweep.run(sweepSignal).catch(faultOf);
-    if (!fault) return;
-    const asked = sweep.progress.asked;
+    let lost: Fault | undefined;
     try {
-      await sleep(RETRY_AFTER_MS, sweepSignal);
-      await sweep.run(sweepSignal);
+      await sweep.run(sweepSignal).catch(async (error: unknown) => {
+        lost = faultOf(error);
+        await sleep(RETRY_AFTER_MS, sweepSignal);
+        lost = undefined;
+        await sweep.run(sweepSignal);
+      });
     } catch (error) {
       throwIfCancelled(signal);
-      throw sweep.progress.asked > asked ? error : new ModbusError(fault);
+      // Its time may have run out while it was being waited for.
+      const fault = lost ?? sweep.outage;
+      throw fault ? new ModbusError(fault) : error;
     }
   }
 

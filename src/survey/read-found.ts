@@ -80,14 +80,15 @@ async function readOnce(named: FoundDevice, reading: Reading): Promise<ReadDevic
   const { pool, limit, walk, signal } = reading;
   const found = await withModels(named, reading);
   const device = { connection: found.target, ...factsFrom(found.finding) };
-  if (device.listing.kind === 'sunspec' && device.listing.models.length === 0) {
-    return { ...found, overview: null };
-  }
+  const { listing, fingerprint } = device;
+  const wasCutOff =
+    listing.kind === 'sunspec' ? listing.models.length === 0 : fingerprint.map === 'unasked';
+  if (wasCutOff) return { ...found, overview: null };
   const session = new DeviceSession(pool, () => device, limit);
   const feeds = allFeedsOf(device, []);
   // The walk has read ahead, so most models need no request more. On a slow bus that halves the time.
   const walked = found === named ? null : walk.trusted;
-  const across = new ReadAcross(device.listing.models, walked?.blocks);
+  const across = new ReadAcross(listing.models, walked?.blocks);
   if (walked) session.noteIdentified(walked.connectionId);
   const readSource = (source: PointSource): Promise<PointReading[]> => {
     const model = feeds.find((feed) => feed.source === source)?.model;

@@ -60,9 +60,7 @@ export class Survey {
     const end = await withController(signal, async (controller) => {
       const jobs: Promise<unknown>[] = [];
       const begin = (host: HostSurvey): void => {
-        // A signal for each host keeps a crowded range from piling listeners on one.
-        const job = withController(controller.signal, (own) => host.run(own.signal, { endsBy }));
-        jobs.push(job.catch(ignoreCancelled));
+        jobs.push(host.run(controller.signal, { endsBy }).catch(ignoreCancelled));
       };
       try {
         const scanEnd = await this.scanAddresses(begin, controller.signal);

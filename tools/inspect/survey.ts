@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { causeOf } from '@/discovery/checks/causes';
 import type { ScanSettings } from '@/discovery/scan/range';
 import { isComplete } from '@/discovery/scan/scan';
@@ -83,6 +84,8 @@ export async function surveyCommand(
   settings: ScanSettings,
   print: Print
 ): Promise<void> {
+  // Every host listens for the survey's end, which Node would report as a leak.
+  setMaxListeners(0);
   const startedAt = performance.now();
   const atMs = (): number => Math.round(performance.now() - startedAt);
   const printNews = newsPrinter(({ data, text }) => print({ ...data, atMs: atMs() }, () => [text]));

@@ -212,13 +212,12 @@ class Scanner {
     this.link.noteAnswer(port, elapsedMs());
     // The connect that was given up may have taken the device's only slot.
     const slotWaitMs = port.abandonedAt + SLOT_WAIT_MS - startedAt;
-    if (slotWaitMs <= 0) {
-      port.state = 'refused';
-      return;
+    if (slotWaitMs > 0) {
+      port.abandonedAt = -Infinity;
+      await sleep(slotWaitMs, signal);
+      await this.tryPort(port, target.timeoutMs);
     }
-    port.abandonedAt = -Infinity;
-    await sleep(slotWaitMs, signal);
-    return this.tryPort(port, target.timeoutMs);
+    if (!port.hasAnswered) port.state = 'refused';
   }
 
   /** "No route" means an absent host as long as the hosts that answered still do. */

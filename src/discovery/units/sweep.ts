@@ -1,3 +1,4 @@
+import type { Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { CatchAll } from './catch-all';
@@ -110,6 +111,11 @@ export class Sweep {
     return [...new Set([...left, ...passes.unitsDueFor(this.options.landmark)])].sort(
       (a, b) => a - b
     );
+  }
+
+  /** Why no known unit answers any more, while the sweep waits for one. */
+  get outage(): Fault | undefined {
+    return this.bus.outage;
   }
 
   /** Whether this unit has only said what the host says for any unit, while another is a device. */

@@ -61,7 +61,7 @@ export class UnitBus {
   private unheard: Question[] = [];
   private readonly witnesses = new Witnesses();
   /** Set while no witness answers. */
-  private outage?: Fault;
+  outage?: Fault;
   private doubtsInARow = 0;
   private quickWaitMs = QUICK_WAIT_MS;
   private refusesSlowly = false;
