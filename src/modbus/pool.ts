@@ -105,8 +105,9 @@ export class ConnectionPool {
   }
 
   private entryFor(key: string): Entry {
+    const cooling = this.cooling.get(key);
     const entry = this.entries.get(key) ?? {
-      client: this.cooling.get(key) ?? new ModbusClient(this.openSocket, this.observe),
+      client: cooling?.hasHistory ? cooling : new ModbusClient(this.openSocket, this.observe),
       queue: new JobQueue(),
       jobs: 0,
       releaseWhenIdle: false,

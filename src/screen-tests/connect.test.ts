@@ -41,8 +41,8 @@ import * as quirks from '@tools/stand-in/quirks';
 
 describe('the Connect card', () => {
   test('takes an address as people enter it', async () => {
-    install(inverter(), [], { host: '192.168.1.40' });
-    install(inverter(), [], { host: '192.168.1.40', port: 1502 });
+    install(plainRegisters(), [], { host: '192.168.1.40' });
+    install(plainRegisters(), [], { host: '192.168.1.40', port: 1502 });
     await launch();
     for (const [typed, port] of [
       ['  192.168.1.40 ', 502],

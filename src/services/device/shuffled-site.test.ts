@@ -87,8 +87,7 @@ test.each(range(RUNS))(
         return answers.at(-1);
       });
 
-    function swapUnits() {
-      const [a, b] = [pick(PLACES), pick(PLACES)];
+    function swapUnits(a = pick(PLACES), b = pick(PLACES)) {
       const [from, to] = [hosts[a.host].units, hosts[b.host].units];
       [from[a.unitId], to[b.unitId]] = [to[b.unitId], from[a.unitId]];
     }
@@ -112,7 +111,8 @@ test.each(range(RUNS))(
       // The connection stays open and busy, and the swap has its 30 s to be seen.
       swapUnseen: async () => {
         const polled = pick(openDevices());
-        swapUnits();
+        await read(polled);
+        swapUnits(polled?.connection);
         for (let polls = 0; polls < 7; polls++)
           await wait(4000).then(() => polled && readRegister(polled.id, TAG));
         await read(polled);
