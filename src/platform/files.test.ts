@@ -1,7 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as fc from 'fast-check';
+import { Platform } from 'react-native';
 
 import { pickFile, saveFile } from './files';
+import { hidesDownloadFolder } from './folders';
 import { safeFileName } from './outgoingFile';
 
 // jest-expo backs it with the file system in memory that the package ships.
@@ -51,6 +53,16 @@ it('a picker that fails does not pass for Cancel', async () => {
   native.pickFileAsync = jest.fn(() => Promise.reject(failure('ERR_PICKING_IN_PROGRESS')));
   await expect(pickFile()).rejects.toThrow('ERR_PICKING_IN_PROGRESS');
   expect(native.pickFileAsync).toHaveBeenCalledWith({ mimeTypes: ['*/*'], multipleFiles: false });
+});
+
+it.each([
+  ['android', 29, false],
+  ['android', 30, true],
+  ['ios', '30', false],
+])('on %s %s, the advice about the Download folder is %s', (system, version, isNeeded) => {
+  jest.replaceProperty(Platform, 'OS', system);
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  expect(hidesDownloadFolder()).toBe(isNeeded);
 });
 
 describe('an Android document', () => {

@@ -42,8 +42,8 @@ async function pick(name, content) {
   await pass(500);
 }
 
-async function launchWithPlus(registers) {
-  const device = await launchConnected(registers);
+async function launchWithPlus(registers, quirks = []) {
+  const device = await launchConnected(registers, quirks);
   await goHome();
   await unlockPlus();
   await goHome();
@@ -125,14 +125,18 @@ test('a named value on a scaled SunSpec point is not exported with a fixed scale
   expect(imported(text, {}, name).rows).toMatchObject([{ name: 'Make' }]);
 });
 
-test('a silent device is not told that no map fits', async () => {
+test('a silent device is not told that no map fits, and gives a sheet’s answers no values', async () => {
   let isSilent = false;
-  await launchConnected(meter(), [refuseWhen(() => isSilent, 'silence')]);
+  await launchWithPlus(meter(), [refuseWhen(() => isSilent, 'silence')]);
+  await openSaved();
   await pass(1000);
   isSilent = true;
   await tap(t.maps.look);
   await waitToSee(t.maps.silent);
   expect(shown()).not.toContain(t.maps.noneFits);
+
+  await pick('meter.csv', SHEET);
+  await waitToSee(`Mains\n${t.lists.noAnswer}`);
 });
 
 const lists = referenceLists();

@@ -182,6 +182,12 @@ test('import needs Plus, and a bad file names its line and changes nothing', asy
   expect(shown()).toContain('Line 3: The address must be');
   expect(phone.database.rows('customMaps')).toEqual(before);
 
+  await importMap('Name,Register,Type\nTank,0,U16');
+  await choose('Input registers');
+  await tap(t.lists.importValues(1));
+  await answer(t.models.replace);
+  expect(phone.database.rows('customMaps')[0].rows).toContain('"table":"input"');
+
   await tap(t.maps.deleteOne('heater'));
   await answer(t.common.delete);
   expect(phone.database.rows('customMaps')).toEqual([]);

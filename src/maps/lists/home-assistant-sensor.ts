@@ -2,7 +2,7 @@ import { holdsBits, type Table } from '@/modbus/tables';
 import { POINT_TYPES } from '@/points/point-types';
 import { fail, ok, type Result } from '@/utils/result';
 import { isNumberType, MAX_MAP_ROWS, sizeOfType, type NumberType, type RowType } from '../map-row';
-import { MAX_NAME_LENGTH, oneLine, parseRow, type OrderName, type RowText } from '../row-input';
+import { MAX_NAME_LENGTH, parseRow, type OrderName, type RowText } from '../row-input';
 import type { Entry, SkipReason } from './list';
 import { Elsewhere, type Mapping } from './yaml';
 
@@ -63,7 +63,11 @@ const keyOf = <Key extends string>(names: Record<Key, string>, name: string): Ke
 export function textOf(node: unknown): string {
   const value = node instanceof Elsewhere ? node.name : node;
   const isScalar = typeof value === 'string' || typeof value === 'number';
-  return isScalar ? oneLine(String(value).slice(0, 2 * MAX_NAME_LENGTH)) : '';
+  return isScalar
+    ? String(value)
+        .slice(0, 2 * MAX_NAME_LENGTH)
+        .trim()
+    : '';
 }
 
 /** For an entry of a bare list, which no key above it names. */

@@ -3,7 +3,7 @@ import { load } from 'js-yaml';
 import { anyRows, imported, valueFor } from '@testing/lists';
 import { namedValue } from '@testing/maps';
 import { range, SEEDED } from '@testing/protocol';
-import { FAMILIES } from '../families';
+import { FAMILIES, familyOf } from '../families';
 import { writeHomeAssistant } from './home-assistant-export';
 
 const yaml = (text, answers = {}) => imported(text, answers, 'modbus.yaml');
@@ -207,11 +207,14 @@ describe('export', () => {
     );
   });
 
-  test.each(FAMILIES)('the built-in $id imports again to the same values', (family) => {
-    for (const each of [0, 0x1234, 0x7fff, 0xffff])
-      expectSameValues(
-        family,
-        range(16).map(() => each)
-      );
-  });
+  test.each([...FAMILIES, familyOf('solaredge-battery')])(
+    'the built-in $id imports again to the same values',
+    (family) => {
+      for (const each of [0, 0x1234, 0x7fff, 0xffff])
+        expectSameValues(
+          family,
+          range(16).map(() => each)
+        );
+    }
+  );
 });

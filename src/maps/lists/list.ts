@@ -2,7 +2,7 @@ import type { Table } from '@/modbus/tables';
 import type { WordOrder } from '@/points/slot';
 import { fail, ok, type Result } from '@/utils/result';
 import type { MapRow } from '../map-row';
-import { MAX_NAME_LENGTH, type RowProblem } from '../row-input';
+import { MAX_NAME_LENGTH, oneLine, type RowProblem } from '../row-input';
 
 export const LIST_LIMITS = {
   bytes: 2 * 1024 * 1024,
@@ -130,9 +130,13 @@ export function rowsOf(list: RegisterList, answers: Answers): Result<ListRows, L
   const skipped: Skipped[] = [];
   for (const entry of list.entries) {
     const row = rowOf(entry, answers);
-    const name = entry.name.slice(0, MAX_NAME_LENGTH);
     if (row.ok) rows.push(row.value);
-    else skipped.push({ name, line: entry.line, reason: row.problem });
+    else
+      skipped.push({
+        name: oneLine(entry.name.slice(0, MAX_NAME_LENGTH)),
+        line: entry.line,
+        reason: row.problem,
+      });
   }
   const fatal = skipped.find(({ reason }) =>
     rows.length === 0 ? reason.kind !== 'other-unit' : list.isFatal?.(reason)
