@@ -38,17 +38,6 @@ async function sweep(screen, { isTab = false } = {}) {
   await page.evaluate(scrollScreen, true);
 }
 
-/** Start scrolls the progress into view, which would undo a sweep's return to the top. */
-async function scrollingHasEnded() {
-  for (let before; ;) {
-    await user.page.waitForTimeout(100);
-    await user.page.evaluate(twoFrames);
-    const { top } = await user.page.evaluate(measureContent);
-    if (top < INSETS.top && top === before) return;
-    before = top;
-  }
-}
-
 const seeTitle = (title) => user.control(title, 'heading').waitFor();
 
 test('the sweep notices each kind of fault', async () => {
@@ -154,15 +143,14 @@ test('the unit sweep and a device’s connection fit a small phone', async () =>
   await user.connect(SITE_DEVICES.gateway.host);
   await user.see(t.explanation.found);
   await user.tap(t.sweep.open);
-  await user.see(t.sweep.found(12));
+  await user.see(t.scan.found(12));
   await user.tap(t.sweep.stop);
   await user.fill(t.sweep.list, '12-1');
   await user.tap(t.sweep.start);
   await sweep('Units');
-  await user.tap(t.sweep.missing.open);
-  await user.tap(t.sweep.missing.typed, 'radio');
-  await sweep('Units, missing a device');
-  await user.tap(startingWith(`${t.sweep.unit(2)},`));
+  await user.tap(t.sweep.register.open);
+  await sweep('Units, another register');
+  await user.tap(containing(`${t.sweep.unit(2)} ·`));
   await user.seeWholeOverview();
   await user.tap(t.connection.edit);
   await user.fill(t.connection.pause, '99999');
@@ -188,17 +176,17 @@ test('Scan and the explanation fit a small phone', async () => {
   await user.tap(t.tabs.scan, 'tab');
   await user.see(t.scan.hosts(254));
   await sweep('Scan, idle', { isTab: true });
-  await user.fill(t.scan.end, SITE_DEVICES.meter.host);
+  await user.fill(t.scan.end, SITE_DEVICES.gateway.host);
   await user.fill(t.fields.timeoutMs, '3000');
   await user.tap(t.scan.begin);
-  await user.see(t.scan.states.running);
-  await scrollingHasEnded();
+  await user.see(/^2\d devices so far$/);
   await sweep('Scan, running');
-  await user.see(t.scan.states.done);
-  await sweep('Scan, done', { isTab: true });
+  await user.tap(t.scan.stop);
+  await sweep('Scan, stopped', { isTab: true });
+  await user.tap(t.scan.range);
   await user.fill(t.scan.end, '192.0.2.2');
   await user.tap(t.scan.begin);
-  await user.see('Modbus TCP must be enabled');
+  await user.see(t.scan.found(0));
   await sweep('Scan, nothing found', { isTab: true });
   expect([...faults]).toEqual([]);
 });

@@ -176,7 +176,7 @@ interface ListScreenProps<Item> extends Frame, ListProps<Item> {
   /** Stays under the top bar while the rows scroll. */
   pinned?: ReactNode;
   footer?: ReactElement | null;
-  /** A button that stays at the bottom, however the rows grow. */
+  /** A `Dock`, for which the rows leave room. */
   docked?: ReactNode;
 }
 
@@ -185,10 +185,17 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 /** What FlashList draws ahead on a phone; on the web it would draw twice as far. */
 const DRAW_DISTANCE = 250;
 
-function Dock({ isTab, children }: { isTab?: boolean; children: ReactNode }): ReactNode {
-  const bottom =
-    Math.max(useSafeAreaInsets().bottom, space.md) + (isTab ? TAB_BAR_CLEARANCE - space.xl : 0);
-  return <View style={[styles.dock, { bottom }]}>{children}</View>;
+/** Holds a button at the bottom, however the rows grow. They fade out above it. */
+export function Dock({ isTab, children }: { isTab?: boolean; children: ReactNode }): ReactNode {
+  const [, , ground] = usePalette().gradient;
+  const margin = Math.max(useSafeAreaInsets().bottom, space.md);
+  const paddingBottom = margin + (isTab ? TAB_BAR_CLEARANCE - space.xl : 0);
+  return (
+    <View style={styles.dock}>
+      <LinearGradient colors={[`${ground}00`, ground]} style={styles.fade} />
+      <View style={[styles.docked, { backgroundColor: ground, paddingBottom }]}>{children}</View>
+    </View>
+  );
 }
 
 /** A screen whose rows are virtualised, however many there are. */
@@ -213,11 +220,11 @@ export function ListScreen<Item>({
         drawDistance={DRAW_DISTANCE}
         renderScrollComponent={FormScroll}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-        contentContainerStyle={useContentPadding(isTab, docked ? CONTROL_HEIGHT : 0)}
+        contentContainerStyle={useContentPadding(isTab, docked ? CONTROL_HEIGHT + space.sm : 0)}
         ListHeaderComponent={<Body {...frame}>{children}</Body>}
         ListFooterComponent={footer}
       />
-      {docked && <Dock isTab={isTab}>{docked}</Dock>}
+      {docked}
     </Page>
   );
 }
@@ -226,7 +233,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   bar: { paddingHorizontal: space.sm, paddingVertical: space.xs },
-  dock: { position: 'absolute', left: space.lg, right: space.lg },
+  dock: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  fade: { height: space.md },
+  docked: { paddingHorizontal: space.lg, paddingTop: space.xs },
   slot: { width: TOUCH_SIZE },
   title: {
     minHeight: TOUCH_SIZE,

@@ -7,8 +7,8 @@ import type { SurveyedHost } from '@/survey/report';
 import { t } from '.';
 import { describeFinding } from './describe-findings';
 
-/** A list of units that is longer than this takes more than two lines. */
-const LONGEST_UNIT_LIST = 60;
+/** The usual units are asked first, which leaves gaps that nobody needs to read. */
+const LONGEST_UNIT_LIST = 16;
 
 /** An address without the port and the unit that go without saying. */
 export function describePlace({
@@ -23,9 +23,7 @@ export function describePlace({
 export function describeUnitsLeft({ unitsLeft, wasCutShort }: SurveyedHost): string {
   const list = formatUnitList(unitsLeft).replaceAll(/, ?/g, ', ').replaceAll('-', '–');
   const left =
-    list.length > LONGEST_UNIT_LIST
-      ? t.scan.manyUnitsLeft(unitsLeft.length)
-      : t.scan.unitsLeft(list);
+    list.length > LONGEST_UNIT_LIST ? t.scan.manyUnitsLeft(unitsLeft) : t.scan.unitsLeft(list);
   return [wasCutShort && t.scan.cutShort, unitsLeft.length > 0 && left].filter(Boolean).join('. ');
 }
 

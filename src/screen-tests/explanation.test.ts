@@ -260,7 +260,7 @@ test.each([
   await waitToSee(t.sweep.open);
   await tap(t.sweep.open);
   await enter(t.sweep.list, '1');
-  await tap(/^Asking for /);
+  await tap(t.sweep.register.open);
   await enter(t.registers.address, '300');
   await tap(t.sweep.start);
   await waitToSee(t.sweep.states.done);

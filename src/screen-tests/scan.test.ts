@@ -38,7 +38,7 @@ import * as quirks from '@tools/stand-in/quirks';
 const at = (last: number) => `10.0.0.${last}`;
 const typedRange = () => typedIn(t.scan.start, t.scan.end);
 const listedHosts = () => shown().match(/^10\.[\d.:]+$/gm) ?? [];
-const probed = () => Number(/(\d+)\/\d+ addresses/.exec(shown())[1]);
+const probed = () => Number(/(\d+)\/\d+ hosts/.exec(shown())[1]);
 const untilDone = () => waitToSee(t.scan.states.done);
 
 describe('the range', () => {
@@ -175,7 +175,7 @@ describe('the results', () => {
     await startScan(at(1), at(4), { timeoutMs: 100 });
     await untilDone();
     expect(shown()).toMatch(
-      holding('The network must be in reach', MUST_ENABLE, 'not even a router')
+      holding('No answer from the network', 'not even a router', MUST_ENABLE)
     );
   });
 });

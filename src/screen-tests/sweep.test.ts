@@ -44,7 +44,6 @@ const savedUnits = () =>
   savedDevices()
     .map(({ unitId }) => unitId)
     .sort((a, b) => a - b);
-const CHANGE_REGISTER = /^Asking for /;
 const slowly = () => [quirks.slowGateway({ absentMs: 1000 })];
 
 async function openFromDevice(units, ways = []) {
@@ -103,6 +102,19 @@ test('it goes on while a device that it found is open, and ends on Back', async 
   expect(absent()).toBe(asked);
 });
 
+test('Back ends the naming of its units too', async () => {
+  const plain = Object.fromEntries(range(20, 2).map((unitId) => [unitId, plainRegisters()]));
+  const device = await openFromDevice({ ...on([1]), ...plain }, [
+    quirks.slowGateway({ replyMs: 20 }),
+  ]);
+  await waitToSee(t.scan.found(3));
+  await goHome();
+  const toOthers = () => device.requests.filter(({ unitId }) => unitId !== 1).length;
+  const asked = toOthers();
+  await pass(3000);
+  expect(toOthers()).toBe(asked);
+});
+
 test('a typed list is checked, and asked in place of the whole range', async () => {
   await openFromDevice(on([1, 200, 254]), slowly());
   await waitToSee(t.scan.found(1));
@@ -158,7 +170,7 @@ describe('behind a gateway whose units answer only their own registers', () => {
   test('a register is typed, and the device that has it goes on answering', async () => {
     await openFromDevice({ ...on([1]), 80: counter() }, gateway());
     await enter(words.list, '78-81');
-    await tap(CHANGE_REGISTER);
+    await tap(words.register.open);
     await choose(t.registers.tables.input);
     await enter(t.registers.address, '70000');
     await tap(words.start);
@@ -207,7 +219,7 @@ test('the rows stay while another register is searched for', async () => {
   const device = await openFromDevice({ ...on([1]), 40: plainRegisters() });
   await waitToSee(words.states.done);
   device.quirks = slowly();
-  await tap(CHANGE_REGISTER);
+  await tap(words.register.open);
   await enter(t.registers.address, '0');
   await tap(words.start);
   await tap(words.stop);

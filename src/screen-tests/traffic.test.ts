@@ -1,6 +1,6 @@
-import { holding, pass, shown, tap } from '@testing/app';
+import { holding, pass, shown, tap, waitToSee } from '@testing/app';
 import { HOST, inverter, launchConnected, savedDevices } from '@testing/journeys';
-import { namedValue } from '@testing/maps';
+import { eastron, namedValue } from '@testing/maps';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
 import * as quirks from '@tools/stand-in/quirks';
 import { t } from '@/i18n';
@@ -43,6 +43,13 @@ test('a lost reply is listed and counted as it happens, while an open line keeps
   expect(shown()).toContain(t.traffic.culprits['silent-device']);
   expect(shown()).toContain('No reply · 1.0\u00a0s');
   expect(shown()).toMatch(/\n1 of \d+ requests\n/);
+});
+
+test('beside a logger on the same unit, a meter shows its own power and names the other client', async () => {
+  const logger = { unitId: 1, table: 'input', address: 70, count: 2, everyMs: 730 };
+  await launchConnected(eastron({ Power: 1500 }), [quirks.simpleBridge({ replyMs: 60, logger })]);
+  await waitToSee('1.50');
+  expect(shown()).toContain(t.traffic.otherClient);
 });
 
 describe('a snapshot of a saved device', () => {

@@ -11,6 +11,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
+import { BusyDots } from '../Pulse';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
@@ -40,15 +41,16 @@ export function ProgressCard({ form }: { form: ScanForm }): ReactNode {
   if (state === 'idle') return null;
   return (
     <Card isTight>
-      <Row wrap spread gap="none" style={styles.head}>
-        <Text variant="headline" role="heading">
+      <Row style={styles.head}>
+        <Text variant="headline" role="heading" style={styles.headline}>
           {headline}
         </Text>
+        {isRunning && <BusyDots />}
         {isRunning && <Button kind="plain" label={t.scan.stop} onPress={stopSurvey} />}
         {!isRunning && !form.isOpen && (
           <Button
             kind="plain"
-            label={t.scan.again}
+            label={t.scan.begin}
             disabled={!form.canStart}
             onPress={form.start}
           />
@@ -60,7 +62,7 @@ export function ProgressCard({ form }: { form: ScanForm }): ReactNode {
           {ending && <Text variant="status">{ending}</Text>}
           {ending && ' · '}
           <Text variant="caption" tone="muted">{`${probed}/${total}`}</Text>
-          {` ${t.scan.addresses}`}
+          {` ${t.scan.ofHosts}`}
           {remark && ` · ${remark}`}
         </Text>
         {interruption && <Notice text={t.scan.interrupted[interruption]} />}
@@ -70,6 +72,7 @@ export function ProgressCard({ form }: { form: ScanForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  head: { minHeight: TOUCH_SIZE, columnGap: space.md },
+  head: { minHeight: TOUCH_SIZE },
+  headline: { flex: 1 },
   body: { paddingBottom: space.md },
 });

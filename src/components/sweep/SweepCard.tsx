@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { isSameLandmark, USUAL_MARKER } from '@/discovery/units/landmarks';
 import { useSweepForm } from '@/hooks/sweep/useSweepForm';
 import { t } from '@/i18n';
 import { useEnvironment } from '@/stores/environment.store';
@@ -18,7 +19,8 @@ const ICONS = { start: 'search', resume: 'play-arrow', stop: 'stop' } as const;
 export function SweepCard({ job, isEmpty }: { job: SweepJob; isEmpty: boolean }): ReactNode {
   const form = useSweepForm(job);
   const { text, setText, problem, action, act, switchFraming } = form;
-  const { table, address } = job.scope.landmark;
+  const { landmark } = job.scope;
+  const place = t.registers.place(landmark.table, landmark.address);
   const online = useEnvironment((environment) => environment.online);
   const { asked, total } = job.progress;
   const isFinishing = job.status.state === 'running' && asked === total;
@@ -72,7 +74,11 @@ export function SweepCard({ job, isEmpty }: { job: SweepJob; isEmpty: boolean })
         {!form.showsRegister && (
           <Button
             kind="plain"
-            label={t.sweep.register.change(t.registers.place(table, address))}
+            label={
+              isSameLandmark(landmark, USUAL_MARKER)
+                ? t.sweep.register.open
+                : t.sweep.register.change(place)
+            }
             onPress={form.showRegister}
           />
         )}

@@ -28,6 +28,7 @@ export const MUST_ENABLE = 'Modbus TCP must be enabled';
 const NO_RESPONSE = 'No response';
 const FACTORY = 'Most inverters leave the factory with it switched off.';
 const GUEST_WIFI = 'If the phone is on guest Wi-Fi, join the main network.';
+const SWITCH_ON = 'Switch it on in the device’s settings.';
 const ASLEEP = 'An inverter may be asleep at night.';
 const ONE_CLIENT =
   'Another client, such as a logger or energy manager, may hold the only connection.';
@@ -61,7 +62,7 @@ const causes: Record<Cause, (context: CauseContext) => Omit<CauseText, 'headline
     seen: `${target.host} is there, but nothing came back on port ${target.port}.`,
     likely: FACTORY,
     next: [
-      'Switch it on in the device’s settings.',
+      SWITCH_ON,
       'If it is on, a firewall or a list of allowed clients may shut out the phone.',
     ],
   }),
@@ -169,16 +170,14 @@ export function cause(
 
 /** `isUnanswered` where not even a router refused, which points to the network as much. */
 export function emptyScan(range: string, isUnanswered: boolean): Omit<CauseText, 'title'> {
-  const switchOn = 'Switch Modbus TCP on in the device’s settings.';
   if (!isUnanswered) {
     const seen = `No host in ${range} gave a Modbus answer.`;
-    return { headline: MUST_ENABLE, seen, likely: FACTORY, next: [switchOn, GUEST_WIFI, ASLEEP] };
+    return { headline: MUST_ENABLE, seen, likely: FACTORY, next: [SWITCH_ON, GUEST_WIFI, ASLEEP] };
   }
   return {
-    headline: `The network must be in reach, and ${MUST_ENABLE}`,
+    headline: 'No answer from the network',
     seen: `Nothing in ${range} answered at all, not even a router.`,
-    likely:
-      'The phone may not be reaching this network. Some devices also stay silent while Modbus is off.',
-    next: ['Move closer to the Wi-Fi, and check the range.', GUEST_WIFI, switchOn],
+    likely: `The phone may not be reaching it. Also, ${MUST_ENABLE}: some devices stay silent while it is off.`,
+    next: ['Move closer to the Wi-Fi, and check the range.', GUEST_WIFI],
   };
 }

@@ -9,7 +9,6 @@ export const scan = {
   hosts: (hosts: number): string => count(hosts, 'host'),
   narrowed: `This network has over ${MAX_SCAN_HOSTS} hosts, so the range is the phone’s own /24.`,
   begin: 'Start',
-  again: 'Start again',
   stop: 'Stop',
   range: 'Range',
   readOnly:
@@ -20,7 +19,7 @@ export const scan = {
     devices === 0 ? 'Scanning' : `${count(devices, 'device')} so far`,
   found: (devices: number): string =>
     devices === 0 ? 'No devices found' : `Found ${count(devices, 'device')}`,
-  addresses: 'addresses',
+  ofHosts: 'hosts',
   lookingCloserAt: (hosts: number): string => `looking closer at ${hosts}`,
   unfinished: (hosts: number): string => `${hosts} unfinished`,
   repeating: { 'poor-link': 'poor Wi-Fi, retrying', 'nothing-found': 'asking again' },
@@ -52,7 +51,8 @@ export const scan = {
   closed: (hosts: number): string => `${count(hosts, 'host')} with closed ports`,
   closedHint: 'An inverter may be among them',
   unitsLeft: (units: string): string => `Not asked: units ${units}`,
-  manyUnitsLeft: (units: number): string => `${count(units, 'unit')} not asked`,
+  manyUnitsLeft: (units: readonly number[]): string =>
+    `Not asked: ${units.length} of units ${units[0]}–${units.at(-1)}`,
   cutShort: 'It stopped answering',
   keepSearching: 'Keep searching',
   address: ({ host, port }: Endpoint, scannedPort: number): string =>

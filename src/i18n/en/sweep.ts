@@ -27,6 +27,7 @@ export const sweep = {
   stop: 'Stop',
   otherFraming: { tcp: 'Search with RTU over TCP', rtu: 'Search with Modbus TCP' },
   register: {
+    open: 'Ask for another register',
     change: (place: string): string => `Asking for ${place.toLowerCase()}. Change`,
     why: 'Some devices answer only their own registers. Enter one from the maker’s list.',
   },

@@ -94,7 +94,7 @@ export function reachedSince(survey: SurveyState, saved: Device[]): Device[] {
 export function surveyRowsOf(survey: Findings, saved: Device[]): SurveyRows {
   const empty = hostsWithoutDevice(survey);
   const isHopeful = (host: SurveyedHost): boolean =>
-    host.speaksModbus || (host.state === 'looking' && !isClosed(host));
+    host.speaksModbus || (host.state !== 'done' && !isClosed(host));
   const without = empty.filter((host) => !isHopeful(host) && host.state !== 'looking');
   return {
     found: [
