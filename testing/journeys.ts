@@ -161,7 +161,7 @@ export async function openCustomModels(): Promise<void> {
 
 export async function startScan(start?: string, end?: string, settings = {}): Promise<void> {
   if (pathname() !== '/scan') await openTab('scan');
-  if (controls(t.scan.begin).length === 0) await tap(t.scan.range);
+  if (!shown().includes(t.scan.start)) await tap(t.scan.range);
   if (start) await enter(t.scan.start, start);
   if (end) await enter(t.scan.end, end);
   for (const [name, value] of Object.entries(settings)) await enter(t.fields[name], value);

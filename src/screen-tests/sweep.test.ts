@@ -266,5 +266,9 @@ test('a gateway at a new address is one question, and each device keeps its name
   await answer(t.conflict.many.move);
   await pass(100);
   const places = savedDevices().map(({ host, unitId, name }) => `${host} ${unitId} ${name}`);
-  expect(places.sort()).toEqual(['10.0.0.9 1 null', '10.0.0.9 2 Barn', '10.0.0.9 3 null']);
+  expect(places.sort()).toEqual([
+    '10.0.0.9 1 null',
+    '10.0.0.9 2 Barn',
+    '10.0.0.9 3 Acme S5 unit 3',
+  ]);
 });

@@ -45,13 +45,6 @@ test('a lost reply is listed and counted as it happens, while an open line keeps
   expect(shown()).toMatch(/\n1 of \d+ requests\n/);
 });
 
-test('beside a logger on the same unit, a meter shows its own power and names the other client', async () => {
-  const logger = { unitId: 1, table: 'input', address: 70, count: 2, everyMs: 730 };
-  await launchConnected(eastron({ Power: 1500 }), [quirks.simpleBridge({ replyMs: 60, logger })]);
-  await waitToSee('1.50');
-  expect(shown()).toContain(t.traffic.otherClient);
-});
-
 describe('a snapshot of a saved device', () => {
   const take = (ms = 0) => within(ms, (id) => takeSnapshot(id, { isAnonymous: false }));
 
@@ -92,4 +85,12 @@ describe('a snapshot of a saved device', () => {
     const { json, unreadCount } = await take(3000);
     expect([unreadCount, JSON.parse(json).blocks]).toEqual([2, []]);
   });
+});
+
+// Last, since the pool remembers a shared bridge for minutes.
+test('beside a logger on the same unit, a meter shows its own power and names the other client', async () => {
+  const logger = { unitId: 1, table: 'input', address: 70, count: 2, everyMs: 730 };
+  await launchConnected(eastron({ Power: 1500 }), [quirks.simpleBridge({ replyMs: 60, logger })]);
+  await waitToSee('1.50');
+  expect(shown()).toContain(t.traffic.otherClient);
 });
