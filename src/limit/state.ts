@@ -70,6 +70,13 @@ function isUsable({ control, readings, values }: LimitState): boolean {
   return rolesIn(control.paths).every((role) => role in values);
 }
 
+/** Whether a limit can be timed: the device gives its timer, and all that decides what follows it. */
+export const canTime = ({ control, values }: LimitState): boolean =>
+  'timer' in values &&
+  (['fallbackPercent', 'fallbackSwitch'] as const).every(
+    (role) => role in values || !control.paths[role]
+  );
+
 /** Without the percentage, where that may be a write-only point's blank. */
 export function trusted({ habits }: LimitControl, values: LimitValues): LimitValues {
   return values.percent === habits.blankPercent ? { ...values, percent: undefined } : values;
