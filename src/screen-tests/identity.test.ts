@@ -238,3 +238,18 @@ test('a write does not go to a newcomer in the place of a device that had named 
   await waitToSee(t.device.otherDevice);
   expect(pump.requests.map(({ functionCode }) => functionCode)).not.toContain(6);
 });
+
+test('an unnamed generic device that has stopped answering outlives the offer that is taken', async () => {
+  await launchConnected(plainRegisters());
+  await pass(1000);
+  const [generic] = stored();
+  install({ 2: plainRegisters() });
+  await tap(t.device.refresh);
+  await waitToSee(t.explanation.findCause);
+  await tap(t.explanation.findCause);
+  await waitToSee('port 502, unit 2');
+  await pass(1000);
+  await tap(holding('answers on', 'unit 2'));
+  await pass(1000);
+  expect(stored()).toMatchObject([generic, { unitId: 2 }]);
+});

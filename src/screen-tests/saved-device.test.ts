@@ -68,7 +68,7 @@ test('a saved device opens from storage before it answers, then refreshes', asyn
   expect(shown()).toMatch(holding('\n1.2\n', '\nA1001\n'));
   expect(listedModels()).toEqual([1, 103]);
   await waitToSee('\n2.0\n');
-  await waitToSee('\n123\n');
+  await waitToSee(t.device.modelFacts(24, 40122));
   expect(listedModels()).toEqual([1, 103, 123]);
 });
 

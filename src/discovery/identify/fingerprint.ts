@@ -17,7 +17,7 @@ export interface Fingerprint {
 
 /** The most telling first. */
 const KINDS = ['sunspec', 'map', 'fc43'] as const;
-export type EvidenceKind = (typeof KINDS)[number];
+type EvidenceKind = (typeof KINDS)[number];
 
 export const UNASKED: Fingerprint = {
   sunspec: 'unasked',

@@ -12,9 +12,7 @@ export interface UnitLink {
 }
 
 /** Makes one request of one unit. */
-export type AskUnit = <T>(
-  request: (client: ModbusClient, unitId: number) => Promise<T>
-) => Promise<T>;
+type AskUnit = <T>(request: (client: ModbusClient, unitId: number) => Promise<T>) => Promise<T>;
 
 export function linkOver(ask: AskUnit): UnitLink {
   return {

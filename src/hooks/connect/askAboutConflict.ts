@@ -42,7 +42,7 @@ export function saveAllAsking(found: readonly FoundDevice[]): Promise<Device[]> 
 }
 
 /** The device to go on with. Cancelled if the user backs out. */
-export async function askAboutConflict(conflict: Conflict): Promise<Device> {
+async function askAboutConflict(conflict: Conflict): Promise<Device> {
   const [device = conflict.saved] = await askAndSave([conflict], [conflict]);
   recogniseSoon(device.id);
   return device;

@@ -25,7 +25,7 @@ import { startSite, switchSite } from '../site/sites.service';
 import { connect } from './connect.service';
 import { refreshDevice } from './refresh.service';
 
-const RUNS = 6;
+const RUNS = 10;
 const STEPS = 150;
 /** Each device holds its own number here, which tells whose value was read. */
 const TAG = 900;
