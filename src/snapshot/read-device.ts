@@ -53,8 +53,8 @@ export interface ReadingPlan {
   listing: Listing;
   definitionOf(modelId: number): ModelDefinition | null;
   namedRows?: readonly MapRow[];
-  /** What the user last read in the Register Browser. */
-  browsed?: RegisterRange;
+  /** Where a device with no known map is asked for raw words. */
+  rawRanges?: readonly RegisterRange[];
   /** Of the walk that gave `listing`, where it has only just ended. */
   walk?: WalkReplies;
   signal?: AbortSignal;
@@ -110,13 +110,21 @@ async function readSteadily(
  */
 export async function readDevice(
   session: DeviceSession,
-  { listing, definitionOf, namedRows = [], browsed, walk, signal, onProgress }: ReadingPlan
+  {
+    listing,
+    definitionOf,
+    namedRows = [],
+    rawRanges = USUAL_RANGES,
+    walk,
+    signal,
+    onProgress,
+  }: ReadingPlan
 ): Promise<DeviceReading> {
   const family = familyOf(listing.map);
   const namedValues = namedRows.length > 0 ? { rows: namedRows } : null;
   const image = new RegisterImage();
   const isUnmapped = listing.kind === 'modbus' && !family;
-  const wanted = isUnmapped ? [browsed ?? [], USUAL_RANGES].flat() : [];
+  const wanted = isUnmapped ? rawRanges : [];
   const total =
     listing.models.length + wanted.length + [family, namedValues].filter(Boolean).length;
   let done = 0;

@@ -35,7 +35,12 @@ export async function snapshotCommand(
   const device = { connection: target, ...factsFrom(finding) };
   const session = new DeviceSession(pool, () => device, limit);
 
-  const reading = await readDevice(session, { ...device, definitionOf: builtInDefinition, walk });
+  const reading = await readDevice(session, {
+    ...device,
+    definitionOf: builtInDefinition,
+    walk,
+    ...(inspection.kind === 'failed' && { rawRanges: [] }),
+  });
   const facts = { device, traffic: traffic().get(target.host) ?? NO_TRAFFIC, takenAt, isAnonymous };
   const snapshot = {
     ...snapshotOf(reading, facts),

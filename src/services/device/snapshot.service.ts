@@ -1,5 +1,6 @@
 import { parseRange } from '@/discovery/input';
 import { OtherDevice } from '@/session/errors';
+import { USUAL_RANGES } from '@/snapshot/raw-ranges';
 import { partsOf, readDevice, type DeviceReading, type PartProblem } from '@/snapshot/read-device';
 import { snapshotOf } from '@/snapshot/snapshot';
 import { useEnvironment } from '@/stores/environment.store';
@@ -46,7 +47,7 @@ export async function takeSnapshot(
       listing: device.listing,
       definitionOf,
       namedRows: namedValuesOf(id),
-      browsed: device.lastRequest && browsed.ok ? browsed.value : undefined,
+      rawRanges: device.lastRequest && browsed.ok ? [browsed.value, ...USUAL_RANGES] : USUAL_RANGES,
       signal,
       onProgress,
     };
