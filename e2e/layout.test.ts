@@ -240,7 +240,7 @@ test('a built-in map and named values fit a small phone', async () => {
   await user.see(t.maps.empty);
   await sweep('Named values, empty');
   await user.tap(t.maps.use);
-  await user.see(t.maps.nothingToUse);
+  await user.see(t.maps.noMaps);
   await sweep('Use a map');
   await user.back();
 
