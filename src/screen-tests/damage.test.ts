@@ -1,5 +1,4 @@
 import {
-  answer,
   goBack,
   holding,
   launch,
@@ -11,6 +10,7 @@ import {
   scrollTo,
   shown,
   tap,
+  waitToSee,
 } from '@testing/app';
 import { readFileSync } from 'node:fs';
 import { t } from '@/i18n';
@@ -249,8 +249,8 @@ describe('in every table', () => {
       taken.forEach((cell) => put(cell, value));
       await launch();
       await openSaved('10.0.0.5:');
-      // Its serial number is among those cells, so the app asks whether this is another device.
-      await answer(t.common.cancel);
+      // Its serial number is among those cells, and the device's fingerprint restores it.
+      await waitToSee('A1001');
       for (const title of [t.device.registers, t.write.log]) {
         await tap(title);
         expect(shown()).toContain(title);
