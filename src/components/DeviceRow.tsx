@@ -77,11 +77,16 @@ export function DeviceRow(props: DeviceRowProps): ReactNode {
             <Text variant="caption" tone="muted">
               {detail}
             </Text>
-            {!!status && (
-              <Text variant="status" tone={tone}>
-                {status}
-              </Text>
-            )}
+            <Row gap="xs" style={styles.status}>
+              {!!status && (
+                <Text variant="status" tone={tone} style={styles.status}>
+                  {status}
+                </Text>
+              )}
+              {isOpen !== undefined && (
+                <Icon name={isOpen ? 'expand-less' : 'expand-more'} size={18} />
+              )}
+            </Row>
           </Row>
           {!!(badge ?? footnote) && (
             <Row wrap gap="none" style={styles.line}>
@@ -102,9 +107,6 @@ export function DeviceRow(props: DeviceRowProps): ReactNode {
             {link}
           </Text>
         )}
-        {isOpen !== undefined && (
-          <Icon name={isOpen ? 'expand-less' : 'expand-more'} tone="muted" />
-        )}
       </Touchable>
       {props.children}
     </CardSlice>
@@ -120,6 +122,7 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
   },
   inner: { paddingLeft: space.md + space.lg },
+  status: { flexShrink: 1 },
   head: { columnGap: space.sm, alignItems: 'baseline' },
   // Where that leaves no room for the figure, as with large text, the figure takes the next line.
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },

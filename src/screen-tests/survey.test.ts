@@ -27,6 +27,7 @@ import {
   inverter,
   launchConnected,
   listedModels,
+  MUST_ENABLE,
   plainRegisters,
   range,
   rename,
@@ -86,6 +87,20 @@ test('a gateway is one row that opens, trouble comes first, and Save all fills H
   expect(labels(/W, .*10\.0\.0\./)).toHaveLength(7);
   expect(new Set(labels(/^Acme S5/).map((label) => label.split(', ')[0])).size).toBe(6);
   expect(devices.flatMap(({ writes }) => writes)).toEqual([]);
+});
+
+test('a second survey brings Home up to date, and does not blame Modbus for a later silence', async () => {
+  await launchConnected(producing('A1'));
+  await goHome();
+  const device = install(producing('A1', 3000));
+  await survey();
+  await goHome();
+  expect(labels(/^Acme S5, 3\.00/)).toHaveLength(1);
+
+  device.quirks = [quirks.switchedOff()];
+  await survey();
+  expect(shown()).toMatch(holding(HOST, 'It has stopped answering'));
+  expect(shown()).not.toContain(MUST_ENABLE);
 });
 
 test('no row moves while a finger is on the list', async () => {

@@ -55,7 +55,7 @@ describe('a snapshot of a saved device', () => {
     const { host, models, namedValues, traffic } = JSON.parse(json);
     expect([host, models[1].points.W, namedValues.points]).toEqual([HOST, '123.4', { Unit: '1' }]);
     expect(traffic[0]).toMatchObject({ request: null, outcome: { kind: 'ok' } });
-    expect(counts).toEqual({ unreadCount: 0, partCount: 3 });
+    expect(counts).toEqual({ unreadCount: 0, partCount: 3, unknownWords: 0 });
   });
 
   test('follows a model that a firmware update has moved', async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { causeOf } from '@/discovery/checks/causes';
+import type { FailedAttempt } from '@/discovery/checks/causes';
+import { useCauseText } from '@/hooks/connect/useCauseText';
 import { whenOnline } from '@/hooks/connect/whenOnline';
 import { reportError } from '@/hooks/useTask';
 import { t } from '@/i18n';
@@ -16,18 +17,32 @@ import type { RowFrame } from './FoundRows';
 
 type Look = Pick<DeviceRowProps, 'icon' | 'detail' | 'link'>;
 
-function lookOf({ state, speaksModbus, failure }: SurveyedHost): Look {
-  const { emptyGateway, how, why } = t.scan;
-  if (state === 'looking') return { icon: 'more-horiz', detail: t.scan.lookingCloser };
+function lookOf({ state, speaksModbus }: SurveyedHost): Look {
+  const { emptyGateway, lookingCloser, notChecked, why } = t.scan;
+  if (!speaksModbus)
+    return { icon: 'more-horiz', detail: state === 'unfinished' ? notChecked : lookingCloser };
   if (state === 'searching') return { icon: 'lan', detail: emptyGateway.searching };
-  if (speaksModbus) return { icon: 'lan', detail: emptyGateway.ended, link: why };
-  if (state === 'unfinished' || !failure) return { icon: 'more-horiz', detail: t.scan.notChecked };
-  const detail = t.explanation.headlines[causeOf(failure.fault)];
-  return { icon: 'question-mark', detail, link: detail === t.explanation.mustEnable ? how : why };
+  return { icon: 'lan', detail: emptyGateway.ended, link: why };
+}
+
+function SilentHostRow({ failure, ...frame }: RowFrame & { failure: FailedAttempt }): ReactNode {
+  const { headline } = useCauseText(failure);
+  return (
+    <DeviceRow
+      {...frame}
+      icon="question-mark"
+      tone="muted"
+      title={failure.target.host}
+      detail={headline}
+      link={headline === t.explanation.mustEnable ? t.scan.how : t.scan.why}
+    />
+  );
 }
 
 /** A host at which no device has been found. */
 export function HostRow({ host, ...frame }: RowFrame & { host: SurveyedHost }): ReactNode {
+  const failure = host.state === 'done' && !host.speaksModbus && host.failure;
+  if (failure) return <SilentHostRow {...frame} failure={failure} />;
   return <DeviceRow {...frame} {...lookOf(host)} tone="muted" title={host.host} />;
 }
 

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { listHosts, type ScanSettings } from '@/discovery/scan/range';
+import { RECENT_ANSWER_MS } from '@/hooks/connect/useCauseText';
 import { useGuideChoice } from '@/hooks/connect/useGuideChoice';
 import { openSurvey } from '@/hooks/scan/openSurvey';
 import { t } from '@/i18n';
-import type { ScanSettings } from '@/discovery/scan/range';
+import { useDevices } from '@/stores/devices.store';
 import { useSurvey } from '@/stores/survey.store';
 import { CauseCard } from '../explanation/CauseCard';
 import { GuideCard } from '../explanation/GuideCard';
@@ -10,10 +12,18 @@ import { GuideCard } from '../explanation/GuideCard';
 function Explained({ settings }: { settings: ScanSettings }): ReactNode {
   const choice = useGuideChoice(settings.unitId);
   const isUnanswered = useSurvey((survey) => survey.isUnanswered);
+  const since = useSurvey((survey) => survey.startedAt) - RECENT_ANSWER_MS;
+  const hosts = listHosts(settings);
+  const hadAnswered = useDevices(({ devices }) =>
+    devices.some(({ connection, lastSeen }) => lastSeen > since && hosts.includes(connection.host))
+  );
   return (
     <>
       <CauseCard
-        text={t.explanation.emptyScan(`${settings.start}–${settings.end}`, isUnanswered)}
+        text={t.explanation.emptyScan(`${settings.start}–${settings.end}`, {
+          isUnanswered,
+          hadAnswered,
+        })}
       />
       <GuideCard
         choice={choice}

@@ -10,7 +10,7 @@ import { roughTimeAgo } from '@/utils/time';
 import { useNow } from '../useNow';
 
 /** About one visit. Between two visits, a firmware update can switch Modbus off again. */
-const RECENT_MS = 60 * 60 * 1000;
+export const RECENT_ANSWER_MS = 60 * 60 * 1000;
 
 /** Where the host has lately answered Modbus: at the target itself if it has, or else the latest. */
 function useRecentAnswer({ host, port, unitId }: FailedAttempt['target']): ModbusAnswer | null {
@@ -20,7 +20,7 @@ function useRecentAnswer({ host, port, unitId }: FailedAttempt['target']): Modbu
     .filter(({ connection }) => connection.host === host)
     .map(({ connection, lastSeen }) => ({ ...connection, at: lastSeen }));
   const recent = [...answersIn(traffic), ...saved]
-    .filter(({ at }) => now - at < RECENT_MS)
+    .filter(({ at }) => now - at < RECENT_ANSWER_MS)
     .sort((a, b) => b.at - a.at);
   const answer = recent.find((each) => each.port === port && each.unitId === unitId) ?? recent[0];
   return answer

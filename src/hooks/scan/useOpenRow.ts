@@ -3,7 +3,7 @@ import type { Stage } from '@/discovery/identify/inspect';
 import { targetsOf } from '@/discovery/scan/range';
 import { connect, type ConnectOutcome } from '@/services/device/connect.service';
 import { saveFinding } from '@/services/device/saving.service';
-import { handOverFigures } from '@/services/scan/findings.service';
+import { noteSaved } from '@/services/scan/findings.service';
 import type { ListedDevice } from '@/services/scan/survey-rows';
 import { takingSurveyAlong } from '@/services/scan/survey.service';
 import { useSurvey } from '@/stores/survey.store';
@@ -37,7 +37,7 @@ export function useOpenRow(): RowOpener {
       const reached = await reach(signal);
       if (signal.aborted) return;
       const outcome = await takingSurveyAlong(() => settled(reached));
-      handOverFigures();
+      if (outcome.kind === 'connected') noteSaved([outcome.device]);
       openOutcome(outcome);
     });
   };

@@ -1,5 +1,5 @@
 import { t } from '@/i18n';
-import { handOverFigures } from '@/services/scan/findings.service';
+import { noteSaved } from '@/services/scan/findings.service';
 import { isSavedHere, listDevices } from '@/services/scan/survey-rows';
 import { takingSurveyAlong } from '@/services/scan/survey.service';
 import { useDevices } from '@/stores/devices.store';
@@ -25,8 +25,7 @@ export function useSaveAll(found: readonly SurveyedDevice[], onSaved?: () => voi
     isSaving: task.isRunning,
     save: () =>
       task.run(async (signal) => {
-        await takingSurveyAlong(() => saveAllAsking(found));
-        handOverFigures();
+        noteSaved(await takingSurveyAlong(() => saveAllAsking(found)));
         toast('success', t.scan.saved(unsaved));
         if (!signal.aborted) onSaved?.();
       }),

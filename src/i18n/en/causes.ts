@@ -29,6 +29,7 @@ const NO_RESPONSE = 'No response';
 const FACTORY = 'Most inverters leave the factory with it switched off.';
 const GUEST_WIFI = 'If the phone is on guest Wi-Fi, join the main network.';
 const SWITCH_ON = 'Switch it on in the device’s settings.';
+const CHECK_POWER = 'Check the device’s power and network.';
 const ASLEEP = 'An inverter may be asleep at night.';
 const ONE_CLIENT =
   'Another client, such as a logger or energy manager, may hold the only connection.';
@@ -146,7 +147,7 @@ function afterAnswer(
     next:
       seen === 'unreachable'
         ? [
-            'Check the device’s power and network.',
+            CHECK_POWER,
             context.hasWifi && !context.phoneElsewhere
               ? 'Move closer to the Wi-Fi.'
               : whereIsThePhone(context),
@@ -168,11 +169,27 @@ export function cause(
     : text;
 }
 
-/** `isUnanswered` where not even a router refused, which points to the network as much. */
-export function emptyScan(range: string, isUnanswered: boolean): Omit<CauseText, 'title'> {
+interface EmptyScan {
+  /** Not even a router refused. */
+  isUnanswered: boolean;
+  /** A saved device in the range answered a moment ago. */
+  hadAnswered: boolean;
+}
+
+export function emptyScan(
+  range: string,
+  { isUnanswered, hadAnswered }: EmptyScan
+): Omit<CauseText, 'title'> {
   if (!isUnanswered) {
     const seen = `No host in ${range} gave a Modbus answer.`;
-    return { headline: MUST_ENABLE, seen, likely: FACTORY, next: [SWITCH_ON, GUEST_WIFI, ASLEEP] };
+    return hadAnswered
+      ? {
+          headline: 'The devices have stopped answering',
+          seen,
+          likely: 'Modbus was working here within the last hour.',
+          next: [CHECK_POWER, ONE_CLIENT, ASLEEP],
+        }
+      : { headline: MUST_ENABLE, seen, likely: FACTORY, next: [SWITCH_ON, GUEST_WIFI, ASLEEP] };
   }
   return {
     headline: 'No answer from the network',

@@ -4,34 +4,42 @@ import { addressToNumber } from '@/discovery/subnet';
 import { useDevices } from '@/stores/devices.store';
 import { useSurvey, type SurveyState } from '@/stores/survey.store';
 import { keyOf, type SurveyedDevice } from '@/survey/report';
+import type { Device } from '@/types/device.types';
 import { liveStateOf } from '../device/monitors.service';
-import { saveFinding } from '../device/saving.service';
+import { saveAll } from '../device/saving.service';
 import { adoptRound } from '../site/rounds';
+import { perSite } from '../site/runtime';
 import { isSavedHere, listDevices, reachedSince } from './survey-rows';
 
-/** Gives the listed devices that are saved their figures, so that Home is filled with no request. */
-export function handOverFigures(): void {
-  const listed = listDevices(useSurvey.current().getState().devices, useDevices.getState().devices);
+/** The ids of devices that the user saved before they had been read. */
+const savedUnread = perSite(() => new Set<string>());
+
+function savedAndListed(): { id: string; found: SurveyedDevice }[] {
+  return listDevices(useSurvey.current().getState().devices, useDevices.getState().devices)
+    .filter(isSavedHere)
+    .flatMap(({ saved, found }) => (saved ? { id: saved.id, found } : []));
+}
+
+function handOverFigures(): void {
   adoptRound(
-    listed
-      .filter(isSavedHere)
-      .flatMap(({ saved, found: { overview } }) =>
-        saved && overview ? { id: saved.id, overview } : []
-      )
+    savedAndListed().flatMap(({ id, found: { overview } }) => (overview ? { id, overview } : []))
   );
 }
 
-/** A device that was saved before it had been read gets its name, models and figures as they come. */
-async function completeSaved(news: readonly SurveyedDevice[]): Promise<void> {
-  const { startedAt, devices } = useSurvey.current().getState();
-  const savedSince = useDevices
-    .getState()
-    .devices.filter(({ createdAt }) => createdAt >= startedAt);
-  const read = news.filter(({ state }) => state === 'read');
-  const early = listDevices(read, savedSince).filter(isSavedHere);
-  if (early.length === 0) return;
-  await Promise.all(early.map(({ found }) => saveFinding(found.target, found.finding, devices)));
+/** Fills Home with no request. Devices not read yet get their names, models and figures as they come. */
+export function noteSaved(devices: readonly Device[]): void {
+  for (const { id, found } of savedAndListed()) {
+    if (found.state !== 'read' && devices.some((each) => each.id === id)) savedUnread().add(id);
+  }
   handOverFigures();
+}
+
+async function passToSaved(news: readonly SurveyedDevice[]): Promise<void> {
+  const read = news.filter(({ state }) => state === 'read');
+  const saved = read.length > 0 ? savedAndListed().filter(({ found }) => read.includes(found)) : [];
+  const awaited = saved.filter(({ id }) => savedUnread().delete(id)).map(({ found }) => found);
+  if (awaited.length > 0) await saveAll(awaited, new Map());
+  if (saved.length > 0) handOverFigures();
 }
 
 const byAddress = ({ target: a }: SurveyedDevice, { target: b }: SurveyedDevice): number =>
@@ -50,7 +58,7 @@ export function addFindings(
     devices: news.length > 0 ? [...byKey.values()].sort(byAddress) : known,
   });
   // A device whose update cannot be stored is listed anew when it is opened.
-  if (store === useSurvey.current()) completeSaved(news).catch(() => {});
+  if (store === useSurvey.current()) passToSaved(news).catch(() => {});
 }
 
 /** Lists the devices that have been connected to on hosts where the survey got no answer. */

@@ -1,17 +1,13 @@
 import type { FailedAttempt } from '@/discovery/checks/causes';
 import { useDevices } from '@/stores/devices.store';
 import { useSurvey } from '@/stores/survey.store';
-import { reachedSince, surveyRowsOf } from './survey-rows';
+import { surveyRowsOf } from './survey-rows';
 
-/** The nearest attempt at each host that the open site's survey checked in full, and got no Modbus from. */
+/** The nearest attempt at each host that was checked in full, gave no Modbus and has no saved device. */
 export function silentHosts(): FailedAttempt[] {
-  const survey = useSurvey.current().getState();
-  const reached = reachedSince(survey, useDevices.getState().devices);
-  const { silent, closed } = surveyRowsOf(survey, []);
+  const saved = new Set(useDevices.getState().devices.map(({ connection }) => connection.host));
+  const { silent, closed } = surveyRowsOf(useSurvey.current().getState(), []);
   return [...silent, ...closed]
-    .filter(
-      ({ host, state }) =>
-        state === 'done' && !reached.some(({ connection }) => connection.host === host)
-    )
+    .filter(({ host, state }) => state === 'done' && !saved.has(host))
     .flatMap(({ failure }) => failure ?? []);
 }
