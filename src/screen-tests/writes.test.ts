@@ -47,6 +47,7 @@ import * as quirks from '@tools/stand-in/quirks';
 
 const LIMIT = controllable().slot(123, 'WMaxLimPct').start;
 const { outcomes, stops, results } = t.write;
+const isWrite = ({ request }) => request.values !== null;
 
 describe('a point', () => {
   test('is entered in its units, confirmed, stored, read back, shown and logged', async () => {
