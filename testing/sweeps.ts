@@ -11,14 +11,7 @@ export const everywhere = (registers) => on(range(256), () => registers);
 
 export function sweepOf(
   site,
-  {
-    units = ALL_UNITS,
-    landmark = USUAL_MARKER,
-    ownLandmark,
-    neighbourLandmarks,
-    known,
-    ...changes
-  } = {}
+  { units = ALL_UNITS, landmark = USUAL_MARKER, ownLandmark, neighbourLandmarks, ...changes } = {}
 ) {
   const startedAt = Date.now();
   const found = [];
@@ -30,7 +23,7 @@ export function sweepOf(
   const sweep = new Sweep(
     site.pool,
     { ...TARGET, ...changes },
-    { units, landmark, ownLandmark, neighbourLandmarks, found: known, onFound, onProgress }
+    { units, landmark, ownLandmark, neighbourLandmarks, onFound, onProgress }
   );
   const ids = () => [...new Set(found.map(({ target }) => target.unitId))].sort((a, b) => a - b);
   return { sweep, found, ids, recognised };

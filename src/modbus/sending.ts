@@ -12,6 +12,8 @@ import { LATE_REPLY_MS, QUEUED_REPLY_MS } from './unanswered';
 const REPEAT_DELAYS_MS = [50, 200, 500];
 /** This many copies of one read, each met by an older reply, point to a queue. */
 const BACKLOG = 3;
+/** Slower than poor Wi-Fi alone makes a reply. */
+const SLOW_REPLY_MS = 700;
 
 interface Call extends Link {
   options: RequestOptions;
@@ -60,7 +62,13 @@ async function freshReply(call: Call, request: Request): Promise<Reply> {
   } finally {
     doubted.forEach((sent) => unanswered.add(sent, watchMs));
   }
-  if (doubted.length >= BACKLOG) await waitOutBacklog(call, request, doubted.length, startedAt);
+  // All refusals look alike, so the copies of each would put the next in doubt, without end.
+  const isSlowRefusal =
+    !answer.reply.ok && Date.now() - startedAt > SLOW_REPLY_MS * (doubted.length + 1);
+  if (doubted.length >= (isSlowRefusal ? 1 : BACKLOG)) {
+    await waitOutBacklog(call, request, doubted.length, startedAt);
+    if (isSlowRefusal) unanswered.forgetUnit(request.unitId);
+  }
   return answer.reply;
 }
 

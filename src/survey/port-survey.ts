@@ -13,6 +13,7 @@ import {
   USUAL_MARKER,
   type Landmark,
 } from '@/discovery/units/landmarks';
+import type { Question } from '@/discovery/units/question';
 import { Sweep } from '@/discovery/units/sweep';
 import { ALL_UNITS } from '@/discovery/units/unit-list';
 import { ABB_LOGGER_UNIT } from '@/discovery/usual';
@@ -38,13 +39,19 @@ export interface PortContext {
 
 const EVERY_LANDMARK = distinct([...MARKERS, ...FAMILIES.map(landmarkOfFamily)]);
 const MAX_CHECK_RUNS = 2;
-/** A host that drops out of a sweep gets one more try, in case it was restarting. */
+/** A host that drops out gets one more try, in case it was restarting. */
 const RETRY_AFTER_MS = 3000;
 
 function landmarkOf({ finding }: FoundDevice): Landmark | undefined {
   if (finding.kind === 'sunspec') return markerAt(finding.base);
   const family = familyOf(foundIn(finding.fingerprint.map)?.map);
   return family ? landmarkOfFamily(family) : finding.landmark;
+}
+
+/** None for a device that has been silent at a base, since it is not known at which. */
+function surelyAnsweredBy({ target: { unitId }, finding }: FoundDevice): Question | undefined {
+  if (finding.kind === 'sunspec') return { unitId, landmark: markerAt(finding.base) };
+  return finding.fingerprint.sunspec === 'absent' ? { unitId, landmark: USUAL_MARKER } : undefined;
 }
 
 /** One port of a host on its way through the scan, the follow-up checks and the sweep. */
@@ -125,7 +132,7 @@ export class PortSurvey {
     const saved = this.saved.map(({ target }) => target);
     for (let runs = 1; ; runs++) {
       const startedAt = Date.now();
-      const { offers, gatewayRefusal } = await followUpPort(pool, failure, saved, signal);
+      const { offers, checks, gatewayRefusal } = await followUpPort(pool, failure, saved, signal);
       offers.forEach((offer) => devices.add(offer, null));
       this.fault = gatewayRefusal ?? this.fault;
       throwIfCancelled(signal);
@@ -134,7 +141,11 @@ export class PortSurvey {
       const holds = await link.holds(signal);
       if (!holds) throw new ModbusError({ kind: 'connect', reason: 'timeout' });
       const wasFair = !link.wasLost(startedAt, Date.now()) && !link.estimate.isSlow;
-      if (wasFair || runs === MAX_CHECK_RUNS) break;
+      const last = checks.at(-1)?.result;
+      const closedBy = last?.kind === 'failed' && last.fault.kind === 'connect' && last.fault;
+      if (!closedBy && (wasFair || runs === MAX_CHECK_RUNS)) break;
+      if (closedBy && runs === MAX_CHECK_RUNS) throw new ModbusError(closedBy);
+      if (closedBy) await sleep(RETRY_AFTER_MS, signal);
     }
     this.stage = 'checked';
   }
@@ -181,6 +192,7 @@ export class PortSurvey {
       units: this.units,
       landmark: USUAL_MARKER,
       ownLandmark: first && landmarkOf(first),
+      witness: first && surelyAnsweredBy(first),
       expected: this.saved.map(({ target, landmark = USUAL_MARKER }) => ({
         unitId: target.unitId,
         landmark,

@@ -187,6 +187,27 @@ test.each([
   ).toEqual(expected);
 });
 
+test('a meter that takes 1.5 s, also for each refusal, is read within a minute', async () => {
+  const { powers, elapsedMs } = await oneHost({ 1: eastron() }, [quirks.slow(1500)]).run();
+  expect([Object.values(powers), elapsedMs < 60000]).toEqual([['-1820.5'], true]);
+});
+
+test('a single-client device is found though a blackout left its slot taken', async () => {
+  const { run, network } = oneHost(on([3]), [
+    quirks.oneClient('refuse'),
+    quirks.slowSlot(),
+    silentUnit(),
+  ]);
+  setTimeout(() => network.outage(6000), 7100);
+  expect((await run()).units).toEqual([3]);
+});
+
+test('nameless units that are silent at 40000 are all listed', async () => {
+  const gateway = quirks.slowGateway({ silentAddress: true });
+  const { units, hostAt } = await oneHost(on([1, 2, 40], plainRegisters), [gateway]).run();
+  expect([units, hostAt(2).state]).toEqual([[1, 2, 40], 'done']);
+});
+
 test('each port of a host is searched, and a device that two of them serve is one', async () => {
   const { run, add, network } = oneHost({ 1: huawei() }, [], { start: at(2) });
   add(2, { 1: huawei() }, [], 6607);
@@ -266,7 +287,7 @@ test('a slow host gets 45 s, and Keep searching asks the units that are left', a
   expect(second.hostAt(2)).toMatchObject({ state: 'done', unitsLeft: [] });
 });
 
-test.each([5000, 40000])(
+test.each([200, 5000, 40000])(
   'a gateway whose bus fails after %i ms is cut short, and misses none later',
   async (atMs) => {
     const { run, survey, device } = oneHost(on([1, 210]), [quirks.slowGateway({ absentMs: 200 })]);

@@ -107,7 +107,7 @@ export async function surveyCommand(
     .filter(({ unitsLeft }) => unitsLeft.length > 0)
     .map(({ host, unitsLeft }) => ({ host, units: formatUnitList(unitsLeft) }));
   const cause = end === 'no-route' || end === 'denied' ? end : undefined;
-  const hostState = hosts.some(({ wasCutShort }) => wasCutShort) ? 'failed' : 'done';
+  const hostState = hosts.some((host) => host.wasCutShort && host.speaksModbus) ? 'failed' : 'done';
   const state = isComplete(end) ? hostState : 'cancelled';
   const { probed, total } = addresses;
   const { power } = totals;

@@ -36,12 +36,6 @@ export const isSameTrait = (a: Trait, b: Trait): boolean =>
 export const traitAt = (traits: readonly Trait[], landmark: Landmark): Trait | undefined =>
   traits.find((trait) => isSameLandmark(trait.landmark, landmark));
 
-/** The question at which a unit has said the most. */
-export const answeredBy = ({ target, traits }: SweptUnit): Question => ({
-  unitId: target.unitId,
-  landmark: traits[0].landmark,
-});
-
 export const hasAnswered = ({ traits }: SweptUnit, landmark: Landmark): boolean =>
   (traitAt(traits, landmark)?.kind ?? 'none') !== 'none';
 

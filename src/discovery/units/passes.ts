@@ -10,11 +10,13 @@ export class Passes {
   readonly landmarks: Landmark[] = [];
   /** The units that have not answered, in order, with what each has yet to be asked. */
   private readonly silent = new Map<number, Landmark[]>();
-  private readonly afterDevice: number[] = [];
+  /** Where a device is expected. */
+  private readonly likely: number[];
 
   /** Those of `leads` that are for one of `units` go before the first pass. */
   constructor(units: readonly number[], leads: readonly Question[]) {
-    const first = [...leads.map(({ unitId }) => unitId), ...LIKELIEST_UNITS, ...USUAL_UNITS];
+    this.likely = leads.map(({ unitId }) => unitId);
+    const first = [...this.likely, ...LIKELIEST_UNITS, ...USUAL_UNITS];
     for (const unitId of [...first.filter((each) => units.includes(each)), ...units]) {
       this.silent.set(unitId, distinct([leads.find((lead) => lead.unitId === unitId)?.landmark]));
     }
@@ -39,11 +41,10 @@ export class Passes {
     return [...this.silent].flatMap(([unitId, due]) => (isAmong(landmark, due) ? unitId : []));
   }
 
-  /** Installers number a bus in a row, so the unit after a device goes next. */
   next(): Question | undefined {
-    for (const unitId of [...this.afterDevice, ...this.silent.keys()]) {
+    for (const unitId of [...this.likely, ...this.silent.keys()]) {
       const landmark = this.silent.get(unitId)?.[0];
-      if (landmark) return { unitId, landmark, isLikely: this.afterDevice.includes(unitId) };
+      if (landmark) return { unitId, landmark, isLikely: this.likely.includes(unitId) };
     }
     return undefined;
   }
@@ -57,8 +58,9 @@ export class Passes {
     this.silent.delete(unitId);
   }
 
+  /** Installers number a bus in a row, so the unit after a device goes next. */
   noteDevice(unitId: number): void {
     this.noteAnswered(unitId);
-    this.afterDevice.push(unitId + 1);
+    this.likely.push(unitId + 1);
   }
 }

@@ -2,16 +2,8 @@ import type { Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { CatchAll } from './catch-all';
-import {
-  answeredBy,
-  Examiner,
-  glance,
-  hasAnswered,
-  isExamined,
-  isSameTrait,
-  type SweptUnit,
-} from './examiner';
-import { distinct, isAmong, MARKERS, type Landmark } from './landmarks';
+import { Examiner, glance, hasAnswered, isExamined, isSameTrait, type SweptUnit } from './examiner';
+import { distinct, isAmong, isSameLandmark, MARKERS, type Landmark } from './landmarks';
 import { Passes } from './passes';
 import type { Question } from './question';
 import { UnitBus } from './unit-bus';
@@ -46,8 +38,8 @@ export interface SweepScope {
 }
 
 export interface SweepOptions extends SweepScope {
-  /** What an earlier sweep of this address found. Those units are not examined again. */
-  found?: readonly SweptUnit[];
+  /** A unit that has just answered. It is asked first, and its silence means that the host is lost. */
+  witness?: Question;
   /** Units that are expected, and what each answers. They are asked first. */
   expected?: readonly Question[];
   /** What the unit after a device is asked for as well, where an absent unit costs little. */
@@ -81,19 +73,16 @@ export class Sweep {
     private readonly target: Target,
     private readonly options: SweepOptions
   ) {
-    const { units, landmark, ownLandmark, found = [], expected = [] } = options;
+    const { units, landmark, ownLandmark, witness, expected = [] } = options;
     const landmarks = distinct([ownLandmark, landmark]);
-    const ofOwnUnit = (each: Landmark): Question => ({ unitId: target.unitId, landmark: each });
-    this.opening = [
-      ...found.slice(0, 1).map(answeredBy),
-      ...distinct([...landmarks, ...MARKERS]).map(ofOwnUnit),
-    ];
+    const { unitId } = target;
+    this.opening = distinct([...landmarks, ...MARKERS]).map((each) => ({ unitId, landmark: each }));
     this.bus = new UnitBus(pool, target, Math.max(...landmarks.map(({ restMs = 0 }) => restMs)));
-    this.passes = new Passes(units, expected);
+    this.passes = new Passes(units, witness ? [witness, ...expected] : expected);
     this.passes.add(landmark);
     this.examiner = new Examiner(pool, this.bus, landmarks);
     this.catchAll = new CatchAll(this.bus, this.examiner);
-    found.forEach((unit) => this.remember(unit));
+    if (witness) this.bus.addWitness(witness);
   }
 
   get progress(): SweepProgress {
@@ -198,7 +187,8 @@ export class Sweep {
     const { landmark, neighbourLandmarks = [] } = this.options;
     if (question === this.opening[0]) this.opening.shift();
     this.passes.noteAsked(question);
-    if (question.isLikely && question.landmark === landmark && spentMs <= SLOW_HOST_MS) {
+    const followsDevice = question.isLikely && this.listed.has(question.unitId - 1);
+    if (followsDevice && isSameLandmark(question.landmark, landmark) && spentMs <= SLOW_HOST_MS) {
       this.passes.addFor(question.unitId, neighbourLandmarks);
     }
   }
@@ -242,14 +232,12 @@ export class Sweep {
     await this.list(...(isDoubtful ? [] : [unit]), ...differing);
   }
 
-  private remember(unit: SweptUnit): void {
-    this.listed.set(unit.target.unitId, unit);
-    this.passes.noteDevice(unit.target.unitId);
-  }
-
   private async list(...units: SweptUnit[]): Promise<void> {
-    units.forEach((unit) => this.remember(unit));
-    units.forEach((unit) => this.options.onFound(unit));
+    for (const unit of units) {
+      this.listed.set(unit.target.unitId, unit);
+      this.passes.noteDevice(unit.target.unitId);
+      this.options.onFound(unit);
+    }
     if (units.length > 0) await this.options.afterFound?.();
   }
 }

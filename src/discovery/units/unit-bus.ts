@@ -13,10 +13,10 @@ import type { Target } from '@/modbus/target';
 import { QUEUED_REPLY_MS } from '@/modbus/unanswered';
 import { sleep } from '@/utils/async';
 import { asFailure } from '../identify/inspect';
-import { BASES } from '../identify/probe';
 import { longerTimeout } from '../longer-timeout';
 import { OUTAGE_PATIENCE_MS, SLOWEST_BUS_MS } from '../usual';
-import { isAnswer, isSameQuestion, type Outcome, type Question, type UnitReply } from './question';
+import { LooseEnds } from './loose-ends';
+import { isAnswer, type Outcome, type Question, type UnitReply } from './question';
 import { Witnesses, type Miss } from './witnesses';
 
 /** Enough for a prompt device. A slower one is noticed by its late reply. */
@@ -34,14 +34,12 @@ const MAX_DOUBTS_IN_A_ROW = 6;
 /** More than the usual units, so that a device which hangs up on a wrong unit is found first. */
 const MAX_UNREPLIED = 16;
 
-type Repeat = Question & { waitMs: number };
-
 /**
  * Asks the units behind one address one by one, without waiting out each silence.
  *
  * The connection is kept across a timeout, so a slow unit's late reply is still heard. A gateway
  * may hold its serial bus for seconds for each absent unit, so a silence is followed by a request
- * to a unit that is known to answer: its reply shows that the bus has drained.
+ * to a witness: its reply shows that the bus has drained, and that it still works.
  */
 export class UnitBus {
   /** Whether a gateway has refused a unit. */
@@ -49,23 +47,13 @@ export class UnitBus {
   /** Whether a request that a unit ignores holds up the next one for longer than the timeout. */
   outwaitsTimeout = false;
   readonly longWaitMs: number;
-  /** What to ask once more, with the least that each must be waited for. */
-  private repeats: Repeat[] = [];
-  /** Requests whose reply may still come. */
-  private awaited: (Question & { until: number; connectionId: number })[] = [];
-  /** Requests that met silence while no unit was known, so that they may lie in a queue. */
-  private unpaced: Question[] = [];
-  /** The latest that those requests can hold a gateway's bus until. */
-  private queueEndsAt = 0;
-  /** Requests that have had no reply of any kind, early or late. */
-  private unheard: Question[] = [];
+  private readonly loose: LooseEnds;
   private readonly witnesses = new Witnesses();
   /** Set while no witness answers. */
   outage?: Fault;
   private doubtsInARow = 0;
   private quickWaitMs = QUICK_WAIT_MS;
   private refusesSlowly = false;
-  private readonly listenMs: number;
 
   constructor(
     private readonly pool: ConnectionPool,
@@ -73,12 +61,12 @@ export class UnitBus {
     private readonly restMs = 0
   ) {
     this.longWaitMs = longerTimeout(target.timeoutMs);
-    this.listenMs = Math.max(MIN_LISTEN_MS, target.timeoutMs);
+    this.loose = new LooseEnds(Math.max(MIN_LISTEN_MS, target.timeoutMs));
   }
 
   /** For a unit that replied late, or whose connection closed before it could. */
   get nextRepeat(): Question | undefined {
-    return this.repeats.map(({ unitId, landmark }) => ({ unitId, landmark }))[0];
+    return this.loose.toRepeat[0];
   }
 
   get hasAnswered(): boolean {
@@ -87,7 +75,7 @@ export class UnitBus {
 
   /** The units that will be asked once more. */
   get unitsInDoubt(): number[] {
-    return this.repeats.map(({ unitId }) => unitId);
+    return this.loose.toRepeat.map(({ unitId }) => unitId);
   }
 
   /** Whether a unit has answered, or a gateway on its behalf. */
@@ -95,47 +83,47 @@ export class UnitBus {
     return this.hasAnswered || this.isGateway;
   }
 
+  /** For a unit that has just answered another caller. */
+  addWitness(question: Question): void {
+    this.witnesses.add(question, this.target.timeoutMs);
+  }
+
   isUnheard(question: Question): boolean {
-    return this.unheard.some((each) => isSameQuestion(each, question));
+    return this.loose.isUnheard(question);
   }
 
   /** Rejects when no connection opens, or the host no longer serves its units. */
   async ask(question: Question, signal?: AbortSignal): Promise<UnitReply> {
     const { unitId } = question;
-    const { witnesses } = this;
+    const { witnesses, loose } = this;
     await this.outwaitOutage(signal);
     return this.run(signal, async (client) => {
-      const repeatWaitMs = this.repeatOf(question)?.waitMs ?? 0;
+      const repeatWaitMs = loose.repeatWaitFor(question) ?? 0;
       const waitMs = Math.max(this.waitFor(question), repeatWaitMs);
       const [askedAt, { connectionId }] = [Date.now(), client];
       this.refusesSlowly = false;
       // Only a first request listens on, so that no unit is repeated for ever.
-      const outcome = await this.send(client, question, waitMs, repeatWaitMs < this.listenMs);
+      const outcome = await this.send(client, question, waitMs, repeatWaitMs < loose.listenMs);
       const latencyMs = Date.now() - askedAt;
       const { fault } = outcome;
       // The host may have been deaf or away until now.
-      if (isAnswer(fault) && !this.hasAnswered) this.doubt(witnesses.unreplied);
-      // A unit that has answered needs no other repeat.
-      this.repeats = this.repeats.filter((each) =>
-        isAnswer(fault) ? each.unitId !== unitId : !isSameQuestion(each, question)
-      );
+      if (isAnswer(fault) && !this.hasAnswered) this.loose.repeat(witnesses.unreplied);
+      loose.noteAsked(question, isAnswer(fault));
 
       if (fault?.kind === 'timeout') {
-        this.unheard.push(question);
-        const until = askedAt + this.listenMs;
-        if (until > Date.now()) this.awaited.push({ ...question, until, connectionId });
-        if (!this.hasAnswered) this.noteUnpaced(question, askedAt);
+        loose.noteSilence(question, askedAt, connectionId);
+        if (!this.hasAnswered) loose.noteUnpaced(question, askedAt);
       } else if (fault && isGatewayRefusal(fault)) {
         this.isGateway = true;
         this.refusesSlowly = latencyMs > QUICK_WAIT_MS / 2;
-        this.unpaced = [];
+        loose.noteQueueEmpty();
       }
       if (fault && !isAnswer(fault)) {
         witnesses.noteMiss(question, fault);
         if (witnesses.isProofDue) await this.prove(client, signal);
         // A gateway that refuses absent units owes a reply to every request.
         const isOwed = this.isGateway && (fault.kind === 'dropped' || this.isUnheard(question));
-        if (isOwed && repeatWaitMs < this.listenMs) this.repeat(question, this.listenMs);
+        if (isOwed && repeatWaitMs < loose.listenMs) loose.repeat([question], loose.listenMs);
         const heldBus =
           fault.kind === 'timeout'
             ? this.noteHold(Date.now() - askedAt, waitMs)
@@ -143,7 +131,7 @@ export class UnitBus {
         return { kind: 'failed', fault, heldBus };
       }
 
-      this.unpaced = [];
+      loose.noteQueueEmpty();
       const isBusy = fault !== undefined && isException(fault, EXCEPTION.busy);
       const ownMs = await this.timeOf(client, question, latencyMs);
       if (!this.hasAnswered) witnesses.takeMisses();
@@ -157,7 +145,7 @@ export class UnitBus {
   /** Asks again at once if the reply came late, in place of leaving that to `nextRepeat`. */
   async askPatiently(question: Question, signal?: AbortSignal): Promise<UnitReply> {
     const reply = await this.ask(question, signal);
-    const cameLate = reply.kind === 'failed' && this.repeatOf(question) !== undefined;
+    const cameLate = reply.kind === 'failed' && this.loose.repeatWaitFor(question) !== undefined;
     return cameLate ? this.ask(question, signal) : reply;
   }
 
@@ -166,10 +154,10 @@ export class UnitBus {
    * no queue at all, so it is given `maxQueueMs` at most.
    */
   async listen(signal: AbortSignal | undefined, maxQueueMs: number): Promise<void> {
-    const until = Date.now() + Math.min(this.queueMs, this.isGateway ? Infinity : maxQueueMs);
+    const until = Date.now() + Math.min(this.loose.queueMs, this.isGateway ? Infinity : maxQueueMs);
     const isDue = (): boolean =>
-      this.awaited.length > 0 || (this.unpaced.length > 0 && Date.now() < until);
-    while (this.repeats.length === 0 && isDue()) {
+      this.loose.isAnyAwaited || (this.loose.queueMs > 0 && Date.now() < until);
+    while (!this.nextRepeat && isDue()) {
       await this.run(signal, () => sleep(LISTEN_STEP_MS, signal));
     }
   }
@@ -194,20 +182,8 @@ export class UnitBus {
     const last = odd[MAX_UNREPLIED - 1];
     if (!last) return;
     this.witnesses.takeMisses();
-    this.doubt(odd);
+    this.loose.repeat(odd);
     throw new ModbusError(last.fault);
-  }
-
-  private get queueMs(): number {
-    return this.unpaced.length > 0 ? Math.max(0, this.queueEndsAt - Date.now()) : 0;
-  }
-
-  private noteUnpaced(question: Question, askedAt: number): void {
-    // A failed Connect may have left its request for each base in the queue.
-    const startsAt =
-      this.unpaced.length > 0 ? this.queueEndsAt : askedAt + BASES.length * SLOWEST_BUS_MS;
-    this.queueEndsAt = Math.max(startsAt, askedAt) + SLOWEST_BUS_MS;
-    this.unpaced.push(question);
   }
 
   private noteHold(spentMs: number, ownWaitMs: number): boolean {
@@ -220,7 +196,7 @@ export class UnitBus {
   private waitFor({ waitMs, isLikely }: Question): number {
     const { target } = this;
     const { quickest } = this.witnesses;
-    if (this.refusesSlowly) return this.longWaitMs + this.queueMs;
+    if (this.refusesSlowly) return this.longWaitMs + this.loose.queueMs;
     if (waitMs !== undefined || !quickest) return waitMs ?? target.timeoutMs;
     const likelyMs = isLikely ? Math.min(JITTER * quickest.latencyMs, target.timeoutMs) : 0;
     return Math.max(this.quickWaitMs, likelyMs);
@@ -235,17 +211,12 @@ export class UnitBus {
     const options = { signal, isBackground: true, purpose: 'probe', restMs: this.restMs } as const;
     try {
       return await this.pool.run(target, options, (client) => {
-        for (const request of this.awaited) {
-          if (request.connectionId !== client.connectionId) this.repeat(request, this.listenMs);
-        }
-        this.awaited = this.awaited.filter(
-          ({ until, connectionId }) => until > Date.now() && connectionId === client.connectionId
-        );
+        this.loose.noteConnection(client.connectionId);
         return job(client);
       });
     } catch (error) {
       // A witness that answers after a break says nothing of the time before it.
-      if (this.hasAnswered) this.doubt(this.witnesses.takeMisses());
+      if (this.hasAnswered) this.loose.repeat(this.witnesses.takeMisses());
       throw error;
     }
   }
@@ -260,7 +231,7 @@ export class UnitBus {
       const words = await client.read(question.unitId, question.landmark, {
         timeoutMs,
         keepsConnection: true,
-        watchMs: Math.max(QUEUED_REPLY_MS, this.queueMs),
+        watchMs: Math.max(QUEUED_REPLY_MS, this.loose.queueMs),
         onLateReply: listens
           ? (reply) => this.noteLate(question, reply.ok ? undefined : reply.problem)
           : undefined,
@@ -327,42 +298,20 @@ export class UnitBus {
     }
   }
 
-  private doubt(misses: Miss[]): void {
-    misses.forEach((miss) => this.repeat(miss, 0));
-  }
-
   /** Throws where asking again has not helped, so that no sweep goes on for ever. */
   private doubtAgain(misses: Miss[], fault: Fault): void {
-    this.doubt(misses);
+    this.loose.repeat(misses);
     if (++this.doubtsInARow <= MAX_DOUBTS_IN_A_ROW) return;
     this.doubtsInARow = 0;
     throw new ModbusError(fault);
   }
 
   private noteLate(question: Question, fault?: Fault): void {
-    const isSame = ({ unitId }: Question): boolean => unitId === question.unitId;
-    this.awaited = this.awaited.filter((each) => !isSame(each));
-    this.unheard = this.unheard.filter((each) => !isSameQuestion(each, question));
-    if (fault && isGatewayRefusal(fault)) {
-      this.isGateway = this.refusesSlowly = true;
-      this.witnesses.noteMiss(question, fault);
-      this.unpaced.splice(0, this.unpaced.findIndex(isSame) + 1);
-    }
-    if (!isAnswer(fault)) return;
-    // A bridge does not say which of a unit's requests a reply belongs to.
-    for (const each of [question, ...this.unheard.filter(isSame)])
-      this.repeat(each, this.longWaitMs + this.queueMs);
-    // The queue that held this reply up may have overflowed and lost other requests.
-    this.unpaced.splice(0).forEach((each) => this.repeat(each, 0));
-  }
-
-  private repeatOf(question: Question): Repeat | undefined {
-    return this.repeats.find((each) => isSameQuestion(each, question));
-  }
-
-  private repeat({ unitId, landmark }: Question, waitMs: number): void {
-    const due = this.repeatOf({ unitId, landmark });
-    if (due) due.waitMs = Math.max(due.waitMs, waitMs);
-    else this.repeats.push({ unitId, landmark, waitMs });
+    this.loose.noteHeard(question);
+    if (isAnswer(fault)) this.loose.noteLateAnswer(question, this.longWaitMs);
+    if (!fault || !isGatewayRefusal(fault)) return;
+    this.isGateway = this.refusesSlowly = true;
+    this.witnesses.noteMiss(question, fault);
+    this.loose.noteLateRefusal(question);
   }
 }
