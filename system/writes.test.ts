@@ -13,6 +13,7 @@ import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
 import { mbpollRead } from './mbpoll';
 import { startPymodbus } from './pymodbus';
 
+jest.mock('react-native', () => ({}));
 jest.mock('@/platform/socket', () => ({
   openSocket: jest.requireActual('@tools/sockets/node-socket').openNodeSocket,
 }));
