@@ -23,7 +23,7 @@ function placeOf(role: string): [place: string, quantity: string] | null {
 }
 
 export const describeRole = (role: Role): string =>
-  placeOf(role)?.join(' ') ?? t.events.roles[role] ?? t.overview.facts[role] ?? role;
+  placeOf(role)?.join(' ') ?? t.events.roles[role] ?? role;
 
 const valueText = (role: Role, value: string): string =>
   quantityText(formatQuantity(Number(value), unitOfRole(role), decimalsOf(value)));

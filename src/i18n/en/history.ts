@@ -1,3 +1,26 @@
+import type { Role } from '@/points/roles';
+
+/** In full, since a list or a spreadsheet has no part's heading above them. */
+const roles: Partial<Record<Role, string>> = {
+  power: 'Power',
+  energy: 'Lifetime energy',
+  'energy-exported': 'Exported energy',
+  frequency: 'Frequency',
+  temperature: 'Temperature',
+  rating: 'Rating',
+  'grid-power': 'Grid meter’s power',
+  'solar-power': 'Solar power',
+  'solar-energy': 'Lifetime solar energy',
+  'house-power': 'House power',
+  'dc-power': 'DC power',
+  'dc-amps': 'DC current',
+  charge: 'Charge',
+  'battery-capacity': 'Battery capacity',
+  'battery-power': 'Battery power',
+  'battery-volts': 'Battery voltage',
+  'battery-health': 'Battery health',
+} satisfies Record<Role, string>;
+
 export const events = {
   title: 'Events',
   all: 'All',
@@ -17,14 +40,7 @@ export const events = {
   gap: (length: string, isPartial: boolean): string =>
     `${isPartial ? 'Some devices not' : 'Not'} watched for ${length}`,
   units: { days: 'd', hours: 'h', minutes: 'min', seconds: 's' },
-  roles: {
-    power: 'Power',
-    energy: 'Lifetime energy',
-    'energy-exported': 'Exported energy',
-    'grid-power': 'Grid power',
-    charge: 'Charge',
-    'battery-power': 'Battery power',
-  } as Record<string, string>,
+  roles,
 };
 
 export const recording = {

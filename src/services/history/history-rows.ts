@@ -1,12 +1,16 @@
 // The rows of the tables that hold what was seen over time.
 import * as z from 'zod';
+import { t } from '@/i18n';
 import { isState } from '@/overview/health';
 import type { Condition, DeviceEvent } from '@/overview/history/events';
 import type { Curve, RecordedSample } from '@/overview/history/recording';
 import type { Role, State } from '@/points/roles';
 import { instant, jsonCell, optionalText, textThat } from '../app/cells';
 
-const role = textThat<Role>((text) => /^[a-z][a-z\d-]*$/.test(text));
+const role = textThat<Role>(
+  (text) =>
+    Object.hasOwn(t.events.roles, text) || /^(l|dc)\d+-(volts|line-volts|amps|watts)$/.test(text)
+);
 const decimal = z.string().regex(/^-?\d+(\.\d+)?$/);
 
 const condition: z.ZodType<Condition> = z.discriminatedUnion('kind', [
@@ -24,7 +28,7 @@ const event: z.ZodType<DeviceEvent> = z.object({
   endedAt: instant,
   isStartSeen: z.boolean(),
   isEndSeen: z.boolean(),
-  before: z.record(z.string(), z.string()),
+  before: z.record(role, z.string()),
 });
 
 export const eventRow = z
