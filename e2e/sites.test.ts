@@ -112,9 +112,9 @@ test('two sites at the same addresses stay whole, and one is handed over in thre
   expect(await page.locator('h1, h2').allInnerTexts()).toEqual([
     SECOND,
     t.sites.devices(3),
-    'Acme S5',
+    'Acme S5 unit 2',
     HOSTILE_NAME,
-    t.device.unnamed(HOST),
+    `${t.device.unnamed(HOST)} unit ${METER_UNIT}`,
   ]);
   expect(await page.innerText('body')).toMatch(/SN-B2[^]*Ground fault[^]*SN-B3[^]*5\.30 kW/);
   expect(report).not.toMatch(/SN-A|<img/);

@@ -116,7 +116,7 @@ describe('iOS’s prompt', () => {
     await startScan();
     await showPrompt({ allow: true });
     await waitToSee(t.scan.states.done);
-    expect(shown()).toMatch(holding('254/254', t.scan.found(1)));
+    expect(shown()).toMatch(holding(t.scan.found(1), '254/254'));
   });
 
   test('a refusal is explained, and Try again works after a visit to settings', async () => {
@@ -151,6 +151,7 @@ describe('iOS’s prompt', () => {
     await waitToSee(t.scan.interrupted.denied);
     expect(shown()).toContain(t.network.denied);
     expect(shown()).not.toContain(MUST_ENABLE);
-    expect(shown()).toContain('\n0/254\n');
+    expect(shown()).toContain(' 0/254 ');
+    expect(shown()).not.toContain(t.scan.found(0));
   });
 });

@@ -96,7 +96,7 @@ function Explained({ failure }: { failure: FailedConnect }): ReactNode {
       )}
       {isGateway && (
         <Button
-          kind={isCured ? 'secondary' : 'primary'}
+          kind={answers.length > 0 ? 'secondary' : 'primary'}
           icon="account-tree"
           label={t.sweep.open}
           onPress={findUnits}

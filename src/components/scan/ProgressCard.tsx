@@ -15,6 +15,13 @@ import { BusyDots } from '../Pulse';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
+/** Only a survey that has ended says that there are no devices. */
+function headlineOf({ state, devices }: SurveyState): string {
+  if (state === 'done') return t.scan.found(devices.length);
+  if (devices.length > 0) return t.scan.soFar(devices.length);
+  return state === 'running' ? t.scan.scanning : t.scan.notFinished;
+}
+
 /** What is going on, or afterwards what has been left undone. */
 function remarkOn(survey: SurveyState): string | false {
   const { addresses, hosts } = survey;
@@ -30,10 +37,10 @@ function remarkOn(survey: SurveyState): string | false {
 /** It keeps its height from Start to Done, so that the rows below it stay where they are. */
 export function ProgressCard({ form }: { form: ScanForm }): ReactNode {
   const survey = useSurvey((all) => all);
-  const { state, interruption, devices } = survey;
+  const { state, interruption } = survey;
   const { total, reached, probed } = survey.addresses;
   const isRunning = isSurveying(survey);
-  const headline = (isRunning ? t.scan.soFar : t.scan.found)(devices.length);
+  const headline = headlineOf(survey);
   const ending = (state === 'done' || state === 'cancelled') && t.scan.states[state];
   const remark = remarkOn(survey);
   useKeepAwakeWhile(isRunning);

@@ -15,8 +15,9 @@ export const scan = {
     'A scan only reads, but a device that allows a single client may briefly drop its other one.',
   progress: 'Scan progress',
   states: { done: 'Done', cancelled: 'Stopped' },
-  soFar: (devices: number): string =>
-    devices === 0 ? 'Scanning' : `${count(devices, 'device')} so far`,
+  scanning: 'Scanning',
+  notFinished: 'Not finished',
+  soFar: (devices: number): string => `${count(devices, 'device')} so far`,
   found: (devices: number): string =>
     devices === 0 ? 'No devices found' : `Found ${count(devices, 'device')}`,
   ofHosts: 'hosts',
