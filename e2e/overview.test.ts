@@ -36,7 +36,7 @@ test('after a reload Home has the figures, and the alarm without scrolling', asy
 
   await user.see(t.findings.heading(1));
   await user.control(/Trio 10K, \d\.\d\d\skW, Producing/).waitFor();
-  const last = await user.control(containing(`Too hot, ${troubled.host}`)).boundingBox();
+  const last = await user.control(containing('Too hot, ')).boundingBox();
   const tabBar = await user.page.getByRole('tablist').boundingBox();
   expect(last.y + last.height).toBeLessThanOrEqual(tabBar.y);
 });

@@ -49,6 +49,7 @@ test('a database written by release 0.1.0 opens whole', async () => {
   const vendorBlock = { id: 64900, words: [215] };
   const device = install(controllable({}, [vendorBlock]), [quirks.switchedOff()]);
   await launch();
+  await tap(t.home.settings('1502', '3'));
   expect(typedIn(t.fields.port, t.fields.unitId, t.fields.timeoutMs)).toEqual(['1502', '3', '800']);
 
   await openSaved('10.0.0.9:6607');

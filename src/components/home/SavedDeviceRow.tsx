@@ -25,7 +25,7 @@ function wordsOf({ glance, finding }: DeviceListRow, { at, roundAt }: SiteGlance
   const limitWords = limit && describeLimitBriefly(limit);
   const status = (finding?.id === 'limited' && limitWords) || (trouble ?? own).status;
   const { health } = trouble ?? own;
-  const title = nameOf(device);
+  const [name, unit] = [nameOf(device), ` ${t.device.onUnit(device.connection.unitId)}`];
   const [address, badge] = [
     t.common.address(device.connection),
     t.device.kinds[device.listing.kind],
@@ -46,7 +46,8 @@ function wordsOf({ glance, finding }: DeviceListRow, { at, roundAt }: SiteGlance
   return {
     icon: EQUIPMENT_ICONS[summary?.role ?? equipmentOf(device)],
     tone: health ? HEALTH_TONES[health] : 'primary',
-    title,
+    // The address below says which unit it is.
+    title: name.endsWith(unit) ? name.slice(0, -unit.length) : name,
     figure: own.figure,
     isOld: own.isOld || glance.isOld,
     status,
@@ -54,7 +55,7 @@ function wordsOf({ glance, finding }: DeviceListRow, { at, roundAt }: SiteGlance
     badge,
     footnote: trouble ? address : ages,
     note,
-    label: joined([title, own.figure, status, reason, note, age, address, badge, seen], ', '),
+    label: joined([name, own.figure, status, reason, note, age, address, badge, seen], ', '),
   };
 }
 
