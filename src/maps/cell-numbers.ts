@@ -63,9 +63,19 @@ function parseMarker(text: string, typeName: NumberType): string | null {
   return isRaw ? ofBits(BigInt(number.toFixed())) : null;
 }
 
+/** A space parts two markers, but not the thousands of "65 535" or the registers of "8000 0000". */
+function markerTextsIn(text: string, size: number): string[] {
+  const groups = text.split(' ');
+  if (/^-?\d{1,3}( \d{3})+$/.test(text)) return [groups.join('')];
+  const words = groups.map((group) => /^(?:0x)?([\da-f]{4})h?$/i.exec(group)?.[1]);
+  return size > 1 && words.length === size && words.every(Boolean)
+    ? [`0x${words.join('')}`]
+    : groups;
+}
+
 /** The raw numbers that mean "not available". Null if one is no number of the type. */
 export function parseMarkers(text: string, type: NumberType): string[] | null {
-  const texts = text.split(/[,;]? /);
+  const texts = text.split(/[,;] /).flatMap((each) => markerTextsIn(each, sizeOfType(type)));
   if (texts.length > MAX_MARKERS) return null;
   const markers = texts.map((each) => parseMarker(each, type));
   if (!markers.every((marker) => marker !== null)) return null;

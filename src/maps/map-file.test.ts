@@ -119,7 +119,30 @@ test.each([
   });
 });
 
-test.each(['230V', '15 min', '1/min', 'l/100km', 'm3'])('the unit %s holds no factor', (unit) => {
+const ONE = 'name,table,address,type,unit,offset,not available\nHeat,input,0,';
+
+test.each(['x0.1 V', '10⁻¹ V', '°C/2', '1/16 A', '2.5 W', 'W (10)', '230V', '0.1°C,-1000'])(
+  'the number in the unit of %s is not passed over',
+  (cells) => {
+    expect(errorOf(`${ONE}U16,${cells}`)).toContain('holds a factor of its own');
+  }
+);
+
+test('a factor is taken from a unit with an exponent', () => {
+  expect(imported(`${ONE}U16,0.1 m3/h`).rows).toMatchObject([{ multiplier: '0.1', unit: 'm3/h' }]);
+});
+
+test.each([
+  ['S32', '0x8000 0000', ['-2147483648']],
+  ['U32', 'FFFF FFFF', ['4294967295']],
+  ['U16', '65 535', ['65535']],
+  ['S16', '0x7FFF -1', ['32767', '-1']],
+  ['U32', '9998; 9999', ['9998', '9999']],
+])('a %s marked %s is not available at %j', (type, text, markers) => {
+  expect(imported(`${ONE}${type},,,${text}`).rows).toMatchObject([{ markers }]);
+});
+
+test.each(['0-100%', '1/min', 'l/100km', 'm3', 'W/m²'])('the unit %s holds no factor', (unit) => {
   expect(imported(CLEAN.replace('°C', unit)).rows[1]).toEqual({ ...ROWS[1], unit });
 });
 

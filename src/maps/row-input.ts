@@ -92,10 +92,13 @@ export function parseType(text: string): { type: RowType; bit?: number } | undef
   return type && { type };
 }
 
-/** A fraction or a power of ten. "15 min" is right as it stands, and "230V" may be a rating. */
-const FACTOR_THEN_UNIT = /^(0?[.,]\d+|10*|1e-?\d+) ?([\p{L}°%℃€$][^\d]*\d?)?$/iu;
-/** As in "V/10" and "°C x 10", which multiply at one maker and divide at another. */
-const OTHER_FACTOR = /[x×*/÷^] ?-?10+\b|\b10+ ?[×*^]|\b0[.,]\d/i;
+/** A fraction or a power of ten. Any other number, as in "230V", may be a rating. */
+const FACTOR_THEN_UNIT = /^(0?[.,]\d+|1e-?\d+|10*) ?((?!x)[\p{L}°%℃€$].*)?$/iu;
+/** Numbers that are no factor: "0-100%", "1/min", "m3", "l/100km" and "min-1". */
+const PART_OF_UNIT = /^0(?![.,]\d).*|^1(?=$|\/\p{L})|[a-w][23²³](?!\d)|\/100 ?km|min(\^?-1|⁻¹)/giu;
+
+/** "V/10" and "°C x 2" multiply at one maker, and divide at another. */
+const holdsFactor = (unit: string): boolean => /\p{N}/u.test(unit.replace(PART_OF_UNIT, ''));
 
 /** Manuals give "0.1V" as a unit. Beside the same multiplier, it says one thing twice. */
 function scaleOf(
@@ -103,10 +106,10 @@ function scaleOf(
   unit: string,
   mark: DecimalMark | null
 ): { multiplier: Big; unit: string } | null {
-  const [, number, rest = ''] = (unit !== '1' && FACTOR_THEN_UNIT.exec(unit)) || [];
-  if (!number) return OTHER_FACTOR.test(unit) ? null : { multiplier, unit };
+  if (!holdsFactor(unit)) return { multiplier, unit };
+  const [, number = '', rest = ''] = FACTOR_THEN_UNIT.exec(unit) ?? [];
   const factor = parseDecimal(number, mark);
-  if (typeof factor === 'string' || !canMultiply(factor) || /^x/i.test(rest)) return null;
+  if (typeof factor === 'string' || !canMultiply(factor) || holdsFactor(rest)) return null;
   if (factor.eq(1)) return { multiplier, unit: rest };
   return multiplier.eq(1) || multiplier.eq(factor) ? { multiplier: factor, unit: rest } : null;
 }
@@ -118,12 +121,14 @@ export interface RowContext {
   isTaken?(name: string): boolean;
   /** Null where the writer's custom is not known. */
   decimalMark: DecimalMark | null;
+  /** In Home Assistant a unit changes no value, whatever it says. */
+  isUnitLabel?: boolean;
 }
 
 /** The rules for a named value, the same in the form and in a file. Gives the first problem. */
 export function parseRow(
   given: Partial<RowText>,
-  { isTaken, decimalMark }: RowContext
+  { isTaken, decimalMark, isUnitLabel }: RowContext
 ): Result<MapRow, RowProblem> {
   const text = (field: RowField): string => (given[field] ? oneLine(given[field]) : '');
   const refuse = (
@@ -158,7 +163,9 @@ export function parseRow(
   if (typeof stated === 'string') return refuse('multiplier', stated);
   if (!canMultiply(stated)) return refuse('multiplier', 'unknown');
   if (text('unit').length > MAX_UNIT_LENGTH) return refuse('unit', 'too-long');
-  const scale = scaleOf(stated, text('unit'), decimalMark);
+  const scale = isUnitLabel
+    ? { multiplier: stated, unit: text('unit') }
+    : scaleOf(stated, text('unit'), decimalMark);
   if (!scale) return refuse('unit', 'unclear-factor');
   const { multiplier, unit } = scale;
   if (!isNumberType(type) && !multiplier.eq(1)) {
@@ -193,6 +200,8 @@ export function parseRow(
     if (!isNumberType(type)) return refuse(field, 'not-for-text');
     row[field] = number.toFixed();
   }
+  // Beside a unit of 0.1°C, an offset may count degrees or tenths.
+  if (row.offset && !multiplier.eq(stated)) return refuse('unit', 'unclear-factor');
   if (text('markers') === '') return ok(row);
   if (!isNumberType(type)) return refuse('markers', 'not-for-text');
   const markers = parseMarkers(text('markers'), type);
@@ -216,7 +225,7 @@ export function textOfRow(row: MapRow): RowText {
     order: orderNameOf(row),
     multiplier: isNumberType(row.type) ? row.multiplier : '',
     offset,
-    markers: row.markers?.join(' ') ?? '',
+    markers: row.markers?.join(', ') ?? '',
     atLeast,
     atMost,
     zeroWithin,

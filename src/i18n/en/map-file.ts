@@ -63,6 +63,12 @@ export function skipReason(reason: SkipReason): string {
       return 'Its factor is 0';
     case 'two-factors':
       return 'Two columns scale it differently';
+    case 'other-headings':
+      return 'Its table has other columns. Save that table as a file of its own';
+    case 'factor-in-text':
+      return `“${reason.found}” may be its factor. Give it a multiplier`;
+    case 'inside-another':
+      return `It starts inside “${reason.found}”`;
     case 'length-misfit':
       return `Its length of ${reason.found} does not fit its type`;
     case 'other-numbering':

@@ -1,4 +1,5 @@
 import { POINT_TYPES } from '@/points/point-types';
+import type { Role } from '@/points/roles';
 import { NO_IDENTITY, titleOf } from '@/sunspec/identity';
 import {
   blocksIn,
@@ -6,6 +7,7 @@ import {
   when,
   type Family,
   type FamilyRow,
+  type RoleRule,
   type StateCode,
   type ValueOf,
 } from '../family';
@@ -16,6 +18,8 @@ const STARTS = [57600, 57856, 58368];
 const LARGEST_FLOAT = 3.4028235e38;
 /** An empty battery has been seen to send wild numbers that are no marker. */
 const MAX_WATTS = 50000;
+const MAX_VOLTS = 1500;
+const MAX_PERCENT = 110;
 
 const STATES: StateCode[] = [
   { codes: [0], label: 'Off', state: 'off' },
@@ -39,16 +43,44 @@ function rowsOf(start: number, battery: number): FamilyRow[] {
     // The first was there when the map was recognised.
     return ratedWh > 0 || (battery === 0 && Number.isNaN(ratedWh));
   };
-  const isSane = (valueOf: ValueOf): boolean =>
-    Math.abs(valueOf(nameOf('Battery power', battery)) || 0) <= MAX_WATTS;
+  const upTo = (most: number, name: string, role: Role): RoleRule =>
+    when((valueOf) => Math.abs(valueOf(nameOf(name, battery)) || 0) <= most, role);
   const fixed = { isFixed: true };
   return rowsIn('holding', 'low-first', [
-    [start + 132, 'Battery charge', 'float32', 1, '%', 'charge'],
-    [start + 116, 'Battery power', 'float32', 1, 'W', when(isSane, 'battery-power')],
+    [
+      start + 132,
+      'Battery charge',
+      'float32',
+      1,
+      '%',
+      upTo(MAX_PERCENT, 'Battery charge', 'charge'),
+    ],
+    [
+      start + 116,
+      'Battery power',
+      'float32',
+      1,
+      'W',
+      upTo(MAX_WATTS, 'Battery power', 'battery-power'),
+    ],
     [start + 134, 'Battery state', 'uint32', 1, '', 'battery-state', { states: STATES }],
-    [start + 112, 'Battery voltage', 'float32', 1, 'V', 'battery-volts'],
+    [
+      start + 112,
+      'Battery voltage',
+      'float32',
+      1,
+      'V',
+      upTo(MAX_VOLTS, 'Battery voltage', 'battery-volts'),
+    ],
     [start + 114, 'Battery current', 'float32', 1, 'A'],
-    [start + 130, 'Battery health', 'float32', 1, '%', 'battery-health'],
+    [
+      start + 130,
+      'Battery health',
+      'float32',
+      1,
+      '%',
+      upTo(MAX_PERCENT, 'Battery health', 'battery-health'),
+    ],
     [start + 108, 'Temperature', 'float32', 1, '°C', 'temperature'],
     [start + 110, 'Highest temperature', 'float32', 1, '°C'],
     [start + 118, 'Energy discharged', 'uint64', 1, 'Wh'],

@@ -47,7 +47,7 @@ function nanValueOf(markers: string[], typeName: NumberType): string | null {
   if (first.includes('.')) return null;
   const type = POINT_TYPES[typeName];
   const nanValue = String(BigInt(typeName === 'float32' ? Math.fround(Number(first)) : first));
-  const hidden = parseMarkers(markersOfNanValue(nanValue, typeName)?.join(' ') ?? '', typeName);
+  const hidden = parseMarkers(markersOfNanValue(nanValue, typeName)?.join(', ') ?? '', typeName);
   const highest = type.family === 'float' ? Number.MAX_SAFE_INTEGER : Number(type.max);
   const isRight =
     markers.every((marker) => hidden?.includes(marker)) &&

@@ -160,7 +160,7 @@ function sensorTextOf(node: Mapping, isBinary: boolean): Result<SensorText, Skip
   const markers = node.has('nan_value') ? markersOfNanValue(text('nan_value'), type) : [];
   if (!markers) return unsupported(node, 'nan_value');
   const numbers = Object.entries(NUMBER_KEYS).map(([field, key]) => [field, text(key)] as const);
-  return ok({ ...Object.fromEntries(numbers), ...common, markers: markers.join(' ') });
+  return ok({ ...Object.fromEntries(numbers), ...common, markers: markers.join(', ') });
 }
 
 /** A sensor's value, and those that `virtual_count` adds after it. */
@@ -183,7 +183,7 @@ export function entriesOfSensor(node: Mapping, isBinary: boolean): Entry[] {
     return {
       name: own.name,
       unitId: textOf(node.get('slave') ?? node.get('device_address')) || '1',
-      rowFor: () => parseRow({ ...text.value, ...own }, { decimalMark: '.' }),
+      rowFor: () => parseRow({ ...text.value, ...own }, { decimalMark: '.', isUnitLabel: true }),
     };
   });
 }

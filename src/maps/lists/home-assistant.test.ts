@@ -29,6 +29,7 @@ test('YAML is told by its content where its name does not say', () => {
 
 test.each([
   ['scale: 0.1, offset: -100', [1382], '38.2'],
+  ['unit_of_measurement: 100 ms, offset: 1', [7], '8'],
   ['swap: byte', [0x2efb], '-1234'],
   ['data_type: uint32, swap: byte', [0x0201, 0x0403], '16909060'],
   ['data_type: uint32, swap: word_byte', [0x0403, 0x0201], '16909060'],

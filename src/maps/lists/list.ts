@@ -17,12 +17,15 @@ export const LIST_LIMITS = {
 export type SkipReason =
   | RowProblem
   | { kind: 'formula' | 'bit-field' | 'zero-factor' | 'two-factors' | 'extra-cells' }
+  | { kind: 'other-headings' }
   | {
       kind:
         | 'length-misfit'
         | 'other-numbering'
         | 'other-unit'
         | 'changed-by-column'
+        | 'factor-in-text'
+        | 'inside-another'
         | 'not-a-sensor'
         | 'unknown-key'
         | 'unsupported'

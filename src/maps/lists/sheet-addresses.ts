@@ -28,7 +28,7 @@ interface Context {
 
 /** How one column writes its addresses. */
 export class AddressColumn {
-  /** Some have letters and no 0x, so 0010 may be sixteen. */
+  /** Some have letters or are filled up to four digits, with no 0x, so 0010 may be sixteen. */
   readonly mayBeHex: boolean;
   private readonly isHex: boolean;
   /** Those that the sheet leaves possible. */
@@ -40,15 +40,17 @@ export class AddressColumn {
   ) {
     const firsts = context.lines.map((line) => placeOf(cellOf(line, column))?.first ?? '');
     this.isHex = /hex/i.test(column.heading) && !/de[cz]\b/i.test(column.heading);
-    const hasLetters = firsts.some((first) => /^\d*[a-f][\da-f]*$/i.test(first));
+    const looksHex = firsts.some((first) => /^(\d*[a-f][\da-f]*|0(?!00)\d{3})$/i.test(first));
     const isBare = firsts.some((first) => /^\d+$/.test(first));
     const saysHex = isBare && /\bhex/i.test(context.remarks);
-    this.mayBeHex = !this.isHex && !context.isOwn && (hasLetters || saysHex);
+    this.mayBeHex = !this.isHex && !context.isOwn && (looksHex || saysHex);
     this.numberings = this.possibleNumberings();
   }
 
   private numberOf(text: string, answers: Answers): number | Misread {
     const isHex = this.isHex || (this.mayBeHex && answers.digits !== 'decimal');
+    // A spreadsheet takes the hex number 01E2 for 100, and saves it as 1.00E+02.
+    if (isHex && text.includes('+')) return 'unknown';
     return parseAddress(isHex && /^[\da-f]+$/i.test(text) ? `0x${text}` : text, this.context.mark);
   }
 

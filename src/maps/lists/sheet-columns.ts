@@ -75,6 +75,18 @@ export interface Layout {
 export const cellOf = ({ cells }: Line, column: Column | undefined): string =>
   (column && cells[column.index]) ?? '';
 
+/** Whether a line below the header is a header too, and has the same columns. */
+export function headerIn({ cells }: Line, { columns }: Layout): 'same' | 'other' | null {
+  if (!cells.some((cell) => /ad|reg/i.test(cell) && topicOf(cell) === 'address')) return null;
+  const topics = cells.map(topicOf);
+  if (new Set(topics.filter(Boolean)).size < 3 || cells.some(isNumeral)) return null;
+  const isSame = columns.every(({ heading, index }) => {
+    const topic = topicOf(heading);
+    return topic ? topic === topics[index] : folded(heading) === folded(cells[index] ?? '');
+  });
+  return isSame ? 'same' : 'other';
+}
+
 /** "Type" and "Size" head a type in one list, and a table, R/W or a length in the next. */
 function topicByCells(topic: Topic | undefined, cells: string[]): Topic | undefined {
   const mostly = (test: (cell: string) => unknown): boolean =>

@@ -16,8 +16,8 @@ function onlyOne<Value extends string>(
 
 export const statedTable = (text: string): Table | undefined =>
   onlyOne<Table>(text, {
-    holding: /holding.?reg|holding.{1,5}input/i,
-    input: /input.?reg|input.{1,5}holding/i,
+    holding: /holding.?reg|holding.{1,5}input|\b(fc|fun[ck]tions? ?(code)?):? ?(0x)?0?3\b/i,
+    input: /input.?reg|input.{1,5}holding|\b(fc|fun[ck]tions? ?(code)?):? ?(0x)?0?4\b/i,
     discrete: /discrete.?input/i,
     coil: /^coils\b/i,
   });
@@ -33,6 +33,19 @@ export const statedOrder = (text: string): WordOrder | undefined =>
     'high-first': /high.?word (first|zuerst)/i,
     'low-first': /low.?word (first|zuerst)/i,
   });
+
+/** Whether a text speaks of the word order, and may mean another than this. */
+export function doubtsOrder(text: string, order: WordOrder | undefined): boolean {
+  const other =
+    order === 'low-first'
+      ? /high.?word|big.?endian|\b(ABCD|MSW)\b/i
+      : /low.?(word|first)|little.?endian|swap|\b(CDAB|DCBA|LSW)\b/i;
+  return other.test(text);
+}
+
+/** A factor among words, as in "Voltage (0.1V)", "x10" or "value / 100". */
+export const statesFactor = (text: string): boolean =>
+  /(?:\bx|[×*÷]|(?:^|\s)\/|\bby) ?(?:10+|0[.,]0*1)\b|(?:^|[\s([:])0[.,]0*1(?!\d)/i.test(text);
 
 /** As in "value = raw × factor + offset". */
 export function statedMeaning(text: string, heading: string): ColumnMeaning | undefined {

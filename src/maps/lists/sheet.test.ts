@@ -126,6 +126,44 @@ describe('a maker’s sheet', () => {
     ]);
   });
 
+  test.each([
+    ['digits', 'Name,Address,Type\nA,0000,U16\nB,0010,U16'],
+    ['order', 'Word order: CDAB\nname,table,address,type\nA,input,0,U32'],
+    ['order', 'name,table,address,type\nA,input,0,U32\nAll are low word first'],
+    ['order', 'High word first\nName,Address,Type,Note\nA,0,U32,words swapped'],
+    ['table', 'Name,Address,Type\nInput registers\nA,0,U16\nBattery\nB,1,U16'],
+  ])('is asked about its %s where it gives cause for doubt (%#)', (id, text) => {
+    expect(Object.keys(imported(text, {}, 'holding-registers.csv').asks)).toEqual([id]);
+  });
+
+  test.each([
+    ['Name,Address,Type,Divisor,Note\nB,2,U16,10', 'Its table has other columns'],
+    ['B,2,U16,,value / 10', '“value / 10” may be its factor'],
+    ['B,2,U16,,x0.1', '“x0.1” may be its factor'],
+    ['B (0.1V),2,U16', '“B (0.1V)” may be its factor'],
+    ['B,1,U32', 'It starts inside “A”'],
+    ['B,2,', 'The type is missing'],
+  ])('leaves out %j, which it would get wrong', (lines, reason) => {
+    const text = `High word first\nName,Address,Type,Multiplier,Note\nA,0,U32,0.1,\n${lines}`;
+    expect(imported(text, { table: 'input' })).toMatchObject({
+      rows: [{ name: 'A' }],
+      skipped: [expect.stringContaining(reason)],
+    });
+  });
+
+  test('goes on past a header that is translated or repeated', () => {
+    const text = `Name,Address,Type\nBezeichnung,Adresse,Typ\nA,0,uint32be\nName,Address,Type\nB,2,\nC,3,`;
+    expect(imported(text, { table: 'input' })).toMatchObject({
+      rows: [{ name: 'A' }, { name: 'B', type: 'uint16' }, { name: 'C' }],
+      skipped: [],
+    });
+  });
+
+  test('leaves out a hex address that a spreadsheet took for a power of ten', () => {
+    const text = 'Name,Address (hex),FC,Type\nA,0,3,U16\nB,1.00E+02,3,U16';
+    expect(places(imported(text))).toEqual(['holding 0']);
+  });
+
   test('lists what it cannot give, by name', () => {
     const text = `name,address,type,len,factor,formula
 Swapped,0,uint32sw,2,1,

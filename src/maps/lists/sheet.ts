@@ -1,48 +1,53 @@
-import type { Table } from '@/modbus/tables';
 import { manualAddressOf } from '@/points/manual-address';
-import { WORD_ORDERS } from '@/points/slot';
+import { WORD_ORDERS, type WordOrder } from '@/points/slot';
 import { fail, ok, type Result } from '@/utils/result';
 import { decimalMarkOf, type DecimalMark } from '../cell-numbers';
 import { MAX_MAP_ROWS, type MapRow } from '../map-row';
-import { LIMIT_FIELDS, parseRow, parseTable } from '../row-input';
+import { LIMIT_FIELDS, MAX_NAME_LENGTH, parseRow, parseTable } from '../row-input';
 import type { Answers, Entry, ListProblem, Question, RegisterList, SkipReason } from './list';
 import { addressColumnOf, type AddressColumn } from './sheet-addresses';
-import { isBitsType, isBlank, sheetTypeOf, tableOfFunction, type SheetType } from './sheet-cells';
+import { isBitsType, isBlank } from './sheet-cells';
 import { cellOf, layoutOf, type Column, type Layout, type Topic } from './sheet-columns';
-import { sheetLinesOf, type Line, type SheetLines } from './sheet-lines';
+import { sortLines, type ValueLine } from './sheet-entries';
+import { sheetLinesOf, type SheetLines } from './sheet-lines';
 import { scalingColumnsOf, scalingOf, type ScalingColumn } from './sheet-scaling';
-import { statedOrder, statedTable } from './sheet-statements';
+import { doubtsOrder, statedOrder, statesFactor } from './sheet-statements';
 
 const EXAMPLE_LENGTH = 24;
-const TOTAL = /^((sub|grand )?totals?|sum|summe|gesamt):?$/i;
+const TEXT_TOPICS: (Topic | undefined)[] = ['name', 'description', 'notes', 'aside'];
 const NUMBER_TOPICS: (Topic | undefined)[] = ['multiplier', 'divisor', 'factor', 'offset'];
 
-interface SheetEntry extends Entry {
-  source: Line;
-  /** Its own cell, or else what its section or the file says. Undefined where that is open. */
-  table: string | undefined;
-  type: SheetType | undefined;
-}
+type SheetEntry = Entry & ValueLine;
 
 class Sheet implements RegisterList {
-  readonly entries: SheetEntry[] = [];
-  private readonly byTopic = new Map<Topic | undefined, Column[]>();
+  readonly entries: SheetEntry[];
   private readonly mark: DecimalMark | null;
   private readonly addresses: AddressColumn;
   private readonly scaling: ScalingColumn[];
-  private readonly order: string | undefined;
+  private readonly order: WordOrder | undefined;
   /** What the length column gives for one register: it may count bytes or bits. */
   private readonly lengthStep: number;
   private readonly sharedPlaces = new Set<string>();
+  private readonly misfits = new Map<SheetEntry, SkipReason>();
 
   constructor(
-    { title, delimiter, lines }: SheetLines,
+    lines: SheetLines,
     private readonly layout: Layout,
     fileName: string
   ) {
     const { columns, isOwn } = layout;
-    for (const each of columns) this.byTopic.set(each.topic, [...this.all(each.topic), each]);
-    const remarks = [title, ...this.collect(lines, title, statedTable(fileName))].join('\n');
+    const { title, delimiter } = lines;
+    const { values, remarks } = sortLines(lines, layout, fileName);
+    this.entries = values.map((value) => {
+      const entry: SheetEntry = {
+        ...value,
+        name: value.cells.name ?? value.cells.description ?? '',
+        line: value.source.number,
+        unitId: value.cells.unitId,
+        rowFor: (answers) => this.rowOf(entry, answers),
+      };
+      return entry;
+    });
     const sources = this.entries.map(({ source }) => source);
 
     const numbers = columns.filter(({ topic }) => NUMBER_TOPICS.includes(topic));
@@ -52,14 +57,19 @@ class Sheet implements RegisterList {
     const [usedMark = delimiter === ',' ? '.' : null] = marks;
     this.mark = marks.size > 1 ? null : usedMark;
 
-    const [first, ...others] = this.all('address') as [Column, ...Column[]];
+    const [first, ...others] = columns.filter(({ topic }) => topic === 'address') as [
+      Column,
+      ...Column[],
+    ];
     const context = { lines: sources, remarks, mark: this.mark, isOwn };
     this.addresses = addressColumnOf(first, others, context);
     this.scaling = scalingColumnsOf(layout, sources, title);
-    this.order = statedOrder(title) ?? (isOwn ? 'high-first' : undefined);
+    const order = statedOrder(title) ?? (isOwn ? 'high-first' : undefined);
+    this.order = doubtsOrder(remarks, order) ? undefined : order;
+    if (!isOwn) this.findMisfits();
 
     const steps = this.entries.map(
-      ({ source, type }) => parseInt(this.cell(source, 'length'), 10) / (type?.size ?? NaN)
+      ({ cells, type }) => parseInt(cells.length ?? '', 10) / (type?.size ?? NaN)
     );
     const [step = 1, ...otherSteps] = new Set(steps.filter(Boolean));
     this.lengthStep = otherSteps.length === 0 && [2, 16].includes(step) ? step : 1;
@@ -70,56 +80,34 @@ class Sheet implements RegisterList {
     }
   }
 
-  private all(topic: Topic | undefined): Column[] {
-    return this.byTopic.get(topic) ?? [];
-  }
-
-  /** The first that is filled, of a topic that has several columns. */
-  private cell(line: Line, topic: Topic): string {
-    return cellOf(
-      line,
-      this.byTopic.get(topic)?.find((column) => cellOf(line, column))
-    );
-  }
-
   private placeKeyOf({ table, source }: SheetEntry): string {
     return `${table} ${this.addresses.listed(source)}`;
   }
 
-  /** Takes the entries, and gives the text of the other lines: sections, totals and units. */
-  private collect(lines: Line[], title: string, ofFile: Table | undefined): string[] {
-    const hasTables = this.byTopic.has('table') || this.byTopic.has('function');
-    const remarks: string[] = [];
-    let ofSection = statedTable(title);
-    for (const source of lines) {
-      const cell = (topic: Topic): string => this.cell(source, topic);
-      const filled = source.cells.filter(Boolean);
-      const ownTable = cell('table') || (tableOfFunction(cell('function')) ?? cell('function'));
-      const type = sheetTypeOf(cell('type'));
-      const isTotal = filled.some((each) => TOTAL.test(each));
-      const hasAddress = /^([^([\d]*\d|x?[a-f]{2,4}h?$)/i.test(cell('address')) && !isTotal;
-      if (filled.length === 1 || !(hasAddress || type || parseTable(ownTable))) {
-        remarks.push(filled.join(' '));
-        const stated = statedTable(filled.join(' '));
-        if (stated || filled.length === 1) ofSection = stated;
-        continue;
-      }
-      const entry: SheetEntry = {
-        name: cell('name') || cell('description'),
-        line: source.number,
-        unitId: cell('unitId') || undefined,
-        source,
-        table: hasTables ? ownTable : (ofSection ?? ofFile),
-        type: cell('type') === '' && !this.layout.isOwn ? sheetTypeOf('uint16') : type,
-        rowFor: (answers) => this.rowOf(entry, answers),
-      };
-      this.entries.push(entry);
-    }
-    return remarks;
+  private orderOf({ source, cells, type }: SheetEntry): string | undefined {
+    const own = cells.order ?? type?.order;
+    return own ?? (doubtsOrder(source.cells.join(), this.order) ? undefined : this.order);
   }
 
-  private orderOf({ source, type }: SheetEntry): string | undefined {
-    return this.cell(source, 'order') || (type?.order ?? this.order);
+  /** A maker gives each half of a long number a row, or merges one type's cell over many rows. */
+  private findMisfits(): void {
+    const startOf = (entry?: SheetEntry): number =>
+      Number(entry && this.addresses.listed(entry.source));
+    let long: SheetEntry | undefined;
+    for (const [index, entry] of this.entries.entries()) {
+      const size =
+        (long?.table === entry.table && long?.unitId === entry.unitId && long?.type?.size) || 1;
+      const distance = startOf(entry) - startOf(long);
+      const isOneWord = startOf(this.entries[index + 1]) === startOf(entry) + 1;
+      if (long && distance > 0 && distance < size) {
+        this.misfits.set(entry, {
+          kind: 'inside-another',
+          found: long.name.slice(0, MAX_NAME_LENGTH),
+        });
+      } else if (size > 1 && !entry.cells.type && !entry.cells.length && !isOneWord) {
+        this.misfits.set(entry, { kind: 'missing', field: 'type', found: '' });
+      } else long = entry;
+    }
   }
 
   questionsFor(answers: Answers): Question[] {
@@ -183,9 +171,10 @@ class Sheet implements RegisterList {
   private rowOf(entry: SheetEntry, answers: Answers): Result<MapRow, SkipReason> {
     const { name, source, type, table = answers.table ?? '' } = entry;
     const { mark } = this;
-    const cell = (topic: Topic): string => this.cell(source, topic);
+    const cell = (topic: Topic): string => entry.cells[topic] ?? '';
     const optional = (topic: Topic): string =>
       !this.layout.isOwn && isBlank(cell(topic)) ? '' : cell(topic);
+    if (entry.hasOtherHeadings) return fail({ kind: 'other-headings' });
     // An unquoted 0,1 between commas pushes its 1 into the unit, and the rest to the right.
     const extra = source.cells.slice(this.layout.columns.length);
     if (extra.some(Boolean) || (extra.length > 0 && /^\d+$/.test(cell('unit')))) {
@@ -209,11 +198,14 @@ class Sheet implements RegisterList {
       return fail({ kind: 'length-misfit', found: String(length) });
     }
 
+    const misfit = this.misfits.get(entry);
+    if (misfit) return fail(misfit);
+
     const unit = optional('unit');
     const scaling = scalingOf(source, this.scaling, answers, { mark, unit });
     if (!scaling.ok) return scaling;
     const description = cell('description') === name ? '' : cell('description');
-    return parseRow(
+    const row = parseRow(
       {
         name,
         table: place.value.table ?? table,
@@ -229,6 +221,18 @@ class Sheet implements RegisterList {
       },
       { decimalMark: mark }
     );
+    const found = row.ok && this.unusedFactorOf(entry, row.value);
+    return found ? fail({ kind: 'factor-in-text', found: found.slice(0, MAX_NAME_LENGTH) }) : row;
+  }
+
+  /** Some makers give a whole number's factor only in its name or its remark. */
+  private unusedFactorOf({ source, cells }: SheetEntry, row: MapRow): string | undefined {
+    const isScaled = row.multiplier !== '1' || (cells.multiplier ?? cells.divisor ?? cells.factor);
+    if (this.layout.isOwn || isScaled || !row.type.includes('int')) return undefined;
+    return this.layout.columns
+      .filter(({ topic }) => TEXT_TOPICS.includes(topic))
+      .map((column) => cellOf(source, column))
+      .find(statesFactor);
   }
 }
 
