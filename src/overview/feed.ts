@@ -14,6 +14,7 @@ export interface DcInput {
   use?: 'battery' | 'other';
   /** Its power could not be read. */
   isUnread?: boolean;
+  isNameUnread?: boolean;
 }
 
 /** What one source says about one part. Several sources may describe the same part. */

@@ -82,12 +82,19 @@ export function isHybrid(parts: readonly Part[]): boolean {
 }
 
 /** What an inverter that calls itself running is doing, which at night is not producing. */
-export function runningStateOf(inverter: Part, parts: readonly Part[]): State {
-  const hasBattery = ofRole(parts, 'battery').length > 0;
+export function runningStateOf(inverter: Part, parts: readonly Part[]): State | null {
+  const batteries = ofRole(parts, 'battery');
+  const hasBattery = batteries.length > 0;
   if (!hasBattery && !inverter.runsAllNight) return 'producing';
   const flow = flowOf(parts);
   const [power, discharge] = [numberOf(inverter.values.power) ?? 0, numberOf(flow.battery)];
-  if ((numberOf(flow.solar) ?? power - (discharge ?? 0)) > DARK_WATTS) return 'producing';
+  // With neither figure, all of its power may come from the battery.
+  if (!flow.solar && !flow.battery) {
+    if (batteries.some(({ state }) => state === 'discharging')) return 'discharging';
+    if (batteries.some(({ isOld }) => isOld)) return null;
+  }
+  const solar = numberOf(flow.solar) ?? power - (discharge ?? 0);
+  if (solar > DARK_WATTS) return 'producing';
   const fromBattery = discharge ?? (hasBattery && flow.solar ? power : 0);
   if (fromBattery > 0) return 'discharging';
   if (power > 0) return 'producing';

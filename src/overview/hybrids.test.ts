@@ -1,5 +1,6 @@
 import { describeFlow } from '@/i18n/describe-flow';
 import { describeAlarms } from '@/i18n/describe-overview';
+import { NO_IDENTITY } from '@/sunspec/identity';
 import {
   acModel,
   beside,
@@ -19,6 +20,7 @@ import { hole, refuseWhen, silentUnit } from '@tools/stand-in/quirks';
 import { RegisterMap } from '@tools/stand-in/registers';
 import { flowOf } from './flow';
 import { summaryOf } from './health';
+import { totalsOf } from './site/totals';
 
 withFakeTimers();
 
@@ -72,6 +74,20 @@ describe('a SolarEdge', () => {
     }
   );
 
+  test('does not show its battery as a DC input', async () => {
+    expect((await read(solarEdge())).values).not.toHaveProperty('dc1-watts');
+  });
+
+  test('shows no wild charge', async () => {
+    const { parts } = await read(solarEdge({ 'Battery charge': -3e12 }));
+    expect(summaryOf(parts, 1)).not.toHaveProperty('charge');
+  });
+
+  test('is not called producing while its battery cannot be read', async () => {
+    const { state, flow } = await read(solarEdge(), { quirks: [refusing(57708, 57735)] });
+    expect([state, flow]).toEqual([null, { grid: 250, house: 930 }]);
+  });
+
   test('has no grid where its meter is elsewhere', async () => {
     expect((await read(solarEdge({}, 'Consumption'))).flow).toEqual({ solar: 0, battery: 700 });
   });
@@ -124,6 +140,14 @@ test.each([
 test('a Kostal meter’s 8000 0000 is no energy', async () => {
   const meter = meterModel({ W: 5, TotWhExp: 0x80000000, TotWhImp: 0x80000000 });
   expect((await read(sunSpecOf('KOSTAL', 'KSEM', meter))).values).toEqual({ power: 5 });
+});
+
+test.each([
+  [7000, { grid: 300 }],
+  [0, {}],
+])('a Kostal meter that has exported %i Wh gives the flow %j', async (TotWhExp, flow) => {
+  const meter = meterModel({ W: 300, TotWhImp: 9000, TotWhExp });
+  expect((await read(sunSpecOf('KOSTAL', 'KSEM', meter))).flow).toEqual(flow);
 });
 
 test('a Kostal’s third input is its battery, and no idle string', async () => {
@@ -210,6 +234,12 @@ describe('a Fronius', () => {
     expect((await read(registers)).values['dc1-amps']).toBe(-0.03);
   });
 
+  test('has no solar or battery power where a battery input’s name is refused', async () => {
+    const units = froniusGen24();
+    const quirks = [hole(units[1].slot(160, 'module[2].IDStr').start)];
+    expect((await read(units, { quirks })).flow).toEqual({ grid: -2100, house: 1000 });
+  });
+
   test('gives an old solar power, not a smaller one, where an input is refused', async () => {
     const units = froniusGen24();
     const refused = hole(units[1].slot(160, 'module[1].DCW').start);
@@ -256,6 +286,11 @@ describe('a Sungrow', () => {
       state: 'fault',
       values: { power: 5082, 'l1-amps': 7.4 },
     });
+  });
+
+  test('that is limited by its own map says so, though SunSpec calls it producing', async () => {
+    const models = sunSpecOf('SUNGROW', 'SH10RT', acModel({ W: 5082, St: 4 }, 101));
+    expect((await read(beside(sungrowSh({ State: 0x0080 }), models))).state).toBe('limited');
   });
 
   test.each([sungrowSh, sungrowSg])(
@@ -445,10 +480,24 @@ describe('named values', () => {
     ['float32', [0xff7f, 0xffff], undefined],
     ['int16', [0xffff], -1],
     ['uint16', [0x8000], 32768],
-  ])('of type %s with the words %j give the power %s', async (type, words, watts) => {
-    const power = namedValue('Output', 10, { type, unit: 'W', role: 'power' });
-    expect((await readNamed(words, power)).values.power).toBe(watts);
-  });
+  ])(
+    'of type %s with the words %j give the power %s, in the site’s total too',
+    async (type, words, watts) => {
+      const power = namedValue('Output', 10, { type, unit: 'W', role: 'power' });
+      const { values, parts } = await readNamed(words, power);
+      expect(values.power).toBe(watts);
+      const other = await read(sunSpecOf('Acme', 'S5', acModel({ W: 900 })));
+      const devices = [parts, other.parts].map((each, id) => ({
+        id: String(id),
+        identity: NO_IDENTITY,
+        parts: each,
+      }));
+      expect(totalsOf(devices)).toMatchObject({
+        power: String(900 + (watts ?? 0)),
+        counted: watts ? 2 : 1,
+      });
+    }
+  );
 
   test('do not make a second inverter of a SunSpec one', async () => {
     const registers = sunSpecOf('Acme', 'S5', acModel({ W: 900 })).set('holding', 10, [901]);

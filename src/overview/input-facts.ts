@@ -8,7 +8,9 @@ function batteryFacts(inputs: DcInput[], uses: Use[]): ModelFacts {
   const wattsOf = (use: BatteryInput): (Figure | undefined)[] =>
     inputs.filter((_, index) => uses[index] === use).map(({ watts }) => watts);
   const own = inputs.filter((_, index) => uses[index]);
-  const signed = sumOfFigures(wattsOf('discharging'), wattsOf('charging'));
+  // One direction's 0 W says nothing of the other.
+  const hasBoth = uses.includes('discharging') && uses.includes('charging');
+  const signed = hasBoth ? sumOfFigures(wattsOf('discharging'), wattsOf('charging')) : undefined;
   const power = signed ?? sumOfFigures(wattsOf('either'));
   // The direction that is idle may give 0 V.
   const volts = own.find((input) => Number(input.volts?.exact) > 0)?.volts;
@@ -22,10 +24,14 @@ function batteryFacts(inputs: DcInput[], uses: Use[]): ModelFacts {
 
 /** Divides a model's DC inputs between the inverter and its battery. The inverter's keep their numbers. */
 export function divideInputs(
-  inputs: DcInput[],
+  listed: DcInput[],
   make: Make,
   listsBattery: boolean
 ): Pick<ModelFacts, 'inputs' | 'inputsWithoutBattery'> & { battery: ModelFacts | null } {
+  // An input whose name could not be read may be the battery.
+  const inputs = listed.map((input): DcInput =>
+    input.isNameUnread && make.batteryInputOf && listsBattery ? { isUnread: true } : input
+  );
   const uses = inputs.map((input, index): Use => {
     const use =
       input.use === 'battery' ? 'either' : (make.batteryInputOf?.(input, index + 1) ?? null);

@@ -37,9 +37,14 @@ export function withInputsNumbered(described: DatedFacts[]): DatedFacts[] {
 }
 
 /** The inputs of the first source that gives any, with their solar power, or else the total of all inputs. */
-export function inputsOf(all: DatedFacts[]): Pick<Part, 'values' | 'inputNames'> {
+export function inputsOf(
+  all: DatedFacts[],
+  hasBatteryOnDcSide = false
+): Pick<Part, 'values' | 'inputNames'> {
   const first = all.find(({ inputs }) => inputs?.some(hasValue));
   if (!first) {
+    // The total would show the battery as a string that works all night.
+    if (hasBatteryOnDcSide) return { values: {}, inputNames: {} };
     const { dcTotal = {}, isOld = false } = all.find((each) => hasValue(each.dcTotal ?? {})) ?? {};
     return { values: figuresOf([dcTotal], isOld), inputNames: {} };
   }

@@ -10,7 +10,7 @@ import {
   type ModelKind,
 } from './model-kinds';
 import type { ModelValues } from './model-values';
-import type { PartRole } from './part';
+import { numberOf, type PartRole } from './part';
 
 type Measured = Required<Pick<ModelFacts, 'values' | 'alarms' | 'unread'>>;
 
@@ -79,6 +79,10 @@ export function modelFacts(
   const { gridMeter, hasBatteryOnDcSide } = make;
   const facts = { role, ...acFacts(points, measured, make) };
   if (role === 'inverter') return [{ ...facts, dcTotal, hasBatteryOnDcSide }];
-  const isAtGrid = gridMeter && !gridMeter.option;
+  // Before the house's loads or behind an inverter, a meter only ever counts one way.
+  const countsBothWays = [measured.values.energy, measured.values['energy-exported']].every(
+    numberOf
+  );
+  const isAtGrid = gridMeter && !gridMeter.option && countsBothWays;
   return [{ ...facts, ...(isAtGrid && { isAtGrid, positiveGrid: gridMeter.positive }) }];
 }

@@ -86,10 +86,11 @@ export class ModelValues {
 
   input(prefix: string): DcInput {
     const [port = 'PV'] = this.symbols(`${prefix}PrtTyp`);
-    const power = this.byPath.get(`${prefix}DCW`);
+    const [power, name] = ['DCW', 'IDStr'].map((point) => this.byPath.get(prefix + point));
     return {
       ...(port !== 'PV' && { use: port === 'ESS' ? 'battery' : 'other' }),
       isUnread: power && isUnread(power),
+      isNameUnread: name && isUnread(name),
       name: this.text(`${prefix}IDStr`),
       volts: this.figure(`${prefix}DCV`),
       amps: this.figure(`${prefix}DCA`),

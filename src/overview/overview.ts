@@ -21,10 +21,12 @@ function alarmsOf(all: DatedFacts[]): Alarm[] {
   return alarms.filter((alarm, index) => names.indexOf(nameOf(alarm)) === index);
 }
 
-/** A fault counts whichever source reports it. */
+/** A fault counts whichever source reports it. A maker's own state says more than "producing". */
 function stateOf(all: DatedFacts[]): State | null {
   const states = all.flatMap(({ state }) => state ?? []);
-  return states.includes('fault') ? 'fault' : (states[0] ?? null);
+  if (states.includes('fault')) return 'fault';
+  const own = all.find(({ state, modelId }) => state && modelId === undefined);
+  return (states[0] === 'producing' && own?.state) || (states[0] ?? null);
 }
 
 const rankOf = ({ isOld, comesFirst }: DatedFacts): number =>
@@ -36,7 +38,10 @@ function partOf(described: DatedFacts[], hasBattery: boolean): Part[] {
   if (!main) return [];
 
   const { key, role, title } = main;
-  const inputs = inputsOf(all);
+  const stated = <Key extends keyof DatedFacts>(name: Key): DatedFacts[Key] | undefined =>
+    all.find((facts) => facts[name])?.[name];
+  const hasBatteryOnDcSide = hasBattery && stated('hasBatteryOnDcSide');
+  const inputs = inputsOf(all, hasBatteryOnDcSide);
   const values = all.reduce(
     (earlier, facts) => ({ ...dated(facts.values ?? {}, facts.isOld), ...earlier }),
     inputs.values
@@ -45,8 +50,6 @@ function partOf(described: DatedFacts[], hasBattery: boolean): Part[] {
   const unread = all.flatMap((facts) => facts.unread ?? []);
   const figure = values[mainRole];
   const isOld = figure ? !!figure.isOld : main.isOld || unread.includes(mainRole);
-  const stated = <Key extends keyof DatedFacts>(name: Key): DatedFacts[Key] | undefined =>
-    all.find((facts) => facts[name])?.[name];
   const notes = [
     ...(role === 'meter' ? opposedPhase(values) : []),
     ...(stated('hasPairedInputs') ? [] : idleInputs(values)),
@@ -65,7 +68,7 @@ function partOf(described: DatedFacts[], hasBattery: boolean): Part[] {
       isOld,
       ...(unread.includes('alarm') && { hasUnreadAlarms: true }),
       isAtGrid: stated('isAtGrid'),
-      hasBatteryOnDcSide: hasBattery && stated('hasBatteryOnDcSide'),
+      hasBatteryOnDcSide,
       runsAllNight: stated('runsAllNight'),
       positiveGrid: stated('positiveGrid'),
       // A sign holds only for the source that gave the figure.

@@ -51,7 +51,7 @@ export interface Make extends Pick<RoleReading, 'positiveBattery'> {
   listsAbsentBattery?: boolean;
   /** It lists a single-phase model, whatever its phases. */
   listsOnePhase?: boolean;
-  /** With `option`, only the meter whose Common model says that is at the grid. */
+  /** The meter at the grid has `option` in its Common model, or else has counted both ways. */
   gridMeter?: { positive: RoleReading['positiveGrid']; option?: RegExp };
   /** Asked only where the device lists a storage model. */
   otherUnits?: OtherUnit[];
