@@ -16,6 +16,7 @@ import {
   rememberWordOrder,
   type RegisterRequest,
 } from '@/services/device/registers.service';
+import { HEADER_WORDS } from '@/sunspec/definition';
 import type { Device } from '@/types/device.types';
 import { reportError } from '../useTask';
 import { usePointsPoll } from './usePoll';
@@ -93,8 +94,12 @@ export function useRegisterBrowser(device: Device): RegisterBrowser {
   };
 
   const isAddressRefused = range.ok ? wasRefused : range.problem.address !== undefined;
-  // SunSpec's own registers really lie above 40000.
-  const mayBeManual = isAddressRefused || (form !== 'folded' && device.listing.kind !== 'sunspec');
+  // SunSpec's models really lie above 40000.
+  const start = range.ok ? range.value.address : NaN;
+  const isInModel = device.listing.models.some(
+    ({ address, length }) => start >= address && start < address + HEADER_WORDS + length
+  );
+  const mayBeManual = isAddressRefused || (form !== 'folded' && !isInModel);
   return {
     request,
     range,
