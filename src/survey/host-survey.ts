@@ -87,7 +87,7 @@ export class HostSurvey {
   /** Carries on from where it was stopped. Rejects only when it is cancelled. */
   async run(
     signal: AbortSignal | undefined,
-    { asksEveryUnit = false, endsBy = Infinity }
+    { asksEveryUnit = false, endsBy = Infinity }: { asksEveryUnit?: boolean; endsBy?: number }
   ): Promise<void> {
     const { sockets } = this.context;
     const { most, least } = HOST_TIME_MS;
