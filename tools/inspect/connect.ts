@@ -143,7 +143,7 @@ export async function connectCommand(
   const printAll = adding(print, [
     inspection.kind === 'modbus' ? identityOutput(facts) : null,
     await mapOutput(session, facts, file, wanted.values),
-    wanted.overview ? await overviewOutput(session, feeds) : null,
+    wanted.overview ? await overviewOutput(session, facts, feeds) : null,
   ]);
   if (inspection.kind === 'modbus') return printFollowUp(pool, target, inspection, printAll);
   const across = new ReadAcross(inspection.models, walk.trusted?.blocks);

@@ -1,3 +1,4 @@
+import { solarEdge } from '@testing/hybrids';
 import { StandInDevice } from '../stand-in/device';
 import { loadImageFiles, REFERENCE_DATA, registersOf } from '../stand-in/image-files';
 import { refuseWhen } from '../stand-in/quirks';
@@ -18,6 +19,12 @@ const hotInverter = () =>
     { id: 103, values: { W: 472, W_SF: 1, PhVphA: 2319, V_SF: -1, St: 5, Evt1: 1 << 7 } },
     { id: 203, values: { W: -1340, W_SF: 0 } },
   ]);
+
+test('a SolarEdge that is silent about its battery gives no solar power', async () => {
+  const silent = refuseWhen(({ request }) => request.address >= 57600, 'silence');
+  const { flow } = await resultOf(serving(solarEdge(), 1, [silent]));
+  expect(flow).toEqual({ grid: '250', house: '930' });
+});
 
 test('each part is given with its exact values', async () => {
   expect((await resultOf(serving(hotInverter()))).overview).toEqual([

@@ -16,6 +16,7 @@ import type { Part } from '@/overview/part';
 import { OverviewReader } from '@/overview/reader';
 import type { Figure } from '@/points/roles';
 import type { DeviceSession } from '@/session/device-session';
+import type { Facts } from '@/session/facts';
 import type { Addition } from './output';
 
 /** These only go into the flow. */
@@ -58,14 +59,20 @@ function partLines(part: Part): string[] {
   return [describePartTitle(part) + state, ...details.map((line) => `  ${line}`)];
 }
 
-export async function overviewOutput(session: DeviceSession, feeds: Feed[]): Promise<Addition> {
+export async function overviewOutput(
+  session: DeviceSession,
+  { fingerprint }: Facts,
+  feeds: Feed[]
+): Promise<Addition> {
   const { parts, errors } = await new OverviewReader()
     .read(feeds, (source) => session.read(source))
     .then(
       ({ parts, failures }) => ({ parts, errors: failures.map(describeFailure) }),
       (error: unknown) => ({ parts: [], errors: [describeError(error)] })
     );
-  const flow = exactOf(flowOf(parts, { isPartial: errors.length > 0 }));
+  // A SolarEdge that was silent about its battery may well have one.
+  const isPartial = errors.length > 0 || fingerprint.map === 'silent';
+  const flow = exactOf(flowOf(parts, { isPartial }));
   return {
     data: {
       overview: parts.map(partData),
