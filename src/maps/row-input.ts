@@ -121,7 +121,7 @@ export interface RowContext {
   isTaken?(name: string): boolean;
   /** Null where the writer's custom is not known. */
   decimalMark: DecimalMark | null;
-  /** In Home Assistant a unit changes no value, whatever it says. */
+  /** The unit changes no value, whatever it says, as in Home Assistant. */
   isUnitLabel?: boolean;
 }
 

@@ -24,6 +24,7 @@ import {
 } from '@testing/journeys';
 import * as quirks from '@tools/stand-in/quirks';
 import { RegisterMap } from '@tools/stand-in/registers';
+import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
 
 const map = () =>
   new RegisterMap()
@@ -188,4 +189,13 @@ test("a manual's number is read as typed, and what it may mean is only offered",
   await tap(t.registers.readManual('holding register 10'));
   await pass(100);
   expect(shown()).toMatch(holding('Holding register 10', '65535'));
+});
+
+test("on a SunSpec device a manual's number is explained too, but not inside a model", async () => {
+  await launchConnected(new SunSpecImage([commonModel()]));
+  await tap(t.device.registers);
+  await enter(t.registers.address, 40001);
+  expect(shown()).toContain(t.registers.readManual('holding register 0'));
+  await enter(t.registers.address, 40004);
+  expect(shown()).not.toContain(t.registers.readManual('holding register 3'));
 });

@@ -49,8 +49,8 @@ function QuestionCard({ question, options, chosen, textOf, onAnswer }: CardProps
                 </Text>
               </Row>
               {rows.map((row, index) => (
-                <Row key={index}>
-                  <Text variant="small" tone="muted" numberOfLines={2} style={styles.fills}>
+                <Row key={index} style={styles.sample}>
+                  <Text variant="small" tone="muted" numberOfLines={2} style={styles.name}>
                     {row.name}
                   </Text>
                   {textOf && (
@@ -115,5 +115,8 @@ const useStyles = themedStyles((colors) => ({
   },
   chosen: { borderColor: colors.primary, backgroundColor: tint(colors.primary) },
   fills: { flex: 1 },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  // Beside a long name, or with large text, the value takes the next line.
+  sample: { flexWrap: 'wrap', rowGap: 0 },
+  name: { maxWidth: '100%' },
+  value: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right' },
 }));

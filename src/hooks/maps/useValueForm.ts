@@ -47,8 +47,10 @@ export function useValueForm({ deviceId, row, isNew }: ValueDraft): ValueForm {
     (typed.multiplier ?? typed.offset ?? typed.address) === undefined ? '.' : null;
   const isTaken = (name: string): boolean =>
     name !== row.name && rows.some((each) => each.name === name);
-  const parsed = parseRow(fields, { isTaken, decimalMark });
-  const unnamed = parseRow({ ...fields, name: '-', role: '' }, { decimalMark });
+  // Renaming a value must not change it.
+  const context = { decimalMark, isUnitLabel: fields.unit === row.unit } as const;
+  const parsed = parseRow(fields, { ...context, isTaken });
+  const unnamed = parseRow({ ...fields, name: '-', role: '' }, context);
 
   return {
     fields,
