@@ -191,6 +191,20 @@ test('Scan and the explanation fit a small phone', async () => {
   expect([...faults]).toEqual([]);
 });
 
+test('a plant’s Home and a low inverter’s evidence fit a small phone', async () => {
+  await user.tap(t.home.scan);
+  for (const end of [t.scan.start, t.scan.end]) await user.fill(end, SITE_DEVICES.gateway.host);
+  await user.tap(t.scan.begin);
+  await user.text(t.scan.states.done).waitFor({ timeout: 90_000 });
+  await user.tap(/^Save all/);
+  await user.control(t.watch.start).waitFor();
+  await sweep('Home, a plant', { isTab: true });
+  await user.tap(containing(`, ${t.findings.low}, `));
+  await user.see(t.peers.typical);
+  await sweep('A low inverter beside a peer');
+  expect([...faults]).toEqual([]);
+});
+
 test('Sites, Watch and Share fit a small phone', async () => {
   const { host } = SITE_DEVICES.inverter;
   const siteName = LONG_NAME.slice(0, 60);

@@ -39,7 +39,10 @@ test('from an empty Home, at most six taps save a report that names the weak inv
   preview.site.network.remove(SITE_DEVICES.meter.host);
   await user.tap(t.watch.start);
   await user.see(t.findings.heading(3));
-  const third = await user.control(containing(t.overview.failures['no-answer'])).boundingBox();
+  const rows = await page
+    .getByRole('button', { name: /, SunSpec, Seen / })
+    .evaluateAll((all) => all.map((row) => row.getBoundingClientRect().toJSON()));
+  const third = rows.sort((a, b) => a.y - b.y)[2];
   const tabBar = await page.getByRole('tablist').boundingBox();
   expect((await user.control(t.home.connect).boundingBox()).y).toBeGreaterThan(0);
   expect(third.y + third.height).toBeLessThanOrEqual(tabBar.y);

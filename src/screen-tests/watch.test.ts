@@ -61,7 +61,7 @@ test('those in trouble come first, stay out of the total, and are remembered', a
 
   await readSite();
   const findings = ['3 need attention', 'Ground fault', 'unit 4', 'No answer', 'unit 3'];
-  const list = [...findings, 'Another device', 'unit 5', '3 others', 'unit 1', '5.10 kW'];
+  const list = [...findings, 'Another device', 'unit 5', '3 others', '5.10 kW', 'unit 1'];
   expect(text()).toMatch(holding('\n15.90\nkW\nAC power of 4 of 6 inverters', ...list));
   expect(text()).not.toContain('4.44');
 
@@ -124,6 +124,18 @@ test('a device’s screen and the watch share their reads, and after Stop nothin
   gateway.requests.length = 0;
   await pass(2 * ROUND_MS);
   expect([gateway.requests, phone.awakeLocks.size]).toEqual([[], 0]);
+});
+
+test('a device’s screen that has given up comes back to life when the watch finds the device', async () => {
+  const { units } = await launchWith(fleet(2));
+  const second = units[2];
+  await tap(t.watch.start);
+  await tap(row(2));
+  delete units[2];
+  await waitToSee(t.polling.halted);
+  units[2] = second;
+  await waitToSee('\nLive\n', 2 * ROUND_MS);
+  expect(text()).not.toContain(t.polling.halted);
 });
 
 test('another network makes it wait, a missing permission ends it, and no device is blamed', async () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { t } from '@/i18n';
-import type { Progress } from '@/services/site/read-each';
+import type { Progress } from '@/utils/loops';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';

@@ -14,7 +14,8 @@ import {
   type Export,
 } from '@/services/share/exports.service';
 import type { ExportKind } from '@/services/share/missing';
-import type { Progress, ReadOptions } from '@/services/site/read-each';
+import type { ReadOptions } from '@/services/site/read-each';
+import type { Progress } from '@/utils/loops';
 import type { Device } from '@/types/device.types';
 import { Cancelled, throwIfCancelled } from '@/utils/async';
 import { useReading } from '../site/useReading';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import type { Progress, ReadOptions } from '@/services/site/read-each';
+import type { ReadOptions } from '@/services/site/read-each';
+import type { Progress } from '@/utils/loops';
 import { useKeepAwakeWhile } from '../useKeepAwakeWhile';
 import { useTask } from '../useTask';
 

@@ -1,6 +1,5 @@
 import type { PartRole } from '@/overview/part';
 import type { Role, State } from '@/points/roles';
-import { count } from './plural';
 
 const states: Record<State, string> = {
   producing: 'Producing',
@@ -144,9 +143,4 @@ export const overview = {
     unreadable: 'Not readable',
     'other-device': 'Another device',
   },
-  site: (devices: number, needingAttention: number): string =>
-    count(devices, 'device') +
-    (needingAttention > 0
-      ? ` · ${needingAttention} ${needingAttention === 1 ? 'needs' : 'need'} attention`
-      : ''),
 };
