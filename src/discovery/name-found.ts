@@ -1,6 +1,5 @@
 import { faultOf } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
-import type { ReadWords } from '@/modbus/tables';
 import type { Target } from '@/modbus/target';
 import type { FoundDevice } from './checks/checks';
 import { isUndecided, namedBy, UNASKED, type Fingerprint } from './identify/fingerprint';
@@ -16,20 +15,10 @@ export async function nameFound(
   signal?: AbortSignal
 ): Promise<FoundDevice> {
   const landmark = finding.kind === 'modbus' ? finding.landmark : undefined;
-  const complete = async (at: Target, known: Fingerprint): Promise<Fingerprint> => {
-    const link = backgroundLink(pool, at, signal);
-    let wasCutOff = false;
-    const read: ReadWords = (...request) =>
-      link.read(...request).catch((error: unknown) => {
-        wasCutOff ||= faultOf(error).kind === 'connect';
-        throw error;
-      });
-    const found = await identify({ ...link, read }, { depth: 'full', known, landmark }).catch(
+  const complete = (at: Target, known: Fingerprint): Promise<Fingerprint> =>
+    identify(backgroundLink(pool, at, signal), { depth: 'full', known, landmark }).catch(
       (error: unknown) => faultOf(error) && known
     );
-    // The network's silence is not the device's.
-    return wasCutOff && !namedBy(found) ? { ...found, map: 'unasked' } : found;
-  };
   const foundAt = (at: Target, fingerprint: Fingerprint): FoundDevice => {
     const named = findingOf(fingerprint);
     return { target: at, finding: named.kind === 'modbus' ? { ...named, landmark } : named };

@@ -166,7 +166,11 @@ export class Channel {
         timeoutMs: options.timeoutMs ?? timeoutMs,
         signal,
       });
-      this.replyTimes.note(Date.now() - at, !this.otherClients.isAnswerContested);
+      const registers = answer.reply.ok ? answer.reply.value.length : 0;
+      this.replyTimes.note(
+        { ms: Date.now() - at, registers },
+        !this.otherClients.isAnswerContested
+      );
       if (!answer.isAmbiguous) this.unanswered.forgetUnit(request.unitId);
       report(answer.reply.ok ? { kind: 'ok' } : answer.reply.problem);
       return { ...answer, sent };

@@ -5,7 +5,7 @@ import { collectIdentification, type DeviceIdentification } from './identificati
 import type { Manner } from './manner';
 import { COIL_ON, type Request } from './requests';
 import { sendRead, sendWrite } from './sending';
-import { undisturbed, type Link } from './shared-bridge';
+import { listenForRival, type Line, type Link } from './shared-bridge';
 import type { OpenSocket } from './socket';
 import type { RegisterRange } from './tables';
 import type { TrafficObserver } from './traffic';
@@ -23,7 +23,7 @@ export interface ConnectOptions extends Omit<ChannelSettings, 'timeoutMs'> {
 }
 
 /** A Modbus client with one request in flight. A read reopens its connection; a write never does. */
-export class ModbusClient {
+export class ModbusClient implements Line {
   private readonly requests = new JobQueue();
   private link?: Link;
 
@@ -114,12 +114,12 @@ export class ModbusClient {
     );
   }
 
-  /** Runs `reads`, once more if a reply of theirs may have been meant for another client. */
-  undisturbed<T>(
-    reads: () => Promise<T>,
-    isSelfChecking: (result: T) => boolean = () => false
-  ): Promise<T> {
-    return undisturbed(this.openLink, reads, isSelfChecking);
+  isShared(): boolean {
+    return this.link?.channel.otherClients.isShared ?? false;
+  }
+
+  listenForRival(): Promise<void> {
+    return listenForRival(this.openLink);
   }
 
   /** A request that is in flight fails as if the device had hung up. */

@@ -11,6 +11,7 @@ import {
 } from '@testing/protocol';
 import * as quirks from '@tools/stand-in/quirks';
 import { RegisterMap } from '@tools/stand-in/registers';
+import { undisturbed } from './shared-bridge';
 
 withFakeTimers();
 
@@ -33,7 +34,7 @@ describe.each([
     /** As a session does it: who is there, and then the value. */
     const poll = (address = 52) =>
       run((client) =>
-        client.undisturbed(async () => {
+        undisturbed(client, async () => {
           expect(await client.readHolding(1, 0, 2)).toEqual([7, 7]);
           return client.readInput(1, address, 2);
         })

@@ -3,13 +3,12 @@
 import type { Channel, ChannelSettings } from './channel';
 import { isOwnException, ModbusError } from './errors';
 import type { Reply } from './functions';
+import { REGISTER_MS } from './reply-times';
 
-/** One turn on the bus, in typical reply times: how far behind a stranger's reply ours can be. */
+/** One turn on the bus, in reply times: how far behind a stranger's reply ours can be. */
 const TURN = 1.5;
 /** Our request may wait behind this many of a logger's. */
 const MOST_TURNS = 3;
-/** A register takes about this long at 2400 baud. */
-const REGISTER_MS = 9;
 const MOST_TRIES = 12;
 const VOTES = 3;
 
@@ -19,19 +18,18 @@ export interface Link {
 }
 
 /** If the latest answer was a stranger's, ours follows before the bus is quiet for a turn. */
-async function listenForRival({ channel, settings }: Link): Promise<void> {
+export async function listenForRival({ channel, settings }: Link): Promise<void> {
   const { otherClients } = channel;
   for (let turn = 0; turn < MOST_TURNS && channel.connection?.isOpen; turn++) {
     const { surplus } = otherClients;
-    await otherClients.listen(TURN * channel.replyTimes.typicalMs, settings.signal);
+    await otherClients.listen(TURN * channel.replyTimes.slowMs, settings.signal);
     if (otherClients.surplus === surplus) return;
   }
 }
 
 /** A reply that comes long after its request is a logger's, to a unit that ignored ours. */
-function isPrompt({ replyTimes }: Channel, reply: Reply): boolean {
-  const serialMs = reply.ok ? reply.value.length * REGISTER_MS : 0;
-  return replyTimes.latestMs <= MOST_TURNS * replyTimes.typicalMs + serialMs;
+function isPrompt({ replyTimes: { latest, typicalMs } }: Channel): boolean {
+  return latest.ms <= MOST_TURNS * typicalMs + latest.registers * REGISTER_MS;
 }
 
 /** Sorts as the words do, the first of them counting most. */
@@ -56,7 +54,7 @@ export async function ownReply(link: Link, ask: () => Promise<Reply>): Promise<R
     await listenForRival(link);
     if (otherClients.isAnswerRivalled) continue;
     if (!otherClients.isAnswerContested) return reply;
-    if (isPrompt(link.channel, reply)) {
+    if (isPrompt(link.channel)) {
       const elected = elect([...votes, reply]);
       if (elected) return elected;
       votes.push(reply);
@@ -68,22 +66,27 @@ export async function ownReply(link: Link, ask: () => Promise<Reply>): Promise<R
   throw new ModbusError({ kind: 'bad-reply', reason: 'crowded' });
 }
 
+/** What a series of requests can learn of their endpoint's other clients. */
+export interface Line {
+  isShared(): boolean;
+  listenForRival(): Promise<void>;
+}
+
 /**
  * Runs `reads`, and runs them again if they were the ones to meet another client first. That shows
  * only once our own reply follows the stranger's, so it costs a turn's wait after the last.
  */
 export async function undisturbed<T>(
-  link: Link,
+  line: Line,
   reads: () => Promise<T>,
-  isSelfChecking: (result: T) => boolean
+  isSelfChecking: (result: T) => boolean = () => false
 ): Promise<T> {
-  const { otherClients } = link.channel;
-  if (otherClients.isShared) return reads();
+  if (line.isShared()) return reads();
   const attempt = reads();
   const mayBeStrangers = await attempt.then(
     (result) => !isSelfChecking(result),
     (error: unknown) => isOwnException(error) || !(error instanceof ModbusError)
   );
-  if (mayBeStrangers) await listenForRival(link);
-  return otherClients.isShared ? reads() : attempt;
+  if (mayBeStrangers) await line.listenForRival();
+  return line.isShared() ? reads() : attempt;
 }

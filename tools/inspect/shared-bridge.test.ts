@@ -7,7 +7,9 @@ import { runInspect } from './run';
 withFakeTimers();
 
 async function inspectBehind(bridge, framing: string, afterMs = 0) {
-  const { network } = siteWith(eastron({ Power: 1500 }), [bridge]);
+  const { network } = siteWith(eastron({ Power: 1500 }).set('input', 18, [0, 0, 0, 0, 0, 0]), [
+    bridge,
+  ]);
   network.latencyMs = 3;
   await pass(afterMs);
   const lines = [];
@@ -40,6 +42,20 @@ describe.each([
       }
     );
     await fc.assert(property, { ...SEEDED, numRuns: 25 });
+  });
+
+  test('takes no block of the logger’s for its own, though a long reply takes longer', async () => {
+    const logger = { unitId: 1, table: 'input', address: 0, count: 24, everyMs: 1500 };
+    const powers = new Set();
+    for (let afterMs = 500; afterMs < 1500; afterMs += 25) {
+      const result = await inspectBehind(
+        bridge({ replyMs: 40, registerMs: 2, logger }),
+        framing,
+        afterMs
+      );
+      powers.add(result.overview[0].values.power);
+    }
+    expect([...powers]).toEqual(['1500']);
   });
 
   test('is said to have another client', async () => {

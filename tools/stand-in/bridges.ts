@@ -7,6 +7,8 @@ import { isExceptionFrame, readRequest, textbookReply } from './wire';
 export interface BusTiming {
   /** How long a unit takes to answer: all alike, or by unit ID. */
   replyMs?: number | ((unitId: number) => number);
+  /** What each register of a reply adds to that. */
+  registerMs?: number;
   /** How long an absent unit holds the bus. */
   absentMs?: number;
   /** Its units ignore a read outside their map, which then holds the bus as an absent unit does. */
@@ -38,10 +40,12 @@ class Bus {
   constructor(private readonly timing: BusTiming) {}
 
   carry(exchange: Exchange, done: () => void): void {
-    const { replyMs = 20, absentMs = 0 } = this.timing;
+    const { replyMs = 20, registerMs = 0, absentMs = 0 } = this.timing;
     const unitMs = typeof replyMs === 'number' ? replyMs : replyMs(exchange.request.unitId);
     const now = Date.now();
-    const heldMs = staysUnanswered(exchange, this.timing) ? absentMs : unitMs;
+    const heldMs = staysUnanswered(exchange, this.timing)
+      ? absentMs
+      : unitMs + registerMs * exchange.request.count;
     this.freeAt = Math.max(now, this.freeAt) + heldMs;
     if (this.freeAt === now && this.queued === 0) return done();
     this.deepestQueue = Math.max(this.deepestQueue, ++this.queued);

@@ -1,13 +1,22 @@
 import { unlessRefused } from '@/maps/family';
 import { readMapIdentity } from '@/maps/recognise';
 import { isOwnException } from '@/modbus/errors';
+import { undisturbed } from '@/modbus/shared-bridge';
 import type { ReadWords, RegisterRange } from '@/modbus/tables';
 import { ReadLimit } from '@/points/read-limit';
 import type { ModelRef } from '@/sunspec/definition';
 import { ModelMoved } from '@/sunspec/header';
 import { readIdentity } from '@/sunspec/identity';
 import { walkModels, type ModelList } from '@/sunspec/walk';
-import { foundIn, isFound, namedBy, UNASKED, type Evidence, type Fingerprint } from './fingerprint';
+import {
+  foundIn,
+  identityBy,
+  isFound,
+  namedBy,
+  UNASKED,
+  type Evidence,
+  type Fingerprint,
+} from './fingerprint';
 import { Interview, TO_IDENTIFY } from './interview';
 import type { UnitLink } from './link';
 import { USUAL_BASE } from './probe';
@@ -157,8 +166,13 @@ class Identification {
 }
 
 /** Asks a unit who it is. Rejects with a `ModbusError` where no device answers. */
-export async function identify(link: UnitLink, options: IdentifyOptions): Promise<Fingerprint> {
-  const identification = new Identification(link, options);
-  await identification[options.depth]();
-  return identification.fingerprint;
+export function identify(link: UnitLink, options: IdentifyOptions): Promise<Fingerprint> {
+  const ask = async (): Promise<Fingerprint> => {
+    const identification = new Identification(link, options);
+    await identification[options.depth]();
+    return identification.fingerprint;
+  };
+  // Through a bridge, a logger's reply can pass for a map's serial number, but not for the known one.
+  const known = identityBy(options.known ?? UNASKED, 'map')?.serial;
+  return undisturbed(link, ask, (found) => identityBy(found, 'map')?.serial === known);
 }

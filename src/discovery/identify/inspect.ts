@@ -7,7 +7,7 @@ import { ReadLimit } from '@/points/read-limit';
 import type { Identity } from '@/sunspec/identity';
 import type { ModelList } from '@/sunspec/walk';
 import { isAmong, MARKERS, type Landmark } from '../units/landmarks';
-import { foundIn, identityBy, isFound, type Fingerprint } from './fingerprint';
+import { foundIn, identityBy, type Fingerprint } from './fingerprint';
 import { identify } from './identify';
 import { unitLink } from './link';
 import { listModels } from './list-models';
@@ -83,11 +83,8 @@ function inspectOnce(
       return (list = await listModels(read, client, base, limit));
     };
     onStage?.('identifying');
-    const ask = async (): Promise<Fingerprint> => {
-      const first = await identify(link, { depth: 'quick', known, landmark, walk });
-      return options.depth === 'full' ? identify(link, { depth: 'full', known: first }) : first;
-    };
-    const found = await client.undisturbed(ask, ({ sunspec }) => isFound(sunspec));
+    let found = await identify(link, { depth: 'quick', known, landmark, walk });
+    if (options.depth === 'full') found = await identify(link, { depth: 'full', known: found });
     const finding = findingOf(found, list);
     return finding.kind === 'modbus' && landmark && found.sunspec === 'silent'
       ? { ...finding, landmark }

@@ -137,6 +137,8 @@ export class Interview {
     } catch (error) {
       if (isDenial(faultOf(error))) throw error;
       if (!this.hasAnswered) throw this.failure;
+      // The network's silence is not the device's.
+      return 'unasked';
     }
     return questions.areAllAnswered ? 'absent' : 'silent';
   }
