@@ -3,7 +3,6 @@ import { readingOf, type PointReading } from '@/points/decode';
 import type { PointDefinition } from '@/points/point';
 import { isText, POINT_TYPES } from '@/points/point-types';
 import { RAW_WORD, type Span } from '@/points/slot';
-import { FIRST_VENDOR_MODEL_ID } from '@/sunspec/fit';
 import type { Identity } from '@/sunspec/identity';
 import { spanOf } from '@/sunspec/layout';
 import type { KnownDevice } from '@/types/device.types';
@@ -13,24 +12,22 @@ import { Secrets } from './secrets';
 
 const ADDRESS_TYPES = ['ipaddr', 'ipv6addr', 'eui48'];
 const PRIVATE_NAME =
-  /serial|password|location|\b(s\/?n|ip|mac|imei|ssid|url|lat(itude)?|long(itude)?|gateway|netmask)\b/i;
-/** SunSpec's models of network settings, whose texts are addresses, host names and logins. */
-const NETWORK_MODELS = { first: 10, last: 19 };
+  /serial|pass(word|code|phrase)|location|\b(s\/?n|ser n(o|r|um)|ip|mac|imei|imsi|iccid|[gu]uid|ssid|url|key|cert|gps|altitude|lat(itude)?|lon(g|gitude)?|gateway|netmask)\b/i;
+/** The texts of these name the product, its inputs and its alarms. Any other may name the Wi-Fi or the street. */
+const MODELS_WITH_PUBLIC_TEXTS = [1, 160, 701, 714];
 
 type Place = Span & { table: Table };
 
 function isPrivate({ name, label, type }: PointDefinition): boolean {
-  return (
-    ADDRESS_TYPES.includes(type) || PRIVATE_NAME.test(`${name} ${label ?? ''}`.replace(/_/g, ' '))
-  );
+  const words = `${name} ${name.replace(/([a-z])([A-Z\d])/g, '$1 $2')} ${label ?? ''}`;
+  return ADDRESS_TYPES.includes(type) || PRIVATE_NAME.test(words.replace(/_/g, ' '));
 }
 
 const textsIn = ({ readings }: Part): PointReading[] =>
   readings.filter(({ slot }) => isText(POINT_TYPES[slot.point.type]));
 
-/** A maker's own texts may say anything, such as the name of the Wi-Fi or the street. */
-const hasPrivateTexts = ({ model: { id } }: ModelPart): boolean =>
-  id >= FIRST_VENDOR_MODEL_ID || (id >= NETWORK_MODELS.first && id <= NETWORK_MODELS.last);
+const hasPrivateTexts = ({ model }: ModelPart): boolean =>
+  !MODELS_WITH_PUBLIC_TEXTS.includes(model.id);
 
 function search(image: RegisterImage, secrets: Secrets): Place[] {
   return image
@@ -53,8 +50,10 @@ const keysIn = (image: RegisterImage): string[] =>
 /** The words that no definition and no map describes. */
 function unknownIn(reading: DeviceReading): string[] {
   const slots = partsOf(reading).flatMap(({ readings }) => readings.map(({ slot }) => slot));
-  // A model's pads are in no reading.
-  const models = reading.models.map(({ model }): Place => ({ table: 'holding', ...spanOf(model) }));
+  // A model's pads are in no reading. Words of one that failed can have come with a named value.
+  const models = reading.models
+    .filter(({ problem }) => !problem)
+    .map(({ model }): Place => ({ table: 'holding', ...spanOf(model) }));
   const known = new Set([
     ...[...models, ...slots].flatMap(keysOf),
     ...(reading.map ? keysIn(reading.map.recognisedBy) : []),

@@ -291,6 +291,20 @@ describe('an anonymous snapshot', () => {
     expect(blocks.flatMap(({ words }) => wordsOf(words)).filter(Boolean)).toEqual([1005]);
   });
 
+  test('withholds a standard model’s free text, a certificate and an altitude', async () => {
+    const registers = new SunSpecImage([
+      commonModel(),
+      { id: 122, values: { TmSrc: 'MillLane' } },
+      { id: 305, values: { Alt: 1234 } },
+      { id: 8, words: [1, 2, 0xbeef, 0xcafe] },
+    ]);
+    const { models, blocks } = await (await connected(registers)).take({ isAnonymous: true });
+    expect(models.flatMap(({ withheld }) => withheld)).toEqual(
+      expect.arrayContaining(['TmSrc', 'Alt'])
+    );
+    expect(JSON.stringify(blocks)).not.toMatch(/4d69 6c6c|04d2|beef|cafe/i);
+  });
+
   test('finds an address in any text, and takes no number for one', async () => {
     const registers = new SunSpecImage([
       commonModel({ Md: 'Hub 192.168.7.20', Vr: '01.02.02.00' }),
