@@ -31,6 +31,8 @@ export interface LimitControl {
   model: ModelRef | null;
   /** In the order in which they are written. */
   paths: Partial<Record<LimitRole, string>>;
+  /** The holding registers of the percentage and the switch. */
+  addresses: readonly number[];
   switchCodes: readonly [off: number, on: number];
   /** A new percentage may wait until the switch is written, even if that is on already. */
   rewritesSwitch: boolean;
@@ -43,6 +45,8 @@ export interface LimitControl {
 }
 
 interface LimitModel extends Pick<LimitControl, 'paths' | 'delays'> {
+  /** Of the percentage and the switch, from the model's ID. */
+  offsets: readonly number[];
   witness: [modelId: number, path: string];
 }
 
@@ -55,6 +59,7 @@ const LIMIT_MODELS = new Map<number, LimitModel>([
     {
       paths: { percent: PERCENT, timer: 'WMaxLimPct_RvrtTms', switch: 'WMaxLim_Ena' },
       delays: ['WMaxLimPct_WinTms', 'WMaxLimPct_RmpTms'],
+      offsets: [5, 9],
       witness: [122, 'StActCtl'],
     },
   ],
@@ -69,6 +74,7 @@ const LIMIT_MODELS = new Map<number, LimitModel>([
         switch: 'WMaxLimPctEna',
       },
       delays: [],
+      offsets: [15, 14],
       witness: [701, 'ThrotSrc'],
     },
   ],
@@ -80,32 +86,25 @@ const officialSource = (model: ModelRef, paths: readonly string[]): PointSource 
 function modelControls(set: readonly ModelRef[], habits: ControlHabits): LimitControl[] {
   const modelOf = (modelId: number): ModelRef | null =>
     set.find(({ id }) => id === modelId) ?? null;
-  return [...LIMIT_MODELS].flatMap(
-    ([
-      id,
-      {
-        paths,
-        delays,
-        witness: [statusId, path],
-      },
-    ]) => {
-      const [model, status] = [modelOf(id), modelOf(statusId)];
-      const rule = setpointRule(model, PERCENT);
-      if (!model || !rule) return [];
-      return {
-        key: String(id),
-        source: officialSource(model, [...Object.values(paths), ...delays]),
-        model,
-        paths,
-        switchCodes: [0, 1],
-        rewritesSwitch: Boolean(rule.waitsForSwitch && !habits.sparesSwitch),
-        delays,
-        ratings: ratingSources(rule, model, set),
-        witness: status && { source: officialSource(status, [path]), path },
-        habits,
-      };
-    }
-  );
+  return [...LIMIT_MODELS].flatMap(([id, { paths, delays, offsets, witness }]) => {
+    const [statusId, path] = witness;
+    const [model, status] = [modelOf(id), modelOf(statusId)];
+    const rule = setpointRule(model, PERCENT);
+    if (!model || !rule) return [];
+    return {
+      key: String(id),
+      source: officialSource(model, [...Object.values(paths), ...delays]),
+      model,
+      paths,
+      addresses: offsets.map((offset) => model.address + offset),
+      switchCodes: [0, 1],
+      rewritesSwitch: Boolean(rule.waitsForSwitch && !habits.sparesSwitch),
+      delays,
+      ratings: ratingSources(rule, model, set),
+      witness: status && { source: officialSource(status, [path]), path },
+      habits,
+    };
+  });
 }
 
 function mapControls({ id, markers, powerLimit }: Family): LimitControl[] {
@@ -123,6 +122,7 @@ function mapControls({ id, markers, powerLimit }: Family): LimitControl[] {
       source: sourceOf('limit', powerLimit.rows, true),
       model: null,
       paths: { percent: percent.name, ...(onOff && { switch: onOff.name }) },
+      addresses: powerLimit.rows.map(({ address }) => address),
       switchCodes: [off, on],
       rewritesSwitch: false,
       delays: [],

@@ -7,10 +7,10 @@ import { loadImageFiles, registersOf } from '@tools/stand-in/image-files';
 import { commonModel, SunSpecImage } from '@tools/stand-in/sunspec-image';
 import { limitControlsOf } from './controls';
 import { limitAs, parseLimit } from './input';
-import { limitTarget, removalOf, stepsTo } from './plans';
+import { canTime, limitTarget, removalOf, stepsTo } from './plans';
 import { proofAfter } from './proof';
 import { beginRemoving, beginSetting, finish, follow, openLimitIn } from './record';
-import { canTime, limitIn, readLimitState } from './state';
+import { limitIn, readLimitState } from './state';
 
 const MOMENT = { fullWatts: 10000, wattsBefore: 8000, setAt: 0 };
 

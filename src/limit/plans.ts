@@ -37,8 +37,19 @@ function fallbackFor(state: LimitState, found: LimitValues): LimitValues {
 }
 
 /**
- * What the registers must hold for a limit that lasts `seconds`, or for good at 0. 100% lifts any. `found` is what
- * they held before this phone's first limit.
+ * Whether a limit can be timed: the device gives its timer and all that decides what follows it.
+ * Model 123 has no fallback, so its timer would lift a grid operator's lasting limit along with ours.
+ */
+export function canTime(state: LimitState, found = state.values): boolean {
+  const { control, values } = state;
+  if (!('timer' in values)) return false;
+  if (!control.paths.fallbackSwitch) return fallbackFor(state, found) === NO_FALLBACK;
+  return rolesIn(NO_FALLBACK).every((role) => role in values);
+}
+
+/**
+ * What the registers must hold for a limit that lasts `seconds`, or for good at 0. 100% lifts any.
+ * `found` is what they held before this phone's first limit.
  */
 export function limitTarget(
   state: LimitState,
@@ -127,13 +138,14 @@ export function stepsTo(
     const isRewritten = role === 'switch' && value === ON && rewritesSwitch;
     if (!reading || value === undefined || (value === held[role] && !isRewritten)) continue;
     const typed = String(isSwitch(role) ? switchCodes[value] : value);
+    const blank = role === 'percent' ? habits.blankPercent : undefined;
     const step = writeStep(
-      { source, model, reading },
+      { source, model, reading, blank },
       typed,
       habits.writeFunction ?? writeFunction
     );
     if (!step.ok) return step;
-    steps.push(role === 'percent' ? { ...step.value, blank: habits.blankPercent } : step.value);
+    steps.push(step.value);
   }
   return ok(steps);
 }

@@ -41,6 +41,7 @@ interface Claim {
   fullWatts: number | null;
   wattsBefore: number | null;
   setAt: number;
+  seconds: number;
   proof: Proof;
 }
 
@@ -49,6 +50,10 @@ export const wattsOf = ({
   fullWatts,
 }: Pick<Claim, 'percent' | 'fullWatts'>): number | null =>
   fullWatts === null ? null : (percent * fullWatts) / 100;
+
+/** Whether the device's timer may have run out. */
+export const isDue = ({ seconds, setAt }: Claim, at: number): boolean =>
+  seconds > 0 && at >= setAt + seconds * 1000;
 
 function evidenceOf(claim: Claim, sighting: Sighting, delay: number): Proof['kind'] {
   const { watts, isThrottled, namesLimit, at } = sighting;
@@ -66,9 +71,9 @@ function evidenceOf(claim: Claim, sighting: Sighting, delay: number): Proof['kin
   return isAtLimit ? 'stored' : 'power-below';
 }
 
-/** A proof stands through clouds and night, and falls only to power above the limit. */
+/** A proof stands through clouds and night. It falls to power above the limit, and with the timer. */
 export function proofAfter(claim: Claim, sighting: Sighting, delay: number): Proof {
   const kind = evidenceOf(claim, sighting, delay);
-  const stands = isInForce(claim.proof) && kind !== 'power-above';
+  const stands = isInForce(claim.proof) && !isDue(claim, sighting.at) && kind !== 'power-above';
   return stands || kind === claim.proof.kind ? claim.proof : { kind, at: sighting.at };
 }

@@ -1,5 +1,5 @@
 import type { LimitRole } from './controls';
-import { proofAfter, type Proof, type Sighting } from './proof';
+import { isDue, proofAfter, type Proof, type Sighting } from './proof';
 import {
   limitIn,
   NO_LIMIT,
@@ -135,10 +135,10 @@ export function hasFinishedAfterAll({ stage, setAt }: PowerLimit, limits: PowerL
   return stage !== 'set' && (now?.stage === 'set' || now?.end?.kind === 'removed');
 }
 
-function endOf({ seconds, setAt, wanted }: PowerLimit, state: LimitState, at: number): LimitEnd {
+function endOf(limit: PowerLimit, state: LimitState, at: number): LimitEnd {
   const now = limitIn(state);
-  const isDue = seconds > 0 && at >= setAt + seconds * 1000;
-  if (isDue && (now === NO_LIMIT || now === wanted.fallbackPercent)) return 'expired';
+  if (isDue(limit, at) && (now === NO_LIMIT || now === limit.wanted.fallbackPercent))
+    return 'expired';
   return now === NO_LIMIT ? 'lifted' : 'replaced';
 }
 

@@ -1,4 +1,5 @@
-import type { PointReading } from '@/points/decode';
+import { readingOf, type PointReading } from '@/points/decode';
+import { sizeOf } from '@/points/slot';
 import type { ReadPoints } from '@/sunspec/setpoints';
 import type { LoggedStep } from '@/types/write.types';
 import { DER_CONTROLS_ID, LIMIT_ROLES, type LimitControl, type LimitRole } from './controls';
@@ -29,7 +30,7 @@ export const isSwitch = (role: LimitRole): boolean =>
 export const numberIn = (reading: PointReading | undefined): number | undefined =>
   reading?.value.kind === 'present' ? Number(reading.value.exact) : undefined;
 
-/** The state that these readings show. Of two readings of one point, the first counts. */
+/** The state that these readings show. */
 export function stateOf(control: LimitControl, all: readonly PointReading[]): LimitState {
   const at = (path?: string): PointReading | undefined =>
     all.find(({ slot }) => slot.path === path);
@@ -47,12 +48,28 @@ export function stateOf(control: LimitControl, all: readonly PointReading[]): Li
   return state;
 }
 
-/** The state as the read-backs of these writes showed it. */
-export function stateAfter(before: LimitState, tried: readonly LoggedStep[]): LimitState {
-  const readBack = tried.flatMap(({ entry, seen }) => (entry.outcome !== 'not-sent' && seen) || []);
+/** The state once its registers hold the words of these readings, of whatever type they are. */
+export function stateWith(before: LimitState, changes: readonly PointReading[]): LimitState {
   const { control, readings, delay } = before;
-  return { ...stateOf(control, [...readBack, ...Object.values(readings)]), delay };
+  const held = new Map<number, number | undefined>();
+  for (const { slot, words } of [...Object.values(readings), ...changes]) {
+    for (let at = slot.start; at < slot.end; at++) held.set(at, words?.[at - slot.start]);
+  }
+  const now = Object.values(readings).map(({ slot, sf }) => {
+    const words = Array.from({ length: sizeOf(slot) }, (_, offset) =>
+      held.get(slot.start + offset)
+    );
+    return readingOf(slot, words.every((word) => word !== undefined) ? words : null, sf);
+  });
+  return { ...stateOf(control, now), delay };
 }
+
+/** The state as the read-backs of these writes showed it. */
+export const stateAfter = (before: LimitState, tried: readonly LoggedStep[]): LimitState =>
+  stateWith(
+    before,
+    tried.flatMap(({ entry, seen }) => (entry.outcome !== 'not-sent' && seen) || [])
+  );
 
 /** The registers that differ between two readings of one control. */
 export const changedRoles = (before: LimitState, now: LimitState): LimitRole[] =>
@@ -69,13 +86,6 @@ function isUsable({ control, readings, values }: LimitState): boolean {
   if (control.model) return typeof readings.percent?.sf === 'number';
   return rolesIn(control.paths).every((role) => role in values);
 }
-
-/** Whether a limit can be timed: the device gives its timer, and all that decides what follows it. */
-export const canTime = ({ control, values }: LimitState): boolean =>
-  'timer' in values &&
-  (['fallbackPercent', 'fallbackSwitch'] as const).every(
-    (role) => role in values || !control.paths[role]
-  );
 
 /** Without the percentage, where that may be a write-only point's blank. */
 export function trusted({ habits }: LimitControl, values: LimitValues): LimitValues {

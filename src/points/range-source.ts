@@ -1,8 +1,9 @@
-import { isOwnException } from '@/modbus/errors';
-import { holdsBits, type RegisterRange } from '@/modbus/tables';
+import { faultOf, isOwnException } from '@/modbus/errors';
+import { holdsBits, type ReadWords, type RegisterRange } from '@/modbus/tables';
 import { readingOf, type PointReading } from './decode';
 import { plainPoint, type PointDefinition } from './point';
 import { POINT_TYPES } from './point-types';
+import { refusalOf } from './refusal';
 import { RAW_WORD, slotAt, type Slot, type WordOrder } from './slot';
 import type { PointSource } from './source';
 
@@ -77,26 +78,43 @@ export function rangeSource(
   };
 }
 
-/** A range's first value as a point that the device may refuse to give, as it does a write-only one. */
+/** Null where the device refuses the words, or ignores them while it answers one of `witnesses`. */
+async function wordsUnlessWithheld(
+  read: ReadWords,
+  own: RegisterRange,
+  witnesses: readonly RegisterRange[]
+): Promise<number[] | null> {
+  let silence: unknown;
+  for (const range of [own, ...witnesses]) {
+    try {
+      const words = await read(range.address, range.count, range.table);
+      return range === own ? words : null;
+    } catch (error) {
+      if (isOwnException(error)) return null;
+      if (!refusalOf(faultOf(error))) throw error;
+      silence ??= error;
+    }
+  }
+  throw silence;
+}
+
+/** A range's first value as a point that the device may not give, as it does not a write-only one. */
 export function unreadPoint(
   range: RegisterRange,
   format: Format,
-  wordOrder: WordOrder
+  wordOrder: WordOrder,
+  witnesses: readonly RegisterRange[]
 ): { source: PointSource; reading: PointReading } | null {
   const [slot] = slotsOf(range, format, wordOrder);
   if (!slot?.isWritable) return null;
+  const own = { ...range, count: slot.point.size };
+  const others = witnesses.filter(
+    ({ table, address }) => table !== own.table || address !== own.address
+  );
   const source: PointSource = {
     key: `unread ${slot.table} ${slot.start} ${slot.point.size} ${format} ${wordOrder}`,
     open: () => ({
-      read: async (read) => {
-        const words = await read(slot.start, slot.point.size, slot.table).catch(
-          (error: unknown) => {
-            if (isOwnException(error)) return null;
-            throw error;
-          }
-        );
-        return [readingOf(slot, words)];
-      },
+      read: async (read) => [readingOf(slot, await wordsUnlessWithheld(read, own, others))],
     }),
   };
   return { source, reading: readingOf(slot, null) };

@@ -5,7 +5,7 @@ import { encodeReading, type ValueProblem } from './encode';
 
 /** The write that gives a point the typed value. `writeFunction` is for a single register. */
 export function writeStep(
-  { source, reading, model }: WritablePoint,
+  { source, reading, model, blank }: WritablePoint,
   typed: string,
   writeFunction: WriteFunction
 ): Result<WriteStep, ValueProblem> {
@@ -14,5 +14,5 @@ export function writeStep(
   const wanted = encoded.value;
   const forRegisters = wanted.words.length > 1 ? 16 : writeFunction;
   const functionCode = wanted.slot.table === 'coil' ? 5 : forRegisters;
-  return ok({ source, reading, model, wanted, functionCode });
+  return ok({ source, reading, model, blank, wanted, functionCode });
 }

@@ -152,7 +152,7 @@ test('the report has the recorded power against the limit, and Delete warns of t
   await limitTo(70);
   await pass(20000);
   await tap(t.device.deleteDevice);
-  expect(shown()).toContain(words.outlivesDevice);
+  expect(shown()).toContain(words.outlives(['Acme S5']));
   await answer(t.common.cancel);
 
   await tap(t.share.device);

@@ -151,6 +151,22 @@ test('write-only: a raw register that cannot be read can still be written', asyn
   expect(writeLog()).toMatchObject([{ outcome: 'write-only', oldWords: null }]);
 });
 
+test('write-only: so can one that stays silent, while the device answers another', async () => {
+  const device = await openRegister();
+  const isUnanswered = ({ request }) => !request.values && request.address !== 0;
+  device.quirks = [quirks.refuseWhen(isUnanswered, 'silence')];
+  await readRegisters(1, 1);
+  await waitToSee(t.write.unread(1));
+  await tap(t.write.unread(1));
+  await enter(NEW_VALUE, 7);
+  await tap(t.write.write);
+  await waitToSee('unit 1?');
+  await confirmWrite();
+  await outcome();
+  expect(device.writes).toMatchObject([{ address: 1, values: [7] }]);
+  expect(writeLog()).toMatchObject([{ outcome: 'write-only', oldWords: null }]);
+});
+
 test.each([1, 'silence'])(
   'only-function-16: after %s, function 16 is offered and kept',
   async (refusal) => {

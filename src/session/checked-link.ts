@@ -54,6 +54,11 @@ export class CheckedLink {
     return reply;
   }
 
+  /** Asks who answers now, and so whether the replies since the last check were this device's. */
+  async confirm(): Promise<void> {
+    await this.check(true);
+  }
+
   /** Checks the device afresh and runs `reads`, until they end on a connection that a write may use. */
   async beforeWrite<T>(reads: () => Promise<T>): Promise<T> {
     this.trust.connectionId = null;

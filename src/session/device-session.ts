@@ -4,6 +4,7 @@ import { unitLink } from '@/discovery/identify/link';
 import type { ModbusClient } from '@/modbus/client';
 import { familyOf } from '@/maps/families';
 import type { ConnectionPool } from '@/modbus/pool';
+import { undisturbed } from '@/modbus/shared-bridge';
 import type { ReadWords } from '@/modbus/tables';
 import type { PointReading } from '@/points/decode';
 import { ReadLimit } from '@/points/read-limit';
@@ -54,7 +55,9 @@ export class DeviceSession {
   private readonly silences = new Map<number, unknown>();
   private readonly readers = new Map<string, PointReader>();
   /** The source that was read longest ago comes first. */
-  private readonly readings = new Map<string, LatestReadings>();
+  private readings = new Map<string, LatestReadings>();
+  /** Those from before the device last said who it is, and from the read in which it did. */
+  private vouched = new Map<string, LatestReadings>();
   private checkFailure: unknown;
   /** The other device that was last seen at its address. */
   stranger?: Fingerprint;
@@ -102,6 +105,19 @@ export class DeviceSession {
     return this.readings.get(source.key);
   }
 
+  /** A point that the device has given, from the latest read that had one. */
+  get lastGiven(): PointReading | undefined {
+    return [...this.readings.values()]
+      .reverse()
+      .flatMap(({ readings }) => readings)
+      .find(({ words }) => words);
+  }
+
+  /** Drops the readings that may be a newcomer's. */
+  retract(): void {
+    this.readings = new Map(this.vouched);
+  }
+
   /** Takes over the limits that Connect's walk has learnt. */
   noteConnected(limit: ReadLimit, epoch: number): void {
     this.forget();
@@ -142,6 +158,7 @@ export class DeviceSession {
       const found = await checkIdentity(device, { ...link, read }, context);
       // Where the identity takes two requests, the make could be one device's and the serial another's.
       if (!found || spansBreak()) return false;
+      this.vouched = new Map(this.readings);
       onIdentified?.(found);
       return true;
     } catch (error) {
@@ -156,9 +173,10 @@ export class DeviceSession {
     read: ReadWords,
     client: ModbusClient
   ): Promise<PointReading[]> {
-    const { key } = source;
+    const [{ key }, { vouched }] = [source, this];
     const reader = this.readers.get(key) ?? source.open(this.limit);
-    const fresh = await client.undisturbed(
+    const fresh = await undisturbed(
+      client,
       () => reader.read(read),
       () => !!source.isSelfChecking
     );
@@ -171,6 +189,7 @@ export class DeviceSession {
     this.readers.set(key, reader);
     this.readings.delete(key);
     this.readings.set(key, { readings, readAt: Date.now() });
+    if (this.vouched !== vouched) this.vouched = new Map(this.readings);
     const [oldest] = this.readings.keys();
     if (oldest !== undefined && this.readings.size > MAX_SOURCES) {
       this.readings.delete(oldest);

@@ -11,6 +11,8 @@ export interface WritablePoint {
   reading: PointReading;
   /** The model that the point is part of, if any. */
   model: ModelRef | null;
+  /** What a write-only point may give in place of its value. */
+  blank?: number;
 }
 
 /** What the user saw when they chose to write. */
@@ -22,8 +24,6 @@ export interface WriteSubject extends WritablePoint {
 export interface WriteStep extends WritablePoint {
   wanted: WantedReading;
   functionCode: WriteFunction | 5;
-  /** What a write-only point may give in place of its value. */
-  blank?: number;
 }
 
 /** What the user is asked to confirm: writes to one device, in their order. */

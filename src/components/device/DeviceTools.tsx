@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { openSweep } from '@/hooks/sweep/openSweep';
 import { reportError } from '@/hooks/useTask';
 import { useGoBack } from '@/hooks/useGoBack';
+import { withLimitWarning } from '@/hooks/write/limitActions';
 import { t } from '@/i18n';
-import { openLimitIn } from '@/limit/record';
 import { deleteDevice, nameOf } from '@/services/device/devices.service';
-import { limitsOf } from '@/stores/limits.store';
 import { confirm } from '@/stores/overlays.store';
 import { useSettings } from '@/stores/settings.store';
 import { useSites } from '@/stores/sites.store';
@@ -18,8 +17,7 @@ import { Column } from '../Stack';
 import { TrafficRow } from '../traffic/TrafficRow';
 
 async function deleteAfterAsking(device: Device, goBack: () => void): Promise<void> {
-  const isLimited = openLimitIn(limitsOf(device.id)) !== null;
-  const body = isLimited ? `${t.limit.outlivesDevice} ${t.device.deleteBody}` : t.device.deleteBody;
+  const body = withLimitWarning(t.device.deleteBody, [device]);
   if (!(await confirm(t.device.deleteTitle(nameOf(device)), body, t.common.delete))) return;
   goBack();
   await deleteDevice(device.id);

@@ -11,7 +11,8 @@ import {
 } from '@/i18n/describe-limit-plan';
 import { describeDoubts, describeQuestion } from '@/i18n/describe-writes';
 import type { LimitUnit } from '@/limit/input';
-import { canTime, NO_LIMIT } from '@/limit/state';
+import { canTime } from '@/limit/plans';
+import { NO_LIMIT } from '@/limit/state';
 import { nameOf } from '@/services/device/devices.service';
 import { useEnvironment } from '@/stores/environment.store';
 import { useLiveLimit, type LimitDraft } from '@/stores/limits.store';
@@ -109,7 +110,7 @@ function LimitSheet({ device, draft }: { device: Device; draft: LimitDraft }): R
     >
       <NetworkNotice />
       <Amount form={form} />
-      {setup && canTime(setup.state) && (
+      {setup && canTime(setup.state, form.found) && (
         <Choices
           label={t.limit.endsAfter}
           options={LIFETIMES}

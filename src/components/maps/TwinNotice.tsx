@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { askWhoMovesAlong } from '@/hooks/connect/conflictQuestions';
 import { openDevice } from '@/hooks/routes';
 import { reportError } from '@/hooks/useTask';
+import { withLimitWarning } from '@/hooks/write/limitActions';
 import { t } from '@/i18n';
 import { changeConnection } from '@/services/device/connection.service';
 import { deleteDevice, nameOf } from '@/services/device/devices.service';
@@ -14,7 +15,8 @@ import { Notice } from '../Notice';
 
 async function moveAfterAsking(earlier: Device, later: Device): Promise<void> {
   const { moved } = t.conflict;
-  if (!(await confirm(moved.title(nameOf(earlier)), t.maps.twin.body, moved.move))) return;
+  const body = withLimitWarning(t.maps.twin.body, [later]);
+  if (!(await confirm(moved.title(nameOf(earlier)), body, moved.move))) return;
   const neighbours = await askWhoMovesAlong(earlier.connection, later.connection);
   router.dismissAll();
   await changeConnection(earlier.id, later.connection, neighbours);

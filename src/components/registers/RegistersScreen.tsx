@@ -57,7 +57,7 @@ export function RegistersScreen({ device }: { device: Device }): ReactNode {
       )}
     >
       <RequestCard browser={browser} />
-      <UnreadWrite deviceId={deviceId} browser={browser} />
+      <UnreadWrite device={device} browser={browser} />
       <PollControls poll={poll} onToggle={(isOn) => poll.setPolling(isOn && read())} />
       {!source && (
         <Text variant="small" tone="muted" centered>

@@ -1,31 +1,32 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import type { RegisterBrowser } from '@/hooks/device/useRegisterBrowser';
 import { openWrite } from '@/hooks/routes';
 import { t } from '@/i18n';
-import { isOwnException } from '@/modbus/errors';
 import { unreadPoint } from '@/points/range-source';
+import { witnessesOf } from '@/services/device/landmark';
+import type { Device } from '@/types/device.types';
 import { Button } from '../Button';
 
-/** The way to write a register that has no row and no pencil, since the device refuses to give it. */
+/** The way to write a register that has no row and no pencil, since the device does not give it. */
 export function UnreadWrite({
-  deviceId,
+  device,
   browser,
 }: {
-  deviceId: string;
+  device: Device;
   browser: RegisterBrowser;
 }): ReactNode {
-  const { poll, range, request } = browser;
-  const wasRefused = useStore(poll.store, ({ lastError }) => isOwnException(lastError));
+  const { range, request, isWithheld } = browser;
   const point =
-    wasRefused && range.ok && unreadPoint(range.value, request.format, request.wordOrder);
+    isWithheld &&
+    range.ok &&
+    unreadPoint(range.value, request.format, request.wordOrder, witnessesOf(device));
   if (!point) return null;
   return (
     <Button
       kind="plain"
       icon="edit"
       label={t.write.unread(point.reading.slot.start)}
-      onPress={() => openWrite({ ...point, deviceId, model: null })}
+      onPress={() => openWrite({ ...point, deviceId: device.id, model: null })}
     />
   );
 }

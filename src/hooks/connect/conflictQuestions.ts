@@ -11,6 +11,7 @@ import { ask, type Question } from '@/stores/overlays.store';
 import { currentSite } from '@/stores/sites.store';
 import type { Device } from '@/types/device.types';
 import { Cancelled } from '@/utils/async';
+import { withLimitWarning } from '../write/limitActions';
 
 /** `accept` is for many conflicts: each gets the answer that loses nothing and saves nothing twice. */
 export type Answer = ConflictAnswer | 'accept';
@@ -60,12 +61,13 @@ function otherQuestion({ saved, target, finding }: Conflict): Question<Answer> {
   const serials = new Set([saved, newcomer].flatMap(({ identity }) => identity.serial ?? []));
   if (serials.size < 2) answers.push({ value: 'same', label: words.same });
   const body = words.body(target.host, describe(saved), describe(newcomer));
-  return { title: words.title, body, answers };
+  return { title: words.title, body: withLimitWarning(body, [saved]), answers };
 }
 
 function jointQuestion(conflicts: Conflict[]): Question<Answer> {
-  const namesOf = (kind: Conflict['kind']): string[] =>
-    conflicts.filter((each) => each.kind === kind).map(({ saved }) => nameOf(saved));
+  const savedAs = (kind: Conflict['kind']): Device[] =>
+    conflicts.filter((each) => each.kind === kind).map(({ saved }) => saved);
+  const namesOf = (kind: Conflict['kind']): string[] => savedAs(kind).map(nameOf);
   const names = { moved: namesOf('moved'), other: namesOf('other'), unknown: namesOf('unknown') };
   const answers: Question<Answer>['answers'] = [];
   if (names.moved.length > 0) answers.push({ value: 'accept', label: words.many.move });
@@ -73,7 +75,7 @@ function jointQuestion(conflicts: Conflict[]): Question<Answer> {
   answers.push(KEEP_BOTH);
   if (names.other.length > 0) answers.push(REPLACE);
   const title = words.many.title(conflicts.length, names.moved.length === conflicts.length);
-  return { title, body: words.many.body(names), answers };
+  return { title, body: withLimitWarning(words.many.body(names), savedAs('other')), answers };
 }
 
 function unfamiliarQuestion(): Question<Answer> {

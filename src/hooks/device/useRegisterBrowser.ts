@@ -9,6 +9,7 @@ import { rangeSource, sizeOfFormat, type Format } from '@/points/range-source';
 import { refusalOf } from '@/points/refusal';
 import type { WordOrder } from '@/points/slot';
 import type { PointSource } from '@/points/source';
+import { findMonitor } from '@/services/device/monitors.service';
 import type { Poll } from '@/services/device/poll';
 import {
   lastRequestOf,
@@ -28,6 +29,8 @@ export interface RegisterBrowser {
   source: PointSource | null;
   poll: Poll<PointReading[]>;
   isFolded: boolean;
+  /** The range was refused or ignored, by a device that is not known to be dead. */
+  isWithheld: boolean;
   /** What a manual would mean by the address, while it is typed or once it is refused. */
   manualAddress: ReturnType<typeof manualAddressOf>;
   toggleForm(): void;
@@ -50,6 +53,9 @@ export function useRegisterBrowser(device: Device): RegisterBrowser {
     isAsked && range.ok ? rangeSource(range.value, request.format, request.wordOrder) : null;
   const poll = usePointsPoll(device.id, source);
   const wasRefused = useStore(poll.store, (now) => !now.lastValue && isRefusal(now.lastError));
+  const isDead = useStore(poll.store, ({ lastError }) =>
+    findMonitor(device.id)?.session.isCheckFailure(lastError)
+  );
 
   // The form folds once its read has worked. After a failure it is needed again.
   useEffect(() => {
@@ -106,6 +112,7 @@ export function useRegisterBrowser(device: Device): RegisterBrowser {
     source,
     poll,
     isFolded: form === 'folded',
+    isWithheld: wasRefused && !isDead,
     manualAddress: mayBeManual ? manualAddressOf(request.address) : null,
     toggleForm: () => setForm(form === 'folded' ? 'open' : 'folded'),
     change,

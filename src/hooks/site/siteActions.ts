@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { t } from '@/i18n';
-import { nameOf } from '@/services/device/devices.service';
+import { nameOf, readDevices } from '@/services/device/devices.service';
 import {
   countDevices,
   countWrites,
@@ -14,6 +14,7 @@ import { ask, confirm, toast } from '@/stores/overlays.store';
 import { findSite, type Site } from '@/stores/sites.store';
 import type { Device } from '@/types/device.types';
 import { reportError } from '../useTask';
+import { withLimitWarning } from '../write/limitActions';
 
 /** By site. Empty until they have been counted. */
 export function useDeviceCounts(sites: Site[]): Map<string, number> {
@@ -23,8 +24,8 @@ export function useDeviceCounts(sites: Site[]): Map<string, number> {
 }
 
 export async function deleteSiteAfterAsking(site: Site): Promise<void> {
-  const [devices, writes] = await Promise.all([countDevices(), countWrites(site.id)]);
-  const body = t.sites.deleteBody(devices.get(site.id) ?? 0, writes);
+  const [devices, writes] = await Promise.all([readDevices(site.id), countWrites(site.id)]);
+  const body = withLimitWarning(t.sites.deleteBody(devices.length, writes), devices);
   if (await confirm(t.sites.deleteTitle(siteName(site)), body, t.common.delete))
     await deleteSite(site.id);
 }
@@ -42,7 +43,7 @@ export async function moveAfterAsking(device: Device, siteId: string): Promise<v
     const areAlike = occupant.identity.serial === device.identity.serial;
     const answer = await ask({
       title: words.takenTitle,
-      body: areAlike ? `${taken} ${words.alike}` : taken,
+      body: withLimitWarning(areAlike ? `${taken} ${words.alike}` : taken, [occupant]),
       answers: [
         { value: 'keep-both', label: words.keepBoth },
         { value: 'replace', label: words.replace, isDestructive: true },

@@ -1,8 +1,9 @@
 import { t } from '@/i18n';
 import { describeRemoval, describeSteps } from '@/i18n/describe-limit-plan';
+import { openLimitIn } from '@/limit/record';
 import { nameOf } from '@/services/device/devices.service';
 import { removeLimit } from '@/services/write/limit.service';
-import { showLiveLimit, type LimitDraft } from '@/stores/limits.store';
+import { limitsOf, showLiveLimit, type LimitDraft } from '@/stores/limits.store';
 import { toast } from '@/stores/overlays.store';
 import type { Device, WriteFunction } from '@/types/device.types';
 import type { ConfirmPlan, WriteResult } from '@/types/write.types';
@@ -49,4 +50,10 @@ export async function askToRemoveLimit(
   if (result.kind === 'logged' && result.entry.result === 'ok')
     toast('success', t.limit.removed(nameOf(device)));
   else noteSetback(device, result);
+}
+
+/** The text of a question that may end in deleting these devices. */
+export function withLimitWarning(body: string, devices: readonly Device[]): string {
+  const limited = devices.filter(({ id }) => openLimitIn(limitsOf(id)));
+  return limited.length > 0 ? `${body}\n\n${t.limit.outlives(limited.map(nameOf))}` : body;
 }

@@ -62,7 +62,8 @@ export const limit = {
   removed: (device: string): string => `${device}: limit removed`,
   notDone: (device: string): string => `${device}: the change of limit did not finish`,
   isGone: 'This phone’s limit is no longer in the device, so nothing was written.',
-  outlivesDevice: 'Its power limit stays in the inverter, so remove that first.',
+  outlives: (devices: string[]): string =>
+    `A power limit from this phone stays in ${devices.join(', ')}, and the app would forget it.`,
   unsupported: 'This device does not give its power limit’s registers.',
   now: {
     none: 'No limit now',

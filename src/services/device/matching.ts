@@ -12,8 +12,9 @@ import type { Device } from '@/types/device.types';
 export function likenessOf(device: Device, finding: Finding): Likeness {
   const saved = device.fingerprint;
   const found = { ...finding.fingerprint, ...(device.isMapOff && { map: saved.map }) };
-  // Once the user has worked with a nameless device's registers, only the user may say who it is.
-  const isInUse = device.lastRequest !== null || namedValuesOf(device.id).length > 0;
+  // Once the user has named a nameless device or worked with its registers, only the user may say who it is.
+  const isInUse =
+    device.name !== null || device.lastRequest !== null || namedValuesOf(device.id).length > 0;
   if (!isInUse || namedBy(saved)) return compare(saved, found);
   if (saved.map !== 'unasked' && isFound(found.map)) return 'other';
   return compare({ ...saved, gaveData: true }, found);

@@ -1,6 +1,8 @@
-import { isOwnException, ModbusError } from '@/modbus/errors';
+import { namedBy } from '@/discovery/identify/fingerprint';
+import { faultOf, isOwnException, ModbusError } from '@/modbus/errors';
 import type { Feed } from '@/overview/feed';
 import { summaryOf, type ReadFailure } from '@/overview/health';
+import { conditionsOf, keyOf } from '@/overview/history/events';
 import { allFeedsOf } from '@/overview/map-feeds';
 import { mainFigureOf, numberOf, type Part } from '@/overview/part';
 import { samplesOf } from '@/overview/point-trends';
@@ -47,6 +49,14 @@ function lacksFirstPart([first]: readonly Feed[], { parts, failures }: Overview)
   return hasFailed && parts[0]?.key !== first?.describe([])[0]?.key;
 }
 
+/** A first reading, or an alarm or state that came or went. A newcomer's must not become an event. */
+function isNews({ store }: DeviceMonitor, { parts }: Overview): boolean {
+  const [before, now] = [store.getState().reading?.parts, parts].map(
+    (each) => each && conditionsOf({ at: 0, parts: each, failure: null }).map(keyOf).join()
+  );
+  return before !== now;
+}
+
 function takeIn(monitor: DeviceMonitor, feeds: Feed[], overview: Overview): void {
   monitor.store.setState({ overview });
   recordFigures(monitor);
@@ -66,7 +76,7 @@ export async function pollOverview(
   { isBackground }: OverviewOptions = {}
 ): Promise<Overview> {
   const [monitor, feeds] = [monitorOf(id), feedsOfSaved(id)];
-  const { reader, session, store } = monitor;
+  const { reader, session, store, vouched } = monitor;
   let mayRepeat = isBackground && !monitor.failure;
   let isSilent = false;
   const ask = async <T>(question: () => Promise<T>): Promise<T> => {
@@ -93,7 +103,16 @@ export async function pollOverview(
         concernsDevice: (error) => isSilent || session.isCheckFailure(error),
       })
     );
+    if (
+      monitor.vouched === vouched &&
+      namedBy(monitor.device.fingerprint) &&
+      isNews(monitor, overview)
+    ) {
+      // An inverter that trips and falls silent has still tripped.
+      await withDevice(id, { signal, isBackground }, (link) => link.confirm()).catch(faultOf);
+    }
     takeIn(monitor, feeds, overview);
+    if (monitor.vouched !== vouched) monitor.vouch();
     if (overview.failures.some(({ error, count }) => error instanceof ModelMoved && count === 1)) {
       await refreshDevice(id, signal);
     }
@@ -118,6 +137,7 @@ export function seedOverview(id: string, overview: Overview): void {
   const [leave, feeds] = [monitor.watch(), feedsOfSaved(id)];
   const adopted = monitor.reader.adopt(feeds, overview);
   if (adopted.parts.length > 0) takeIn(monitor, feeds, adopted);
+  monitor.vouch();
   leave();
 }
 

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { OtherDevice } from '@/session/errors';
 import { findDevice, useDevices } from '@/stores/devices.store';
 import { Cancelled } from '@/utils/async';
 import { wasDenied } from '../app/network.service';
@@ -6,6 +7,11 @@ import { wasDenied } from '../app/network.service';
 export const MAX_FAILURES = 3;
 
 export type Reader<Value> = (signal: AbortSignal, isManual: boolean) => Promise<Value>;
+
+/** The last value that is known of the device itself. */
+type Earlier<Value> = () => Pick<PollState<Value>, 'lastValue' | 'readAt'>;
+
+const NO_VALUE: Earlier<never> = () => ({ lastValue: null, readAt: null });
 
 export interface PollState<Value> {
   state: 'stopped' | 'running' | 'paused' | 'error';
@@ -31,6 +37,7 @@ export class Poll<Value> {
     isCurrent: false,
   }));
   private reader: Reader<Value> | null = null;
+  private earlier: Earlier<Value> = NO_VALUE;
   private reading?: AbortController;
   private timer?: ReturnType<typeof setInterval>;
   private failures = 0;
@@ -44,14 +51,14 @@ export class Poll<Value> {
   }
 
   /** What the last reader gave is dropped. `earlier` shows, as old, until this one has read. */
-  setReader(reader: Reader<Value> | null, earlier?: { value: Value; readAt: number }): void {
+  setReader(reader: Reader<Value> | null, earlier: Earlier<Value> = NO_VALUE): void {
     this.abort();
     this.reader = reader;
+    this.earlier = earlier;
     this.failures = 0;
     this.store.setState(({ state }) => ({
       state: state === 'error' ? 'stopped' : state,
-      lastValue: earlier?.value ?? null,
-      readAt: earlier?.readAt ?? null,
+      ...earlier(),
       lastError: null,
       isCurrent: false,
     }));
@@ -100,6 +107,8 @@ export class Poll<Value> {
       };
     } catch (error) {
       if (!(error instanceof Cancelled)) outcome = { lastError: error, isCurrent: false };
+      // The last value may be the newcomer's already.
+      if (error instanceof OtherDevice) outcome = { ...outcome, ...this.earlier() };
     }
     if (reading.signal.aborted) return;
     this.reading = undefined;

@@ -15,6 +15,7 @@ import { conflictsAmong, type Conflict, type ConflictAnswer } from './conflicts'
 import { defaultNameOf } from './default-names';
 import { addDevice, deleteDevice, updateDevice } from './devices.service';
 import { isSavedAt, likenessOf, savedAs } from './matching';
+import { monitorOf } from './monitors.service';
 import { storedRequest } from './registers.service';
 import { requireDevice, sessionOf } from './session.service';
 
@@ -100,8 +101,9 @@ export function conflictsOf(found: readonly FoundDevice[]): Conflict[] {
   // Behind a gateway a newcomer answers on the very connection that the saved device trusts.
   for (const { target, finding } of found) {
     for (const saved of savedAt(target)) {
-      const likeness = likenessOf(saved, finding);
-      sessionOf(saved.id).distrust(likeness === 'other' ? finding.fingerprint : undefined);
+      const isOther = likenessOf(saved, finding) === 'other';
+      sessionOf(saved.id).distrust(isOther ? finding.fingerprint : undefined);
+      if (isOther) monitorOf(saved.id).retract();
     }
   }
   return conflictsAmong(useDevices.getState().devices, found);

@@ -3,6 +3,7 @@ import { findingOf } from '@/discovery/identify/inspect';
 import type { PointReading } from '@/points/decode';
 import type { PointSource } from '@/points/source';
 import type { DeviceLink, DeviceSession, RunOptions } from '@/session/device-session';
+import { OtherDevice } from '@/session/errors';
 import { factsFrom } from '@/session/facts';
 import type { Device } from '@/types/device.types';
 import { onLocalNetwork } from '../app/network.service';
@@ -23,18 +24,22 @@ export async function withDevice<T>(
   options: RunOptions,
   job: (link: DeviceLink) => Promise<T>
 ): Promise<T> {
-  const { lastSeen, identity } = requireDevice(id);
-  const session = sessionOf(id);
+  const monitor = monitorOf(id);
+  const { lastSeen, identity } = monitor.device;
   let updated: Fingerprint | undefined;
   const onIdentified = (found: Fingerprint): void => {
+    monitor.vouch();
     const firmware = identityBy(found)?.firmware;
     if (firmware && firmware !== identity.firmware) updated = found;
   };
-  const run = (): Promise<T> => session.run({ ...options, onIdentified }, job);
-  const result = await onLocalNetwork(run, options.signal);
+  const run = (): Promise<T> => monitor.session.run({ ...options, onIdentified }, job);
+  const result = await onLocalNetwork(run, options.signal).catch((error: unknown) => {
+    if (error instanceof OtherDevice) monitor.retract();
+    throw error;
+  });
   if (updated || Date.now() - lastSeen > LAST_SEEN_STEP_MS) {
     const news = (saved: Device): Partial<Device> => ({
-      ...(updated && sessionOf(id) === session && factsFrom(findingOf(updated), saved)),
+      ...(updated && !monitor.isDisposed && factsFrom(findingOf(updated), saved)),
       lastSeen: Date.now(),
     });
     // A full disk must not turn a good reading, or a sent write, into a failure.

@@ -16,6 +16,7 @@ import { eastron, huawei, sungrowSh } from '@testing/maps';
 import { finish, HOST, inverter, plainRegisters, range } from '@testing/protocol';
 import * as quirks from '@tools/stand-in/quirks';
 import { isExceptionFrame } from '@tools/stand-in/wire';
+import { deleteDevice, updateDevice } from './devices.service';
 import { lookForMap } from './recognition.service';
 import { pingDevice, refreshDevice } from './refresh.service';
 import { rememberRequest } from './registers.service';
@@ -355,3 +356,34 @@ describe('Save all', () => {
     });
   });
 });
+
+test('a nameless device that the user has named does not become a Huawei', async () => {
+  serve(plainRegisters());
+  const { id } = await connectTo();
+  await updateDevice(id, () => ({ name: 'Heater' }));
+  serve(huawei());
+  await wait(11 * 60000);
+  await connectTo();
+  expect((await connectTo()).asked).toEqual([t.conflict.title]);
+  expect(storedDevices()).toMatchObject([{ name: 'Heater', serial: null, map: null }]);
+});
+
+test.each([
+  ['input', 72],
+  ['holding', 10],
+])(
+  'a meter gets its own name, whenever a logger first reads %s %i through their bridge',
+  async (table, address) => {
+    const serials = new Set();
+    for (let everyMs = 1200; everyMs < 1750; everyMs += 35) {
+      const logger = { unitId: 1, table, address, count: 2, everyMs };
+      const host = `10.0.1.${(everyMs - 1165) / 35}`;
+      serve(eastron(), [quirks.simpleBridge({ replyMs: 40, logger })], host);
+      await wait(1000);
+      const { id } = await connectTo({ host });
+      serials.add(storedDevices()[0].serial);
+      await deleteDevice(id);
+    }
+    expect([...serials]).toEqual(['21000001']);
+  }
+);

@@ -29,10 +29,11 @@ interface Minute {
   samples: RecordedSample[];
 }
 
-/** Turns one device's readings into rows. It holds no more than the minute that is being filled. */
+/** Turns one device's readings into rows. It holds no more than its last two minutes. */
 export class DeviceRecorder {
   private state = NEVER_READ;
   private minute: Minute | null = null;
+  private lastMinutes: Minute[] = [];
   private role: Role = 'power';
   private visit: HistoryRow | null = null;
   private unstored = { ended: [] as DeviceEvent[], minutes: new Set<Minute>(), hasVisit: false };
@@ -70,6 +71,19 @@ export class DeviceRecorder {
     this.watchedFrom = null;
   }
 
+  /** Turns the figures after `vouched` into a gap. */
+  retract(vouched: Reading, firmware: string | null): void {
+    for (const minute of this.lastMinutes) {
+      for (const sample of minute.samples) if (sample.at > vouched.at) sample.figures = {};
+      this.unstored.minutes.add(minute);
+    }
+    const { last, open } = this.state;
+    if (last && last.at > vouched.at) this.state = { ...this.state, last: { ...last, parts: [] } };
+    for (const { event } of open)
+      if (event.startedAt > vouched.at) event.before = figuresOf(vouched);
+    this.noteVisit(vouched, firmware);
+  }
+
   /** The rows that have changed since they were last taken. */
   takeRows(): HistoryRows {
     const { ended, minutes, hasVisit } = this.unstored;
@@ -98,8 +112,10 @@ export class DeviceRecorder {
   private record(reading: Reading): void {
     const { at } = reading;
     if (at === this.sampledAt) return;
-    if (!this.minute || at - this.minute.startedAt >= MINUTE_MS)
+    if (!this.minute || at - this.minute.startedAt >= MINUTE_MS) {
       this.minute = { watchedFrom: this.watchedFrom ?? at, startedAt: at, samples: [] };
+      this.lastMinutes = [...this.lastMinutes.slice(-1), this.minute];
+    }
     this.minute.samples.push({
       at,
       conditions: conditionsOf(reading),

@@ -36,6 +36,14 @@ class SiteHistory {
     if (isDue || begun.length + ended.length > 0) void this.store();
   }
 
+  retract({ id, identity }: Pick<Device, 'id' | 'identity'>, vouched: Reading): void {
+    const recorder = this.recorders.get(id);
+    if (!recorder) return;
+    recorder.retract(vouched, identity.firmware);
+    this.unstored.add(recorder);
+    void this.store();
+  }
+
   endLooking(id: string): void {
     const recorder = this.recorders.get(id);
     if (!recorder || !this.watched.delete(recorder)) return;
@@ -75,6 +83,11 @@ export const siteHistory = perSite(({ signal }) => {
 /** For each finished read of a device's overview that says something of the device. */
 export function noteReading(device: Pick<Device, 'id' | 'identity'>, reading: Reading): void {
   siteHistory().note(device, reading);
+}
+
+/** Takes back the figures after `vouched`, which may be those of a device that took this one's place. */
+export function retractReadings(device: Pick<Device, 'id' | 'identity'>, vouched: Reading): void {
+  siteHistory().retract(device, vouched);
 }
 
 /** What follows, until the device's next reading, is a gap. */

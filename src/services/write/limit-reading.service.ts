@@ -1,26 +1,38 @@
 import { limitControlsOf } from '@/limit/controls';
 import { isInForce } from '@/limit/proof';
-import { follow, hasFinishedAfterAll, openLimitIn, prove } from '@/limit/record';
+import { follow, hasFinishedAfterAll, openLimitIn, prove, type PowerLimits } from '@/limit/record';
 import { readLimitState, readWitness, type LimitState } from '@/limit/state';
 import { numberOf, type Part } from '@/overview/part';
+import type { DeviceLink } from '@/session/device-session';
 import { limitsOf, liveLimitOf, showLiveLimit } from '@/stores/limits.store';
-import { readFullWatts, type ReadPoints } from '@/sunspec/setpoints';
+import { readFullWatts } from '@/sunspec/setpoints';
 import { liveStateOf } from '../device/monitors.service';
 import { requireDevice, withDevice } from '../device/session.service';
 import { noteLimits } from './stored-limits.service';
 import { readForPlan } from './write.service';
 
+/** Neither a newcomer's registers nor the zeros of an inverter going to sleep end or prove a limit. */
+async function noteNews(
+  id: string,
+  link: DeviceLink,
+  change: (limits: PowerLimits) => PowerLimits
+): Promise<void> {
+  if (change(limitsOf(id)) === limitsOf(id)) return;
+  await link.confirm();
+  if (!liveLimitOf(id).isWriting) await noteLimits(id, change);
+}
+
 /** Reads the registers that hold this phone's limit, or would, and notes what has become of it. */
-export async function readState(id: string, read: ReadPoints): Promise<LimitState | null> {
+export async function readState(id: string, link: DeviceLink): Promise<LimitState | null> {
   const open = openLimitIn(limitsOf(id));
   const controls = limitControlsOf(requireDevice(id)).filter(
     ({ key }) => !open || key === open.control
   );
-  const state = await readLimitState(controls, read);
+  const state = await readLimitState(controls, link.readPoints);
   // A poll can come between two writes, when the registers are neither as they were nor as they will be.
   if (liveLimitOf(id).isWriting) return state;
+  if (state) await noteNews(id, link, (limits) => follow(limits, state, Date.now()));
   showLiveLimit(id, { state, inDoubt: undefined });
-  if (state) await noteLimits(id, (limits) => follow(limits, state, Date.now()));
   if (open && hasFinishedAfterAll(open, limitsOf(id))) showLiveLimit(id, { setback: undefined });
   return state;
 }
@@ -33,17 +45,17 @@ export function liveInverterOf(id: string): Part | undefined {
 
 /** Looks at a device's limit, and at what its live power proves about it. */
 export function lookAtLimit(id: string, signal: AbortSignal): Promise<void> {
-  return withDevice(id, { signal, isBackground: true }, async ({ readPoints }) => {
-    const state = await readState(id, readPoints);
+  return withDevice(id, { signal, isBackground: true }, async (link) => {
+    const state = await readState(id, link);
     const [open, inverter] = [openLimitIn(limitsOf(id)), liveInverterOf(id)];
     if (!state || !open || !inverter) return;
     const sighting = {
       watts: numberOf(inverter.values.power),
       isThrottled: inverter.state === 'limited',
-      namesLimit: !isInForce(open.proof) && (await readWitness(state.control, readPoints)),
+      namesLimit: !isInForce(open.proof) && (await readWitness(state.control, link.readPoints)),
       at: Date.now(),
     };
-    await noteLimits(id, (limits) => prove(limits, state, sighting));
+    await noteNews(id, link, (limits) => prove(limits, state, sighting));
   });
 }
 
@@ -60,8 +72,10 @@ export interface LimitSetup {
 
 /** Null where the device implements no limit. */
 export function readLimitSetup(id: string, signal?: AbortSignal): Promise<LimitSetup | null> {
-  return readForPlan(id, signal, async ({ readPoints }) => {
-    const state = await readState(id, readPoints);
-    return state && { state, fullWatts: await readFullWatts(state.control.ratings, readPoints) };
+  return readForPlan(id, signal, async (link) => {
+    const state = await readState(id, link);
+    return (
+      state && { state, fullWatts: await readFullWatts(state.control.ratings, link.readPoints) }
+    );
   });
 }

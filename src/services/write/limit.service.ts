@@ -1,4 +1,4 @@
-import { limitControlsOf } from '@/limit/controls';
+import { limitControlsOf, type LimitRole } from '@/limit/controls';
 import { removalOf, stepsTo, type Removal } from '@/limit/plans';
 import {
   beginRemoving,
@@ -13,22 +13,21 @@ import {
   isSameState,
   limitIn,
   NO_LIMIT,
+  ON,
   stateAfter,
   stateOf,
+  stateWith,
   type LimitState,
   type LimitValues,
 } from '@/limit/state';
 import { numberOf } from '@/overview/part';
+import type { PointReading } from '@/points/decode';
+import { encodeReading } from '@/points/encode';
 import { limitsOf, showLiveLimit } from '@/stores/limits.store';
+import { readFullWatts } from '@/sunspec/setpoints';
 import type { ConfirmPlan, WritePlan, WriteResult, WriteSubject } from '@/types/write.types';
 import { requireDevice } from '../device/session.service';
-import {
-  liveInverterOf,
-  readLimitSetup,
-  readState,
-  type LimitSetup,
-} from './limit-reading.service';
-import { lastReadingsOf } from './setpoint.service';
+import { liveInverterOf, readState, type LimitSetup } from './limit-reading.service';
 import { noteLimits, saveLimits } from './stored-limits.service';
 import {
   planOf,
@@ -43,6 +42,8 @@ import {
 interface Beginning {
   state: LimitState;
   limits: PowerLimits;
+  /** The writes cannot finish the change, though all be stored. */
+  isPartial?: boolean;
 }
 
 async function conclude(id: string, before: Beginning, result: WriteResult): Promise<void> {
@@ -51,7 +52,7 @@ async function conclude(id: string, before: Beginning, result: WriteResult): Pro
   const isDone = result.kind === 'logged' && result.entry.result === 'ok';
   const isUntouched = tried.every(({ entry }) => ['refused', 'not-sent'].includes(entry.outcome));
   await noteLimits(id, (limits) => {
-    if (isDone) return finish(limits, state.values, Date.now());
+    if (isDone && !before.isPartial) return finish(limits, state.values, Date.now());
     return isUntouched ? before.limits : breakOff(limits, state.values);
   });
   const inDoubt = tried.find(({ entry }) => entry.outcome === 'unknown')?.step;
@@ -70,7 +71,7 @@ async function recorded(
     if (!(await options.confirm(plan, change))) return false;
     const beginning = !change && begin(plan);
     if (!beginning) return true;
-    before = { state: beginning.state, limits: limitsOf(id) };
+    before = { ...beginning, limits: limitsOf(id) };
     showLiveLimit(id, { isWriting: true, setback: undefined });
     await saveLimits(id, beginning.limits);
     return true;
@@ -118,7 +119,7 @@ function beginChange(
 }
 
 const readAfresh = (id: string, signal?: AbortSignal): Promise<LimitState | null> =>
-  readForPlan(id, signal, ({ readPoints }) => readState(id, readPoints));
+  readForPlan(id, signal, (link) => readState(id, link));
 
 /**
  * Writes the `target` that was planned from `shown`. If the registers have changed since, nothing is
@@ -171,31 +172,48 @@ export async function removeLimit(
   }
 }
 
-/** Writes one point. A limit that this sets or lifts, as in Model View, is recorded like any other. */
+const covers = ({ slot }: PointReading, address = -1): boolean =>
+  slot.table === 'holding' && slot.start <= address && address < slot.end;
+
+/** What one write into a limit's registers begins. Null where that cannot be told. */
+function beginByHand(id: string, setup: LimitSetup, wanted: PointReading): Beginning | null {
+  const { state } = setup;
+  const [after, open] = [stateWith(state, [wanted]), openLimitIn(limitsOf(id))];
+  const writes = (role: LimitRole): boolean => covers(wanted, state.readings[role]?.slot.start);
+  if (open && open.control !== state.control.key) return null;
+  if (limitIn(after) === null && !writes('percent')) return null;
+  // A Fronius keeps to its old percentage until the switch is written.
+  const awaitsSwitch =
+    state.control.rewritesSwitch && after.values.switch === ON && !writes('switch');
+  const isPartial = awaitsSwitch && limitIn(after) === NO_LIMIT;
+  return { state, limits: beginChange(id, setup, after.values), isPartial };
+}
+
+/** Writes one value. A limit that this sets or lifts, from whichever screen, is recorded like any other. */
 export async function writeNotingLimit(
   subject: WriteSubject,
   typed: string,
   options: WriteOptions
 ): Promise<WriteResult> {
-  const { deviceId: id, model, source, reading } = subject;
-  const control = limitControlsOf(requireDevice(id)).find(
-    (each) =>
-      each.model?.address === model?.address &&
-      [each.paths.percent, each.paths.switch].includes(reading.slot.path)
+  const { deviceId: id, reading } = subject;
+  const control = limitControlsOf(requireDevice(id)).find(({ addresses }) =>
+    addresses.some((address) => covers(reading, address))
   );
-  if (!control) return writeValue(subject, typed, options);
-
-  const setup = await readLimitSetup(id, options.signal).catch(() => null);
-  const begin = ({ steps }: WritePlan): Beginning | null => {
-    const readings = lastReadingsOf(id, source);
-    const state = stateOf(control, readings);
-    const after = stateOf(control, [...steps.map(({ wanted }) => wanted), ...readings]);
-    const open = openLimitIn(limitsOf(id));
-    if (limitIn(after) === null || (open && open.control !== control.key)) return null;
-    return {
-      state,
-      limits: beginChange(id, { state, fullWatts: setup?.fullWatts ?? null }, after.values),
-    };
-  };
-  return recorded(id, options, begin, (each) => writeValue(subject, typed, each));
+  if (!control || !encodeReading(typed, reading).ok) return writeValue(subject, typed, options);
+  const blank =
+    reading.slot.start === control.addresses[0] ? control.habits.blankPercent : undefined;
+  try {
+    const setup = await readForPlan(id, options.signal, async ({ readPoints }) => ({
+      fullWatts: await readFullWatts(control.ratings, readPoints),
+      state: stateOf(control, await readPoints(control.source)),
+    }));
+    return await recorded(
+      id,
+      options,
+      ({ steps: [step] }) => (step ? beginByHand(id, setup, step.wanted) : null),
+      (each) => writeValue({ ...subject, blank }, typed, each)
+    );
+  } catch (error) {
+    return unsentAfter(error);
+  }
 }
