@@ -1,4 +1,5 @@
 import { openDatabase, type Database, type SqlValue } from '@/platform/database';
+import { JobQueue } from '@/utils/queue';
 import { mendingReadings, nameLostReadings } from './damaged-pages';
 import { MIGRATIONS } from './migrations';
 
@@ -64,6 +65,27 @@ export async function putRow<Row extends { [Column in keyof Row]: SqlValue }>(
      ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
     Object.values(row)
   );
+}
+
+/**
+ * For what each device of a plant stores in one round, since every statement waits for the flash.
+ * Rows that arrive while `sql` runs share its next run, which gets them as one JSON array.
+ */
+export function batched(sql: string): (row: SqlValue[]) => Promise<void> {
+  const turns = new JobQueue();
+  let next: { rows: SqlValue[][]; done: Promise<void> } | null = null;
+  return (row) => {
+    if (!next) {
+      const rows: SqlValue[][] = [];
+      const done = turns.run(async () => {
+        next = null;
+        await storage().runAsync(sql, [JSON.stringify(rows)]);
+      });
+      next = { rows, done };
+    }
+    next.rows.push(row);
+    return next.done;
+  };
 }
 
 export async function deleteRow(table: Table, id: string | number): Promise<void> {

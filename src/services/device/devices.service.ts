@@ -5,7 +5,7 @@ import { titleOf } from '@/sunspec/identity';
 import type { Device } from '@/types/device.types';
 import { JobQueue } from '@/utils/queue';
 import { readRows } from '../app/rows.service';
-import { deleteRow, putRow } from '../app/storage.service';
+import { batched, deleteRow, putRow } from '../app/storage.service';
 import { siteRuntime } from '../site/runtime';
 import { DEVICE_SPARES, deviceRow, toRow } from './device-row';
 
@@ -40,6 +40,18 @@ export function updateDevice(
     const device = findDevice(id);
     return device && store({ ...device, ...change(device) });
   });
+}
+
+const putLastSeen = batched(
+  'UPDATE devices SET lastSeen = value ->> 1 FROM json_each(?) WHERE devices.id = value ->> 0'
+);
+
+/** No read waits for storage, and a full disk spoils none. */
+export function noteSeen(id: string): void {
+  const [device, lastSeen] = [findDevice(id), Date.now()];
+  if (!device) return;
+  showDevices([{ ...device, lastSeen }, ...allBut(id)]);
+  putLastSeen([id, lastSeen]).catch(() => {});
 }
 
 /** Its write log goes in the same statement, and its polling ends as the store changes. */

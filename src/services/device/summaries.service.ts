@@ -5,7 +5,7 @@ import type { State } from '@/points/roles';
 import type { Device } from '@/types/device.types';
 import { instant, jsonCell, textThat } from '../app/cells';
 import { readRows } from '../app/rows.service';
-import { putRow } from '../app/storage.service';
+import { batched } from '../app/storage.service';
 
 /** What is remembered of a device's overview over a restart. */
 export interface DeviceSummary {
@@ -65,6 +65,12 @@ const newsOf = ({ summary, failure }: DeviceSummary): string =>
     failure,
   ]);
 
+const putSummary = batched(
+  `INSERT OR REPLACE INTO summaries (id, summary, failure, isPaused)
+   SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)
+   WHERE value ->> 0 IN (SELECT id FROM devices)`
+);
+
 /** Stores one device's summary: news at once, and a figure that only moves now and then. */
 export class SummaryKeeper {
   private stored?: { news: string; at: number };
@@ -87,11 +93,12 @@ export class SummaryKeeper {
   store(latest: DeviceSummary): Promise<void> {
     this.unstored = undefined;
     this.stored = { news: newsOf(latest), at: Date.now() };
-    return putRow('summaries', {
-      id: this.id,
-      summary: JSON.stringify(latest.summary),
-      failure: JSON.stringify(latest.failure),
-      isPaused: Number(latest.isPaused),
-    });
+    const { summary, failure, isPaused } = latest;
+    return putSummary([
+      this.id,
+      JSON.stringify(summary),
+      JSON.stringify(failure),
+      Number(isPaused),
+    ]);
   }
 }
