@@ -103,9 +103,9 @@ test('a site’s report names the weak inverter first, has the note, and asks li
       '24.10 kW',
       '1 needs attention',
       'unit 4',
+      'Low',
       '3.00 kW',
       '5.20 kW',
-      'Low',
       'Fuse of string 2 changed.',
       '5 devices'
     )

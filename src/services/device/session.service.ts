@@ -7,7 +7,7 @@ import { OtherDevice } from '@/session/errors';
 import { factsFrom } from '@/session/facts';
 import type { Device } from '@/types/device.types';
 import { onLocalNetwork } from '../app/network.service';
-import { updateDevice } from './devices.service';
+import { noteSeen, updateDevice } from './devices.service';
 import { monitorOf } from './monitors.service';
 
 /** Polling would otherwise write to storage twice a second. */
@@ -37,14 +37,14 @@ export async function withDevice<T>(
     if (error instanceof OtherDevice) monitor.retract();
     throw error;
   });
-  if (updated || Date.now() - lastSeen > LAST_SEEN_STEP_MS) {
+  if (updated) {
     const news = (saved: Device): Partial<Device> => ({
       ...(updated && !monitor.isDisposed && factsFrom(findingOf(updated), saved)),
       lastSeen: Date.now(),
     });
     // A full disk must not turn a good reading, or a sent write, into a failure.
     await updateDevice(id, news).catch(() => {});
-  }
+  } else if (Date.now() - lastSeen > LAST_SEEN_STEP_MS) noteSeen(id);
   return result;
 }
 
