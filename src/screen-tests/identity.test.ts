@@ -64,7 +64,7 @@ describe('another inverter at the address of one that is polled', () => {
     await swap(device);
     await pass(10000);
     expect(shown()).toContain(t.device.otherDevice);
-    expect(shownValues().W).toBe('123.4 W');
+    expect(shownValues()).toEqual({});
   });
 
   test('is asked about in Model View, and opens under its own name', async () => {

@@ -85,8 +85,8 @@ describe.each(Object.entries(absences))('after %s', (_, absence) => {
     await openModel(103);
     await absence(() => install(otherInverter()));
     await waitToSee(t.device.otherDevice, 3000);
-    expect(shownValues().W).toBe('123.4 W');
-    expect(shown()).toMatch(holding(...t.polling.old('\0').split('\0')));
+    expect(shownValues()).toEqual({});
+    expect(shown()).toContain(t.polling.failed);
   });
 });
 
@@ -98,7 +98,7 @@ test('a read that is under way as the network changes is not finished at the new
   install(otherInverter());
   await setNetwork(OTHER_SITE_WIFI);
   await pass(3000);
-  expect(shownValues().W).toBe('123.4 W');
+  expect(shownValues()).toEqual({});
 });
 
 test('a device that takes over the address during an outage is not read as the saved one', async () => {
@@ -110,7 +110,7 @@ test('a device that takes over the address during an outage is not read as the s
   install(otherInverter());
   await tap(t.common.tryAgain);
   await waitToSee(t.device.otherDevice, 3000);
-  expect(shownValues().W).toBe('123.4 W');
+  expect(shownValues()).toEqual({});
 });
 
 test('the Register Browser reads nothing from another device', async () => {

@@ -55,9 +55,7 @@ export class DeviceSession {
   private readonly silences = new Map<number, unknown>();
   private readonly readers = new Map<string, PointReader>();
   /** The source that was read longest ago comes first. */
-  private readings = new Map<string, LatestReadings>();
-  /** Those from before the device last said who it is, and from the read in which it did. */
-  private vouched = new Map<string, LatestReadings>();
+  private readonly readings = new Map<string, LatestReadings>();
   private checkFailure: unknown;
   /** The other device that was last seen at its address. */
   stranger?: Fingerprint;
@@ -113,9 +111,8 @@ export class DeviceSession {
       .find(({ words }) => words);
   }
 
-  /** Drops the readings that may be a newcomer's. */
-  retract(): void {
-    this.readings = new Map(this.vouched);
+  forgetReadings(): void {
+    this.readings.clear();
   }
 
   /** Takes over the limits that Connect's walk has learnt. */
@@ -158,7 +155,6 @@ export class DeviceSession {
       const found = await checkIdentity(device, { ...link, read }, context);
       // Where the identity takes two requests, the make could be one device's and the serial another's.
       if (!found || spansBreak()) return false;
-      this.vouched = new Map(this.readings);
       onIdentified?.(found);
       return true;
     } catch (error) {
@@ -173,7 +169,7 @@ export class DeviceSession {
     read: ReadWords,
     client: ModbusClient
   ): Promise<PointReading[]> {
-    const [{ key }, { vouched }] = [source, this];
+    const { key } = source;
     const reader = this.readers.get(key) ?? source.open(this.limit);
     const fresh = await undisturbed(
       client,
@@ -189,7 +185,6 @@ export class DeviceSession {
     this.readers.set(key, reader);
     this.readings.delete(key);
     this.readings.set(key, { readings, readAt: Date.now() });
-    if (this.vouched !== vouched) this.vouched = new Map(this.readings);
     const [oldest] = this.readings.keys();
     if (oldest !== undefined && this.readings.size > MAX_SOURCES) {
       this.readings.delete(oldest);

@@ -65,9 +65,9 @@ function otherQuestion({ saved, target, finding }: Conflict): Question<Answer> {
 }
 
 function jointQuestion(conflicts: Conflict[]): Question<Answer> {
-  const savedAs = (kind: Conflict['kind']): Device[] =>
+  const savedOf = (kind: Conflict['kind']): Device[] =>
     conflicts.filter((each) => each.kind === kind).map(({ saved }) => saved);
-  const namesOf = (kind: Conflict['kind']): string[] => savedAs(kind).map(nameOf);
+  const namesOf = (kind: Conflict['kind']): string[] => savedOf(kind).map(nameOf);
   const names = { moved: namesOf('moved'), other: namesOf('other'), unknown: namesOf('unknown') };
   const answers: Question<Answer>['answers'] = [];
   if (names.moved.length > 0) answers.push({ value: 'accept', label: words.many.move });
@@ -75,7 +75,7 @@ function jointQuestion(conflicts: Conflict[]): Question<Answer> {
   answers.push(KEEP_BOTH);
   if (names.other.length > 0) answers.push(REPLACE);
   const title = words.many.title(conflicts.length, names.moved.length === conflicts.length);
-  return { title, body: withLimitWarning(words.many.body(names), savedAs('other')), answers };
+  return { title, body: withLimitWarning(words.many.body(names), savedOf('other')), answers };
 }
 
 function unfamiliarQuestion(): Question<Answer> {

@@ -23,10 +23,11 @@ export function usePointsPoll(deviceId: string, source: PointSource | null): Pol
   const monitor = useMonitors((monitors) => monitors.get(deviceId));
   const follow = useEffectEvent(() => {
     if (!source || !monitor) return poll.setReader(null);
-    poll.setReader(pointsReader(monitor, source), () => {
-      const latest = monitor.session.latest(source);
-      return { lastValue: latest?.readings ?? null, readAt: latest?.readAt ?? null };
-    });
+    const latest = monitor.session.latest(source);
+    poll.setReader(
+      pointsReader(monitor, source),
+      latest && { value: latest.readings, readAt: latest.readAt }
+    );
   });
   // Before the screen is painted, so that no row stands under another source's form.
   useLayoutEffect(() => follow(), [monitor, source?.key]);

@@ -82,7 +82,7 @@ export class DeviceMonitor {
   retract(): void {
     const { vouched } = this;
     this.vouched = null;
-    this.session.retract();
+    this.session.forgetReadings();
     if (!vouched || this.isDisposed) return;
     const feeds = Object.values(vouched.overview.reads).map(({ feed }) => feed);
     this.reader = new OverviewReader();

@@ -8,11 +8,6 @@ export const MAX_FAILURES = 3;
 
 export type Reader<Value> = (signal: AbortSignal, isManual: boolean) => Promise<Value>;
 
-/** The last value that is known of the device itself. */
-type Earlier<Value> = () => Pick<PollState<Value>, 'lastValue' | 'readAt'>;
-
-const NO_VALUE: Earlier<never> = () => ({ lastValue: null, readAt: null });
-
 export interface PollState<Value> {
   state: 'stopped' | 'running' | 'paused' | 'error';
   intervalMs: number;
@@ -37,7 +32,6 @@ export class Poll<Value> {
     isCurrent: false,
   }));
   private reader: Reader<Value> | null = null;
-  private earlier: Earlier<Value> = NO_VALUE;
   private reading?: AbortController;
   private timer?: ReturnType<typeof setInterval>;
   private failures = 0;
@@ -51,14 +45,14 @@ export class Poll<Value> {
   }
 
   /** What the last reader gave is dropped. `earlier` shows, as old, until this one has read. */
-  setReader(reader: Reader<Value> | null, earlier: Earlier<Value> = NO_VALUE): void {
+  setReader(reader: Reader<Value> | null, earlier?: { value: Value; readAt: number }): void {
     this.abort();
     this.reader = reader;
-    this.earlier = earlier;
     this.failures = 0;
     this.store.setState(({ state }) => ({
       state: state === 'error' ? 'stopped' : state,
-      ...earlier(),
+      lastValue: earlier?.value ?? null,
+      readAt: earlier?.readAt ?? null,
       lastError: null,
       isCurrent: false,
     }));
@@ -108,7 +102,7 @@ export class Poll<Value> {
     } catch (error) {
       if (!(error instanceof Cancelled)) outcome = { lastError: error, isCurrent: false };
       // The last value may be the newcomer's already.
-      if (error instanceof OtherDevice) outcome = { ...outcome, ...this.earlier() };
+      if (error instanceof OtherDevice) outcome = { ...outcome, lastValue: null, readAt: null };
     }
     if (reading.signal.aborted) return;
     this.reading = undefined;
