@@ -128,7 +128,8 @@ test.each(['x0.1 V', '10⁻¹ V', '°C/2', '1/16 A', '2.5 W', 'W (10)', '230V', 
   }
 );
 
-test('a factor is taken from a unit with an exponent', () => {
+test('a factor is taken from a unit with an exponent, and from a spreadsheet’s 1.00%', () => {
+  expect(imported(`${ONE}U16,1.00%`).rows).toMatchObject([{ multiplier: '1', unit: '%' }]);
   expect(imported(`${ONE}U16,0.1 m3/h`).rows).toMatchObject([{ multiplier: '0.1', unit: 'm3/h' }]);
 });
 

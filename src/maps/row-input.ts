@@ -93,7 +93,7 @@ export function parseType(text: string): { type: RowType; bit?: number } | undef
 }
 
 /** A fraction or a power of ten. Any other number, as in "230V", may be a rating. */
-const FACTOR_THEN_UNIT = /^(0?[.,]\d+|1e-?\d+|10*) ?((?!x)[\p{L}°%℃€$].*)?$/iu;
+const FACTOR_THEN_UNIT = /^(0?[.,]\d+|1e-?\d+|1[.,]00|10*) ?((?!x)[\p{L}°%℃€$].*)?$/iu;
 /** Numbers that are no factor: "0-100%", "1/min", "m3", "l/100km" and "min-1". */
 const PART_OF_UNIT = /^0(?![.,]\d).*|^1(?=$|\/\p{L})|[a-w][23²³](?!\d)|\/100 ?km|min(\^?-1|⁻¹)/giu;
 

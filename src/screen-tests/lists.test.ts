@@ -93,6 +93,21 @@ test('a value moves to a manual’s address, and keeps its type, offset and mark
   expect(controls(holding('Mains', t.common.none))).toHaveLength(1);
 });
 
+test('renaming a value whose unit holds a number does not change it', async () => {
+  await launchWithPlus(meter());
+  await openSaved();
+  await pick(
+    'a.yaml',
+    '- { name: Delay, address: 11, input_type: input, unit_of_measurement: 10ms }'
+  );
+  await tap('Delay: 7 10ms');
+  await tap(t.maps.edit);
+  await enter(form.name, 'Wait');
+  await tap(t.common.save);
+  await pass(2500);
+  expect(controls('Wait: 7 10ms')).toHaveLength(1);
+});
+
 test('a built-in map names each row’s table, and is exported without what could be wrong', async () => {
   await launchConnected(sungrowSg());
   await waitToSee(t.maps.builtIn);
