@@ -55,7 +55,7 @@ describe.each([0x0b, 'silence'])('silent-address, reported as %s', (refusal) => 
     ['beside an inverter', { ...meters([...DOZEN, 31, 45]), ...on([1]) }],
   ])('a park of generic units is found, %s', async (_, units) => {
     const { ids, found } = await swept(siteOf(units), { neighbourLandmarks: MARKERS });
-    expect(ids).toEqual(PARK);
+    expect([ids, found.length]).toEqual([PARK, PARK.length]);
     if (refusal === 0x0b) expect(found[11].atMs).toBeLessThan(5000);
   });
 

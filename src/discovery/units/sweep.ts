@@ -153,7 +153,11 @@ export class Sweep {
 
   private async completeListed(signal?: AbortSignal): Promise<void> {
     for (const unit of [...this.listed.values()].filter((each) => !isExamined(each))) {
-      await this.list(await this.examiner.complete(unit, signal));
+      const full = await this.examiner.complete(unit, signal);
+      const isNews =
+        full.finding.kind === 'sunspec' || full.target.timeoutMs > unit.target.timeoutMs;
+      if (isNews) await this.list(full);
+      else this.listed.set(unit.target.unitId, full);
     }
   }
 
