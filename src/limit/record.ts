@@ -66,15 +66,25 @@ export function beginSetting(
   target: LimitValues,
   moment: Pick<PowerLimit, 'fullWatts' | 'wattsBefore' | 'setAt'>
 ): PowerLimits {
-  const earlier = openLimitIn(limits);
+  const earlier = limits.at(-1);
+  // A limit that its timer has ended leaves its percentage and its timer behind.
+  const isLeft = (role: LimitRole): boolean =>
+    earlier?.control === control.key &&
+    (!earlier.end || (earlier.end.kind === 'expired' && earlier.wanted[role] === values[role]));
+  const inherited = (from: LimitValues = {}): LimitValues =>
+    Object.fromEntries(
+      rolesIn(earlier?.wanted ?? {})
+        .filter(isLeft)
+        .map((role) => [role, from[role]])
+    );
   const limit: PowerLimit = {
     control: control.key,
     percent: target.percent ?? NO_LIMIT,
     seconds: target.timer ?? 0,
     ...moment,
     stage: 'setting',
-    found: { ...values, ...(earlier && foundUnder(earlier)) },
-    wanted: { ...earlier?.wanted, ...target },
+    found: { ...values, ...inherited(earlier?.found) },
+    wanted: { ...inherited(earlier?.wanted), ...target },
     before: values,
     seen: values,
     proof: { kind: 'unconfirmed', at: moment.setAt },
@@ -82,10 +92,6 @@ export function beginSetting(
   };
   return [...withOpen(limits, { end: { kind: 'changed', at: moment.setAt } }), limit];
 }
-
-/** What was found in the registers that a limit has written, known or not. */
-const foundUnder = ({ found, wanted }: PowerLimit): LimitValues =>
-  Object.fromEntries(rolesIn(wanted).map((role) => [role, found[role]]));
 
 /** The limits as they must be stored before a removal's first write leaves. */
 export function beginRemoving(

@@ -127,6 +127,19 @@ describe('a limit is not ended', () => {
   });
 });
 
+test('Remove also takes away what an earlier limit left when its timer ended it', async () => {
+  const inverter = model123();
+  const { limit, remove, record } = await open(inverter);
+  await limit(70, 900);
+  await wait(901000);
+  await limit(60);
+  await remove();
+  expect([record(), inverter.held()]).toEqual([
+    ['70 expired', '60 removed'],
+    [10000, 0, 0],
+  ]);
+});
+
 test('a proof lapses with the timer, though the registers do not show its end', async () => {
   const inverter = model123();
   const { id, limit, poll, device } = await open(inverter);
