@@ -1,7 +1,8 @@
 import { createStore } from 'zustand';
 import { OtherDevice } from '@/session/errors';
 import { findDevice, useDevices } from '@/stores/devices.store';
-import { Cancelled } from '@/utils/async';
+import { Cancelled, ignoreCancelled } from '@/utils/async';
+import { repeat } from '@/utils/loops';
 import { wasDenied } from '../app/network.service';
 
 export const MAX_FAILURES = 3;
@@ -33,7 +34,7 @@ export class Poll<Value> {
   }));
   private reader: Reader<Value> | null = null;
   private reading?: AbortController;
-  private timer?: ReturnType<typeof setInterval>;
+  private loop?: AbortController;
   private failures = 0;
   private isActive = false;
 
@@ -71,14 +72,13 @@ export class Poll<Value> {
     const unsubscribe = useDevices.subscribe(() => findDevice(this.deviceId) ?? deactivate());
     this.isActive = true;
     if (this.isPolling) this.schedule(true);
-    void this.read(false);
+    else void this.read(false);
     return deactivate;
   }
 
   setPolling(isOn: boolean): void {
     this.failures = 0;
     this.schedule(isOn);
-    if (isOn) void this.read(false);
   }
 
   setIntervalMs(intervalMs: number): void {
@@ -109,7 +109,7 @@ export class Poll<Value> {
     this.failures = outcome.lastError ? this.failures + 1 : 0;
     // After a refused permission, each further read would bring up Android's prompt again.
     if (this.isPolling && (this.failures >= MAX_FAILURES || wasDenied(outcome.lastError))) {
-      clearInterval(this.timer);
+      this.loop?.abort();
       outcome.state = 'error';
     } else if (this.store.getState().state === 'error') {
       // This read was asked for by hand, so its result replaces "Polling stopped".
@@ -124,11 +124,13 @@ export class Poll<Value> {
   }
 
   private schedule(isOn: boolean): void {
-    clearInterval(this.timer);
+    this.loop?.abort();
     const { intervalMs, state } = this.store.getState();
-    if (isOn && this.isActive) this.timer = setInterval(() => void this.read(false), intervalMs);
     if (isOn) this.store.setState({ state: this.isActive ? 'running' : 'paused' });
     else if (state !== 'error') this.store.setState({ state: 'stopped' });
+    if (!isOn || !this.isActive) return;
+    const { signal } = (this.loop = new AbortController());
+    repeat(() => this.read(false), { everyMs: intervalMs, signal }).catch(ignoreCancelled);
   }
 
   private abort(): void {

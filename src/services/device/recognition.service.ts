@@ -4,22 +4,22 @@ import { identify } from '@/discovery/identify/identify';
 import { findingOf } from '@/discovery/identify/inspect';
 import { linkOver } from '@/discovery/identify/link';
 import { familiesFor } from '@/discovery/identify/questions';
-import { deviceKeyOf } from '@/session/device-key';
 import { factsFrom } from '@/session/facts';
 import { findDevice, useDevices } from '@/stores/devices.store';
 import type { Device } from '@/types/device.types';
 import { cancellable } from '@/utils/async';
+import { Backoff } from '@/utils/backoff';
 import { withinEpoch } from '../app/network.service';
 import { perSite } from '../site/runtime';
 import { updateDevice } from './devices.service';
 import { isSavedAt, likenessAmong } from './matching';
-import { noteFailure } from './monitors.service';
-import { requireDevice, sessionOf, withDevice } from './session.service';
+import { monitorOf } from './monitors.service';
+import { sessionOf, withDevice } from './session.service';
 
 /** An inverter that gave zeros at night is recognised by day, without five reads at each opening. */
 const TRY_AGAIN_MS = 10 * 60 * 1000;
 
-const attempts = perSite(() => new Map<string, { at: number; done: Promise<unknown> }>());
+const attempts = perSite(() => new Map<string, { rest: Backoff; done: Promise<unknown> }>());
 
 /** Tries the built-in maps and then, once in a device's life, function 43. */
 async function completeFingerprint(
@@ -27,20 +27,20 @@ async function completeFingerprint(
   signal: AbortSignal,
   isByUser = false
 ): Promise<Fingerprint> {
-  const before = requireDevice(id);
+  const monitor = monitorOf(id);
   const link = linkOver((request) =>
     withDevice(id, { signal, isBackground: true }, (checked) => checked.ask(request))
   );
-  const known = { ...before.fingerprint, map: 'unasked' } as const;
+  const known = { ...monitor.device.fingerprint, map: 'unasked' } as const;
   const found = await identify(link, { depth: 'full', known });
   const finding = findingOf(found);
   await updateDevice(id, (saved) => {
-    if (deviceKeyOf(saved) !== deviceKeyOf(before)) return {};
+    if (monitor.isDisposed) return {};
     const here = useDevices.getState().devices.filter((each) => isSavedAt(each, saved.connection));
     if (isByUser || likenessAmong(here, saved, finding) === 'same')
       return factsFrom(finding, saved);
-    sessionOf(id).distrust(found);
-    noteFailure(id, 'other-device');
+    monitor.session.distrust(found);
+    monitor.noteFailure('other-device');
     return {};
   });
   return found;
@@ -50,11 +50,11 @@ async function completeFingerprint(
 export function recogniseSoon(id: string): void {
   const device = findDevice(id);
   if (!device || device.isMapOff || isFound(device.fingerprint.map)) return;
-  const made = attempts();
-  const isDue = Date.now() - (made.get(id)?.at ?? -Infinity) > TRY_AGAIN_MS;
-  if (!isDue || familiesFor(device.fingerprint).length === 0) return;
+  const rest = attempts().get(id)?.rest ?? new Backoff([TRY_AGAIN_MS]);
+  if (!rest.isDue || familiesFor(device.fingerprint).length === 0) return;
+  rest.fail();
   const work = withinEpoch(undefined, (signal) => completeFingerprint(id, signal));
-  made.set(id, { at: Date.now(), done: work.catch(() => made.delete(id)) });
+  attempts().set(id, { rest, done: work.catch(() => rest.reset()) });
 }
 
 /** Waits for the attempt that is under way, if there is one. */

@@ -74,9 +74,9 @@ export async function moveToHost(devices: Device[], { host, port }: Endpoint): P
 
 /** Into the device at that address that it is, or else beside those that it is not. */
 function saveHere(found: FoundDevice, name: string | null): Promise<Device> {
-  const own = savedAt(found.target).find((saved) => conflictsAmong([saved], [found]).length === 0);
-  const [best = own] = savedAs(savedAt(found.target), [found]);
-  return best ? saveInto(best, found) : saveAsNew(found, name);
+  const here = savedAt(found.target);
+  const own = savedAs(here, [found])[0] ?? here.find((saved) => savedAs([saved], [found])[0]);
+  return own ? saveInto(own, found) : saveAsNew(found, name);
 }
 
 async function follow(
