@@ -58,6 +58,9 @@ export function isOwnException(error: unknown): boolean {
   return error.fault.kind === 'exception' && !isGatewayRefusal(error.fault);
 }
 
+export const isConnectFailure = (error: unknown): boolean =>
+  error instanceof ModbusError && error.fault.kind === 'connect';
+
 export function isDenial(fault: Fault): boolean {
   return fault.kind === 'connect' && fault.reason === 'denied';
 }

@@ -6,6 +6,7 @@ export const watch = {
   stop: 'Stop watching',
   running: (minutes: number): string => (minutes < 1 ? 'Watching' : `Watching · ${span(minutes)}`),
   waiting: 'Waiting for the site’s network',
+  cutOff: 'Nothing answers: check the Wi-Fi',
   noTotal: 'No recent power reading',
 };
 

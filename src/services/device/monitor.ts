@@ -6,6 +6,7 @@ import { NOTHING_READ, OverviewReader, type Overview } from '@/overview/reader';
 import { withSamples, type Trends } from '@/overview/trend';
 import { DeviceSession } from '@/session/device-session';
 import { showLiveLimit } from '@/stores/limits.store';
+import { endCutOff, isCutOff } from '@/stores/reach.store';
 import type { Device } from '@/types/device.types';
 import { pool } from '../app/network.service';
 import { noteLookingEnded, noteReading, retractReadings } from '../history/history.service';
@@ -37,6 +38,8 @@ export class DeviceMonitor {
   /** What had been read when the device last said who it is. What came later may be a newcomer's. */
   vouched: Pick<LiveState, 'overview' | 'reading' | 'summary' | 'trends'> | null = null;
   private readonly keeper: SummaryKeeper;
+  /** A silence that may be one lost packet. It goes on record if the next read fails too. */
+  private doubted: Reading | null = null;
 
   constructor(public device: Device) {
     this.session = new DeviceSession(pool, () => this.device);
@@ -51,11 +54,16 @@ export class DeviceMonitor {
   watch(): () => void {
     this.watchers++;
     return () => {
-      if (--this.watchers > 0 || this.isDisposed) return;
-      this.expire();
-      noteLookingEnded(this.device.id);
-      void this.keeper.flush();
+      if (--this.watchers === 0 && !this.isDisposed) this.endLooking();
     };
+  }
+
+  /** What follows, until the next reading, is a gap. */
+  endLooking(): void {
+    this.doubted = null;
+    this.expire();
+    noteLookingEnded(this.device.id);
+    void this.keeper.flush();
   }
 
   expire(): void {
@@ -69,6 +77,7 @@ export class DeviceMonitor {
   }
 
   noteReading(parts: Part[], at: number): void {
+    endCutOff();
     this.change({ reading: { at, parts }, summary: summaryOf(parts, at), failure: null });
     this.record({ at, parts, failure: null });
   }
@@ -94,10 +103,15 @@ export class DeviceMonitor {
     if (vouched.reading) retractReadings(this.device, { ...vouched.reading, failure: null });
   }
 
-  noteFailure(kind: ReadFailure): void {
+  noteFailure(kind: ReadFailure, wasAskedOnce = false): void {
+    if (kind === 'no-answer' && isCutOff()) return;
     if (kind === 'other-device') this.retract();
-    if (this.failure !== kind) this.change({ failure: { kind, at: Date.now() } });
-    this.record({ at: Date.now(), parts: [], failure: kind });
+    const [at, isNew] = [Date.now(), this.failure !== kind];
+    const reading = { at, parts: [], failure: kind };
+    if (isNew) this.change({ failure: { kind, at } });
+    if (this.doubted) this.record(this.doubted);
+    if (isNew && wasAskedOnce && kind === 'no-answer') this.doubted = reading;
+    else this.record(reading);
   }
 
   /** For a device that has lost its map or its last named value. */
@@ -125,6 +139,7 @@ export class DeviceMonitor {
   }
 
   private record(reading: Reading): void {
+    this.doubted = null;
     if (this.watchers > 0 && !this.isDisposed) noteReading(this.device, reading);
   }
 

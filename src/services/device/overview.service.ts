@@ -21,6 +21,7 @@ import { findMonitor, monitorOf } from './monitors.service';
 import { untilRecognised } from './recognition.service';
 import { pingDevice, refreshDevice, relistingIfMoved } from './refresh.service';
 import { requireDevice, withDevice } from './session.service';
+import { isNetworkSilent, isSilence } from './witnesses.service';
 
 export const feedsOfSaved = (id: string): Feed[] =>
   allFeedsOf(requireDevice(id), namedValuesOf(id));
@@ -65,36 +66,41 @@ function takeIn(monitor: DeviceMonitor, feeds: Feed[], overview: Overview): void
 }
 
 export interface OverviewOptions {
-  /** Nobody waits for it, so it lets other work pass, and asks twice before a device counts as silent. */
+  /** Nobody waits for it, so it lets other work pass. */
   isBackground?: boolean;
+  /** Before a device counts as silent, it is asked again, and so are the site's other hosts. */
+  asksTwice?: boolean;
+  /** How it failed a knock just now, which counts as asking once. */
+  missed?: unknown;
 }
 
 /** One poll of a saved device's overview, for a caller that is watching its monitor. */
 export async function pollOverview(
   id: string,
   signal: AbortSignal,
-  { isBackground }: OverviewOptions = {}
+  { isBackground, asksTwice = isBackground, missed }: OverviewOptions = {}
 ): Promise<Overview> {
   const [monitor, feeds] = [monitorOf(id), feedsOfSaved(id)];
   const { reader, session, store, vouched } = monitor;
-  let mayRepeat = isBackground && !monitor.failure;
+  const wasDead = monitor.failure === 'no-answer';
+  let mayRepeat = asksTwice && !wasDead;
   let isSilent = false;
+  const knockAfter = async (error: unknown): Promise<void> => {
+    if (!mayRepeat || !wasLost(error)) throw error;
+    [mayRepeat, isSilent] = [false, true];
+    if (isSilence(error) && (await isNetworkSilent(monitor, signal))) throw error;
+    await knock(monitor.device, signal);
+    isSilent = false;
+  };
   const ask = async <T>(question: () => Promise<T>): Promise<T> => {
     if (monitor.isDisposed) throw new Cancelled();
-    try {
-      return await question();
-    } catch (error) {
-      if (!mayRepeat || !wasLost(error)) throw error;
-      [mayRepeat, isSilent] = [false, true];
-      await knock(monitor.device, signal);
-      isSilent = false;
-      return ask(question);
-    }
+    return question().catch((error: unknown) => knockAfter(error).then(() => ask(question)));
   };
   const readSource = (source: PointSource): Promise<PointReading[]> =>
     ask(() => withDevice(id, { signal, isBackground }, (link) => link.readPoints(source)));
   try {
-    if (isBackground && monitor.failure === 'no-answer') await knock(monitor.device, signal);
+    if (missed) await knockAfter(missed);
+    else if (isBackground && wasDead) await knock(monitor.device, signal);
     if (feeds.length === 0) await ask(() => pingDevice(id, signal));
     const overview = await relistingIfMoved(id, signal, () =>
       reader.read(feeds, readSource, {
@@ -123,7 +129,7 @@ export async function pollOverview(
     monitor.expire();
     recordFigures(monitor);
     // A missing permission is the phone's doing, and says nothing of the device.
-    if (!wasDenied(error)) monitor.noteFailure(failureAfter(error));
+    if (!wasDenied(error)) monitor.noteFailure(failureAfter(error), !asksTwice);
     throw error;
   }
 }

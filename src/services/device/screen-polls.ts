@@ -44,7 +44,7 @@ export function followOverview(
     const { state, isReading } = poll.store.getState();
     if (now.reading !== before.reading && state === 'error' && !isReading) poll.setPolling(true);
   });
-  poll.setReader((signal) => pollOverview(monitor.device.id, signal));
+  poll.setReader((signal) => pollOverview(monitor.device.id, signal, { asksTwice: isSiteWatched }));
   poll.setPolling(isSiteWatched || !monitor.store.getState().isPaused);
   return () => {
     poll.setReader(null);

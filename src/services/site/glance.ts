@@ -13,6 +13,7 @@ import { isLowBeside } from '@/overview/site/peers';
 import { inverterSum, type SiteDevice } from '@/overview/site/site-device';
 import { totalsOf, type SiteTotals } from '@/overview/site/totals';
 import { limitsOf } from '@/stores/limits.store';
+import { useReach } from '@/stores/reach.store';
 import type { Device } from '@/types/device.types';
 import type { DeviceMonitor } from '../device/monitor';
 import { allMonitors, liveStateOf } from '../device/monitors.service';
@@ -48,6 +49,7 @@ function partsFrom(summary: Summary | null): Part[] {
 
 export function glanceAt({ device, store, failure }: DeviceMonitor, now: number): DeviceGlance {
   const { summary, reading } = store.getState();
+  const { cutOffAt } = useReach.current().getState();
   const limit = openLimitIn(limitsOf(device.id));
   return {
     id: device.id,
@@ -58,7 +60,7 @@ export function glanceAt({ device, store, failure }: DeviceMonitor, now: number)
     limit,
     isLimited: limit !== null,
     parts: reading?.parts ?? partsFrom(summary),
-    isOld: !reading || !isRecent(reading.at, now),
+    isOld: !reading || !isRecent(reading.at, now) || reading.at <= cutOffAt,
     isInverter: equipmentOf(device) === 'inverter',
   };
 }

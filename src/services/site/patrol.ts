@@ -1,7 +1,9 @@
-import { ModbusError } from '@/modbus/errors';
+import { isConnectFailure } from '@/modbus/errors';
+import { endCutOff, isCutOff } from '@/stores/reach.store';
 import { ignoreCancelled, throwIfCancelled } from '@/utils/async';
 import { forEachTarget, MAX_HOSTS_AT_ONCE } from '@/utils/loops';
 import { pool } from '../app/network.service';
+import { knock } from '../device/knock';
 import { isOnPort } from '../device/matching';
 import type { DeviceMonitor } from '../device/monitor';
 import { allMonitors } from '../device/monitors.service';
@@ -16,8 +18,7 @@ const REST_PER_WAIT = 4;
 const isDead = ({ failure }: DeviceMonitor): boolean => failure === 'no-answer';
 
 /** A gateway that takes no connection has none for its other units, which need not each wait for it. */
-function shareOutage(first: DeviceMonitor, error: unknown): void {
-  if (!isDead(first) || !(error instanceof ModbusError) || error.fault.kind !== 'connect') return;
+function shareOutage(first: DeviceMonitor): void {
   for (const monitor of allMonitors()) {
     if (isDead(monitor) || !isOnPort(monitor.device, first.device.connection)) continue;
     monitor.expire();
@@ -32,7 +33,10 @@ export class Patrol {
   private readonly nextRetryAt = new Map<string, number>();
   private readonly inRound = new Set<DeviceMonitor>();
 
-  constructor(private readonly signal: AbortSignal) {}
+  constructor(
+    private readonly everyMs: number,
+    private readonly signal: AbortSignal
+  ) {}
 
   visitIdleHosts(): void {
     const hosts = this.followSite();
@@ -53,6 +57,7 @@ export class Patrol {
   end(): void {
     for (const { leave } of this.watched.values()) leave();
     endWatchedRounds();
+    endCutOff();
   }
 
   /** Devices are saved, edited and deleted during a watch. Gives their monitors by host. */
@@ -69,35 +74,67 @@ export class Patrol {
   }
 
   private async visit(host: string, monitors: DeviceMonitor[]): Promise<void> {
-    const dead = monitors.filter(isDead).sort((a, b) => this.askedAt(a) - this.askedAt(b));
-    for (const monitor of monitors) if (!isDead(monitor)) await this.read(monitor);
+    const dead = monitors.filter(isDead).sort((a, b) => this.ageOf(b) - this.ageOf(a));
+    await this.readLiving(monitors.filter((monitor) => !isDead(monitor)));
     if (performance.now() < (this.nextRetryAt.get(host) ?? 0)) return;
-    for (const monitor of dead) {
+    for (const monitor of dead.filter((each) => this.isDue(each))) {
       const startedAt = performance.now();
-      if (!(await this.read(monitor)) || !isDead(monitor)) continue;
+      if (await this.read(monitor)) continue;
       const restMs = Math.min(REST_PER_WAIT * (performance.now() - startedAt), SLOW_STEP_MS);
       this.nextRetryAt.set(host, performance.now() + restMs);
       return;
     }
   }
 
-  private askedAt(monitor: DeviceMonitor): number {
-    return this.watched.get(monitor)?.askedAt ?? 0;
+  /**
+   * Each unit that has died holds up its bus for a timeout. So after the first, the others get a
+   * knock each, the silent ones go last, and those that have answered keep their turns in between.
+   */
+  private async readLiving(unasked: DeviceMonitor[]): Promise<void> {
+    const answered: DeviceMonitor[] = [];
+    const misses = new Map<DeviceMonitor, unknown>();
+    let isWary = false;
+    const afterSilence = async (): Promise<void> => {
+      isWary = true;
+      // A cut cable or a tripped breaker takes neighbours, so the living are at the other end.
+      unasked.reverse();
+      for (const monitor of answered)
+        if (!isDead(monitor) && this.ageOf(monitor) >= this.everyMs) await this.read(monitor);
+    };
+    for (let monitor = unasked.shift(); monitor; monitor = unasked.shift()) {
+      if (isDead(monitor) || !this.isDue(monitor)) continue;
+      const missed = isWary && (await knock(monitor.device, this.signal).catch((error) => error));
+      if (missed && !isConnectFailure(missed)) misses.set(monitor, missed);
+      if (!misses.has(monitor) && (await this.read(monitor, missed))) answered.push(monitor);
+      else await afterSilence();
+    }
+    for (const [monitor, missed] of misses)
+      if (!(await this.read(monitor, missed))) await afterSilence();
   }
 
-  /** Resolves to whether it asked. Any other watcher, such as the device's screen, reads for both. */
-  private async read(monitor: DeviceMonitor): Promise<boolean> {
+  private ageOf(monitor: DeviceMonitor): number {
+    return performance.now() - (this.watched.get(monitor)?.askedAt ?? 0);
+  }
+
+  /** Any other watcher, such as the device's screen, reads for both. */
+  private isDue(monitor: DeviceMonitor): boolean {
+    if (monitor.isDisposed || monitor.watchers > 1) return false;
+    const hasFigures = feedsOfSaved(monitor.device.id).length > 0;
+    return hasFigures || isDead(monitor) || isCutOff() || this.ageOf(monitor) >= SLOW_STEP_MS;
+  }
+
+  /** Resolves to false if it asked in vain. */
+  private async read(monitor: DeviceMonitor, missed?: unknown): Promise<boolean> {
     const [{ id, listing }, entry] = [monitor.device, this.watched.get(monitor)];
-    if (!entry || monitor.isDisposed || monitor.watchers > 1) return false;
-    const isEarly = performance.now() - entry.askedAt < SLOW_STEP_MS;
-    if (isEarly && !isDead(monitor) && feedsOfSaved(id).length === 0) return false;
-    const relists = listing.partial?.kind === 'not-listed';
-    await readOverview(id, this.signal, { relists, isBackground: true }).catch((error: unknown) =>
-      shareOutage(monitor, error)
+    if (!entry || !this.isDue(monitor)) return true;
+    const [relists, wasDead] = [listing.partial?.kind === 'not-listed', isDead(monitor)];
+    await readOverview(id, this.signal, { relists, isBackground: true, missed }).catch(
+      (error: unknown) =>
+        !wasDead && isDead(monitor) && isConnectFailure(error) && shareOutage(monitor)
     );
     throwIfCancelled(this.signal);
     entry.askedAt = performance.now();
-    return true;
+    return !isDead(monitor);
   }
 
   /** A round is over when every device that answers has had its turn. */

@@ -27,7 +27,7 @@ function patrolSite(parent: AbortSignal): Promise<unknown> {
   const everyMs = useSettings.getState().pollIntervalMs;
   return withController(parent, (controller) => {
     const { signal } = controller;
-    const patrol = new Patrol(signal);
+    const patrol = new Patrol(everyMs, signal);
     const turn = async (): Promise<true | void> =>
       useSettings.getState().pollIntervalMs !== everyMs || patrol.visitIdleHosts();
     return repeat(turn, { everyMs, signal }).finally(() => {

@@ -1,7 +1,8 @@
 import { phone, resetPhone } from '@testing/phone';
 import { useDevices } from '@/stores/devices.store';
+import { isCutOff } from '@/stores/reach.store';
 import { useSites } from '@/stores/sites.store';
-import { fleet } from '@testing/fleet';
+import { fleet, GROUND_FAULT } from '@testing/fleet';
 import { finish, plainRegisters, range, TARGET } from '@testing/protocol';
 import { StandInDevice } from '@tools/stand-in/device';
 import * as quirks from '@tools/stand-in/quirks';
@@ -9,8 +10,10 @@ import { loadStoredData } from '../app/lifecycle.service';
 import { pool } from '../app/network.service';
 import { connect } from '../device/connect.service';
 import { deleteDevice, updateDevice } from '../device/devices.service';
-import { liveStateOf } from '../device/monitors.service';
-import { readOverview } from '../device/overview.service';
+import { liveStateOf, monitorOf } from '../device/monitors.service';
+import { pollOverview, readOverview } from '../device/overview.service';
+import { siteHistory } from '../history/history.service';
+import { loadEventLog } from '../history/look-back.service';
 import { glanceAtSite } from './glance';
 import { useLastRound } from './rounds';
 import { leaveSite } from './runtime';
@@ -123,6 +126,114 @@ test('a gateway that cannot be reached takes all its units out of the total at o
   phone.network.add(TARGET.host, 502, gateway);
   await pass(10000);
   expect(glance().totals.counted).toBe(14);
+});
+
+const eventsNow = async () => {
+  await finish(siteHistory().store());
+  return finish(loadEventLog(useDevices.getState().devices.map(({ id }) => id)));
+};
+
+test.each([
+  ['neighbours', [4, 5, 6, 7, 8], 4000],
+  ['the end of the bus', [9, 10, 11, 12, 13, 14], 4000],
+  ['scattered units', [2, 5, 8, 11], 7000],
+])('when %s die, the living are left unread for a few seconds at most', async (_, dead, mostMs) => {
+  const gateway = await saved(fleet(14));
+  const askedAt = new Map<number, number>();
+  let longestMs = 0;
+  gateway.quirks.push(
+    quirks.refuseWhen(({ request: { unitId } }) => {
+      if (!dead.includes(unitId))
+        longestMs = Math.max(longestMs, Date.now() - (askedAt.get(unitId) ?? Date.now()));
+      askedAt.set(unitId, Date.now());
+      return false;
+    }, 'silence')
+  );
+  await watch();
+  for (const unitId of dead) delete gateway.units[unitId];
+  await pass(16000);
+  expect(findings()).toEqual(dead.map((unitId) => `${unitId} no-answer`));
+  expect(longestMs).toBeLessThanOrEqual(mostMs);
+
+  const { connections } = gateway.counts;
+  longestMs = 0;
+  await pass(16000);
+  expect([longestMs, gateway.counts.connections]).toEqual([ROUND_MS, connections]);
+});
+
+test('a trip of five seconds is kept, on a slow bus of 14 with dead units', async () => {
+  const gateway = await saved(fleet(14));
+  gateway.quirks = [quirks.slowGateway({ replyMs: 60, absentMs: 800 })];
+  for (const unitId of [3, 4, 5]) delete gateway.units[unitId];
+  await watch(8);
+  for (let trip = 0; trip < 4; trip++) {
+    gateway.units[11].write(103, GROUND_FAULT);
+    await pass(5000);
+    gateway.units[11].write(103, { W: 6100, St: 4, Evt1: 0 });
+    await pass(5700);
+  }
+  const trip = {
+    deviceId: idOf(11),
+    isStartSeen: true,
+    isEndSeen: true,
+    before: { power: '6100' },
+  };
+  expect((await eventsNow()).events).toMatchObject(Array(4).fill(trip));
+});
+
+describe('on a site of several hosts', () => {
+  beforeEach(async () => {
+    await saved(fleet(3));
+    await saved({ 8: fleet(8, 'B')[8] }, '10.0.0.6');
+    await saved({ 9: fleet(9, 'C')[9] }, '10.0.0.7');
+    await watch(2);
+  });
+
+  test.each([2500, 4500, 6500, 9000, 30000])(
+    'Wi-Fi that drops everything for %i ms blames no device',
+    async (ms) => {
+      phone.network.outage(ms);
+      for (let passed = 0; passed < ms + 10000; passed += 500) {
+        await pass(500);
+        expect(findings()).toEqual([]);
+      }
+      expect([isCutOff(), glance().totals.counted]).toEqual([false, 5]);
+      expect((await eventsNow()).events).toEqual([]);
+    }
+  );
+
+  test('that time has no total and is a gap, and a host that stays away is blamed after it', async () => {
+    phone.network.outage(20000);
+    phone.network.remove('10.0.0.7');
+    await pass(15000);
+    expect([isCutOff(), glance().totals.power]).toEqual([true, null]);
+    await pass(20000);
+    expect(findings()).toEqual(['9 no-answer']);
+    const [before, after] = (await eventsNow()).spells.filter((each) => each.deviceId === idOf(1));
+    expect(after.from - before.to).toBeGreaterThan(20000);
+  });
+
+  test('hosts that go one after another, as at nightfall, are each named', async () => {
+    for (const host of ['10.0.0.6', '10.0.0.7', TARGET.host]) {
+      phone.network.remove(host);
+      await pass(10000);
+    }
+    expect([isCutOff(), findings().length]).toEqual([false, 5]);
+  });
+});
+
+test('on a device’s own screen, a silence is an event from its second poll', async () => {
+  const device = await saved(fleet(1));
+  const leave = monitorOf(idOf(1)).watch();
+  const counts = [];
+  for (const isSilent of [false, true, false, true, true, false]) {
+    device.quirks = isSilent ? [quirks.mute()] : [];
+    await finish(pollOverview(idOf(1), new AbortController().signal).catch(() => {}));
+    counts.push((await eventsNow()).events.length);
+    await pass(500);
+  }
+  leave();
+  expect(counts).toEqual([0, 0, 0, 0, 1, 1]);
 });
 
 test('one lost reply is not "No answer"', async () => {

@@ -1,0 +1,81 @@
+// At the edge of its range, Wi-Fi drops every packet while the phone still counts as connected.
+import { ModbusError } from '@/modbus/errors';
+import { endCutOff, isCutOff, useReach } from '@/stores/reach.store';
+import { throwIfCancelled } from '@/utils/async';
+import { pool } from '../app/network.service';
+import { perSite } from '../site/runtime';
+import type { DeviceMonitor } from './monitor';
+import { allMonitors } from './monitors.service';
+import { pingDevice } from './refresh.service';
+
+const MOST_WITNESSES = 3;
+
+/** Those under way, so that hosts which fall silent together ask each witness once. */
+const attempts = perSite(() => new Map<DeviceMonitor, Promise<unknown>>());
+
+const readAt = ({ store }: DeviceMonitor): number => store.getState().reading?.at ?? 0;
+
+/** A refusal has come over the network, and so shows that it works. */
+export function isSilence(error: unknown): boolean {
+  if (!(error instanceof ModbusError)) return false;
+  const { fault } = error;
+  return fault.kind === 'connect'
+    ? fault.reason !== 'refused' && fault.reason !== 'denied'
+    : fault.kind === 'timeout' || fault.kind === 'dropped';
+}
+
+/** The devices that answered last, each on a host of its own. */
+function witnessesFor({ device }: DeviceMonitor): DeviceMonitor[] {
+  const hosts = new Set([device.connection.host]);
+  return allMonitors()
+    .filter(({ failure }) => failure !== 'no-answer')
+    .sort((a, b) => readAt(b) - readAt(a))
+    .filter(
+      ({ device: { connection } }) => !hosts.has(connection.host) && hosts.add(connection.host)
+    )
+    .slice(0, MOST_WITNESSES);
+}
+
+/** Rejects only with silence. An unanswered request has closed the connection, so this opens one. */
+async function connectTo({ device }: DeviceMonitor, signal: AbortSignal): Promise<void> {
+  await pool
+    .run(device.connection, { signal, isBackground: true }, async () => {})
+    .catch((error: unknown) => isSilence(error) && Promise.reject(error));
+}
+
+function reach(witness: DeviceMonitor, signal: AbortSignal): Promise<unknown> {
+  const running = attempts();
+  const attempt =
+    running.get(witness) ??
+    pingDevice(witness.device.id, signal)
+      .catch((error: unknown) => (isSilence(error) ? connectTo(witness, signal) : undefined))
+      .finally(() => running.delete(witness));
+  running.set(witness, attempt);
+  return attempt;
+}
+
+/**
+ * Whether a device's silence is the network's doing, going by the site's other hosts. If so, the
+ * site is cut off, and every recording has a gap. A site of one living host cannot tell.
+ */
+export async function isNetworkSilent(
+  silent: DeviceMonitor,
+  signal: AbortSignal
+): Promise<boolean> {
+  const [askedAt, witnesses] = [Date.now(), witnessesFor(silent)];
+  const isSilent =
+    witnesses.length > 0 &&
+    (await connectTo(silent, signal)
+      .catch(() => Promise.any(witnesses.map((witness) => reach(witness, signal))))
+      .then(
+        () => false,
+        () => allMonitors().every((monitor) => readAt(monitor) <= askedAt)
+      ));
+  throwIfCancelled(signal);
+  if (!isSilent) endCutOff();
+  else if (!isCutOff()) {
+    useReach.current().setState({ isCutOff: true, cutOffAt: askedAt });
+    for (const monitor of allMonitors()) monitor.endLooking();
+  }
+  return isSilent;
+}
