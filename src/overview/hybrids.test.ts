@@ -109,6 +109,19 @@ describe('a SolarEdge', () => {
     expect(requests.slice(2)).toEqual(['57708+28', '58476+28']);
   });
 
+  test('whose only battery is in the second place does not show its discharge as sun', async () => {
+    const { poll } = await watch(
+      solarEdge({
+        'Rated energy': 0,
+        'Battery 2 rated energy': 5000,
+        'Battery 2 charge': 20,
+        'Battery 2 power': -700,
+      })
+    );
+    await poll();
+    expect((await poll()).flow).toMatchObject({ battery: 700, solar: 0 });
+  });
+
   test('notices a battery that is added while it is watched', async () => {
     const registers = solarEdge();
     const { poll } = await watch(registers);

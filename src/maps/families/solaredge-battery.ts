@@ -40,7 +40,7 @@ const nameOf = (name: string, battery: number): string =>
 function rowsOf(start: number, battery: number): FamilyRow[] {
   const isFitted = (valueOf: ValueOf): boolean => {
     const ratedWh = valueOf(nameOf('Rated energy', battery)) ?? 0;
-    // The first was there when the map was recognised.
+    // One was there when the map was recognised, so an unread first battery is not a missing one.
     return ratedWh > 0 || (battery === 0 && Number.isNaN(ratedWh));
   };
   const upTo = (most: number, name: string, role: Role): RoleRule =>
@@ -117,9 +117,12 @@ export const solaredgeBattery: Family = {
 
   // The block names the battery, which can be replaced while the inverter stays.
   async recognise(read) {
-    const [low = 0, high = 0] = await read(57666, 2);
-    const ratedWh = Number(POINT_TYPES.float32.decode([high, low]));
-    return ratedWh > 0 && ratedWh < LARGEST_FLOAT ? NO_IDENTITY : null;
+    for (const start of STARTS) {
+      const [low = 0, high = 0] = await read(start + 66, 2);
+      const ratedWh = Number(POINT_TYPES.float32.decode([high, low]));
+      if (ratedWh > 0 && ratedWh < LARGEST_FLOAT) return NO_IDENTITY;
+    }
+    return null;
   },
 
   titleOfGroup(textOf, battery) {
