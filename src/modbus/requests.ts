@@ -34,8 +34,10 @@ export function wordsToBytes(words: readonly number[]): number[] {
 }
 
 export function bytesToWords(bytes: Uint8Array): number[] {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  return Array.from({ length: bytes.length >> 1 }, (_, index) => view.getUint16(index * 2));
+  const words: number[] = [];
+  for (let at = 1; at < bytes.length; at += 2)
+    words.push(((bytes[at - 1] ?? 0) << 8) | (bytes[at] ?? 0));
+  return words;
 }
 
 /** Such as `01 03 9C 40`. */
