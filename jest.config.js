@@ -24,6 +24,8 @@ const onNode = (displayName, testMatch) => ({
 
 module.exports = {
   testTimeout: 60000,
+  // Jest would leave a core to its own process, which only waits.
+  maxWorkers: '100%',
   // A worker that has run the whole app needs more than the usual half second on a busy machine.
   workerGracefulExitTimeout: 5000,
   projects: [

@@ -5,7 +5,7 @@ const { readFileSync } = require('node:fs');
 
 const NEEDS_BABEL =
   /\/node_modules\/@?react-native\/|(?<!node_modules.*)\/src\/(app|components|hooks|stores|theme)\//;
-const settings = [__filename, '../package.json', '../babel.config.js'].map((file) =>
+const settings = [__filename, '../package-lock.json', '../babel.config.js'].map((file) =>
   readFileSync(require.resolve(file), 'utf8')
 );
 

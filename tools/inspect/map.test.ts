@@ -2,11 +2,13 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { goodwe, huawei, sungrowSh } from '@testing/maps';
-import { plainRegisters } from '@testing/protocol';
+import { finish, plainRegisters, withFakeTimers } from '@testing/protocol';
 import { StandInDevice } from '../stand-in/device';
 import { loadCaptures, REFERENCE_MAPS, registersOfCapture } from '../stand-in/map-image';
+import { StandInNetwork } from '../stand-in/network';
 import { identifies, silentAddress } from '../stand-in/quirks';
 import { RegisterMap } from '../stand-in/registers';
+import { runInspect } from './run';
 import { inspectOver, jsonOver } from './test-host';
 
 const HOST = '127.0.8.10';
@@ -103,15 +105,21 @@ test('a file is read in the place of a built-in map', async () => {
   expect(serial).toBe('98000ETU000W0001');
 });
 
-test('--map reads a device that answers only at its own addresses', async () => {
-  const silent = (registers) => serving(registers, silentAddress());
-  const options = ['--map', fileWith(HEATER), '--values', '--timeout', '400'];
-  const [own, mute] = await Promise.all([
-    connect(silent(new RegisterMap().set('holding', 0x10, [1016])), ...options),
-    connect(silent(new RegisterMap()), ...options),
-  ]);
-  expect(own).toMatchObject({ kind: 'modbus', map: { points: { Output: '1.016' } } });
-  expect(mute).toMatchObject({ kind: 'error', cause: 'no-reply' });
+describe('on the fake clock, since the checks wait out each silence', () => {
+  withFakeTimers();
+
+  test('--map reads a device that answers only at its own addresses', async () => {
+    const args = ['connect', HOST, '--map', fileWith(HEATER), '--values', '--json'];
+    const connectTo = async (registers) => {
+      const [network, log] = [new StandInNetwork(), jest.fn()];
+      network.add(HOST, 502, serving(registers, silentAddress()));
+      await finish(runInspect(args, network.openSocket, { log, error: log }));
+      return JSON.parse(log.mock.lastCall[0]);
+    };
+    const own = await connectTo(new RegisterMap().set('holding', 0x10, [1016]));
+    expect(own).toMatchObject({ kind: 'modbus', map: { points: { Output: '1.016' } } });
+    expect(await connectTo(new RegisterMap())).toMatchObject({ kind: 'error', cause: 'no-reply' });
+  });
 });
 
 test('a device that no map fits is asked for its identification', async () => {
