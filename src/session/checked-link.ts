@@ -1,6 +1,7 @@
 import type { ModbusClient } from '@/modbus/client';
 import { isOwnException, ModbusError } from '@/modbus/errors';
 import { IDLE_RELEASE_MS } from '@/modbus/pool';
+import type { Line } from '@/modbus/shared-bridge';
 import type { ReadWords } from '@/modbus/tables';
 
 const MAX_TRIES_BEFORE_WRITE = 3;
@@ -42,6 +43,10 @@ export class CheckedLink {
 
   readonly read: ReadWords = (address, count, table = 'holding', manner) =>
     this.ask((client, unitId) => client.read(unitId, { table, address, count }, manner));
+
+  get line(): Line {
+    return this.client;
+  }
 
   /** Makes one request that changes nothing on the device. */
   async ask<T>(request: (client: ModbusClient, unitId: number) => Promise<T>): Promise<T> {

@@ -4,6 +4,7 @@ import type { RegisterMap } from '@/maps/family';
 import type { MapRow } from '@/maps/map-row';
 import { mapSource, wholeMapOf } from '@/maps/map-source';
 import { faultOf, isDenial, type Fault } from '@/modbus/errors';
+import { undisturbed, type Line } from '@/modbus/shared-bridge';
 import type { ReadWords, RegisterRange } from '@/modbus/tables';
 import type { PointReading } from '@/points/decode';
 import { ReadUnsettled } from '@/points/fetcher';
@@ -130,11 +131,13 @@ export async function readDevice(
   let done = 0;
   let failuresInARow = 0;
 
-  async function readPart(job: (read: ReadWords) => Promise<PointReading[]>): Promise<Part> {
+  async function readPart(
+    job: (read: ReadWords, line: Line) => Promise<PointReading[]>
+  ): Promise<Part> {
     let part: Part = { readings: [], problem: { kind: 'not-asked' } };
     if (failuresInARow < MAX_FAILURES_IN_A_ROW) {
       part = await session
-        .run({ signal }, (link) => job(link.read))
+        .run({ signal }, (link) => job(link.read, link.line))
         .then(
           (readings) => ({ readings, problem: null }),
           (error: unknown) => ({ readings: [], problem: problemOf(error) })
@@ -147,8 +150,26 @@ export async function readDevice(
     return part;
   }
 
-  const readMap = (map: RegisterMap, read: ReadWords): Promise<PointReading[]> =>
-    readSteadily(mapSource(map).open(session.limit), read, image);
+  /** Unlike a model, these words have no header to tell them from a logger's, so they may be read twice. */
+  function readBareWords(
+    job: (read: ReadWords, draft: RegisterImage) => Promise<PointReading[]>
+  ): Promise<Part> {
+    let draft = new RegisterImage();
+    const attempt = (read: ReadWords): Promise<PointReading[]> => {
+      draft = new RegisterImage();
+      draft.addAll(image);
+      return job(read, draft);
+    };
+    return readPart((read, line) => undisturbed(line, () => attempt(read))).finally(() =>
+      image.addAll(draft)
+    );
+  }
+
+  const readMap = (
+    map: RegisterMap,
+    read: ReadWords,
+    draft: RegisterImage
+  ): Promise<PointReading[]> => readSteadily(mapSource(map).open(session.limit), read, draft);
 
   const walked = listing.kind === 'sunspec' ? walk?.trusted : null;
   if (walked) session.noteIdentified(walked.connectionId);
@@ -170,21 +191,21 @@ export async function readDevice(
   const map = family && {
     id: family.id,
     recognisedBy,
-    ...(await readPart(async (read) => {
+    ...(await readBareWords(async (read, draft) => {
       // With these words in it, the snapshot is recognised when it is served again.
-      await family.recognise(recognisedBy.recording(image.recording(read)));
-      return readMap(wholeMapOf(family), read);
+      await family.recognise(recognisedBy.recording(draft.recording(read)));
+      return readMap(wholeMapOf(family), read, draft);
     })),
   };
   const named = namedValues && {
     ...namedValues,
-    ...(await readPart((read) => readMap(namedValues, image.overlaying(read)))),
+    ...(await readBareWords((read, draft) => readMap(namedValues, draft.overlaying(read), draft))),
   };
   const ranges: DeviceReading['ranges'] = [];
   for (const asked of wanted) {
     const range = { ...asked, count: 0 };
-    const part = await readPart(async (read) => {
-      range.count = await readWhileGiven(image.recording(image.overlaying(read)), asked);
+    const part = await readBareWords(async (read, draft) => {
+      range.count = await readWhileGiven(draft.recording(draft.overlaying(read)), asked);
       return [];
     });
     ranges.push({ ...part, range });

@@ -70,6 +70,16 @@ const site = () =>
     { id: 123, values: { WMaxLimPct: 80, WMaxLimPct_SF: 0 } },
   ]);
 
+test('a logger that first speaks during a snapshot lends it no word', async () => {
+  const { blocks, otherBlocks } = await (await connected(eastron())).take();
+  for (let everyMs = 500; everyMs < 1200; everyMs += 20) {
+    const logger = { unitId: 1, table: 'holding', address: 10, count: 2, everyMs };
+    const { take } = await connected(eastron(), [quirks.simpleBridge({ replyMs: 40, logger })]);
+    expect(await take()).toMatchObject({ blocks, otherBlocks });
+    jest.clearAllTimers();
+  }
+});
+
 describe('reading across models', () => {
   test('takes two requests for five models, after the check of who answers', async () => {
     const { take, device } = await connected(site());
