@@ -73,9 +73,15 @@ function jointQuestion(conflicts: Conflict[]): Question<Answer> {
   if (names.moved.length > 0) answers.push({ value: 'accept', label: words.many.move });
   else if (names.unknown.length > 0) answers.push({ value: 'accept', label: words.many.skip });
   answers.push(KEEP_BOTH);
-  if (names.other.length > 0) answers.push(REPLACE);
+  const label = names.moved.length > 0 ? words.many.moveAndReplace : words.replace;
+  if (names.other.length > 0) answers.push({ ...REPLACE, label });
   const title = words.many.title(conflicts.length, names.moved.length === conflicts.length);
-  return { title, body: withLimitWarning(words.many.body(names), savedOf('other')), answers };
+  const followers = new Set(conflicts.flatMap(({ neighbours }) => neighbours));
+  const body = words.many.body({
+    ...names,
+    moved: [...names.moved, ...[...followers].map(nameOf)],
+  });
+  return { title, body: withLimitWarning(body, savedOf('other')), answers };
 }
 
 function unfamiliarQuestion(): Question<Answer> {

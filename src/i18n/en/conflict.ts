@@ -47,6 +47,7 @@ export const conflict = {
         .filter(Boolean)
         .join('\n\n'),
     move: 'Move them here',
+    moveAndReplace: 'Move and replace',
     skip: 'Skip those without an identity',
   },
   unfamiliar: {

@@ -63,7 +63,7 @@ export const limit = {
   notDone: (device: string): string => `${device}: the change of limit did not finish`,
   isGone: 'This phone’s limit is no longer in the device, so nothing was written.',
   outlives: (devices: string[]): string =>
-    `A power limit from this phone stays in ${devices.join(', ')}, and the app would forget it.`,
+    `The power limit stays in ${devices.join(', ')}, so remove that first.`,
   unsupported: 'This device does not give its power limit’s registers.',
   now: {
     none: 'No limit now',

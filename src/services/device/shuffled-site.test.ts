@@ -189,11 +189,15 @@ test.each(range(RUNS))(
       const blame = (row, what) => wrong.push(`step ${index}, ${name}: ${whoIs(row)} ${what}`);
       for (const row of before) {
         const now = after.get(row.id);
-        const mayMove = answers.some((label) => MOVES.test(label) || label === words.replace);
+        const mayMove = answers.some((label) => MOVES.test(label));
         const hasMoved = now && addressOf(now) !== addressOf(row);
         if (!now) tally.replaced++;
         if (hasMoved) tally.moved++;
-        if (!now && !answers.includes(words.replace)) blame(row, 'was deleted');
+        if (
+          !now &&
+          !answers.some((label) => [words.replace, words.many.moveAndReplace].includes(label))
+        )
+          blame(row, 'was deleted');
         if (hasMoved && !mayMove) blame(row, 'was moved');
         if (now && whoIs(row) && whoIs(now) !== whoIs(row)) blame(row, `became ${whoIs(now)}`);
         if (now && (now.name !== row.name || now.siteId !== row.siteId)) blame(row, 'was changed');

@@ -330,7 +330,11 @@ describe('Save all', () => {
 
     test('asks once about a gateway that has moved, and its nameless unit follows', async () => {
       move(park());
-      const { asked } = await saveFound(await findAt(...unitsOf(NEW_HOST)), words.many.move);
+      const { asked, questions } = await saveFound(
+        await findAt(...unitsOf(NEW_HOST)),
+        words.many.move
+      );
+      expect(questions[0].body).toContain(`Device at ${HOST}`);
       expect(asked).toEqual(['Have 2 devices moved?']);
       expect(records()).toEqual(before.map((row) => ({ ...row, host: NEW_HOST })));
     });
@@ -344,6 +348,17 @@ describe('Save all', () => {
       const [, second] = phone.database.rows('sites');
       expect(asked).toEqual([title]);
       expect(records()).toMatchObject([...before, ...Array(4).fill({ siteId: second.id })]);
+    });
+
+    test('says so where replacing one device also moves another', async () => {
+      move({ 2: park()[2] });
+      serve(park('B'));
+      const found = await findAt({ host: NEW_HOST, unitId: 2 }, { unitId: 3 });
+      await saveFound(found, words.many.moveAndReplace);
+      expect(records().flatMap(({ serial, host }) => (serial ? `${serial} ${host}` : []))).toEqual([
+        `A2 ${NEW_HOST}`,
+        `B3 ${HOST}`,
+      ]);
     });
 
     test('replaces only the devices that others have displaced, and nothing on Cancel', async () => {
