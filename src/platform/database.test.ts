@@ -18,3 +18,17 @@ it('moves on to another file only once that one has opened', async () => {
     expect(await openDatabase()).toBe(`modbus-inspector-${now}.db`);
   }
 });
+
+it('waits for a reloaded page to let go of the file, but not for a second tab', async () => {
+  jest.useFakeTimers();
+  const held = new Error('Access Handles cannot be created if there is another open Access Handle');
+  const outcome = async () => {
+    const opening = openDatabase().catch((error) => error);
+    await jest.advanceTimersByTimeAsync(7000);
+    return opening;
+  };
+  jest.mocked(openDatabaseAsync).mockRejectedValueOnce(held).mockRejectedValueOnce(held);
+  expect(await outcome()).toMatch(/\.db$/);
+  jest.mocked(openDatabaseAsync).mockRejectedValue(held);
+  expect(await outcome()).toBe(held);
+});

@@ -1,8 +1,13 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { sleep } from '@/utils/async';
 import { readDatabaseName, writeDatabaseName } from './databaseName';
 
 const FIRST_NAME = 'modbus-inspector.db';
+const HELD_BY_OTHER_PAGE = /access handle|NoModificationAllowed/i;
+/** A browser page that is reloaded in mid-write holds its file for a few seconds more. */
+const RELEASE_MS = 6000;
+const RETRY_MS = 250;
 
 export type SqlValue = string | number | null;
 
@@ -14,7 +19,15 @@ export interface Database {
 }
 
 export async function openDatabase(): Promise<Database> {
-  return openDatabaseAsync((await readDatabaseName()) || FIRST_NAME);
+  const name = (await readDatabaseName()) || FIRST_NAME;
+  for (let waitedMs = 0; ; waitedMs += RETRY_MS) {
+    try {
+      return await openDatabaseAsync(name);
+    } catch (error) {
+      if (!HELD_BY_OTHER_PAGE.test(String(error)) || waitedMs >= RELEASE_MS) throw error;
+      await sleep(RETRY_MS);
+    }
+  }
 }
 
 /** From now on `openDatabase` gives a new, empty file. The old one and its journal stay untouched. */
