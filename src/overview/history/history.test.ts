@@ -118,6 +118,17 @@ describe('since the last visit', () => {
     ]);
   });
 
+  test('an inverter that was watched until last evening is not low today', () => {
+    const at = (hour, day, energy) => ({ ...visit(day, energy), energyAt: hour * 3600000 });
+    const plant = [9, 9, 9, 9, 17].map((hour, id) =>
+      device(id, [at(hour, THEN, hour * 30000), at(36, TODAY, 600000)])
+    );
+    expect(sinceLastVisit(plant, TODAY).yields.slice(-2)).toMatchObject([
+      { deviceId: 3, energy: '330000', standing: { others: 3 } },
+      { deviceId: 4, energy: '90000', standing: null },
+    ]);
+  });
+
   test('names what is gone, new or updated, but not what has only not been asked', () => {
     const plant = [
       device('silent', [visit(THEN, 1)], { failure: 'no-answer' }),

@@ -1,9 +1,12 @@
 import Big from 'big.js';
+import { median } from '@/modbus/reply-times';
 import { standingsOf, type Standing } from '../site/peers';
 import type { SiteDevice } from '../site/site-device';
 
 /** Over less than this, a counter's steps decide who looks low. */
 const LEAST_COMPARED_WH = 10000;
+/** One that was watched hours longer than its peers yesterday has had less sun since. */
+const MOST_SPAN_DIFFERENCE = 0.02;
 
 /** A device's last reading of one day. */
 export interface Visit {
@@ -11,6 +14,7 @@ export interface Visit {
   day: string;
   /** An inverter's lifetime energy, exact and in Wh. */
   energy: string | null;
+  energyAt: number | null;
   firmware: string | null;
   hasBattery: boolean;
 }
@@ -65,11 +69,17 @@ function energyBetween(before?: Visit, after?: Visit): string | null {
 
 function yieldsOf(devices: readonly VisitedDevice[], day: string, today: string): Yield[] {
   const all = devices.flatMap((device) => {
-    const energy = energyBetween(visitOn(device, day), visitOn(device, today));
-    return energy === null ? [] : { ...device, energy, value: Number(energy) };
+    const [before, after] = [visitOn(device, day), visitOn(device, today)];
+    const energy = energyBetween(before, after);
+    const spanMs = (after?.energyAt ?? 0) - (before?.energyAt ?? 0);
+    return energy === null ? [] : { ...device, energy, spanMs, value: Number(energy) };
   });
+  const usualMs = median(all.map(({ spanMs }) => spanMs)) ?? 0;
+  const alike = all.filter(
+    ({ spanMs }) => Math.abs(spanMs - usualMs) <= MOST_SPAN_DIFFERENCE * usualMs
+  );
   // Some hybrids count what their battery gave as yield.
-  const standings = standingsOf(all.filter((device) => !visitOn(device, today)?.hasBattery));
+  const standings = standingsOf(alike.filter((device) => !visitOn(device, today)?.hasBattery));
   return all
     .map(({ id, energy }) => {
       const standing = standings.get(id);

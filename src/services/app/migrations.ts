@@ -120,12 +120,13 @@ export const MIGRATIONS = [
     deviceId TEXT NOT NULL REFERENCES devices (id) ON DELETE CASCADE,
     day TEXT NOT NULL,
     energy TEXT,
+    energyAt INTEGER,
     firmware TEXT,
     hasBattery INTEGER NOT NULL
   );
   CREATE INDEX visitsByDevice ON visits (deviceId, day);
   INSERT OR IGNORE INTO visits
-    SELECT id || ' ' || day, id, day, NULL, firmware, 0
+    SELECT id || ' ' || day, id, day, NULL, NULL, firmware, 0
     FROM (SELECT id, firmware, date(lastSeen / 1000, 'unixepoch', 'localtime') AS day FROM devices);
   CREATE TABLE visitNotes (
     id TEXT PRIMARY KEY REFERENCES sites (id) ON DELETE CASCADE,

@@ -145,12 +145,14 @@ export class DeviceRecorder {
     const day = sortableDate(reading.at);
     const energy = reading.parts[0]?.role === 'inverter' ? figuresOf(reading).energy : undefined;
     // An inverter that has gone to sleep gives no energy, or zero.
-    const earlier = this.visit?.day === day ? this.visit.energy : null;
+    const earlier = this.visit?.day === day ? this.visit : null;
+    const counter = Number(energy) > 0 ? { energy, energyAt: reading.at } : earlier;
     this.visit = {
       id: `${this.deviceId} ${day}`,
       deviceId: this.deviceId,
       day,
-      energy: (Number(energy) > 0 ? energy : earlier) ?? null,
+      energy: counter?.energy ?? null,
+      energyAt: counter?.energyAt ?? null,
       firmware,
       hasBattery: Number(hasBattery(reading.parts)),
     };

@@ -44,7 +44,8 @@ export const eventRow = z
 export const spellRow = z.object({ deviceId: z.string(), from: instant, to: instant });
 
 /** A minute's main figure has a cell of its own, so that a chart need not read all the figures. */
-export const curveRow: z.ZodType<Curve> = z.object({
+export const curveRow: z.ZodType<Curve & { deviceId: string }> = z.object({
+  deviceId: z.string(),
   watchedFrom: instant,
   role,
   points: jsonCell(z.array(z.tuple([instant, z.number().nullable()]))),
@@ -83,6 +84,7 @@ export const visitRow = z.object({
   deviceId: z.string(),
   day: z.iso.date(),
   energy: decimal.nullable(),
+  energyAt: instant.nullable(),
   firmware: optionalText,
   hasBattery: z.int().transform(Boolean),
 });
