@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Equipment } from '@/overview/equipment';
 import { space, type Tone } from '@/theme';
 import { Badge } from './Badge';
@@ -43,6 +43,8 @@ export interface DeviceRowProps extends SliceEdges {
   isOpen?: boolean;
   /** One of those rows. */
   isInner?: boolean;
+  /** Cuts a long line short, so that the row keeps its height. Large text still wraps. */
+  isBrief?: boolean;
   onPress(): void;
   /** Stands below the row, outside its touch target. */
   children?: ReactNode;
@@ -52,6 +54,8 @@ export interface DeviceRowProps extends SliceEdges {
 export function DeviceRow(props: DeviceRowProps): ReactNode {
   const { tone = 'primary', title, detail, figure, status, badge, footnote, note } = props;
   const { link, isOpen } = props;
+  const wraps = useWindowDimensions().fontScale > 1 || !props.isBrief;
+  const oneLine = !wraps && { numberOfLines: 1 };
   const words = [title, figure, status, detail, badge, footnote, note];
   return (
     <CardSlice isFirst={props.isFirst} isLast={props.isLast}>
@@ -63,8 +67,8 @@ export function DeviceRow(props: DeviceRowProps): ReactNode {
       >
         <IconTile name={props.icon} tone={tone} size={40} />
         <Column fill gap="none">
-          <Row wrap gap="none" style={styles.head}>
-            <Text variant="strong" style={styles.title}>
+          <Row wrap={wraps} gap="none" style={styles.head}>
+            <Text variant="strong" {...oneLine} style={styles.title}>
               {title}
             </Text>
             {!!figure && (
@@ -73,13 +77,13 @@ export function DeviceRow(props: DeviceRowProps): ReactNode {
               </Text>
             )}
           </Row>
-          <Row wrap spread gap="none" style={styles.line}>
-            <Text variant="caption" tone="muted">
+          <Row wrap={wraps} spread gap="none" style={styles.line}>
+            <Text variant="caption" tone="muted" {...oneLine} style={!wraps && styles.detail}>
               {detail}
             </Text>
             <Row gap="xs" style={styles.status}>
               {!!status && (
-                <Text variant="status" tone={tone} style={styles.status}>
+                <Text variant="status" tone={tone} {...oneLine} style={styles.status}>
                   {status}
                 </Text>
               )}
@@ -123,6 +127,7 @@ const styles = StyleSheet.create({
   },
   inner: { paddingLeft: space.md + space.lg },
   status: { flexShrink: 1 },
+  detail: { flex: 1 },
   head: { columnGap: space.sm, alignItems: 'baseline' },
   // Where that leaves no room for the figure, as with large text, the figure takes the next line.
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },

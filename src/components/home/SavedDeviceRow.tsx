@@ -55,6 +55,7 @@ function wordsOf({ glance, finding }: DeviceListRow, { at, roundAt }: SiteGlance
     badge,
     footnote: trouble ? address : ages,
     note,
+    isBrief: !!trouble,
     label: joined([name, own.figure, status, reason, note, age, address, badge, seen], ', '),
   };
 }
