@@ -28,7 +28,7 @@ export function describeTotals({ power, counted, bars, isRated }: SiteTotals): T
 
 /** "40% below the 9 like it" */
 export function describeShortfall({ value, median, others }: Standing): string {
-  return t.findings.belowPeers(Math.round(100 * (1 - value / median)), others);
+  return t.findings.belowPeers(Math.round(100 * (1 - Math.max(0, value) / median)), others);
 }
 
 export interface FindingText {

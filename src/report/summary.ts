@@ -4,6 +4,7 @@ import { describeTotals } from '@/i18n/describe-findings';
 import { describeEvent, describeSince } from '@/i18n/describe-history';
 import { isAlarming, keyOf } from '@/overview/history/events';
 import type { LoggedEvent } from '@/overview/history/timeline';
+import { groupBy } from '@/utils/group';
 import { html, type Content, type Html } from './html';
 import { callout, linkTo, percent, pill } from './parts';
 import { notesOf, troubledIn, verdictOf, type DeviceReport, type Report } from './report';
@@ -73,14 +74,10 @@ function findings(report: Report): Content {
 /** Each kind of event once for each device: the alarms first, and among them the latest. */
 function events({ devices, at }: Report): Content {
   const kinds = devices.flatMap((entry) => {
-    const byKind = new Map<string, { entry: DeviceReport; latest: LoggedEvent; count: number }>();
-    for (const event of entry.log.events) {
-      // What was only found there is among the findings while it lasts.
-      if (!event.isStartSeen && !event.isEndSeen) continue;
-      const { latest = event, count = 0 } = byKind.get(keyOf(event.condition)) ?? {};
-      byKind.set(keyOf(event.condition), { entry, latest, count: count + 1 });
-    }
-    return [...byKind.values()];
+    // What was only found there is among the findings while it lasts.
+    const changes = entry.log.events.filter((event) => event.isStartSeen || event.isEndSeen);
+    const byKind = groupBy(changes, ({ condition }) => keyOf(condition));
+    return [...byKind.values()].map((all) => ({ entry, latest: all[0], count: all.length }));
   });
   kinds.sort(
     ({ latest: a }, { latest: b }) =>

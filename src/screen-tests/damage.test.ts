@@ -199,7 +199,7 @@ describe('in every table', () => {
     await loadWriteLog(id, 10, 0);
     await Promise.all([
       loadEventLog([id]),
-      loadCharts(id, [], 1),
+      loadCharts({ deviceIds: [id], events: [] }, 1),
       loadSamples(id),
       loadVisits([id]),
       loadVisitNote(),

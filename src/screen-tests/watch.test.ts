@@ -161,6 +161,15 @@ test('another network makes it wait, a missing permission ends it, and no device
   expect(control(t.watch.start)).toBeDisabled();
 });
 
+test('a site of meters has no total, and is watched all the same', async () => {
+  const meter = (SN: string, W: number) =>
+    new SunSpecImage([commonModel({ SN }), { id: 203, values: { W, W_SF: 0 } }]);
+  await launchWith({ 1: meter('M1', 700), 2: meter('M2', 900) });
+  await readSite();
+  expect(text()).toMatch(holding('700 W', '900 W'));
+  expect(text()).not.toMatch(/AC power|attention/);
+});
+
 test('with a site below it, Connect keeps port and unit behind one line', async () => {
   await launchWith(fleet(2));
   expect(shown()).not.toContain(t.fields.unitId);

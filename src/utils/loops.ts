@@ -1,4 +1,5 @@
 import { sleep, throwIfCancelled } from './async';
+import { groupBy } from './group';
 
 /**
  * Runs `work` now and then every `everyMs`, until it gives a value. A turn that comes while it still
@@ -40,10 +41,7 @@ export async function forEachTarget<Item, T>(
   work: (item: Item, signal: AbortSignal) => Promise<T>,
   { hostOf, signal: parent, onProgress }: EachOptions<Item>
 ): Promise<T[]> {
-  const byHost = new Map<string, [number, Item][]>();
-  for (const [index, item] of items.entries()) {
-    byHost.set(hostOf(item), [...(byHost.get(hostOf(item)) ?? []), [index, item]]);
-  }
+  const byHost = groupBy(items.entries(), ([, item]) => hostOf(item));
   const [waiting, results] = [[...byHost.values()], new Array<T>(items.length)];
   let done = 0;
   const takeHosts = async ({ signal }: AbortController): Promise<void> => {

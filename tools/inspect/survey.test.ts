@@ -1,3 +1,4 @@
+import { fleet } from '@testing/fleet';
 import { StandInDevice } from '../stand-in/device';
 import { standInFor } from '../stand-in/planned-device';
 import * as quirks from '../stand-in/quirks';
@@ -49,10 +50,19 @@ describe('with --json', () => {
     expect(lines.at(-1)).toMatchObject({
       state: 'done',
       power: '17300',
+      leftOut: 0,
       findings: [{ host: '127.0.8.10', unitId: 4, id: 'below-peers' }],
       unasked: [],
     });
   });
+});
+
+it('says that the total lacks an inverter that gives no power', async () => {
+  const units = fleet(2);
+  units[2].write(103, { W: -32768 });
+  const ports = { '127.0.8.10:502': new StandInDevice(units, [quirks.gateway(0x0b)]) };
+  const lines = await jsonOver(ports, 'survey', '127.0.8.10', '127.0.8.10');
+  expect(lines.at(-1)).toMatchObject({ power: '5100', leftOut: 1 });
 });
 
 it('prints the same for people', async () => {

@@ -11,6 +11,7 @@ import { findingsOf } from '@/overview/site/findings';
 import { totalsOf } from '@/overview/site/totals';
 import { factsFrom } from '@/session/facts';
 import type { SurveyedDevice, SurveyedHost, SurveyReport } from '@/survey/report';
+import { siteDevicesOf } from '@/survey/site-devices';
 import { Survey } from '@/survey/survey';
 import type { Print } from './output';
 import { partData } from './overview';
@@ -93,11 +94,7 @@ export async function surveyCommand(
   const end = await survey.run();
 
   const { addresses, devices, hosts } = survey.report;
-  const site = devices.map(({ key, finding, overview }) => ({
-    id: key,
-    identity: factsFrom(finding).identity,
-    parts: overview?.parts ?? [],
-  }));
+  const site = siteDevicesOf(devices);
   const [totals, found] = [totalsOf(site), findingsOf(site)];
   const findings = found.map(({ id, deviceId }) => {
     const { host, port, unitId } = devices.find(({ key }) => key === deviceId)?.target ?? {};
@@ -110,8 +107,8 @@ export async function surveyCommand(
   const hostState = hosts.some((host) => host.wasCutShort && host.speaksModbus) ? 'failed' : 'done';
   const state = isComplete(end) ? hostState : 'cancelled';
   const { probed, total } = addresses;
-  const { power } = totals;
-  print({ state, cause, probed, total, power, findings, unasked, atMs: atMs() }, () => [
+  const [{ power }, leftOut] = [totals, totals.bars.length - totals.counted];
+  print({ state, cause, probed, total, power, leftOut, findings, unasked, atMs: atMs() }, () => [
     `${t.sweep.states[state === 'done' ? state : 'failed']}: ${probed}/${total} in ${atMs()} ms`,
     ...(cause ? [t.scan.interrupted[cause]] : []),
     ...(power === null ? [] : [`${describeTotals(totals).label}: ${wattsText(Number(power))}`]),

@@ -20,8 +20,11 @@ async function loadHistory([id = '']: string[]): Promise<{
   events: LoggedEvent[];
   chart?: RecordingChart;
 }> {
-  const { events } = await loadEventLog([id]);
-  return { events: events.slice(0, SHOWN_EVENTS), chart: (await loadCharts(id, events, BARS))[0] };
+  const log = await loadEventLog([id]);
+  return {
+    events: log.events.slice(0, SHOWN_EVENTS),
+    chart: (await loadCharts(log, BARS)).get(id)?.[0],
+  };
 }
 
 /** A device's latest events and its recording, where it has any. */

@@ -24,6 +24,7 @@ export const share = {
   unnamedSite: 'The report carries the site’s name once it has one.',
   nameSite: 'Name this site',
   offline: 'The phone is offline, so nothing can be read. Only what is known will be shared.',
+  cutOff: 'The whole site stopped answering. Check the Wi-Fi, then try again.',
   saved: 'Saved',
   failed: 'Nothing was shared',
   cannotAttach: 'No mail app here can take an attachment. Save the file, then attach it yourself.',
@@ -100,7 +101,7 @@ export const report = {
   namedValuesFailed: (reason: string): string => `The named values could not be read: ${reason}`,
   notRead: 'Not read',
   partlyRead: 'Partly read',
-  offline: 'The phone was offline, so this report has only what was known before.',
+  offline: 'The phone could not reach the site, so this report has only what was known before.',
   lastSeen: (when: string, age: string): string => `Last seen ${age} before this report (${when}).`,
   lastKnown: (reading: string, when: string, age: string): string =>
     `Last reading: ${reading}, ${age} before this report (${when}).`,

@@ -41,9 +41,16 @@ function asPeer(device: SiteDevice): Peer[] {
   return power === null ? [] : [{ id: device.id, identity: device.identity, value: Number(power) }];
 }
 
-function lowTrouble(device: SiteDevice, standing: Standing | undefined): Trouble | null {
+function lowTrouble(
+  device: SiteDevice,
+  standing: Standing | undefined,
+  all: readonly SiteDevice[]
+): Trouble | null {
   if (!standing?.isLow) return null;
-  const dusk = DUSK_SHARE_OF_RATING * Number(inverterSum(device.parts, 'rating')) || DUSK_WATTS;
+  // One whose nameplate could not be read has that of its model.
+  const typical = all.find(({ id }) => id === standing.typicalId) ?? device;
+  const rating = inverterSum(device.parts, 'rating') ?? inverterSum(typical.parts, 'rating');
+  const dusk = DUSK_SHARE_OF_RATING * Number(rating) || DUSK_WATTS;
   return standing.median < dusk ? null : { id: 'below-peers', ...standing };
 }
 
@@ -53,7 +60,7 @@ export function findingsOf(devices: readonly SiteDevice[]): SiteFinding[] {
   const standings = standingsOf(devices.filter((_, index) => !own[index]).flatMap(asPeer));
   return devices
     .flatMap((device, index) => {
-      const trouble = own[index] ?? lowTrouble(device, standings.get(device.id));
+      const trouble = own[index] ?? lowTrouble(device, standings.get(device.id), devices);
       const isOld = !device.failure && !!device.isOld;
       return trouble ? { ...trouble, deviceId: device.id, isOld } : [];
     })

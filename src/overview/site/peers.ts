@@ -1,3 +1,4 @@
+import { groupBy } from '@/utils/group';
 import type { SiteDevice } from './site-device';
 
 /** Fewer inverters than this have no typical one. */
@@ -23,14 +24,10 @@ export interface Standing {
 }
 
 function groupsOf(peers: readonly Peer[]): Peer[][] {
-  const groups = new Map<string, Peer[]>();
-  for (const peer of peers) {
-    const { manufacturer, modelName } = peer.identity;
-    if (!manufacturer || !modelName) continue;
-    const key = JSON.stringify([manufacturer, modelName]);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)?.push(peer);
-  }
+  const groups = groupBy(
+    peers.filter(({ identity }) => identity.manufacturer && identity.modelName),
+    ({ identity }) => JSON.stringify([identity.manufacturer, identity.modelName])
+  );
   return [...groups.values()].filter((group) => group.length >= MIN_PEERS);
 }
 

@@ -72,6 +72,13 @@ describe('findings', () => {
 
   test.each([
     ['just under three quarters', plantOf([2999, 4000, 4000, 4000]), ['1 below-peers']],
+    [
+      'at dusk, with its nameplate unread',
+      changed(plantOf([0, 900, 900, 900], { rating: 50000 }), {
+        1: { parts: [partWith({ power: 300 })] },
+      }),
+      [],
+    ],
     ['at three quarters', plantOf([3000, 4000, 4000, 4000]), []],
     ['among three', plantOf([1000, 4000, 4000]), []],
     ['at dusk', plantOf([100, 4999, 4999, 4999], { rating: 50000 }), []],

@@ -11,6 +11,9 @@ type Cells = Record<string, unknown>;
 const NAMING_COLUMNS = ['name', 'label', 'point', 'modelName', 'host', 'id'];
 const MAX_NAME_LENGTH = 60;
 
+/** Takes the devices' IDs as one JSON array. */
+export const OF_DEVICES = 'deviceId IN (SELECT value FROM json_each(?))';
+
 interface Query {
   columns?: string;
   /** What follows the table's name, such as `WHERE siteId = ?`. */

@@ -1,5 +1,6 @@
 import { t } from '@/i18n';
 import type { Device } from '@/types/device.types';
+import { groupBy } from '@/utils/group';
 import { nameOf } from './devices.service';
 
 const known = new WeakMap<readonly Device[], Map<string, string>>();
@@ -8,12 +9,8 @@ const known = new WeakMap<readonly Device[], Map<string, string>>();
 export function distinctNamesOf(devices: readonly Device[]): Map<string, string> {
   const kept = known.get(devices);
   if (kept) return kept;
-  const namesakes = new Map<string, Device[]>();
-  for (const device of devices)
-    namesakes.set(nameOf(device), [...(namesakes.get(nameOf(device)) ?? []), device]);
-
   const names = new Map<string, string>();
-  for (const [name, group] of namesakes) {
+  for (const [name, group] of groupBy(devices, nameOf)) {
     const choices = [
       group.map(() => name),
       group.map(({ connection }) => `${name} · ${connection.host}`),

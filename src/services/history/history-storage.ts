@@ -1,12 +1,10 @@
 import { KEPT_MINUTES } from '@/overview/history/recording';
+import { OF_DEVICES } from '../app/rows.service';
 import { storage } from '../app/storage.service';
 import type { HistoryRow, HistoryRows } from './device-recorder';
 
 export const KEPT_EVENTS = 200;
 const KEPT_VISITS = 60;
-
-/** Takes the devices' IDs as one JSON array. */
-export const OF_DEVICES = 'deviceId IN (SELECT value FROM json_each(?))';
 
 /** Each event's place among its device's events of the same kind, from the newest. */
 export const PLACED_EVENTS = `(

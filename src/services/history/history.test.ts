@@ -97,7 +97,7 @@ test('time in the background is a gap in the chart and in the events', async () 
   await siteHistory().store();
   const log = await loadEventLog(['a']);
   expect(timelineOf(log, now)).toMatchObject([{ unwatchedMs: MINUTE }, { isEndSeen: true }]);
-  expect((await loadCharts('a', log.events, 5))[0].bars).toMatchObject([
+  expect((await loadCharts(log, 5)).get('a')[0].bars).toMatchObject([
     { isWatched: true, mark: 'alarm' },
     { isWatched: true, mark: null },
     { isWatched: false, mark: null, span: null },

@@ -1,5 +1,4 @@
 import { wattsOf } from '@/limit/proof';
-import type { DeviceEvent } from '@/overview/history/events';
 import {
   recordingChartsOf,
   type Ceiling,
@@ -11,23 +10,24 @@ import { withoutEchoes, type EventLog } from '@/overview/history/timeline';
 import { sinceLastVisit, type SinceVisit, type Visit } from '@/overview/history/visits';
 import { useDevices } from '@/stores/devices.store';
 import { limitsOf } from '@/stores/limits.store';
+import { groupBy } from '@/utils/group';
 import { sortableDate } from '@/utils/time';
-import { readRows } from '../app/rows.service';
+import { OF_DEVICES, readRows } from '../app/rows.service';
 import { findMonitor } from '../device/monitors.service';
 import { inSiteOrder } from '../device/site-order';
 import { curveRow, eventRow, samplesRow, spellRow, visitRow } from './history-rows';
-import { OF_DEVICES, PLACED_EVENTS } from './history-storage';
+import { PLACED_EVENTS } from './history-storage';
 import { siteHistory } from './history.service';
 
 /** Of a whole site. As in storage, those of the commonest kinds are left out first. */
 const LISTED_EVENTS = 1000;
 
-export async function loadEventLog(deviceIds: string[]): Promise<EventLog> {
+export async function loadEventLog(deviceIds: string[], most = LISTED_EVENTS): Promise<EventLog> {
   const ids = JSON.stringify(deviceIds);
   const events = await readRows('events', eventRow, {
     clause: `WHERE rowid IN (SELECT rowid FROM ${PLACED_EVENTS} ORDER BY place, startedAt DESC LIMIT ?)
       ORDER BY startedAt DESC, deviceId, kind`,
-    params: [ids, LISTED_EVENTS],
+    params: [ids, most],
   });
   const stored = await readRows('recordings', spellRow, {
     columns: 'deviceId, watchedFrom AS "from", max(endedAt) AS "to"',
@@ -44,13 +44,11 @@ export async function loadEventLog(deviceIds: string[]): Promise<EventLog> {
   const over = stored.filter(({ deviceId, from }) => recorders.get(deviceId)?.watchedFrom !== from);
   return {
     deviceIds,
-    isCut: events.length === LISTED_EVENTS,
+    isCut: events.length === most,
     events: withoutEchoes(events).map((event) => ({ ...event, isOngoing: ongoing.has(event.id) })),
     spells: [...over, ...running],
   };
 }
-
-const OLDEST_FIRST = 'WHERE deviceId = ? ORDER BY endedAt';
 
 const ceilingsOf = (deviceId: string): Ceiling[] =>
   limitsOf(deviceId).flatMap((limit) => {
@@ -58,19 +56,27 @@ const ceilingsOf = (deviceId: string): Ceiling[] =>
     return value === null ? [] : { from: limit.setAt, to: limit.end?.at ?? null, value };
   });
 
-/** The newest first. */
+/** By device, the newest first. */
 export async function loadCharts(
-  deviceId: string,
-  events: readonly DeviceEvent[],
+  { deviceIds, events }: Pick<EventLog, 'deviceIds' | 'events'>,
   barCount: number
-): Promise<RecordingChart[]> {
-  const query = {
+): Promise<Map<string, RecordingChart[]>> {
+  const curves = await readRows('recordings', curveRow, {
     columns: 'deviceId, watchedFrom, role, points',
-    clause: OLDEST_FIRST,
-    params: [deviceId],
-  };
-  const curves = await readRows('recordings', curveRow, query);
-  return recordingChartsOf(curves, { barCount, events, ceilings: ceilingsOf(deviceId) });
+    clause: `WHERE ${OF_DEVICES} ORDER BY deviceId, endedAt`,
+    params: [JSON.stringify(deviceIds)],
+  });
+  const eventsOf = groupBy(events, ({ deviceId }) => deviceId);
+  return new Map(
+    [...groupBy(curves, ({ deviceId }) => deviceId)].map(([id, own]) => [
+      id,
+      recordingChartsOf(own, {
+        barCount,
+        events: eventsOf.get(id) ?? [],
+        ceilings: ceilingsOf(id),
+      }),
+    ])
+  );
 }
 
 export async function loadSamples(
@@ -78,7 +84,7 @@ export async function loadSamples(
 ): Promise<(RecordedSample & Pick<Curve, 'watchedFrom'>)[]> {
   const query = {
     columns: 'deviceId, watchedFrom, samples',
-    clause: OLDEST_FIRST,
+    clause: 'WHERE deviceId = ? ORDER BY endedAt',
     params: [deviceId],
   };
   return (await readRows('recordings', samplesRow, query)).flat();

@@ -6,7 +6,9 @@ import type { SiteDevice } from '@/overview/site/site-device';
 import type { SurveyState } from '@/stores/survey.store';
 import { NO_IDENTITY, type Identity } from '@/sunspec/identity';
 import type { SurveyedDevice, SurveyedHost } from '@/survey/report';
+import { siteDevicesOf } from '@/survey/site-devices';
 import type { Device } from '@/types/device.types';
+import { groupBy } from '@/utils/group';
 import { isSavedAt, savedAs } from '../device/matching';
 
 /** An inverter with its meter and battery is no gateway, and each is worth a row. */
@@ -34,12 +36,10 @@ export const isSavedHere = ({ saved, found }: ListedDevice): boolean =>
 /** With the most urgent trouble first, and the rest in the order given. */
 export function listDevices(found: readonly SurveyedDevice[], saved: Device[]): ListedDevice[] {
   const matches = savedAs(saved, found);
-  const listed = found.map((each, index): ListedDevice => ({
-    id: each.key,
-    found: each,
+  const listed = siteDevicesOf(found).map((each, index): ListedDevice => ({
+    ...each,
     saved: matches[index],
-    identity: identityIn(each.finding) ?? matches[index]?.identity ?? NO_IDENTITY,
-    parts: each.overview?.parts ?? [],
+    identity: identityIn(each.found.finding) ?? matches[index]?.identity ?? NO_IDENTITY,
   }));
   const troubles = new Map(findingsOf(listed).map((each, rank) => [each.deviceId, { each, rank }]));
   const rankOf = ({ id }: ListedDevice): number => troubles.get(id)?.rank ?? troubles.size;
@@ -54,8 +54,7 @@ export const inUnitOrder = (devices: ListedDevice[]): ListedDevice[] =>
 /** A gateway stands where the first of its devices would. */
 function entriesOf(devices: ListedDevice[]): Entry[] {
   const keyOf = ({ found: { target } }: ListedDevice): string => `${target.host}:${target.port}`;
-  const behind = new Map<string, ListedDevice[]>();
-  for (const each of devices) behind.set(keyOf(each), [...(behind.get(keyOf(each)) ?? []), each]);
+  const behind = groupBy(devices, keyOf);
   return devices.flatMap((device): Entry[] => {
     const [key, all] = [keyOf(device), behind.get(keyOf(device)) ?? []];
     if (all.length < FEWEST_BEHIND_GATEWAY) return [{ kind: 'device', key: device.id, device }];

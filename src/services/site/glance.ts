@@ -72,8 +72,6 @@ export interface Round extends SteadyFindings {
   isWatched?: boolean;
 }
 
-const isLow = ({ id }: SiteFinding): boolean => id === 'below-peers';
-
 /** What the round found low, but for an inverter that has been read since and has caught up. */
 function lowsOf(round: Round, now: number): SiteFinding[] {
   return round.findings.flatMap((finding) => {
@@ -85,11 +83,19 @@ function lowsOf(round: Round, now: number): SiteFinding[] {
   });
 }
 
+/** By device. Its own trouble among `findings` takes the place of being low in `round`. */
+export function withLowsOf(
+  round: Round,
+  findings: SiteFinding[],
+  now: number
+): Map<string, SiteFinding> {
+  const all = [...lowsOf(round, now), ...findings.filter(({ id }) => id !== 'below-peers')];
+  return new Map(all.map((each) => [each.deviceId, each]));
+}
+
 export function glanceAtSite(round: Round, at: number): SiteGlance {
   const devices = allMonitors().map((monitor) => glanceAt(monitor, at));
-  // A device's own trouble comes last, and so takes the place of being low.
-  const all = [...lowsOf(round, at), ...findingsOf(devices).filter((each) => !isLow(each))];
-  const byDevice = new Map(all.map((each) => [each.deviceId, each]));
+  const byDevice = withLowsOf(round, findingsOf(devices), at);
   const totals = totalsOf(devices);
   const counted = totals.bars.filter(({ power }) => power !== null);
   return {

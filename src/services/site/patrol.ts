@@ -1,6 +1,7 @@
 import { isConnectFailure } from '@/modbus/errors';
 import { endCutOff, isCutOff } from '@/stores/reach.store';
 import { ignoreCancelled, throwIfCancelled } from '@/utils/async';
+import { groupBy } from '@/utils/group';
 import { forEachTarget, MAX_HOSTS_AT_ONCE } from '@/utils/loops';
 import { pool } from '../app/network.service';
 import { knock } from '../device/knock';
@@ -63,14 +64,11 @@ export class Patrol {
   /** Devices are saved, edited and deleted during a watch. Gives their monitors by host. */
   private followSite(): Map<string, DeviceMonitor[]> {
     for (const monitor of this.watched.keys()) if (monitor.isDisposed) this.watched.delete(monitor);
-    const hosts = new Map<string, DeviceMonitor[]>();
     for (const monitor of allMonitors()) {
-      const { host } = monitor.device.connection;
-      if (!hosts.get(host)?.push(monitor)) hosts.set(host, [monitor]);
       if (!this.watched.has(monitor))
         this.watched.set(monitor, { leave: monitor.watch(), askedAt: -Infinity });
     }
-    return hosts;
+    return groupBy(allMonitors(), ({ device }) => device.connection.host);
   }
 
   private async visit(host: string, monitors: DeviceMonitor[]): Promise<void> {

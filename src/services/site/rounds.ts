@@ -13,8 +13,8 @@ function roundAt(at: number): Round {
 }
 
 /** The site has been read once, and what that shows holds at once, unless it is being watched. */
-export function noteRound(at = Date.now()): void {
-  useLastRound.current().setState((last) => (last.isWatched ? last : roundAt(at)), true);
+export function noteRound(round: Round): void {
+  useLastRound.current().setState((last) => (last.isWatched ? last : round), true);
 }
 
 export function noteWatchedRound(): void {
@@ -34,5 +34,5 @@ export function endWatchedRounds(): void {
 export function adoptRound(readings: readonly { id: string; overview: Overview }[]): void {
   for (const { id, overview } of readings) seedOverview(id, overview);
   if (readings.length > 1)
-    noteRound(Math.max(...readings.map(({ overview }) => overview.readAt ?? 0)));
+    noteRound(roundAt(Math.max(...readings.map(({ overview }) => overview.readAt ?? 0))));
 }

@@ -14,6 +14,7 @@ import { liveStateOf, monitorOf } from '../device/monitors.service';
 import { pollOverview, readOverview } from '../device/overview.service';
 import { siteHistory } from '../history/history.service';
 import { loadEventLog } from '../history/look-back.service';
+import { readReport } from '../share/report.service';
 import { glanceAtSite } from './glance';
 import { useLastRound } from './rounds';
 import { leaveSite } from './runtime';
@@ -128,6 +129,36 @@ test('a gateway that cannot be reached takes all its units out of the total at o
   expect(glance().totals.counted).toBe(14);
 });
 
+async function reported(unitId?: number) {
+  const devices = useDevices.getState().devices.filter(({ id }) => !unitId || id === idOf(unitId));
+  const options = { signal: new AbortController().signal, onProgress() {} };
+  const report = await finish(
+    readReport({ scope: unitId ? 'device' : 'site', note: '' }, devices, options)
+  );
+  return {
+    wasOffline: report.wasOffline,
+    findings: report.devices.flatMap(({ finding }) => finding?.id ?? []),
+  };
+}
+
+test('a report calls low what Home does: not a passing cloud, and also one device alone', async () => {
+  const { units } = await saved(fleet(4));
+  await watch();
+  units[2].write(103, { W: 2000 });
+  expect((await reported()).findings).toEqual([]);
+  await pass(3 * ROUND_MS);
+  expect((await reported()).findings).toEqual(['below-peers']);
+  expect((await reported(2)).findings).toEqual(['below-peers']);
+});
+
+test('a report does not wait for each unit of a gateway that is off', async () => {
+  await saved(fleet(14));
+  phone.network.remove(TARGET.host);
+  const startedAt = Date.now();
+  expect((await reported()).findings).toEqual(Array(14).fill('no-answer'));
+  expect(Date.now() - startedAt).toBeLessThan(10000);
+});
+
 const eventsNow = async () => {
   await finish(siteHistory().store());
   return finish(loadEventLog(useDevices.getState().devices.map(({ id }) => id)));
@@ -211,6 +242,14 @@ describe('on a site of several hosts', () => {
     expect(findings()).toEqual(['9 no-answer']);
     const [before, after] = (await eventsNow()).spells.filter((each) => each.deviceId === idOf(1));
     expect(after.from - before.to).toBeGreaterThan(20000);
+  });
+
+  test('a report blames none of them either', async () => {
+    useWatch.current().getState().stop();
+    phone.network.outage(60000);
+    expect(await reported()).toEqual({ wasOffline: true, findings: [] });
+    await pass(10000);
+    expect([findings(), isCutOff()]).toEqual([[], false]);
   });
 
   test('hosts that go one after another, as at nightfall, are each named', async () => {

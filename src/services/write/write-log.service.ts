@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { noteWriteLogChange } from '@/stores/writeLog.store';
 import { WRITE_OUTCOMES, WRITE_STOPS, type WriteLogEntry } from '@/types/write.types';
 import { fault as storedFault, instant, jsonCell, optionalText, withinLimits } from '../app/cells';
-import { readRows } from '../app/rows.service';
+import { OF_DEVICES, readRows } from '../app/rows.service';
 import { putRow } from '../app/storage.service';
 
 const writeLogRow: z.ZodType<WriteLogEntry> = z.object({
@@ -26,6 +26,8 @@ const writeLogRow: z.ZodType<WriteLogEntry> = z.object({
   at: instant,
 });
 
+const SPARES = { fault: null, stop: null };
+
 export async function logWrite({ fault, ...entry }: WriteLogEntry): Promise<void> {
   await putRow('writeLog', { ...entry, fault: fault && JSON.stringify(fault) });
   noteWriteLogChange();
@@ -40,6 +42,15 @@ export function loadWriteLog(
   return readRows('writeLog', writeLogRow, {
     clause: 'WHERE deviceId = ? ORDER BY rowid DESC LIMIT ? OFFSET ?',
     params: [deviceId, limit, offset],
-    spares: { fault: null, stop: null },
+    spares: SPARES,
+  });
+}
+
+/** The newest first. */
+export function loadAllWrites(deviceIds: string[]): Promise<WriteLogEntry[]> {
+  return readRows('writeLog', writeLogRow, {
+    clause: `WHERE ${OF_DEVICES} ORDER BY rowid DESC`,
+    params: [JSON.stringify(deviceIds)],
+    spares: SPARES,
   });
 }
