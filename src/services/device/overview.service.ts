@@ -21,7 +21,7 @@ import { findMonitor, monitorOf } from './monitors.service';
 import { untilRecognised } from './recognition.service';
 import { pingDevice, refreshDevice, relistingIfMoved } from './refresh.service';
 import { requireDevice, withDevice } from './session.service';
-import { isNetworkSilent, isSilence } from './witnesses.service';
+import { isNetworkSilent, isSilence, noteStall } from './witnesses.service';
 
 export const feedsOfSaved = (id: string): Feed[] =>
   allFeedsOf(requireDevice(id), namedValuesOf(id));
@@ -82,6 +82,7 @@ export async function pollOverview(
 ): Promise<Overview> {
   const [monitor, feeds] = [monitorOf(id), feedsOfSaved(id)];
   const { reader, session, store, vouched } = monitor;
+  const startedAt = Date.now();
   const wasDead = monitor.failure === 'no-answer';
   let mayRepeat = asksTwice && !wasDead;
   let isSilent = false;
@@ -91,6 +92,7 @@ export async function pollOverview(
     if (isSilence(error) && (await isNetworkSilent(monitor, signal))) throw error;
     await knock(monitor.device, signal);
     isSilent = false;
+    noteStall(monitor, Date.now() - startedAt);
   };
   const ask = async <T>(question: () => Promise<T>): Promise<T> => {
     if (monitor.isDisposed) throw new Cancelled();

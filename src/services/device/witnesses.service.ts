@@ -3,12 +3,16 @@ import { ModbusError } from '@/modbus/errors';
 import { endCutOff, isCutOff, useReach } from '@/stores/reach.store';
 import { throwIfCancelled } from '@/utils/async';
 import { pool } from '../app/network.service';
+import { noteLookingEnded } from '../history/history.service';
 import { perSite } from '../site/runtime';
+import { isOnPort } from './matching';
 import type { DeviceMonitor } from './monitor';
 import { allMonitors } from './monitors.service';
 import { pingDevice } from './refresh.service';
 
 const MOST_WITNESSES = 3;
+/** A trip can come and go in this time. */
+const LONGEST_STALL_MS = 5000;
 
 /** Those under way, so that hosts which fall silent together ask each witness once. */
 const attempts = perSite(() => new Map<DeviceMonitor, Promise<unknown>>());
@@ -78,4 +82,11 @@ export async function isNetworkSilent(
     for (const monitor of allMonitors()) monitor.endLooking();
   }
   return isSilent;
+}
+
+/** A device has answered when asked again. A long wait for that is a gap, for its whole bus. */
+export function noteStall({ device }: DeviceMonitor, waitedMs: number): void {
+  if (waitedMs <= LONGEST_STALL_MS) return;
+  for (const monitor of allMonitors())
+    if (isOnPort(monitor.device, device.connection)) noteLookingEnded(monitor.device.id);
 }

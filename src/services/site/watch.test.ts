@@ -212,6 +212,18 @@ test('a trip of five seconds is kept, on a slow bus of 14 with dead units', asyn
   expect((await eventsNow()).events).toMatchObject(Array(4).fill(trip));
 });
 
+test('a silence that a long timeout rides out is a gap, not a calm spell', async () => {
+  await saved(fleet(2));
+  await updateDevice(idOf(1), ({ connection }) => ({
+    connection: { ...connection, timeoutMs: 10000 },
+  }));
+  await watch(2);
+  phone.network.outage(9000);
+  await pass(20000);
+  const { events, spells } = await eventsNow();
+  expect([events, spells.length]).toEqual([[], 4]);
+});
+
 describe('on a site of several hosts', () => {
   beforeEach(async () => {
     await saved(fleet(3));
