@@ -1,12 +1,10 @@
+import { median } from '@/utils/median';
+
 const KEPT = 9;
 /** A register takes about this long at 2400 baud. */
 export const REGISTER_MS = 9;
 /** What a request, a reply's frame and the gaps between them take of a bus, in registers. */
 const FRAME_REGISTERS = 10;
-
-export function median(values: readonly number[]): number | undefined {
-  return [...values].sort((a, b) => a - b)[values.length >> 1];
-}
 
 interface ReplyTime {
   ms: number;

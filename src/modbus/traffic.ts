@@ -1,6 +1,6 @@
+import { median } from '@/utils/median';
 import { EXCEPTION, isException, type Fault } from './errors';
 import type { Purpose } from './manner';
-import { median } from './reply-times';
 import type { Request } from './requests';
 import type { Endpoint } from './socket';
 import type { FramingName } from './target';

@@ -50,8 +50,9 @@ export interface Summary {
   readAt: number;
 }
 
+export const READ_FAILURES = ['no-answer', 'unreadable', 'other-device'] as const;
 /** Why the latest read of a device gave no summary. */
-export type ReadFailure = 'no-answer' | 'unreadable' | 'other-device';
+export type ReadFailure = (typeof READ_FAILURES)[number];
 
 /** Null where there is no part, or neither a fresh reading of the first one nor a live alarm. */
 export function summaryOf(parts: readonly Part[], readAt: number): Summary | null {

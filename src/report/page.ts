@@ -1,5 +1,6 @@
 import { causeOf } from '@/discovery/checks/causes';
 import { t } from '@/i18n';
+import { groupBy } from '@/utils/group';
 import { zonedTime } from '@/utils/time';
 import { deviceSection } from './device-section';
 import { html, type Content, type Html } from './html';
@@ -21,16 +22,17 @@ function indexRow(entry: DeviceReport): Html {
 }
 
 function otherHosts({ silentHosts }: Report): Content {
-  const byCause = new Map<string, string[]>();
-  for (const { target, fault } of silentHosts) {
-    const cause = t.report.hostCauses[causeOf(fault)] ?? t.report.silentHost;
-    byCause.set(cause, [...(byCause.get(cause) ?? []), target.host]);
-  }
+  const byCause = groupBy(
+    silentHosts,
+    ({ fault }) => t.report.hostCauses[causeOf(fault)] ?? t.report.silentHost
+  );
+  const listed = (hosts: typeof silentHosts): string =>
+    hosts.map(({ target }) => target.host).join(', ');
   return (
     byCause.size > 0 &&
     html`<div class="part">
       <h3>${t.report.otherHosts}</h3>
-      ${[...byCause].map(([cause, hosts]) => html`<p><b>${cause}:</b> ${hosts.join(', ')}</p>`)}
+      ${[...byCause].map(([cause, hosts]) => html`<p><b>${cause}:</b> ${listed(hosts)}</p>`)}
       <small>${t.report.otherHostsHint}</small>
     </div>`
   );

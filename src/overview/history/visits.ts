@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { median } from '@/modbus/reply-times';
+import { median } from '@/utils/median';
 import { standingsOf, type Standing } from '../site/peers';
 import type { SiteDevice } from '../site/site-device';
 

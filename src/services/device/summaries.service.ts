@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isState, type ReadFailure, type Summary } from '@/overview/health';
+import { isState, READ_FAILURES, type ReadFailure, type Summary } from '@/overview/health';
 import { PART_ROLES } from '@/overview/part';
 import type { State } from '@/points/roles';
 import type { Device } from '@/types/device.types';
@@ -43,7 +43,7 @@ const summaryCell: z.ZodType<Summary> = z.object({
   readAt: instant,
 });
 const failureCell = z.object({
-  kind: z.enum(['no-answer', 'unreadable', 'other-device']),
+  kind: z.enum(READ_FAILURES),
   at: instant,
 });
 const summaryRow = z.object({

@@ -1,7 +1,7 @@
 // The rows of the tables that hold what was seen over time.
 import * as z from 'zod';
 import { t } from '@/i18n';
-import { isState } from '@/overview/health';
+import { isState, READ_FAILURES } from '@/overview/health';
 import type { Condition, DeviceEvent } from '@/overview/history/events';
 import type { Curve, RecordedSample } from '@/overview/history/recording';
 import type { Role, State } from '@/points/roles';
@@ -18,7 +18,7 @@ const condition: z.ZodType<Condition> = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('state'), name: textThat<State>(isState) }),
   z.object({
     kind: z.literal('failure'),
-    name: z.enum(['no-answer', 'unreadable', 'other-device']),
+    name: z.enum(READ_FAILURES),
   }),
 ]);
 

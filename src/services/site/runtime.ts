@@ -21,7 +21,7 @@ export class SiteRuntime {
   }
 }
 
-export const useSiteRuntime = create<SiteRuntime>(() => new SiteRuntime());
+const useSiteRuntime = create<SiteRuntime>(() => new SiteRuntime());
 
 export const siteRuntime = (): SiteRuntime => useSiteRuntime.getState();
 
