@@ -55,7 +55,7 @@ export function DeviceRow(props: DeviceRowProps): ReactNode {
   const { tone = 'primary', title, detail, figure, status, badge, footnote, note } = props;
   const { link, isOpen } = props;
   const wraps = useWindowDimensions().fontScale > 1 || !props.isBrief;
-  const oneLine = !wraps && { numberOfLines: 1 };
+  const oneLine = !wraps && ({ numberOfLines: 1, ellipsizeMode: 'middle' } as const);
   const words = [title, figure, status, detail, badge, footnote, note];
   return (
     <CardSlice isFirst={props.isFirst} isLast={props.isLast}>
