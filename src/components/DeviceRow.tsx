@@ -55,7 +55,7 @@ export function DeviceRow(props: DeviceRowProps): ReactNode {
   const { tone = 'primary', title, detail, figure, status, badge, footnote, note } = props;
   const { link, isOpen } = props;
   const wraps = useWindowDimensions().fontScale > 1 || !props.isBrief;
-  const oneLine = !wraps && ({ numberOfLines: 1, ellipsizeMode: 'middle' } as const);
+  const oneLine = !wraps && { numberOfLines: 1 };
   const words = [title, figure, status, detail, badge, footnote, note];
   return (
     <CardSlice isFirst={props.isFirst} isLast={props.isLast}>
@@ -68,7 +68,7 @@ export function DeviceRow(props: DeviceRowProps): ReactNode {
         <IconTile name={props.icon} tone={tone} size={40} />
         <Column fill gap="none">
           <Row wrap={wraps} gap="none" style={styles.head}>
-            <Text variant="strong" {...oneLine} style={styles.title}>
+            <Text variant="strong" {...oneLine} ellipsizeMode="middle" style={styles.title}>
               {title}
             </Text>
             {!!figure && (

@@ -141,6 +141,6 @@ export class Patrol {
     for (const monitor of visited) this.inRound.add(monitor);
     if (!allMonitors().every((monitor) => this.inRound.has(monitor) || monitor.failure)) return;
     this.inRound.clear();
-    noteWatchedRound();
+    if (!isCutOff()) noteWatchedRound();
   }
 }

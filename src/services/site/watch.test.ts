@@ -256,6 +256,15 @@ describe('on a site of several hosts', () => {
     expect(after.from - before.to).toBeGreaterThan(20000);
   });
 
+  test('it does not clear a low inverter', async () => {
+    const { units } = await saved({ 7: fleet(7, 'D')[7] }, '10.0.0.8');
+    units[7].write(103, { W: 2000 });
+    await pass(4 * ROUND_MS);
+    phone.network.outage(90000);
+    await pass(80000);
+    expect(findings()).toEqual(['7 below-peers']);
+  });
+
   test('a report blames none of them either', async () => {
     useWatch.current().getState().stop();
     phone.network.outage(60000);
