@@ -2,7 +2,7 @@ import type { FramingName, Target } from '@/modbus/target';
 
 /** What makers use, the likeliest first. */
 export const USUAL_PORTS = [502, 1502, 6607];
-/** Where RS-485 bridges by USR and Elfin pass serial frames through, as they leave the factory. */
+/** Where RS-485 bridges often pass serial frames through. */
 export const BRIDGE = { port: 8899, framing: 'rtu' } as const;
 export const WEB_PORTS = [80, 443];
 /** A reserved ID, which some ABB loggers use all the same. */
