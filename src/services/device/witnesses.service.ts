@@ -1,5 +1,5 @@
 // At the edge of its range, Wi-Fi drops every packet while the phone still counts as connected.
-import { ModbusError } from '@/modbus/errors';
+import { isConnectFailure, ModbusError } from '@/modbus/errors';
 import { endCutOff, isCutOff, useReach } from '@/stores/reach.store';
 import { throwIfCancelled } from '@/utils/async';
 import { pool } from '../app/network.service';
@@ -14,8 +14,8 @@ const MOST_WITNESSES = 3;
 /** A trip can come and go in this time. */
 const LONGEST_STALL_MS = 5000;
 
-/** Those under way, so that hosts which fall silent together ask each witness once. */
-const attempts = perSite(() => new Map<DeviceMonitor, Promise<unknown>>());
+/** By host, those under way. Hosts that fall silent together share them. */
+const attempts = perSite(() => new Map<string, Promise<void>>());
 
 const readAt = ({ store }: DeviceMonitor): number => store.getState().reading?.at ?? 0;
 
@@ -47,14 +47,21 @@ async function connectTo({ device }: DeviceMonitor, signal: AbortSignal): Promis
     .catch((error: unknown) => isSilence(error) && Promise.reject(error));
 }
 
-function reach(witness: DeviceMonitor, signal: AbortSignal): Promise<unknown> {
-  const running = attempts();
-  const attempt =
-    running.get(witness) ??
-    pingDevice(witness.device.id, signal)
-      .catch((error: unknown) => (isSilence(error) ? connectTo(witness, signal) : undefined))
-      .finally(() => running.delete(witness));
-  running.set(witness, attempt);
+/** The witness may have died too, while its host still takes a connection. */
+async function ask(witness: DeviceMonitor, signal: AbortSignal): Promise<void> {
+  try {
+    await pingDevice(witness.device.id, signal);
+  } catch (error) {
+    if (!isSilence(error)) return;
+    if (isConnectFailure(error)) throw error;
+    await connectTo(witness, signal);
+  }
+}
+
+function reach(monitor: DeviceMonitor, way: typeof ask, signal: AbortSignal): Promise<void> {
+  const [running, { host }] = [attempts(), monitor.device.connection];
+  const attempt = running.get(host) ?? way(monitor, signal).finally(() => running.delete(host));
+  running.set(host, attempt);
   return attempt;
 }
 
@@ -69,12 +76,13 @@ export async function isNetworkSilent(
   const [askedAt, witnesses] = [Date.now(), witnessesFor(silent)];
   const isSilent =
     witnesses.length > 0 &&
-    (await connectTo(silent, signal)
-      .catch(() => Promise.any(witnesses.map((witness) => reach(witness, signal))))
-      .then(
-        () => false,
-        () => allMonitors().every((monitor) => readAt(monitor) <= askedAt)
-      ));
+    (await Promise.any([
+      reach(silent, connectTo, signal),
+      ...witnesses.map((witness) => reach(witness, ask, signal)),
+    ]).then(
+      () => false,
+      () => allMonitors().every((monitor) => readAt(monitor) <= askedAt)
+    ));
   throwIfCancelled(signal);
   if (!isSilent) endCutOff();
   else if (!isCutOff()) {
