@@ -45,7 +45,7 @@ function wordsOf({ glance, finding }: DeviceListRow, { at, roundAt }: SiteGlance
   const ages = joined([seen, age]);
   return {
     icon: EQUIPMENT_ICONS[summary?.role ?? equipmentOf(device)],
-    tone: health ? HEALTH_TONES[health] : 'primary',
+    tone: health ? HEALTH_TONES[glance.isOld && health === 'good' ? 'idle' : health] : 'primary',
     // The address below says which unit it is.
     title: name.endsWith(unit) ? name.slice(0, -unit.length) : name,
     figure: own.figure,
