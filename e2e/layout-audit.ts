@@ -56,7 +56,7 @@ export function measureContent() {
   const isShown = (element) =>
     element.checkVisibility({ opacityProperty: true }) &&
     !element.closest('[inert], [aria-hidden=true]');
-  const dialog = document.querySelector('[role=alertdialog]');
+  const dialog = document.querySelector('[role=alertdialog], [role=dialog]');
   const tabBar = Array.from(document.querySelectorAll('[role=tablist]')).find(isShown);
   const boxes = (
     dialog ? [dialog] : Array.from(document.querySelectorAll('[role], [dir=auto], input'))

@@ -1,5 +1,8 @@
+import { join } from 'node:path';
 import { t } from '@/i18n';
 import { SITE_DEVICES } from '@/platform/preview.web';
+import { TRIPPING_UNIT } from '../tools/preview/site';
+import { allowLargeText, setFontScale } from './large-text';
 import { auditLayout, measureContent, scrollScreen, twoFrames } from './layout-audit';
 import { previewForEachTest } from './preview';
 import { containing, startingWith } from './user';
@@ -8,18 +11,23 @@ const SMALL_PHONE = { width: 320, height: 568 };
 /** An iPhone's notch and home bar. */
 const INSETS = { top: 47, bottom: 34 };
 const TOUCH_SIZE = 44;
+/** An iPhone's first accessibility size. */
+const LARGE_TEXT = 1.65;
+const DAY_MS = 86_400_000;
 const LONG_NAME = 'Inverter-on-the-north-roof-of-the-second-barn-behind-the-old-dairy';
 
 const preview = previewForEachTest();
 let user, faults;
 
 beforeEach(async () => {
-  user = await preview.open({ viewport: SMALL_PHONE, insets: INSETS });
+  user = await preview.open({ path: 'about:blank', viewport: SMALL_PHONE, insets: INSETS });
+  await allowLargeText(user.page);
+  await user.page.goto('/');
   faults = new Set();
 });
 
 /** Looks at the whole screen, top to bottom, since a list draws only the rows that are near. */
-async function sweep(screen, { isTab = false } = {}) {
+async function lookDown(screen, isTab) {
   const { page } = user;
   await page.evaluate(scrollScreen, true);
   await page.evaluate(twoFrames);
@@ -30,12 +38,28 @@ async function sweep(screen, { isTab = false } = {}) {
     const audit = await page.evaluate(auditLayout, TOUCH_SIZE);
     if (audit.controls.length === 0) faults.add(`${screen}: no control was found`);
     audit.faults.forEach((fault) => faults.add(`${screen}: ${fault}`));
+    if (process.env.LAYOUT_PICTURES) {
+      const path = join(process.env.LAYOUT_PICTURES, `${Date.now()} ${screen}.png`);
+      await page.screenshot({ path, scale: 'css' });
+    }
   } while (await page.evaluate(scrollScreen, false));
   const { bottom, tabBar } = await page.evaluate(measureContent);
   if (isTab && bottom > tabBar.top) faults.add(`${screen}: the tab bar covers the last content`);
   if (Math.max(bottom, tabBar?.bottom ?? 0) > SMALL_PHONE.height - INSETS.bottom)
     faults.add(`${screen}: the home bar covers the last content`);
   await page.evaluate(scrollScreen, true);
+}
+
+/** As it is, then dark with large text. `LAYOUT_PICTURES` names a folder for pictures of both. */
+async function sweep(screen, { isTab = false } = {}) {
+  const { page } = user;
+  await lookDown(screen, isTab);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await setFontScale(page, LARGE_TEXT);
+  await lookDown(`${screen}, large text`, isTab);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await setFontScale(page, 1);
+  await page.evaluate(twoFrames);
 }
 
 const seeTitle = (title) => user.control(title, 'heading').waitFor();
@@ -59,6 +83,20 @@ test('the sweep notices each kind of fault', async () => {
       'Home: the notch covers the first content',
       'Home: the home bar covers the last content',
     ])
+  );
+});
+
+test('large text grows as on a phone, and the app knows of it', async () => {
+  const sizeOf = (words) =>
+    user.text(words).evaluate((text) => parseFloat(getComputedStyle(text).fontSize));
+  const topOf = async (...control) => (await user.control(...control).boundingBox()).y;
+  const usual = [await sizeOf(t.home.empty), await sizeOf(t.tabs.scan)];
+  await setFontScale(user.page, 2);
+  await user.page.evaluate(twoFrames);
+  expect(await sizeOf(t.home.empty)).toBeCloseTo(usual[0] * 2);
+  expect(await sizeOf(t.tabs.scan)).toBeCloseTo(usual[1] * 1.3);
+  expect(await topOf(t.fields.timeoutMs, 'textbox')).toBeGreaterThan(
+    await topOf(t.fields.port, 'textbox')
   );
 });
 
@@ -127,8 +165,9 @@ test('Home, a device, its models, registers and writes fit a small phone', async
   expect([...faults]).toEqual([]);
 });
 
-test('an overview with an alarm and a note, and a battery’s, fit a small phone', async () => {
-  for (const { host, port, label } of [SITE_DEVICES.otherPort, SITE_DEVICES.battery]) {
+test('an overview with an alarm and a note, a battery’s and a hybrid’s fit a small phone', async () => {
+  const { otherPort, battery, hybrid } = SITE_DEVICES;
+  for (const { host, port, label } of [otherPort, battery, hybrid]) {
     await user.connect(`${host}:${port}`);
     await user.seeWholeOverview();
     await user.tap(t.overview.pause);
@@ -191,17 +230,83 @@ test('Scan and the explanation fit a small phone', async () => {
   expect([...faults]).toEqual([]);
 });
 
-test('a plant’s Home and a low inverter’s evidence fit a small phone', async () => {
+test('a plant’s survey, Home, low inverter, events and next visit fit a small phone', async () => {
   await user.tap(t.home.scan);
   for (const end of [t.scan.start, t.scan.end]) await user.fill(end, SITE_DEVICES.gateway.host);
   await user.tap(t.scan.begin);
   await user.text(t.scan.states.done).waitFor({ timeout: 90_000 });
+  await user.tap(startingWith(t.scan.gateway(12)));
+  await sweep('Scan, a gateway opened', { isTab: true });
   await user.tap(/^Save all/);
   await user.control(t.watch.start).waitFor();
   await sweep('Home, a plant', { isTab: true });
   await user.tap(containing(`, ${t.findings.low}, `));
   await user.see(t.peers.typical);
   await sweep('A low inverter beside a peer');
+  await user.back();
+
+  await user.tap(t.watch.start);
+  await user.tap(t.events.title);
+  const trip = user.control(new RegExp(`unit\\s${TRIPPING_UNIT}, \\d`));
+  await trip.tap({ timeout: 90_000 });
+  await user.see(t.events.justBefore);
+  await sweep('Events');
+
+  preview.site.devices.gateway.units[2].write(1, { Vr: '2.5' });
+  await user.page.clock.setSystemTime(Date.now() + DAY_MS);
+  await user.page.goto('/');
+  await user.tap(t.watch.start);
+  await user.control(containing(t.visit.changes.firmware)).waitFor();
+  await sweep('Home, the next visit', { isTab: true });
+  await user.tap(t.visit.allLabel);
+  await seeTitle(startingWith(t.visit.since('')));
+  await sweep('Since the last visit');
+  expect([...faults]).toEqual([]);
+});
+
+test('a limit’s sheet, proof and recording fit a small phone', async () => {
+  await user.connect(SITE_DEVICES.inverter.host);
+  await user.seeWholeOverview();
+  await user.tap(t.limit.title);
+  await user.tap(t.upgrade.buy);
+  await user.fill(t.limit.fields['%'], '140');
+  await user.see(startingWith(t.limit.problems['out-of-range'](null)));
+  await sweep('Limit, too high');
+  await user.fill(t.limit.fields['%'], '40');
+  await user.tap(t.limit.span(900), 'radio');
+  await sweep('Limit');
+  await user.tap(t.limit.confirm('40%'));
+  await user.see(startingWith('In force'));
+  await sweep('Device, limited');
+  await user.tap(t.limit.remove);
+  await user.aim(t.limit.removeLimit);
+  await sweep('Limit, removing');
+  expect([...faults]).toEqual([]);
+});
+
+test('an import’s questions and the export fit a small phone', async () => {
+  await user.connect(SITE_DEVICES.generic.host);
+  await user.tap(t.maps.title);
+  await user.tap(t.maps.use);
+  await user.tap(t.maps.import);
+  await user.tap(t.upgrade.buy);
+  await user.tap(t.upgrade.proceed);
+  const sheet = `Name;Register;Type;Gain;Unit
+Flow temperature of the heating circuit;11;S16;10;°C
+Energy;12;U32;1000;kWh
+Pump;14.b2;;;`;
+  const picker = await user.openPicker(t.maps.import);
+  await picker.setFiles({ name: 'Pump.csv', mimeType: 'text/csv', buffer: Buffer.from(sheet) });
+  await user.tap(startingWith('At 1'), 'radio');
+  await user.tap(startingWith('Holding registers'), 'radio');
+  await sweep('Import, questions');
+  await user.tap(startingWith(t.registers.orders['high-first']), 'radio');
+  await user.tap(startingWith('It divides'), 'radio');
+  await sweep('Import, answered');
+  await user.tap(t.lists.importValues(2));
+  await user.tap(t.maps.export);
+  await user.aim(t.lists.export.yaml);
+  await sweep('Export');
   expect([...faults]).toEqual([]);
 });
 

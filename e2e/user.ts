@@ -90,11 +90,8 @@ export class User {
     return this.choice(name).tap();
   }
 
-  async openPicker(): Promise<FileChooser> {
-    const [picker] = await Promise.all([
-      this.page.waitForEvent('filechooser'),
-      this.tap(t.models.import),
-    ]);
+  async openPicker(button: string = t.models.import): Promise<FileChooser> {
+    const [picker] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
     return picker;
   }
 
