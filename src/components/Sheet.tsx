@@ -27,7 +27,14 @@ export function Sheet({ title, subtitle, onDismiss, buttons, children }: Props):
     []
   );
   return (
-    <KeyboardAvoidingView behavior="padding" accessibilityViewIsModal style={styles.scrim}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so its room is not left twice.
+      keyboardVerticalOffset={-bottom}
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
+      style={styles.scrim}
+    >
       <View
         role="dialog"
         aria-label={title}

@@ -4,10 +4,14 @@ import { AccessibilityInfo, BackHandler, Keyboard, type HostInstance } from 'rea
 export function focusDialog(heading: HostInstance, onDismiss: () => void): () => void {
   // The keyboard lies above every view, and would cover the answers.
   Keyboard.dismiss();
-  AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
+  // React Native sends this event at once, but mounts new views only when the running task ends.
+  const focusing = setTimeout(() => AccessibilityInfo.sendAccessibilityEvent(heading, 'focus'));
   const back = BackHandler.addEventListener('hardwareBackPress', () => {
     onDismiss();
     return true;
   });
-  return () => back.remove();
+  return () => {
+    clearTimeout(focusing);
+    back.remove();
+  };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View, type HostInstance } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { focusDialog } from '@/platform/dialogFocus';
 import { answerDialog, ARMING_MS, useOverlays, type Question } from '@/stores/overlays.store';
@@ -37,13 +38,16 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+const dismiss = (): void => answerDialog(null);
+
 function Dialog({ dialog }: { dialog: Question & { id: number } }): ReactNode {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   const heading = useRef<HostInstance>(null);
   const [isArmed, setArmed] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setArmed(true), ARMING_MS);
-    const release = heading.current && focusDialog(heading.current, () => answerDialog(null));
+    const release = heading.current && focusDialog(heading.current, dismiss);
     return () => {
       clearTimeout(timer);
       release?.();
@@ -54,42 +58,49 @@ function Dialog({ dialog }: { dialog: Question & { id: number } }): ReactNode {
   const isStacked = dialog.answers.length > 1;
   const answers = isStacked ? [...dialog.answers, cancel] : [cancel, ...dialog.answers];
   return (
-    <View accessibilityViewIsModal style={styles.scrim}>
-      <View role="alertdialog" aria-label={dialog.title} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.words}>
-          <View ref={heading} accessible role="heading">
-            <Text variant="headline" centered>
-              {dialog.title}
+    <View accessibilityViewIsModal onAccessibilityEscape={dismiss} style={styles.scrim}>
+      <View
+        role="alertdialog"
+        aria-label={dialog.title}
+        style={[styles.dialog, { marginTop: top + space.sm, marginBottom: bottom + space.sm }]}
+      >
+        {/* The answers scroll with the words, so that nothing is confirmed unseen. */}
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          <View style={styles.words}>
+            <View ref={heading} accessible role="heading">
+              <Text variant="headline" centered>
+                {dialog.title}
+              </Text>
+            </View>
+            <Text variant="small" centered>
+              {dialog.body}
             </Text>
           </View>
-          <Text variant="small" centered>
-            {dialog.body}
-          </Text>
-        </ScrollView>
-        <View style={!isStacked && styles.sideBySide}>
-          {answers.map(({ value, label, isDestructive }, index) => (
-            <Touchable
-              key={label}
-              aria-label={label}
-              disabled={value !== null && !isArmed}
-              onPress={() => answerDialog(value, dialog.id)}
-              style={[
-                styles.answer,
-                !isStacked && styles.half,
-                !isStacked && index > 0 && styles.divided,
-              ]}
-            >
-              <Text
-                variant="headline"
-                tone={isDestructive ? 'error' : 'primary'}
-                maxFontSizeMultiplier={1.5}
-                centered
+          <View style={!isStacked && styles.sideBySide}>
+            {answers.map(({ value, label, isDestructive }, index) => (
+              <Touchable
+                key={label}
+                aria-label={label}
+                disabled={value !== null && !isArmed}
+                onPress={() => answerDialog(value, dialog.id)}
+                style={[
+                  styles.answer,
+                  !isStacked && styles.half,
+                  !isStacked && index > 0 && styles.divided,
+                ]}
               >
-                {label}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
+                <Text
+                  variant="headline"
+                  tone={isDestructive ? 'error' : 'primary'}
+                  maxFontSizeMultiplier={1.5}
+                  centered
+                >
+                  {label}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
+        </ScrollView>
       </View>
     </View>
   );
@@ -107,7 +118,7 @@ const useStyles = themedStyles((colors) => ({
   dialog: {
     width: '86%',
     maxWidth: 340,
-    maxHeight: '84%',
+    flexShrink: 1,
     borderRadius: 14,
     overflow: 'hidden',
     backgroundColor: colors.solid,
