@@ -215,6 +215,9 @@ test('Scan and the explanation fit a small phone', async () => {
   await user.tap(t.tabs.scan, 'tab');
   await user.see(t.scan.hosts(254));
   await sweep('Scan, idle', { isTab: true });
+  const start = await user.control(t.scan.begin).boundingBox();
+  const tabBar = await user.page.getByRole('tablist').boundingBox();
+  expect(start.y + start.height).toBeLessThan(tabBar.y);
   await user.fill(t.scan.end, SITE_DEVICES.gateway.host);
   await user.fill(t.fields.timeoutMs, '3000');
   await user.tap(t.scan.begin);

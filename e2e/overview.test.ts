@@ -11,7 +11,8 @@ test('an inverter’s alarm and idle input show, and its power follows an enable
   const user = await preview.open();
   await user.connect(`${troubled.host}:${troubled.port}`);
   await user.see('Too hot');
-  await user.see(t.overview.idle(['West roof']));
+  await user.tap(t.overview.idle(['West roof']));
+  await user.see(t.overview.causes['input-idle']);
 
   preview.site.devices.otherPort.units[1].write(123, { WMaxLimPct: 250, WMaxLim_Ena: 1 });
   await user.tap(/^AC power · 25% of 8\skW: 2\.00\skW$/);

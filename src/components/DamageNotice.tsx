@@ -6,6 +6,7 @@ import { nameOf } from '@/services/device/devices.service';
 import { useDamage, type DamagedRow } from '@/stores/damage.store';
 import { useDevices } from '@/stores/devices.store';
 import { Button } from './Button';
+import { FolderAdvice } from './FolderAdvice';
 import { Notice } from './Notice';
 import { Row } from './Stack';
 
@@ -29,6 +30,7 @@ export function DamageNotice({ about }: { about?(row: DamagedRow): boolean }): R
           onPress={() => run(() => dismissDamage(rows))}
         />
       </Row>
+      <FolderAdvice />
     </Notice>
   );
 }

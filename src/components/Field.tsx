@@ -137,7 +137,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.field,
   },
-  multiline: { minHeight: 140, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
   focused: {
     borderColor: colors.primary,
     outlineColor: colors.primary,

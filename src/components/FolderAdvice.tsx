@@ -4,10 +4,10 @@ import { hidesDownloadFolder } from '@/platform/folders';
 import { Text } from './Text';
 
 /** Stands beside a button that saves a file. */
-export function FolderAdvice(): ReactNode {
+export function FolderAdvice({ centered }: { centered?: boolean }): ReactNode {
   if (!hidesDownloadFolder()) return null;
   return (
-    <Text variant="caption" tone="muted" centered>
+    <Text variant="caption" tone="muted" centered={centered}>
       {t.lists.folderAdvice}
     </Text>
   );

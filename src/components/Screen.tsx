@@ -93,7 +93,7 @@ function TabTitle({ title, titleButton, action }: Frame): ReactNode {
     </Text>
   );
   return (
-    <Row spread style={styles.title}>
+    <Row spread gap="none" style={styles.title}>
       {titleButton ? (
         <Touchable
           aria-label={titleButton.label}

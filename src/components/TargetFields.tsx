@@ -16,7 +16,7 @@ export function TargetFields({
 }): ReactNode {
   return (
     <Column gap="xs">
-      <FieldRow minWidths={[74, 62, 104]} gap={isInset ? 'sm' : 'md'}>
+      <FieldRow minWidths={[72, 62, 104]} gap={isInset ? 'sm' : 'md'}>
         {FIELDS.map((field) => (
           <NumberField
             key={field}

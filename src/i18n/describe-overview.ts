@@ -34,6 +34,8 @@ export interface TableText {
   /** A row is flagged when a note or an alarm names it. */
   rows: { name: string; flag: 'note' | 'alarm' | null; cells: (FigureText | null)[] }[];
   notes: string[];
+  /** What can lie behind the notes. */
+  causes: string;
 }
 
 const FACT_ROLES: Role[] = [
@@ -110,11 +112,14 @@ function inputName({ inputNames }: Part, input: number): string {
   return inputNames[input] ?? t.overview.input(input);
 }
 
-export function describeNote(part: Part, note: Note): string {
+function describeSeen(part: Part, note: Note): string {
   if (note.id === 'input-idle') return t.overview.idle(note.inputs.map((n) => inputName(part, n)));
   const others = PHASES.filter((phase) => phase !== note.phase);
   return t.overview.opposed(t.overview.phase(note.phase), others.map(t.overview.phase));
 }
+
+export const describeNote = (part: Part, note: Note): string =>
+  `${describeSeen(part, note)} ${t.overview.causes[note.id]}`;
 
 type Column = keyof typeof t.overview.quantities;
 type RowPlan = Omit<TableText['rows'][number], 'cells'> & { prefix: string };
@@ -154,7 +159,7 @@ function tableOf(
 }
 
 function notesOf(part: Part, id: Note['id']): string[] {
-  return part.notes.filter((note) => note.id === id).map((note) => describeNote(part, note));
+  return part.notes.filter((note) => note.id === id).map((note) => describeSeen(part, note));
 }
 
 function phaseTable(part: Part): TableText {
@@ -178,6 +183,7 @@ function phaseTable(part: Part): TableText {
     units,
     rows: isRepeated ? rows.slice(0, 1) : rows,
     notes: notesOf(part, 'phase-opposed'),
+    causes: t.overview.causes['phase-opposed'],
   };
 }
 
@@ -200,6 +206,7 @@ function inputTable(part: Part): TableText {
     heading: t.overview.dc,
     ...tableOf(part, plans, ['volts', 'amps', 'watts']),
     notes: notesOf(part, 'input-idle'),
+    causes: t.overview.causes['input-idle'],
   };
 }
 

@@ -48,11 +48,11 @@ function partLines(part: Part): string[] {
     ...describeAlarms(part).map(({ title, detail }) => `${title}. ${detail}`),
     main ? figureLine(main) : t.overview.missing[part.role],
     ...describeFacts(part).map(figureLine),
-    ...describeTables(part).flatMap(({ rows, notes }) => [
+    ...describeTables(part).flatMap(({ rows, notes, causes }) => [
       ...rows.map(
         ({ name, cells }) => `${name}: ${cells.flatMap((cell) => cell?.text ?? []).join(', ')}`
       ),
-      ...notes,
+      ...notes.map((note) => `${note} ${causes}`),
     ]),
   ];
   const state = part.state ? `: ${t.overview.states[part.state]}` : '';

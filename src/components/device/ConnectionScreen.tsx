@@ -59,9 +59,7 @@ export function ConnectionScreen({ device }: { device: Device }): ReactNode {
           onChoose={writeFunction.onChangeText}
         />
       </Card>
-      <Hinted hint={words.keeps}>
-        <Button label={t.common.save} onPress={save} />
-      </Hinted>
+      <Button label={t.common.save} onPress={save} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { describeEvent, describeGap } from '@/i18n/describe-history';
 import type { Condition } from '@/overview/history/events';
 import type { Gap, LoggedEvent } from '@/overview/history/timeline';
 import { space } from '@/theme';
+import { Fact } from '../Fact';
 import { Icon, IconTile, type IconName } from '../Icon';
 import { HEALTH_TONES, STATE_ICONS } from '../overview/health';
 import { Column, Row } from '../Stack';
@@ -68,12 +69,7 @@ export function EventRow({ event, now, deviceName }: Props): ReactNode {
             {t.events.justBefore}
           </Text>
           {before.map(({ label, text }) => (
-            <Row key={label} wrap spread>
-              <Text variant="small" tone="muted">
-                {label}
-              </Text>
-              <Text variant="strong">{text}</Text>
-            </Row>
+            <Fact key={label} label={label} value={text} variant="strong" />
           ))}
         </Column>
       )}

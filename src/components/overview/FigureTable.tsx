@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FigureText, TableText } from '@/i18n/describe-overview';
 import { unitOfRole } from '@/points/roles';
@@ -6,6 +6,7 @@ import { space, TOUCH_SIZE, type Tone } from '@/theme';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { FigureLink, isSameFigure } from './FigureLink';
 
 const FLAG_TONES = { note: 'warning', alarm: 'error' } as const;
@@ -64,6 +65,30 @@ const Cell = memo(
   (before, now) => before.tone === now.tone && isSameFigure(before.text, now.text)
 );
 
+function Note({ seen, causes }: { seen: string; causes: string }): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <View style={styles.note}>
+      <Touchable
+        aria-label={seen}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={styles.seen}
+      >
+        <Text variant="small" tone="warning" style={styles.fill}>
+          {seen}
+        </Text>
+        <Icon name={isOpen ? 'expand-less' : 'expand-more'} tone="warning" />
+      </Touchable>
+      {isOpen && (
+        <Text variant="small" tone="muted">
+          {causes}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** Phases or DC inputs, with their notes. A name that does not fit takes a line of its own. */
 export function FigureTable({
   deviceId,
@@ -116,12 +141,7 @@ export function FigureTable({
         );
       })}
       {table.notes.map((note) => (
-        <Row key={note} top style={styles.note}>
-          <Icon name="info" tone="warning" size={18} />
-          <Text variant="small" tone="warning" style={styles.fill}>
-            {note}
-          </Text>
-        </Row>
+        <Note key={note} seen={note} causes={table.causes} />
       ))}
     </Column>
   );
@@ -138,5 +158,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   unit: { textAlign: 'right' },
+  seen: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   note: { paddingBottom: space.sm },
 });

@@ -6,7 +6,7 @@ import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
 import { useOverview } from '@/services/device/monitors.service';
 import { useIsWatching } from '@/services/site/watch.service';
-import { TOUCH_SIZE } from '@/theme';
+import { space, TOUCH_SIZE } from '@/theme';
 import { timeAgo } from '@/utils/time';
 import { IconButton } from '../Button';
 import { Row } from '../Stack';
@@ -48,5 +48,5 @@ export function LiveStatus({ live: { poll, setLive } }: { live: LiveOverview }):
 
 const styles = StyleSheet.create({
   status: { marginLeft: 'auto', maxWidth: '100%', minHeight: TOUCH_SIZE },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, paddingLeft: space.sm },
 });

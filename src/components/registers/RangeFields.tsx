@@ -27,7 +27,7 @@ export function RangeFields({ text, onChange }: Props): ReactNode {
         onChoose={(table) => onChange({ table })}
       />
       <Column gap="xs">
-        <FieldRow minWidths={[200, 70]}>
+        <FieldRow minWidths={[172, 70]}>
           <NumberField
             label={t.registers.address}
             // The number pads have no letters for hex.

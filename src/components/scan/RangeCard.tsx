@@ -23,11 +23,11 @@ export function RangeCard({ form }: { form: ScanForm }): ReactNode {
     <>
       {hint === 'no-wifi' && <Notice text={t.network.noWifi} />}
       <Card>
-        <FieldRow minWidths={[150, 150]}>
-          <NumberField label={t.scan.start} keyboardType="decimal-pad" {...bind('start')} />
-          <NumberField label={t.scan.end} keyboardType="decimal-pad" {...bind('end')} />
+        <FieldRow minWidths={[150, 150]} gap="sm">
+          <NumberField isInset label={t.scan.start} keyboardType="decimal-pad" {...bind('start')} />
+          <NumberField isInset label={t.scan.end} keyboardType="decimal-pad" {...bind('end')} />
         </FieldRow>
-        <TargetFields bind={bind} />
+        <TargetFields isInset bind={bind} />
         {hint === 'narrowed' && <Notice tone="primary" text={t.scan.narrowed} />}
         <Column gap="sm">
           <Row wrap gap="lg">

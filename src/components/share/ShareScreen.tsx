@@ -89,7 +89,7 @@ function Destinations({
         disabled={isBusy}
         onPress={() => send('save')}
       />
-      <FolderAdvice />
+      <FolderAdvice centered />
       <Button
         kind="secondary"
         icon="mail-outline"

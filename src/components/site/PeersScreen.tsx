@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 import { describeShortfall } from '@/i18n/describe-findings';
 import type { Standing } from '@/overview/site/peers';
 import { invertersOf } from '@/overview/site/site-device';
+import { nameOf } from '@/services/device/devices.service';
 import { distinctNamesOf } from '@/services/device/distinct-names';
 import { useOverview } from '@/services/device/monitors.service';
 import { useSiteGlance } from '@/hooks/site/useSiteGlance';
@@ -34,7 +35,6 @@ function Comparison({ device, peer, shortfall }: Props): ReactNode {
   const own = invertersOf(useOverview(device.id, ({ parts }) => parts));
   const typical = invertersOf(useOverview(peer.id, ({ parts }) => parts));
   const names = useDevices(({ devices }) => distinctNamesOf(devices));
-  const nameOf = ({ id }: Device): string => names.get(id) ?? '';
   return (
     <Screen title={nameOf(device)} subtitle={t.common.address(device.connection)}>
       <NetworkNotice />
@@ -58,7 +58,7 @@ function Comparison({ device, peer, shortfall }: Props): ReactNode {
           <MenuRow
             key={each.id}
             leading="solar-power"
-            title={nameOf(each)}
+            title={names.get(each.id) ?? ''}
             hint={each === device ? t.peers.own : t.peers.typical}
             onPress={() => openDevice(each.id)}
           />

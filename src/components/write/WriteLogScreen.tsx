@@ -30,6 +30,7 @@ function Entry({ entry }: { entry: WriteLogEntry }): ReactNode {
   const { table, address, point, oldValue, newValue, result, outcome, at } = entry;
   const { oldWords, words, functionCode } = entry;
   const name = describeLoggedPoint(entry);
+  const place = t.write.logged(t.write.target[table], address, point);
   return (
     <Column gap="xs" style={styles.entry}>
       <Row wrap spread>
@@ -38,8 +39,12 @@ function Entry({ entry }: { entry: WriteLogEntry }): ReactNode {
         </Text>
         <Badge text={describeWriteResult(entry)} tone={TONES[result]} />
       </Row>
-      {name !== undefined && <Text variant="strong">{name}</Text>}
-      <Text variant="small">{t.write.logged(t.write.target[table], address, point)}</Text>
+      <Text variant="strong">{name ?? place}</Text>
+      {name !== undefined && (
+        <Text variant="caption" tone="muted">
+          {place}
+        </Text>
+      )}
       <Text variant="value">{t.write.change(oldValue, newValue)}</Text>
       {outcome !== 'stored' && (
         <Text variant="caption" tone="muted">

@@ -4,7 +4,6 @@ export const connection = {
   edit: 'Edit connection',
   editHint: 'Address, unit, timing and framing',
   title: 'Connection',
-  keeps: 'The device keeps its name and its write log.',
   pause: 'Pause after connecting (ms)',
   pauseHint: 'Some dongles ignore requests for the first 2 seconds.',
   framing: 'Framing',

@@ -5,10 +5,8 @@ export const device = {
   unnamed: (host: string, unitId = 1): string =>
     `Device at ${host}${unitId === 1 ? '' : ` unit ${unitId}`}`,
   onUnit: (unitId: number): string => `unit ${unitId}`,
-  genericHint:
-    'This unit speaks Modbus without SunSpec. Read it under Raw registers, with the maker’s register list, and save the rows that you need as named values.',
-  undecided:
-    'The device has not said whether it speaks SunSpec. It may be busy or slow: try again, or set a longer timeout.',
+  genericHint: 'Read it under Raw registers, or use a map under Named values.',
+  undecided: 'It may still speak SunSpec. Try again, or set a longer timeout.',
   manufacturer: 'Manufacturer',
   modelName: 'Model',
   serial: 'Serial number',

@@ -42,8 +42,7 @@ export const maps = {
   showMore: (amount: number): string => `Show ${amount} more`,
   showAll: (amount: number): string => `All ${amount} named values`,
   search: 'Search values',
-  empty:
-    'No named values yet. Read the device’s raw registers, open a row and choose Save as value. Or use a map from another device or a file.',
+  empty: 'No named values yet. Save a raw register as a value, or use a map.',
   tooMany: (max: number): string => `A device can have ${max} named values at most`,
   saveAs: 'Save as value',
   edit: 'Edit',

@@ -1,10 +1,9 @@
 export const models = {
   title: 'Custom models',
-  hint: 'SunSpec JSON definitions and CSV register maps',
+  hint: 'SunSpec models and register maps',
   section: 'SunSpec models',
   import: 'Import a model',
-  empty:
-    'No custom models yet. Import a SunSpec model JSON file to read a maker’s own model by name.',
+  empty: 'No custom models yet. Import a maker’s SunSpec JSON file.',
   imported: (id: number): string => `Model ${id} imported`,
   rejected: 'The file was not imported',
   unreadable: (reason: string): string => `The file could not be read: ${reason}`,

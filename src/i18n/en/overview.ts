@@ -117,9 +117,14 @@ export const overview = {
     combiner: 'The combiner',
   },
   opposed: (phase: string, others: string[]): string =>
-    `${phase} flows the other way from ${list(others)}. A single-phase load or inverter can do that, and so can a reversed current sensor.`,
+    `${phase} flows the other way from ${list(others)}.`,
   idle: (inputs: string[]): string =>
-    `${list(inputs)} ${inputs.length === 1 ? 'has' : 'have'} voltage but no current, while another input works. Shade, a blown fuse or an open switch can do that.`,
+    `${list(inputs)} ${inputs.length === 1 ? 'has' : 'have'} voltage but no current.`,
+  causes: {
+    'phase-opposed':
+      'A single-phase load or inverter can do that, and so can a reversed current sensor.',
+    'input-idle': 'Another input works, so look for shade, a blown fuse or an open switch.',
+  },
   whenLastRead: (text: string): string => `Last reading: ${text}`,
   spoken: (label: string, value: string, isOld = false): string =>
     `${label}: ${value}${isOld ? ', old value' : ''}`,

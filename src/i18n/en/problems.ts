@@ -184,8 +184,6 @@ function modelFile({ kind, place, value: found }: ModelFileProblem): string {
 
 export const problems = {
   input,
-  exception,
-  badReply,
   fault,
   partial,
   value,

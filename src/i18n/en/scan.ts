@@ -11,8 +11,7 @@ export const scan = {
   begin: 'Start',
   stop: 'Stop',
   range: 'Range',
-  readOnly:
-    'A scan only reads, but a device that allows a single client may briefly drop its other one.',
+  readOnly: 'A scan only reads, but may briefly cut off a device’s other client, such as a logger.',
   progress: 'Scan progress',
   states: { done: 'Done', cancelled: 'Stopped' },
   scanning: 'Scanning',

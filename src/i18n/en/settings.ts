@@ -20,11 +20,12 @@ export const settings = {
 export const upgrade = {
   title: 'Upgrade',
   name: 'Modbus Inspector Plus',
-  hint: 'Writing and custom models',
+  hint: 'Power limits, writes and imports',
   features: [
-    { title: 'Write registers and coils', hint: 'Each write is confirmed, read back and logged' },
-    { title: 'Write SunSpec points', hint: 'In their own units, checked against type and scale' },
-    { title: 'Import custom models', hint: 'Read a maker’s own models and register maps by name' },
+    { title: 'Limit an inverter’s power', hint: 'With proof, and a way back' },
+    { title: 'Write registers and coils', hint: 'Confirmed, read back and logged' },
+    { title: 'Write SunSpec points', hint: 'In their own units' },
+    { title: 'Import custom models', hint: 'And makers’ register maps' },
   ],
   noPayment: 'This build takes no payment. Buy and Restore unlock Plus on this phone for free.',
   buy: 'Buy',
