@@ -3,11 +3,10 @@ import { t } from '@/i18n';
 import { describeTotals } from '@/i18n/describe-findings';
 import { describeEvent, describeSince } from '@/i18n/describe-history';
 import { isAlarming, keyOf } from '@/overview/history/events';
-import type { LoggedEvent } from '@/overview/history/timeline';
 import { groupBy } from '@/utils/group';
 import { html, type Content, type Html } from './html';
 import { callout, linkTo, percent, pill } from './parts';
-import { notesOf, troubledIn, verdictOf, type DeviceReport, type Report } from './report';
+import { notesOf, troubledIn, verdictOf, type Report } from './report';
 
 const SHOWN_EVENTS = 6;
 
