@@ -70,6 +70,8 @@ export interface Family extends RegisterMap {
   title: string;
   /** It is also tried on a SunSpec device whose maker's name matches this. */
   besideSunSpec?: RegExp;
+  /** The unit ID that it leaves the factory with, if not 1. */
+  usualUnit?: number;
   /** The rest that the device needs after each request. */
   restMs?: number;
   /** Rows that never change, which the overview does not poll. A sweep asks for the first. */

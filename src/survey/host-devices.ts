@@ -1,6 +1,7 @@
 import type { FoundDevice } from '@/discovery/checks/checks';
 import { identityBy, namedBy } from '@/discovery/identify/fingerprint';
 import type { LinkEstimate } from '@/discovery/scan/link-estimate';
+import type { SweptUnit } from '@/discovery/units/examiner';
 import type { ConnectionPool } from '@/modbus/pool';
 import { readFound, type ReadDevice } from './read-found';
 import { keyOf, type SurveyedDevice } from './report';
@@ -8,11 +9,16 @@ import { keyOf, type SurveyedDevice } from './report';
 const serialOf = ({ finding }: FoundDevice): string | null =>
   identityBy(finding.fingerprint)?.serial ?? null;
 
+/** A gateway may answer function 43 itself. */
+const isNameless = ({ fingerprint }: FoundDevice['finding']): boolean =>
+  (namedBy(fingerprint) ?? 'fc43') === 'fc43';
+
 /** The devices that one host has shown. */
 export class HostDevices {
   private readonly devices = new Map<string, SurveyedDevice>();
   /** Ports that serve what another port does, as Huawei's 502 and 6607 can. */
   private readonly twinPorts = new Set<number>();
+  private readonly swept = new Set<string>();
 
   constructor(
     private readonly pool: ConnectionPool,
@@ -53,12 +59,19 @@ export class HostDevices {
     });
   }
 
+  /** For a unit that a sweep has told from the absent ones. */
+  addSwept(unit: SweptUnit): void {
+    const key = keyOf(unit.target);
+    this.swept.add(key);
+    this.add(unit, unit.latencyMs);
+    const device = this.devices.get(key);
+    if (device?.mayBeEcho) this.put(device);
+  }
+
   /** Takes back the nameless units of a port that turn out to be a gateway's way to refuse. */
   dropEchoes(port: number, isEcho: (unitId: number) => boolean): void {
     for (const { key, target, finding } of this.on(port)) {
-      // A gateway may answer function 43 itself.
-      const isNameless = (namedBy(finding.fingerprint) ?? 'fc43') === 'fc43';
-      if (isNameless && isEcho(target.unitId)) this.drop(key);
+      if (isNameless(finding) && isEcho(target.unitId)) this.drop(key);
     }
   }
 
@@ -105,7 +118,8 @@ export class HostDevices {
   }
 
   private put(device: SurveyedDevice): void {
-    this.devices.set(device.key, device);
+    const mayBeEcho = isNameless(device.finding) && !this.swept.has(device.key);
+    this.devices.set(device.key, { ...device, mayBeEcho });
     this.onChange();
   }
 

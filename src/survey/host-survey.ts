@@ -183,7 +183,7 @@ export class HostSurvey {
         await inTime(deadline, signal, async (timed) => {
           while (port.hasMoreToAsk) await port.search(timed, signal);
         });
-        await port.read('unread', signal);
+        await port.readUnread(signal);
       });
     }
   }

@@ -1,7 +1,6 @@
 import type { FailedAttempt } from '@/discovery/checks/causes';
 import type { FoundDevice } from '@/discovery/checks/checks';
 import { followUpPort } from '@/discovery/checks/follow-up';
-import { foundIn } from '@/discovery/identify/fingerprint';
 import type { LinkWatch } from '@/discovery/scan/link-watch';
 import { isComplete, scan } from '@/discovery/scan/scan';
 import type { ScanResult } from '@/discovery/scan/scan-result';
@@ -17,12 +16,13 @@ import type { Question } from '@/discovery/units/question';
 import { Sweep } from '@/discovery/units/sweep';
 import { ALL_UNITS } from '@/discovery/units/unit-list';
 import { ABB_LOGGER_UNIT } from '@/discovery/usual';
-import { FAMILIES, familyOf } from '@/maps/families';
+import { FAMILIES } from '@/maps/families';
 import { faultOf, isGatewayRefusal, ModbusError, type Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
 import { sleep, throwIfCancelled } from '@/utils/async';
 import type { HostDevices } from './host-devices';
+import { landmarkOf, outageOf } from './read-found';
 
 /** Where a device of the site was last reached, and what it answers if not the usual marker. */
 export interface SavedUnit {
@@ -41,12 +41,6 @@ const EVERY_LANDMARK = distinct([...MARKERS, ...FAMILIES.map(landmarkOfFamily)])
 const MAX_CHECK_RUNS = 2;
 /** A host that drops out gets one more try, in case it was restarting. */
 const RETRY_AFTER_MS = 3000;
-
-function landmarkOf({ finding }: FoundDevice): Landmark | undefined {
-  if (finding.kind === 'sunspec') return markerAt(finding.base);
-  const family = familyOf(foundIn(finding.fingerprint.map)?.map);
-  return family ? landmarkOfFamily(family) : finding.landmark;
-}
 
 /** None for a device that has been silent at a base, since it is not known at which. */
 function surelyAnsweredBy({ target: { unitId }, finding }: FoundDevice): Question | undefined {
@@ -73,8 +67,7 @@ export class PortSurvey {
   }
 
   get speaksModbus(): boolean {
-    const isGateway = this.fault !== undefined && isGatewayRefusal(this.fault);
-    return isGateway || this.context.devices.on(this.target.port).length > 0;
+    return this.isGateway || this.context.devices.on(this.target.port).length > 0;
   }
 
   get isWorthSweeping(): boolean {
@@ -120,6 +113,8 @@ export class PortSurvey {
     });
     throwIfCancelled(signal);
     if (!isComplete(end)) throw new ModbusError({ kind: 'connect', reason: 'timeout' });
+    // It opened, and was gone before its question.
+    if (this.stage === 'new' && this.fault) throw new ModbusError(this.fault);
     this.stage = 'scanned';
   }
 
@@ -154,6 +149,17 @@ export class PortSurvey {
     return this.context.devices.read(this.target.port, state, signal);
   }
 
+  /** Rejects if the bus has failed: a read that it broke off may have used up the sweep's time. */
+  async readUnread(signal?: AbortSignal): Promise<void> {
+    const all = this.context.devices.on(this.target.port);
+    const unread = all.find(({ state }) => state === 'unread');
+    if (!unread) return;
+    const witness = all.find(({ state }) => state === 'read') ?? unread;
+    const fault = await outageOf(this.context.pool, witness, signal);
+    if (fault) throw new ModbusError(fault);
+    await this.read('unread', signal);
+  }
+
   /** Carries on with the sweep. Each device is read as soon as it answers, however late that is. */
   async search(sweepSignal: AbortSignal, signal?: AbortSignal): Promise<void> {
     this.readSignal = signal;
@@ -175,6 +181,10 @@ export class PortSurvey {
     }
   }
 
+  private get isGateway(): boolean {
+    return this.fault !== undefined && isGatewayRefusal(this.fault);
+  }
+
   private get units(): number[] {
     const known = [...this.saved, ...this.context.devices.on(this.target.port)];
     const units = [...ALL_UNITS, ABB_LOGGER_UNIT, ...known.map(({ target }) => target.unitId)];
@@ -193,12 +203,13 @@ export class PortSurvey {
       landmark: USUAL_MARKER,
       ownLandmark: first && landmarkOf(first),
       witness: first && surelyAnsweredBy(first),
+      isGateway: this.isGateway,
       expected: this.saved.map(({ target, landmark = USUAL_MARKER }) => ({
         unitId: target.unitId,
         landmark,
       })),
       neighbourLandmarks: EVERY_LANDMARK,
-      onFound: (unit) => devices.add(unit, unit.latencyMs),
+      onFound: (unit) => devices.addSwept(unit),
       afterFound: () => this.read('reading', this.readSignal),
       onProgress: () => {
         devices.dropEchoes(this.target.port, (unitId) => sweep.isEcho(unitId));

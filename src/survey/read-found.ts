@@ -1,10 +1,20 @@
 import type { FoundDevice } from '@/discovery/checks/checks';
+import { foundIn } from '@/discovery/identify/fingerprint';
 import { findingOf, type SunSpecFinding } from '@/discovery/identify/inspect';
-import { linkOver } from '@/discovery/identify/link';
+import { backgroundLink, linkOver } from '@/discovery/identify/link';
 import { listModels } from '@/discovery/identify/list-models';
 import { longerTimeout } from '@/discovery/longer-timeout';
 import { nameFound } from '@/discovery/name-found';
+import {
+  landmarkOfFamily,
+  markerAt,
+  USUAL_MARKER,
+  type Landmark,
+} from '@/discovery/units/landmarks';
 import { isAnswer } from '@/discovery/units/question';
+import { familyOf } from '@/maps/families';
+import { faultOf, type Fault } from '@/modbus/errors';
+import { AS_PROBE } from '@/modbus/manner';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { ReadWords } from '@/modbus/tables';
 import { allFeedsOf } from '@/overview/map-feeds';
@@ -104,6 +114,26 @@ async function readOnce(named: FoundDevice, reading: Reading): Promise<ReadDevic
   return { ...found, overview };
 }
 
+export function landmarkOf({ finding }: FoundDevice): Landmark | undefined {
+  if (finding.kind === 'sunspec') return markerAt(finding.base);
+  const family = familyOf(foundIn(finding.fingerprint.map)?.map);
+  return family ? landmarkOfFamily(family) : finding.landmark;
+}
+
+/** Why a device no longer answers the shortest question, if it does not. */
+export function outageOf(
+  pool: ConnectionPool,
+  found: FoundDevice,
+  signal?: AbortSignal
+): Promise<Fault | undefined> {
+  const { address, count, table } = landmarkOf(found) ?? USUAL_MARKER;
+  const timeoutMs = longerTimeout(found.target.timeoutMs);
+  return backgroundLink(pool, { ...found.target, timeoutMs }, signal)
+    .read(address, count, table, AS_PROBE)
+    .then(() => undefined, faultOf)
+    .then((fault) => (isAnswer(fault) ? undefined : fault));
+}
+
 /** Names a device that was found, lists its models and reads its overview, as background work. */
 export async function readFound(
   pool: ConnectionPool,
@@ -118,6 +148,9 @@ export async function readFound(
 
   // A long read takes a slow bus longer than the marker did, and poor Wi-Fi needs time to resend.
   const target = { ...first.target, timeoutMs: longerTimeout(first.target.timeoutMs) };
+  // A dead bus would cost that timeout for each size of each read, which is half a minute.
+  if (await outageOf(pool, first, signal))
+    return first.overview?.parts.length ? first : { ...first, overview: null };
   const second = await read({ ...first, target });
   return sizeOf(second) > sizeOf(first) ? second : first;
 }

@@ -17,6 +17,8 @@ export interface SurveyedDevice extends FoundDevice {
   state: 'reading' | 'read' | 'unread';
   /** Null until it is read. A device that gives no figures has one without parts. */
   overview: Overview | null;
+  /** It has no name, and its reply may yet prove to be the host's way to say "no such unit". */
+  mayBeEcho?: boolean;
 }
 
 /** A host that opened or refused a connection. */
@@ -37,6 +39,9 @@ export interface SurveyedHost {
   /** The units that have not been asked, ascending. Empty unless it speaks Modbus. */
   unitsLeft: readonly number[];
 }
+
+export const isBusy = ({ state }: SurveyedHost): boolean =>
+  state === 'looking' || state === 'searching';
 
 /** A host or a device that has not changed stays the same object from one report to the next. */
 export interface SurveyReport {

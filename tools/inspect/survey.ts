@@ -10,7 +10,7 @@ import type { ConnectionPool } from '@/modbus/pool';
 import { findingsOf } from '@/overview/site/findings';
 import { totalsOf } from '@/overview/site/totals';
 import { factsFrom } from '@/session/facts';
-import type { SurveyedDevice, SurveyedHost, SurveyReport } from '@/survey/report';
+import { isBusy, type SurveyedDevice, type SurveyedHost, type SurveyReport } from '@/survey/report';
 import { siteDevicesOf } from '@/survey/site-devices';
 import { Survey } from '@/survey/survey';
 import type { Print } from './output';
@@ -40,8 +40,8 @@ function deviceLine({ key, target, finding, overview }: SurveyedDevice): Line {
 }
 
 /** Only for a host that gave no device, or that stopped answering. */
-function hostLine({ host, state, failure }: SurveyedHost): Line | null {
-  if (!failure || state === 'looking' || state === 'searching') return null;
+function hostLine({ host, failure }: SurveyedHost): Line | null {
+  if (!failure) return null;
   const { target, fault } = failure;
   const message = t.problems.fault(fault);
   return {
@@ -54,7 +54,6 @@ function hostLine({ host, state, failure }: SurveyedHost): Line | null {
 function newsPrinter(print: (line: Line) => void): (report: SurveyReport) => void {
   const seen = new WeakSet<object>();
   const printed = new Map<string, string>();
-  let listed: readonly SurveyedDevice[] = [];
   const offer = <Item extends object>(
     key: string,
     item: Item,
@@ -67,16 +66,12 @@ function newsPrinter(print: (line: Line) => void): (report: SurveyReport) => voi
     print(line);
   };
   return ({ devices, hosts }) => {
-    for (const { key, target } of listed) {
-      if (devices.some((device) => device.key === key)) continue;
-      print({
-        data: { ...target, kind: 'none', cause: 'no-unit' },
-        text: `${key.padEnd(24)}  ${t.common.none}`,
-      });
+    const busy = new Set(hosts.filter(isBusy).map(({ host }) => host));
+    for (const device of devices) {
+      // Unlike a row, a line cannot be taken back.
+      if (!device.mayBeEcho || !busy.has(device.target.host)) offer(device.key, device, deviceLine);
     }
-    listed = devices;
-    for (const device of devices) offer(device.key, device, deviceLine);
-    for (const host of hosts) offer(host.host, host, hostLine);
+    for (const host of hosts) if (!isBusy(host)) offer(host.host, host, hostLine);
   };
 }
 

@@ -6,6 +6,7 @@ import { useKeepAwakeWhile } from '@/hooks/useKeepAwakeWhile';
 import { t } from '@/i18n';
 import { stopSurvey } from '@/services/scan/survey.service';
 import { isSurveying, useSurvey, type SurveyState } from '@/stores/survey.store';
+import { isBusy } from '@/survey/report';
 import { space, TOUCH_SIZE } from '@/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -30,7 +31,7 @@ function remarkOn(survey: SurveyState): string | false {
     return survey.state === 'done' && unfinished.length > 0 && t.scan.unfinished(unfinished.length);
   }
   if (addresses.repeat) return t.scan.repeating[addresses.repeat.reason];
-  const busy = hosts.filter(({ state }) => state === 'looking' || state === 'searching');
+  const busy = hosts.filter(isBusy);
   return busy.length > 0 && t.scan.lookingCloserAt(busy.length);
 }
 

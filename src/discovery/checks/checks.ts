@@ -6,6 +6,7 @@ import { ignoreCancelled, throwIfCancelled, withController } from '@/utils/async
 import { identify } from '../identify/identify';
 import { asFailure, findingOf, type Finding, type Inspection } from '../identify/inspect';
 import { unitLink } from '../identify/link';
+import type { Landmark } from '../units/landmarks';
 
 const MIN_BUDGET_MS = 25000;
 const BUDGET_IN_TIMEOUTS = 25;
@@ -142,14 +143,15 @@ export class Checker {
     }
   }
 
-  /** One request at the usual base. Null when it finds no device. */
-  async ask(target: Target): Promise<FoundDevice | null> {
+  /** One request at the usual base, and after silence one for `landmark`. Null when it finds no device. */
+  async ask(target: Target, landmark?: Landmark): Promise<FoundDevice | null> {
     const result = await this.record({ target }, () =>
       this.pool.run(target, { signal: this.signal, isBackground: true, ...AS_PROBE }, (client) =>
-        identify(unitLink(client, target.unitId), { depth: 'glance' }).then(findingOf)
+        identify(unitLink(client, target.unitId), { depth: 'glance', landmark }).then(findingOf)
       )
     );
-    return result.kind === 'failed' ? null : { target, finding: result };
+    if (result.kind === 'failed') return null;
+    return { target, finding: result.kind === 'modbus' ? { ...result, landmark } : result };
   }
 
   async knock(target: Target): Promise<void> {

@@ -6,16 +6,10 @@ import { Checker, type CheckOptions, type CheckReport, type FoundDevice } from '
 import { isUndecided } from '../identify/fingerprint';
 import type { Inspection } from '../identify/inspect';
 import { nameFound } from '../name-found';
-import { searchUnits, tryFraming } from './unit-search';
+import { searchUnits, SURVEY_QUESTIONS, tryFraming } from './unit-search';
+import type { Question } from '../units/question';
 import { longerTimeout } from '../longer-timeout';
-import {
-  BRIDGE,
-  otherFraming,
-  SUNSPEC_UNITS,
-  USUAL_COMBINATIONS,
-  USUAL_UNITS,
-  WEB_PORTS,
-} from '../usual';
+import { BRIDGE, otherFraming, SUNSPEC_UNITS, USUAL_COMBINATIONS, WEB_PORTS } from '../usual';
 
 /** A transparent bridge ignores Modbus TCP or echoes it. A Modbus TCP server may hang up on RTU. */
 const WRONG_FRAMING: Record<FramingName, Fault['kind'][]> = {
@@ -30,14 +24,15 @@ const OTHER_PORTS: OtherPort[] = [{ port: 502 }, { port: 1502 }, ...USUAL_COMBIN
 /** Tries one thing. A step is made only when its turn comes, so it sees what the others found. */
 type Step = Promise<FoundDevice | null | void>;
 
-/** `others` are the settings to try on other ports. */
+/** `others` are the settings to try on other ports, and `usual` what a port's units are asked. */
 function* stepsAfter(
   checker: Checker,
   { target, fault }: FailedAttempt,
-  others: OtherPort[]
+  others: OtherPort[],
+  usual?: Question[]
 ): Generator<Step> {
   if (isGatewayRefusal(fault)) {
-    yield searchUnits(checker, target);
+    yield searchUnits(checker, target, usual);
     return;
   }
   const faultOn = (port: number): Fault | undefined => {
@@ -66,7 +61,7 @@ function* stepsAfter(
   for (const port of ports) {
     if (port !== target.port && mayBeFraming(port))
       yield tryFraming(checker, { ...target, port, framing });
-    if (mayBeUnit(port)) yield searchUnits(checker, { ...target, port });
+    if (mayBeUnit(port)) yield searchUnits(checker, { ...target, port }, usual);
   }
   if (fault.kind === 'connect' && fault.reason === 'timeout') yield retrySlowly(checker, target);
 }
@@ -140,10 +135,10 @@ export function followUpPort(
   } as const;
   function* steps(checker: Checker): Generator<Step> {
     for (const each of likely) if (!checker.hasTried(each)) yield checker.ask(each);
-    yield* stepsAfter(checker, attempt, []);
+    yield* stepsAfter(checker, attempt, [], SURVEY_QUESTIONS);
     const { target, fault } = attempt;
     if (fault.kind !== 'timeout' || checker.isGateway(target.port)) return;
-    yield tryFraming(checker, { ...target, framing: otherFraming(target) }, USUAL_UNITS);
+    yield tryFraming(checker, { ...target, framing: otherFraming(target) }, SURVEY_QUESTIONS);
   }
   return Checker.run(pool, first, { signal }, async (checker) => {
     checker.extendBudget();

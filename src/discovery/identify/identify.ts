@@ -152,7 +152,7 @@ class Identification {
   }
 
   private async askMaps(): Promise<void> {
-    this.found.map = await findMap(this.interview, familiesFor(this.found));
+    this.found.map = await findMap(this.interview, familiesFor(this.found, this.options.landmark));
   }
 
   private async requireAnswer(): Promise<void> {

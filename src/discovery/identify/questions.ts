@@ -6,6 +6,7 @@ import { EXCEPTION, faultOf, isException, isOwnException } from '@/modbus/errors
 import { AS_PROBE, type Manner } from '@/modbus/manner';
 import { readAs } from '@/modbus/tables';
 import { NO_IDENTITY, type Identity } from '@/sunspec/identity';
+import { isSameLandmark, landmarkOfFamily, type Landmark } from '../units/landmarks';
 import { isFound, type Evidence, type Fingerprint } from './fingerprint';
 import { TO_IDENTIFY, type Interview, type Test } from './interview';
 import type { UnitLink } from './link';
@@ -46,8 +47,14 @@ export async function findMarker(
 }
 
 /** The built-in maps that are worth a request. Beside SunSpec, those are its maker's alone. */
-export function familiesFor({ sunspec }: Fingerprint): readonly Family[] {
-  return isFound(sunspec) ? familiesBeside(sunspec.found.identity ?? NO_IDENTITY) : FAMILIES;
+export function familiesFor({ sunspec }: Fingerprint, landmark?: Landmark): readonly Family[] {
+  if (isFound(sunspec)) return familiesBeside(sunspec.found.identity ?? NO_IDENTITY);
+  // A device that answers only `landmark` costs a timeout for each map before its own.
+  const hasLandmark = (family: Family): number => {
+    const own = landmarkOfFamily(family);
+    return Number(!!own && !!landmark && isSameLandmark(own, landmark));
+  };
+  return [...FAMILIES].sort((a, b) => hasLandmark(b) - hasLandmark(a));
 }
 
 /** A device that no map fits costs one request for each maker. */

@@ -1,5 +1,5 @@
 import type { ModbusClient } from '@/modbus/client';
-import { isGatewayRefusal } from '@/modbus/errors';
+import { faultOf, isGatewayRefusal } from '@/modbus/errors';
 import type { ReadWords } from '@/modbus/tables';
 import type { Target } from '@/modbus/target';
 import type { Fingerprint } from '../identify/fingerprint';
@@ -28,13 +28,6 @@ export const speaksModbus = (result: ScanResult): boolean =>
 /** `cut-off`: the host stopped answering half-way. */
 export type LookOutcome = 'named' | 'nameless' | 'cut-off';
 
-function outcomeOf(inspection: Inspection): LookOutcome {
-  if (inspection.kind === 'sunspec') return inspection.identity ? 'named' : 'cut-off';
-  return inspection.kind === 'failed' && inspection.fault.kind === 'connect'
-    ? 'cut-off'
-    : 'nameless';
-}
-
 interface OpenPort {
   target: Target;
   connectMs: number;
@@ -48,6 +41,12 @@ export async function examine(
   onResult: (result: ScanResult) => void
 ): Promise<LookOutcome> {
   let latencyMs: number | undefined;
+  // A silence after which no connection opens was the network's, not the device's.
+  let wasOutOfReach = false;
+  const outcomeOf = (inspection: Inspection): LookOutcome => {
+    if (inspection.kind === 'sunspec') return inspection.identity ? 'named' : 'cut-off';
+    return wasOutOfReach ? 'cut-off' : 'nameless';
+  };
   const ask = async (unitId: number, depth: 'quick' | 'glance'): Promise<ScanResult> => {
     const resultOf = (inspection: Inspection): ScanResult => ({
       target: { ...target, unitId },
@@ -59,7 +58,10 @@ export async function examine(
     const link = unitLink(client, unitId);
     const timedRead: ReadWords = (...request) => {
       askedAt = Date.now();
-      return link.read(...request);
+      return link.read(...request).catch((error: unknown) => {
+        wasOutOfReach ||= faultOf(error).kind === 'connect';
+        throw error;
+      });
     };
     const onNews = (soFar: Fingerprint): void => {
       latencyMs ??= Date.now() - askedAt;

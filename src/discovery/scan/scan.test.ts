@@ -238,6 +238,14 @@ describe('packets that stop with no error', () => {
     });
   });
 
+  test('a lone host whose first reply was swallowed is asked again', async () => {
+    const { network, add, run } = subnet();
+    add(10, [quirks.slow(300)]);
+    setTimeout(() => network.outage(6000), 100);
+    const { end, rows } = await run({ start: at(10), end: at(10) });
+    expect([end, serialsOf(rows).length]).toEqual(['done', 1]);
+  });
+
   test('a host that had only its long connect left gets another', async () => {
     const { network, add, run } = subnet();
     network.addHost(at(1));

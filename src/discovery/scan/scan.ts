@@ -131,7 +131,7 @@ class Scanner {
     const waitOf = (port: ScannedPort): number | null =>
       this.nextWait(port) ?? port.repeatWait(link, this.hasFoundDevice);
     for (let round = 0; round <= MAX_ROUNDS; round++) {
-      if (this.ports.every(({ hasAnswered }) => hasAnswered)) return true;
+      if (this.ports.every(({ isSettled }) => isSettled)) return true;
       const holds = await this.inTurn(() => link.holds(this.options.signal), true);
       this.ports.forEach((port) => port.forgetLost(link));
       const silent = this.hosts.filter(({ ports }) => ports.some(waitOf));

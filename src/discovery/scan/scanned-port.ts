@@ -34,6 +34,11 @@ export class ScannedPort {
     return this.state === 'open' || this.state === 'refused';
   }
 
+  /** It has answered, and no look at it is owed. */
+  get isSettled(): boolean {
+    return this.hasAnswered && this.looks.at(-1)?.outcome !== 'cut-off';
+  }
+
   get isProbed(): boolean {
     return this.hasAnswered || this.fullWaits > 0;
   }

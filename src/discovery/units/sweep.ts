@@ -40,6 +40,8 @@ export interface SweepScope {
 export interface SweepOptions extends SweepScope {
   /** A unit that has just answered. It is asked first, and its silence means that the host is lost. */
   witness?: Question;
+  /** A gateway has just refused a unit here, so it owes a reply to every request. */
+  isGateway?: boolean;
   /** Units that are expected, and what each answers. They are asked first. */
   expected?: readonly Question[];
   /** What the unit after a device is asked for as well, where an absent unit costs little. */
@@ -82,6 +84,7 @@ export class Sweep {
     this.passes.add(landmark);
     this.examiner = new Examiner(pool, this.bus, landmarks);
     this.catchAll = new CatchAll(this.bus, this.examiner);
+    this.bus.isGateway = options.isGateway ?? false;
     if (witness) this.bus.addWitness(witness);
   }
 
@@ -102,9 +105,9 @@ export class Sweep {
     );
   }
 
-  /** Why no known unit answers any more, while the sweep waits for one. */
+  /** Why the host no longer answers, while the sweep waits for it. */
   get outage(): Fault | undefined {
-    return this.bus.outage;
+    return this.bus.lostBy;
   }
 
   /** Whether this unit has only said what the host says for any unit, while another is a device. */

@@ -33,6 +33,8 @@ const RECOVERY_STEP_MS = 1000;
 const MAX_DOUBTS_IN_A_ROW = 6;
 /** More than the usual units, so that a device which hangs up on a wrong unit is found first. */
 const MAX_UNREPLIED = 16;
+/** The replies that a gateway which works may still owe at any moment. */
+const FEW_UNREPLIED = 2;
 
 /**
  * Asks the units behind one address one by one, without waiting out each silence.
@@ -50,7 +52,7 @@ export class UnitBus {
   private readonly loose: LooseEnds;
   private readonly witnesses = new Witnesses();
   /** Set while no witness answers. */
-  outage?: Fault;
+  private outage?: Fault;
   private doubtsInARow = 0;
   private quickWaitMs = QUICK_WAIT_MS;
   private refusesSlowly = false;
@@ -81,6 +83,12 @@ export class UnitBus {
   /** Whether a unit has answered, or a gateway on its behalf. */
   get hasReplied(): boolean {
     return this.hasAnswered || this.isGateway;
+  }
+
+  /** Why the host seems lost: no witness answers, or a gateway has stopped refusing. */
+  get lostBy(): Fault | undefined {
+    const owed = this.isGateway ? this.witnesses.unreplied : [];
+    return this.outage ?? owed[FEW_UNREPLIED]?.fault;
   }
 
   /** For a unit that has just answered another caller. */

@@ -72,6 +72,7 @@ function solarPowerOf(valueOf: ValueOf): number | null {
 
 export const goodweEt: Family = {
   id: 'goodwe-et',
+  usualUnit: 247,
   title: 'GoodWe ET',
   kind: 'inverter',
   positiveGrid: 'export',

@@ -50,6 +50,7 @@ async function readSerial(read: ReadWords): Promise<string | null> {
 
 export const victronGx: Family = {
   id: 'victron-gx',
+  usualUnit: 100,
   title: 'Victron GX',
   kind: 'system',
   positiveGrid: 'import',
