@@ -165,6 +165,13 @@ test.each([
     502,
     { 45: '123.4' },
   ],
+  [
+    'a meter behind such a gateway',
+    on([3, 4], eastron),
+    [quirks.slowGateway({ refusal: 2 })],
+    502,
+    { 3: '-1820.5', 4: '-1820.5' },
+  ],
   ['a meter on any unit', everywhere(eastron()), [], 502, { 1: '-1820.5' }],
   [
     'an inverter on any unit but its meter’s',

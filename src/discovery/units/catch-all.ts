@@ -31,13 +31,16 @@ export class CatchAll {
   /** With a timeout that leaves the host room for its answer. */
   private unlikely?: Target;
   private turnsDownAnything?: boolean;
+  /** Units that answer function 43 as a device does, on a host that answers 02 to anything. */
+  private readonly knowFunctions = new Set<number>();
 
   constructor(
     private readonly bus: UnitBus,
     private readonly examiner: Examiner
   ) {}
 
-  matches({ traits: [telling, ...others] }: SweptUnit): boolean {
+  matches({ target, traits: [telling, ...others] }: SweptUnit): boolean {
+    if (this.knowFunctions.has(target.unitId)) return false;
     const own = traitAt(this.traits, telling.landmark);
     const agrees = (trait: Trait): boolean => {
       const other = traitAt(this.traits, trait.landmark);
@@ -72,8 +75,17 @@ export class CatchAll {
     const [{ kind, detail }] = matched.traits;
     if (detail !== EXCEPTION.illegalAddress) return kind !== 'failure';
     const target = this.unlikely ?? matched.target;
-    this.turnsDownAnything ??= await this.examiner.gets02ForIdentification(target, signal);
+    this.turnsDownAnything ??=
+      (await this.examiner.gets02ForIdentification(target, signal)) ?? false;
     return !this.turnsDownAnything;
+  }
+
+  /** A meter without SunSpec answers 02 at every base, just as such a gateway's absent units do. */
+  async lookCloser(unit: SweptUnit, signal?: AbortSignal): Promise<void> {
+    if (unit.traits[0].detail !== EXCEPTION.illegalAddress || !this.matches(unit)) return;
+    if (await this.isDevice(unit, signal)) return;
+    const gets02 = await this.examiner.gets02ForIdentification(unit.target, signal);
+    if (gets02 === false) this.knowFunctions.add(unit.target.unitId);
   }
 
   private async learnAt(like: Trait, unit: SweptUnit, signal?: AbortSignal): Promise<void> {

@@ -136,12 +136,17 @@ export class Examiner {
     return this.judged({ ...unit, traits: [telling, ...others] }, fingerprint);
   }
 
-  gets02ForIdentification(target: Target, signal?: AbortSignal): Promise<boolean> {
+  /** Null where the unit gives no definite answer. */
+  gets02ForIdentification(target: Target, signal?: AbortSignal): Promise<boolean | null> {
     return backgroundLink(this.pool, target, signal)
       .readIdentification(AS_PROBE)
       .then(
         () => false,
-        (error: unknown) => isException(faultOf(error), EXCEPTION.illegalAddress)
+        (error: unknown) => {
+          const fault = faultOf(error);
+          if (isException(fault, EXCEPTION.illegalAddress)) return true;
+          return isException(fault, EXCEPTION.illegalFunction) ? false : null;
+        }
       );
   }
 

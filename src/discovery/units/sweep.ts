@@ -1,6 +1,7 @@
 import type { Fault } from '@/modbus/errors';
 import type { ConnectionPool } from '@/modbus/pool';
 import type { Target } from '@/modbus/target';
+import { USUAL_UNITS } from '../usual';
 import { CatchAll } from './catch-all';
 import { Examiner, glance, hasAnswered, isExamined, isSameTrait, type SweptUnit } from './examiner';
 import { distinct, isAmong, isSameLandmark, MARKERS, type Landmark } from './landmarks';
@@ -227,6 +228,8 @@ export class Sweep {
     const isDoubtful = isTwin || unit.finding.kind === 'modbus';
     const isSlowHost = this.candidates.length === 0 && answer.latencyMs > SLOW_HOST_MS;
     if (isDoubtful || isSlowHost) await this.catchAll.learn(unit, this.alike[0], signal);
+    if (question.isLikely || USUAL_UNITS.includes(question.unitId))
+      await this.catchAll.lookCloser(unit, signal);
 
     const { passes } = this;
     passes.noteAnswered(question.unitId);
