@@ -4,11 +4,11 @@ import { useOpenRow } from '@/hooks/scan/useOpenRow';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKeepAwakeWhile } from '@/hooks/useKeepAwakeWhile';
 import { useNow } from '@/hooks/useNow';
+import { useSavedWhileShown } from '@/hooks/scan/useSavedWhileShown';
 import { t } from '@/i18n';
 import { isOnPort } from '@/services/device/matching';
 import { inUnitOrder, listDevices } from '@/services/scan/survey-rows';
 import { stopSweep } from '@/services/scan/sweep.service';
-import { useDevices } from '@/stores/devices.store';
 import { useSurvey } from '@/stores/survey.store';
 import { useSweepJob, type SweepJob } from '@/stores/sweep.store';
 import { EmptyCard, SectionTitle } from '../Card';
@@ -41,7 +41,7 @@ function Units({ job }: { job: SweepJob }): ReactNode {
   const found = useSurvey((survey) => survey.devices).filter(({ target }) =>
     isOnPort({ connection: target }, job.target)
   );
-  const saved = useDevices((store) => store.devices);
+  const saved = useSavedWhileShown();
   const { openFound, stageOf } = useOpenRow();
   const now = useNow(30000);
   const [heading, isEmpty] = [t.scan.found(found.length), found.length === 0];

@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { addReached } from '@/services/scan/findings.service';
 import { surveyRowsOf, type Entry } from '@/services/scan/survey-rows';
-import { useDevices } from '@/stores/devices.store';
 import { useSurvey } from '@/stores/survey.store';
 import type { SurveyedHost } from '@/survey/report';
 import { useToggled } from '../useToggled';
+import { useSavedWhileShown } from './useSavedWhileShown';
 import { useStillUnderFinger, type TouchHandlers } from './useStillUnderFinger';
 
 /** More closed hosts than this are an office's computers, and fold into one row. */
@@ -45,7 +45,7 @@ interface SurveyItems {
 export function useSurveyItems(): SurveyItems {
   const hosts = useSurvey((survey) => survey.hosts);
   const devices = useSurvey((survey) => survey.devices);
-  const saved = useDevices((store) => store.devices);
+  const saved = useSavedWhileShown();
   const [survey, touchHandlers] = useStillUnderFinger({ hosts, devices });
   const [opened, toggle] = useToggled();
   useFocusEffect(addReached);

@@ -15,8 +15,11 @@ export const deviceChanges = new JobQueue();
 const allBut = (id: string): Device[] =>
   useDevices.getState().devices.filter((each) => each.id !== id);
 
+const putDevice = (device: Device): Promise<unknown> =>
+  putRow('devices', { ...toRow(device), siteId: currentSite().id });
+
 async function store(device: Device): Promise<Device> {
-  await putRow('devices', { ...toRow(device), siteId: currentSite().id });
+  await putDevice(device);
   showDevices([device, ...allBut(device.id)]);
   return device;
 }
@@ -26,9 +29,22 @@ export function readDevices(siteId: string): Promise<Device[]> {
   return readRows('devices', deviceRow, query);
 }
 
-/** Cancelled if the site is left before its turn comes. */
-export function addDevice(device: Device): Promise<Device> {
-  return deviceChanges.run(() => store(device), siteRuntime().signal);
+/** Those that were stored show together. Cancelled if the site is left before their turn comes. */
+export function addDevices(
+  devices: readonly Device[],
+  signal: AbortSignal = siteRuntime().signal
+): Promise<void> {
+  return deviceChanges.run(async () => {
+    const stored: Device[] = [];
+    try {
+      for (const device of devices) {
+        await putDevice(device);
+        stored.unshift(device);
+      }
+    } finally {
+      showDevices([...stored, ...useDevices.getState().devices]);
+    }
+  }, signal);
 }
 
 /** Undefined when the device has been deleted meanwhile. */

@@ -13,7 +13,7 @@ import { JobQueue } from '@/utils/queue';
 import { perSite, siteRuntime } from '../site/runtime';
 import { conflictsAmong, type Conflict, type ConflictAnswer } from './conflicts';
 import { defaultNameOf } from './default-names';
-import { addDevice, deleteDevice, updateDevice } from './devices.service';
+import { addDevices, deleteDevice, updateDevice } from './devices.service';
 import { isSavedAt, likenessOf, savedAs } from './matching';
 import { monitorOf } from './monitors.service';
 import { storedRequest } from './registers.service';
@@ -28,11 +28,11 @@ const saves = perSite(() => new JobQueue());
 const savedAt = (target: Target): Device[] =>
   useDevices.getState().devices.filter((device) => isSavedAt(device, target));
 
-function saveAsNew({ target, finding }: FoundDevice, name: string | null): Promise<Device> {
+function newDevice({ target, finding }: FoundDevice, name: string | null): Device {
   // A scan's short timeout was chosen for absent hosts, not for this device.
   const timeoutMs = Math.max(target.timeoutMs, useSettings.getState().timeoutMs);
   const landmark = finding.kind === 'modbus' ? finding.landmark : undefined;
-  return addDevice({
+  return {
     id: randomUUID(),
     name,
     connection: { ...target, timeoutMs },
@@ -43,7 +43,7 @@ function saveAsNew({ target, finding }: FoundDevice, name: string | null): Promi
     lastRequest: landmark ? storedRequest(landmark) : null,
     lastSeen: Date.now(),
     createdAt: Date.now(),
-  });
+  };
 }
 
 /** With `overrules`, the finding takes the place of the stored evidence that it contradicts. */
@@ -73,10 +73,13 @@ export async function moveToHost(devices: Device[], { host, port }: Endpoint): P
 }
 
 /** Into the device at that address that it is, or else beside those that it is not. */
-function saveHere(found: FoundDevice, name: string | null): Promise<Device> {
+async function saveHere(found: FoundDevice, name: string | null): Promise<Device> {
   const here = savedAt(found.target);
   const own = savedAs(here, [found])[0] ?? here.find((saved) => savedAs([saved], [found])[0]);
-  return own ? saveInto(own, found) : saveAsNew(found, name);
+  if (own) return saveInto(own, found);
+  const device = newDevice(found, name);
+  await addDevices([device]);
+  return device;
 }
 
 async function follow(
@@ -138,10 +141,21 @@ export function saveAll(
     for (const [conflict, answer] of answers) {
       settled.set(conflict.target, await follow(conflict, answer, defaultNameOf(conflict, found)));
     }
+    // In one change, since the survey is matched with the saved devices again after each.
+    const newcomers = new Map(
+      found
+        .filter(({ target }) => !settled.has(target) && savedAt(target).length === 0)
+        .map((each) => [each.target, newDevice(each, defaultNameOf(each, found))])
+    );
+    await addDevices([...newcomers.values()], signal);
     const devices: Device[] = [];
     for (const each of found) {
       throwIfCancelled(signal);
-      devices.push(settled.get(each.target) ?? (await saveHere(each, defaultNameOf(each, found))));
+      devices.push(
+        settled.get(each.target) ??
+          newcomers.get(each.target) ??
+          (await saveHere(each, defaultNameOf(each, found)))
+      );
     }
     return devices;
   }, signal);
