@@ -28,8 +28,10 @@ export function auditLayout(minSize) {
       if (box.width === 0 || box.height === 0) return;
       if (box.left < -0.5 || box.right > width + 0.5)
         faults.push(`${nameOf(element)}: spans ${box.left} to ${box.right} of ${width}`);
-      // A field scrolls its own text.
-      if (!element.matches('input, textarea') && element.scrollWidth > element.clientWidth + 1)
+      // A field scrolls its own text, and a title of several lines may end in an ellipsis.
+      const mayOverflow =
+        element.matches('input, textarea') || getComputedStyle(element).webkitLineClamp !== 'none';
+      if (!mayOverflow && element.scrollWidth > element.clientWidth + 1)
         faults.push(`${nameOf(element)}: its content is wider than it is`);
     });
   if (document.documentElement.scrollWidth > width) faults.push('the page scrolls sideways');

@@ -30,5 +30,5 @@ export function Fact({ label, value, variant = 'value', children }: Props): Reac
 
 const styles = StyleSheet.create({
   value: { marginLeft: 'auto', maxWidth: '100%' },
-  text: { flexShrink: 1, textAlign: 'right' },
+  text: { flexShrink: 1, minWidth: 0, textAlign: 'right' },
 });

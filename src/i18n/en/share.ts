@@ -9,8 +9,8 @@ export const share = {
   kinds: { report: 'Report', list: 'Device list', recording: 'Recording', snapshot: 'Snapshot' },
   hints: {
     report: 'Fresh readings, findings and events, for the customer',
-    recording: 'A spreadsheet (CSV) of the readings taken while watching',
-    list: 'A spreadsheet (CSV) with a row for each device',
+    recording: 'Readings while watching (CSV)',
+    list: 'A row for each device (CSV)',
     snapshot: 'Every register and the recent traffic, for support (JSON)',
   },
   anonymous: 'Leave out serial numbers and addresses',
