@@ -13,6 +13,7 @@ import {
   waitToSee,
 } from '@testing/app';
 import { readFileSync } from 'node:fs';
+import { Platform } from 'react-native';
 import { t } from '@/i18n';
 import { loadStoredData } from '@/services/app/lifecycle.service';
 import { saveModelView } from '@/services/app/settings.service';
@@ -81,6 +82,16 @@ test('a damaged device is named and kept, and the rest opens', async () => {
   await relaunch();
   expect(shown()).not.toContain(t.damage.title);
   expect(savedDevices()).toMatchObject([{ name: BARN }, { host: OTHER, port: 'x' }]);
+});
+
+test('where Android refuses the Download folder, the notice says so beside its copy', async () => {
+  const system = jest.replaceProperty(Platform, 'OS', 'android');
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(30);
+  await launchWith(`UPDATE devices SET port = 'x' WHERE host = '${OTHER}';`);
+  const text = shown();
+  system.restore();
+  version.mockRestore();
+  expect(text).toMatch(holding(t.damage.save, t.lists.folderAdvice));
 });
 
 test('a device whose model list is damaged keeps its log, and is listed again', async () => {
