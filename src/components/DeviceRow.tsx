@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Equipment } from '@/overview/equipment';
-import { space, type Tone } from '@/theme';
+import { SMALL_PHONE_WIDTH, space, type Tone } from '@/theme';
 import { Badge } from './Badge';
 import { CardSlice, type SliceEdges } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -54,7 +54,8 @@ export interface DeviceRowProps extends SliceEdges {
 export function DeviceRow(props: DeviceRowProps): ReactNode {
   const { tone = 'primary', title, detail, figure, status, badge, footnote, note } = props;
   const { link, isOpen } = props;
-  const wraps = useWindowDimensions().fontScale > 1 || !props.isBrief;
+  const { width, fontScale } = useWindowDimensions();
+  const wraps = fontScale > 1 || width < SMALL_PHONE_WIDTH || !props.isBrief;
   const oneLine = !wraps && { numberOfLines: 1 };
   const words = [title, figure, status, detail, badge, footnote, note];
   return (

@@ -5,6 +5,8 @@ export const radius = { tile: 8, control: 12, card: 16, pill: 999 } as const;
 export const TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 50;
 export const PRESSED_OPACITY = 0.7;
+/** A phone is small below this. */
+export const SMALL_PHONE_WIDTH = 360;
 export const MAX_CONTENT_WIDTH = 640;
 
 export const typography = {

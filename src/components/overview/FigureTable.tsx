@@ -2,7 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FigureText, TableText } from '@/i18n/describe-overview';
 import { unitOfRole } from '@/points/roles';
-import { space, TOUCH_SIZE, type Tone } from '@/theme';
+import { SMALL_PHONE_WIDTH, space, TOUCH_SIZE, type Tone } from '@/theme';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -12,7 +12,6 @@ import { FigureLink, isSameFigure } from './FigureLink';
 const FLAG_TONES = { note: 'warning', alarm: 'error' } as const;
 /** Three columns of figures still fit a small phone at this size. */
 const MAX_TEXT_SCALE = 1.3;
-const SMALL_PHONE_WIDTH = 360;
 
 function useColumnWidth(): number {
   const { width, fontScale } = useWindowDimensions();
