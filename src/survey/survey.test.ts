@@ -223,6 +223,18 @@ test('a device on another port is found though the network went during its first
   expect((await run()).units).toEqual([71]);
 });
 
+test('a deaf unit is kept though the reply that should confirm its pause is lost', async () => {
+  let heard = 0;
+  const losesSecond = quirks.refuseWhen(
+    ({ request }) => request.unitId === 126 && ++heard === 2,
+    'silence'
+  );
+  const { run } = oneHost(on([126]), [quirks.deafAtFirst(), losesSecond, silentUnit()]);
+  expect((await run()).devices).toMatchObject([
+    { target: { unitId: 126, pauseMs: 2500, timeoutMs: 5000 } },
+  ]);
+});
+
 test('a unit that only refuses is in doubt until it has been told from the absent ones', async () => {
   const { run, survey } = oneHost({ 1: plainRegisters() }, [silentUnit()]);
   const running = survey.run();

@@ -3,6 +3,7 @@ import type { Fault } from '@/modbus/errors';
 import type { Target } from '@/modbus/target';
 import type { Checker, FoundDevice } from './checks';
 import { asFailure } from '../identify/inspect';
+import { longerTimeout } from '../longer-timeout';
 import { landmarkOfFamily, USUAL_MARKER, type Landmark } from '../units/landmarks';
 import { isSameQuestion, type Question } from '../units/question';
 import { UnitBus } from '../units/unit-bus';
@@ -94,7 +95,9 @@ class UnitSearch {
     const prompt = await checker.ask(target, landmark);
     if (prompt) return prompt;
     const paused = { ...target, pauseMs: Math.max(target.pauseMs, USUAL_PAUSE_MS) };
-    const found = await checker.ask(paused, landmark);
+    // The unit has answered, so one packet that poor Wi-Fi loses must not rule it out.
+    const patient = { ...paused, timeoutMs: longerTimeout(this.target.timeoutMs) };
+    const found = (await checker.ask(paused, landmark)) ?? (await checker.ask(patient, landmark));
     if (!found || landmark || target.unitId === this.target.unitId) return found;
     // The first unit was asked while the host was deaf, and some hosts answer for any unit.
     const own = await checker.ask({ ...paused, unitId: this.target.unitId });
