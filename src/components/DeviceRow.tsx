@@ -43,7 +43,7 @@ export interface DeviceRowProps extends SliceEdges {
   isOpen?: boolean;
   /** One of those rows. */
   isInner?: boolean;
-  /** Cuts a long line short, so that the row keeps its height. Large text still wraps. */
+  /** Cuts a long line short, so that the row keeps its height. Not with large text or a small phone. */
   isBrief?: boolean;
   onPress(): void;
   /** Stands below the row, outside its touch target. */
