@@ -1,6 +1,5 @@
 // Runs the whole app on the stand-in phone, and works it as a user does. Import this first.
 import { announceAppState, phone, resetPhone } from './phone';
-import { setMaxListeners } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { format } from 'node:util';
@@ -8,7 +7,6 @@ import { renderRouter } from 'expo-router/testing-library';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet, type AppStateStatus } from 'react-native';
 import type { StoreApi } from 'zustand';
-import { LIMITS } from '@/discovery/input';
 import { t } from '@/i18n';
 import { IDLE_RELEASE_MS } from '@/modbus/pool';
 import { leaveSite } from '@/services/site/runtime';
@@ -66,9 +64,6 @@ export async function relaunch(): Promise<void> {
   await quit();
   await launch();
 }
-
-// Node warns above ten listeners on a signal, and a scan has one for each of its sockets.
-setMaxListeners(LIMITS.concurrency.max);
 
 beforeAll(() => jest.useFakeTimers());
 beforeEach(async () => {

@@ -1,5 +1,6 @@
 // Stands in for everything native. Import this before the app, whose adapters it replaces.
 import './leanReact';
+import { setMaxListeners } from 'node:events';
 import { AccessibilityInfo, AppState, Linking, Share, type AppStateStatus } from 'react-native';
 import type { PickedFile } from '@/platform/files';
 import type { OutgoingFile } from '@/platform/outgoingFile';
@@ -59,6 +60,9 @@ AppState.addEventListener = (_, listener) => {
 export function announceAppState(status: AppStateStatus): void {
   [...appStateListeners].forEach((listener) => listener(status));
 }
+
+// Node warns above ten listeners on a signal, and a scan has one for each of its sockets.
+setMaxListeners(0);
 
 const speak = (text: string) => void mockPhone.spoken.push(text);
 AccessibilityInfo.announceForAccessibility = speak;

@@ -19,7 +19,6 @@ import {
   waitToSee,
   wifiAt,
 } from '@testing/app';
-import { setMaxListeners } from 'node:events';
 import { MAX_SCAN_HOSTS } from '@/discovery/input';
 import { t } from '@/i18n';
 import { useSurvey } from '@/stores/survey.store';
@@ -267,7 +266,6 @@ describe('a running scan', () => {
 
   test('of many answering hosts updates the screen at most ten times a second', async () => {
     // Node warns of a leak when each host listens for the survey's Stop.
-    setMaxListeners(MAX_SCAN_HOSTS);
     const image = inverter();
     for (const last of range(200, 1)) install(image, [], { host: at(last) });
     phone.network.latencyMs = 13;

@@ -118,9 +118,7 @@ const causes: Record<Cause, (context: CauseContext) => Omit<CauseText, 'headline
     title: 'Local network not allowed',
     seen: 'The phone blocked the connection, so the device was never reached.',
     likely: 'The app needs that permission to reach devices on your Wi-Fi.',
-    next: [
-      'Open settings and allow Local Network (iPhone) or Nearby devices (Android), then try again.',
-    ],
+    next: ['Open settings and allow Local Network, then try again.'],
   }),
 };
 

@@ -107,7 +107,7 @@ export class Poll<Value> {
     if (reading.signal.aborted) return;
     this.reading = undefined;
     this.failures = outcome.lastError ? this.failures + 1 : 0;
-    // After a refused permission, each further read would bring up Android's prompt again.
+    // A refused permission lasts until the user has been to the phone's settings.
     if (this.isPolling && (this.failures >= MAX_FAILURES || wasDenied(outcome.lastError))) {
       this.loop?.abort();
       outcome.state = 'error';

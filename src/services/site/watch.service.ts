@@ -50,7 +50,7 @@ export function watchSite(): Promise<void> {
     const { signal } = controller;
     const watch = { since: Date.now(), stop: () => controller.abort() };
     setDenied(false);
-    // After a refused permission, each further read would bring up Android's prompt again.
+    // A refused permission lasts until the user has been to the phone's settings.
     const unsubscribe = useEnvironment.subscribe(({ isDenied }) => isDenied && watch.stop());
     try {
       while (!signal.aborted) {
