@@ -133,6 +133,7 @@ const slowData = {
 
 test.each([
   ['a GoodWe on 247', { 247: goodwe() }, [silentUnit()], 502, { 247: '831' }],
+  ['a Huawei on 0', { 0: huawei() }, [silentUnit()], 502, { 0: '7580' }],
   ['a deaf Huawei on any unit', everywhere(huawei()), [quirks.deafAtFirst()], 502, { 1: '7580' }],
   [
     'a deaf Huawei whose host answers 02 for other units',
@@ -316,8 +317,8 @@ test('unit 0 is never asked behind a gateway', async () => {
   });
 });
 
-test('a silent host may be a gateway, so it is not asked for unit 0', async () => {
-  const { run, device } = oneHost(on([5]), [silentUnit()]);
+test('a silent gateway on which any unit has answered is not asked for unit 0', async () => {
+  const { run, device } = oneHost(on([254]), [silentUnit()]);
   await run();
   expect([254, 0].map((unitId) => unitsAsked(device).includes(unitId))).toEqual([true, false]);
 });

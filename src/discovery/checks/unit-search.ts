@@ -34,10 +34,11 @@ const MAP_QUESTIONS = FAMILIES.flatMap((family): Question[] => {
   return landmark ? [{ unitId: family.usualUnit ?? 1, landmark, waitMs: BRIDGE_WAIT_MS }] : [];
 }).filter((each, at, all) => at === all.findIndex((other) => isSameQuestion(each, other)));
 
-/** Nobody has said what a surveyed host is, and a silent one may be a gateway: so no broadcast. */
+/** Huawei's unit 0 comes last, once no other question has shown a device or a gateway. */
 export const SURVEY_QUESTIONS = [
   ...without(USUAL_UNITS.map(markerOn), [BROADCAST_UNIT]),
   ...MAP_QUESTIONS,
+  markerOn(BROADCAST_UNIT),
 ];
 
 /** Asks units on one connection, so that one is found though it is slow or far back in a queue. */
