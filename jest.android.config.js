@@ -1,7 +1,7 @@
 // The acceptance checks, and the screen tests that meet a difference between platforms, as Android.
 const { projects, ...shared } = require('./jest.config');
 
-const app = projects.find(({ displayName }) => displayName === 'app');
+const app = projects.find(({ displayName }) => displayName === 'screen');
 const [[pattern, [transformer]]] = Object.entries(app.transform);
 
 module.exports = {

@@ -19,7 +19,6 @@ import {
   waitToSee,
   wifiAt,
 } from '@testing/app';
-import { MAX_SCAN_HOSTS } from '@/discovery/input';
 import { t } from '@/i18n';
 import { useSurvey } from '@/stores/survey.store';
 import {
