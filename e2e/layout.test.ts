@@ -250,6 +250,8 @@ test('a plant’s survey, Home, low inverter, events and next visit fit a small 
 
   await user.tap(t.watch.start);
   await user.tap(t.events.title);
+  // Until Home is covered, its own row for that unit has a like name.
+  await seeTitle(t.events.title);
   const trip = user.control(new RegExp(`unit\\s${TRIPPING_UNIT}, \\d`));
   await trip.tap({ timeout: 90_000 });
   await user.see(t.events.justBefore);
