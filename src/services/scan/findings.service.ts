@@ -1,12 +1,12 @@
 import type { StoreApi } from 'zustand';
 import { findingOf } from '@/discovery/identify/inspect';
-import { addressToNumber } from '@/discovery/subnet';
 import { useDevices } from '@/stores/devices.store';
 import { useSurvey, type SurveyState } from '@/stores/survey.store';
 import { keyOf, type SurveyedDevice } from '@/survey/report';
 import type { Device } from '@/types/device.types';
 import { liveStateOf } from '../device/monitors.service';
 import { saveAll } from '../device/saving.service';
+import { byAddress } from '../device/site-order';
 import { adoptRound } from '../site/rounds';
 import { perSite } from '../site/runtime';
 import { isSavedHere, listDevices, reachedSince } from './survey-rows';
@@ -42,9 +42,6 @@ async function passToSaved(news: readonly SurveyedDevice[]): Promise<void> {
   if (saved.length > 0) handOverFigures();
 }
 
-const byAddress = ({ target: a }: SurveyedDevice, { target: b }: SurveyedDevice): number =>
-  addressToNumber(a.host) - addressToNumber(b.host) || a.port - b.port || a.unitId - b.unitId;
-
 /** Each of `news` takes the place of what was known at its address. `change` goes along with it. */
 export function addFindings(
   store: StoreApi<SurveyState>,
@@ -55,7 +52,8 @@ export function addFindings(
   const byKey = new Map([...known, ...news].map((each) => [each.key, each]));
   store.setState({
     ...change,
-    devices: news.length > 0 ? [...byKey.values()].sort(byAddress) : known,
+    devices:
+      news.length > 0 ? [...byKey.values()].sort((a, b) => byAddress(a.target, b.target)) : known,
   });
   // A device whose update cannot be stored is listed anew when it is opened.
   if (store === useSurvey.current()) passToSaved(news).catch(() => {});
